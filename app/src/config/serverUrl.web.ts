@@ -1,0 +1,2 @@
+/** The browser build is served by the server that it talks to. */
+export const serverUrl = window.location.origin;
