@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
+const ClockTime = z
+  .string()
+  .overwrite(typed => typed.trim().replace(/^\d:/, '0$&'))
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Give a time from 00:00 to 23:59.');
+
+/** `[open, close]`, or two such spans in a row. A close before its open runs past midnight. */
+const DayHours = z
+  .array(ClockTime)
+  .refine(times => [0, 2, 4].includes(times.length), 'Give one or two pairs of open and close.');
+
+export const Hours = z.partialRecord(z.enum(WEEKDAYS), DayHours);
+export type Hours = z.output<typeof Hours>;

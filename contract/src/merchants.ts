@@ -1,0 +1,162 @@
+import { z } from 'zod';
+import { FeeStatus } from './fees.ts';
+import { ById, Id, IdInput, Latitude, line, Longitude, Minor, prose, Timestamp } from './fields.ts';
+import { Hours } from './hours.ts';
+import { unitsToMinor, type AmountRange, type Currency } from './money.ts';
+import { defineRoutes } from './route.ts';
+
+export const DESCRIPTION_MAX_LENGTH = 500;
+export const MAX_CUISINE_TAGS = 10;
+export const MAX_MENU_ITEMS = 300;
+export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
+
+export const priceRange = (currency: Currency): AmountRange => ({
+  minMinor: 1,
+  maxMinor: unitsToMinor(10_000, currency),
+});
+
+export const MenuItem = z.object({
+  id: Id,
+  merchantId: Id,
+  name: z.string(),
+  description: z.string(),
+  priceMinor: Minor,
+  /** A path on the server. Adding `?size=thumb` gives the small copy for lists. */
+  photoUrl: z.string().nullable(),
+  available: z.boolean(),
+  deletedAt: Timestamp.nullable(),
+});
+export type MenuItem = z.output<typeof MenuItem>;
+
+export const PublicMerchant = z.object({
+  id: Id,
+  name: z.string(),
+  description: z.string(),
+  cuisineTags: z.array(z.string()),
+  photoUrl: z.string().nullable(),
+  lat: z.number(),
+  lng: z.number(),
+  addressText: z.string(),
+  hours: Hours,
+  timeZone: z.string(),
+  isOpen: z.boolean(),
+  /** Open, and in good enough standing with fees to trade. */
+  acceptingOrders: z.boolean(),
+  createdAt: Timestamp,
+});
+
+const OwnerFields = z.object({
+  userId: Id,
+  feeStatus: FeeStatus,
+  autoDebit: z.boolean(),
+  payoutAccountId: z.string().nullable(),
+  /** Set when the server closed the stall, until it is opened again. */
+  closedReason: z.enum(['missed_orders']).nullable(),
+});
+
+/** The owner's fields are there only in answers to the owner. */
+export const Merchant = PublicMerchant.extend(OwnerFields.partial().shape);
+export type Merchant = z.output<typeof Merchant>;
+
+export const MerchantWithMenu = Merchant.extend({ menu: z.array(MenuItem) });
+export type MerchantWithMenu = z.output<typeof MerchantWithMenu>;
+
+export const MerchantProfile = z.object({
+  name: line(2, 60),
+  description: prose(DESCRIPTION_MAX_LENGTH),
+  cuisineTags: z.array(line(1, 30)).max(MAX_CUISINE_TAGS, `Use at most ${MAX_CUISINE_TAGS} tags.`),
+  lat: Latitude,
+  lng: Longitude,
+  addressText: line(1, 200),
+  hours: Hours,
+});
+export type MerchantProfile = z.output<typeof MerchantProfile>;
+
+export const MenuItemDraft = z.object({
+  name: line(1, 60),
+  description: prose(DESCRIPTION_MAX_LENGTH),
+  priceMinor: Minor,
+  available: z.boolean(),
+});
+export type MenuItemDraft = z.output<typeof MenuItemDraft>;
+
+const stall = { access: 'merchant', params: ById, response: Merchant } as const;
+const item = { access: 'merchant', params: ById.extend({ itemId: IdInput }) } as const;
+
+export const merchantRoutes = defineRoutes({
+  createMerchant: {
+    method: 'POST',
+    path: '/merchants',
+    summary: "Sets up the caller's one business, closed",
+    access: 'merchant',
+    creates: true,
+    body: MerchantProfile.partial({ description: true, cuisineTags: true, hours: true }),
+    response: Merchant,
+  },
+  getMerchant: {
+    method: 'GET',
+    path: '/merchants/:id',
+    summary: 'A merchant with its menu',
+    access: 'member',
+    params: ById,
+    response: MerchantWithMenu,
+  },
+  updateMerchant: {
+    ...stall,
+    method: 'PATCH',
+    path: '/merchants/:id',
+    summary: 'Changes the profile, opens or closes, or switches automatic debit',
+    body: MerchantProfile.extend({ isOpen: z.boolean(), autoDebit: z.boolean() }).partial(),
+  },
+  setMerchantPhoto: {
+    ...stall,
+    method: 'PUT',
+    path: '/merchants/:id/photo',
+    summary: "Replaces the stall's photo",
+    upload: true,
+  },
+  removeMerchantPhoto: {
+    ...stall,
+    method: 'DELETE',
+    path: '/merchants/:id/photo',
+    summary: "Removes the stall's photo",
+  },
+  addMenuItem: {
+    ...stall,
+    method: 'POST',
+    path: '/merchants/:id/items',
+    summary: 'Adds a menu item',
+    creates: true,
+    body: MenuItemDraft.partial({ description: true, available: true }),
+    response: MenuItem,
+  },
+  updateMenuItem: {
+    ...item,
+    method: 'PATCH',
+    path: '/merchants/:id/items/:itemId',
+    summary: 'Changes a menu item',
+    body: MenuItemDraft.partial(),
+    response: MenuItem,
+  },
+  deleteMenuItem: {
+    ...item,
+    method: 'DELETE',
+    path: '/merchants/:id/items/:itemId',
+    summary: 'Takes an item off the menu; past orders keep their copy',
+  },
+  setMenuItemPhoto: {
+    ...item,
+    method: 'PUT',
+    path: '/merchants/:id/items/:itemId/photo',
+    summary: "Replaces an item's photo",
+    upload: true,
+    response: MenuItem,
+  },
+  removeMenuItemPhoto: {
+    ...item,
+    method: 'DELETE',
+    path: '/merchants/:id/items/:itemId/photo',
+    summary: "Removes an item's photo",
+    response: MenuItem,
+  },
+});

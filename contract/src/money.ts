@@ -1,0 +1,96 @@
+/** Money is an integer of minor units everywhere. This file alone reads and writes it as text. */
+import { withAsciiDigits } from './digits.ts';
+
+export interface Currency {
+  /** ISO 4217, such as `USD`. */
+  code: string;
+  symbol: string;
+  minorDigits: number;
+}
+
+export type ParsedAmount = { ok: true; amountMinor: number } | { ok: false; message: string };
+
+export const unitsToMinor = (units: number, currency: Currency): number =>
+  units * 10 ** currency.minorDigits;
+
+/** `1234.50`: no symbol and no grouping, for a text field or a spreadsheet. */
+export function formatAmount(amountMinor: number, { minorDigits }: Currency): string {
+  const digits = String(Math.abs(amountMinor)).padStart(minorDigits + 1, '0');
+  const point = digits.length - minorDigits;
+  const fraction = minorDigits > 0 ? `.${digits.slice(point)}` : '';
+  return `${amountMinor < 0 ? '-' : ''}${digits.slice(0, point)}${fraction}`;
+}
+
+/** `$1,234.50`, `−$9.00` or, when `signed`, `+$9.00`. */
+export function formatMoney(amountMinor: number, currency: Currency, { signed = false } = {}) {
+  const grouped = formatAmount(Math.abs(amountMinor), currency).replace(/^\d+/, whole =>
+    whole.replace(/\B(?=(\d{3})+$)/g, ','),
+  );
+  const plus = signed && amountMinor > 0 ? '+' : '';
+  const gap = /[A-Za-z]$/.test(currency.symbol) ? '\u00a0' : '';
+  return `${amountMinor < 0 ? '−' : plus}${currency.symbol}${gap}${grouped}`;
+}
+
+const MAX_DIGITS = 15;
+
+function bareNumber(typed: string, currency: Currency): string {
+  return withAsciiDigits(typed)
+    .toUpperCase()
+    .replace(currency.code, ' ')
+    .replace(currency.symbol.toUpperCase(), ' ')
+    .replace(/[٫．]/g, '.')
+    .replace(/[\s'’٬]+/g, ' ')
+    .trim();
+}
+
+const refuse = (message: string): ParsedAmount => ({ ok: false, message });
+
+/** Reads an amount as people type it. Where two readings are possible it refuses and says why. */
+export function parseMoney(typed: string, currency: Currency): ParsedAmount {
+  const { minorDigits } = currency;
+  const text = bareNumber(typed, currency);
+  if (text === '') {
+    return refuse('Enter an amount.');
+  }
+  if (/^[-−–]/.test(text)) {
+    return refuse('The amount cannot be negative.');
+  }
+  // With three minor digits, `1.234` is how we print money ourselves.
+  const doubtful = minorDigits === 3 ? /^[1-9]\d{0,2},\d{3}$/ : /^[1-9]\d{0,2}[.,]\d{3}$/;
+  if (minorDigits > 0 && doubtful.test(text)) {
+    return refuse(
+      `“${text}” could mean thousands or decimals. Leave out thousands separators, and use a point with at most ${minorDigits} decimal places.`,
+    );
+  }
+  const parts =
+    /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/.exec(text) ??
+    /^(\d*)()(?:[.,](\d*))?$/.exec(text);
+  if (!parts || !/\d/.test(text)) {
+    const example = formatAmount(unitsToMinor(20, currency), currency);
+    return refuse(`Use only digits and one decimal mark, like ${example}.`);
+  }
+  const [, whole = '', , fraction = ''] = parts;
+  if (fraction.length > minorDigits) {
+    return refuse(
+      minorDigits === 0
+        ? `${currency.code} has no decimal places.`
+        : `Use at most ${minorDigits} decimal places.`,
+    );
+  }
+  const digits = whole.replace(/\D/g, '') + fraction.padEnd(minorDigits, '0');
+  return digits.length > MAX_DIGITS
+    ? refuse('That amount is too large.')
+    : { ok: true, amountMinor: Number(digits) };
+}
+
+export interface AmountRange {
+  minMinor: number;
+  maxMinor: number;
+}
+
+/** Why an amount is outside its range, or null if it is inside. */
+export function rangeFault(amountMinor: number, range: AmountRange, currency: Currency) {
+  return amountMinor >= range.minMinor && amountMinor <= range.maxMinor
+    ? null
+    : `Enter an amount from ${formatMoney(range.minMinor, currency)} to ${formatMoney(range.maxMinor, currency)}.`;
+}

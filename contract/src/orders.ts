@@ -1,0 +1,176 @@
+import { z } from 'zod';
+import {
+  ById,
+  Id,
+  IdInput,
+  KeyedPageQuery,
+  line,
+  Minor,
+  NoFields,
+  pageOf,
+  prose,
+  SixDigits,
+  Timestamp,
+} from './fields.ts';
+import { OrderStatus } from './order-moves.ts';
+import { defineRoutes } from './route.ts';
+
+export const MAX_QUANTITY = 20;
+export const MAX_ORDER_LINES = 50;
+export const NOTE_MAX_LENGTH = 200;
+export const REASON_MAX_LENGTH = 200;
+export const PROBLEM_MAX_LENGTH = 500;
+export const ANSWER_WITHIN_MINUTES = 10;
+export const EXPIRIES_TO_CLOSE = 3;
+
+export const OrderLine = z.object({
+  id: Id,
+  orderId: Id,
+  menuItemId: Id,
+  nameSnapshot: z.string(),
+  unitPriceMinor: Minor,
+  quantity: z.int(),
+});
+export type OrderLine = z.output<typeof OrderLine>;
+
+export const totalOf = (lines: readonly Pick<OrderLine, 'unitPriceMinor' | 'quantity'>[]): number =>
+  lines.reduce((sum, { unitPriceMinor, quantity }) => sum + unitPriceMinor * quantity, 0);
+
+export const Order = z.object({
+  id: Id,
+  /** Short enough to call out, such as `B42`. */
+  number: z.string(),
+  consumerId: Id,
+  consumerName: z.string(),
+  merchantId: Id,
+  merchantName: z.string(),
+  pickupAddress: z.string(),
+  status: OrderStatus,
+  totalMinor: Minor,
+  /** How much of the total went back to the consumer. */
+  refundedMinor: Minor,
+  note: z.string().nullable(),
+  /** Only in answers to the consumer. */
+  pickupCode: z.string().optional(),
+  /** Wrong codes that may still be entered before the lock. */
+  attemptsLeft: z.int(),
+  lockedUntil: Timestamp.nullable(),
+  /** When the order expires if it is still `placed`. */
+  expiresAt: Timestamp,
+  /** The merchant's estimate. */
+  readyBy: Timestamp.nullable(),
+  /** Why it was rejected. */
+  reason: z.string().nullable(),
+  /** Whether the caller has reported a problem with it. */
+  problemReported: z.boolean(),
+  lines: z.array(OrderLine),
+  events: z.array(z.object({ status: OrderStatus, at: Timestamp })),
+  placedAt: Timestamp,
+  updatedAt: Timestamp,
+});
+export type Order = z.output<typeof Order>;
+
+const QUANTITY_RULE = `Order 1 to ${MAX_QUANTITY} of each item.`;
+const WantedLine = z.object({
+  menuItemId: IdInput,
+  quantity: z.int(QUANTITY_RULE).min(1, QUANTITY_RULE).max(MAX_QUANTITY, QUANTITY_RULE),
+});
+type WantedLine = z.output<typeof WantedLine>;
+
+function mergeLines(lines: WantedLine[]): WantedLine[] {
+  const quantities = new Map<string, number>();
+  for (const { menuItemId, quantity } of lines) {
+    quantities.set(menuItemId, (quantities.get(menuItemId) ?? 0) + quantity);
+  }
+  return Array.from(quantities, ([menuItemId, quantity]) => ({ menuItemId, quantity }));
+}
+
+export const OrderRequest = z.object({
+  merchantId: IdInput,
+  lines: z
+    .array(WantedLine)
+    .min(1, 'Add at least one item.')
+    .overwrite(mergeLines)
+    .max(MAX_ORDER_LINES, `An order holds at most ${MAX_ORDER_LINES} different items.`)
+    .refine(lines => lines.every(({ quantity }) => quantity <= MAX_QUANTITY), QUANTITY_RULE),
+  note: prose(NOTE_MAX_LENGTH).nullish(),
+  /** The total that the person saw. If today's differs, nothing is charged. */
+  expectedTotalMinor: Minor.min(0).optional(),
+});
+export type OrderRequest = z.output<typeof OrderRequest>;
+
+const move = { method: 'POST', params: ById, response: Order } as const;
+
+export const orderRoutes = defineRoutes({
+  placeOrder: {
+    method: 'POST',
+    path: '/orders',
+    summary: 'Pays for an order from the wallet and holds the money',
+    access: 'consumer',
+    keyed: true,
+    creates: true,
+    body: OrderRequest,
+    response: Order,
+  },
+  listOrders: {
+    method: 'GET',
+    path: '/orders',
+    summary: "The caller's orders, newest first",
+    access: 'member',
+    query: KeyedPageQuery.extend({ stage: z.enum(['unfinished', 'finished']).optional() }),
+    response: pageOf(Order),
+  },
+  getOrder: {
+    method: 'GET',
+    path: '/orders/:id',
+    summary: "One of the caller's orders",
+    access: 'member',
+    params: ById,
+    response: Order,
+  },
+  cancelOrder: {
+    ...move,
+    path: '/orders/:id/cancel',
+    summary: 'Cancels an unanswered order and refunds it',
+    access: 'consumer',
+    body: NoFields,
+  },
+  acceptOrder: {
+    ...move,
+    path: '/orders/:id/accept',
+    summary: 'Accepts an order, with an optional estimate',
+    access: 'merchant',
+    body: z.object({ readyInMinutes: z.int().min(1).max(240).optional() }),
+  },
+  rejectOrder: {
+    ...move,
+    path: '/orders/:id/reject',
+    summary: 'Rejects an order and refunds it, optionally marking its items sold out',
+    access: 'merchant',
+    body: z.object({
+      reason: line(0, REASON_MAX_LENGTH).optional(),
+      soldOutItemIds: z.array(IdInput).max(MAX_ORDER_LINES).optional(),
+    }),
+  },
+  readyOrder: {
+    ...move,
+    path: '/orders/:id/ready',
+    summary: 'Marks an order ready for pickup',
+    access: 'merchant',
+    body: NoFields,
+  },
+  collectOrder: {
+    ...move,
+    path: '/orders/:id/collect',
+    summary: "Hands an order over against the consumer's code and pays the merchant",
+    access: 'merchant',
+    body: z.object({ code: SixDigits }),
+  },
+  reportProblem: {
+    ...move,
+    path: '/orders/:id/problem',
+    summary: 'Opens an operator case about an accepted order',
+    access: 'member',
+    body: z.object({ text: prose(PROBLEM_MAX_LENGTH, 1) }),
+  },
+});

@@ -1,0 +1,20 @@
+import { accountRoutes } from './accounts.ts';
+import { feeRoutes } from './fees.ts';
+import { merchantRoutes } from './merchants.ts';
+import { orderRoutes } from './orders.ts';
+import { payoutRoutes } from './payouts.ts';
+import { searchRoutes } from './search.ts';
+import { systemRoutes } from './system.ts';
+import { walletRoutes } from './wallet.ts';
+
+/** The whole JSON API, by operation name. */
+export const routes = {
+  ...systemRoutes,
+  ...accountRoutes,
+  ...searchRoutes,
+  ...merchantRoutes,
+  ...walletRoutes,
+  ...orderRoutes,
+  ...feeRoutes,
+  ...payoutRoutes,
+};

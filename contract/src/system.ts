@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { IdInput, Minor, Timestamp } from './fields.ts';
+import type { Currency } from './money.ts';
+import { defineRoutes } from './route.ts';
+
+export const Config = z.object({
+  mode: z.enum(['sandbox', 'live']),
+  currency: z.string(),
+  currencySymbol: z.string(),
+  minorDigits: z.int(),
+  dailyFeeMinor: Minor,
+  tradeInArrears: z.boolean(),
+  /** Where the demo vendors trade, if this server has them. */
+  demoPlace: z.object({ name: z.string(), lat: z.number(), lng: z.number() }).nullable(),
+  now: Timestamp,
+});
+export type Config = z.output<typeof Config>;
+
+export const currencyOf = (config: Config): Currency => ({
+  code: config.currency,
+  symbol: config.currencySymbol,
+  minorDigits: config.minorDigits,
+});
+
+export const MAX_CLOCK_STEP_SECONDS = 800 * 86_400;
+
+export const systemRoutes = defineRoutes({
+  getHealth: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Answers 200 once the server can serve',
+    access: 'public',
+    response: z.object({ status: z.literal('ok') }),
+  },
+  getConfig: {
+    method: 'GET',
+    path: '/config',
+    summary: 'Mode, currency, daily fee and the time',
+    access: 'public',
+    response: Config,
+  },
+  moveClock: {
+    method: 'POST',
+    path: '/sandbox/clock',
+    summary: 'Sandbox only: moves the clock forward and runs every job that is due',
+    access: 'public',
+    body: z
+      .object({
+        advanceSeconds: z.number().min(0).max(MAX_CLOCK_STEP_SECONDS).optional(),
+        now: z.iso.datetime({ offset: true }).optional(),
+      })
+      .refine(
+        body => (body.advanceSeconds === undefined) !== (body.now === undefined),
+        'Send either advanceSeconds or now.',
+      ),
+    response: z.object({ now: Timestamp }),
+  },
+  holdGateway: {
+    method: 'POST',
+    path: '/sandbox/gateway',
+    summary: 'Sandbox only: keeps new top-ups pending, or releases them',
+    access: 'public',
+    body: z.object({ hold: z.boolean() }),
+    response: z.object({ hold: z.boolean() }),
+  },
+  linkTestPayoutAccount: {
+    method: 'POST',
+    path: '/sandbox/payout-account',
+    summary: 'Sandbox only: links a test payout account',
+    access: 'public',
+    body: z.object({ merchantId: IdInput }),
+    response: z.object({ payoutAccountId: z.string() }),
+  },
+});
