@@ -5,6 +5,5 @@ export const deviceStore = {
   getItem: (key: string) => AsyncStorage.getItem(key),
   setItem: (key: string, value: string) => AsyncStorage.setItem(key, value),
   removeItem: (key: string) => AsyncStorage.removeItem(key),
-  // The library's own clear() rejects on iOS when nothing has been stored yet.
-  clear: async () => AsyncStorage.multiRemove(await AsyncStorage.getAllKeys()),
+  clear: () => AsyncStorage.clear(),
 };

@@ -1,0 +1,28 @@
+// These packages ship ES modules, JSX or Flow.
+const UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@?expo',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src'],
+  resolver: '<rootDir>/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest/setup.js'],
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+  moduleNameMapper: {
+    '\\.svg$': '<rootDir>/jest/svg.js',
+    '\\.wav$': '<rootDir>/jest/asset.js',
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+  },
+  clearMocks: true,
+  // A file's first render compiles much of React Native, which is slow on a cold cache.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,66 @@
+/**
+ * Stand-ins for native code, from the library itself where it ships one. The phone that they make
+ * is online, has no camera and refuses its position. A test changes what it needs.
+ */
+/* global jest */
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('react-native-keychain', () => {
+  const entries = new Map();
+  return {
+    ...jest.requireActual('../../node_modules/react-native-keychain/src/enums'),
+    getGenericPassword: jest.fn(async ({ service }) => entries.get(service) ?? false),
+    setGenericPassword: jest.fn(async (username, password, { service, storage }) => {
+      entries.set(service, { username, password, service, storage });
+      return { service, storage };
+    }),
+    resetGenericPassword: jest.fn(async ({ service }) => entries.delete(service)),
+  };
+});
+
+jest.mock('@react-native-community/geolocation', () => ({
+  getCurrentPosition: jest.fn((_found, refused) => refused({ code: 1, PERMISSION_DENIED: 1 })),
+}));
+jest.mock('react-native-image-picker', () => ({
+  launchImageLibrary: jest.fn(async () => ({ didCancel: true })),
+}));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+jest.mock('react-native-vision-camera', () => ({
+  Camera: 'Camera',
+  getDefaultCameraDevice: jest.fn(async () => undefined),
+  VisionCamera: { cameraPermissionStatus: 'authorized', requestCameraPermission: jest.fn() },
+}));
+jest.mock('react-native-vision-camera-barcode-scanner', () => ({
+  useBarcodeScannerOutput: options => options,
+}));
+
+jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(() => ({
+    play: jest.fn(),
+    pause: jest.fn(),
+    seekTo: jest.fn(async () => {}),
+    remove: jest.fn(),
+    release: jest.fn(),
+  })),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
