@@ -1,0 +1,88 @@
+import {
+  createStackNavigator,
+  TransitionPresets,
+  type StackNavigationOptions,
+} from '@react-navigation/stack';
+import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useMe } from '../shared/queries/me';
+import { useAppSelector } from '../shared/redux/store';
+import { layout } from '../view/assets/styles';
+import { CartScreen } from '../view/screens/Cart';
+import { DeleteAccountScreen } from '../view/screens/DeleteAccount';
+import { FeedbackScreen } from '../view/screens/Feedback';
+import { FeeIntroScreen } from '../view/screens/FeeIntro';
+import { MenuItemFormScreen } from '../view/screens/MenuItemForm';
+import { MerchantPageScreen } from '../view/screens/MerchantPage';
+import { MerchantProfileScreen } from '../view/screens/MerchantProfile';
+import { MerchantSetupScreen } from '../view/screens/MerchantSetup';
+import { OrderTrackingScreen } from '../view/screens/OrderTracking';
+import { RoleChoiceScreen } from '../view/screens/RoleChoice';
+import { ScanCodeScreen } from '../view/screens/ScanCode';
+import { TownPromptScreen } from '../view/screens/TownPrompt';
+import { WebPageScreen } from '../view/screens/WebPage';
+import { WelcomeScreen } from '../view/screens/Welcome';
+import { ConsumerTabs, MerchantTabs } from './Tabs';
+import type { StackParams } from './types';
+
+const Stack = createStackNavigator<StackParams>();
+
+function useScreenOptions(): StackNavigationOptions {
+  return {
+    ...TransitionPresets.SlideFromRightIOS,
+    animation: useReducedMotion() ? 'none' : 'slide_from_right',
+    headerShown: false,
+    // Without this a browser grows the card to fit its content, and nothing scrolls.
+    cardStyle: layout.fill,
+  };
+}
+
+export function RootStack() {
+  const stage = useAppSelector(state => state.session.stage);
+  const screenOptions = useScreenOptions();
+  if (stage === 'member') return <MemberStack />;
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      {stage === 'choosingRole' ? (
+        <Stack.Screen name="RoleChoice" component={RoleChoiceScreen} />
+      ) : (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}
+
+function MemberStack() {
+  const { role, merchantId } = useMe();
+  const needsSetup = role === 'merchant' && !merchantId;
+  const [beganWithSetup] = useState(needsSetup);
+  // When set-up ends its screen leaves the stack, which falls back on this route.
+  const initialRouteName = beganWithSetup && !needsSetup ? 'FeeIntro' : undefined;
+
+  return (
+    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={useScreenOptions()}>
+      {role === 'consumer' && (
+        <>
+          <Stack.Screen name="ConsumerTabs" component={ConsumerTabs} />
+          <Stack.Screen name="MerchantPage" component={MerchantPageScreen} />
+          <Stack.Screen name="Cart" component={CartScreen} />
+          <Stack.Screen name="TownPrompt" component={TownPromptScreen} />
+        </>
+      )}
+      {needsSetup && <Stack.Screen name="MerchantSetup" component={MerchantSetupScreen} />}
+      {merchantId !== null && (
+        <>
+          <Stack.Screen name="MerchantTabs" component={MerchantTabs} />
+          <Stack.Screen name="FeeIntro" component={FeeIntroScreen} />
+          <Stack.Screen name="MerchantProfile" component={MerchantProfileScreen} />
+          <Stack.Screen name="MenuItemForm" component={MenuItemFormScreen} />
+          <Stack.Screen name="ScanCode" component={ScanCodeScreen} />
+        </>
+      )}
+      <Stack.Screen name="OrderTracking" component={OrderTrackingScreen} />
+      <Stack.Screen name="WebPage" component={WebPageScreen} />
+      <Stack.Screen name="Feedback" component={FeedbackScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,40 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { DashboardScreen } from '../view/screens/Dashboard';
+import { DiscoverScreen } from '../view/screens/Discover';
+import { EarningsScreen } from '../view/screens/Earnings';
+import { MenuScreen } from '../view/screens/Menu';
+import { OrdersScreen } from '../view/screens/Orders';
+import { SettingsScreen } from '../view/screens/Settings';
+import { WalletScreen } from '../view/screens/Wallet';
+import { TabDock } from './TabDock';
+import type { ConsumerTabParams, MerchantTabParams } from './types';
+
+const Consumer = createBottomTabNavigator<ConsumerTabParams>();
+const Merchant = createBottomTabNavigator<MerchantTabParams>();
+
+const docked = {
+  tabBar: (props: BottomTabBarProps) => <TabDock {...props} />,
+  screenOptions: { headerShown: false },
+};
+
+export function ConsumerTabs() {
+  return (
+    <Consumer.Navigator {...docked}>
+      <Consumer.Screen name="Discover" component={DiscoverScreen} />
+      <Consumer.Screen name="Orders" component={OrdersScreen} />
+      <Consumer.Screen name="Wallet" component={WalletScreen} />
+      <Consumer.Screen name="Settings" component={SettingsScreen} />
+    </Consumer.Navigator>
+  );
+}
+
+export function MerchantTabs() {
+  return (
+    <Merchant.Navigator {...docked}>
+      <Merchant.Screen name="Dashboard" component={DashboardScreen} />
+      <Merchant.Screen name="Menu" component={MenuScreen} />
+      <Merchant.Screen name="Earnings" component={EarningsScreen} />
+      <Merchant.Screen name="Settings" component={SettingsScreen} />
+    </Merchant.Navigator>
+  );
+}

@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type ConsumerTabParams = Record<'Discover' | 'Orders' | 'Wallet' | 'Settings', undefined>;
+
+export type MerchantTabParams = Record<'Dashboard' | 'Menu' | 'Earnings' | 'Settings', undefined>;
+
+export type StackParams = {
+  Welcome: undefined;
+  RoleChoice: undefined;
+
+  ConsumerTabs: NavigatorScreenParams<ConsumerTabParams> | undefined;
+  MerchantPage: { merchantId: string };
+  Cart: undefined;
+  OrderTracking: { orderId: string };
+  TownPrompt: undefined;
+
+  MerchantSetup: undefined;
+  FeeIntro: undefined;
+  MerchantTabs: NavigatorScreenParams<MerchantTabParams> | undefined;
+  MerchantProfile: undefined;
+  MenuItemForm: { itemId?: string } | undefined;
+  ScanCode: { orderId?: string } | undefined;
+
+  WebPage: { url: string; title: string };
+  Feedback: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type --
+   This is how the library is told the types of `useNavigation`. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,35 @@
+import { onlineManager, QueryClient } from '@tanstack/react-query';
+import type { HintTopic, Page } from '@vendor-wallet/contract';
+
+export const CACHE_LIFE_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** The one query that is the same for everybody. */
+export const CONFIG_KEY = 'config';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      gcTime: CACHE_LIFE_MS,
+      // A read that lost the server waits for it to return. Any other failure shows at once.
+      retry: () => !onlineManager.isOnline(),
+      retryDelay: 0,
+    },
+    // A change fails while offline. Queued, it would happen later, when nobody expects it.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Refetches every query whose key starts with one of these topics. */
+export const refreshTopics = (...topics: HintTopic[]) =>
+  Promise.all(topics.map(topic => queryClient.invalidateQueries({ queryKey: [topic] })));
+
+export function forgetPrivateQueries() {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== CONFIG_KEY });
+  queryClient.getMutationCache().clear();
+}
+
+/** Spread into `useInfiniteQuery` for any list route, and send `pageParam` as `page`. */
+export const byPage = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: ({ next }: Pick<Page<unknown>, 'next'>) => next,
+};

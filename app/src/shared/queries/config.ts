@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import { currencyOf, formatMoney, parseMoney, routes, type Config } from '@vendor-wallet/contract';
+import { createContext, useContext, useMemo } from 'react';
+import { api } from '../services/api';
+import { CONFIG_KEY } from './client';
+
+export const useConfigQuery = () =>
+  useQuery({ queryKey: [CONFIG_KEY], queryFn: () => api(routes.getConfig) });
+
+/** Fetched once at the root, so that a price in a long list costs no subscription of its own. */
+export const ServerConfig = createContext<Config | undefined>(undefined);
+
+export const useIsSandbox = () => useContext(ServerConfig)?.mode === 'sandbox';
+
+/** For a member's screens, which open only once the config is known. */
+export function useConfig(): Config {
+  const config = useContext(ServerConfig);
+  if (!config) throw new Error('useConfig was called outside a member’s screens.');
+  return config;
+}
+
+export function useMoney() {
+  const config = useConfig();
+  return useMemo(() => {
+    const currency = currencyOf(config);
+    return {
+      currency,
+      format: (amountMinor: number, options?: { signed?: boolean }) =>
+        formatMoney(amountMinor, currency, options),
+      parse: (typed: string) => parseMoney(typed, currency),
+    };
+  }, [config]);
+}

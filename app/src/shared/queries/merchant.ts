@@ -1,0 +1,25 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { routes } from '@vendor-wallet/contract';
+import { api } from '../services/api';
+import { useMe } from './me';
+
+const withMenu = (topic: 'merchant' | 'stall') => (id: string) =>
+  queryOptions({
+    queryKey: [topic, 'withMenu', id],
+    queryFn: ({ signal }) => api(routes.getMerchant, { params: { id }, signal }),
+  });
+
+/** Any merchant, as a consumer sees it. */
+export const merchantQuery = withMenu('merchant');
+export const useMerchant = (id: string) => useQuery(merchantQuery(id));
+
+/** For a merchant's screens after set-up. */
+export function useStallId(): string {
+  const { merchantId } = useMe();
+  if (!merchantId) throw new Error('useStallId was called for someone with no business.');
+  return merchantId;
+}
+
+/** The signed-in merchant's own business, which live hints keep fresh. */
+export const stallQuery = withMenu('stall');
+export const useStall = () => useQuery(stallQuery(useStallId()));

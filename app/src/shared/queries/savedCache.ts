@@ -1,0 +1,48 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+import { HINT_TOPICS } from '@vendor-wallet/contract';
+import { version } from '../../../package.json';
+import { deviceStore } from '../services/device/deviceStore';
+import { CACHE_LIFE_MS, CONFIG_KEY } from './client';
+
+/** Android cannot read back a stored value over 2 MB, and a character takes up to three bytes. */
+const BUDGET_CHARACTERS = 650_000;
+
+const ESSENTIAL: unknown[] = [CONFIG_KEY, ...HINT_TOPICS];
+
+/** Saves what fits: one's own orders and money before what was only browsed, newest first. */
+function serialize(client: PersistedClient) {
+  const rank = (key: readonly unknown[]) => Number(ESSENTIAL.includes(key[0]));
+  let room = BUDGET_CHARACTERS;
+  const queries = [...client.clientState.queries]
+    .sort(
+      (a, b) =>
+        rank(b.queryKey) - rank(a.queryKey) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    )
+    .filter(query => {
+      const { length } = JSON.stringify(query);
+      if (length > room) return false;
+      room -= length;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+/** Keeps answers for reading offline. A query opts out with `meta: { saved: false }`. */
+export const savedCache: PersistQueryClientProviderProps['persistOptions'] = {
+  persister: createAsyncStoragePersister({
+    storage: deviceStore,
+    key: 'queries',
+    throttleTime: 500,
+    serialize,
+  }),
+  maxAge: CACHE_LIFE_MS,
+  buster: version,
+  dehydrateOptions: {
+    // By default a failed refetch would drop the last good answer.
+    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.saved !== false,
+  },
+};

@@ -1,0 +1,35 @@
+import { combineReducers, configureStore, type UnknownAction } from '@reduxjs/toolkit';
+import { useDispatch, useSelector } from 'react-redux';
+import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
+import { deviceStore } from '../services/device/deviceStore';
+import { clockSlice } from './clock';
+import { sessionSlice, signedOut } from './session';
+
+/** Each of these survives a restart. Signing out empties all but the clock. */
+const remembered = {
+  clock: clockSlice.reducer,
+  session: sessionSlice.reducer,
+};
+
+const slices = combineReducers({
+  ...remembered,
+  restored: (done: boolean | undefined, { type }: UnknownAction) =>
+    done || type === REMEMBER_REHYDRATED,
+});
+
+export type RootState = ReturnType<typeof slices>;
+
+function reducer(state: RootState | undefined, action: UnknownAction): RootState {
+  return slices(signedOut.match(action) ? { clock: state?.clock, restored: true } : state, action);
+}
+
+export const store = configureStore({
+  reducer: rememberReducer(reducer),
+  enhancers: defaults =>
+    defaults().concat(
+      rememberEnhancer(deviceStore, Object.keys(remembered), { persistThrottle: 0 }),
+    ),
+});
+
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppDispatch = useDispatch.withTypes<typeof store.dispatch>();

@@ -1,0 +1,25 @@
+import type { Problem, RefusalCode } from '@vendor-wallet/contract';
+
+/** The server said no, and changed nothing. */
+export class Refusal extends Error {
+  readonly problem: Problem;
+
+  constructor(problem: Problem) {
+    super(problem.detail);
+    this.problem = problem;
+  }
+}
+
+/** No usable answer came, so the request may or may not have taken effect. */
+export class UnknownOutcome extends Error {}
+
+export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Refusal {
+  return error instanceof Refusal && (codes.length === 0 || codes.includes(error.problem.code));
+}
+
+/** A sentence fit to show, whatever was thrown. */
+export function messageOf(error: unknown): string {
+  return error instanceof Refusal || error instanceof UnknownOutcome
+    ? error.message
+    : 'Something went wrong. Try again.';
+}

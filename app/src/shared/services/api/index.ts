@@ -1,0 +1,36 @@
+import type { Route, RouteInput, RouteOutput } from '@vendor-wallet/contract';
+import { isRefusal } from './errors';
+import { exchange, type RequestParts } from './exchange';
+import { currentSessionToken, renewSessionToken } from './sessionToken';
+
+export { isRefusal, messageOf } from './errors';
+
+type Input<R extends Route> = RouteInput<R> &
+  (R extends { upload: true } ? { photo: Blob } : unknown) & { signal?: AbortSignal };
+
+type Arguments<R extends Route> =
+  Record<string, never> extends Input<R> ? [input?: Input<R>] : [input: Input<R>];
+
+/**
+ * Calls a route of the contract: `api(routes.getMerchant, { params: { id } })`.
+ * Rejects with a `Refusal` or an `UnknownOutcome`.
+ */
+export function api<R extends Route>(route: R, ...[input]: Arguments<R>): Promise<RouteOutput<R>> {
+  return callRoute(route, (input ?? {}) as RequestParts);
+}
+
+/** `api` for code that is generic over its route, where the input's type cannot be worked out. */
+export async function callRoute<R extends Route>(
+  route: R,
+  parts: RequestParts,
+): Promise<RouteOutput<R>> {
+  if (route.access === 'public') return exchange(route, parts);
+  const sessionToken = currentSessionToken();
+  try {
+    return await exchange(route, parts, sessionToken);
+  } catch (error) {
+    const renewed = isRefusal(error, 'unauthorized') && (await renewSessionToken(sessionToken));
+    if (!renewed) throw error;
+    return exchange(route, parts, renewed);
+  }
+}

@@ -1,0 +1,40 @@
+/** What this device holds of a sign-in: its tokens, its user and all that was cached under it. */
+import type { Tokens, User } from '@vendor-wallet/contract';
+import { forgetPrivateQueries } from '../queries/client';
+import { signedIn, signedOut, userChanged } from '../redux/session';
+import { store } from '../redux/store';
+import { deviceStore } from './device/deviceStore';
+import { tokenVault } from './device/tokenVault';
+
+let held: Tokens | null = null;
+
+export const heldTokens = () => held;
+
+export async function keepTokens(tokens: Tokens) {
+  held = tokens;
+  await tokenVault.write(tokens);
+}
+
+export async function beginSignIn({ user, ...tokens }: Tokens & { user: User | null }) {
+  await keepTokens(tokens);
+  // An answer to the last person's request may have been cached after they left.
+  forgetPrivateQueries();
+  store.dispatch(signedIn());
+  store.dispatch(userChanged(user));
+}
+
+/** At start the vault decides whether someone is signed in, whatever the saved state says. */
+export async function resumeSignIn() {
+  held = await tokenVault.read();
+  const remembered = store.getState().session.stage !== 'signedOut';
+  if (held && !remembered) store.dispatch(signedIn());
+  if (!held && remembered) await forgetSignIn();
+}
+
+/** Signs out on this device alone, for when the server has ended the sign-in already. */
+export async function forgetSignIn() {
+  held = null;
+  store.dispatch(signedOut());
+  forgetPrivateQueries();
+  await Promise.all([tokenVault.clear(), deviceStore.clear()]);
+}

@@ -1,0 +1,36 @@
+import type { ComponentType } from 'react';
+import { View } from 'react-native';
+import type { SvgProps } from 'react-native-svg';
+import { layout, useColors, type ColorName, type Tone } from '../assets/styles';
+
+/** What `import WalletIcon from 'lucide-static/icons/wallet.svg'` gives. */
+export type Glyph = ComponentType<SvgProps>;
+
+interface Props {
+  icon: Glyph;
+  size?: number;
+}
+
+/** Decoration only: the text or control beside it carries the meaning. */
+export function Icon({ icon: Drawing, size = 20, color = 'text' }: Props & { color?: ColorName }) {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Drawing width={size} height={size} color={colors[color]} />
+    </View>
+  );
+}
+
+export function IconDisc({ icon, size = 40, tone = 'brand' }: Props & { tone?: Tone }) {
+  const backgroundColor = useColors()[`${tone}Tint`];
+  return (
+    <View
+      style={[
+        layout.center,
+        { width: size, height: size, borderRadius: size / 2, backgroundColor },
+      ]}
+    >
+      <Icon icon={icon} size={Math.round(size * 0.45)} color={tone} />
+    </View>
+  );
+}

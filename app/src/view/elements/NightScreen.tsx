@@ -1,0 +1,79 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { layout, palettes, radius, space } from '../assets/styles';
+import { NightGround } from './NightGround';
+import { FIELD_CLEARANCE_DP } from './Screen';
+import { Text } from './Text';
+import { TopBar } from './TopBar';
+
+interface Progress {
+  step: number;
+  of: number;
+}
+
+interface Props extends PropsWithChildren {
+  /** The picture above the title, such as an `IconDisc` of size 80. */
+  emblem?: ReactNode;
+  title: string;
+  message: string;
+  progress?: Progress;
+  /** Buttons, at the bottom of the page. */
+  footer?: ReactNode;
+}
+
+/** The page for one question or greeting. It is dark in both schemes, as is all that it holds. */
+export function NightScreen({ emblem, title, message, progress, footer, children }: Props) {
+  return (
+    <NightGround>
+      <TopBar>{progress && <ProgressDots {...progress} />}</TopBar>
+      <KeyboardAwareScrollView
+        bottomOffset={FIELD_CLEARANCE_DP}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={layout.grow}
+      >
+        <View style={styles.column}>
+          <View style={styles.body}>
+            {!!emblem && <View style={layout.center}>{emblem}</View>}
+            <View style={styles.group}>
+              <Text role="heading" variant="display" align="center">
+                {title}
+              </Text>
+              <Text color="muted" align="center">
+                {message}
+              </Text>
+            </View>
+            {children}
+          </View>
+          <View style={styles.group}>{footer}</View>
+        </View>
+      </KeyboardAwareScrollView>
+    </NightGround>
+  );
+}
+
+function ProgressDots({ step, of }: Progress) {
+  return (
+    <View accessible role="img" aria-label={`Step ${step} of ${of}`} style={layout.wrap}>
+      {Array.from({ length: of }, (_, index) => (
+        <View key={index} style={[styles.step, index + 1 === step && styles.currentStep]} />
+      ))}
+    </View>
+  );
+}
+
+const night = palettes.dark;
+
+const styles = StyleSheet.create({
+  column: {
+    ...layout.column,
+    flexGrow: 1,
+    maxWidth: 460,
+    paddingHorizontal: space.xxl,
+    paddingBottom: space.xl,
+  },
+  body: { flexGrow: 1, justifyContent: 'center', gap: space.xxl, paddingBottom: space.xxl },
+  group: { gap: space.sm },
+  step: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: night.border },
+  currentStep: { width: 22, backgroundColor: night.accent },
+});

@@ -1,0 +1,34 @@
+import NoSignalIcon from 'lucide-static/icons/wifi-off.svg';
+import { View } from 'react-native';
+import { useOnline } from '../../shared/services/connectivity';
+import { layout, radius, space, themedStyles } from '../assets/styles';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function OfflineBanner() {
+  const styles = useStyles();
+  if (useOnline()) return null;
+  return (
+    <View role="status" aria-live="polite" style={styles.banner}>
+      <Icon icon={NoSignalIcon} size={16} color="warning" />
+      <Text variant="action" color="warning">
+        Offline
+      </Text>
+      <Text variant="caption" color="warning" align="right" style={layout.fill}>
+        Trying to reconnect…
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  banner: {
+    ...layout.wrap,
+    marginHorizontal: space.lg,
+    marginBottom: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.warningTint,
+  },
+}));

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { layout, radius, size, space, themedStyles } from '../assets/styles';
+import { BareInput, type BareInputProps } from './BareInput';
+import { FieldError } from './FieldError';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+
+export interface TextFieldProps extends Omit<BareInputProps, 'style'> {
+  label: string;
+  /** Help under the field. An error takes its place. */
+  hint?: string;
+  error?: string;
+  icon?: Glyph;
+  /** Fixed text before the value, such as a currency sign. */
+  prefix?: string;
+  /** Shows "12/200". Unlike `maxLength`, it never cuts a paste short. */
+  countTo?: number;
+}
+
+export function TextField({ label, hint, error, icon, prefix, countTo, ...input }: TextFieldProps) {
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  const length = input.value?.length ?? 0;
+  return (
+    <View style={styles.field}>
+      <View style={layout.row}>
+        <Text variant="overline" color="muted" style={layout.fill}>
+          {label}
+        </Text>
+        {countTo !== undefined && (
+          <Text variant="caption" color={length > countTo ? 'danger' : 'muted'}>
+            {length}/{countTo}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.frame, focused && styles.focused, !!error && styles.invalid]}>
+        {icon && <Icon icon={icon} color="muted" />}
+        {!!prefix && (
+          <Text variant="strong" color="muted">
+            {prefix}
+          </Text>
+        )}
+        <BareInput
+          aria-label={label}
+          aria-invalid={!!error}
+          accessibilityHint={error ?? hint}
+          {...input}
+          onFocus={event => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline]}
+        />
+      </View>
+      <FieldError message={error} />
+      {!error && !!hint && (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  field: { gap: space.sm },
+  frame: {
+    ...layout.row,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.input,
+  },
+  focused: { borderColor: colors.violet, boxShadow: `0 0 0 1px ${colors.violet}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  input: { flex: 1, minHeight: size.controlLarge - 2 },
+  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+}));

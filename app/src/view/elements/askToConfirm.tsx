@@ -1,0 +1,81 @@
+import { Modal, ScrollView, View } from 'react-native';
+import RootSibling from 'react-native-root-siblings';
+import { layout, radius, shadow, space, themedStyles } from '../assets/styles';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface Question {
+  title: string;
+  message: string;
+  /** Names what will happen, such as "Cancel order". Never "OK". */
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+/** Shows a dialog and resolves to whether the person agreed. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  return new Promise(resolve => {
+    const dialog = new RootSibling(<Dialog {...question} onAnswer={answer} />);
+    function answer(agreed: boolean) {
+      dialog.destroy();
+      resolve(agreed);
+    }
+  });
+}
+
+function Dialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Not now',
+  destructive,
+  onAnswer,
+}: Question & { onAnswer: (agreed: boolean) => void }) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={() => onAnswer(false)}
+    >
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.page}>
+        <View style={styles.dialog}>
+          <Text role="heading" aria-level={2} variant="title">
+            {title}
+          </Text>
+          <Text color="muted" style={styles.message}>
+            {message}
+          </Text>
+          {/* The safe answer comes first, so that it takes the keyboard's focus. */}
+          <View style={styles.answers}>
+            <Button label={cancelLabel} variant="quiet" onPress={() => onAnswer(false)} />
+            <Button
+              label={confirmLabel}
+              variant={destructive ? 'danger' : 'filled'}
+              onPress={() => onAnswer(true)}
+            />
+          </View>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  scrim: { backgroundColor: colors.scrim },
+  page: { ...layout.center, flexGrow: 1, padding: space.xxl },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    padding: space.xxl,
+    borderRadius: radius.xl,
+    backgroundColor: colors.card,
+    boxShadow: shadow.floating,
+  },
+  message: { marginTop: space.sm, marginBottom: space.xl },
+  answers: { flexDirection: 'column-reverse', gap: space.sm },
+}));

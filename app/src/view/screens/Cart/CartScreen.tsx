@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function CartScreen() {
+  return <Screen title="Cart" />;
+}

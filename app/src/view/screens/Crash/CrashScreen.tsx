@@ -1,0 +1,17 @@
+import WarningIcon from 'lucide-static/icons/triangle-alert.svg';
+import type { FallbackProps } from 'react-error-boundary';
+import { NightGround, Notice } from '../../elements';
+
+export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+  return (
+    <NightGround>
+      <Notice
+        icon={WarningIcon}
+        tone="warning"
+        title="The app hit a problem"
+        message="Your balance and orders are kept on the server, so they are safe."
+        action={{ label: 'Open again', onPress: resetErrorBoundary }}
+      />
+    </NightGround>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function DashboardScreen() {
+  return <Screen title="Dashboard" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function DeleteAccountScreen() {
+  return <Screen title="Delete account" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function DiscoverScreen() {
+  return <Screen title="Discover" />;
+}

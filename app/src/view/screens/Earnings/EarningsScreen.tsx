@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function EarningsScreen() {
+  return <Screen title="Earnings" />;
+}

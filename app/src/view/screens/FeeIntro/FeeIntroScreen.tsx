@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function FeeIntroScreen() {
+  return <Screen title="Your daily fee" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function FeedbackScreen() {
+  return <Screen title="Feedback" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function MenuScreen() {
+  return <Screen title="Menu" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function MenuItemFormScreen() {
+  return <Screen title="Menu item" />;
+}

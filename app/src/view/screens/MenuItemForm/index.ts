@@ -1,0 +1,1 @@
+export { MenuItemFormScreen } from './MenuItemFormScreen';

@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function MerchantPageScreen() {
+  return <Screen title="Vendor" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function MerchantProfileScreen() {
+  return <Screen title="Business profile" />;
+}

@@ -1,0 +1,1 @@
+export { MerchantProfileScreen } from './MerchantProfileScreen';

@@ -1,0 +1,1 @@
+export { MerchantSetupScreen } from './MerchantSetupScreen';

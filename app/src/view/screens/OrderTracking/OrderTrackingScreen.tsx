@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function OrderTrackingScreen() {
+  return <Screen title="Order" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function OrdersScreen() {
+  return <Screen title="My orders" />;
+}

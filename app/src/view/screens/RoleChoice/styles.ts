@@ -1,0 +1,14 @@
+import { layout, radius, space, themedStyles } from '../../assets/styles';
+
+export const useStyles = themedStyles(colors => ({
+  option: {
+    ...layout.row,
+    minHeight: 96,
+    padding: space.lg,
+    borderRadius: radius.lg,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: colors.brand },
+}));

@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function ScanCodeScreen() {
+  return <Screen title="Scan code" />;
+}

@@ -1,0 +1,1 @@
+export { ScanCodeScreen } from './ScanCodeScreen';

@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function SettingsScreen() {
+  return <Screen title="Settings" />;
+}

@@ -1,0 +1,1 @@
+export { TownPromptScreen } from './TownPromptScreen';

@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function WalletScreen() {
+  return <Screen title="Wallet" />;
+}

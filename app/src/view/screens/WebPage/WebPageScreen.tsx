@@ -1,0 +1,5 @@
+import { Screen } from '../../elements';
+
+export function WebPageScreen() {
+  return <Screen title="Web page" />;
+}

@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { routes } from '@vendor-wallet/contract';
+import MailIcon from 'lucide-static/icons/mail.svg';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button, ErrorBanner, FormField, Sheet } from '../../elements';
+import { CodeStep } from './CodeStep';
+import { useCodeRequest, type SentCode } from './useCodeRequest';
+
+/** The email and the step are kept out here, so that closing the sheet by accident loses neither. */
+export function SignInSheet(sheet: { open: boolean; onClose: () => void }) {
+  const [sent, setSent] = useState<SentCode | null>(null);
+  const request = useCodeRequest(setSent);
+  const form = useForm({
+    resolver: zodResolver(routes.requestCode.body),
+    defaultValues: { email: '' },
+  });
+  const submit = form.handleSubmit(({ email }) => {
+    if (!request.isPending) request.mutate(email);
+  });
+
+  return (
+    <Sheet {...sheet} title={sent ? 'Check your email' : 'Sign in or sign up'}>
+      {sent ? (
+        <CodeStep sent={sent} onResent={setSent} onChangeEmail={() => setSent(null)} />
+      ) : (
+        <>
+          <FormField
+            control={form.control}
+            name="email"
+            label="Email"
+            hint="We’ll send you a six-digit code. No password."
+            placeholder="name@example.com"
+            icon={MailIcon}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            autoFocus
+            enterKeyHint="send"
+            onSubmitEditing={() => submit()}
+          />
+          <ErrorBanner error={request.error} />
+          <Button label="Send code" size="large" busy={request.isPending} onPress={submit} />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import PinIcon from 'lucide-static/icons/map-pin.svg';
+import CodeIcon from 'lucide-static/icons/qr-code.svg';
+import StallIcon from 'lucide-static/icons/store.svg';
+import WalletIcon from 'lucide-static/icons/wallet.svg';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../assets/styles';
+import { Button, Icon, IconDisc, NightScreen, Text } from '../../elements';
+import { SignInSheet } from './SignInSheet';
+import { styles } from './styles';
+
+const PROMISES = [
+  { icon: PinIcon, tone: 'warning', text: 'Find trucks, stalls and country kitchens' },
+  { icon: WalletIcon, tone: 'info', text: 'Top up once and pay at any of them' },
+  { icon: CodeIcon, tone: 'success', text: 'Order ahead and collect with a code' },
+] as const;
+
+export function WelcomeScreen() {
+  const [signingIn, setSigningIn] = useState(false);
+  return (
+    <NightScreen
+      progress={{ step: 1, of: 2 }}
+      emblem={
+        <View style={styles.halo}>
+          <View style={styles.emblem}>
+            <Icon icon={StallIcon} size={38} color="onFill" />
+          </View>
+        </View>
+      }
+      title="Food Vendor Wallet"
+      message="Good street food, one wallet."
+      footer={
+        <>
+          <Button label="Continue with email" size="large" onPress={() => setSigningIn(true)} />
+          <Text variant="caption" color="muted" align="center">
+            Buying or selling, it starts here.
+          </Text>
+        </>
+      }
+    >
+      <View style={styles.promises}>
+        {PROMISES.map(({ text, ...disc }) => (
+          <View key={text} style={layout.row}>
+            <IconDisc {...disc} />
+            <Text variant="item" style={layout.shrink}>
+              {text}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <SignInSheet open={signingIn} onClose={() => setSigningIn(false)} />
+    </NightScreen>
+  );
+}

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { layout, palettes, radius, space } from '../../assets/styles';
+
+export const styles = StyleSheet.create({
+  halo: { padding: space.md, borderRadius: radius.pill, backgroundColor: palettes.dark.brandTint },
+  emblem: {
+    ...layout.center,
+    width: 80,
+    height: 80,
+    borderRadius: radius.pill,
+    backgroundColor: palettes.dark.brandFill,
+  },
+  promises: { alignSelf: 'center', maxWidth: '100%', gap: space.md },
+});
