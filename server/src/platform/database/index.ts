@@ -1,0 +1,40 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import type { Log } from '../log.ts';
+import type { Settings } from '../settings.ts';
+import type { Engine } from './engine.ts';
+import { migrate } from './migrate.ts';
+import { openPostgres } from './postgres.ts';
+import { preparingPool } from './prepared.ts';
+
+export type { Engine } from './engine.ts';
+export { isUnreachable, violates } from './errors.ts';
+export { PREPARED } from './prepared.ts';
+
+/** Each module declares its own tables into this interface, in its `tables.ts`. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface Tables {}
+
+export type Db = Kysely<Tables>;
+
+async function openEngine(settings: Settings, log: Log): Promise<Engine> {
+  if (settings.databaseUrl) {
+    return openPostgres(settings.databaseUrl, settings.databasePoolSize, log);
+  }
+  const { openEmbeddedFolder } = await import('./embedded.ts');
+  return openEmbeddedFolder(settings.dataDir);
+}
+
+export async function openDatabase(settings: Settings, log: Log, given?: Engine) {
+  const engine = given ?? (await openEngine(settings, log));
+  const db: Db = new Kysely({
+    dialect: new PostgresDialect({ pool: preparingPool(engine.pool) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  try {
+    await migrate(db);
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+  return { db, engine };
+}

@@ -1,0 +1,103 @@
+import {
+  IDEMPOTENCY_HEADER,
+  IdempotencyKey,
+  type Route,
+  type RouteOutput,
+} from '@vendor-wallet/contract';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import type { Settings } from '../settings.ts';
+import { admit, type ActorFor, type Bearer } from './actor.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    bearer: Bearer | null;
+  }
+  interface FastifyContextConfig {
+    /** The contract's entry, for routes of the JSON API. */
+    route?: Route;
+  }
+}
+
+type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+
+interface Call<R extends Route> {
+  actor: ActorFor<R['access']>;
+  params: Parsed<R['params']>;
+  query: Parsed<R['query']>;
+  body: Parsed<R['body']>;
+  key: R extends { keyed: true } ? string : undefined;
+  request: FastifyRequest;
+}
+
+export interface Api {
+  /** Serves a route of the contract. Access, input and output are checked around the handler. */
+  handle<R extends Route>(route: R, handler: (call: Call<R>) => Promise<RouteOutput<R>>): void;
+  /** For what is not JSON in and out: the webhook, photos, pages and the socket. */
+  fastify: FastifyInstance;
+  /** Where this process listens. */
+  localUrl(): string;
+  /** The origin at which the sender of this request reaches the deployment. */
+  publicUrl(request: FastifyRequest): string;
+}
+
+const KeyHeader = z.looseObject({ [IDEMPOTENCY_HEADER]: IdempotencyKey });
+
+function statusOf(route: Route): number {
+  if (!route.response) {
+    return 204;
+  }
+  return route.creates ? 201 : 200;
+}
+
+const schemaOf = (route: Route): FastifySchema => ({
+  ...(route.params && { params: route.params }),
+  ...(route.query && { querystring: route.query }),
+  ...(route.body && { body: route.body }),
+  ...(route.keyed && { headers: KeyHeader }),
+  response: { [statusOf(route)]: route.response ?? z.undefined() },
+});
+
+export function createApi(
+  fastify: FastifyInstance,
+  settings: Settings,
+  authenticate: (token: string) => Promise<Bearer | undefined>,
+): Api {
+  fastify.decorateRequest('bearer', null);
+  return {
+    fastify,
+    localUrl: () =>
+      fastify.listeningOrigin.replace('0.0.0.0', '127.0.0.1').replace('[::]', '[::1]'),
+    publicUrl: request => settings.publicUrl ?? `${request.protocol}://${request.host}`,
+    handle(route, handler) {
+      const { access } = route;
+      const status = statusOf(route);
+      fastify.route({
+        method: route.method,
+        url: route.path,
+        schema: schemaOf(route),
+        config: { route },
+        // Before the body is read, so that a stranger cannot make the server parse anything.
+        async preParsing(request) {
+          if (access !== 'public') {
+            const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+            request.bearer = admit(token ? await authenticate(token) : undefined, access);
+          }
+        },
+        preValidation(request, _reply, done) {
+          if (request.body === undefined) {
+            request.body = {};
+          }
+          done();
+        },
+        async handler(request, reply) {
+          const { bearer: actor, params, query, body } = request;
+          const key = request.raw.headers[IDEMPOTENCY_HEADER];
+          const call = { actor, params, query, body, key, request } as Call<typeof route>;
+          const answer = await handler(call);
+          return reply.status(status).send(answer);
+        },
+      });
+    },
+  };
+}

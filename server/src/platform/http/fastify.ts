@@ -1,0 +1,47 @@
+import compress from '@fastify/compress';
+import { SERVER_TIME_HEADER } from '@vendor-wallet/contract';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { MINUTE_MS } from '../clock.ts';
+import type { Context } from '../context.ts';
+import { Refusal } from '../refusal.ts';
+import { addGuards } from './guards.ts';
+import { acceptOnlyJson, MAX_BODY_BYTES } from './json-body.ts';
+import { serveOpenApi } from './openapi.ts';
+import { sendProblem } from './problems.ts';
+import { serveWebApp } from './web-app.ts';
+
+/** An HTTP server with everything that all routes share, and no route of the API yet. */
+export async function createFastify({ settings, log, clock }: Context): Promise<FastifyInstance> {
+  const fastify = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    disableRequestLogging: settings.logLevel !== 'debug',
+    bodyLimit: MAX_BODY_BYTES,
+    // Long enough for a photo on poor signal.
+    requestTimeout: 3 * MINUTE_MS,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    // While closing, a request on an open connection is served, and told to close it.
+    return503OnClosing: false,
+    frameworkErrors: sendProblem,
+  });
+  fastify.setValidatorCompiler(validatorCompiler);
+  fastify.setSerializerCompiler(serializerCompiler);
+  fastify.setErrorHandler(sendProblem);
+  fastify.setNotFoundHandler((request, reply) =>
+    sendProblem(new Refusal('not_found', 'There is no such route.'), request, reply),
+  );
+  fastify.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  fastify.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
+    done();
+  });
+  acceptOnlyJson(fastify);
+  await addGuards(fastify, settings);
+  await fastify.register(compress, { threshold: 2048, globalDecompression: false });
+  await serveOpenApi(fastify);
+  await serveWebApp(fastify, settings.webDir);
+  return fastify;
+}

@@ -1,0 +1,34 @@
+import { SECOND_MS } from './clock.ts';
+import type { Settings } from './settings.ts';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+/** Resolves once the mail server has taken the message. */
+export type Mailer = (mail: Mail) => Promise<void>;
+
+const SMTP_TIMEOUT_MS = 10 * SECOND_MS;
+
+const printMail: Mailer = async ({ to, subject, text }) => {
+  process.stdout.write(`\nMail to ${to}: ${subject}\n${text.replace(/^/gm, '  ')}\n`);
+};
+
+/** Sends over SMTP. A sandbox without an SMTP server prints its mail. */
+export async function openMailer({ smtpUrl, mailFrom }: Settings): Promise<Mailer> {
+  if (!smtpUrl) {
+    return printMail;
+  }
+  const { createTransport } = await import('nodemailer');
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return async mail => {
+    await transport.sendMail({ from: mailFrom, ...mail });
+  };
+}

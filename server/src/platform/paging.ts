@@ -1,0 +1,23 @@
+import { PAGE_SIZE, type Page } from '@vendor-wallet/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+
+/**
+ * One page of a history, newest first. The cursor is the last `seq` seen, so pages stay stable
+ * while new rows arrive, and a deep page costs the same as the first.
+ */
+export async function historyPage<DB, Table extends keyof DB, Row extends { seq: number }, Item>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  cursor: string | undefined,
+  present: (row: Row) => Item,
+): Promise<Page<Item>> {
+  const rest = cursor ? query.where(sql<boolean>`seq < ${cursor}`) : query;
+  const rows = (await rest
+    .orderBy(sql`seq desc`)
+    .limit(PAGE_SIZE + 1)
+    .execute()) as Row[];
+  const shown = rows.slice(0, PAGE_SIZE);
+  return {
+    items: shown.map(row => present(row)),
+    next: rows.length > PAGE_SIZE ? String(shown.at(-1)?.seq) : null,
+  };
+}
