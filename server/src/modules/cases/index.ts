@@ -1,0 +1,2 @@
+export { openCase } from './queue.ts';
+export type { CaseKind } from './tables.ts';

@@ -1,0 +1,29 @@
+import type { Generated } from 'kysely';
+
+export type CaseKind =
+  /** A card may have been charged for a top-up that credited nothing. */
+  | 'stranded_payment'
+  /** The gateway says that a top-up succeeded, but its webhook never came. */
+  | 'missing_webhook'
+  | 'order_problem'
+  | 'order_overdue'
+  | 'account_closure'
+  /** Opened and resolved by the operator's own correction, which names it in the ledger. */
+  | 'correction';
+
+declare module '../../platform/database/index.ts' {
+  interface Tables {
+    cases: {
+      id: Generated<number>;
+      occasion: string;
+      kind: CaseKind;
+      summary: string;
+      userId: string | null;
+      orderId: string | null;
+      topUpId: string | null;
+      openedAt: Date;
+      resolvedAt: Date | null;
+      resolution: string | null;
+    };
+  }
+}

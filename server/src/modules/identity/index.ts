@@ -1,0 +1,13 @@
+export { checkCode } from './codes.ts';
+export { countAttempt, type RateLimit } from './rate-counts.ts';
+export { identityModule } from './routes.ts';
+export { authenticate } from './tokens.ts';
+export {
+  assignRole,
+  ERASED_NAME,
+  eraseUser,
+  readUser,
+  signIn,
+  updateUser,
+  type UserRow,
+} from './users.ts';

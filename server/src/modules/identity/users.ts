@@ -1,0 +1,70 @@
+import type { Role, Tokens } from '@vendor-wallet/contract';
+import type { Selectable } from 'kysely';
+import { transact, type Context, type Tx } from '../../platform/context.ts';
+import type { Tables } from '../../platform/database/index.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
+import { endSignIns, startSignIn } from './tokens.ts';
+
+export type UserRow = Selectable<Tables['users']>;
+
+export const ERASED_NAME = 'Deleted account';
+
+/** Signs in the proven owner of an email. The first time, that makes a user with no role. */
+export const signIn = (ctx: Context, email: string): Promise<{ user: UserRow; tokens: Tokens }> =>
+  transact(ctx, async tx => {
+    const user = await tx.db
+      .insertInto('users')
+      .values({ email, createdAt: tx.clock.now() })
+      .onConflict(conflict => conflict.column('email').doUpdateSet({ deletedAt: null }))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return { user, tokens: await startSignIn(tx, user.id) };
+  });
+
+export async function readUser(
+  ctx: Context,
+  which: { id: string } | { email: string },
+): Promise<UserRow> {
+  const user = await ctx.db
+    .selectFrom('users')
+    .selectAll()
+    .where(eb => eb.and(which))
+    .executeTakeFirst();
+  return found(user, 'user');
+}
+
+export async function assignRole(tx: Tx, userId: string, role: Role, displayName: string) {
+  const { numUpdatedRows } = await tx.db
+    .updateTable('users')
+    .set({ role, displayName })
+    .where('id', '=', userId)
+    .where('role', 'is', null)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) {
+    throw new Refusal('invalid_state', 'This account already has a role, which cannot change.');
+  }
+}
+
+export async function updateUser(
+  ctx: Context,
+  userId: string,
+  changes: Partial<Pick<UserRow, 'displayName' | 'phone' | 'notificationsEnabled'>>,
+): Promise<void> {
+  if (Object.keys(changes).length > 0) {
+    await ctx.db
+      .updateTable('users')
+      .set(changes.phone === '' ? { ...changes, phone: null } : changes)
+      .where('id', '=', userId)
+      .where('deletedAt', 'is', null)
+      .execute();
+  }
+}
+
+export async function eraseUser(tx: Tx, userId: string): Promise<void> {
+  await tx.db
+    .updateTable('users')
+    .set({ email: null, phone: null, displayName: ERASED_NAME, deletedAt: tx.clock.now() })
+    .where('id', '=', userId)
+    .execute();
+  await endSignIns(tx, { userId });
+}

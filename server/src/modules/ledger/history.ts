@@ -1,0 +1,21 @@
+import type { EntryType, LedgerEntry, Page } from '@vendor-wallet/contract';
+import type { NotNull } from 'kysely';
+import type { Context } from '../../platform/context.ts';
+import { historyPage } from '../../platform/paging.ts';
+
+export function listEntries(
+  ctx: Context,
+  walletId: string,
+  { page, type }: { page?: string; type?: EntryType },
+): Promise<Page<LedgerEntry>> {
+  const entries = ctx.db
+    .selectFrom('ledgerEntries')
+    .select(['seq', 'id', 'walletId', 'type', 'amountMinor', 'balanceAfterMinor'])
+    .select(['orderId', 'externalRef', 'memo', 'createdAt'])
+    .where(eb => eb.and({ walletId, type }))
+    .$narrowType<{ walletId: NotNull; balanceAfterMinor: NotNull }>();
+  return historyPage(entries, page, ({ seq, ...entry }) => ({
+    ...entry,
+    createdAt: entry.createdAt.toISOString(),
+  }));
+}

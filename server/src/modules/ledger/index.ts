@@ -1,0 +1,11 @@
+export { legsOf, post, postWith, type Leg, type Transfer } from './posting.ts';
+export { ledgerModule } from './routes.ts';
+export type { PlatformAccount } from './tables.ts';
+export {
+  closeWallet,
+  lockWallet,
+  lockWallets,
+  openWallet,
+  readWallet,
+  type WalletRow,
+} from './wallets.ts';

@@ -1,0 +1,43 @@
+import { sql, type Selectable } from 'kysely';
+import type { Context, Tx } from '../../platform/context.ts';
+import type { Tables } from '../../platform/database/index.ts';
+import { found } from '../../platform/refusal.ts';
+
+export type WalletRow = Selectable<Tables['wallets']>;
+
+export const openWallet = (tx: Tx, userId: string): Promise<WalletRow> =>
+  tx.db
+    .insertInto('wallets')
+    .values({ userId, updatedAt: tx.clock.now() })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+export const readWallet = (ctx: Context, walletId: string): Promise<WalletRow> =>
+  ctx.db.selectFrom('wallets').selectAll().where('id', '=', walletId).executeTakeFirstOrThrow();
+
+/**
+ * Locks are taken in one order everywhere, so that no two transactions wait for each other:
+ * the order or top-up, then the merchant, then wallets by id.
+ */
+export const lockWallets = (tx: Tx, walletIds: string[]): Promise<WalletRow[]> =>
+  tx.db
+    .selectFrom('wallets')
+    .selectAll()
+    .where('id', '=', sql<string>`any(${walletIds})`)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+export async function lockWallet(tx: Tx, walletId: string): Promise<WalletRow> {
+  const [wallet] = await lockWallets(tx, [walletId]);
+  return found(wallet, 'wallet');
+}
+
+/** The database refuses to close a wallet that holds money, and to credit one that is closed. */
+export async function closeWallet(tx: Tx, walletId: string): Promise<void> {
+  await tx.db
+    .updateTable('wallets')
+    .set({ closedAt: tx.clock.now() })
+    .where('id', '=', walletId)
+    .execute();
+}
