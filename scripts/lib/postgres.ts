@@ -1,0 +1,99 @@
+/** A throwaway PostgreSQL on loopback, for tests, benchmarks and fault runs. */
+import { execFile, execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { findPostgresBin } from './programs.ts';
+
+export async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** PostgreSQL refuses to run as root. */
+function unprivileged(): { uid: number; gid: number } | undefined {
+  const id = (flag: string) => Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' }));
+  return process.getuid?.() === 0 ? { uid: id('-u'), gid: id('-g') } : undefined;
+}
+
+/** Runs one of PostgreSQL's programs, such as `pg_ctl` or `pgbench`, and gives what it printed. */
+export async function runPostgresTool(tool: string, args: string[]): Promise<string> {
+  const bin = findPostgresBin();
+  if (!bin) {
+    throw new Error(
+      'PostgreSQL is not installed. Install it, or set POSTGRES_BIN to its bin folder.',
+    );
+  }
+  const options = { cwd: tmpdir(), ...unprivileged() };
+  return (await promisify(execFile)(join(bin, tool), args, options)).stdout;
+}
+
+export interface Cluster {
+  dir: string;
+  port: number;
+  url(database?: string): string;
+  start(): Promise<void>;
+  /** Stops it and deletes its files. */
+  remove(): Promise<void>;
+}
+
+const initdb = (dir: string) =>
+  runPostgresTool('initdb', [
+    '-D',
+    dir,
+    '-U',
+    'postgres',
+    '-A',
+    'trust',
+    '-E',
+    'UTF8',
+    '--no-locale',
+    '--no-sync',
+  ]);
+
+/** Starts a cluster with the given settings, on a folder that `fill` lays out. */
+export async function startPostgres(
+  settings: Record<string, string> = {},
+  fill: (dir: string) => Promise<unknown> = initdb,
+): Promise<Cluster> {
+  const dir = mkdtempSync(join(tmpdir(), 'vendor-wallet-pg-'));
+  const owner = unprivileged();
+  if (owner) {
+    chownSync(dir, owner.uid, owner.gid);
+  }
+  await fill(dir);
+  const port = await freePort();
+  const all = { port, listen_addresses: '127.0.0.1', unix_socket_directories: '', ...settings };
+  const flags = Object.entries(all).map(([name, value]) => `-c ${name}='${value}'`);
+  const cluster: Cluster = {
+    dir,
+    port,
+    url: (database = 'postgres') => `postgres://postgres@127.0.0.1:${port}/${database}`,
+    async start() {
+      await runPostgresTool('pg_ctl', [
+        'start',
+        '-D',
+        dir,
+        '-l',
+        join(dir, 'log'),
+        '-o',
+        flags.join(' '),
+      ]);
+    },
+    async remove() {
+      // It may be down already: fault runs kill it.
+      await runPostgresTool('pg_ctl', ['stop', '-D', dir, '-m', 'immediate']).catch(
+        () => undefined,
+      );
+      rmSync(dir, { recursive: true, force: true });
+    },
+  };
+  await cluster.start();
+  return cluster;
+}

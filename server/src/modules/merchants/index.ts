@@ -1,0 +1,12 @@
+export { findMerchant, lockMerchant, unlistMerchant } from './lookup.ts';
+export { addMenuItem, markSoldOut } from './menu.ts';
+export { presentToOwner } from './present.ts';
+export {
+  createMerchant,
+  updateMerchant,
+  type MerchantChanges,
+  type NewMerchant,
+} from './profile.ts';
+export { merchantsModule } from './routes.ts';
+export type { MerchantRow } from './tables.ts';
+export { countMissedOrder, isTrading, resetMissedOrders, whyNotTrading } from './trading.ts';

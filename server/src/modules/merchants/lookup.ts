@@ -1,0 +1,39 @@
+import type { Context, Tx } from '../../platform/context.ts';
+import type { Member } from '../../platform/http/actor.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
+import type { MerchantRow } from './tables.ts';
+
+type Which = { id: string } | { userId: string } | { walletId: string };
+
+const select = ({ db }: Context, which: Which) =>
+  db
+    .selectFrom('merchants')
+    .selectAll()
+    .where(eb => eb.and(which))
+    .where('deletedAt', 'is', null);
+
+export const findMerchant = (ctx: Context, which: Which): Promise<MerchantRow | undefined> =>
+  select(ctx, which).executeTakeFirst();
+
+/** This lock does not hold up new orders, which take only a key share of the row. */
+export const lockMerchant = (tx: Tx, which: Which): Promise<MerchantRow | undefined> =>
+  select(tx, which).forNoKeyUpdate().executeTakeFirst();
+
+export async function lockOwnMerchant(tx: Tx, owner: Member, id: string): Promise<MerchantRow> {
+  const merchant = found(await lockMerchant(tx, { id }), 'vendor');
+  if (merchant.userId !== owner.userId) {
+    throw new Refusal('forbidden', 'Only its owner can change this business.');
+  }
+  return merchant;
+}
+
+/** Waits for orders that are being placed, so that the caller then sees every one of them. */
+export async function unlistMerchant(tx: Tx, userId: string): Promise<MerchantRow | undefined> {
+  const merchant = await select(tx, { userId }).forUpdate().executeTakeFirst();
+  await tx.db
+    .updateTable('merchants')
+    .set({ isOpen: false, deletedAt: tx.clock.now() })
+    .where('userId', '=', userId)
+    .execute();
+  return merchant;
+}

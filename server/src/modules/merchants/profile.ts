@@ -1,0 +1,73 @@
+import type { MerchantWithMenu, routes } from '@vendor-wallet/contract';
+import type { z } from 'zod';
+import { hint } from '../../platform/bus.ts';
+import type { Context, Tx } from '../../platform/context.ts';
+import type { Member } from '../../platform/http/actor.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
+import { timeZoneAt } from '../places/index.ts';
+import { findMerchant, lockOwnMerchant } from './lookup.ts';
+import { readMenu } from './menu.ts';
+import { presentToOwner, presentToPublic } from './present.ts';
+import type { MerchantRow } from './tables.ts';
+
+export type NewMerchant = z.output<typeof routes.createMerchant.body>;
+export type MerchantChanges = z.output<typeof routes.updateMerchant.body>;
+
+export async function createMerchant(
+  tx: Tx,
+  owner: Member,
+  profile: NewMerchant,
+): Promise<MerchantRow> {
+  const merchant = await tx.db
+    .insertInto('merchants')
+    .values({
+      ...profile,
+      userId: owner.userId,
+      walletId: owner.walletId,
+      timeZone: timeZoneAt(profile),
+      createdAt: tx.clock.now(),
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!merchant) {
+    throw new Refusal('invalid_state', 'This account already has a business.');
+  }
+  return merchant;
+}
+
+export async function updateMerchant(
+  tx: Tx,
+  owner: Member,
+  id: string,
+  changes: MerchantChanges,
+): Promise<MerchantRow> {
+  const merchant = await lockOwnMerchant(tx, owner, id);
+  if (changes.autoDebit && !merchant.payoutAccountId) {
+    throw new Refusal(
+      'payout_account_required',
+      'Link a payout account for the fee to be debited from.',
+    );
+  }
+  hint(tx, owner.userId, 'stall');
+  return tx.db
+    .updateTable('merchants')
+    .set({
+      ...changes,
+      ...(changes.isOpen && { missedOrders: 0 }),
+      timeZone: timeZoneAt({ ...merchant, ...changes }),
+    })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function readMerchantPage(
+  ctx: Context,
+  viewer: Member,
+  id: string,
+): Promise<MerchantWithMenu> {
+  const merchant = found(await findMerchant(ctx, { id }), 'vendor');
+  const present = merchant.userId === viewer.userId ? presentToOwner : presentToPublic;
+  return { ...present(merchant, ctx.settings), menu: await readMenu(ctx, id) };
+}

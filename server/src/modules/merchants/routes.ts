@@ -1,0 +1,18 @@
+import { routes } from '@vendor-wallet/contract';
+import type { Module } from '../../platform/module.ts';
+import { addMenuItem, changeMenuItem } from './menu.ts';
+import { readMerchantPage } from './profile.ts';
+
+export const merchantsModule: Module = (api, ctx) => {
+  api.handle(routes.getMerchant, ({ actor, params }) => readMerchantPage(ctx, actor, params.id));
+  api.handle(routes.addMenuItem, ({ actor, params, body }) =>
+    addMenuItem(ctx, actor, params.id, body),
+  );
+  api.handle(routes.updateMenuItem, ({ actor, params, body }) =>
+    changeMenuItem(ctx, actor, params, body),
+  );
+  api.handle(routes.deleteMenuItem, async ({ actor, params }) => {
+    await changeMenuItem(ctx, actor, params, { deletedAt: ctx.clock.now() });
+  });
+  return {};
+};

@@ -1,0 +1,43 @@
+import type { FeeStatus, Hours } from '@vendor-wallet/contract';
+import type { Generated, Selectable } from 'kysely';
+import type { Tables } from '../../platform/database/index.ts';
+
+declare module '../../platform/database/index.ts' {
+  interface Tables {
+    merchants: {
+      id: Generated<string>;
+      userId: string;
+      walletId: string;
+      name: string;
+      description: Generated<string>;
+      cuisineTags: Generated<string[]>;
+      photoId: string | null;
+      lat: number;
+      lng: number;
+      addressText: string;
+      hours: Generated<Hours>;
+      timeZone: string;
+      isOpen: Generated<boolean>;
+      missedOrders: Generated<number>;
+      feeStatus: Generated<FeeStatus>;
+      autoDebit: Generated<boolean>;
+      payoutAccountId: string | null;
+      createdAt: Date;
+      deletedAt: Date | null;
+    };
+    menuItems: {
+      id: Generated<string>;
+      seq: Generated<number>;
+      merchantId: string;
+      name: string;
+      description: Generated<string>;
+      priceMinor: number;
+      photoId: string | null;
+      available: Generated<boolean>;
+      deletedAt: Date | null;
+    };
+  }
+}
+
+export type MerchantRow = Selectable<Tables['merchants']>;
+export type MenuItemRow = Selectable<Tables['menuItems']>;

@@ -1,0 +1,28 @@
+import type { routes } from '@vendor-wallet/contract';
+import type { z } from 'zod';
+import { hint } from '../../platform/bus.ts';
+import { later, MINUTE_MS } from '../../platform/clock.ts';
+import { invalidField } from '../../platform/refusal.ts';
+import { markSoldOut, resetMissedOrders } from '../merchants/index.ts';
+import type { MoveStep } from './transition.ts';
+
+export const accepting =
+  ({ readyInMinutes }: z.output<typeof routes.acceptOrder.body>): MoveStep =>
+  async (tx, order) => {
+    await resetMissedOrders(tx, order.merchantId);
+    return { readyBy: readyInMinutes ? later(tx.clock.now(), readyInMinutes * MINUTE_MS) : null };
+  };
+
+export const rejecting =
+  ({ reason, soldOutItemIds = [] }: z.output<typeof routes.rejectOrder.body>): MoveStep =>
+  async (tx, order) => {
+    if (!soldOutItemIds.every(id => order.lines.some(line => line.menuItemId === id))) {
+      throw invalidField('soldOutItemIds', 'Name only items of this order.');
+    }
+    await resetMissedOrders(tx, order.merchantId);
+    if (soldOutItemIds.length > 0) {
+      await markSoldOut(tx, order.merchantId, soldOutItemIds);
+      hint(tx, order.merchantUserId, 'stall');
+    }
+    return { reason: reason || null };
+  };

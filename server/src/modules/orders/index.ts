@@ -1,0 +1,2 @@
+export { eraseConsumerFromOrders, heldFor } from './queries.ts';
+export { ordersModule } from './routes.ts';

@@ -1,0 +1,31 @@
+import { PICKUP_ATTEMPTS, PICKUP_LOCK_MINUTES } from '@vendor-wallet/contract';
+import { later, MINUTE_MS } from '../../platform/clock.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { lockedUntil } from './deadlines.ts';
+import { updateOrder } from './queries.ts';
+import type { MoveStep } from './transition.ts';
+
+const locked = (until: Date) =>
+  new Refusal('locked', undefined, { lockedUntil: until.toISOString() });
+
+/** A wrong code is counted although its request is refused. */
+export const checkingCode =
+  (code: string): MoveStep =>
+  async (tx, order) => {
+    const now = tx.clock.now();
+    const standingLock = lockedUntil(order, now);
+    if (standingLock) {
+      return locked(standingLock);
+    }
+    if (code === order.pickupCode) {
+      return {};
+    }
+    const wrongCodes = order.wrongCodes + 1;
+    if (wrongCodes < PICKUP_ATTEMPTS) {
+      await updateOrder(tx, order.id, { wrongCodes });
+      return new Refusal('wrong_code', undefined, { attemptsLeft: PICKUP_ATTEMPTS - wrongCodes });
+    }
+    const newLock = later(now, PICKUP_LOCK_MINUTES * MINUTE_MS);
+    await updateOrder(tx, order.id, { wrongCodes: 0, lockedUntil: newLock });
+    return locked(newLock);
+  };

@@ -1,0 +1,36 @@
+import { routes, type OrderMove } from '@vendor-wallet/contract';
+import type { Module } from '../../platform/module.ts';
+import { accepting, rejecting } from './answers.ts';
+import { expireOrders, flagOverdueOrders } from './jobs.ts';
+import { checkingCode } from './pickup.ts';
+import { placeOrder } from './place.ts';
+import { presentOrder } from './present.ts';
+import { reportProblem } from './problems.ts';
+import { listOrders, readOrder, type Party } from './queries.ts';
+import type { OrderRow } from './tables.ts';
+import { moveOrder, type MoveStep } from './transition.ts';
+
+export const ordersModule: Module = (api, ctx) => {
+  const show = async (viewer: Party, order: Promise<OrderRow>) =>
+    presentOrder(await order, viewer.role, ctx.clock.now());
+  const make = (
+    move: OrderMove,
+    { actor, params }: { actor: Party; params: { id: string } },
+    step?: MoveStep,
+  ) => show(actor, moveOrder(ctx, { by: actor, id: params.id, move }, step));
+
+  api.handle(routes.placeOrder, ({ actor, key, body }) =>
+    show(actor, placeOrder(ctx, { consumer: actor, key, request: body })),
+  );
+  api.handle(routes.listOrders, ({ actor, query }) => listOrders(ctx, actor, query));
+  api.handle(routes.getOrder, ({ actor, params }) => show(actor, readOrder(ctx, actor, params.id)));
+  api.handle(routes.cancelOrder, call => make('cancel', call));
+  api.handle(routes.acceptOrder, call => make('accept', call, accepting(call.body)));
+  api.handle(routes.rejectOrder, call => make('reject', call, rejecting(call.body)));
+  api.handle(routes.readyOrder, call => make('ready', call));
+  api.handle(routes.collectOrder, call => make('collect', call, checkingCode(call.body.code)));
+  api.handle(routes.reportProblem, ({ actor, params, body }) =>
+    show(actor, reportProblem(ctx, actor, params.id, body.text)),
+  );
+  return { jobs: [expireOrders, flagOverdueOrders] };
+};

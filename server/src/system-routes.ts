@@ -1,0 +1,34 @@
+import { routes } from '@vendor-wallet/contract';
+import { sql } from 'kysely';
+import { DEMO_PLACE } from './demo/place.ts';
+import { SECOND_MS } from './platform/clock.ts';
+import type { OpenContext } from './platform/context.ts';
+import type { Api } from './platform/http/api.ts';
+import type { JobRunner } from './platform/jobs.ts';
+
+export function serveSystemRoutes(api: Api, ctx: OpenContext, jobs: JobRunner): void {
+  const { settings, clock, sandboxClock } = ctx;
+  api.handle(routes.getHealth, async () => {
+    await sql`select`.execute(ctx.db);
+    return { status: 'ok' as const };
+  });
+  api.handle(routes.getConfig, async () => ({
+    mode: settings.mode,
+    currency: settings.currency.code,
+    currencySymbol: settings.currency.symbol,
+    minorDigits: settings.currency.minorDigits,
+    dailyFeeMinor: settings.dailyFeeMinor,
+    tradeInArrears: settings.tradeInArrears,
+    demoPlace: settings.demoData ? DEMO_PLACE : null,
+    now: clock.now().toISOString(),
+  }));
+  if (sandboxClock) {
+    api.handle(routes.moveClock, async ({ body: { now, advanceSeconds = 0 } }) => {
+      await sandboxClock.advance(
+        now ? Date.parse(now) - clock.now().getTime() : advanceSeconds * SECOND_MS,
+      );
+      await jobs.runAll();
+      return { now: clock.now().toISOString() };
+    });
+  }
+}
