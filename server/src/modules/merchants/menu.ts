@@ -11,6 +11,7 @@ import { hint } from '../../platform/bus.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { found, invalidField, Refusal } from '../../platform/refusal.ts';
+import { relist } from './listings.ts';
 import { lockOwnMerchant } from './lookup.ts';
 import { presentItem } from './present.ts';
 import type { MenuItemRow } from './tables.ts';
@@ -45,6 +46,7 @@ const editMenu = (
   transact(ctx, async tx => {
     await lockOwnMerchant(tx, owner, merchantId);
     const item = found(await edit(tx), 'menu item');
+    await relist(tx, [merchantId]);
     hint(tx, owner.userId, 'stall');
     return presentItem(item);
   });

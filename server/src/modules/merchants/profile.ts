@@ -5,6 +5,7 @@ import type { Context, Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { timeZoneAt } from '../places/index.ts';
+import { relist } from './listings.ts';
 import { findMerchant, lockOwnMerchant } from './lookup.ts';
 import { readMenu } from './menu.ts';
 import { presentToOwner, presentToPublic } from './present.ts';
@@ -12,6 +13,8 @@ import type { MerchantRow } from './tables.ts';
 
 export type NewMerchant = z.output<typeof routes.createMerchant.body>;
 export type MerchantChanges = z.output<typeof routes.updateMerchant.body>;
+
+const SEARCHED_FIELDS = ['name', 'cuisineTags', 'lat', 'lng'] as const;
 
 export async function createMerchant(
   tx: Tx,
@@ -33,6 +36,7 @@ export async function createMerchant(
   if (!merchant) {
     throw new Refusal('invalid_state', 'This account already has a business.');
   }
+  await relist(tx, [merchant.id]);
   return merchant;
 }
 
@@ -50,7 +54,7 @@ export async function updateMerchant(
     );
   }
   hint(tx, owner.userId, 'stall');
-  return tx.db
+  const updated = await tx.db
     .updateTable('merchants')
     .set({
       ...changes,
@@ -60,6 +64,10 @@ export async function updateMerchant(
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (SEARCHED_FIELDS.some(field => field in changes)) {
+    await relist(tx, [id]);
+  }
+  return updated;
 }
 
 export async function readMerchantPage(

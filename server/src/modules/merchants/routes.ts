@@ -2,8 +2,10 @@ import { routes } from '@vendor-wallet/contract';
 import type { Module } from '../../platform/module.ts';
 import { addMenuItem, changeMenuItem } from './menu.ts';
 import { readMerchantPage } from './profile.ts';
+import { searchMerchants } from './search.ts';
 
 export const merchantsModule: Module = (api, ctx) => {
+  api.handle(routes.searchMerchants, ({ query }) => searchMerchants(ctx, query));
   api.handle(routes.getMerchant, ({ actor, params }) => readMerchantPage(ctx, actor, params.id));
   api.handle(routes.addMenuItem, ({ actor, params, body }) =>
     addMenuItem(ctx, actor, params.id, body),

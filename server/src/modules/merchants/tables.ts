@@ -36,6 +36,8 @@ declare module '../../platform/database/index.ts' {
       available: Generated<boolean>;
       deletedAt: Date | null;
     };
+    listings: { merchantId: string; position: string; searchText: string; dishes: string[] };
+    photos: { id: Generated<string>; merchantId: string; large: Buffer; thumb: Buffer };
   }
 }
 
