@@ -1,2 +1,8 @@
-// `npm run check:phone` checks that both native projects carry every font in these folders.
-module.exports = { assets: ['./src/view/assets/fonts'] };
+module.exports = {
+  // `npm run check:phone` checks that both native projects carry every font in these folders.
+  assets: ['./src/view/assets/fonts'],
+  dependencies: {
+    // Its ML Kit does not link for an Apple silicon simulator, and iOS has its own QR decoder.
+    'react-native-vision-camera-barcode-scanner': { platforms: { ios: null } },
+  },
+};

@@ -41,7 +41,9 @@ jest.mock('react-native-image-picker', () => ({
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 jest.mock('react-native-vision-camera', () => ({
+  ...jest.requireActual('react-native-vision-camera/src/isScannedObject'),
   Camera: 'Camera',
+  useObjectOutput: options => options,
   getDefaultCameraDevice: jest.fn(async () => undefined),
   VisionCamera: { cameraPermissionStatus: 'authorized', requestCameraPermission: jest.fn() },
 }));

@@ -6,8 +6,8 @@ import {
   VisionCamera,
   type CameraDevice,
 } from 'react-native-vision-camera';
-import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { useFirstSighting } from './useFirstSighting';
+import { useQrOutput } from './useQrOutput';
 
 export type ScannerRefusal = 'no_camera' | 'denied' | 'failed';
 
@@ -20,21 +20,13 @@ export interface QrScannerProps {
   style: StyleProp<ViewStyle>;
 }
 
-// The library builds a new scanner whenever this array's identity changes.
-const QR_ONLY: ['qr-code'] = ['qr-code'];
-
 /** The back camera's preview, scanning while mounted. It asks for permission if need be. */
 export function QrScanner({ onCode, onUnavailable, style }: QrScannerProps) {
   const [device, setDevice] = useState<CameraDevice>();
   const isActive = useSyncExternalStore(onAppState, () => AppState.currentState !== 'background');
-  const sighted = useFirstSighting(onCode);
   const refuse = useEffectEvent(onUnavailable);
   const fail = () => onUnavailable('failed');
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: QR_ONLY,
-    onBarcodeScanned: codes => codes.forEach(({ rawValue }) => rawValue && sighted(rawValue)),
-    onError: fail,
-  });
+  const output = useQrOutput(useFirstSighting(onCode), fail);
 
   useEffect(() => {
     let isMounted = true;

@@ -1,13 +1,14 @@
-import { act, renderAsync, screen } from '@testing-library/react-native';
+import { act, renderAsync, renderHook, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { getDefaultCameraDevice, VisionCamera } from 'react-native-vision-camera';
 import { QrScanner } from '../QrScanner';
+import { useQrOutput as useAndroidOutput } from '../useQrOutput.ts';
 
 const onCode = jest.fn();
 const onUnavailable = jest.fn();
 const camera = () => screen.UNSAFE_queryByType('Camera');
 const see = (...texts) =>
-  camera().props.outputs[0].onBarcodeScanned(texts.map(rawValue => ({ rawValue })));
+  camera().props.outputs[0].onObjectsScanned(texts.map(value => ({ type: 'qr', value })));
 
 function open(permission = 'authorized', isGrantedWhenAsked = false) {
   VisionCamera.cameraPermissionStatus = permission;
@@ -73,4 +74,12 @@ test('the camera rests while the app is in the background', async () => {
   AppState.currentState = 'background';
   act(() => AppState.addEventListener.mock.lastCall[1]('background'));
   expect(camera().props.isActive).toBe(false);
+});
+
+test("Android's decoder passes on readable codes and its errors", () => {
+  const { current } = renderHook(() => useAndroidOutput(onCode, onUnavailable)).result;
+  current.onBarcodeScanned([{ rawValue: undefined }, { rawValue: 'first' }]);
+  current.onError(new Error('Failed to process the frame'));
+  expect(onCode.mock.calls).toEqual([['first']]);
+  expect(onUnavailable).toHaveBeenCalledTimes(1);
 });
