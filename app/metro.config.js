@@ -1,11 +1,13 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const expo = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
-const { resolver, transformer } = config;
+const expoConfig = expo.getDefaultConfig(__dirname);
+const { resolver, transformer } = expoConfig;
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 
-module.exports = {
-  ...config,
+module.exports = mergeConfig(getDefaultConfig(__dirname), expoConfig, {
+  // Expo moves this to the workspace's root, where the native builds would not find index.js.
+  server: { unstable_serverRoot: __dirname },
   // The address is written into compiled modules, which Metro would otherwise reuse.
   cacheVersion: serverUrl,
   resolver: {
@@ -26,4 +28,4 @@ module.exports = {
       return transformer.getTransformOptions(entryFiles, options, getDependencies);
     },
   },
-};
+});
