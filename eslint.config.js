@@ -1,5 +1,6 @@
 import reactNative from '@react-native/eslint-config/flat';
 import typescript from 'typescript-eslint';
+import hermes from './app/eslint.hermes.mjs';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
@@ -29,4 +30,5 @@ export default [
     languageOptions: { parserOptions: { projectService: true } },
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },
+  ...hermes,
 ];
