@@ -3,8 +3,9 @@ import type { Context } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { readWallet } from '../ledger/index.ts';
 import { heldFor } from '../orders/index.ts';
+import { isStarted, pendingTopUps, presentTopUp } from '../topups/index.ts';
 
-export async function describeWallet(ctx: Context, owner: Member): Promise<Wallet> {
+async function readParts(ctx: Context, owner: Member): Promise<Wallet> {
   const { id, userId, balanceMinor, updatedAt } = await readWallet(ctx, owner.walletId);
   return {
     id,
@@ -12,7 +13,14 @@ export async function describeWallet(ctx: Context, owner: Member): Promise<Walle
     currency: ctx.settings.currency.code,
     balanceMinor,
     heldMinor: await heldFor(ctx, owner),
-    pendingTopUps: [],
+    pendingTopUps: (await pendingTopUps(ctx, id)).filter(isStarted).map(presentTopUp),
     updatedAt: updatedAt.toISOString(),
   };
 }
+
+/** Read from one snapshot, so money that is moving between the parts shows in exactly one. */
+export const describeWallet = (ctx: Context, owner: Member): Promise<Wallet> =>
+  ctx.db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(db => readParts({ ...ctx, db }, owner));

@@ -1,0 +1,41 @@
+/** Calls into a gateway. It is someone else's code, so each is timed and its answer checked. */
+import { z } from 'zod';
+import type { Intent, IntentStatus, PaymentEvent, PaymentGateway } from './types.ts';
+
+/** Shorter than the app's 15 s, so that the app hears a definite answer. */
+export const GATEWAY_TIMEOUT_MS = 10_000;
+
+const ProviderId = z.string().regex(/^[ -~]{1,255}$/, 'Use 1 to 255 printable ASCII characters.');
+
+const CreatedIntent = z.object({
+  intentId: ProviderId,
+  checkoutUrl: z.url({ protocol: /^https?$/ }).optional(),
+});
+
+export const ReportedEvent: z.ZodType<PaymentEvent> = z.object({
+  eventId: ProviderId.optional(),
+  intentId: ProviderId,
+  status: z.enum(['succeeded', 'failed']),
+  amountMinor: z.int(),
+  currency: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Use an ISO 4217 code.'),
+});
+
+export function inTime<T>(answer: T | Promise<T>): Promise<T> {
+  let timer: NodeJS.Timeout;
+  const timeUp = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(
+      () => reject(new Error(`The gateway gave no answer within ${GATEWAY_TIMEOUT_MS} ms.`)),
+      GATEWAY_TIMEOUT_MS,
+    );
+  });
+  return Promise.race([answer, timeUp]).finally(() => clearTimeout(timer));
+}
+
+export const createIntent = async (gateway: PaymentGateway, amountMinor: number): Promise<Intent> =>
+  CreatedIntent.parse(await inTime(gateway.createTopUp(amountMinor)));
+
+export const askStatus = async (gateway: PaymentGateway, intentId: string): Promise<IntentStatus> =>
+  z.enum(['pending', 'succeeded', 'failed']).parse(await inTime(gateway.status(intentId)));

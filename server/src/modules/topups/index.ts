@@ -1,0 +1,2 @@
+export { isStarted, pendingTopUps, presentTopUp } from './queries.ts';
+export { topUpsModule } from './routes.ts';

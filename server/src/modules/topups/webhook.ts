@@ -1,0 +1,64 @@
+import type { FastifyPluginAsync } from 'fastify';
+import type { Context } from '../../platform/context.ts';
+import { invalidFields, Refusal } from '../../platform/refusal.ts';
+import { inTime, ReportedEvent } from './gateway/calls.ts';
+import { readStandardWebhook, WEBHOOK_PATH } from './gateway/standard-webhooks.ts';
+import type { PaymentGateway, WebhookRequest } from './gateway/types.ts';
+import { receiveEvent } from './settle.ts';
+import type { EventOutcome } from './tables.ts';
+
+async function verified(ctx: Context, gateway: PaymentGateway, request: WebhookRequest) {
+  try {
+    return gateway.readWebhook
+      ? await inTime(gateway.readWebhook(request))
+      : readStandardWebhook(ctx.settings.webhookSecrets, request);
+  } catch (err) {
+    ctx.log.warn({ err }, 'refused a webhook');
+    throw new Refusal('unauthorized', "The webhook's signature is missing, wrong or out of date.");
+  }
+}
+
+async function receiveWebhook(ctx: Context, gateway: PaymentGateway, request: WebhookRequest) {
+  const record = (outcome: EventOutcome) =>
+    ctx.db.insertInto('paymentEvents').values({ outcome, receivedAt: ctx.clock.now() }).execute();
+
+  const message = await verified(ctx, gateway, request);
+  if (message === null) {
+    await record('irrelevant');
+    return;
+  }
+  const { data: event, error } = ReportedEvent.safeParse(message);
+  if (error) {
+    await record('unreadable');
+    throw invalidFields(
+      error.issues.map(issue => ({ field: issue.path.join('.'), message: issue.message })),
+    );
+  }
+  if ((await receiveEvent(ctx, event)) === 'unknown_intent') {
+    throw new Refusal('not_found', 'No top-up has that intent yet. Send the webhook again later.');
+  }
+}
+
+/** A plug-in of its own, because a signature covers the raw bytes, whatever their content type. */
+export const webhookRoute =
+  (ctx: Context, gateway: PaymentGateway): FastifyPluginAsync =>
+  async scope => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
+      done(null, body),
+    );
+    scope.post<{ Body?: Buffer }>(WEBHOOK_PATH, {
+      // Every payment's webhook comes from the provider's few addresses.
+      config: { rateLimit: false },
+      schema: {
+        operationId: 'receivePaymentWebhook',
+        summary: "The gateway's signed word on a top-up, which alone credits it",
+        description:
+          'Takes `{type: "topup.succeeded" | "topup.failed", data: {intentId, amountMinor, currency}}`, signed per Standard Webhooks, unless the gateway module reads a format of its own. Answers 204 once recorded, 401 for a bad signature and 404 for an unknown intent.',
+      },
+      async handler({ headers, body = Buffer.alloc(0) }, reply) {
+        await receiveWebhook(ctx, gateway, { headers, body });
+        return reply.status(204).send();
+      },
+    });
+  };
