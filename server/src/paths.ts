@@ -5,3 +5,4 @@ const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 export const MIGRATIONS_DIR = beside('../migrations');
 export const BUILT_APP_DIR = beside('../../app/dist');
+export const GAZETTEER_DIR = beside('../data');
