@@ -1,5 +1,8 @@
+export { relist } from './listings.ts';
 export { findMerchant, lockMerchant, unlistMerchant } from './lookup.ts';
 export { addMenuItem, markSoldOut } from './menu.ts';
+export { erasePhotos } from './photo-store.ts';
+export { setMenuItemPhoto, setMerchantPhoto } from './photos.ts';
 export { presentToOwner } from './present.ts';
 export {
   createMerchant,

@@ -13,11 +13,13 @@ import type { Member } from '../../platform/http/actor.ts';
 import { found, invalidField, Refusal } from '../../platform/refusal.ts';
 import { relist } from './listings.ts';
 import { lockOwnMerchant } from './lookup.ts';
+import { dropUnusedPhotos } from './photo-store.ts';
 import { presentItem } from './present.ts';
 import type { MenuItemRow } from './tables.ts';
 
 type NewItem = z.output<typeof routes.addMenuItem.body>;
-type ItemChanges = Partial<MenuItemDraft & Pick<MenuItemRow, 'deletedAt'>>;
+export type ItemAddress = z.output<typeof routes.updateMenuItem.params>;
+type ItemChanges = Partial<MenuItemDraft & Pick<MenuItemRow, 'photoId' | 'deletedAt'>>;
 
 export async function readMenu(ctx: Context, merchantId: string): Promise<MenuItem[]> {
   const rows = await ctx.db
@@ -68,7 +70,7 @@ export async function addMenuItem(ctx: Context, owner: Member, merchantId: strin
 export async function changeMenuItem(
   ctx: Context,
   owner: Member,
-  { id, itemId }: { id: string; itemId: string },
+  { id, itemId }: ItemAddress,
   changes: ItemChanges,
 ) {
   checkPrice(ctx, changes.priceMinor);
@@ -82,6 +84,13 @@ export async function changeMenuItem(
       .executeTakeFirst(),
   );
 }
+
+/** The row stays, for past orders to point at. */
+export const deleteMenuItem = (ctx: Context, owner: Member, item: ItemAddress): Promise<void> =>
+  transact(ctx, async tx => {
+    await changeMenuItem(tx, owner, item, { deletedAt: tx.clock.now(), photoId: null });
+    await dropUnusedPhotos(tx, item.id);
+  });
 
 export async function markSoldOut(tx: Tx, merchantId: string, itemIds: string[]): Promise<void> {
   await tx.db

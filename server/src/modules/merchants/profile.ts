@@ -44,7 +44,7 @@ export async function updateMerchant(
   tx: Tx,
   owner: Member,
   id: string,
-  changes: MerchantChanges,
+  changes: MerchantChanges & { photoId?: string | null },
 ): Promise<MerchantRow> {
   const merchant = await lockOwnMerchant(tx, owner, id);
   if (changes.autoDebit && !merchant.payoutAccountId) {

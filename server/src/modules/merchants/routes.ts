@@ -1,10 +1,11 @@
 import { routes } from '@vendor-wallet/contract';
 import type { Module } from '../../platform/module.ts';
-import { addMenuItem, changeMenuItem } from './menu.ts';
+import { addMenuItem, changeMenuItem, deleteMenuItem } from './menu.ts';
+import { servePhotos } from './photo-routes.ts';
 import { readMerchantPage } from './profile.ts';
 import { searchMerchants } from './search.ts';
 
-export const merchantsModule: Module = (api, ctx) => {
+export const merchantsModule: Module = async (api, ctx) => {
   api.handle(routes.searchMerchants, ({ query }) => searchMerchants(ctx, query));
   api.handle(routes.getMerchant, ({ actor, params }) => readMerchantPage(ctx, actor, params.id));
   api.handle(routes.addMenuItem, ({ actor, params, body }) =>
@@ -13,8 +14,7 @@ export const merchantsModule: Module = (api, ctx) => {
   api.handle(routes.updateMenuItem, ({ actor, params, body }) =>
     changeMenuItem(ctx, actor, params, body),
   );
-  api.handle(routes.deleteMenuItem, async ({ actor, params }) => {
-    await changeMenuItem(ctx, actor, params, { deletedAt: ctx.clock.now() });
-  });
+  api.handle(routes.deleteMenuItem, ({ actor, params }) => deleteMenuItem(ctx, actor, params));
+  await servePhotos(api, ctx);
   return {};
 };
