@@ -20,6 +20,18 @@ export type FeeStatus = z.output<typeof FeeStatus>;
 export const tradingStatuses = (rules: { tradeInArrears: boolean }): FeeStatus[] =>
   rules.tradeInArrears ? ['active', 'arrears'] : ['active'];
 
+/** Suspension lasts until nothing is owed, so paying part of the debt does not lift it. */
+export function feeStatusAfter(before: FeeStatus, unpaidCount: number): FeeStatus {
+  if (unpaidCount === 0) {
+    return 'active';
+  }
+  return before === 'suspended' || unpaidCount >= UNPAID_FEES_TO_SUSPEND ? 'suspended' : 'arrears';
+}
+
+/** How many whole daily fees an amount pays. */
+export const daysCovered = (amountMinor: number, dailyFeeMinor: number): number =>
+  Math.max(0, Math.floor(amountMinor / dailyFeeMinor));
+
 export const DailyFee = z.object({
   id: Id,
   merchantId: Id,
@@ -27,12 +39,16 @@ export const DailyFee = z.object({
   amountMinor: Minor,
   status: z.enum(['charged', 'unpaid']),
   paidLate: z.boolean(),
+  /** Never paid, and no longer owed. */
+  writtenOff: z.boolean(),
 });
 export type DailyFee = z.output<typeof DailyFee>;
 
 export const FeeStatement = pageOf(DailyFee).extend({
   feeStatus: FeeStatus,
   owedMinor: Minor,
+  unpaidCount: z.int(),
+  /** While suspended, when fees would start again if the debt were paid now. */
   nextChargeAt: Timestamp,
 });
 export type FeeStatement = z.output<typeof FeeStatement>;

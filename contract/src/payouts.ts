@@ -1,5 +1,15 @@
 import { z } from 'zod';
-import { Id, KeyedPageQuery, Minor, NoFields, pageOf, Timestamp } from './fields.ts';
+import { withAsciiDigits } from './digits.ts';
+import {
+  Id,
+  KeyedPageQuery,
+  line,
+  LocalDate,
+  Minor,
+  NoFields,
+  pageOf,
+  Timestamp,
+} from './fields.ts';
 import { unitsToMinor, type Currency } from './money.ts';
 import { defineRoutes } from './route.ts';
 
@@ -8,7 +18,68 @@ export const minimumPayoutMinor = (currency: Currency): number => unitsToMinor(1
 export const Payout = z.object({ id: Id, amountMinor: Minor, createdAt: Timestamp });
 export type Payout = z.output<typeof Payout>;
 
+export const BankAccount = z.object({
+  holder: line(2, 70),
+  /** An IBAN, or a routing and an account number. Groups stay apart, since they tell which is which. */
+  reference: z
+    .string('Fill this in.')
+    .overwrite(typed =>
+      withAsciiDigits(typed)
+        .toUpperCase()
+        .replace(/[\s.,/–-]+/g, ' ')
+        .trim(),
+    )
+    .regex(
+      /^(?=.*\d)(?:[A-Z\d] ?){6,40}$/,
+      'Enter the account number or IBAN: 6 to 40 digits and letters.',
+    ),
+});
+export type BankAccount = z.output<typeof BankAccount>;
+
+export const PayoutSetup = z.object({
+  /** Only the last four characters of the reference ever leave the server. */
+  account: z.object({ id: Id, holder: z.string(), maskedReference: z.string() }).nullable(),
+  /** A debit came back unpaid, so fees are paid by card until the operator says otherwise. */
+  debitsBlocked: z.boolean(),
+  payoutsHeld: z.boolean(),
+});
+export type PayoutSetup = z.output<typeof PayoutSetup>;
+
+export const Takings = z.object({
+  orderCount: z.int(),
+  salesMinor: Minor,
+  /** Taken back for collected orders that the operator refunded. */
+  refundsMinor: Minor,
+  /** A fee counts on the date that it pays for, whenever it is paid. */
+  feesMinor: Minor,
+  netMinor: Minor,
+});
+export type Takings = z.output<typeof Takings>;
+
+export const Earnings = z.object({
+  today: Takings,
+  /** Since Monday. */
+  week: Takings,
+  /** The last 14 dates, ending with today. */
+  days: z.array(Takings.extend({ date: LocalDate })),
+});
+export type Earnings = z.output<typeof Earnings>;
+
 export const payoutRoutes = defineRoutes({
+  getEarnings: {
+    method: 'GET',
+    path: '/earnings',
+    summary: "Sales, fees and net by day, in the merchant's time zone",
+    access: 'merchant',
+    response: Earnings,
+  },
+  getPayoutSetup: {
+    method: 'GET',
+    path: '/payout-account',
+    summary: 'The linked payout account, masked, and whether debits or payouts are stopped',
+    access: 'merchant',
+    response: PayoutSetup,
+  },
   linkPayoutAccount: {
     method: 'POST',
     path: '/payout-account/link',

@@ -1,6 +1,7 @@
 import type { Merchant } from '@vendor-wallet/contract';
 import { transact, type Context } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
+import { refuseIfDebitsBlocked, rezoneFees, startFees } from '../fees/index.ts';
 import {
   createMerchant,
   presentToOwner,
@@ -12,6 +13,7 @@ import {
 export const setUpStall = (ctx: Context, owner: Member, profile: NewMerchant): Promise<Merchant> =>
   transact(ctx, async tx => {
     const merchant = await createMerchant(tx, owner, profile);
+    await startFees(tx, merchant);
     return presentToOwner(merchant, tx.settings);
   });
 
@@ -23,5 +25,11 @@ export const changeStall = (
 ): Promise<Merchant> =>
   transact(ctx, async tx => {
     const merchant = await updateMerchant(tx, owner, id, changes);
+    if (changes.autoDebit) {
+      await refuseIfDebitsBlocked(tx, id);
+    }
+    if (changes.lat !== undefined || changes.lng !== undefined) {
+      await rezoneFees(tx, merchant);
+    }
     return presentToOwner(merchant, tx.settings);
   });

@@ -1,0 +1,100 @@
+import { later, MINUTE_MS, SECOND_MS } from '../../platform/clock.ts';
+import { transact, type Context, type Tx } from '../../platform/context.ts';
+import { isUnreachable } from '../../platform/database/index.ts';
+import type { Job } from '../../platform/jobs.ts';
+import { post } from '../ledger/index.ts';
+import { payLate } from './credit.ts';
+import { debitAccounts } from './debits.ts';
+import { totalMinorOf, withFunds } from './debts.ts';
+import { feePayment } from './entries.ts';
+import { advanceSchedules, selectDue, updateSchedules, type DuePayer } from './schedule.ts';
+import { updateStandings } from './standing.ts';
+
+const RETRY_AFTER_MS = 5 * MINUTE_MS;
+
+/** Charges each locked merchant for one date. One who is further behind comes up again. */
+async function charge(tx: Tx, due: DuePayer[]) {
+  const amountMinor = tx.settings.dailyFeeMinor;
+  const payers = await withFunds(tx, due);
+  // The debit takes older debt too. Otherwise a merchant would pay every night and stay hidden.
+  const debitIds = await debitAccounts(
+    tx,
+    payers
+      .filter(payer => payer.autoDebit && payer.balanceMinor < amountMinor)
+      .map(payer => ({ payer, amountMinor: totalMinorOf(payer.unpaid) + amountMinor })),
+  );
+  const nights = payers.map(payer => {
+    const debitId = debitIds.get(payer.id) ?? null;
+    const status = debitId || payer.balanceMinor >= amountMinor ? 'charged' : 'unpaid';
+    const fee = {
+      merchantId: payer.id,
+      date: payer.nextDate,
+      amountMinor,
+      reversals: 0,
+      status,
+      debitId,
+    } as const;
+    const older = debitId ? [] : payer.unpaid;
+    return { payer, fee, unpaid: status === 'unpaid' ? [...older, fee] : older };
+  });
+
+  for (const { payer, fee } of nights) {
+    if (fee.debitId) {
+      await payLate(tx, payer, payer.unpaid, fee.debitId);
+    }
+  }
+  await tx.db
+    .insertInto('dailyFees')
+    .values(nights.map(({ fee }) => fee))
+    .execute();
+  await post(
+    tx,
+    nights
+      .filter(({ fee }) => fee.status === 'charged')
+      .map(({ payer, fee }) => feePayment(fee, payer.walletId)),
+  );
+  await advanceSchedules(tx, due);
+  await updateStandings(
+    tx,
+    nights.map(({ payer, unpaid }) => ({ ...payer, unpaid })),
+  );
+}
+
+/** Fees, money and schedules commit together, so a batch that is killed has simply not happened. */
+const chargeBatch = (ctx: Context, only: { id?: string } = {}) =>
+  transact(ctx, async tx => {
+    const due = await selectDue(tx, 'chargeAt')
+      .where(eb => eb.and(only))
+      .forNoKeyUpdate()
+      .skipLocked()
+      .execute();
+    if (due.length > 0) {
+      await charge(tx, due);
+    }
+    return { more: due.length > 0 };
+  });
+
+/** Finds whoever spoiled a batch and puts them off, so that they hold up nobody else. */
+async function chargeOneByOne(ctx: Context) {
+  const due = await selectDue(ctx, 'chargeAt').execute();
+  for (const payer of due) {
+    await chargeBatch(ctx, { id: payer.id }).catch(async err => {
+      ctx.log.error({ err, merchantId: payer.id }, 'could not charge a daily fee');
+      const now = ctx.clock.now();
+      await updateSchedules(ctx, [payer])
+        .set({ chargeAt: later(now, RETRY_AFTER_MS) })
+        .where('chargeAt', '<=', now)
+        .execute();
+    });
+  }
+  return { more: due.length > 0 };
+}
+
+export const chargeDailyFees: Job = {
+  name: 'charge-daily-fees',
+  everyMs: 5 * SECOND_MS,
+  runBatch: ctx =>
+    chargeBatch(ctx).catch(error =>
+      isUnreachable(error) ? Promise.reject(error) : chargeOneByOne(ctx),
+    ),
+};

@@ -1,0 +1,63 @@
+import type { Context, Tx } from '../../platform/context.ts';
+import { lockWallets } from '../ledger/index.ts';
+import { anyOf } from './any-of.ts';
+import type { FeeRow, Payer } from './tables.ts';
+
+export type Owed = Pick<FeeRow, 'amountMinor'>[];
+
+export const totalMinorOf = (fees: Owed): number =>
+  fees.reduce((sum, fee) => sum + fee.amountMinor, 0);
+
+export const debtOf = (unpaid: Owed) => ({
+  owedMinor: totalMinorOf(unpaid),
+  unpaidCount: unpaid.length,
+});
+
+/** Oldest first, which is the order in which they are paid. */
+export const unpaidFees = (ctx: Context, ...merchantIds: string[]): Promise<FeeRow[]> =>
+  ctx.db
+    .selectFrom('dailyFees')
+    .selectAll()
+    .where('merchantId', '=', anyOf(merchantIds))
+    .where('status', '=', 'unpaid')
+    .orderBy('date')
+    .execute();
+
+export const owedMinorOf = async (ctx: Context, merchantId: string): Promise<number> =>
+  totalMinorOf(await unpaidFees(ctx, merchantId));
+
+/** Adds what each of a batch of locked merchants has and owes. */
+export async function withFunds<P extends Payer>(tx: Tx, payers: P[]) {
+  const wallets = await lockWallets(
+    tx,
+    payers.map(payer => payer.walletId),
+  );
+  const balances = new Map(wallets.map(wallet => [wallet.id, wallet.balanceMinor]));
+  const behind = payers.filter(payer => payer.feeStatus !== 'active');
+  const unpaid = await unpaidFees(tx, ...behind.map(payer => payer.id));
+  return payers.map(payer => ({
+    ...payer,
+    balanceMinor: balances.get(payer.walletId) ?? 0,
+    unpaid: unpaid.filter(fee => fee.merchantId === payer.id),
+  }));
+}
+
+/** Everyone who owes a fee, longest behind first. */
+export const listArrears = (ctx: Context) =>
+  ctx.db
+    .selectFrom('dailyFees')
+    .innerJoin('merchants', 'merchants.id', 'merchantId')
+    .select(({ fn }) => [
+      'merchants.id as merchantId',
+      'userId',
+      'name',
+      'feeStatus',
+      fn.countAll<number>().as('unpaidCount'),
+      fn.sum<number>('amountMinor').as('owedMinor'),
+      fn.min('date').as('since'),
+    ])
+    .where('status', '=', 'unpaid')
+    .groupBy('merchants.id')
+    .orderBy('since')
+    .orderBy('merchants.id')
+    .execute();

@@ -1,0 +1,32 @@
+/** The ledger transfers of a fee. Their names follow from its row, so an audit can find each one. */
+import { legsOf, type Transfer } from '../ledger/index.ts';
+import type { FeeRow } from './tables.ts';
+
+type Fee = Pick<FeeRow, 'merchantId' | 'date' | 'amountMinor' | 'reversals'>;
+
+const INCOME = { account: 'fee_income' } as const;
+
+// The date comes first, so that a night's entries lie together in the ledger's index.
+const nameOf = (fee: Fee) => `fee:${fee.date}:${fee.merchantId}:${fee.reversals}`;
+
+export const feePayment = (fee: Fee, walletId: string): Transfer => ({
+  name: nameOf(fee),
+  type: 'daily_fee',
+  legs: legsOf(fee.amountMinor, { from: { walletId }, to: INCOME }),
+  memo: fee.date,
+});
+
+export const feeReversal = (fee: Fee, walletId: string, externalRef: string): Transfer => ({
+  name: `${nameOf(fee)}:reversed`,
+  type: 'refund',
+  legs: legsOf(fee.amountMinor, { from: INCOME, to: { walletId } }),
+  externalRef,
+  memo: `Fee for ${fee.date} owed again`,
+});
+
+export const feeWriteOff = (fee: Fee, externalRef: string): Transfer => ({
+  name: `${nameOf(fee)}:written-off`,
+  type: 'refund',
+  legs: legsOf(fee.amountMinor, { from: { account: 'losses' }, to: INCOME }),
+  externalRef,
+});

@@ -1,0 +1,79 @@
+/** A schedule counts dates, and the zone only says when each falls due. So none repeats or is skipped. */
+import { sql } from 'kysely';
+import type { Context, Tx } from '../../platform/context.ts';
+import { anyOf } from './any-of.ts';
+import { addDays, firstFeeDateAfter, scheduleFor } from './calendar.ts';
+import { PAYER_COLUMNS, type Payer } from './tables.ts';
+
+/** Small enough that a request which needs one of a batch's merchants hardly notices the wait. */
+const BATCH_SIZE = 250;
+
+export type DuePayer = Payer & { nextDate: string };
+
+/** The next batch of merchants whose time to be charged, or warned, has come. */
+export const selectDue = (ctx: Context, time: 'chargeAt' | 'warnAt') =>
+  ctx.db
+    .selectFrom('merchants')
+    .innerJoin('feeSchedules', 'merchantId', 'id')
+    .select([...PAYER_COLUMNS, 'nextDate'])
+    .where(time, '<=', ctx.clock.now())
+    .orderBy(time)
+    .limit(BATCH_SIZE);
+
+export const updateSchedules = ({ db }: Context, payers: Payer[]) =>
+  db.updateTable('feeSchedules').where('merchantId', '=', anyOf(payers.map(({ id }) => id)));
+
+const readSchedule = ({ db }: Context, { id }: Payer) =>
+  db.selectFrom('feeSchedules').selectAll().where('merchantId', '=', id).executeTakeFirstOrThrow();
+
+export async function startFees(tx: Tx, { id, timeZone }: Payer): Promise<void> {
+  const schedule = scheduleFor(firstFeeDateAfter(tx.clock.now(), timeZone), timeZone);
+  await tx.db
+    .insertInto('feeSchedules')
+    .values({ merchantId: id, ...schedule })
+    .execute();
+}
+
+/** After the pin has moved: the same date is next, by the clocks of the new place. */
+export async function rezoneFees(tx: Tx, payer: Payer): Promise<void> {
+  const before = await readSchedule(tx, payer);
+  const { chargeAt, warnAt } = scheduleFor(before.nextDate, payer.timeZone);
+  await updateSchedules(tx, [payer])
+    .set({ chargeAt: before.chargeAt && chargeAt, warnAt: before.warnAt && warnAt })
+    .execute();
+}
+
+/** Dates that began under suspension are passed over for good. */
+export async function nextFeeDate(ctx: Context, payer: Payer): Promise<string> {
+  const { nextDate, chargeAt } = await readSchedule(ctx, payer);
+  if (chargeAt) {
+    return nextDate;
+  }
+  const upcoming = firstFeeDateAfter(ctx.clock.now(), payer.timeZone);
+  return upcoming > nextDate ? upcoming : nextDate;
+}
+
+export async function pauseFees(tx: Tx, payers: Payer[]): Promise<void> {
+  await updateSchedules(tx, payers).set({ chargeAt: null, warnAt: null }).execute();
+}
+
+export async function resumeFees(tx: Tx, payer: Payer): Promise<void> {
+  const schedule = scheduleFor(await nextFeeDate(tx, payer), payer.timeZone);
+  await updateSchedules(tx, [payer]).set(schedule).execute();
+}
+
+export async function advanceSchedules(tx: Tx, payers: DuePayer[]): Promise<void> {
+  // Zone arithmetic is slow, and a batch holds few different zones and dates.
+  const known = new Map<string, ReturnType<typeof scheduleFor>>();
+  const rows = payers.map(({ id, nextDate, timeZone }) => {
+    const key = `${nextDate} ${timeZone}`;
+    const schedule = known.get(key) ?? scheduleFor(addDays(nextDate, 1), timeZone);
+    known.set(key, schedule);
+    return { id, ...schedule };
+  });
+  await sql`
+    update fee_schedules set next_date = "nextDate", charge_at = "chargeAt", warn_at = "warnAt"
+    from json_to_recordset(${JSON.stringify(rows)})
+      as (id uuid, "nextDate" date, "chargeAt" timestamptz, "warnAt" timestamptz)
+    where merchant_id = id`.execute(tx.db);
+}

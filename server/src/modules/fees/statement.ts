@@ -1,0 +1,52 @@
+import { feeStatusAfter, type DailyFee, type FeeStatement } from '@vendor-wallet/contract';
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context.ts';
+import { historyPage } from '../../platform/paging.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { findMerchant, type MerchantRow } from '../merchants/index.ts';
+import { chargeTimeOf } from './calendar.ts';
+import { debtOf, unpaidFees } from './debts.ts';
+import { nextFeeDate } from './schedule.ts';
+import type { FeeRow } from './tables.ts';
+
+export async function ownBusiness(
+  ctx: Context,
+  { userId }: { userId: string },
+): Promise<MerchantRow> {
+  const merchant = await findMerchant(ctx, { userId });
+  if (!merchant) {
+    throw new Refusal('not_found', 'Set up your business first.');
+  }
+  return merchant;
+}
+
+const presentFee = ({ id, merchantId, date, amountMinor, status, paidLate }: FeeRow): DailyFee => ({
+  id,
+  merchantId,
+  date,
+  amountMinor,
+  status: status === 'charged' ? 'charged' : 'unpaid',
+  paidLate,
+  writtenOff: status === 'written_off',
+});
+
+export async function readStatement(
+  ctx: Context,
+  owner: { userId: string },
+  page?: string,
+): Promise<FeeStatement> {
+  const merchant = await ownBusiness(ctx, owner);
+  const fees = ctx.db
+    .selectFrom('dailyFees')
+    .selectAll()
+    .select(sql<number>`date - date 'epoch'`.as('seq'))
+    .where('merchantId', '=', merchant.id);
+  const debt = debtOf(await unpaidFees(ctx, merchant.id));
+  return {
+    ...(await historyPage(ctx.db.selectFrom(fees.as('fees')).selectAll(), page, presentFee)),
+    ...debt,
+    // Worked out again, so that it fits the debt even if a payment landed between the two reads.
+    feeStatus: feeStatusAfter(merchant.feeStatus, debt.unpaidCount),
+    nextChargeAt: chargeTimeOf(await nextFeeDate(ctx, merchant), merchant.timeZone).toISOString(),
+  };
+}

@@ -1,0 +1,3 @@
+export { holdPayouts, releasePayouts } from './holds.ts';
+export { erasePayoutAccount, linkTestAccount } from './linking.ts';
+export { payOutRemainder, returnPayout } from './pay-out.ts';
