@@ -2,6 +2,7 @@ import { routes, type OrderMove } from '@vendor-wallet/contract';
 import type { Module } from '../../platform/module.ts';
 import { accepting, rejecting } from './answers.ts';
 import { expireOrders, flagOverdueOrders } from './jobs.ts';
+import { serveLiveUpdates } from './live.ts';
 import { checkingCode } from './pickup.ts';
 import { placeOrder } from './place.ts';
 import { presentOrder } from './present.ts';
@@ -10,7 +11,7 @@ import { listOrders, readOrder, type Party } from './queries.ts';
 import type { OrderRow } from './tables.ts';
 import { moveOrder, type MoveStep } from './transition.ts';
 
-export const ordersModule: Module = (api, ctx) => {
+export const ordersModule: Module = async (api, ctx) => {
   const show = async (viewer: Party, order: Promise<OrderRow>) =>
     presentOrder(await order, viewer.role, ctx.clock.now());
   const make = (
@@ -32,5 +33,6 @@ export const ordersModule: Module = (api, ctx) => {
   api.handle(routes.reportProblem, ({ actor, params, body }) =>
     show(actor, reportProblem(ctx, actor, params.id, body.text)),
   );
+  await serveLiveUpdates(api.fastify, ctx);
   return { jobs: [expireOrders, flagOverdueOrders] };
 };

@@ -1,0 +1,218 @@
+import { routes } from '@vendor-wallet/contract';
+import { describe, expect, test } from 'vitest';
+import { onPostgres } from '../../../test/support/databases.ts';
+import { balanceOf, entriesOf, outcomesOf, sharedMarket } from '../../../test/support/market.ts';
+import { expireOrders } from './jobs.ts';
+
+const market = sharedMarket({ at: '2030-03-04T08:00:00Z' });
+const REFUNDED = [
+  ['topup', 5000],
+  ['purchase', -900],
+  ['refund', 900],
+];
+
+async function anOrder(until) {
+  const buyer = await market.consumer({ balanceMinor: 5000 });
+  const vendor = await market.merchant();
+  const order = await market.order(buyer, vendor, { until });
+  const by = (person, route) => body => person.call(route, { params: { id: order.id }, body });
+  return {
+    buyer,
+    vendor,
+    order,
+    read: by(buyer, routes.getOrder),
+    cancel: by(buyer, routes.cancelOrder),
+    accept: by(vendor, routes.acceptOrder),
+    reject: by(vendor, routes.rejectOrder),
+    ready: by(vendor, routes.readyOrder),
+    report: by(buyer, routes.reportProblem),
+    collect: (code = order.pickupCode) => by(vendor, routes.collectOrder)({ code }),
+    wrongCode: order.pickupCode === '111111' ? '222222' : '111111',
+    cases: () =>
+      market.db.selectFrom('cases').selectAll().where('orderId', '=', order.id).execute(),
+  };
+}
+
+describe('moves', () => {
+  test('the merchant is paid at collection, once, and never sees the code', async () => {
+    const { buyer, vendor, order, accept, ready, collect } = await anOrder();
+    await buyer.call(routes.updateMe, { body: { phone: '+1 512 555 0100' } });
+    const answers = [await accept({ readyInMinutes: 5 }), await ready()];
+    expect(Date.parse(answers[0].readyBy) - Date.parse(order.placedAt)).toBe(300_000);
+    expect(await balanceOf(vendor)).toBe(0);
+
+    answers.push(await collect(), await collect());
+    expect(answers[3].events.map(event => event.status)).toEqual([
+      'placed',
+      'accepted',
+      'ready',
+      'collected',
+    ]);
+    expect(await entriesOf(vendor)).toEqual([['sale', 900]]);
+
+    answers.push(await vendor.call(routes.listOrders), await vendor.call(routes.listEntries));
+    for (const secret of ['pickupCode', `"${order.pickupCode}"`, buyer.email, '555 0100']) {
+      expect(JSON.stringify(answers)).not.toContain(secret);
+    }
+  });
+
+  test('rejecting twice refunds once, gives the reason and can mark the item sold out', async () => {
+    const { buyer, vendor, reject } = await anOrder();
+    await reject({ reason: 'Out of tortillas', soldOutItemIds: [vendor.menu[0].id] });
+    expect(await reject()).toMatchObject({
+      status: 'rejected',
+      reason: 'Out of tortillas',
+      refundedMinor: 900,
+    });
+    expect(await entriesOf(buyer)).toEqual(REFUNDED);
+    expect((await buyer.call(routes.getMerchant, { params: vendor.stall })).menu[0].available).toBe(
+      false,
+    );
+  });
+
+  test('cancel, then accept, is refused with one refund', async () => {
+    const { buyer, cancel, accept } = await anOrder();
+    await cancel();
+    await expect(accept()).rejects.toMatchObject({ code: 'invalid_state' });
+    expect(await entriesOf(buyer)).toEqual(REFUNDED);
+  });
+
+  test('no step can be skipped or undone', async () => {
+    const [placed, accepted] = [await anOrder(), await anOrder('accepted')];
+    expect(
+      await outcomesOf([
+        placed.ready(),
+        placed.collect(),
+        accepted.collect(),
+        accepted.cancel(),
+        accepted.reject(),
+      ]),
+    ).toEqual(Array(5).fill('invalid_state'));
+  });
+
+  test('lists tell unfinished orders from finished ones', async () => {
+    const { buyer, vendor, order } = await anOrder('collected');
+    const open = await market.order(buyer, vendor, { until: 'ready' });
+    const ids = async stage =>
+      (await vendor.call(routes.listOrders, { query: { stage } })).items.map(({ id }) => id);
+    expect([await ids(), await ids('unfinished'), await ids('finished')]).toEqual([
+      [open.id, order.id],
+      [open.id],
+      [order.id],
+    ]);
+  });
+
+  test.runIf(onPostgres)('accept, reject, cancel and expiry together have one winner', async () => {
+    for (let round = 0; round < 12; round++) {
+      const { buyer, order, accept, reject, cancel, read } = await anOrder();
+      // A second server whose clock has just reached the deadline.
+      const expire = () =>
+        expireOrders.runBatch({ ...market.ctx, clock: { now: () => new Date(order.expiresAt) } });
+      const [outcomes] = await Promise.all([
+        outcomesOf([accept(), reject(), cancel()]),
+        round % 2 ? expire() : read().then(expire),
+      ]);
+
+      const { status } = await read();
+      expect(status).not.toBe('placed');
+      expect(outcomes).toEqual(
+        ['accepted', 'rejected', 'cancelled'].map(to => (to === status ? 'ok' : 'invalid_state')),
+      );
+      expect(await entriesOf(buyer)).toEqual(
+        status === 'accepted' ? REFUNDED.slice(0, 2) : REFUNDED,
+      );
+    }
+  });
+});
+
+describe('the pickup code', () => {
+  test('is accepted as pasted, with its leading zeros', async () => {
+    const { order, collect } = await anOrder('ready');
+    await market.db
+      .updateTable('orders')
+      .set({ pickupCode: '004217' })
+      .where('id', '=', order.id)
+      .execute();
+    expect(await collect('004 217')).toMatchObject({ status: 'collected' });
+  });
+
+  test('locks at the fifth wrong entry for ten minutes that do not grow, then counts anew', async () => {
+    const { collect, wrongCode } = await anOrder('ready');
+    for (const attemptsLeft of [4, 3, 2, 1]) {
+      await expect(collect(wrongCode)).rejects.toMatchObject({ code: 'wrong_code', attemptsLeft });
+    }
+    const locked = {
+      code: 'locked',
+      lockedUntil: new Date(market.ctx.clock.now().getTime() + 600_000).toISOString(),
+    };
+    await expect(collect(wrongCode)).rejects.toMatchObject(locked);
+    await market.advance(599);
+    await expect(collect(wrongCode)).rejects.toMatchObject(locked);
+    await expect(collect()).rejects.toMatchObject(locked);
+    await market.advance(1);
+    await expect(collect(wrongCode)).rejects.toMatchObject({ attemptsLeft: 4 });
+    expect(await collect()).toMatchObject({ status: 'collected' });
+  });
+
+  test('20 wrong entries at once count as five', async () => {
+    const { collect, wrongCode } = await anOrder('ready');
+    const outcomes = await outcomesOf(Array.from({ length: 20 }, () => collect(wrongCode)));
+    expect(outcomes.sort()).toEqual([...Array(16).fill('locked'), ...Array(4).fill('wrong_code')]);
+  });
+});
+
+describe('time', () => {
+  test('an unanswered order expires at ten minutes and is refunded', async () => {
+    const { buyer, read } = await anOrder();
+    await market.advance(599);
+    expect((await read()).status).toBe('placed');
+    await market.advance(1);
+    expect((await read()).status).toBe('expired');
+    expect(await entriesOf(buyer)).toEqual(REFUNDED);
+  });
+
+  test('a late accept expires the order, although the job has not run', async () => {
+    const { buyer, accept } = await anOrder();
+    await market.ctx.sandboxClock.advance(600_000);
+    await expect(accept()).rejects.toMatchObject({ code: 'invalid_state' });
+    expect(await entriesOf(buyer)).toEqual(REFUNDED);
+  });
+
+  test('three expiries in a row close the stall; answering or reopening resets the count', async () => {
+    const { buyer, vendor } = await anOrder('accepted');
+    const params = { id: vendor.stall.id };
+    async function miss(count) {
+      await Promise.all(Array.from({ length: count }, () => market.order(buyer, vendor)));
+      await market.advance(600);
+      return vendor.call(routes.getMerchant, { params });
+    }
+    await miss(2);
+    await market.order(buyer, vendor, { until: 'accepted' });
+    expect(await miss(2)).toMatchObject({ isOpen: true, closedReason: null });
+    expect(await miss(1)).toMatchObject({ isOpen: false, closedReason: 'missed_orders' });
+    await vendor.call(routes.updateMerchant, { params, body: { isOpen: true } });
+    expect(await miss(2)).toMatchObject({ isOpen: true, closedReason: null });
+  });
+
+  test('an order opens one case 12 hours after acceptance, and stays held', async () => {
+    const { read, cases } = await anOrder('ready');
+    await market.advance(12 * 3600 - 1);
+    expect(await cases()).toEqual([]);
+    await market.advance(1);
+    await market.advance(60);
+    expect(await cases()).toMatchObject([{ kind: 'order_overdue' }]);
+    expect((await read()).status).toBe('ready');
+  });
+});
+
+test('a problem can be reported after acceptance, and opens one case', async () => {
+  const { accept, report, cases } = await anOrder();
+  const body = { text: 'The truck has left' };
+  await expect(report(body)).rejects.toMatchObject({ code: 'invalid_state' });
+  await accept();
+  await report(body);
+  expect(await report(body)).toMatchObject({ problemReported: true });
+  expect(await cases()).toMatchObject([
+    { kind: 'order_problem', summary: 'The consumer reports: The truck has left' },
+  ]);
+});
