@@ -1,6 +1,8 @@
 import { routes } from '@vendor-wallet/contract';
 import type { Module } from '../../platform/module.ts';
 import { checkCode, signIn, updateUser } from '../identity/index.ts';
+import { askForClosure, deleteAccount } from './deletion.ts';
+import { storeFeedback } from './feedback.ts';
 import { chooseRole, readProfile } from './profile.ts';
 import { changeStall, setUpStall } from './stall.ts';
 import { describeWallet } from './wallet.ts';
@@ -21,6 +23,9 @@ export const accountModule: Module = (api, ctx) => {
     await updateUser(ctx, actor.userId, body);
     return readProfile(ctx, actor.userId);
   });
+  api.handle(routes.deleteMe, ({ actor }) => deleteAccount(ctx, actor));
+  api.handle(routes.askForClosure, ({ actor }) => askForClosure(ctx, actor.userId));
+  api.handle(routes.sendFeedback, ({ body, request }) => storeFeedback(ctx, body, request.ip));
   api.handle(routes.getWallet, ({ actor }) => describeWallet(ctx, actor));
   api.handle(routes.createMerchant, ({ actor, body }) => setUpStall(ctx, actor, body));
   api.handle(routes.updateMerchant, ({ actor, params, body }) =>

@@ -5,7 +5,7 @@ import { readWallet } from '../ledger/index.ts';
 import { heldFor } from '../orders/index.ts';
 import { isStarted, pendingTopUps, presentTopUp } from '../topups/index.ts';
 
-async function readParts(ctx: Context, owner: Member): Promise<Wallet> {
+export async function readHoldings(ctx: Context, owner: Member): Promise<Wallet> {
   const { id, userId, balanceMinor, updatedAt } = await readWallet(ctx, owner.walletId);
   return {
     id,
@@ -23,4 +23,4 @@ export const describeWallet = (ctx: Context, owner: Member): Promise<Wallet> =>
   ctx.db
     .transaction()
     .setIsolationLevel('repeatable read')
-    .execute(db => readParts({ ...ctx, db }, owner));
+    .execute(db => readHoldings({ ...ctx, db }, owner));

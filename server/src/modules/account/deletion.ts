@@ -1,0 +1,68 @@
+import { formatMoney } from '@vendor-wallet/contract';
+import { transact, type Context, type Tx } from '../../platform/context.ts';
+import type { Member } from '../../platform/http/actor.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { openCase } from '../cases/index.ts';
+import { endFees } from '../fees/index.ts';
+import { eraseUser } from '../identity/index.ts';
+import { closeWallet, lockWallet } from '../ledger/index.ts';
+import { erasePhotos, unlistMerchant } from '../merchants/index.ts';
+import { eraseConsumerFromOrders } from '../orders/index.ts';
+import { erasePayoutAccount } from '../payouts/index.ts';
+import { readHoldings } from './wallet.ts';
+
+async function refuseIfBlocked(tx: Tx, owner: Member): Promise<void> {
+  const { balanceMinor, heldMinor, pendingTopUps } = await readHoldings(tx, owner);
+  const obstacles = [
+    {
+      blocker: 'balance' as const,
+      applies: balanceMinor > 0,
+      because: `your wallet still holds ${formatMoney(balanceMinor, tx.settings.currency)}`,
+    },
+    { blocker: 'orders' as const, applies: heldMinor > 0, because: 'an order is unfinished' },
+    {
+      blocker: 'topups' as const,
+      applies: pendingTopUps.length > 0,
+      because: 'a top-up is pending',
+    },
+  ].filter(({ applies }) => applies);
+  if (obstacles.length > 0) {
+    throw new Refusal(
+      'deletion_blocked',
+      `This account cannot be deleted yet: ${obstacles.map(({ because }) => because).join(', and ')}.`,
+      { blockers: obstacles.map(({ blocker }) => blocker) },
+    );
+  }
+}
+
+/** Erases the person and keeps the ledger. The locks keep new orders and top-ups out meanwhile. */
+export const deleteAccount = (ctx: Context, owner: Member): Promise<void> =>
+  transact(ctx, async tx => {
+    const merchant = await unlistMerchant(tx, owner.userId);
+    await lockWallet(tx, owner.walletId);
+    await refuseIfBlocked(tx, owner);
+    if (merchant) {
+      await endFees(tx, merchant);
+      await erasePayoutAccount(tx, merchant.id);
+      await erasePhotos(tx, merchant.id);
+    }
+    await closeWallet(tx, owner.walletId);
+    await eraseConsumerFromOrders(tx, owner.userId);
+    await eraseUser(tx, owner.userId);
+  });
+
+/** Asking again opens a new case only once the earlier one is resolved. */
+export async function askForClosure(ctx: Context, userId: string): Promise<void> {
+  const resolved = await ctx.db
+    .selectFrom('cases')
+    .select('id')
+    .where(eb => eb.and({ userId, kind: 'account_closure' }))
+    .where('resolvedAt', 'is not', null)
+    .execute();
+  await openCase(ctx, {
+    occasion: `user:${userId}:closure:${resolved.length}`,
+    kind: 'account_closure',
+    summary: 'Asks for help closing their account.',
+    userId,
+  });
+}
