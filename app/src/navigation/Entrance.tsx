@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
@@ -49,9 +49,9 @@ export function Entrance() {
     <ServerConfig value={config.data}>
       {/* The key drops every screen and sheet at once on signing out, with no closing animation. */}
       <NavigationContainer key={stage} theme={theme} documentTitle={{ enabled: false }}>
-        <BottomSheetModalProvider>
+        <PortalProvider>
           <RootStack />
-        </BottomSheetModalProvider>
+        </PortalProvider>
       </NavigationContainer>
     </ServerConfig>
   );

@@ -1,36 +1,19 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
+import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import CrossIcon from 'lucide-static/icons/x.svg';
-import { useEffect, useRef, type PropsWithChildren } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useId, useRef, useState, type PropsWithChildren } from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, palettes, PinnedScheme, radius, space, useScheme } from '../assets/styles';
+import { layout, PinnedScheme, radius, space, themedStyles, useScheme } from '../assets/styles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-// The library's own parts announce themselves as sliders. Here the Close button speaks for them.
-const Scrim = (props: BottomSheetBackdropProps) => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    opacity={0.45}
-    accessible={false}
-    accessibilityRole={null}
-    accessibilityLabel={null}
-  />
-);
-const Ground = ({ style }: BottomSheetBackgroundProps) => <View style={[style, styles.ground]} />;
-const Handle = () => (
-  <View style={styles.grip}>
-    <View style={styles.handle} />
-  </View>
-);
+const SLIDE = { duration: 250 };
 
 interface Props extends PropsWithChildren {
   open: boolean;
@@ -39,18 +22,45 @@ interface Props extends PropsWithChildren {
   title: string;
 }
 
-/** A bottom sheet as tall as its content. The content is mounted only while it shows. */
-export function Sheet({ open, onClose, title, children }: Props) {
-  const modal = useRef<BottomSheetModal>(null);
-  const presented = useRef(false);
-  const insets = useSafeAreaInsets();
+/**
+ * A bottom sheet as tall as its content, which is mounted afresh at each opening. The library's
+ * modal sheet is not used, because it can stick when it is dismissed before it has appeared.
+ */
+export function Sheet(props: Props) {
+  const { open } = props;
   const scheme = useScheme();
+  const id = useId();
+  const [showing, setShowing] = useState({ open, mounted: open, openings: 0 });
+  if (open !== showing.open) {
+    setShowing({ open, mounted: true, openings: showing.openings + Number(open) });
+  }
 
   useEffect(() => {
-    // Dismissing a sheet that is not showing would stop it from ever being presented again.
-    if (open) modal.current?.present();
-    else if (presented.current) modal.current?.dismiss();
-    presented.current = open;
+    if (showing.open || !showing.mounted) return;
+    const slidingOut = setTimeout(() => setShowing({ ...showing, mounted: false }), SLIDE.duration);
+    return () => clearTimeout(slidingOut);
+  }, [showing]);
+
+  if (!showing.mounted) return null;
+  return (
+    <Portal>
+      {/* All portals draw in one list at the root, outside their screens' schemes. */}
+      <PinnedScheme key={id + showing.openings} value={scheme}>
+        <Panel {...props} />
+      </PinnedScheme>
+    </Portal>
+  );
+}
+
+function Panel({ open, onClose, title, children }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+
+  useEffect(() => {
+    if (open) return;
+    Keyboard.dismiss();
+    sheet.current?.forceClose();
   }, [open]);
 
   useEffect(() => {
@@ -62,30 +72,34 @@ export function Sheet({ open, onClose, title, children }: Props) {
     return () => back.remove();
   }, [open, onClose]);
 
-  function reportDismissal() {
-    if (!presented.current) return;
-    presented.current = false;
-    onClose();
-  }
-
   return (
-    <BottomSheetModal
-      ref={modal}
-      onDismiss={reportDismissal}
-      topInset={insets.top + space.lg}
-      keyboardBlurBehavior="restore"
-      enableBlurKeyboardOnGesture
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      backdropComponent={Scrim}
-      backgroundComponent={Ground}
-      backgroundStyle={{ backgroundColor: palettes[scheme].card }}
-      handleComponent={Handle}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        {/* A sheet is drawn at the root of the app, outside its screen's scheme. */}
-        <PinnedScheme value={scheme}>
+    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <BottomSheet
+        ref={sheet}
+        onClose={open ? onClose : undefined}
+        animationConfigs={SLIDE}
+        enablePanDownToClose
+        enableOverDrag={false}
+        // Otherwise its container clips, and a browser scrolls that to reach a focused field.
+        detached={Platform.OS === 'web'}
+        topInset={insets.top + space.lg}
+        keyboardBlurBehavior="restore"
+        enableBlurKeyboardOnGesture
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backdropComponent={Scrim}
+        backgroundComponent={Ground}
+        handleComponent={Handle}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             role="dialog"
             aria-modal
@@ -100,24 +114,46 @@ export function Sheet({ open, onClose, title, children }: Props) {
             </View>
             {children}
           </View>
-        </PinnedScheme>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+// The library's own parts announce themselves as sliders. These three are silent.
+function Scrim({ animatedIndex }: BottomSheetBackdropProps) {
+  const fade = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.value, [-1, 0], [0, 1], 'clamp'),
+  }));
+  return (
+    <Animated.View
+      pointerEvents="none"
+      style={[StyleSheet.absoluteFill, useStyles().scrim, fade]}
+    />
+  );
+}
+
+function Ground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().ground]} />;
+}
+
+function Handle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.grip}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  scrim: { backgroundColor: colors.scrim },
   ground: {
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
-    pointerEvents: 'none',
+    backgroundColor: colors.card,
   },
   grip: { alignItems: 'center', padding: space.sm },
-  handle: {
-    width: 40,
-    height: 4,
-    borderRadius: radius.pill,
-    backgroundColor: palettes.light.outline,
-  },
+  handle: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.outline },
   content: { ...layout.column, gap: space.lg },
-});
+}));

@@ -58,7 +58,7 @@ export function RoleChoiceScreen() {
         hint={
           role.field.value === 'merchant'
             ? 'You’ll name your business next.'
-            : 'Vendors see this on your orders, and nothing else about you.'
+            : 'This is all that vendors see of you.'
         }
         autoComplete="name"
         autoCapitalize="words"

@@ -1,0 +1,67 @@
+import { chromium } from 'playwright-core';
+import { afterAll, expect, onTestFinished } from 'vitest';
+import { findChromium } from '../../scripts/lib/programs.ts';
+import { AUSTIN } from '../../server/test/support/market.ts';
+import './matchers.ts';
+
+let launched;
+afterAll(async () => (await launched)?.close());
+
+/**
+ * Opens the app on a phone of its own, which lasts for one test. `as` is someone from the market,
+ * who arrives signed in. `position: null` denies location. An uncaught error fails the test.
+ */
+export async function openApp(market, { as, position = AUSTIN, ...device } = {}) {
+  launched ??= chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic'],
+  });
+  const browser = await launched;
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+    reducedMotion: 'reduce',
+    permissions: position ? ['geolocation'] : [],
+    geolocation: position ? { latitude: position.lat, longitude: position.lng } : undefined,
+    ...device,
+  });
+  const page = await context.newPage();
+  const uncaught = [];
+  page.on('pageerror', error => uncaught.push(error.stack));
+  onTestFinished(async () => {
+    await context.close();
+    expect(uncaught).toEqual([]);
+  });
+
+  if (as) {
+    // A sign-in of its own, so that the test's client and the app do not rotate each other's tokens.
+    const { tokens } = await market.signIn(as.email);
+    await page.goto(`${market.url}/health`);
+    await page.evaluate(pair => sessionStorage.setItem('tokens', pair), JSON.stringify(tokens));
+  }
+  await page.goto(market.url);
+  return page;
+}
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const tap = (scope, name) => button(scope, name).click();
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** From Welcome to whatever follows the code. */
+export async function signIn(page, email, code = '000000') {
+  await tap(page, 'Continue with email');
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await tap(page, 'Send code');
+  await page.getByLabel('Sign-in code').fill(code);
+}
+
+/** `role` is `Consumer` or `Merchant`. */
+export async function signUp(page, { email, role, name }) {
+  await signIn(page, email);
+  await page.getByRole('radio', { name: role }).click();
+  await page.getByLabel('Your name').fill(name);
+  await tap(page, 'Continue');
+}
