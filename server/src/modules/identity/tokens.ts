@@ -22,14 +22,12 @@ async function issue(
   const sessionToken = randomToken();
   await tx.db
     .with('session', db =>
-      db
-        .insertInto('sessionTokens')
-        .values({
-          hash: sha256(sessionToken),
-          signInId,
-          userId,
-          expiresAt: later(now, SESSION_MS),
-        }),
+      db.insertInto('sessionTokens').values({
+        hash: sha256(sessionToken),
+        signInId,
+        userId,
+        expiresAt: later(now, SESSION_MS),
+      }),
     )
     .insertInto('refreshTokens')
     .values({ hash: sha256(refreshToken), signInId, expiresAt: later(now, REFRESH_MS) })

@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import { SERVER_TIME_HEADER } from '@vendor-wallet/contract';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { MINUTE_MS } from '../clock.ts';
 import type { Context } from '../context.ts';
@@ -15,7 +15,7 @@ import { serveWebApp } from './web-app.ts';
 export async function createFastify({ settings, log, clock }: Context): Promise<FastifyInstance> {
   const fastify = Fastify({
     loggerInstance: log as FastifyBaseLogger,
-    disableRequestLogging: settings.logLevel !== 'debug',
+    logController: new LogController({ disableRequestLogging: settings.logLevel !== 'debug' }),
     bodyLimit: MAX_BODY_BYTES,
     // Long enough for a photo on poor signal.
     requestTimeout: 3 * MINUTE_MS,

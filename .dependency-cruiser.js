@@ -1,0 +1,50 @@
+/** A server module may import only the ones before it, and only through their index. */
+const MODULES = [
+  'ledger',
+  'identity',
+  'places',
+  'cases',
+  'merchants',
+  'fees',
+  'topups',
+  'orders',
+  'payouts',
+  'account',
+  'operator',
+];
+
+const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
+
+export default {
+  forbidden: [
+    forbid('app-never-imports-server', { path: '^app/' }, { path: '^server/' }),
+    forbid('server-ships-alone', { path: '^server/src/' }, { path: '^(app|scripts|server/test)/' }),
+    forbid('contract-stands-alone', { path: '^contract/' }, { path: '^(app|server)/' }),
+    forbid(
+      'platform-knows-no-module',
+      { path: '^server/src/platform/' },
+      { path: '^server/src/(modules|cli|demo)/' },
+    ),
+    forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    ...MODULES.flatMap((name, rank) => {
+      const folder = `^server/src/modules/${name}/`;
+      const upToHere = `^server/src/modules/(${MODULES.slice(0, rank + 1).join('|')})/`;
+      return [
+        forbid(
+          `${name}-builds-on-earlier-modules`,
+          { path: folder },
+          { path: '^server/src/(modules|cli|demo)/', pathNot: upToHere },
+        ),
+        forbid(
+          `${name}-only-through-its-index`,
+          { path: '^server/', pathNot: folder },
+          { path: folder, pathNot: `${folder}index\\.ts$` },
+        ),
+      ];
+    }),
+  ],
+  options: {
+    tsPreCompilationDeps: true,
+    exclude: ['node_modules', '\\.test\\.tsx?$'],
+  },
+};

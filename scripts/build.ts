@@ -1,0 +1,77 @@
+/** Builds whichever parts of the product are missing or older than their source. */
+import { execSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import manifest from '../package.json' with { type: 'json' };
+
+const run = (command: string, cwd = '.') => execSync(command, { cwd, stdio: ['ignore', 2, 2] });
+
+async function bundleServer(): Promise<void> {
+  const { build } = await import('esbuild');
+  await build({
+    entryPoints: { cli: 'server/src/cli/main.ts', gateway: 'server/src/gateway.ts' },
+    outdir: 'server/dist',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20.19',
+    external: Object.keys(manifest.dependencies),
+  });
+  run('tsc -p server/tsconfig.gateway.json');
+}
+
+const PARTS = [
+  {
+    name: 'server',
+    output: 'server/dist',
+    inputs: ['server/src', 'contract/src', 'scripts/build.ts'],
+    build: bundleServer,
+  },
+  {
+    name: 'gazetteer',
+    output: 'server/data',
+    inputs: ['scripts/lib/gazetteer.ts', 'server/src/modules/places'],
+    build: async () => (await import('./lib/gazetteer.ts')).buildGazetteer(),
+  },
+  {
+    name: 'app',
+    output: 'app/dist',
+    inputs: ['app/src', 'app/web', 'app/vite.config.mts', 'contract/src'],
+    build: () => run('vite build --logLevel warn', 'app'),
+  },
+];
+
+const filesIn = (path: string): string[] =>
+  statSync(path).isDirectory()
+    ? readdirSync(path).flatMap(name => filesIn(join(path, name)))
+    : [path];
+
+function fingerprint(inputs: string[]): string {
+  const hash = createHash('sha256');
+  for (const file of ['package-lock.json', ...inputs].flatMap(filesIn)) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+mkdirSync('.cache', { recursive: true });
+for (const { name, output, inputs, build } of PARTS) {
+  const stamp = join('.cache', `${name}.built`);
+  const current = fingerprint(inputs);
+  if (!existsSync(output) || !existsSync(stamp) || readFileSync(stamp, 'utf8') !== current) {
+    console.error(`Building the ${name}…`);
+    [stamp, output].forEach(path => rmSync(path, { recursive: true, force: true }));
+    await build();
+    writeFileSync(stamp, current);
+  }
+}

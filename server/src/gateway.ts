@@ -1,0 +1,2 @@
+/** What `vendor-wallet/gateway` offers to someone who writes a payment gateway. */
+export type * from './modules/topups/gateway/types.ts';
