@@ -47,7 +47,7 @@ const PARTS = [
     name: 'app',
     output: 'app/dist',
     inputs: ['app/src', 'app/web', 'app/vite.config.mts', 'contract/src'],
-    build: () => run('vite build --logLevel warn', 'app'),
+    build: () => run('vite build --logLevel error', 'app'),
   },
 ];
 
