@@ -15,3 +15,14 @@ const DayHours = z
 
 export const Hours = z.partialRecord(z.enum(WEEKDAYS), DayHours);
 export type Hours = z.output<typeof Hours>;
+
+export interface Span {
+  open: string;
+  close: string;
+}
+
+export const spansOf = (times: string[] = []): Span[] =>
+  times.flatMap((open, index) => {
+    const close = times[index + 1];
+    return index % 2 === 0 && close ? [{ open, close }] : [];
+  });
