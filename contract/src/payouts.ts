@@ -56,11 +56,13 @@ export const Takings = z.object({
 });
 export type Takings = z.output<typeof Takings>;
 
+export const EARNINGS_DAYS = 14;
+
 export const Earnings = z.object({
   today: Takings,
   /** Since Monday. */
   week: Takings,
-  /** The last 14 dates, ending with today. */
+  /** The last `EARNINGS_DAYS` dates, ending with today. */
   days: z.array(Takings.extend({ date: LocalDate })),
 });
 export type Earnings = z.output<typeof Earnings>;

@@ -5,6 +5,7 @@ import { identityModule } from './identity/index.ts';
 import { ledgerModule } from './ledger/index.ts';
 import { merchantsModule } from './merchants/index.ts';
 import { ordersModule } from './orders/index.ts';
+import { payoutsModule } from './payouts/index.ts';
 import { topUpsModule } from './topups/index.ts';
 import { placesModule } from './places/index.ts';
 
@@ -17,5 +18,6 @@ export const MODULES: Module[] = [
   feesModule,
   topUpsModule,
   ordersModule,
+  payoutsModule,
   accountModule,
 ];
