@@ -8,6 +8,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useMe } from '../shared/queries/me';
 import { useAppSelector } from '../shared/redux/store';
 import { layout } from '../view/assets/styles';
+import { OrderFlow } from '../view/features/Order';
 import { CartScreen } from '../view/screens/Cart';
 import { DeleteAccountScreen } from '../view/screens/DeleteAccount';
 import { FeedbackScreen } from '../view/screens/Feedback';
@@ -40,7 +41,13 @@ function useScreenOptions(): StackNavigationOptions {
 export function RootStack() {
   const stage = useAppSelector(state => state.session.stage);
   const screenOptions = useScreenOptions();
-  if (stage === 'member') return <MemberStack />;
+  if (stage === 'member') {
+    return (
+      <OrderFlow>
+        <MemberStack />
+      </OrderFlow>
+    );
+  }
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       {stage === 'choosingRole' ? (

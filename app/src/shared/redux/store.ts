@@ -2,11 +2,13 @@ import { combineReducers, configureStore, type UnknownAction } from '@reduxjs/to
 import { useDispatch, useSelector } from 'react-redux';
 import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
 import { deviceStore } from '../services/device/deviceStore';
+import { cartSlice } from './cart';
 import { clockSlice } from './clock';
 import { sessionSlice, signedOut } from './session';
 
 /** Each of these survives a restart. Signing out empties all but the clock. */
 const remembered = {
+  cart: cartSlice.reducer,
   clock: clockSlice.reducer,
   session: sessionSlice.reducer,
 };

@@ -7,6 +7,7 @@ export { Chip, FilterPills } from './Chips';
 export { CODE_LENGTH, CodeBoxes } from './CodeBoxes';
 export { CountBadge, labelWithCount } from './CountBadge';
 export { FieldError } from './FieldError';
+export { FloatingBar } from './FloatingBar';
 export { FormField } from './FormField';
 export { Hero } from './Hero';
 export { Icon, IconDisc, type Glyph } from './Icon';

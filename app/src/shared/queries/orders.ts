@@ -1,0 +1,82 @@
+import {
+  infiniteQueryOptions,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { isUnfinished, routes, type Order, type OrderStatus } from '@vendor-wallet/contract';
+import { useMemo } from 'react';
+import { api } from '../services/api';
+import { byPage, queryClient } from './client';
+
+/** Keyed by id, so that an unchanged order stays the same object when those before it leave. */
+export type OrdersById = Record<string, Order>;
+
+async function fetchUnfinished({ signal }: { signal: AbortSignal }): Promise<OrdersById> {
+  const newestFirst: Order[] = [];
+  let page: string | undefined;
+  do {
+    const answer = await api(routes.listOrders, { query: { stage: 'unfinished', page }, signal });
+    newestFirst.push(...answer.items);
+    page = answer.next ?? undefined;
+  } while (page);
+  return Object.fromEntries(newestFirst.reverse().map(order => [order.id, order]));
+}
+
+const unfinishedQuery = queryOptions({
+  queryKey: ['orders', 'unfinished'],
+  queryFn: fetchUnfinished,
+});
+
+/** Every order of the member's that has not ended, oldest first. */
+export function useUnfinishedOrders() {
+  const query = useQuery(unfinishedQuery);
+  const orders = useMemo(() => Object.values(query.data ?? {}), [query.data]);
+  return { query, orders };
+}
+
+/** How many unfinished orders there are, in all or in one status. */
+export function useOrderCount(status?: OrderStatus) {
+  const select = (orders: OrdersById) =>
+    Object.values(orders).filter(order => !status || order.status === status).length;
+  return useQuery({ ...unfinishedQuery, select }).data ?? 0;
+}
+
+const pastQuery = infiniteQueryOptions({
+  ...byPage,
+  queryKey: ['orders', 'past'],
+  queryFn: ({ pageParam: page, signal }) =>
+    api(routes.listOrders, { query: { stage: 'finished', page }, signal }),
+});
+
+export const usePastOrders = () => useInfiniteQuery(pastQuery);
+
+export const orderQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['orders', 'one', id],
+    queryFn: ({ signal }) => api(routes.getOrder, { params: { id }, signal }),
+  });
+
+function listedCopy(id: string) {
+  const past = queryClient.getQueryData(pastQuery.queryKey)?.pages.flatMap(page => page.items);
+  return (
+    past?.find(order => order.id === id) ?? queryClient.getQueryData(unfinishedQuery.queryKey)?.[id]
+  );
+}
+
+/** One order. A list's copy serves while it is the newer, so whatever was listed opens offline. */
+export function useOrder(id: string) {
+  const query = useQuery(orderQuery(id));
+  const listed = listedCopy(id);
+  const isListedNewer = listed && listed.events.length > (query.data?.events.length ?? 0);
+  return { query, order: isListedNewer ? listed : query.data };
+}
+
+/** Shows an order as the server has just answered it, without waiting for another fetch. */
+export function takeInOrder(order: Order) {
+  queryClient.setQueryData(orderQuery(order.id).queryKey, known => known && order);
+  queryClient.setQueryData(unfinishedQuery.queryKey, (orders = {}) => {
+    const { [order.id]: _before, ...others } = orders;
+    return isUnfinished(order.status) ? { ...orders, [order.id]: order } : others;
+  });
+}

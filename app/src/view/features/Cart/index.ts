@@ -1,0 +1,2 @@
+export { AddToCart } from './AddToCart';
+export { CartBar } from './CartBar';

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import { routes, type Merchant } from '@vendor-wallet/contract';
+import { View } from 'react-native';
+import { queryClient, refreshTopics } from '../../../shared/queries/client';
+import { stallQuery } from '../../../shared/queries/merchant';
+import { useOrderCount } from '../../../shared/queries/orders';
+import { api } from '../../../shared/services/api';
+import { useOnline } from '../../../shared/services/connectivity';
+import { counted } from '../../../shared/utils/words';
+import { layout } from '../../assets/styles';
+import { askToConfirm, Card, ErrorBanner, Text, Toggle } from '../../elements';
+import { describeTrading } from './trading';
+
+const askToClose = (unfinished: number) =>
+  askToConfirm({
+    title: `Close with ${counted(unfinished, 'unfinished order')}?`,
+    message:
+      'New orders stop. Customers who have already paid still expect an answer or their food.',
+    confirmLabel: 'Close anyway',
+    cancelLabel: 'Stay open',
+  });
+
+export function OpenSwitch({ stall }: { stall: Merchant }) {
+  const online = useOnline();
+  const unfinished = useOrderCount();
+  const { tone, title, detail } = describeTrading(stall, online);
+
+  const change = useMutation({
+    mutationFn: (isOpen: boolean) =>
+      api(routes.updateMerchant, { params: { id: stall.id }, body: { isOpen } }),
+    onSuccess(changed) {
+      queryClient.setQueryData(stallQuery(stall.id).queryKey, old => old && { ...old, ...changed });
+      refreshTopics('stall');
+    },
+  });
+
+  async function setOpen(isOpen: boolean) {
+    if (isOpen || unfinished === 0 || (await askToClose(unfinished))) change.mutate(isOpen);
+  }
+
+  return (
+    <Card>
+      <View style={layout.row}>
+        <View role="status" style={layout.fill}>
+          <Text variant="heading" color={tone}>
+            {title}
+          </Text>
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        </View>
+        <Toggle
+          label="Open for orders"
+          value={stall.isOpen}
+          disabled={!online || change.isPending}
+          onChange={setOpen}
+        />
+      </View>
+      {change.variables !== stall.isOpen && <ErrorBanner error={change.error} />}
+    </Card>
+  );
+}

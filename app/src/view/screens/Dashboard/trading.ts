@@ -1,0 +1,45 @@
+import { EXPIRIES_TO_CLOSE, type Merchant } from '@vendor-wallet/contract';
+import type { Tone } from '../../assets/styles';
+
+type Stall = Pick<Merchant, 'isOpen' | 'acceptingOrders' | 'closedReason'>;
+
+interface Trading {
+  tone: Tone;
+  title: string;
+  detail: string;
+}
+
+function whileOnline({ isOpen, acceptingOrders, closedReason }: Stall): Trading {
+  if (acceptingOrders) {
+    return {
+      tone: 'success',
+      title: 'Open',
+      detail: 'Customers can order. Keep this app on screen, or it can’t ring.',
+    };
+  }
+  if (isOpen) {
+    return {
+      tone: 'danger',
+      title: 'Open, but hidden',
+      detail: 'Nobody can find you or order until your fees are paid.',
+    };
+  }
+  if (closedReason === 'missed_orders') {
+    return {
+      tone: 'warning',
+      title: 'Closed for you',
+      detail: `${EXPIRIES_TO_CLOSE} orders in a row went unanswered and were refunded. Open again when you’re back.`,
+    };
+  }
+  return { tone: 'neutral', title: 'Closed', detail: 'No new orders come in while you’re closed.' };
+}
+
+/** What the Open switch says of a stall. */
+export function describeTrading(stall: Stall, online: boolean): Trading {
+  const trading = whileOnline(stall);
+  if (online) return trading;
+  const detail = stall.acceptingOrders
+    ? 'With no signal you can’t close, and new orders can’t ring.'
+    : 'With no signal you can’t open or close.';
+  return { ...trading, tone: 'warning', detail };
+}
