@@ -16,6 +16,7 @@ export type NearbyMerchant = z.output<typeof NearbyMerchant>;
 export const Place = z.object({
   name: z.string(),
   region: z.string(),
+  country: z.string(),
   countryCode: z.string(),
   lat: z.number(),
   lng: z.number(),

@@ -1,6 +1,6 @@
 import { PAGE_SIZE, type Place } from '@vendor-wallet/contract';
 import { townsNamed, townsStarting, type Town } from './gazetteer.ts';
-import { countQualifiers } from './qualifiers.ts';
+import { countQualifiers, countryName } from './qualifiers.ts';
 import { wordsOf } from './spelling.ts';
 
 const MAX_WORDS_IN_ADDRESS_TOWN = 4;
@@ -107,5 +107,12 @@ export function findPlaces(text: string): Place[] {
     .map(({ town }) => [town.id, town] as const);
   return [...new Map(towns).values()]
     .slice(0, PAGE_SIZE)
-    .map(({ name, region, countryCode, lat, lng }) => ({ name, region, countryCode, lat, lng }));
+    .map(({ name, region, countryCode, lat, lng }) => ({
+      name,
+      region,
+      country: countryName(countryCode),
+      countryCode,
+      lat,
+      lng,
+    }));
 }

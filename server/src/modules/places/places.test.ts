@@ -35,7 +35,7 @@ test.each([
 
 test('a town comes with its position', async () => {
   expect(await find('Austin, Texas')).toEqual([
-    { name: 'Austin', region: 'Texas', countryCode: 'US', ...AUSTIN },
+    { name: 'Austin', region: 'Texas', country: 'United States', countryCode: 'US', ...AUSTIN },
   ]);
 });
 

@@ -9,6 +9,8 @@ const ALSO_CALLED: Record<string, string[]> = {
 
 const countries = new Intl.DisplayNames('en', { type: 'region' });
 
+export const countryName = (countryCode: string) => countries.of(countryCode) ?? countryCode;
+
 // The world has about 4,000 regions, which bounds this.
 const labelsByRegion = new Map<string, string[][]>();
 
@@ -17,14 +19,8 @@ function labelsOf({ region, regionCode, countryCode }: Town): string[][] {
   const key = `${countryCode}.${regionCode}`;
   const labels =
     labelsByRegion.get(key) ??
-    [
-      region,
-      regionCode,
-      countryCode,
-      countries.of(countryCode),
-      ...(ALSO_CALLED[countryCode] ?? []),
-    ]
-      .map((label = '') => wordsOf(label))
+    [region, regionCode, countryCode, countryName(countryCode), ...(ALSO_CALLED[countryCode] ?? [])]
+      .map(wordsOf)
       .filter(label => label.length > 0)
       .sort((a, b) => b.length - a.length);
   labelsByRegion.set(key, labels);

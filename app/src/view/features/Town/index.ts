@@ -1,0 +1,3 @@
+export { TownChoices } from './TownChoices';
+export { townLabel } from './townLabel';
+export { TownPicker } from './TownPicker';
