@@ -11,6 +11,14 @@ export const topUpRange = (currency: Currency): AmountRange => ({
   maxMinor: unitsToMinor(500, currency),
 });
 
+/** The smallest top-up that covers a shortfall, as far as one can. With none, the middle preset. */
+export function suggestedTopUpMinor(shortfallMinor: number, currency: Currency): number {
+  const { minMinor, maxMinor } = topUpRange(currency);
+  return shortfallMinor > 0
+    ? Math.min(Math.max(shortfallMinor, minMinor), maxMinor)
+    : unitsToMinor(TOP_UP_PRESET_UNITS[1], currency);
+}
+
 /** The amount that the local gateway declines. */
 export const testDeclineMinor = (currency: Currency): number =>
   currency.minorDigits === 2 ? 1313 : unitsToMinor(13, currency);

@@ -10,8 +10,8 @@ import { usePullToRefresh } from './usePullToRefresh';
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
-  /** `previous` lets a row start a group, such as a new day. */
-  renderItem: (item: Item, previous: Item | undefined) => ReactNode;
+  /** Its neighbours let a row start or end a group, such as a day. */
+  renderItem: (item: Item, previous: Item | undefined, next: Item | undefined) => ReactNode;
   /** A `Notice`, for a list that has loaded and holds nothing. */
   empty: ReactNode;
   placeholder?: ReactNode;
@@ -48,7 +48,7 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (
         <View style={[layout.column, { paddingBottom: gap }]}>
-          {renderItem(item, items[index - 1])}
+          {renderItem(item, items[index - 1], items[index + 1])}
         </View>
       )}
       ListHeaderComponent={

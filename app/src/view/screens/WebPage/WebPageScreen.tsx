@@ -1,5 +1,43 @@
-import { Screen } from '../../elements';
+import { useMutation } from '@tanstack/react-query';
+import BrowserIcon from 'lucide-static/icons/external-link.svg';
+import { Platform, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import type { ScreenProps } from '../../../navigation/types';
+import { WebPage } from '../../../shared/services/device/WebPage';
+import { layout } from '../../assets/styles';
+import { ErrorBanner, Notice, Screen, useBottomInset } from '../../elements';
 
-export function WebPageScreen() {
-  return <Screen title="Web page" />;
+export function WebPageScreen({ route }: ScreenProps<'WebPage'>) {
+  const { url, title } = route.params;
+  const paddingBottom = useBottomInset();
+  return (
+    // Drawn edge to edge, an Android window does not shrink for the keyboard, which would cover
+    // the page's fields. On iOS the web view makes room by itself.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={layout.fill}
+    >
+      <Screen title={title} scroll={false}>
+        <View style={[layout.fill, { paddingBottom }]}>
+          <WebPage url={url} title={title} renderFallback={open => <OpenOutside open={open} />} />
+        </View>
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+function OpenOutside({ open }: { open: () => Promise<void> }) {
+  const opening = useMutation({ mutationFn: open });
+  return (
+    <Notice
+      icon={BrowserIcon}
+      tone="info"
+      title="Continue in your browser"
+      message="This page can’t be shown inside the app. Finish there, then come back to see the result."
+      action={{ label: 'Open in browser', onPress: opening.mutate }}
+    >
+      <ErrorBanner error={opening.error} />
+    </Notice>
+  );
 }

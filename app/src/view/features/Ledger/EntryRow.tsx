@@ -1,0 +1,61 @@
+import type { LedgerEntry } from '@vendor-wallet/contract';
+import { View } from 'react-native';
+import { useMoney } from '../../../shared/queries/config';
+import { formatTime } from '../../../shared/utils/time';
+import { layout, radius, space, themedStyles } from '../../assets/styles';
+import { IconDisc, Tappable, Text } from '../../elements';
+import { describeEntry } from './kinds';
+
+interface Props {
+  entry: LedgerEntry;
+  /** A day's rows are separate items of a long list, drawn to look like one card. */
+  first: boolean;
+  last: boolean;
+  onPress: () => void;
+}
+
+export function EntryRow({ entry, first, last, onPress }: Props) {
+  const styles = useStyles();
+  const { format } = useMoney();
+  const { name, subject, icon, tone } = describeEntry(entry);
+  const time = formatTime(entry.createdAt);
+  return (
+    <View style={[styles.slice, first && styles.first, last && styles.last]}>
+      <Tappable testID="ledger-entry" onPress={onPress} style={styles.row}>
+        <IconDisc icon={icon} tone={tone} />
+        <View style={layout.fill}>
+          <View style={styles.line}>
+            <Text variant="item" numberOfLines={2} style={layout.fill}>
+              {subject ?? name}
+            </Text>
+            <Text variant="action" color={entry.amountMinor > 0 ? 'success' : 'text'}>
+              {format(entry.amountMinor, { signed: true })}
+            </Text>
+          </View>
+          <View style={[styles.line, styles.details]}>
+            <Text variant="caption" color="muted">
+              {subject ? `${name} · ${time}` : time}
+            </Text>
+            <Text variant="caption" color="muted">
+              Balance {format(entry.balanceAfterMinor)}
+            </Text>
+          </View>
+        </View>
+      </Tappable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  slice: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+  row: { ...layout.row, padding: space.md },
+  line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: space.sm },
+  details: { flexWrap: 'wrap' },
+}));

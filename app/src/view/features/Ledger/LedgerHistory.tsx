@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import type { EntryType, LedgerEntry } from '@vendor-wallet/contract';
+import ReceiptIcon from 'lucide-static/icons/receipt-text.svg';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { refreshTopics } from '../../../shared/queries/client';
+import { useMe } from '../../../shared/queries/me';
+import { useLedger } from '../../../shared/queries/wallet';
+import { useOnline } from '../../../shared/services/connectivity';
+import { serverNow, useServerNow } from '../../../shared/services/serverClock';
+import { formatDate, formatDay, formatDayAndTime } from '../../../shared/utils/time';
+import { space } from '../../assets/styles';
+import { FilterPills, Notice, PagedList, SectionTitle, Sheet, Text } from '../../elements';
+import { EntryRow } from './EntryRow';
+import { filtersFor, KINDS } from './kinds';
+import { Receipt } from './Receipt';
+
+const FIRST_STEP = {
+  consumer: 'Top up once, then pay any vendor from this wallet.',
+  merchant: 'Sales, daily fees and payouts will show here.',
+};
+
+const sameDay = (entry: LedgerEntry, other?: LedgerEntry) =>
+  !!other && formatDate(entry.createdAt) === formatDate(other.createdAt);
+
+/**
+ * The signed-in person's ledger, as the whole body of a `Screen` with `scroll={false}`. `hero` and
+ * `header` scroll above it, and a pull refreshes them too.
+ */
+export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: ReactNode }) {
+  const navigation = useNavigation();
+  const { role } = useMe();
+  const [type, setType] = useState<EntryType>();
+  const [receipt, setReceipt] = useState<{ entry?: LedgerEntry; open: boolean }>({ open: false });
+  const query = useLedger(type);
+  const outOfDate = (!useOnline() || query.isRefetchError) && !!query.data;
+
+  function openEntry(entry: LedgerEntry) {
+    if (entry.orderId) navigation.navigate('OrderTracking', { orderId: entry.orderId });
+    else setReceipt({ entry, open: true });
+  }
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        hero={hero}
+        gap={0}
+        onRefresh={() => refreshTopics('wallet', 'stall')}
+        header={
+          <>
+            {header}
+            <SectionTitle
+              title="History"
+              trailing={outOfDate && <FetchedAt deviceMs={query.dataUpdatedAt} />}
+            />
+            <FilterPills label="Kind" options={filtersFor(role)} value={type} onChange={setType} />
+          </>
+        }
+        empty={
+          <Notice
+            icon={ReceiptIcon}
+            title={type ? `No ${KINDS[type].name.toLowerCase()}s yet` : 'Nothing here yet'}
+            message={type ? 'Choose All to see the whole history.' : FIRST_STEP[role]}
+          />
+        }
+        renderItem={(entry, previous, next) => (
+          <>
+            {!sameDay(entry, previous) && <DayHeading day={entry.createdAt} first={!previous} />}
+            <EntryRow
+              entry={entry}
+              first={!sameDay(entry, previous)}
+              last={!sameDay(entry, next)}
+              onPress={() => openEntry(entry)}
+            />
+          </>
+        )}
+      />
+      <Sheet
+        title="Receipt"
+        open={receipt.open}
+        onClose={() => setReceipt({ ...receipt, open: false })}
+      >
+        {receipt.entry && <Receipt entry={receipt.entry} />}
+      </Sheet>
+    </>
+  );
+}
+
+function DayHeading({ day, first }: { day: string; first: boolean }) {
+  return (
+    <Text
+      role="heading"
+      aria-level={3}
+      variant="overline"
+      color="muted"
+      style={[styles.day, !first && styles.laterDay]}
+    >
+      {formatDay(day, useServerNow(60_000))}
+    </Text>
+  );
+}
+
+/** Told on the server's clock, like the entries under it. */
+function FetchedAt({ deviceMs }: { deviceMs: number }) {
+  const nowMs = serverNow();
+  return (
+    <Text variant="caption" color="warning">
+      Updated {formatDayAndTime(deviceMs + nowMs - Date.now(), nowMs)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { marginBottom: space.sm, marginLeft: space.xs },
+  laterDay: { marginTop: space.xl },
+});

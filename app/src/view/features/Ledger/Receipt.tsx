@@ -1,0 +1,30 @@
+import type { LedgerEntry } from '@vendor-wallet/contract';
+import { useMoney } from '../../../shared/queries/config';
+import { formatDate, formatTime } from '../../../shared/utils/time';
+import { Facts, Outcome } from '../../elements';
+import { describeEntry } from './kinds';
+
+export function Receipt({ entry }: { entry: LedgerEntry }) {
+  const { format } = useMoney();
+  const { name, subject, icon, tone } = describeEntry(entry);
+  const { amountMinor, balanceAfterMinor, createdAt } = entry;
+  return (
+    <>
+      <Outcome
+        icon={icon}
+        tone={tone}
+        headline={format(amountMinor, { signed: true })}
+        status={name}
+        message={subject ?? undefined}
+      />
+      <Facts
+        facts={[
+          { label: 'Date', value: `${formatDate(createdAt)}, ${formatTime(createdAt)}` },
+          { label: 'Balance before', value: format(balanceAfterMinor - amountMinor) },
+          { label: 'Balance after', value: format(balanceAfterMinor) },
+          { label: 'Reference', value: entry.externalRef ?? entry.id, small: true },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { LedgerHistory } from './LedgerHistory';

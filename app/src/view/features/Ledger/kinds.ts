@@ -1,0 +1,40 @@
+import type { EntryType, LedgerEntry, User } from '@vendor-wallet/contract';
+import FeeIcon from 'lucide-static/icons/calendar-days.svg';
+import CardIcon from 'lucide-static/icons/credit-card.svg';
+import BankIcon from 'lucide-static/icons/landmark.svg';
+import SaleIcon from 'lucide-static/icons/shopping-bag.svg';
+import RefundIcon from 'lucide-static/icons/undo-2.svg';
+import FoodIcon from 'lucide-static/icons/utensils.svg';
+import { formatLocalDate } from '../../../shared/utils/time';
+import type { Tone } from '../../assets/styles';
+import type { Glyph } from '../../elements';
+
+export const KINDS: Record<EntryType, { name: string; icon: Glyph; tone: Tone }> = {
+  topup: { name: 'Top-up', icon: CardIcon, tone: 'success' },
+  purchase: { name: 'Purchase', icon: FoodIcon, tone: 'brand' },
+  sale: { name: 'Sale', icon: SaleIcon, tone: 'success' },
+  refund: { name: 'Refund', icon: RefundIcon, tone: 'info' },
+  daily_fee: { name: 'Daily fee', icon: FeeIcon, tone: 'neutral' },
+  payout: { name: 'Payout', icon: BankIcon, tone: 'brand' },
+};
+
+const TYPES_OF: Record<User['role'], EntryType[]> = {
+  consumer: ['topup', 'purchase', 'refund'],
+  merchant: ['sale', 'daily_fee', 'payout', 'topup', 'refund'],
+};
+
+export const filtersFor = (role: User['role']) => [
+  { value: undefined, label: 'All' },
+  ...TYPES_OF[role].map(type => ({ value: type, label: `${KINDS[type].name}s` })),
+];
+
+/** `subject` is what the entry was for, where the ledger says. */
+export function describeEntry({ type, amountMinor, memo }: LedgerEntry) {
+  const kind = KINDS[type];
+  return {
+    ...kind,
+    // The operator's corrections are refund entries too, and some take money out.
+    name: type === 'refund' && amountMinor < 0 ? 'Correction' : kind.name,
+    subject: memo && type === 'daily_fee' ? `Fee for ${formatLocalDate(memo)}` : memo,
+  };
+}

@@ -1,0 +1,87 @@
+import {
+  formatAmount,
+  testDeclineMinor,
+  TOP_UP_PRESET_UNITS,
+  topUpRange,
+  typedAmount,
+  unitsToMinor,
+} from '@vendor-wallet/contract';
+import BagIcon from 'lucide-static/icons/shopping-bag.svg';
+import { useWatch } from 'react-hook-form';
+import { useIsSandbox, useMoney } from '../../../shared/queries/config';
+import { useWallet } from '../../../shared/queries/wallet';
+import { Banner, Facts, FormField, Text } from '../../elements';
+import { AmountTiles } from './AmountTiles';
+import { PayByCardButton } from './PayByCardButton';
+import type { AmountForm } from './useAmountForm';
+import type { CardPayment } from './useCardPayment';
+
+interface Props {
+  form: AmountForm;
+  payment: CardPayment;
+  neededMinor: number;
+}
+
+export function AmountChooser({ form, payment, neededMinor }: Props) {
+  const { currency, format } = useMoney();
+  const sandbox = useIsSandbox();
+  const range = topUpRange(currency);
+  const typed = useWatch({ control: form.control, name: 'amount' });
+  const amountMinor = typedAmount(range, currency).safeParse(typed).data;
+  const submit = form.handleSubmit(({ amount }) => payment.start(amount));
+
+  return (
+    <>
+      {neededMinor > 0 && (
+        <Banner
+          tone="info"
+          icon={BagIcon}
+          message={`Your cart needs ${format(neededMinor)} more.`}
+        />
+      )}
+      <AmountTiles
+        options={TOP_UP_PRESET_UNITS.map(units => ({ amountMinor: unitsToMinor(units, currency) }))}
+        chosenMinor={amountMinor}
+        onChoose={presetMinor =>
+          form.setValue('amount', formatAmount(presetMinor, currency), { shouldValidate: true })
+        }
+      />
+      <FormField
+        control={form.control}
+        name="amount"
+        label="Amount"
+        hint={`Any amount from ${format(range.minMinor)} to ${format(range.maxMinor)}.`}
+        prefix={currency.symbol}
+        inputMode="decimal"
+        enterKeyHint="done"
+        selectTextOnFocus
+      />
+      <Forecast amountMinor={amountMinor} neededMinor={neededMinor} />
+      <PayByCardButton
+        payment={payment}
+        label={amountMinor ? `Add ${format(amountMinor)}` : 'Add money'}
+        onPress={submit}
+      />
+      {sandbox && (
+        <Text variant="caption" color="muted" align="center">
+          No real card is charged. To see a decline, add {format(testDeclineMinor(currency))}.
+        </Text>
+      )}
+    </>
+  );
+}
+
+function Forecast({ amountMinor, neededMinor }: { amountMinor?: number; neededMinor: number }) {
+  const { format } = useMoney();
+  const wallet = useWallet().data;
+  if (!wallet) return null;
+  const { balanceMinor } = wallet;
+  const facts = [
+    { label: 'Balance now', value: format(balanceMinor) },
+    { label: 'After top-up', value: amountMinor ? format(balanceMinor + amountMinor) : '—' },
+  ];
+  if (amountMinor && amountMinor < neededMinor) {
+    facts.push({ label: 'Cart still short by', value: format(neededMinor - amountMinor) });
+  }
+  return <Facts facts={facts} />;
+}

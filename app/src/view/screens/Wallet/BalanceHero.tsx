@@ -1,0 +1,33 @@
+import type { Wallet } from '@vendor-wallet/contract';
+import PlusIcon from 'lucide-static/icons/plus.svg';
+import { useMoney } from '../../../shared/queries/config';
+import { useOnline } from '../../../shared/services/connectivity';
+import { Button, Hero, Text } from '../../elements';
+
+/** The person's money that is not in the balance, where there is any. */
+function elsewhere({ heldMinor, pendingTopUps }: Wallet) {
+  const pendingMinor = pendingTopUps.reduce((sum, topUp) => sum + topUp.amountMinor, 0);
+  return [
+    { label: 'Held in orders', amountMinor: heldMinor },
+    { label: 'On its way', amountMinor: pendingMinor },
+  ].filter(({ amountMinor }) => amountMinor > 0);
+}
+
+export function BalanceHero({ wallet, onTopUp }: { wallet?: Wallet; onTopUp: () => void }) {
+  const { format } = useMoney();
+  const online = useOnline();
+  const sums = wallet ? elsewhere(wallet) : [];
+  return (
+    <Hero
+      figure={{ label: 'Balance', value: wallet ? format(wallet.balanceMinor) : '—' }}
+      tiles={sums.map(({ label, amountMinor }) => ({ label, value: format(amountMinor) }))}
+    >
+      <Button label="Top up" icon={PlusIcon} size="large" disabled={!online} onPress={onTopUp} />
+      {!online && (
+        <Text variant="caption" color="onNavyMuted" align="center">
+          You can top up when the signal is back.
+        </Text>
+      )}
+    </Hero>
+  );
+}
