@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 const SERVER_TESTS = ['server/src/**/*.test.ts', 'server/test/**/*.test.ts'];
 const EMBEDDED = 'server/test/support/setup-embedded.ts';
 const POSTGRES = 'server/test/support/setup-postgres.ts';
+const CLI = 'server/test/support/setup-cli.ts';
 const BROWSER = [EMBEDDED, 'e2e/support/global-setup.ts'];
 
 const project = (name: string, include: string[], globalSetup: string[] = []) => ({
@@ -14,8 +15,8 @@ export default defineConfig({
     globalSetup: 'server/test/support/setup-gazetteer.ts',
     projects: [
       project('contract', ['contract/src/**/*.test.ts']),
-      project('embedded', SERVER_TESTS, [EMBEDDED]),
-      project('postgres', SERVER_TESTS, [POSTGRES]),
+      project('embedded', SERVER_TESTS, [EMBEDDED, CLI]),
+      project('postgres', SERVER_TESTS, [POSTGRES, CLI]),
       project('e2e', ['e2e/*.test.ts'], BROWSER),
       project('screens', ['e2e/screens/*.test.ts'], BROWSER),
     ],

@@ -11,22 +11,11 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
-import manifest from '../package.json' with { type: 'json' };
 
 const run = (command: string, cwd = '.') => execSync(command, { cwd, stdio: ['ignore', 2, 2] });
 
-async function bundleServer(): Promise<void> {
-  const { build } = await import('esbuild');
-  await build({
-    entryPoints: { cli: 'server/src/cli/main.ts', gateway: 'server/src/gateway.ts' },
-    outdir: 'server/dist',
-    bundle: true,
-    splitting: true,
-    format: 'esm',
-    platform: 'node',
-    target: 'node20.19',
-    external: Object.keys(manifest.dependencies),
-  });
+async function buildServer(): Promise<void> {
+  await (await import('./lib/bundle.ts')).bundleServer('server/dist');
   run('tsc -p server/tsconfig.gateway.json');
 }
 
@@ -34,8 +23,8 @@ const PARTS = [
   {
     name: 'server',
     output: 'server/dist',
-    inputs: ['server/src', 'contract/src', 'scripts/build.ts'],
-    build: bundleServer,
+    inputs: ['server/src', 'contract/src', 'scripts/lib/bundle.ts'],
+    build: buildServer,
   },
   {
     name: 'gazetteer',

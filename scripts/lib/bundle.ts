@@ -1,0 +1,14 @@
+import { build } from 'esbuild';
+import manifest from '../../package.json' with { type: 'json' };
+
+export const bundleServer = (outdir: string) =>
+  build({
+    entryPoints: { cli: 'server/src/cli/main.ts', gateway: 'server/src/gateway.ts' },
+    outdir,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20.19',
+    external: Object.keys(manifest.dependencies),
+  });
