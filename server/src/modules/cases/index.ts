@@ -1,3 +1,2 @@
-export { closeCaseFor } from './close.ts';
-export { openCase } from './queue.ts';
-export type { CaseKind } from './tables.ts';
+export { closeCaseFor, resolveCases, type WhichCases } from './close.ts';
+export { openCase, openCorrection, readCase, type CaseSubject } from './queue.ts';

@@ -1,14 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import type { Context } from '../../platform/context.ts';
+import { found } from '../../platform/refusal.ts';
 import type { CaseKind } from './tables.ts';
 
-export interface NewCase {
+export interface CaseSubject {
+  userId?: string;
+  orderId?: string;
+  topUpId?: string;
+}
+
+export interface NewCase extends CaseSubject {
   /** Names what happened, such as `order:<id>:overdue`. A second case for it is not opened. */
   occasion: string;
   kind: CaseKind;
   summary: string;
-  userId?: string;
-  orderId?: string;
-  topUpId?: string;
 }
 
 export async function openCase(ctx: Context, details: NewCase): Promise<void> {
@@ -18,3 +23,17 @@ export async function openCase(ctx: Context, details: NewCase): Promise<void> {
     .onConflict(conflict => conflict.column('occasion').doNothing())
     .execute();
 }
+
+/** The case that a correction's ledger entries name. Gives its id. */
+export async function openCorrection(ctx: Context, subject: CaseSubject, summary: string) {
+  const occasion = `correction:${randomUUID()}`;
+  const { id } = await ctx.db
+    .insertInto('cases')
+    .values({ ...subject, occasion, kind: 'correction', summary, openedAt: ctx.clock.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export const readCase = async ({ db }: Context, id: number) =>
+  found(await db.selectFrom('cases').selectAll().where('id', '=', id).executeTakeFirst(), 'case');

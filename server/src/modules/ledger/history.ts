@@ -19,3 +19,9 @@ export function listEntries(
     createdAt: entry.createdAt.toISOString(),
   }));
 }
+
+/** The entries of the transfer with this name and of those named after it, such as `order:<id>`. */
+export const entriesUnder = ({ db }: Context, name: string) =>
+  db
+    .selectFrom('ledgerEntries')
+    .where(eb => eb('transfer', '=', name).or('transfer', '^@', `${name}:`));

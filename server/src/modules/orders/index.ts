@@ -1,2 +1,4 @@
-export { eraseConsumerFromOrders, heldFor } from './queries.ts';
+export { markCollected, refundOrder } from './corrections.ts';
+export { presentOrder } from './present.ts';
+export { eraseConsumerFromOrders, heldFor, readOrder } from './queries.ts';
 export { ordersModule } from './routes.ts';

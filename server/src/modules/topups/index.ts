@@ -1,2 +1,3 @@
+export { chargeBack, recordGatewayRefund } from './corrections.ts';
 export { isStarted, pendingTopUps, presentTopUp } from './queries.ts';
 export { topUpsModule } from './routes.ts';
