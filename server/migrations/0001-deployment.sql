@@ -7,6 +7,7 @@ create table deployment (
   sandbox_secret text,
   sealed_data_key bytea,
   clock_shift_ms bigint not null default 0,
+  has_demo_data boolean not null default false,
   check (mode = 'sandbox' or (clock_shift_ms = 0 and sandbox_secret is null))
 );
 

@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { DEMO_GUIDE, seedDemo } from '../demo/index.ts';
 import { SECOND_MS } from '../platform/clock.ts';
 import { readSettings } from '../platform/settings.ts';
 import { startServer } from '../server.ts';
@@ -13,6 +14,13 @@ export async function serve({ sandbox }: { sandbox?: boolean }): Promise<void> {
     }
     await server.close();
   });
+  const { demoData } = server.ctx.settings;
+  if (demoData) {
+    await seedDemo(server.ctx);
+  }
   server.jobs.start();
   console.log(`Food Vendor Wallet is running at ${server.url}`);
+  if (demoData) {
+    console.log(DEMO_GUIDE);
+  }
 }

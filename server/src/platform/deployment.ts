@@ -14,6 +14,7 @@ declare module './database/index.ts' {
       sandboxSecret: string | null;
       sealedDataKey: Buffer | null;
       clockShiftMs: Generated<number>;
+      hasDemoData: Generated<boolean>;
     };
   }
 }

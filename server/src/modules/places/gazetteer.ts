@@ -16,7 +16,7 @@ export const NAMES_FILE = join(GAZETTEER_DIR, 'names.tsv');
 const MIN_PREFIX_BYTES = 3;
 const MAX_COMPLETIONS = 100;
 
-export interface Town extends Place {
+export interface Town extends Omit<Place, 'country'> {
   id: number;
   regionCode: string;
   population: number;
