@@ -1,20 +1,20 @@
 import type { FastifyPluginAsync } from 'fastify';
 import type { Context } from '../../platform/context.ts';
 import { invalidFields, Refusal } from '../../platform/refusal.ts';
-import { inTime, ReportedEvent } from './gateway/calls.ts';
-import { readStandardWebhook, WEBHOOK_PATH } from './gateway/standard-webhooks.ts';
+import { GatewayTimeout, readMessage, ReportedEvent } from './gateway/calls.ts';
+import { WEBHOOK_PATH } from './gateway/standard-webhooks.ts';
 import type { PaymentGateway, WebhookRequest } from './gateway/types.ts';
 import { receiveEvent } from './settle.ts';
 import type { EventOutcome } from './tables.ts';
 
 async function verified(ctx: Context, gateway: PaymentGateway, request: WebhookRequest) {
   try {
-    return gateway.readWebhook
-      ? await inTime(gateway.readWebhook(request))
-      : readStandardWebhook(ctx.settings.webhookSecrets, request);
+    return await readMessage(gateway, ctx.settings.webhookSecrets, request);
   } catch (err) {
     ctx.log.warn({ err }, 'refused a webhook');
-    throw new Refusal('unauthorized', "The webhook's signature is missing, wrong or out of date.");
+    throw err instanceof GatewayTimeout
+      ? new Refusal('unavailable', 'The webhook could not be verified in time. Send it again.')
+      : new Refusal('unauthorized', "The webhook's signature is missing, wrong or out of date.");
   }
 }
 

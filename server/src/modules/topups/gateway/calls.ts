@@ -1,6 +1,13 @@
 /** Calls into a gateway. It is someone else's code, so each is timed and its answer checked. */
 import { z } from 'zod';
-import type { Intent, IntentStatus, PaymentEvent, PaymentGateway } from './types.ts';
+import { readStandardWebhook } from './standard-webhooks.ts';
+import type {
+  Intent,
+  IntentStatus,
+  PaymentEvent,
+  PaymentGateway,
+  WebhookRequest,
+} from './types.ts';
 
 /** Shorter than the app's 15 s, so that the app hears a definite answer. */
 export const GATEWAY_TIMEOUT_MS = 10_000;
@@ -23,11 +30,14 @@ export const ReportedEvent: z.ZodType<PaymentEvent> = z.object({
     .regex(/^[A-Z]{3}$/, 'Use an ISO 4217 code.'),
 });
 
-export function inTime<T>(answer: T | Promise<T>): Promise<T> {
+export class GatewayTimeout extends Error {}
+
+function inTime<T>(answer: T | Promise<T>): Promise<T> {
   let timer: NodeJS.Timeout;
   const timeUp = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(
-      () => reject(new Error(`The gateway gave no answer within ${GATEWAY_TIMEOUT_MS} ms.`)),
+      () =>
+        reject(new GatewayTimeout(`The gateway gave no answer within ${GATEWAY_TIMEOUT_MS} ms.`)),
       GATEWAY_TIMEOUT_MS,
     );
   });
@@ -39,3 +49,13 @@ export const createIntent = async (gateway: PaymentGateway, amountMinor: number)
 
 export const askStatus = async (gateway: PaymentGateway, intentId: string): Promise<IntentStatus> =>
   z.enum(['pending', 'succeeded', 'failed']).parse(await inTime(gateway.status(intentId)));
+
+/** Rejects unless the webhook is genuine. Gives null, or something to check as a `ReportedEvent`. */
+export const readMessage = async (
+  gateway: PaymentGateway,
+  secrets: string[],
+  request: WebhookRequest,
+): Promise<unknown> =>
+  gateway.readWebhook
+    ? inTime(gateway.readWebhook(request))
+    : readStandardWebhook(secrets, request);

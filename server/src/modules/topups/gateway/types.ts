@@ -38,7 +38,26 @@ export interface PaymentGateway {
   readWebhook?(request: WebhookRequest): PaymentEvent | null | Promise<PaymentEvent | null>;
 }
 
+export interface GatewayCurrency {
+  /** ISO 4217, in upper case. */
+  code: string;
+  /** An amount is in units of 10 to the minus this. A provider may count some currencies otherwise. */
+  minorDigits: number;
+}
+
 /** The default export of the module that `PAYMENT_GATEWAY` names. It is called once, at start. */
 export type OpenGateway = (deployment: {
-  currency: { code: string; minorDigits: number };
+  currency: GatewayCurrency;
 }) => PaymentGateway | Promise<PaymentGateway>;
+
+/** What the conformance checks need in order to drive a gateway in its provider's test mode. */
+export interface GatewayRig {
+  open: OpenGateway;
+  currency: GatewayCurrency;
+  /** Pays or fails an intent as its payer would, and gives the webhook that the provider sent. */
+  finishCheckout(intent: Intent, outcome: PaymentEvent['status']): Promise<WebhookRequest>;
+  /** For a provider whose test mode declines by amount and not by card. */
+  declineMinor?: number;
+  /** For a gateway with no `readWebhook`. */
+  webhookSecret?: string;
+}
