@@ -7,12 +7,14 @@ import { endFees } from '../fees/index.ts';
 import { eraseUser } from '../identity/index.ts';
 import { closeWallet, lockWallet } from '../ledger/index.ts';
 import { erasePhotos, unlistMerchant } from '../merchants/index.ts';
-import { eraseConsumerFromOrders } from '../orders/index.ts';
+import { eraseConsumerFromOrders, heldFor } from '../orders/index.ts';
 import { erasePayoutAccount } from '../payouts/index.ts';
-import { readHoldings } from './wallet.ts';
+import { pendingTopUps } from '../topups/index.ts';
 
 async function refuseIfBlocked(tx: Tx, owner: Member): Promise<void> {
-  const { balanceMinor, heldMinor, pendingTopUps } = await readHoldings(tx, owner);
+  const { balanceMinor } = await lockWallet(tx, owner.walletId);
+  const heldMinor = await heldFor(tx, owner);
+  const pending = await pendingTopUps(tx, owner.walletId);
   const obstacles = [
     {
       blocker: 'balance' as const,
@@ -22,7 +24,7 @@ async function refuseIfBlocked(tx: Tx, owner: Member): Promise<void> {
     { blocker: 'orders' as const, applies: heldMinor > 0, because: 'an order is unfinished' },
     {
       blocker: 'topups' as const,
-      applies: pendingTopUps.length > 0,
+      applies: pending.length > 0,
       because: 'a top-up is pending',
     },
   ].filter(({ applies }) => applies);
@@ -39,7 +41,6 @@ async function refuseIfBlocked(tx: Tx, owner: Member): Promise<void> {
 export const deleteAccount = (ctx: Context, owner: Member): Promise<void> =>
   transact(ctx, async tx => {
     const merchant = await unlistMerchant(tx, owner.userId);
-    await lockWallet(tx, owner.walletId);
     await refuseIfBlocked(tx, owner);
     if (merchant) {
       await endFees(tx, merchant);

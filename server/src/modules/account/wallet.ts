@@ -5,7 +5,7 @@ import { readWallet } from '../ledger/index.ts';
 import { heldFor } from '../orders/index.ts';
 import { isStarted, pendingTopUps, presentTopUp } from '../topups/index.ts';
 
-export async function readHoldings(ctx: Context, owner: Member): Promise<Wallet> {
+async function readHoldings(ctx: Context, owner: Member): Promise<Wallet> {
   const { id, userId, balanceMinor, updatedAt } = await readWallet(ctx, owner.walletId);
   return {
     id,
