@@ -76,6 +76,20 @@ async function reopenFees(tx: Tx, { id: debitId, walletId }: { id: string; walle
   return { merchantId, paid: fees.map(fee => ({ ...fee, reversals: fee.reversals - 1 })) };
 }
 
+/** Automatic debit ends too, even from an account that was linked after the one that bounced. */
+async function blockDebits({ db }: Tx, merchantId: string, externalRef: string) {
+  await db
+    .insertInto('debitBlocks')
+    .values({ merchantId, externalRef })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  await db
+    .updateTable('merchants')
+    .set({ autoDebit: false })
+    .where('id', '=', merchantId)
+    .execute();
+}
+
 /**
  * The bank sent a debit back. Its fees are owed again, and the balance pays those that it can.
  * Gives false if the return was on record already.
@@ -99,11 +113,7 @@ export const returnDebit = (ctx: Context, debitId: string, externalRef: string):
       },
     ]);
     if (merchant) {
-      await tx.db
-        .insertInto('debitBlocks')
-        .values({ merchantId, externalRef })
-        .onConflict(conflict => conflict.doNothing())
-        .execute();
+      await blockDebits(tx, merchantId, externalRef);
       await settleFromBalance(tx, merchant);
     } else {
       // The account has been deleted since, so there is nobody left to owe them.

@@ -1,0 +1,88 @@
+import { routes } from '@vendor-wallet/contract';
+import { expect, test } from 'vitest';
+import {
+  changeStall,
+  feesOf,
+  linkAccount,
+  passNights,
+  WEDNESDAY_NOON,
+} from '../../../test/support/fees.ts';
+import { sharedMarket } from '../../../test/support/market.ts';
+
+const mailServer = { down: false, received: [] };
+const market = sharedMarket({
+  at: WEDNESDAY_NOON,
+  async sendMail(mail) {
+    if (mailServer.down) {
+      throw new Error('The mail server is down.');
+    }
+    mailServer.received.push(mail);
+  },
+});
+
+const UNCOVERED = "Tonight's $1.00 daily fee is not covered";
+const ARREARS = 'Your stall is in arrears: $1.00 to pay';
+const SUSPENDED = 'Your stall is suspended: pay $3.00 to trade again';
+const RETURN = 'Your fees are settled, and your stall is active again';
+
+const mailsTo = vendor => mailServer.received.filter(mail => mail.to === vendor.email);
+const subjectsFor = vendor => mailsTo(vendor).map(mail => mail.subject);
+
+async function untilEvening(vendor, secondsEarly = 0) {
+  const chargeMs = Date.parse((await feesOf(vendor)).nextChargeAt);
+  await market.advanceTo(new Date(chargeMs - ((6 * 60 + 5) * 60 + secondsEarly) * 1000));
+}
+
+test('one mail for each occasion: 18:00, arrears, suspension and return', async () => {
+  const vendor = await market.merchant();
+  await untilEvening(vendor, 1);
+  expect(subjectsFor(vendor)).toEqual([]);
+  await market.advance(1);
+  expect(subjectsFor(vendor)).toEqual([UNCOVERED]);
+
+  for (let quarterDay = 0; quarterDay < 18; quarterDay++) {
+    await market.advance(6 * 3600);
+  }
+  await market.topUp(vendor, 500);
+  await untilEvening(vendor);
+
+  expect(subjectsFor(vendor)).toEqual([
+    UNCOVERED,
+    ARREARS,
+    UNCOVERED,
+    UNCOVERED,
+    SUSPENDED,
+    RETURN,
+  ]);
+  expect(mailsTo(vendor)[0].text).toContain('customers cannot find you');
+  expect(mailsTo(vendor)[3].text).toMatch(/already owe \$2\.00.*your stall is suspended/s);
+});
+
+test('nobody is mailed whose fee is covered or whose notifications are off', async () => {
+  const vendors = await Promise.all([1, 2, 3].map(() => market.merchant()));
+  const [funded, debited, silent] = vendors;
+  await market.topUp(funded, 500);
+  await linkAccount(debited);
+  await changeStall(debited, { autoDebit: true });
+  await silent.call(routes.updateMe, { body: { notificationsEnabled: false } });
+
+  await untilEvening(funded);
+  await passNights(market, funded, 3);
+
+  expect(vendors.flatMap(subjectsFor)).toEqual([]);
+});
+
+test('while mail is down fees go on, and what still matters arrives later, in order', async () => {
+  const vendor = await market.merchant();
+  mailServer.down = true;
+  await untilEvening(vendor);
+  await passNights(market, vendor, 3);
+  mailServer.down = false;
+  expect(await feesOf(vendor)).toMatchObject({ feeStatus: 'suspended' });
+  await market.topUp(vendor, 500);
+
+  await market.advance(3600);
+  await market.advance(3600);
+
+  expect(subjectsFor(vendor)).toEqual([ARREARS, SUSPENDED, RETURN]);
+});
