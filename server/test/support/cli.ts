@@ -1,8 +1,7 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtempSync } from 'node:fs';
 import { join } from 'node:path';
 import { inject } from 'vitest';
+import { launchCli, launchServer } from '../../../scripts/lib/cli.ts';
 import { newPostgresDatabase, onPostgres } from './databases.ts';
 import { peopleAt } from './market.ts';
 
@@ -13,31 +12,14 @@ export const newFolder = () => mkdtempSync(join(inject('cli').scratch, 't'));
 export const newDatabaseEnv = async () =>
   onPostgres ? { DATABASE_URL: await newPostgresDatabase() } : { DATA_DIR: newFolder() };
 
-/** Starts `vendor-wallet` with only the given settings. `output` grows as it prints. */
-export function spawnCli(args, { env, cwd = inject('cli').scratch } = {}) {
-  const child = spawn(process.execPath, [inject('cli').file, ...args], {
-    cwd,
-    env: { PATH: process.env.PATH, ...env },
-  });
-  const output = { stdout: '', stderr: '' };
-  for (const stream of ['stdout', 'stderr']) {
-    child[stream].setEncoding('utf8').on('data', text => (output[stream] += text));
-  }
-  const ended = once(child, 'close').then(([code, signal]) => ({ code, signal, ...output }));
+const inScratch = ({ env, cwd = inject('cli').scratch } = {}) => ({
+  env,
+  cwd,
+  file: inject('cli').file,
+});
 
-  /** Gives the match once it is printed, and fails if the process ends first. */
-  const printed = pattern =>
-    new Promise((resolve, reject) => {
-      const look = () => {
-        const match = pattern.exec(output.stdout) ?? pattern.exec(output.stderr);
-        return match && resolve(match);
-      };
-      look();
-      [child.stdout, child.stderr].forEach(stream => stream.on('data', look));
-      ended.then(({ code, stderr }) => reject(new Error(`Ended with code ${code}: ${stderr}`)));
-    });
-  return { child, output, ended, printed };
-}
+/** Starts `vendor-wallet` with only the given settings. */
+export const spawnCli = (args, options) => launchCli(args, inScratch(options));
 
 /** Runs `vendor-wallet` to its end, typing `input`. Gives `{ code, stdout, stderr }`. */
 export function runCli(args, { input, ...options } = {}) {
@@ -58,12 +40,6 @@ export async function startServe({ env = {}, mode = 'sandbox', cwd } = {}) {
     ...(env.DATABASE_URL || env.DATA_DIR ? {} : await newDatabaseEnv()),
     ...env,
   };
-  const args = mode === 'sandbox' ? ['serve', '--sandbox'] : ['serve'];
-  const running = spawnCli(args, { env: fullEnv, cwd });
-  const [, url] = await running.printed(/running at (http\S+)\s/);
-  const stop = (signal = 'SIGTERM') => {
-    running.child.kill(signal);
-    return running.ended;
-  };
-  return { ...running, ...peopleAt(url), url, env: fullEnv, stop };
+  const running = await launchServer(mode, inScratch({ env: fullEnv, cwd }));
+  return { ...running, ...peopleAt(running.url), env: fullEnv };
 }

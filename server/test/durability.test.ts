@@ -1,0 +1,75 @@
+import fs from 'node:fs';
+import { routes } from '@vendor-wallet/contract';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { openEmbeddedFolder } from '../src/platform/database/embedded.ts';
+import { newFolder, runCli, startServe } from './support/cli.ts';
+import { onPostgres } from './support/databases.ts';
+
+async function serve(options) {
+  const server = await startServe(options);
+  onTestFinished(() => server.stop('SIGKILL'));
+  return server;
+}
+
+test('every acknowledged order survives kill -9', async () => {
+  let server = await serve();
+  const [buyer, vendor] = [
+    await server.consumer({ balanceMinor: 50_000 }),
+    await server.merchant({ menu: [{ name: 'Gum', priceMinor: 5 }] }),
+  ];
+  const acknowledged = [];
+
+  for (const killAfter of [20, 45, 70]) {
+    async function orderUntilKilled() {
+      while (acknowledged.length < killAfter) {
+        const body = {
+          merchantId: vendor.stall.id,
+          lines: [{ menuItemId: vendor.menu[0].id, quantity: 1 }],
+        };
+        acknowledged.push(await buyer.call(routes.placeOrder, { body }));
+      }
+      await server.stop('SIGKILL');
+    }
+    await Promise.allSettled([1, 2, 3, 4].map(orderUntilKilled));
+    server = await serve({ env: server.env });
+    buyer.url = server.url;
+  }
+
+  expect(acknowledged.length).toBeGreaterThanOrEqual(70);
+  for (const order of acknowledged) {
+    expect(await buyer.call(routes.getOrder, { params: { id: order.id } })).toEqual(order);
+  }
+  const { balanceMinor, heldMinor } = await buyer.call(routes.getWallet);
+  expect(balanceMinor + heldMinor).toBe(50_000);
+});
+
+test.skipIf(onPostgres)(
+  'a second process on the same folder is refused, and the first goes on',
+  async () => {
+    const first = await serve();
+    const second = await runCli(['serve', '--sandbox'], { env: first.env });
+    expect(second.code).not.toBe(0);
+    expect(second.stderr).toContain(
+      `The folder ${first.env.DATA_DIR} is in use by another process.`,
+    );
+    expect(await first.anyone.call(routes.getHealth)).toEqual({ status: 'ok' });
+  },
+);
+
+// A killed process loses nothing that the system has cached, so only this shows what a power cut would.
+test.skipIf(onPostgres)(
+  'the embedded database syncs to disk before it acknowledges a commit',
+  async () => {
+    const { pool, close } = await openEmbeddedFolder(newFolder());
+    onTestFinished(close);
+    await pool.query('create table marks (n integer)');
+
+    const sync = vi.spyOn(fs, 'fsyncSync');
+    onTestFinished(() => sync.mockRestore());
+    for (const n of [1, 2, 3]) {
+      sync.mockClear();
+      await pool.query('insert into marks values ($1)', [n]);
+      expect(sync).toHaveBeenCalled();
+    }
+  },
+);
