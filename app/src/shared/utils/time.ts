@@ -23,6 +23,9 @@ export const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });
 /** `Jan 6, 2027` */
 export const formatDate = formatter({ year: 'numeric', month: 'short', day: 'numeric' });
 
+/** `W` */
+export const formatWeekdayInitial = formatter({ weekday: 'narrow' });
+
 const formatWeekdayDate = formatter({ weekday: 'short', month: 'short', day: 'numeric' });
 
 /** `Wed, Jan 6` for `2027-01-06`, a date that belongs to no zone. */

@@ -34,10 +34,10 @@ export interface Action {
   disabled?: boolean;
   /** Shows a spinner and ignores taps. */
   busy?: boolean;
+  variant?: keyof typeof PAINTS;
 }
 
 interface Props extends Action {
-  variant?: keyof typeof PAINTS;
   size?: 'small' | 'medium' | 'large';
   icon?: Glyph;
   /** For a label that says too little out of context, such as "Add". */

@@ -1,5 +1,48 @@
-import { Screen } from '../../elements';
+import type { TopUp } from '@vendor-wallet/contract';
+import { useState } from 'react';
+import { useEarnings } from '../../../shared/queries/payouts';
+import { Placeholders, QueryView, Screen, SectionTitle } from '../../elements';
+import { FeeBanner, PayFeesSheet, useFinances } from '../../features/Fees';
+import { LedgerHistory } from '../../features/Ledger';
+import { UncreditedTopUps } from '../../features/TopUp';
+import { DailyFees } from './DailyFees';
+import { PayoutAccount } from './PayoutAccount';
+import { PayoutHero } from './PayoutHero';
+import { SalesChart } from './SalesChart';
+import { TakingsTable } from './TakingsTable';
 
 export function EarningsScreen() {
-  return <Screen title="Earnings" />;
+  const finances = useFinances().data;
+  const earnings = useEarnings();
+  const [payment, setPayment] = useState<TopUp>();
+  const header = (
+    <>
+      <FeeBanner />
+      <UncreditedTopUps onOpen={setPayment} />
+      <SectionTitle title="Takings" />
+      <QueryView query={earnings} placeholder={<Placeholders shape="photo" count={2} />}>
+        {({ today, week, days }) => (
+          <>
+            <TakingsTable today={today} week={week} />
+            <SalesChart days={days} />
+          </>
+        )}
+      </QueryView>
+      {finances && <PayoutAccount finances={finances} />}
+      <DailyFees />
+    </>
+  );
+  return (
+    <Screen title="Earnings" scroll={false}>
+      <LedgerHistory hero={<PayoutHero finances={finances} />} header={header} />
+      {finances && (
+        <PayFeesSheet
+          finances={finances}
+          open={!!payment}
+          openOn={payment}
+          onClose={() => setPayment(undefined)}
+        />
+      )}
+    </Screen>
+  );
 }

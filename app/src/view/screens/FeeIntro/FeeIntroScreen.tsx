@@ -1,5 +1,77 @@
-import { Screen } from '../../elements';
+import FeeIcon from 'lucide-static/icons/calendar-days.svg';
+import ClockIcon from 'lucide-static/icons/clock.svg';
+import HiddenIcon from 'lucide-static/icons/eye-off.svg';
+import { useState } from 'react';
+import type { ScreenProps } from '../../../navigation/types';
+import { useConfig, useMoney } from '../../../shared/queries/config';
+import { useServerNow } from '../../../shared/services/serverClock';
+import {
+  Banner,
+  Button,
+  IconDisc,
+  IconRow,
+  NightScreen,
+  Placeholders,
+  QueryView,
+  RowGroup,
+} from '../../elements';
+import {
+  describeFees,
+  ifUnpaid,
+  nextChargeOf,
+  PayFeesSheet,
+  useFinances,
+} from '../../features/Fees';
 
-export function FeeIntroScreen() {
-  return <Screen title="Your daily fee" />;
+export function FeeIntroScreen({ navigation }: ScreenProps<'FeeIntro'>) {
+  const fee = useMoney().format(useConfig().dailyFeeMinor);
+  const query = useFinances();
+  const nowMs = useServerNow(60_000);
+  const [paying, setPaying] = useState(false);
+  const news = query.data && describeFees(query.data, nowMs);
+  const leave = () => navigation.replace('MerchantTabs');
+
+  const footer =
+    news?.tone === 'success' ? (
+      <>
+        <Banner tone="success" title={news.title} />
+        <Button label="Go to Dashboard" size="large" onPress={leave} />
+      </>
+    ) : (
+      <>
+        {news && <Button label="Pay ahead" size="large" onPress={() => setPaying(true)} />}
+        <Button label="Not now" variant="text" onPress={leave} />
+      </>
+    );
+
+  return (
+    <NightScreen
+      emblem={<IconDisc icon={FeeIcon} size={80} />}
+      title={`Your daily fee is ${fee}`}
+      message="There’s no commission: every sale is yours in full."
+      footer={footer}
+    >
+      <QueryView query={query} placeholder={<Placeholders count={2} />}>
+        {finances => (
+          <>
+            <RowGroup>
+              <IconRow
+                icon={ClockIcon}
+                tone="info"
+                title={`First charge: ${nextChargeOf(finances, nowMs)}`}
+                detail="Then every night, open or closed, from your balance."
+              />
+              <IconRow
+                icon={HiddenIcon}
+                tone="warning"
+                title="If it goes unpaid"
+                detail={ifUnpaid(finances)}
+              />
+            </RowGroup>
+            <PayFeesSheet finances={finances} open={paying} onClose={() => setPaying(false)} />
+          </>
+        )}
+      </QueryView>
+    </NightScreen>
+  );
 }

@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+import { routes } from '@vendor-wallet/contract';
+import { api } from '../services/api';
+
+export const useEarnings = () =>
+  useQuery({
+    queryKey: ['wallet', 'earnings'],
+    queryFn: ({ signal }) => api(routes.getEarnings, { signal }),
+  });
+
+export const usePayoutSetup = () =>
+  useQuery({
+    queryKey: ['stall', 'payoutSetup'],
+    queryFn: ({ signal }) => api(routes.getPayoutSetup, { signal }),
+  });

@@ -1,0 +1,66 @@
+import { useMutation } from '@tanstack/react-query';
+import { routes } from '@vendor-wallet/contract';
+import RepeatIcon from 'lucide-static/icons/repeat.svg';
+import { View } from 'react-native';
+import { refreshTopics } from '../../../shared/queries/client';
+import { useStallId } from '../../../shared/queries/merchant';
+import { api } from '../../../shared/services/api';
+import { useOnline } from '../../../shared/services/connectivity';
+import { radius, themedStyles } from '../../assets/styles';
+import { ErrorBanner, IconRow, Toggle } from '../../elements';
+import type { AccountLink } from './useAccountLink';
+import type { Finances } from './useFinances';
+
+interface Props {
+  finances: Finances;
+  /** Offered in place of the switch while there is no account to debit. */
+  link?: AccountLink;
+  /** For a sheet, where it stands in no card. */
+  outlined?: boolean;
+}
+
+export function AutoDebitRow({ finances, link, outlined }: Props) {
+  const { account, autoDebit, debitsBlocked } = finances;
+  const styles = useStyles();
+  const id = useStallId();
+  const online = useOnline();
+  const change = useMutation({
+    mutationFn: (on: boolean) =>
+      api(routes.updateMerchant, { params: { id }, body: { autoDebit: on } }),
+    onSuccess: () => refreshTopics('stall'),
+  });
+
+  function offer() {
+    if (debitsBlocked)
+      return { detail: 'Your bank returned a debit, so pay fees by card for now.' };
+    if (!account) {
+      return {
+        detail: 'Link a payout account to pay fees from it.',
+        onPress: link?.onPress,
+        disabled: link?.disabled || link?.busy,
+      };
+    }
+    return {
+      detail: `If your balance is short at night, what you owe comes from ${account.maskedReference}.`,
+      trailing: (
+        <Toggle
+          label="Automatic debit"
+          value={change.isPending ? change.variables : autoDebit}
+          disabled={!online || change.isPending}
+          onChange={change.mutate}
+        />
+      ),
+    };
+  }
+
+  return (
+    <View style={outlined && styles.outline}>
+      <IconRow icon={RepeatIcon} tone="info" title="Automatic debit" {...offer()} />
+      {change.variables !== autoDebit && <ErrorBanner error={change.error} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  outline: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.lg },
+}));

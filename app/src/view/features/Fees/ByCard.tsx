@@ -1,0 +1,36 @@
+import { daysCovered } from '@vendor-wallet/contract';
+import { useState } from 'react';
+import { useMoney } from '../../../shared/queries/config';
+import { counted } from '../../../shared/utils/words';
+import { Facts } from '../../elements';
+import { AmountTiles, PayByCardButton, type CardPayment } from '../TopUp';
+import { cardOffers } from './cardOffers';
+import type { Finances } from './useFinances';
+
+export function ByCard({ finances, payment }: { finances: Finances; payment: CardPayment }) {
+  const { balanceMinor, owedMinor, dailyFeeMinor } = finances;
+  const { format } = useMoney();
+  const [chosenMinor, choose] = useState<number>();
+  const offers = cardOffers(finances);
+  const { amountMinor = 0 } =
+    offers.find(offer => offer.amountMinor === chosenMinor) ?? offers[0] ?? {};
+  const days = daysCovered(balanceMinor + amountMinor - owedMinor, dailyFeeMinor);
+  return (
+    <>
+      <AmountTiles options={offers} chosenMinor={amountMinor} onChoose={choose} />
+      <Facts
+        facts={[
+          owedMinor > 0
+            ? { label: 'Owed now', value: format(owedMinor) }
+            : { label: 'Balance now', value: format(balanceMinor) },
+          { label: 'Covered after paying', value: counted(days, 'day') },
+        ]}
+      />
+      <PayByCardButton
+        payment={payment}
+        label={`Pay ${format(amountMinor)} by card`}
+        onPress={() => payment.start(amountMinor)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { routes } from '@vendor-wallet/contract';
+import { useState } from 'react';
+import { refreshTopics } from '../../../shared/queries/client';
+import { useKeyedRequest } from '../../../shared/queries/useKeyedRequest';
+import { ErrorBanner, FilterPills, showToast } from '../../elements';
+import { CardPaymentSheet, type SheetControl } from '../TopUp';
+import { AutoDebitRow } from './AutoDebitRow';
+import { ByCard } from './ByCard';
+import { ByDebit } from './ByDebit';
+import { useAccountLink } from './useAccountLink';
+import type { Finances } from './useFinances';
+
+const METHODS = [
+  { value: 'debit', label: 'Payout account' },
+  { value: 'card', label: 'Card' },
+] as const;
+
+/** The three ways out: a card, a debit of the payout account, and automatic debit. */
+export function PayFeesSheet({ finances, ...sheet }: SheetControl & { finances: Finances }) {
+  const { owedMinor, account, debitsBlocked } = finances;
+  const [method, setMethod] = useState<'debit' | 'card'>('debit');
+  const link = useAccountLink();
+  const debit = useKeyedRequest({
+    route: routes.payFees,
+    lookUp: routes.listFeeDebits,
+    onDone() {
+      refreshTopics('stall', 'wallet');
+      showToast('Fees paid. Your stall is active again.');
+      sheet.onClose();
+    },
+  });
+  const canDebit = owedMinor > 0 && !!account && !debitsBlocked;
+
+  function close() {
+    debit.clearError();
+    sheet.onClose();
+  }
+
+  return (
+    <CardPaymentSheet
+      {...sheet}
+      onClose={close}
+      title={owedMinor > 0 ? 'Pay your fees' : 'Pay fees ahead'}
+      closeOnSuccess
+    >
+      {payment => (
+        <>
+          {canDebit && (
+            <FilterPills label="Pay from" options={METHODS} value={method} onChange={setMethod} />
+          )}
+          {canDebit && method === 'debit' ? (
+            <ByDebit finances={finances} account={account} request={debit} />
+          ) : (
+            <ByCard finances={finances} payment={payment} />
+          )}
+          <AutoDebitRow finances={finances} link={link} outlined />
+          <ErrorBanner error={link.error} />
+        </>
+      )}
+    </CardPaymentSheet>
+  );
+}

@@ -1,0 +1,7 @@
+export { AutoDebitRow } from './AutoDebitRow';
+export { BankTransferButton } from './BankTransferButton';
+export { FeeBanner } from './FeeBanner';
+export { PayFeesSheet } from './PayFeesSheet';
+export { useAccountLink } from './useAccountLink';
+export { useFinances, type Finances } from './useFinances';
+export { describeFees, ifUnpaid, nextChargeOf } from './wording';

@@ -1,0 +1,72 @@
+import { daysCovered, formatMoney, UNPAID_FEES_TO_SUSPEND } from '@vendor-wallet/contract';
+import { formatDayAndTime } from '../../../shared/utils/time';
+import { counted } from '../../../shared/utils/words';
+import type { Tone } from '../../assets/styles';
+import type { Finances } from './useFinances';
+
+interface FeeNews {
+  tone: Tone;
+  title: string;
+  message: string;
+  actionLabel: string;
+}
+
+const HIDDEN = 'Customers can’t find you or order until you pay.';
+const SUSPENSION = `${UNPAID_FEES_TO_SUSPEND} unpaid fees suspend your stall.`;
+
+/** `Tomorrow, 12:05 AM`, by the clocks where the stall stands. */
+export const nextChargeOf = ({ nextChargeAt, timeZone }: Finances, nowMs: number) =>
+  formatDayAndTime(nextChargeAt, nowMs, timeZone);
+
+/** What an unpaid fee means for trading. */
+export const ifUnpaid = ({ tradeInArrears }: Finances) =>
+  tradeInArrears ? `You can still trade, but ${SUSPENSION}` : `${HIDDEN} ${SUSPENSION}`;
+
+function describeDebt(finances: Finances): FeeNews {
+  const { feeStatus, unpaidCount, tradeInArrears } = finances;
+  const owed = `${formatMoney(finances.owedMinor, finances.currency)}\u00a0owed`;
+  if (feeStatus === 'suspended') {
+    return {
+      tone: 'danger',
+      title: `Suspended: ${owed}`,
+      message: `${HIDDEN} No more fees are added meanwhile.`,
+      actionLabel: 'Pay now',
+    };
+  }
+  return {
+    tone: tradeInArrears ? 'warning' : 'danger',
+    title: `In arrears, day ${unpaidCount} of ${UNPAID_FEES_TO_SUSPEND}: ${owed}`,
+    message: ifUnpaid(finances),
+    actionLabel: 'Pay now',
+  };
+}
+
+function describeCover(finances: Finances, nowMs: number): FeeNews {
+  const { balanceMinor, dailyFeeMinor, autoDebit, tradeInArrears } = finances;
+  const fee = formatMoney(dailyFeeMinor, finances.currency);
+  const days = daysCovered(balanceMinor, dailyFeeMinor);
+  const due = nextChargeOf(finances, nowMs);
+  if (days === 0 && !autoDebit) {
+    const outcome = tradeInArrears ? 'you fall into arrears' : 'your stall is hidden';
+    return {
+      tone: 'warning',
+      title: `Next ${fee} fee isn’t covered`,
+      message: `Due: ${due}. With no sale or payment by then, ${outcome}.`,
+      actionLabel: 'Pay ahead',
+    };
+  }
+  return {
+    tone: 'success',
+    title: days > 0 ? `Fees covered for ${counted(days, 'day')}` : 'Covered by automatic debit',
+    message: `Next ${fee}: ${due}`,
+    actionLabel: 'Manage',
+  };
+}
+
+/** What the fee banner says. */
+export function describeFees(finances: Finances, nowMs: number): FeeNews {
+  const news = finances.owedMinor > 0 ? describeDebt(finances) : describeCover(finances, nowMs);
+  return finances.cardPending
+    ? { ...news, message: 'Your card payment is waiting to be confirmed.', actionLabel: 'View' }
+    : news;
+}

@@ -1,0 +1,50 @@
+import { routes } from '@vendor-wallet/contract';
+import { refreshTopics } from '../../../shared/queries/client';
+import { useMoney } from '../../../shared/queries/config';
+import { useKeyedRequest } from '../../../shared/queries/useKeyedRequest';
+import { serverNow } from '../../../shared/services/serverClock';
+import { Banner, Facts, Sheet, showToast } from '../../elements';
+import { AutoDebitRow, BankTransferButton, describeFees, type Finances } from '../../features/Fees';
+
+interface Props {
+  finances: Finances;
+  open: boolean;
+  onClose: () => void;
+}
+
+export function PayoutSheet({ finances, open, onClose }: Props) {
+  const { format } = useMoney();
+  const request = useKeyedRequest({
+    route: routes.requestPayout,
+    lookUp: routes.listPayouts,
+    onDone({ amountMinor }) {
+      refreshTopics('wallet');
+      showToast(`Payout of ${format(amountMinor)} requested`);
+      onClose();
+    },
+  });
+  const amount = format(finances.balanceMinor);
+  const afterwards = describeFees(
+    { ...finances, balanceMinor: 0, cardPending: false },
+    serverNow(),
+  );
+
+  function close() {
+    request.clearError();
+    onClose();
+  }
+
+  return (
+    <Sheet title="Request payout" open={open} onClose={close}>
+      <Facts
+        facts={[
+          { label: 'Your whole balance', value: amount },
+          { label: 'To account', value: finances.account?.maskedReference ?? '—' },
+        ]}
+      />
+      <Banner tone={afterwards.tone} title={afterwards.title} message={afterwards.message} />
+      <AutoDebitRow finances={finances} outlined />
+      <BankTransferButton request={request} label={`Pay out ${amount}`} />
+    </Sheet>
+  );
+}
