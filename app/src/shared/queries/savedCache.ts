@@ -1,4 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
@@ -12,6 +13,20 @@ import { CACHE_LIFE_MS, CONFIG_KEY } from './client';
 const BUDGET_CHARACTERS = 650_000;
 
 const ESSENTIAL: unknown[] = [CONFIG_KEY, ...HINT_TOPICS];
+
+const SAVED_PAGES = 2;
+
+const isPaged = (data: unknown): data is InfiniteData<unknown> =>
+  data instanceof Object && 'pageParams' in data;
+
+/** A list that was scrolled far would be slow to save, and too large to keep at all. */
+function withFirstPages(data: unknown) {
+  if (!isPaged(data)) return data;
+  return {
+    pages: data.pages.slice(0, SAVED_PAGES),
+    pageParams: data.pageParams.slice(0, SAVED_PAGES),
+  };
+}
 
 /** Saves what fits: one's own orders and money before what was only browsed, newest first. */
 function serialize(client: PersistedClient) {
@@ -42,6 +57,7 @@ export const savedCache: PersistQueryClientProviderProps['persistOptions'] = {
   maxAge: CACHE_LIFE_MS,
   buster: version,
   dehydrateOptions: {
+    serializeData: withFirstPages,
     // By default a failed refetch would drop the last good answer.
     shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.saved !== false,
   },

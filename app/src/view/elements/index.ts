@@ -13,6 +13,7 @@ export { FormField } from './FormField';
 export { Hero } from './Hero';
 export { Icon, IconDisc, type Glyph } from './Icon';
 export { IconButton } from './IconButton';
+export { LongList } from './LongList';
 export { NightGround } from './NightGround';
 export { NightScreen } from './NightScreen';
 export { Notice } from './Notice';
