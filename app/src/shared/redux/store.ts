@@ -4,12 +4,14 @@ import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-re
 import { deviceStore } from '../services/device/deviceStore';
 import { cartSlice } from './cart';
 import { clockSlice } from './clock';
+import { searchAreaSlice } from './searchArea';
 import { sessionSlice, signedOut } from './session';
 
 /** Each of these survives a restart. Signing out empties all but the clock. */
 const remembered = {
   cart: cartSlice.reducer,
   clock: clockSlice.reducer,
+  searchArea: searchAreaSlice.reducer,
   session: sessionSlice.reducer,
 };
 

@@ -1,5 +1,59 @@
-import { Screen } from '../../elements';
+import type { NearbyMerchant } from '@vendor-wallet/contract';
+import { useState } from 'react';
+import { useNearbyMerchants } from '../../../shared/queries/nearby';
+import { usePosition } from '../../../shared/queries/position';
+import { useAppSelector } from '../../../shared/redux/store';
+import { useThrottled } from '../../../shared/utils/useThrottled';
+import { AwaitingData, PagedList, Placeholders, Screen } from '../../elements';
+import { CartBar } from '../../features/Cart';
+import { AreaControls } from './AreaControls';
+import { NoVendors } from './NoVendors';
+import { ResultsHeading } from './ResultsHeading';
+import { SearchField } from './SearchField';
+import { TownNeeded } from './TownNeeded';
+import { VendorCard } from './VendorCard';
+
+const renderVendor = (vendor: NearbyMerchant) => <VendorCard vendor={vendor} />;
+const placeholder = <Placeholders shape="photo" count={3} />;
 
 export function DiscoverScreen() {
-  return <Screen title="Discover" />;
+  const area = useAppSelector(state => state.searchArea);
+  const follow = !area.townName;
+  const position = usePosition({ follow });
+  const [typed, setTyped] = useState('');
+  const text = useThrottled(typed.trim());
+  const vendors = useNearbyMerchants(area, text);
+
+  if (!area.center && position.fault) {
+    return (
+      <Screen title="Discover">
+        <TownNeeded fault={position.fault} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Discover"
+      scroll={false}
+      hero={<SearchField value={typed} onChange={setTyped} />}
+      footer={<CartBar />}
+    >
+      <PagedList
+        query={vendors}
+        subject={text}
+        renderItem={renderVendor}
+        placeholder={placeholder}
+        hero={<AreaControls positionFault={follow ? position.fault : null} />}
+        header={<ResultsHeading vendors={vendors} />}
+        empty={
+          vendors.isPlaceholderData ? (
+            <AwaitingData query={vendors} placeholder={placeholder} />
+          ) : (
+            <NoVendors text={text} onClearText={() => setTyped('')} />
+          )
+        }
+        onRefresh={follow ? position.refetch : undefined}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import { deviceLocated } from '../redux/searchArea';
+import { store } from '../redux/store';
+import { currentPosition } from '../services/device/currentPosition';
+
+const FAULTS = {
+  denied: 'Location is switched off for this app.',
+  timed_out: 'Finding your location took too long.',
+  unavailable: 'Your location isn’t available right now.',
+};
+
+async function locate() {
+  const position = await currentPosition();
+  if (position.status === 'found') store.dispatch(deviceLocated(position));
+  return position;
+}
+
+/** Asks where the device is on `refetch` and, to `follow` it, at each return to the app too. */
+export function usePosition({ follow }: { follow: boolean }) {
+  const { data, refetch, isFetching } = useQuery({
+    queryKey: ['position'],
+    queryFn: locate,
+    enabled: follow,
+    networkMode: 'always',
+    // On Android, closing the permission prompt is itself a return to the app, and would ask again.
+    refetchOnWindowFocus: ({ state }) => state.data?.status !== 'denied',
+    meta: { saved: false },
+  });
+  const fault = data && data.status !== 'found' ? FAULTS[data.status] : null;
+  return { fault, refetch, isFetching };
+}

@@ -1,0 +1,40 @@
+import type { MenuItem, MerchantWithMenu } from '@vendor-wallet/contract';
+import DishIcon from 'lucide-static/icons/utensils.svg';
+import { useCallback } from 'react';
+import { LongList, Notice } from '../../elements';
+import { AddToCart } from '../../features/Cart';
+import { DishRow } from '../../features/Dish';
+import { Storefront } from './Storefront';
+
+interface Props {
+  merchant: MerchantWithMenu;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function MenuList({ merchant, onRefresh }: Props) {
+  const renderDish = useCallback(
+    (item: MenuItem) => (
+      <DishRow item={item}>
+        {merchant.acceptingOrders && item.available && (
+          <AddToCart merchant={merchant} item={item} />
+        )}
+      </DishRow>
+    ),
+    [merchant],
+  );
+  return (
+    <LongList
+      items={merchant.menu}
+      renderItem={renderDish}
+      hero={<Storefront merchant={merchant} />}
+      empty={
+        <Notice
+          icon={DishIcon}
+          title="No menu yet"
+          message="This vendor has not added any dishes. Look again later."
+        />
+      }
+      onRefresh={onRefresh}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { WEEKDAYS, type Merchant } from '@vendor-wallet/contract';
+import DownIcon from 'lucide-static/icons/chevron-down.svg';
+import UpIcon from 'lucide-static/icons/chevron-up.svg';
+import ClockIcon from 'lucide-static/icons/clock.svg';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useServerNow } from '../../../shared/services/serverClock';
+import { DAY_NAMES, formatDayHours, weekdayAt } from '../../../shared/utils/hours';
+import { layout } from '../../assets/styles';
+import { Icon, Tappable, Text } from '../../elements';
+import { styles } from './styles';
+
+/** Today's hours, which unfold into the week's. They are "usual" since the Open switch decides. */
+export function OpeningHours({ hours, timeZone }: Pick<Merchant, 'hours' | 'timeZone'>) {
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const today = weekdayAt(useServerNow(60_000), timeZone);
+  if (!WEEKDAYS.some(day => hours[day]?.length)) return null;
+
+  return (
+    <>
+      <Tappable
+        aria-expanded={isUnfolded}
+        onPress={() => setIsUnfolded(!isUnfolded)}
+        style={styles.today}
+      >
+        <Icon icon={ClockIcon} color="brand" />
+        <View style={layout.fill}>
+          <Text variant="caption" color="muted">
+            Usual hours today
+          </Text>
+          <Text variant="label">{formatDayHours(hours[today])}</Text>
+        </View>
+        <Icon icon={isUnfolded ? UpIcon : DownIcon} color="muted" />
+      </Tappable>
+      {isUnfolded && (
+        <View role="list" style={styles.week}>
+          {WEEKDAYS.map(day => {
+            const color = day === today ? 'brand' : 'muted';
+            return (
+              <View key={day} accessible role="listitem" style={styles.day}>
+                <Text variant="label" color={color}>
+                  {DAY_NAMES[day]}
+                </Text>
+                <Text variant="detail" color={color} align="right" style={layout.fill}>
+                  {formatDayHours(hours[day])}
+                </Text>
+              </View>
+            );
+          })}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+import { StyleSheet } from 'react-native';
+import { layout, size, space } from '../../assets/styles';
+
+export const styles = StyleSheet.create({
+  banner: { width: '100%', aspectRatio: 2, maxHeight: 320 },
+  overBanner: { ...layout.column, gap: space.lg, marginTop: -space.xl },
+  today: { ...layout.row, minHeight: size.touch },
+  week: { gap: space.sm },
+  day: { flexDirection: 'row', gap: space.sm },
+});
