@@ -1,6 +1,5 @@
 <resources>
-    <!-- The app has one look, so system dialogs stay light at night too. -->
-    <style name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar">
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/brand_navy</item>
         <item name="colorAccent">@color/brand_pink_dark</item>
