@@ -125,9 +125,13 @@ export const merchantRoutes = defineRoutes({
     ...stall,
     method: 'POST',
     path: '/merchants/:id/items',
-    summary: 'Adds a menu item',
+    summary: 'Adds a menu item; sent again with the same `id`, it changes that item instead',
     creates: true,
-    body: MenuItemDraft.partial({ description: true, available: true }),
+    body: MenuItemDraft.extend({ id: IdInput }).partial({
+      id: true,
+      description: true,
+      available: true,
+    }),
     response: MenuItem,
   },
   updateMenuItem: {

@@ -56,12 +56,20 @@ const editMenu = (
 export async function addMenuItem(ctx: Context, owner: Member, merchantId: string, item: NewItem) {
   checkPrice(ctx, item.priceMinor);
   return editMenu(ctx, owner, merchantId, async tx => {
-    if ((await readMenu(tx, merchantId)).length >= MAX_MENU_ITEMS) {
+    const others = (await readMenu(tx, merchantId)).filter(({ id }) => id !== item.id);
+    if (others.length >= MAX_MENU_ITEMS) {
       throw new Refusal('limit_reached', `A menu holds at most ${MAX_MENU_ITEMS} items.`);
     }
     return tx.db
       .insertInto('menuItems')
       .values({ ...item, merchantId })
+      .onConflict(conflict =>
+        conflict
+          .column('id')
+          .doUpdateSet(item)
+          .where('menuItems.merchantId', '=', merchantId)
+          .where('menuItems.deletedAt', 'is', null),
+      )
       .returningAll()
       .executeTakeFirst();
   });
