@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { DeletionBlocker } from './errors.ts';
 import { Id, line, NoFields, prose, SixDigits, Timestamp } from './fields.ts';
 import { defineRoutes } from './route.ts';
 
@@ -19,7 +20,7 @@ export const Email = z
 
 export const DisplayName = line(1, 60);
 
-const Phone = line(0, 30).regex(
+export const Phone = line(0, 30).regex(
   /^$|^\(?\+?(?:[ ()./-]*\d){5,15}$/,
   'Enter a phone number, like +1 512 555 0100.',
 );
@@ -41,6 +42,22 @@ export type User = z.output<typeof User>;
 
 export const Tokens = z.object({ sessionToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.output<typeof Tokens>;
+
+interface Holdings {
+  balanceMinor: number;
+  heldMinor: number;
+  pendingTopUps: unknown[];
+}
+
+/** What keeps a wallet's owner from deleting their account. */
+export function deletionBlockers(wallet: Holdings): DeletionBlocker[] {
+  const held = [
+    ['balance', wallet.balanceMinor],
+    ['orders', wallet.heldMinor],
+    ['topups', wallet.pendingTopUps.length],
+  ] as const;
+  return held.filter(([, amount]) => amount > 0).map(([blocker]) => blocker);
+}
 
 export const accountRoutes = defineRoutes({
   requestCode: {

@@ -27,6 +27,9 @@ export const REFUSALS = {
 
 export type RefusalCode = keyof typeof REFUSALS;
 
+const DeletionBlocker = z.enum(['balance', 'orders', 'topups']);
+export type DeletionBlocker = z.output<typeof DeletionBlocker>;
+
 /** RFC 9457 problem details. */
 export const Problem = z.object({
   status: z.int(),
@@ -43,7 +46,7 @@ export const Problem = z.object({
   lockedUntil: Timestamp.optional(),
   attemptsLeft: z.int().optional(),
   /** With `deletion_blocked`. */
-  blockers: z.array(z.enum(['balance', 'orders', 'topups'])).optional(),
+  blockers: z.array(DeletionBlocker).optional(),
   retryAfterSeconds: z.int().optional(),
 });
 export type Problem = z.output<typeof Problem>;

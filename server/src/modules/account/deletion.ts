@@ -1,4 +1,4 @@
-import { formatMoney } from '@vendor-wallet/contract';
+import { deletionBlockers, formatMoney } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -13,26 +13,21 @@ import { pendingTopUps } from '../topups/index.ts';
 
 async function refuseIfBlocked(tx: Tx, owner: Member): Promise<void> {
   const { balanceMinor } = await lockWallet(tx, owner.walletId);
-  const heldMinor = await heldFor(tx, owner);
-  const pending = await pendingTopUps(tx, owner.walletId);
-  const obstacles = [
-    {
-      blocker: 'balance' as const,
-      applies: balanceMinor > 0,
-      because: `your wallet still holds ${formatMoney(balanceMinor, tx.settings.currency)}`,
-    },
-    { blocker: 'orders' as const, applies: heldMinor > 0, because: 'an order is unfinished' },
-    {
-      blocker: 'topups' as const,
-      applies: pending.length > 0,
-      because: 'a top-up is pending',
-    },
-  ].filter(({ applies }) => applies);
-  if (obstacles.length > 0) {
+  const blockers = deletionBlockers({
+    balanceMinor,
+    heldMinor: await heldFor(tx, owner),
+    pendingTopUps: await pendingTopUps(tx, owner.walletId),
+  });
+  const reasons = {
+    balance: `your wallet still holds ${formatMoney(balanceMinor, tx.settings.currency)}`,
+    orders: 'an order is unfinished',
+    topups: 'a top-up is pending',
+  };
+  if (blockers.length > 0) {
     throw new Refusal(
       'deletion_blocked',
-      `This account cannot be deleted yet: ${obstacles.map(({ because }) => because).join(', and ')}.`,
-      { blockers: obstacles.map(({ blocker }) => blocker) },
+      `This account cannot be deleted yet: ${blockers.map(blocker => reasons[blocker]).join(', and ')}.`,
+      { blockers },
     );
   }
 }
