@@ -18,6 +18,7 @@ import { MerchantPageScreen } from '../view/screens/MerchantPage';
 import { MerchantProfileScreen } from '../view/screens/MerchantProfile';
 import { MerchantSetupScreen } from '../view/screens/MerchantSetup';
 import { OrderTrackingScreen } from '../view/screens/OrderTracking';
+import { PersonalDetailsScreen } from '../view/screens/PersonalDetails';
 import { RoleChoiceScreen } from '../view/screens/RoleChoice';
 import { ScanCodeScreen } from '../view/screens/ScanCode';
 import { TownPromptScreen } from '../view/screens/TownPrompt';
@@ -88,6 +89,7 @@ function MemberStack() {
       )}
       <Stack.Screen name="OrderTracking" component={OrderTrackingScreen} />
       <Stack.Screen name="WebPage" component={WebPageScreen} />
+      <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>

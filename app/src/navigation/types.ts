@@ -23,6 +23,7 @@ export type StackParams = {
   ScanCode: { orderId?: string } | undefined;
 
   WebPage: { url: string; title: string };
+  PersonalDetails: undefined;
   Feedback: undefined;
   DeleteAccount: undefined;
 };

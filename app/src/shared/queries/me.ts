@@ -17,9 +17,15 @@ async function fetchMe({ signal }: { signal: AbortSignal }) {
   return user;
 }
 
+/** Only its form ends set-up. A read that found the business half saved would drop that form. */
+function staleTime() {
+  const { user } = store.getState().session;
+  return user?.role === 'merchant' && !user.merchantId ? 'static' : 0;
+}
+
 /** Keeps the session's user in step with the server. */
 export const useMeQuery = (enabled: boolean) =>
-  useQuery({ queryKey, queryFn: fetchMe, enabled, meta: { saved: false } });
+  useQuery({ queryKey, queryFn: fetchMe, enabled, staleTime, meta: { saved: false } });
 
 /** The signed-in user, for a member's screens. */
 export function useMe(): User {

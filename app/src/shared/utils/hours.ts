@@ -1,5 +1,5 @@
-/** Opening hours as text. They are the stall's own clock times, so no zone converts them. */
-import { spansOf, WEEKDAYS, type Weekday } from '@vendor-wallet/contract';
+/** Opening hours are the stall's own clock times, so no zone converts them. */
+import { spansOf, WEEKDAYS, type Hours, type Weekday } from '@vendor-wallet/contract';
 
 export const DAY_NAMES: Record<Weekday, string> = {
   mon: 'Monday',
@@ -23,4 +23,20 @@ export function formatDayHours(times: string[] | undefined) {
 export function weekdayAt(nowMs: number, timeZone: string): Weekday {
   const name = new Intl.DateTimeFormat('en-US', { weekday: 'long', timeZone }).format(nowMs);
   return WEEKDAYS.find(day => DAY_NAMES[day] === name) ?? 'mon';
+}
+
+const LUNCH_HOURS = ['11:00', '15:00'];
+export const EVENING_HOURS = ['18:00', '22:00'];
+
+/** What a day starts with when it is switched on: the hours of the last open day before it. */
+export function likelyHours(hours: Hours, day: Weekday) {
+  const index = WEEKDAYS.indexOf(day);
+  const backwards = [...WEEKDAYS.slice(index), ...WEEKDAYS.slice(0, index)].reverse();
+  return backwards.map(other => hours[other]).find(times => times?.length) ?? LUNCH_HOURS;
+}
+
+/** The week with these days set to `times`. A closed day is left out. */
+export function withHours(hours: Hours, days: readonly Weekday[], times: string[]): Hours {
+  const week = WEEKDAYS.map(day => [day, days.includes(day) ? times : hours[day]] as const);
+  return Object.fromEntries(week.filter(([, dayTimes]) => dayTimes?.length));
 }

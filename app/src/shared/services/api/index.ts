@@ -3,7 +3,7 @@ import { isRefusal } from './errors';
 import { exchange, type RequestParts } from './exchange';
 import { currentSessionToken, renewSessionToken } from './sessionToken';
 
-export { isRefusal, messageOf } from './errors';
+export { fieldFaultOf, isRefusal, messageOf } from './errors';
 
 type Input<R extends Route> = RouteInput<R> &
   (R extends { upload: true } ? { photo: Blob } : unknown) & { signal?: AbortSignal };

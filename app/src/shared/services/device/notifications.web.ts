@@ -4,13 +4,15 @@ import type * as Phone from './notifications';
 const isSupported = 'Notification' in window;
 
 export const notifications: typeof Phone.notifications = {
+  hasPermission: async () => isSupported && Notification.permission === 'granted',
+
   async requestPermission() {
     const isGranted = isSupported && (await Notification.requestPermission()) === 'granted';
     return isGranted ? 'granted' : 'denied';
   },
 
   async show({ id, title, body }) {
-    if (!isSupported || Notification.permission !== 'granted') {
+    if (!(await notifications.hasPermission())) {
       return 'denied';
     }
     try {

@@ -2,23 +2,31 @@ import type { MenuItem } from '@vendor-wallet/contract';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMoney } from '../../../shared/queries/config';
-import { layout, radius, space } from '../../assets/styles';
-import { Card, Photo, StatusPill, Text } from '../../elements';
+import { layout, radius, space, themedStyles } from '../../assets/styles';
+import { Card, Photo, Text } from '../../elements';
 
 const PHOTO_DP = 84;
 
 /** A dish on a menu. Its children are its controls, which sit beside the price. */
 export function DishRow({ item, children }: PropsWithChildren<{ item: MenuItem }>) {
+  const styles = useStyles();
   const money = useMoney();
   const { name, description, available } = item;
   return (
     <Card role="group" aria-label={name} style={styles.card}>
-      <Photo
-        thumb
-        url={item.photoUrl}
-        name={name}
-        style={[styles.photo, !available && styles.veiled]}
-      />
+      <View style={styles.picture}>
+        <Photo
+          thumb
+          url={item.photoUrl}
+          name={name}
+          style={[StyleSheet.absoluteFill, !available && styles.veiled]}
+        />
+        {!available && (
+          <Text variant="tag" color="onNavy" align="center" style={styles.band}>
+            Sold out
+          </Text>
+        )}
+      </View>
       <View style={styles.words}>
         <Text variant="strong" color={available ? 'text' : 'muted'}>
           {name}
@@ -28,7 +36,6 @@ export function DishRow({ item, children }: PropsWithChildren<{ item: MenuItem }
             {description}
           </Text>
         )}
-        {!available && <StatusPill label="Sold out" tone="neutral" />}
         <View style={styles.foot}>
           <Text variant="strong" color={available ? 'brand' : 'muted'} style={layout.grow}>
             {money.format(item.priceMinor)}
@@ -40,10 +47,17 @@ export function DishRow({ item, children }: PropsWithChildren<{ item: MenuItem }
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   card: { flexDirection: 'row', padding: space.md },
-  photo: { width: PHOTO_DP, height: PHOTO_DP, borderRadius: radius.md },
+  picture: {
+    width: PHOTO_DP,
+    height: PHOTO_DP,
+    justifyContent: 'flex-end',
+    borderRadius: radius.md,
+    overflow: 'hidden',
+  },
   veiled: { opacity: 0.4 },
+  band: { paddingVertical: space.xs, backgroundColor: colors.navy },
   words: { flex: 1, gap: space.xs },
   foot: { ...layout.wrap, justifyContent: 'flex-end', marginTop: 'auto' },
-});
+}));

@@ -1,5 +1,57 @@
-import { Screen } from '../../elements';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { FEEDBACK_MAX_LENGTH, routes, type RouteInput } from '@vendor-wallet/contract';
+import HiddenIcon from 'lucide-static/icons/eye-off.svg';
+import { useForm } from 'react-hook-form';
+import { api } from '../../../shared/services/api';
+import {
+  Banner,
+  Card,
+  FormField,
+  SaveFooter,
+  Screen,
+  showToast,
+  useFormExit,
+} from '../../elements';
 
 export function FeedbackScreen() {
-  return <Screen title="Feedback" />;
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(routes.sendFeedback.body),
+    defaultValues: { text: '', contact: '' },
+  });
+  const sending = useMutation({
+    mutationFn: (input: RouteInput<typeof routes.sendFeedback>) => api(routes.sendFeedback, input),
+    onSuccess: () => showToast('Thank you. Your feedback was sent.'),
+  });
+  useFormExit({ unsaved: formState.isDirty, done: sending.isSuccess });
+  const submit = handleSubmit(body => sending.mutate({ body }));
+
+  return (
+    <Screen title="Feedback" footer={<SaveFooter label="Send" onPress={submit} saving={sending} />}>
+      <Banner
+        tone="info"
+        icon={HiddenIcon}
+        message="We keep this with no link to your account. For help with an order, report a problem on that order."
+      />
+      <Card>
+        <FormField
+          control={control}
+          name="text"
+          label="Your feedback"
+          placeholder="What works, and what gets in your way?"
+          multiline
+          countTo={FEEDBACK_MAX_LENGTH}
+        />
+        <FormField
+          control={control}
+          name="contact"
+          label="Contact (optional)"
+          hint="An email or a phone number, if you’d like a reply."
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </Card>
+    </Screen>
+  );
 }

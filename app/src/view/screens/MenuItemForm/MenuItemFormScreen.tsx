@@ -1,5 +1,78 @@
-import { Screen } from '../../elements';
+import { useMutation } from '@tanstack/react-query';
+import type { MenuItem } from '@vendor-wallet/contract';
+import BinIcon from 'lucide-static/icons/trash-2.svg';
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import type { ScreenProps } from '../../../navigation/types';
+import { useStall, useStallId } from '../../../shared/queries/merchant';
+import { deleteDish, saveDish, type DishDraft } from '../../../shared/queries/stallEdits';
+import { useOnline } from '../../../shared/services/connectivity';
+import {
+  askToConfirm,
+  Button,
+  ErrorBanner,
+  SaveFooter,
+  Screen,
+  showToast,
+  useFormExit,
+} from '../../elements';
+import { DishFields } from './DishFields';
+import { useDishForm } from './useDishForm';
 
-export function MenuItemFormScreen() {
-  return <Screen title="Menu item" />;
+export function MenuItemFormScreen({ route }: ScreenProps<'MenuItemForm'>) {
+  const online = useOnline();
+  const merchantId = useStallId();
+  const menu = useStall().data?.menu;
+  // The dish as it was on opening, so that the form outlasts its deletion.
+  const [dish] = useState(menu?.find(({ id }) => id === route.params?.itemId));
+  const [id] = useState(() => dish?.id ?? uuid());
+  const { control, handleSubmit, formState } = useDishForm(dish);
+
+  const saving = useMutation({
+    mutationFn: (draft: DishDraft) => saveDish({ id, merchantId }, draft),
+    onSuccess: () => showToast(dish ? 'Dish saved' : 'Added to your menu'),
+  });
+  const deleting = useMutation({
+    mutationFn: deleteDish,
+    onSuccess: () => showToast('Dish deleted'),
+  });
+  useFormExit({ unsaved: formState.isDirty, done: saving.isSuccess || deleting.isSuccess });
+  const submit = handleSubmit(draft => saving.mutate(draft));
+
+  async function askToDelete(item: MenuItem) {
+    const agreed = await askToConfirm({
+      title: `Delete ${item.name}?`,
+      message: 'Orders already placed keep it. If it has only sold out, switch it off instead.',
+      confirmLabel: 'Delete dish',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    });
+    if (agreed) deleting.mutate(item);
+  }
+
+  return (
+    <Screen
+      title={dish ? 'Edit dish' : 'New dish'}
+      footer={
+        <SaveFooter
+          label={dish ? 'Save changes' : 'Add to menu'}
+          onPress={submit}
+          saving={saving}
+        />
+      }
+    >
+      <DishFields control={control} saving={saving} />
+      <ErrorBanner error={deleting.error} />
+      {dish && (
+        <Button
+          label="Delete this dish"
+          variant="dangerOutlined"
+          icon={BinIcon}
+          disabled={!online}
+          busy={deleting.isPending}
+          onPress={() => askToDelete(dish)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,35 @@
-import { Screen } from '../../elements';
+import { useMutation } from '@tanstack/react-query';
+import { setMe, useMe } from '../../../shared/queries/me';
+import { saveStall, type StallDraft } from '../../../shared/queries/stallEdits';
+import { Hero, SaveFooter, Screen, SectionTitle, Text } from '../../elements';
+import { AccountExits } from '../../features/AccountExits';
+import { StallFields, useStallForm } from '../../features/StallForm';
 
 export function MerchantSetupScreen() {
-  return <Screen title="Set up your business" />;
+  const me = useMe();
+  const { control, handleSubmit, fault } = useStallForm();
+  const saving = useMutation({
+    mutationFn: (draft: StallDraft) => saveStall(undefined, draft),
+  });
+  // Given to `mutate`, this does not run if the person has signed out meanwhile.
+  const onSuccess = (merchantId: string) => setMe({ ...me, merchantId });
+  const submit = handleSubmit(draft => saving.mutate(draft, { onSuccess }));
+
+  return (
+    <Screen
+      title="Set up your business"
+      hero={
+        <Hero>
+          <Text color="onNavyMuted">
+            A name and a place are enough to start. You can add the rest later, in Settings.
+          </Text>
+        </Hero>
+      }
+      footer={<SaveFooter label="Save business" onPress={submit} saving={saving} fault={fault} />}
+    >
+      <StallFields control={control} saving={saving} />
+      <SectionTitle title="Not setting up now?" />
+      <AccountExits consequence="What you have typed here will not be kept." />
+    </Screen>
+  );
 }

@@ -1,0 +1,45 @@
+import { fieldFaultOf, messageOf } from '../../shared/services/api';
+import { useOnline } from '../../shared/services/connectivity';
+import { Button } from './Button';
+import { FieldError } from './FieldError';
+import { StickyFooter } from './StickyFooter';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  saving: { isPending: boolean; isSuccess: boolean; error: unknown };
+  /** A fault in the form, for when its field may be out of sight. */
+  fault?: string;
+  destructive?: boolean;
+}
+
+function failureOf(error: unknown) {
+  if (!error) return undefined;
+  return fieldFaultOf(error, 'photo')
+    ? 'Everything is saved but the photo. Choose another, or remove it.'
+    : messageOf(error);
+}
+
+/** A form's main button, with why it failed or cannot be pressed. */
+export function SaveFooter({ label, onPress, saving, fault, destructive }: Props) {
+  const online = useOnline();
+  return (
+    <StickyFooter>
+      <FieldError message={fault ?? failureOf(saving.error)} />
+      {!online && (
+        <Text variant="caption" color="muted" align="center">
+          You can do this when the signal is back.
+        </Text>
+      )}
+      <Button
+        label={label}
+        variant={destructive ? 'danger' : 'filled'}
+        size="large"
+        disabled={!online}
+        busy={saving.isPending || saving.isSuccess}
+        onPress={onPress}
+      />
+    </StickyFooter>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import LeaveIcon from 'lucide-static/icons/log-out.svg';
+import BinIcon from 'lucide-static/icons/trash-2.svg';
+import { signOut } from '../../../shared/services/signOut';
+import { askToConfirm, IconRow, RowGroup } from '../../elements';
+
+/** The two ways out of an account. `consequence` says what signing out means just now. */
+export function AccountExits({ consequence }: { consequence: string }) {
+  const navigation = useNavigation();
+  const leaving = useMutation({ mutationFn: signOut });
+
+  async function askToLeave() {
+    const question = { title: 'Sign out?', message: consequence, confirmLabel: 'Sign out' };
+    if (await askToConfirm({ ...question, destructive: true })) leaving.mutate();
+  }
+
+  return (
+    <RowGroup>
+      <IconRow
+        destructive
+        icon={LeaveIcon}
+        title={leaving.isPending ? 'Signing out…' : 'Sign out'}
+        disabled={leaving.isPending}
+        onPress={askToLeave}
+      />
+      <IconRow
+        destructive
+        icon={BinIcon}
+        title="Delete account"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </RowGroup>
+  );
+}

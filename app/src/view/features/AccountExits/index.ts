@@ -1,0 +1,1 @@
+export { AccountExits } from './AccountExits';

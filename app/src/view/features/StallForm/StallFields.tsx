@@ -1,0 +1,51 @@
+import { DESCRIPTION_MAX_LENGTH } from '@vendor-wallet/contract';
+import StoreIcon from 'lucide-static/icons/store.svg';
+import type { ComponentProps } from 'react';
+import { useController } from 'react-hook-form';
+import { Card, FormField, SectionTitle } from '../../elements';
+import { PhotoField } from '../PhotoField';
+import { HoursField } from './HoursField';
+import { LocationFields } from './LocationFields';
+import type { StallControl } from './values';
+
+interface Props extends Pick<ComponentProps<typeof PhotoField>, 'saving'> {
+  control: StallControl;
+}
+
+export function StallFields({ control, saving }: Props) {
+  const hours = useController({ control, name: 'hours' }).field;
+  const photo = useController({ control, name: 'photo' }).field;
+  return (
+    <>
+      <SectionTitle title="About your business" />
+      <Card>
+        <FormField control={control} name="name" label="Business name" autoCapitalize="words" />
+        <FormField
+          control={control}
+          name="description"
+          label="Description"
+          placeholder="What do you cook, and what makes it yours?"
+          multiline
+          countTo={DESCRIPTION_MAX_LENGTH}
+        />
+        <FormField
+          control={control}
+          name="cuisineTags"
+          label="Cuisine tags"
+          placeholder="Such as Mexican, Vegan"
+          hint="Customers search by these. Put commas between them."
+          autoCapitalize="words"
+        />
+      </Card>
+
+      <SectionTitle title="Where to find you" />
+      <LocationFields control={control} />
+
+      <SectionTitle title="Opening hours" />
+      <HoursField value={hours.value} onChange={hours.onChange} />
+
+      <SectionTitle title="Photo" />
+      <PhotoField value={photo.value} onChange={photo.onChange} saving={saving} icon={StoreIcon} />
+    </>
+  );
+}

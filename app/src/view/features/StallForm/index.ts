@@ -1,0 +1,2 @@
+export { StallFields } from './StallFields';
+export { useStallForm } from './useStallForm';

@@ -1,0 +1,51 @@
+/** The profile as the form holds it, and the way there and back. */
+import { MerchantProfile, type Merchant } from '@vendor-wallet/contract';
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+import type { PhotoDraft, StallDraft } from '../../../shared/queries/stallEdits';
+
+export type Pin = { lat: number; lng: number } & (
+  { source: 'saved' | 'device' } | { source: 'town'; town: string }
+);
+
+/** Splits at any script's comma, and keeps the first spelling of a repeated tag. */
+function tagsOf(typed: string) {
+  const tags = typed.split(/[,;，、،]/).map(tag => tag.trim());
+  const folded = tags.map(tag => tag.toLowerCase());
+  return tags.filter((tag, index) => tag && folded.indexOf(tag.toLowerCase()) === index);
+}
+
+// Piped into the list's own rule, a fault would belong to one tag, which has no field to show it.
+const TypedTags = z.string().transform((typed, context) => {
+  const { data, error } = MerchantProfile.shape.cuisineTags.safeParse(tagsOf(typed));
+  for (const { path, message } of error?.issues ?? []) {
+    context.addIssue(path.length > 0 ? `${message} Put commas between tags.` : message);
+  }
+  return data ?? z.NEVER;
+});
+
+export const StallValues = MerchantProfile.omit({ lat: true, lng: true })
+  .extend({
+    cuisineTags: TypedTags,
+    photo: z.custom<PhotoDraft>(),
+    pin: z
+      .custom<Pin | null>()
+      .refine(
+        pin => pin !== null,
+        'Use your current location, or choose the town of your address.',
+      ),
+  })
+  .transform(({ pin: { lat, lng }, ...rest }): StallDraft => ({ ...rest, lat, lng }));
+export type StallValues = z.input<typeof StallValues>;
+
+export type StallControl = Control<StallValues, unknown, StallDraft>;
+
+export const valuesOf = (stall?: Merchant): StallValues => ({
+  name: stall?.name ?? '',
+  description: stall?.description ?? '',
+  cuisineTags: stall?.cuisineTags.join(', ') ?? '',
+  addressText: stall?.addressText ?? '',
+  pin: stall ? { source: 'saved', lat: stall.lat, lng: stall.lng } : null,
+  hours: stall?.hours ?? {},
+  photo: { url: stall?.photoUrl ?? null },
+});

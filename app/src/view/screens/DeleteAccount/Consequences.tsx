@@ -1,0 +1,40 @@
+import EraseIcon from 'lucide-static/icons/eraser.svg';
+import BankIcon from 'lucide-static/icons/landmark.svg';
+import RecordIcon from 'lucide-static/icons/scroll-text.svg';
+import StoreIcon from 'lucide-static/icons/store.svg';
+import { useMe } from '../../../shared/queries/me';
+import { IconRow, RowGroup, SectionTitle } from '../../elements';
+
+export function Consequences() {
+  const hasStall = useMe().merchantId !== null;
+  return (
+    <>
+      <SectionTitle title="What happens" />
+      <RowGroup>
+        <IconRow
+          icon={EraseIcon}
+          tone="danger"
+          title="Your details are erased"
+          detail="Your name, email, phone number and order notes."
+        />
+        {hasStall && (
+          <IconRow
+            icon={StoreIcon}
+            tone="danger"
+            title="Your business is taken down"
+            detail="Nobody can find it, and its daily fees stop."
+          />
+        )}
+        {hasStall && (
+          <IconRow icon={BankIcon} tone="danger" title="Your payout account is erased" />
+        )}
+        <IconRow
+          icon={RecordIcon}
+          tone="neutral"
+          title="Records of payments are kept"
+          detail="They no longer carry your name."
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  formatAmount,
+  MenuItemDraft,
+  priceRange,
+  typedAmount,
+  type MenuItem,
+} from '@vendor-wallet/contract';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useMoney } from '../../../shared/queries/config';
+import type { PhotoDraft } from '../../../shared/queries/stallEdits';
+
+/** The form of a new dish, or of `dish`. It holds the price as typed and gives minor units. */
+export function useDishForm(dish?: MenuItem) {
+  const { currency } = useMoney();
+  return useForm({
+    resolver: zodResolver(
+      MenuItemDraft.extend({
+        priceMinor: typedAmount(priceRange(currency), currency),
+        photo: z.custom<PhotoDraft>(),
+      }),
+    ),
+    defaultValues: {
+      name: dish?.name ?? '',
+      priceMinor: dish ? formatAmount(dish.priceMinor, currency) : '',
+      description: dish?.description ?? '',
+      available: dish?.available ?? true,
+      photo: { url: dish?.photoUrl ?? null },
+    },
+  });
+}

@@ -1,0 +1,78 @@
+import { useMutation } from '@tanstack/react-query';
+import { routes, type RouteInput } from '@vendor-wallet/contract';
+import SkipIcon from 'lucide-static/icons/fast-forward.svg';
+import NightIcon from 'lucide-static/icons/moon.svg';
+import { queryClient } from '../../../shared/queries/client';
+import { useFees } from '../../../shared/queries/fees';
+import { useMe } from '../../../shared/queries/me';
+import { api } from '../../../shared/services/api';
+import { useOnline } from '../../../shared/services/connectivity';
+import { useServerNow } from '../../../shared/services/serverClock';
+import { formatDate, formatTime } from '../../../shared/utils/time';
+import { ErrorBanner, IconRow, RowGroup, SectionTitle, showToast, Text } from '../../elements';
+
+const STEP_MINUTES = 10;
+
+const formatMoment = (moment: string | number) => `${formatDate(moment)}, ${formatTime(moment)}`;
+
+/** Lets anyone watch an order expire or a fee fall due, without the wait. */
+export function SandboxClock() {
+  const { role } = useMe();
+  const online = useOnline();
+  const moving = useMutation({
+    mutationFn: (input: RouteInput<typeof routes.moveClock>) => api(routes.moveClock, input),
+    async onSuccess({ now }) {
+      // The rows stay disabled until they know the time of the fee after.
+      await queryClient.invalidateQueries();
+      showToast(`Clock moved to ${formatMoment(now)}`);
+    },
+  });
+  const disabled = !online || moving.isPending;
+
+  return (
+    <>
+      <SectionTitle title="Test clock" trailing={<ClockFace />} />
+      <RowGroup>
+        <IconRow
+          icon={SkipIcon}
+          tone="info"
+          title={`Skip ${STEP_MINUTES} minutes`}
+          detail="Unanswered orders expire"
+          disabled={disabled}
+          onPress={() => moving.mutate({ body: { advanceSeconds: STEP_MINUTES * 60 } })}
+        />
+        {role === 'merchant' && (
+          <NextFeeRow disabled={disabled} onSkip={now => moving.mutate({ body: { now } })} />
+        )}
+      </RowGroup>
+      <ErrorBanner error={moving.error} />
+      <Text variant="caption" color="muted">
+        {online
+          ? 'The clock moves for everyone on this test server, and never goes back.'
+          : 'Moving the clock needs a signal.'}
+      </Text>
+    </>
+  );
+}
+
+function ClockFace() {
+  return (
+    <Text variant="caption" color="muted">
+      {formatMoment(useServerNow(10_000))}
+    </Text>
+  );
+}
+
+function NextFeeRow({ disabled, onSkip }: { disabled: boolean; onSkip: (to: string) => void }) {
+  const nextChargeAt = useFees().data?.nextChargeAt;
+  return (
+    <IconRow
+      icon={NightIcon}
+      tone="info"
+      title="Skip to the next fee"
+      detail={nextChargeAt ? formatMoment(nextChargeAt) : 'Its time has not loaded yet'}
+      disabled={disabled || !nextChargeAt}
+      onPress={() => nextChargeAt && onSkip(nextChargeAt)}
+    />
+  );
+}
