@@ -32,15 +32,35 @@ export function formatMoney(amountMinor: number, currency: Currency, { signed = 
 }
 
 const MAX_DIGITS = 15;
+/** Invisible, and often pasted along with a number from right-to-left text. */
+const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
+const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
+/** Such as `1,234.50`, `1.234,50` or `1 234`. */
+const GROUPED = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 
 function bareNumber(typed: string, currency: Currency): string {
   return withAsciiDigits(typed)
     .toUpperCase()
     .replace(currency.code, ' ')
     .replace(currency.symbol.toUpperCase(), ' ')
+    .replace(DIRECTION_MARKS, '')
     .replace(/[٫．]/g, '.')
+    .replace(/[،，]/g, ',')
     .replace(/[\s'’٬]+/g, ' ')
     .trim();
+}
+
+/** The digits on each side of the decimal mark, or null if the text is no number. */
+function splitNumber(text: string, { minorDigits }: Currency) {
+  const ungrouped = UNGROUPED.exec(text);
+  const grouped = GROUPED.exec(text);
+  // `1.500` fits both. It means thousands only in a currency with no decimals.
+  if (grouped && (!ungrouped || minorDigits === 0)) {
+    const [, whole = '', , fraction = ''] = grouped;
+    return { whole: whole.replace(/\D/g, ''), fraction };
+  }
+  const [, whole = '', fraction = ''] = ungrouped ?? [];
+  return whole || fraction ? { whole, fraction } : null;
 }
 
 const refuse = (message: string): ParsedAmount => ({ ok: false, message });
@@ -62,22 +82,19 @@ export function parseMoney(typed: string, currency: Currency): ParsedAmount {
       `“${text}” could mean thousands or decimals. Leave out thousands separators, and use a point with at most ${minorDigits} decimal places.`,
     );
   }
-  const parts =
-    /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/.exec(text) ??
-    /^(\d*)()(?:[.,](\d*))?$/.exec(text);
-  if (!parts || !/\d/.test(text)) {
+  const parts = splitNumber(text, currency);
+  if (!parts) {
     const example = formatAmount(unitsToMinor(20, currency), currency);
     return refuse(`Use only digits and one decimal mark, like ${example}.`);
   }
-  const [, whole = '', , fraction = ''] = parts;
-  if (fraction.length > minorDigits) {
+  if (parts.fraction.length > minorDigits) {
     return refuse(
       minorDigits === 0
         ? `${currency.code} has no decimal places.`
         : `Use at most ${minorDigits} decimal places.`,
     );
   }
-  const digits = whole.replace(/\D/g, '') + fraction.padEnd(minorDigits, '0');
+  const digits = parts.whole + parts.fraction.padEnd(minorDigits, '0');
   return digits.length > MAX_DIGITS
     ? refuse('That amount is too large.')
     : { ok: true, amountMinor: Number(digits) };
