@@ -37,7 +37,8 @@ export default {
         ),
         forbid(
           `${name}-only-through-its-index`,
-          { path: '^server/', pathNot: folder },
+          // The package's `gateway` export would bring the whole server along through an index.
+          { path: '^server/', pathNot: [folder, '^server/src/gateway\\.ts$'] },
           { path: folder, pathNot: `${folder}index\\.ts$` },
         ),
       ];

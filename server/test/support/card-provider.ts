@@ -5,7 +5,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import Fastify from 'fastify';
-import { afterAll, beforeAll, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, vi } from 'vitest';
 import { startMarket } from './market.ts';
 
 export const GOOD_CARD = '4242 4242 4242 4242';
@@ -93,15 +93,16 @@ export async function startCardProvider() {
 }
 
 /** Like `sharedMarket`, but its top-ups go through `market.provider`. */
-export function sharedMarketWithProvider() {
+export function sharedMarketWithProvider(options) {
   const market = {};
   beforeAll(async () => {
     const provider = await startCardProvider();
     Object.entries(provider.env).forEach(([name, value]) => vi.stubEnv(name, value));
     const env = { ...provider.env, LOG_LEVEL: 'silent' };
-    Object.assign(market, await startMarket({ env }), { provider });
+    Object.assign(market, await startMarket({ ...options, env }), { provider });
     provider.webhookUrl = `${market.url}/webhooks/payments`;
   });
+  afterEach(() => void Object.assign(market.provider, { beforeCall: null, afterCreating: null }));
   afterAll(async () => {
     await market.provider.close();
     await market.close();

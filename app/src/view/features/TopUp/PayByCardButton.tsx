@@ -12,7 +12,7 @@ export function PayByCardButton({ payment, ...action }: Action & { payment: Card
       {payment.phase === 'unsent' && (
         <Banner
           tone="warning"
-          message="That payment didn’t reach us, so nothing was charged. Try again."
+          message="Your last payment didn’t start, so nothing was charged. Try again."
         />
       )}
       {!online && (
