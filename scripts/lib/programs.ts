@@ -1,5 +1,5 @@
-import { existsSync, readdirSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { existsSync, readdirSync, realpathSync } from 'node:fs';
+import { delimiter, dirname, join } from 'node:path';
 
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 
@@ -8,11 +8,14 @@ const pathDirs = () => (process.env.PATH ?? '').split(delimiter);
 /** The folder of PostgreSQL's server programs. Debian keeps them off the PATH. */
 export function findPostgresBin(): string | undefined {
   const debian = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES).reverse() : [];
-  return [
-    process.env.POSTGRES_BIN,
+  const initdb = [
+    process.env.POSTGRES_BIN ?? '',
     ...pathDirs(),
     ...debian.map(major => join(DEBIAN_POSTGRES, major, 'bin')),
-  ].find(dir => dir && existsSync(join(dir, 'initdb')));
+  ]
+    .map(dir => join(dir, 'initdb'))
+    .find(existsSync);
+  return initdb && dirname(realpathSync(initdb));
 }
 
 export function findChromium(): string | undefined {
