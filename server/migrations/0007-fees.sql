@@ -45,9 +45,10 @@ create table fee_schedules (
 create index fees_to_charge on fee_schedules (charge_at) where charge_at is not null;
 create index fees_to_warn_of on fee_schedules (warn_at) where warn_at is not null;
 
+-- No foreign key: a fee is inserted under its merchant's lock, and a merchant is never removed.
 create table daily_fees (
   id uuid not null default gen_random_uuid(),
-  merchant_id uuid not null references merchants,
+  merchant_id uuid not null,
   date date not null,
   amount_minor bigint not null check (amount_minor > 0),
   status text not null check (status in ('charged', 'unpaid', 'written_off')),

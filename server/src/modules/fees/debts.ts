@@ -33,12 +33,14 @@ export async function withFunds<P extends Payer>(tx: Tx, payers: P[]) {
     payers.map(payer => payer.walletId),
   );
   const balances = new Map(wallets.map(wallet => [wallet.id, wallet.balanceMinor]));
-  const behind = payers.filter(payer => payer.feeStatus !== 'active');
-  const unpaid = await unpaidFees(tx, ...behind.map(payer => payer.id));
+  const behind = payers.filter(payer => payer.feeStatus !== 'active').map(payer => payer.id);
+  const unpaid = behind.length > 0 ? await unpaidFees(tx, ...behind) : [];
+  const debts = new Map(behind.map(id => [id, [] as FeeRow[]]));
+  unpaid.forEach(fee => debts.get(fee.merchantId)?.push(fee));
   return payers.map(payer => ({
-    ...payer,
     balanceMinor: balances.get(payer.walletId) ?? 0,
-    unpaid: unpaid.filter(fee => fee.merchantId === payer.id),
+    unpaid: debts.get(payer.id) ?? [],
+    ...payer,
   }));
 }
 

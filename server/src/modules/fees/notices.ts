@@ -40,9 +40,8 @@ function claimNotices({ db, clock }: Context) {
     .select('id')
     .where('sendAt', '<=', now)
     .where(
-      'id',
-      '=',
-      sql<number>`(select min(id) from fee_notices where merchant_id = notice.merchant_id)`,
+      sql<boolean>`not exists (
+        select from fee_notices where merchant_id = notice.merchant_id and id < notice.id)`,
     )
     .orderBy('sendAt')
     .limit(SENT_AT_ONCE)
