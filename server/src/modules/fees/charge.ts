@@ -11,6 +11,8 @@ import { advanceSchedules, selectDue, updateSchedules, type DuePayer } from './s
 import { updateStandings } from './standing.ts';
 
 const RETRY_AFTER_MS = 5 * MINUTE_MS;
+/** While the database writes one batch, this process works out the next. */
+const BATCHES_AT_ONCE = 2;
 
 /** Charges each locked merchant for one date. One who is further behind comes up again. */
 async function charge(tx: Tx, due: DuePayer[]) {
@@ -93,8 +95,14 @@ async function chargeOneByOne(ctx: Context) {
 export const chargeDailyFees: Job = {
   name: 'charge-daily-fees',
   everyMs: 5 * SECOND_MS,
-  runBatch: ctx =>
-    chargeBatch(ctx).catch(error =>
-      isUnreachable(error) ? Promise.reject(error) : chargeOneByOne(ctx),
-    ),
+  async runBatch(ctx) {
+    const batches = await Promise.allSettled(
+      Array.from({ length: BATCHES_AT_ONCE }, () => chargeBatch(ctx)),
+    );
+    const failed = batches.find(batch => batch.status === 'rejected');
+    if (failed) {
+      return isUnreachable(failed.reason) ? Promise.reject(failed.reason) : chargeOneByOne(ctx);
+    }
+    return { more: batches.some(batch => batch.status === 'fulfilled' && batch.value.more) };
+  },
 };
