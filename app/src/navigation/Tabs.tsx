@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useOrderCount } from '../shared/queries/orders';
 import { DashboardScreen } from '../view/screens/Dashboard';
 import { DiscoverScreen } from '../view/screens/Discover';
 import { EarningsScreen } from '../view/screens/Earnings';
@@ -18,10 +19,11 @@ const docked = {
 };
 
 export function ConsumerTabs() {
+  const tabBarBadge = useOrderCount();
   return (
     <Consumer.Navigator {...docked}>
       <Consumer.Screen name="Discover" component={DiscoverScreen} />
-      <Consumer.Screen name="Orders" component={OrdersScreen} />
+      <Consumer.Screen name="Orders" component={OrdersScreen} options={{ tabBarBadge }} />
       <Consumer.Screen name="Wallet" component={WalletScreen} />
       <Consumer.Screen name="Settings" component={SettingsScreen} />
     </Consumer.Navigator>
@@ -29,9 +31,10 @@ export function ConsumerTabs() {
 }
 
 export function MerchantTabs() {
+  const tabBarBadge = useOrderCount('placed');
   return (
     <Merchant.Navigator {...docked}>
-      <Merchant.Screen name="Dashboard" component={DashboardScreen} />
+      <Merchant.Screen name="Dashboard" component={DashboardScreen} options={{ tabBarBadge }} />
       <Merchant.Screen name="Menu" component={MenuScreen} />
       <Merchant.Screen name="Earnings" component={EarningsScreen} />
       <Merchant.Screen name="Settings" component={SettingsScreen} />

@@ -1,13 +1,15 @@
 import {
   infiniteQueryOptions,
   queryOptions,
+  skipToken,
   useInfiniteQuery,
+  useMutation,
   useQuery,
 } from '@tanstack/react-query';
 import { isUnfinished, routes, type Order, type OrderStatus } from '@vendor-wallet/contract';
 import { useMemo } from 'react';
 import { api } from '../services/api';
-import { byPage, queryClient } from './client';
+import { byPage, queryClient, refreshTopics } from './client';
 
 /** Keyed by id, so that an unchanged order stays the same object when those before it leave. */
 export type OrdersById = Record<string, Order>;
@@ -39,7 +41,7 @@ export function useUnfinishedOrders() {
 export function useOrderCount(status?: OrderStatus) {
   const select = (orders: OrdersById) =>
     Object.values(orders).filter(order => !status || order.status === status).length;
-  return useQuery({ ...unfinishedQuery, select }).data ?? 0;
+  return useQuery({ ...unfinishedQuery, select, refetchOnMount: false }).data ?? 0;
 }
 
 const pastQuery = infiniteQueryOptions({
@@ -51,10 +53,13 @@ const pastQuery = infiniteQueryOptions({
 
 export const usePastOrders = () => useInfiniteQuery(pastQuery);
 
-export const orderQuery = (id: string) =>
+// Not saved: the lists are, and a merchant opens hundreds of orders in a day.
+const orderQuery = (id: string | undefined) =>
   queryOptions({
     queryKey: ['orders', 'one', id],
-    queryFn: ({ signal }) => api(routes.getOrder, { params: { id }, signal }),
+    queryFn: id ? ({ signal }) => api(routes.getOrder, { params: { id }, signal }) : skipToken,
+    gcTime: 60_000,
+    meta: { saved: false },
   });
 
 function listedCopy(id: string) {
@@ -65,9 +70,9 @@ function listedCopy(id: string) {
 }
 
 /** One order. A list's copy serves while it is the newer, so whatever was listed opens offline. */
-export function useOrder(id: string) {
+export function useOrder(id: string | undefined) {
   const query = useQuery(orderQuery(id));
-  const listed = listedCopy(id);
+  const listed = id ? listedCopy(id) : undefined;
   const isListedNewer = listed && listed.events.length > (query.data?.events.length ?? 0);
   return { query, order: isListedNewer ? listed : query.data };
 }
@@ -80,3 +85,11 @@ export function takeInOrder(order: Order) {
     return isUnfinished(order.status) ? { ...orders, [order.id]: order } : others;
   });
 }
+
+/** Sends a change to an order. A refusal refetches too, as it means that our copy was behind. */
+export const useOrderChange = <Input = void>(send: (input: Input) => Promise<Order>) =>
+  useMutation({
+    mutationFn: send,
+    onSuccess: takeInOrder,
+    onSettled: () => void refreshTopics('orders', 'wallet'),
+  });

@@ -1,10 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { MAX_ORDER_LINES, MAX_QUANTITY, type MenuItem } from '@vendor-wallet/contract';
+import { MAX_ORDER_LINES, MAX_QUANTITY, type MenuItem, type Order } from '@vendor-wallet/contract';
 
 export interface CartLine {
   menuItemId: string;
   name: string;
-  photoUrl: string | null;
   /** The price that the person last agreed to, which the menu may since have left behind. */
   unitPriceMinor: number;
   quantity: number;
@@ -15,7 +14,7 @@ export interface CartMerchant {
   name: string;
 }
 
-export interface Cart {
+interface Cart {
   merchant: CartMerchant | null;
   lines: CartLine[];
   note: string;
@@ -23,12 +22,11 @@ export interface Cart {
 
 const empty: Cart = { merchant: null, lines: [], note: '' };
 
-export const lineOf = (item: MenuItem, quantity: number): CartLine => ({
+const oneOf = (item: MenuItem): CartLine => ({
   menuItemId: item.id,
   name: item.name,
-  photoUrl: item.photoUrl,
   unitPriceMinor: item.priceMinor,
-  quantity,
+  quantity: 1,
 });
 
 export const cartSlice = createSlice({
@@ -41,7 +39,7 @@ export const cartSlice = createSlice({
       const { lines, note } = cart.merchant?.id === merchant.id ? cart : empty;
       const hasRoom = lines.length < MAX_ORDER_LINES;
       if (!hasRoom || lines.some(line => line.menuItemId === item.id)) return cart;
-      return { merchant, lines: [...lines, lineOf(item, 1)], note };
+      return { merchant, lines: [...lines, oneOf(item)], note };
     },
     /** Zero removes the line. */
     quantitySet(cart, { payload }: PayloadAction<Pick<CartLine, 'menuItemId' | 'quantity'>>) {
@@ -58,12 +56,22 @@ export const cartSlice = createSlice({
     noteTyped(cart, { payload: note }: PayloadAction<string>) {
       cart.note = note;
     },
-    cartReplaced: (_, { payload: cart }: PayloadAction<Cart>) => cart,
+    /** The old prices go in, so that the cart can point out those that have changed since. */
+    orderRepeated: (_, { payload: order }: PayloadAction<Order>): Cart => ({
+      merchant: { id: order.merchantId, name: order.merchantName },
+      lines: order.lines.map(({ menuItemId, nameSnapshot: name, unitPriceMinor, quantity }) => ({
+        menuItemId,
+        name,
+        unitPriceMinor,
+        quantity,
+      })),
+      note: order.note ?? '',
+    }),
     /** A payment may be confirmed late, when the cart already holds another merchant's items. */
     cartPaid: (cart, { payload }: PayloadAction<{ merchantId: string }>) =>
       cart.merchant?.id === payload.merchantId ? empty : cart,
   },
 });
 
-export const { itemAdded, quantitySet, pricesAgreed, noteTyped, cartReplaced, cartPaid } =
+export const { itemAdded, quantitySet, pricesAgreed, noteTyped, orderRepeated, cartPaid } =
   cartSlice.actions;

@@ -18,7 +18,7 @@ export function AddToCart({ merchant, item }: { merchant: CartMerchant; item: Me
     }
   }
 
-  if (!item.available) return <StatusPill label="Sold out" tone="neutral" />;
+  if (!item.available) return null;
   if (inCart) {
     return (
       <QuantityControl

@@ -1,2 +1,4 @@
 export { AddToCart } from './AddToCart';
 export { CartBar } from './CartBar';
+export { CheckoutProvider, useCheckout } from './Checkout';
+export { OrderAgain } from './OrderAgain';

@@ -1,8 +1,50 @@
 import type { PropsWithChildren } from 'react';
+import { useMe } from '../../../shared/queries/me';
+import { useStall } from '../../../shared/queries/merchant';
+import { useUnfinishedOrders } from '../../../shared/queries/orders';
+import { useOnline } from '../../../shared/services/connectivity';
+import { useOrderAlarm } from '../../../shared/services/device/useOrderAlarm';
+import { useScreenAwake } from '../../../shared/services/device/useScreenAwake';
 import { useLiveUpdates } from '../../../shared/services/liveUpdates';
+import { CheckoutProvider } from '../Cart';
+import { useOrderNews } from './useOrderNews';
 
 /** The parts of ordering that run whichever of a member's screens is open. */
 export function OrderFlow({ children }: PropsWithChildren) {
+  const { role, merchantId } = useMe();
   useLiveUpdates();
-  return children;
+  return role === 'consumer' ? (
+    <CheckoutProvider>
+      <ConsumerAlerts />
+      {children}
+    </CheckoutProvider>
+  ) : (
+    <>
+      {merchantId !== null && <MerchantAlerts />}
+      {children}
+    </>
+  );
+}
+
+/** Leaves out what was saved before a restart, which is too old to raise an alert. */
+function useFreshOrders() {
+  const { query } = useUnfinishedOrders();
+  return query.isFetchedAfterMount ? query.data : undefined;
+}
+
+function ConsumerAlerts() {
+  const orders = useFreshOrders();
+  useOrderNews(orders, Object.keys(orders ?? {}).length > 0);
+  return null;
+}
+
+function MerchantAlerts() {
+  const orders = useFreshOrders();
+  const isOpen = useStall().data?.isOpen ?? false;
+  const online = useOnline();
+  useOrderNews(orders, isOpen);
+  useScreenAwake(isOpen);
+  // Offline, no answer could be sent that would stop the ringing.
+  useOrderAlarm(online && Object.values(orders ?? {}).some(({ status }) => status === 'placed'));
+  return null;
 }

@@ -1,5 +1,80 @@
-import { Screen } from '../../elements';
+import { NOTE_MAX_LENGTH } from '@vendor-wallet/contract';
+import BagIcon from 'lucide-static/icons/shopping-bag.svg';
+import StallIcon from 'lucide-static/icons/store.svg';
+import WalletIcon from 'lucide-static/icons/wallet.svg';
+import type { ScreenProps } from '../../../navigation/types';
+import { useMoney } from '../../../shared/queries/config';
+import { noteTyped, type CartMerchant } from '../../../shared/redux/cart';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/store';
+import { IconRow, Notice, RowGroup, Screen, Text, TextField } from '../../elements';
+import { useCheckout } from '../../features/Cart';
+import { LineRow } from './LineRow';
+import { PayFooter } from './PayFooter';
+import { noteFault } from './review';
+import { useCartReview } from './useCartReview';
 
-export function CartScreen() {
-  return <Screen title="Cart" />;
+export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
+  const merchant = useAppSelector(({ cart }) => (cart.lines.length > 0 ? cart.merchant : null));
+  if (merchant) {
+    const openMenu = () => navigation.popTo('MerchantPage', { merchantId: merchant.id });
+    return <FilledCart merchant={merchant} onOpenMenu={openMenu} />;
+  }
+  return (
+    <Screen title="Cart">
+      <Notice
+        icon={BagIcon}
+        title="Your cart is empty"
+        message="Add dishes from a vendor’s menu, then pay here."
+        action={{
+          label: 'Find food',
+          onPress: () => navigation.popTo('ConsumerTabs', { screen: 'Discover' }),
+        }}
+      />
+    </Screen>
+  );
+}
+
+function FilledCart({ merchant, onOpenMenu }: { merchant: CartMerchant; onOpenMenu: () => void }) {
+  const dispatch = useAppDispatch();
+  const money = useMoney();
+  const { isPaying } = useCheckout();
+  const review = useCartReview(merchant.id);
+  const { lines, note, wallet } = review;
+  return (
+    <Screen title="Cart" footer={<PayFooter review={review} />}>
+      <RowGroup>
+        <IconRow
+          icon={StallIcon}
+          title={merchant.name}
+          detail="Add more from the menu"
+          disabled={isPaying}
+          onPress={onOpenMenu}
+        />
+        {lines.map(line => (
+          <LineRow key={line.menuItemId} line={line} locked={isPaying} />
+        ))}
+      </RowGroup>
+      <TextField
+        label="Note for the vendor"
+        placeholder="Optional, such as “no onions”"
+        multiline
+        countTo={NOTE_MAX_LENGTH}
+        value={note}
+        error={noteFault(note)}
+        readOnly={isPaying}
+        onChangeText={typed => dispatch(noteTyped(typed))}
+      />
+      {wallet && (
+        <RowGroup>
+          <IconRow
+            icon={WalletIcon}
+            tone="info"
+            title="Wallet balance"
+            detail={wallet.pendingTopUps.length > 0 ? 'A top-up is on its way' : undefined}
+            trailing={<Text variant="strong">{money.format(wallet.balanceMinor)}</Text>}
+          />
+        </RowGroup>
+      )}
+    </Screen>
+  );
 }

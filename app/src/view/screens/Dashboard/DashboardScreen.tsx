@@ -1,11 +1,98 @@
-import { useStall } from '../../../shared/queries/merchant';
-import { QueryView, Screen } from '../../elements';
-import { OpenSwitch } from './OpenSwitch';
+import { useNavigation } from '@react-navigation/native';
+import ScanIcon from 'lucide-static/icons/scan-line.svg';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useFormFactor } from '../../../shared/context/FormFactor';
+import { useUnfinishedOrders } from '../../../shared/queries/orders';
+import { useOnline } from '../../../shared/services/connectivity';
+import { counted } from '../../../shared/utils/words';
+import { layout } from '../../assets/styles';
+import { AwaitingData, FloatingBar, Screen, SectionTitle } from '../../elements';
+import { MoveFailureBanner, type MoveFailure } from '../../features/Order';
+import { StageList } from './StageList';
+import { StagePicker } from './StagePicker';
+import { groupByStage, type Stage } from './stages';
+import { Standing } from './Standing';
+import { useStyles } from './styles';
 
 export function DashboardScreen() {
+  const styles = useStyles();
+  const isPhone = useFormFactor() === 'phone';
+  const { query, orders } = useUnfinishedOrders();
+  const stages = useMemo(() => groupByStage(orders), [orders]);
+  const [shown, setShown] = useState<Stage['status']>('placed');
+  const [failure, setFailure] = useState<MoveFailure | null>(null);
+  const awaiting = query.data ? undefined : <AwaitingData query={query} />;
+
+  const oneStage = stages.map(
+    stage =>
+      stage.status === shown && (
+        <StageList
+          key={stage.status}
+          stage={stage}
+          onFailure={setFailure}
+          header={<Standing />}
+          awaiting={awaiting}
+          contentStyle={layout.column}
+        />
+      ),
+  );
+
+  const sideBySide = (
+    <>
+      <Standing wide />
+      {awaiting ? (
+        <View style={layout.column}>{awaiting}</View>
+      ) : (
+        <View style={styles.columns}>
+          {stages.map(stage => (
+            <View key={stage.status} style={layout.fill}>
+              <View style={styles.gutter}>
+                <SectionTitle title={`${stage.name} · ${stage.orders.length}`} />
+              </View>
+              <StageList stage={stage} onFailure={setFailure} contentStyle={styles.gutter} />
+            </View>
+          ))}
+        </View>
+      )}
+    </>
+  );
+
   return (
-    <Screen title="Dashboard">
-      <QueryView query={useStall()}>{stall => <OpenSwitch stall={stall} />}</QueryView>
+    <Screen
+      title="Dashboard"
+      scroll={false}
+      hero={
+        isPhone && !awaiting && <StagePicker stages={stages} value={shown} onChange={setShown} />
+      }
+      footer={
+        <>
+          <ScanBar readyCount={orders.filter(({ status }) => status === 'ready').length} />
+          {failure && (
+            <MoveFailureBanner
+              failure={failure}
+              latest={query.data?.[failure.order.id]}
+              onDismiss={() => setFailure(null)}
+            />
+          )}
+        </>
+      }
+    >
+      {isPhone ? oneStage : sideBySide}
     </Screen>
+  );
+}
+
+/** A QR names its order, so one button under the thumb serves every customer at the counter. */
+function ScanBar({ readyCount }: { readyCount: number }) {
+  const navigation = useNavigation();
+  if (!useOnline() || readyCount === 0) return null;
+  return (
+    <FloatingBar
+      icon={ScanIcon}
+      label="Scan any pickup code"
+      detail={`${counted(readyCount, 'order')} ready`}
+      onPress={() => navigation.navigate('ScanCode')}
+    />
   );
 }

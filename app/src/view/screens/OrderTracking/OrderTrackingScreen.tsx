@@ -1,5 +1,86 @@
-import { Screen } from '../../elements';
+import { canReportProblem, isUnfinished, type Order } from '@vendor-wallet/contract';
+import PinIcon from 'lucide-static/icons/map-pin.svg';
+import PersonIcon from 'lucide-static/icons/user-round.svg';
+import { View } from 'react-native';
+import type { ScreenProps } from '../../../navigation/types';
+import { useMoney } from '../../../shared/queries/config';
+import { useMe } from '../../../shared/queries/me';
+import { useOrder } from '../../../shared/queries/orders';
+import { layout } from '../../assets/styles';
+import {
+  AwaitingData,
+  Banner,
+  Card,
+  Divider,
+  IconRow,
+  RowGroup,
+  Screen,
+  SectionTitle,
+  Text,
+} from '../../elements';
+import { describeOrder, OrderLines } from '../../features/Order';
+import { OrderActions } from './OrderActions';
+import { PickupCode } from './PickupCode';
+import { ReportProblem } from './ReportProblem';
+import { StatusHero } from './StatusHero';
+import { Timeline } from './Timeline';
 
-export function OrderTrackingScreen() {
-  return <Screen title="Order" />;
+export function OrderTrackingScreen({ route }: ScreenProps<'OrderTracking'>) {
+  const { role } = useMe();
+  const { currency } = useMoney();
+  const { query, order } = useOrder(route.params.orderId);
+  if (!order) {
+    return (
+      <Screen title="Order">
+        <AwaitingData query={query} />
+      </Screen>
+    );
+  }
+
+  const { title, detail, refund } = describeOrder(order, role, currency);
+  return (
+    <Screen
+      title={`Order ${order.number}`}
+      hero={<StatusHero order={order} title={title} detail={detail} />}
+      footer={<OrderActions order={order} role={role} />}
+      onRefresh={query.refetch}
+    >
+      {!!refund && <Banner tone="success" message={refund} />}
+      {!!order.pickupCode && isUnfinished(order.status) && (
+        <PickupCode orderId={order.id} code={order.pickupCode} />
+      )}
+      <RowGroup>
+        {role === 'consumer' ? (
+          <IconRow icon={PinIcon} title={order.merchantName} detail={order.pickupAddress} />
+        ) : (
+          <IconRow
+            icon={PersonIcon}
+            title={order.consumerName}
+            detail={`Pickup at ${order.pickupAddress}`}
+          />
+        )}
+      </RowGroup>
+      <SectionTitle title="Progress" />
+      <Timeline order={order} />
+      <SectionTitle title="Items" />
+      <Receipt order={order} />
+      {canReportProblem(order.status) && <ReportProblem order={order} />}
+    </Screen>
+  );
+}
+
+function Receipt({ order }: { order: Order }) {
+  const money = useMoney();
+  return (
+    <Card>
+      <OrderLines order={order} priced />
+      <Divider />
+      <View style={layout.row}>
+        <Text variant="strong" style={layout.fill}>
+          Total
+        </Text>
+        <Text variant="title">{money.format(order.totalMinor)}</Text>
+      </View>
+    </Card>
+  );
 }

@@ -1,5 +1,53 @@
-import { Screen } from '../../elements';
+import { useNavigation } from '@react-navigation/native';
+import ReceiptIcon from 'lucide-static/icons/receipt-text.svg';
+import { usePastOrders, useUnfinishedOrders } from '../../../shared/queries/orders';
+import { ErrorBanner, Notice, PagedList, Screen, SectionTitle } from '../../elements';
+import { OrderSummary } from './OrderSummary';
 
 export function OrdersScreen() {
-  return <Screen title="My orders" />;
+  const navigation = useNavigation();
+  const active = useUnfinishedOrders();
+  const past = usePastOrders();
+  const hasActive = active.orders.length > 0;
+  const hasPast = Boolean(past.data?.pages[0]?.items.length);
+
+  const header = (
+    <>
+      {past.data && (
+        <ErrorBanner
+          error={active.query.error}
+          action={{ label: 'Try again', onPress: active.query.refetch }}
+        />
+      )}
+      {hasActive && <SectionTitle title="Active" />}
+      {[...active.orders].reverse().map(order => (
+        <OrderSummary key={order.id} order={order} />
+      ))}
+      {hasPast && <SectionTitle title="Past" />}
+    </>
+  );
+
+  const empty = !hasActive && (
+    <Notice
+      icon={ReceiptIcon}
+      title="No orders yet"
+      message="Your orders and their pickup codes will be here."
+      action={{
+        label: 'Find food',
+        onPress: () => navigation.navigate('ConsumerTabs', { screen: 'Discover' }),
+      }}
+    />
+  );
+
+  return (
+    <Screen title="My orders" scroll={false}>
+      <PagedList
+        query={past}
+        header={header}
+        renderItem={order => <OrderSummary order={order} />}
+        empty={empty}
+        onRefresh={active.query.refetch}
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,87 @@
-import { Screen } from '../../elements';
+import { canMove } from '@vendor-wallet/contract';
+import CameraOffIcon from 'lucide-static/icons/camera-off.svg';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../../navigation/types';
+import { useUnfinishedOrders } from '../../../shared/queries/orders';
+import { useOnline } from '../../../shared/services/connectivity';
+import { QrScanner, type ScannerRefusal } from '../../../shared/services/device/QrScanner';
+import { layout } from '../../assets/styles';
+import { Banner, Chip, Screen, SectionTitle } from '../../elements';
+import { CodeEntry } from './CodeEntry';
+import { HandOver } from './HandOver';
+import { useStyles } from './styles';
+import { usePickup } from './usePickup';
 
-export function ScanCodeScreen() {
-  return <Screen title="Scan code" />;
+const NO_SCANNER: Record<ScannerRefusal, string> = {
+  no_camera: 'This device has no camera. Type the six digits instead.',
+  denied: 'To scan, allow the camera in your device’s settings. Type the six digits instead.',
+  failed: 'The camera didn’t start. Type the six digits instead.',
+};
+
+export function ScanCodeScreen({ route }: ScreenProps<'ScanCode'>) {
+  const styles = useStyles();
+  const online = useOnline();
+  const openedForId = route.params?.orderId;
+  const ready = useUnfinishedOrders().orders.filter(({ status }) => canMove('collect', status));
+  const pickup = usePickup(ready, openedForId);
+  const [noScanner, setNoScanner] = useState<ScannerRefusal>();
+
+  if (pickup.collected) {
+    return (
+      <HandOver order={pickup.collected} openedForId={openedForId} hasNext={ready.length > 0} />
+    );
+  }
+
+  return (
+    <Screen title="Scan code">
+      {!online && (
+        <Banner tone="warning" message="Codes can’t be checked until the signal is back." />
+      )}
+      {online && noScanner && (
+        <Banner tone="neutral" icon={CameraOffIcon} message={NO_SCANNER[noScanner]} />
+      )}
+      {online && !noScanner && (
+        <View
+          accessible
+          role="img"
+          aria-label="Camera. Point it at the customer’s QR."
+          style={styles.viewfinder}
+        >
+          <QrScanner
+            onCode={pickup.scan}
+            onUnavailable={setNoScanner}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={styles.target} />
+        </View>
+      )}
+      {!!pickup.qrFault && <Banner tone="danger" message={pickup.qrFault} />}
+      {!openedForId && ready.some(({ id }) => id !== pickup.order?.id) && (
+        <>
+          <SectionTitle title="To type a code, choose its order" />
+          <View role="radiogroup" aria-label="Order" style={layout.wrap}>
+            {ready.map(({ id, number }) => (
+              <Chip
+                key={id}
+                role="radio"
+                label={number}
+                selected={id === pickup.order?.id}
+                disabled={pickup.isChecking}
+                onPress={() => pickup.choose(id)}
+              />
+            ))}
+          </View>
+        </>
+      )}
+      {pickup.order && (
+        <CodeEntry
+          key={pickup.order.id}
+          order={pickup.order}
+          pickup={pickup}
+          isOnlyWay={!!noScanner}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,37 @@
+import type { Order } from '@vendor-wallet/contract';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../assets/styles';
+import { Button, Sheet, Text } from '../../elements';
+
+const CHOICES_MINUTES = [5, 10, 15, 20, 30, 45];
+
+interface Props {
+  order: Order;
+  open: boolean;
+  onClose: () => void;
+  onChoose: (readyInMinutes: number) => void;
+}
+
+export function EstimateSheet({ order, open, onClose, onChoose }: Props) {
+  return (
+    <Sheet open={open} onClose={onClose} title={`Accept order ${order.number}`}>
+      <Text color="muted">How long until it’s ready? The customer sees the time.</Text>
+      <View style={layout.wrap}>
+        {CHOICES_MINUTES.map(minutes => (
+          <Button
+            key={minutes}
+            label={`${minutes} min`}
+            variant="outlined"
+            size="large"
+            onPress={() => onChoose(minutes)}
+            style={styles.choice}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { flexGrow: 1, minWidth: '30%', paddingHorizontal: 0 },
+});

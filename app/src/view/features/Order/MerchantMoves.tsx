@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { movesFor, routes, type Order } from '@vendor-wallet/contract';
+import ScanIcon from 'lucide-static/icons/scan-line.svg';
+import TimerIcon from 'lucide-static/icons/timer.svg';
+import { useState, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOrderChange } from '../../../shared/queries/orders';
+import { api } from '../../../shared/services/api';
+import { useOnline } from '../../../shared/services/connectivity';
+import { layout } from '../../assets/styles';
+import { Button, IconButton } from '../../elements';
+import { EstimateSheet } from './EstimateSheet';
+import type { MoveFailure } from './MoveFailureBanner';
+import { RejectSheet } from './RejectSheet';
+
+type Step = { move: 'accept'; readyInMinutes?: number } | { move: 'ready' };
+
+interface Props extends PropsWithChildren {
+  order: Order;
+  onFailure: (failure: MoveFailure) => void;
+}
+
+/** A button for each move that the order allows its merchant, after any children. */
+export function MerchantMoves({ order, onFailure, children }: Props) {
+  const navigation = useNavigation();
+  const online = useOnline();
+  // Undefined until one is first opened, so that a long list pays nothing for its sheets.
+  const [sheet, setSheet] = useState<'reject' | 'estimate' | 'closed'>();
+  const closeSheet = () => setSheet('closed');
+  const params = { id: order.id };
+  const change = useOrderChange(({ move, ...body }: Step) =>
+    move === 'accept'
+      ? api(routes.acceptOrder, { params, body })
+      : api(routes.readyOrder, { params, body: {} }),
+  );
+
+  function take(step: Step) {
+    if (sheet) closeSheet();
+    change
+      .mutateAsync(step)
+      .catch((error: unknown) => onFailure({ order, move: step.move, error }));
+  }
+
+  const moves = movesFor('merchant', order.status);
+  const disabled = !online || change.isPending;
+  const named = (label: string) => ({ label, 'aria-label': `${label} ${order.number}`, disabled });
+  const main = { busy: change.isPending, style: styles.main };
+
+  return (
+    <View style={layout.wrap}>
+      {children}
+      {moves.includes('reject') && (
+        <Button {...named('Reject')} variant="quiet" onPress={() => setSheet('reject')} />
+      )}
+      {moves.includes('accept') && (
+        <>
+          <IconButton
+            icon={TimerIcon}
+            label={`Accept ${order.number} with an estimate`}
+            disabled={disabled}
+            onPress={() => setSheet('estimate')}
+          />
+          <Button {...named('Accept')} {...main} onPress={() => take({ move: 'accept' })} />
+        </>
+      )}
+      {moves.includes('ready') && (
+        <Button
+          {...named('Ready')}
+          {...main}
+          variant="success"
+          onPress={() => take({ move: 'ready' })}
+        />
+      )}
+      {moves.includes('collect') && (
+        <Button
+          {...named('Scan code')}
+          {...main}
+          icon={ScanIcon}
+          onPress={() => navigation.navigate('ScanCode', { orderId: order.id })}
+        />
+      )}
+      {sheet && moves.includes('accept') && (
+        <>
+          <RejectSheet order={order} open={sheet === 'reject'} onClose={closeSheet} />
+          <EstimateSheet
+            order={order}
+            open={sheet === 'estimate'}
+            onClose={closeSheet}
+            onChoose={readyInMinutes => take({ move: 'accept', readyInMinutes })}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ main: { flexGrow: 1 } });

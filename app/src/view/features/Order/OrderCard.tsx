@@ -1,0 +1,35 @@
+import type { Order } from '@vendor-wallet/contract';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout, radius, space, themedStyles } from '../../assets/styles';
+import { Card } from '../../elements';
+
+interface Props extends PropsWithChildren {
+  order: Order;
+  /** The row across the top. */
+  strip: ReactNode;
+}
+
+/** The frame of an order in a list. */
+export function OrderCard({ order, strip, children }: Props) {
+  const styles = useStyles();
+  return (
+    <Card flush role="group" aria-label={`Order ${order.number}`} style={styles.card}>
+      <View style={styles.strip}>{strip}</View>
+      <View style={styles.body}>{children}</View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  card: { borderRadius: radius.xl },
+  strip: {
+    ...layout.wrap,
+    columnGap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  body: { gap: space.md, padding: space.lg, paddingTop: space.md },
+}));

@@ -1,0 +1,48 @@
+import { totalOf, type Order } from '@vendor-wallet/contract';
+import NoteIcon from 'lucide-static/icons/message-square-text.svg';
+import { View } from 'react-native';
+import { useMoney } from '../../../shared/queries/config';
+import { layout, radius, space, themedStyles } from '../../assets/styles';
+import { Icon, Text } from '../../elements';
+
+/** What was ordered, and the note. It reads as a receipt when `priced`, or else as a kitchen ticket. */
+export function OrderLines({ order, priced }: { order: Order; priced?: boolean }) {
+  const styles = useStyles();
+  const money = useMoney();
+  return (
+    <View style={styles.lines}>
+      {order.lines.map(line => (
+        <View key={line.id} style={styles.line}>
+          <Text variant={priced ? 'action' : 'heading'} color="brand" style={styles.quantity}>
+            {line.quantity}×
+          </Text>
+          <Text variant={priced ? 'item' : 'heading'} style={layout.fill}>
+            {line.nameSnapshot}
+          </Text>
+          {priced && <Text variant="item">{money.format(totalOf([line]))}</Text>}
+        </View>
+      ))}
+      {!!order.note && (
+        <View style={styles.note}>
+          <Icon icon={NoteIcon} color="info" />
+          <Text variant="item" style={layout.fill}>
+            {order.note}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  lines: { gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  quantity: { minWidth: 28 },
+  note: {
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.infoTint,
+  },
+}));

@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { REASON_MAX_LENGTH, routes, type Order } from '@vendor-wallet/contract';
+import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import type { z } from 'zod';
+import { useMoney } from '../../../shared/queries/config';
+import { useOrderChange } from '../../../shared/queries/orders';
+import { api } from '../../../shared/services/api';
+import { useOnline } from '../../../shared/services/connectivity';
+import { layout } from '../../assets/styles';
+import { Button, Chip, ErrorBanner, FormField, Sheet, Text } from '../../elements';
+
+const SOLD_OUT = 'Sold out';
+const USUAL_REASONS = [SOLD_OUT, 'Too busy', 'Closing soon'];
+
+const Rejection = routes.rejectOrder.body;
+
+interface Props {
+  order: Order;
+  open: boolean;
+  onClose: () => void;
+}
+
+export function RejectSheet({ order, open, onClose }: Props) {
+  const money = useMoney();
+  const online = useOnline();
+  const { control, handleSubmit, setValue } = useForm({ resolver: zodResolver(Rejection) });
+  const { reason, soldOutItemIds = [] } = useWatch({ control });
+  const reject = useOrderChange((body: z.output<typeof Rejection>) =>
+    api(routes.rejectOrder, { params: { id: order.id }, body }),
+  );
+
+  function toggleSoldOut(itemId: string) {
+    const others = soldOutItemIds.filter(id => id !== itemId);
+    setValue('soldOutItemIds', soldOutItemIds.includes(itemId) ? others : [...others, itemId]);
+  }
+
+  return (
+    <Sheet open={open} onClose={onClose} title={`Reject order ${order.number}?`}>
+      <View role="radiogroup" aria-label="Usual reasons" style={layout.wrap}>
+        {USUAL_REASONS.map(usual => (
+          <Chip
+            key={usual}
+            role="radio"
+            label={usual}
+            selected={usual === reason}
+            onPress={() => setValue('reason', usual, { shouldValidate: true })}
+          />
+        ))}
+      </View>
+      <FormField
+        control={control}
+        name="reason"
+        label="Reason"
+        placeholder="The customer sees this"
+        countTo={REASON_MAX_LENGTH}
+      />
+      {(reason?.startsWith(SOLD_OUT) || soldOutItemIds.length > 0) && (
+        <View role="group" aria-label="Also mark as sold out" style={layout.stack}>
+          <Text variant="overline" color="muted">
+            Also mark as sold out
+          </Text>
+          <View style={layout.wrap}>
+            {order.lines.map(({ menuItemId, nameSnapshot }) => (
+              <Chip
+                key={menuItemId}
+                label={nameSnapshot}
+                selected={soldOutItemIds.includes(menuItemId)}
+                onPress={() => toggleSoldOut(menuItemId)}
+              />
+            ))}
+          </View>
+        </View>
+      )}
+      <ErrorBanner error={reject.error} />
+      <Button
+        label={
+          online ? `Reject and refund ${money.format(order.totalMinor)}` : 'Waiting for a signal'
+        }
+        variant="danger"
+        size="large"
+        disabled={!online}
+        busy={reject.isPending}
+        onPress={handleSubmit(body => reject.mutate(body))}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useMoney } from '../../../shared/queries/config';
+import { pricesAgreed, quantitySet } from '../../../shared/redux/cart';
+import { useAppDispatch } from '../../../shared/redux/store';
+import { layout } from '../../assets/styles';
+import { Banner, Button, ErrorBanner, StickyFooter, Text } from '../../elements';
+import { useCheckout } from '../../features/Cart';
+import { TopUpSheet } from '../../features/TopUp';
+import { useStyles } from './styles';
+import type { CartReview } from './useCartReview';
+
+export function PayFooter({ review }: { review: CartReview }) {
+  const money = useMoney();
+  const { isPaying } = useCheckout();
+  const [toppingUp, setToppingUp] = useState(false);
+  return (
+    <StickyFooter>
+      <Explanation review={review} onTopUp={() => setToppingUp(true)} />
+      <View style={layout.wrap}>
+        <View role="group" aria-label="Total" style={layout.grow}>
+          <Text variant="caption" color="muted">
+            Total
+          </Text>
+          <Text variant="display">{money.format(review.totalMinor)}</Text>
+        </View>
+        <Button
+          label="Pay from wallet"
+          size="large"
+          disabled={review.obstacle !== null}
+          busy={isPaying}
+          onPress={review.pay}
+          style={layout.grow}
+        />
+      </View>
+      <TopUpSheet
+        open={toppingUp}
+        onClose={() => setToppingUp(false)}
+        shortfallMinor={review.shortfallMinor}
+      />
+    </StickyFooter>
+  );
+}
+
+/** Why Pay is disabled, or why it has not gone through. */
+function Explanation({ review, onTopUp }: { review: CartReview; onTopUp: () => void }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { phase, error } = useCheckout();
+  const { obstacle, lines, menu = [] } = review;
+
+  function removeSoldOut() {
+    for (const { menuItemId, isSoldOut } of lines) {
+      if (isSoldOut) dispatch(quantitySet({ menuItemId, quantity: 0 }));
+    }
+  }
+
+  const remedies = {
+    removeSoldOut: { label: 'Remove', onPress: removeSoldOut },
+    agreePrices: { label: 'Confirm total', onPress: () => dispatch(pricesAgreed(menu)) },
+    topUp: { label: 'Top up', onPress: onTopUp },
+  };
+
+  // The wallet may show this very payment before its answer arrives, and so look short.
+  if (phase === 'sending') return null;
+  if (phase === 'checking') {
+    return (
+      <Banner
+        tone="info"
+        title="Checking your order"
+        message="The answer got lost, so we’re finding out whether it went through. You won’t pay twice."
+      />
+    );
+  }
+  if (obstacle) {
+    return (
+      <View role="status" aria-live="polite" style={styles.obstacle}>
+        <Text variant="label" color="warning" style={styles.obstacleText}>
+          {obstacle.message}
+        </Text>
+        {obstacle.remedy && <Button {...remedies[obstacle.remedy]} variant="text" size="small" />}
+      </View>
+    );
+  }
+  if (phase === 'unsent') {
+    return (
+      <Banner
+        tone="warning"
+        message="Your order didn’t get through and nothing was charged. Pay to send it again."
+      />
+    );
+  }
+  return <ErrorBanner error={error} />;
+}

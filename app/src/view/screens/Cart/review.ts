@@ -1,0 +1,86 @@
+/** Holds the cart against today's menu and the wallet. The server checks all of it again. */
+import {
+  formatMoney,
+  OrderRequest,
+  REFUSALS,
+  totalOf,
+  type Currency,
+  type MenuItem,
+  type Merchant,
+} from '@vendor-wallet/contract';
+import type { CartLine } from '../../../shared/redux/cart';
+
+/** `unitPriceMinor` is today's price. */
+export interface ReviewedLine extends CartLine {
+  agreedPriceMinor: number;
+  photoUrl: string | null;
+  isSoldOut: boolean;
+}
+
+/** Until the menu is known, every line is taken to stand as it was added. */
+export const reviewLines = (lines: CartLine[], menu: MenuItem[] | undefined) =>
+  lines.map((line): ReviewedLine => {
+    const item = menu?.find(({ id }) => id === line.menuItemId);
+    return {
+      ...line,
+      name: item?.name ?? line.name,
+      unitPriceMinor: item?.priceMinor ?? line.unitPriceMinor,
+      agreedPriceMinor: line.unitPriceMinor,
+      photoUrl: item?.photoUrl ?? null,
+      isSoldOut: menu !== undefined && !item?.available,
+    };
+  });
+
+export const payableTotal = (lines: ReviewedLine[]) =>
+  totalOf(lines.filter(line => !line.isSoldOut));
+
+export const isRepriced = (line: ReviewedLine) => line.unitPriceMinor !== line.agreedPriceMinor;
+
+export const noteFault = (note: string) =>
+  OrderRequest.shape.note.safeParse(note).error?.issues[0]?.message;
+
+export interface Obstacle {
+  message: string;
+  remedy?: 'removeSoldOut' | 'agreePrices' | 'topUp';
+}
+
+interface Circumstances {
+  lines: ReviewedLine[];
+  note: string;
+  online: boolean;
+  merchant: Pick<Merchant, 'isOpen' | 'acceptingOrders'> | undefined;
+  shortfallMinor: number;
+  currency: Currency;
+}
+
+/** The first reason that the cart cannot be paid. Money comes last, so nobody tops up in vain. */
+export function obstacleToPaying(now: Circumstances): Obstacle | null {
+  const { lines, merchant, shortfallMinor, currency } = now;
+  const soldOut = lines.filter(line => line.isSoldOut);
+  if (!now.online) {
+    return { message: 'You can pay as soon as the signal is back.' };
+  }
+  if (merchant && !merchant.acceptingOrders) {
+    return { message: REFUSALS[merchant.isOpen ? 'suspended' : 'closed'].title };
+  }
+  if (soldOut[0]) {
+    const others = soldOut.length > 1 ? ` and ${soldOut.length - 1} more` : '';
+    return {
+      message: `No longer available: ${soldOut[0].name}${others}.`,
+      remedy: 'removeSoldOut',
+    };
+  }
+  if (lines.some(isRepriced)) {
+    const total = formatMoney(payableTotal(lines), currency);
+    return { message: `Prices have changed. The total is now ${total}.`, remedy: 'agreePrices' };
+  }
+  const fault = noteFault(now.note);
+  if (fault) {
+    return { message: `Check your note. ${fault}` };
+  }
+  if (shortfallMinor > 0) {
+    const shortfall = formatMoney(shortfallMinor, currency);
+    return { message: `Your wallet is ${shortfall} short.`, remedy: 'topUp' };
+  }
+  return null;
+}

@@ -1,0 +1,60 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useMoney } from '../../../shared/queries/config';
+import { merchantQuery } from '../../../shared/queries/merchant';
+import { useWallet } from '../../../shared/queries/wallet';
+import { useAppSelector } from '../../../shared/redux/store';
+import { useOnline } from '../../../shared/services/connectivity';
+import { useCheckout } from '../../features/Cart';
+import { obstacleToPaying, payableTotal, reviewLines } from './review';
+
+const REOPENING_POLL_MS = 5000;
+
+/** The cart as it stands today, and the request that would pay for it. */
+export function useCartReview(merchantId: string) {
+  const cart = useAppSelector(state => state.cart);
+  const { currency } = useMoney();
+  const online = useOnline();
+  const checkout = useCheckout();
+  const wallet = useWallet();
+  const { data: merchant, refetch } = useQuery({
+    ...merchantQuery(merchantId),
+    refetchInterval: ({ state }) => state.data?.acceptingOrders === false && REOPENING_POLL_MS,
+  });
+
+  const { note } = cart;
+  const lines = reviewLines(cart.lines, merchant?.menu);
+  const totalMinor = payableTotal(lines);
+  const shortfallMinor = wallet.data ? Math.max(0, totalMinor - wallet.data.balanceMinor) : 0;
+  const obstacle = obstacleToPaying({ lines, note, online, merchant, shortfallMinor, currency });
+
+  // A refusal means that the menu or the balance has moved on. Fetched again, they show what to mend.
+  const catchUp = useEffectEvent(() => Promise.all([refetch(), wallet.refetch()]));
+  useEffect(() => {
+    if (checkout.error) catchUp();
+  }, [checkout.error]);
+
+  const forgetRefusal = useEffectEvent(checkout.clearError);
+  useEffect(() => () => forgetRefusal(), [cart.lines, obstacle?.message]);
+
+  const pay = () =>
+    checkout.send({
+      merchantId,
+      lines: lines.map(({ menuItemId, quantity }) => ({ menuItemId, quantity })),
+      note,
+      expectedTotalMinor: totalMinor,
+    });
+
+  return {
+    lines,
+    note,
+    menu: merchant?.menu,
+    wallet: wallet.data,
+    totalMinor,
+    shortfallMinor,
+    obstacle,
+    pay,
+  };
+}
+
+export type CartReview = ReturnType<typeof useCartReview>;

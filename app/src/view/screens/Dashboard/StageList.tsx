@@ -1,0 +1,46 @@
+import type { Order } from '@vendor-wallet/contract';
+import { useCallback, type ReactElement } from 'react';
+import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
+import { refreshTopics } from '../../../shared/queries/client';
+import { Notice, usePullToRefresh } from '../../elements';
+import type { MoveFailure } from '../../features/Order';
+import type { Stage } from './stages';
+import { useStyles } from './styles';
+import { Ticket } from './Ticket';
+import { useIsSettling } from './useIsSettling';
+
+interface Props {
+  stage: Stage;
+  onFailure: (failure: MoveFailure) => void;
+  header?: ReactElement;
+  /** Stands in for the tickets while the orders are not known. */
+  awaiting?: ReactElement;
+  contentStyle: StyleProp<ViewStyle>;
+}
+
+export function StageList({ stage, onFailure, header, awaiting, contentStyle }: Props) {
+  const styles = useStyles();
+  const isSettling = useIsSettling(stage.orders);
+  const refreshControl = usePullToRefresh(() => refreshTopics('orders', 'stall'));
+  const renderTicket = useCallback(
+    ({ item }: { item: Order }) => <Ticket order={item} onFailure={onFailure} />,
+    [onFailure],
+  );
+  return (
+    <FlatList
+      role="region"
+      aria-label={`${stage.name} orders`}
+      // Offline every button is disabled, and a keyboard must still be able to scroll.
+      tabIndex={0}
+      data={stage.orders}
+      renderItem={renderTicket}
+      ListHeaderComponent={header}
+      ListEmptyComponent={awaiting ?? <Notice {...stage.empty} />}
+      initialNumToRender={3}
+      maxToRenderPerBatch={2}
+      windowSize={5}
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.tickets, contentStyle, isSettling && styles.untouchable]}
+    />
+  );
+}

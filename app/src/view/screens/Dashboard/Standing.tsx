@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { useStall } from '../../../shared/queries/merchant';
+import { layout } from '../../assets/styles';
+import { ErrorBanner } from '../../elements';
+import { FeeBanner } from '../../features/Fees';
+import { OpenSwitch } from './OpenSwitch';
+import { useStyles } from './styles';
+
+/** Whether the stall is trading, and what its fees have to do with that. */
+export function Standing({ wide }: { wide?: boolean }) {
+  const styles = useStyles();
+  const { data: stall, error, refetch } = useStall();
+  return (
+    <View style={[styles.standing, wide && styles.standingWide]}>
+      <View style={wide && layout.fill}>
+        {stall ? (
+          <OpenSwitch stall={stall} />
+        ) : (
+          <ErrorBanner error={error} action={{ label: 'Try again', onPress: refetch }} />
+        )}
+      </View>
+      <View style={wide && layout.fill}>
+        <FeeBanner />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Order } from '@vendor-wallet/contract';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useMoney } from '../../../shared/queries/config';
+import { useServerNow } from '../../../shared/services/serverClock';
+import { formatTime } from '../../../shared/utils/time';
+import { Button, StatusPill, Text } from '../../elements';
+import { MerchantMoves, OrderCard, OrderLines, type MoveFailure } from '../../features/Order';
+import { useStyles } from './styles';
+import { urgencyOf } from './urgency';
+
+function Urgency({ order }: { order: Order }) {
+  const nowMs = useServerNow(order.status === 'placed' ? 1000 : 15_000);
+  return <StatusPill {...urgencyOf(order, nowMs)} />;
+}
+
+interface Props {
+  order: Order;
+  onFailure: (failure: MoveFailure) => void;
+}
+
+function TicketCard({ order, onFailure }: Props) {
+  const styles = useStyles();
+  const money = useMoney();
+  const navigation = useNavigation();
+  const strip = (
+    <>
+      <Text variant="display">{order.number}</Text>
+      <View style={styles.customer}>
+        <Text variant="action" numberOfLines={1}>
+          {order.consumerName}
+        </Text>
+        <Text variant="caption" color="muted">
+          {formatTime(order.placedAt)} · {money.format(order.totalMinor)}
+        </Text>
+      </View>
+      <Urgency order={order} />
+    </>
+  );
+  return (
+    <View style={styles.ticket}>
+      <OrderCard order={order} strip={strip}>
+        <OrderLines order={order} />
+        <MerchantMoves order={order} onFailure={onFailure}>
+          {order.status !== 'placed' && (
+            <Button
+              label="Details"
+              aria-label={`Details of ${order.number}`}
+              variant="quiet"
+              onPress={() => navigation.navigate('OrderTracking', { orderId: order.id })}
+            />
+          )}
+        </MerchantMoves>
+      </OrderCard>
+    </View>
+  );
+}
+
+export const Ticket = memo(TicketCard);

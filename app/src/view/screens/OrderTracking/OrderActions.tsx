@@ -1,0 +1,74 @@
+import { isUnfinished, movesFor, routes, type Order, type Role } from '@vendor-wallet/contract';
+import { useState } from 'react';
+import { useMoney } from '../../../shared/queries/config';
+import { useOrderChange } from '../../../shared/queries/orders';
+import { api } from '../../../shared/services/api';
+import { useOnline } from '../../../shared/services/connectivity';
+import { askToConfirm, Button, StickyFooter, Text } from '../../elements';
+import { OrderAgain } from '../../features/Cart';
+import { MerchantMoves, MoveFailureBanner, type MoveFailure } from '../../features/Order';
+
+interface Props {
+  order: Order;
+  onFailure: (failure: MoveFailure) => void;
+}
+
+/** What the viewer can do with the order as it stands. */
+export function OrderActions({ order, role }: { order: Order; role: Role }) {
+  const [failure, setFailure] = useState<MoveFailure | null>(null);
+  const Moves = role === 'merchant' ? MerchantMoves : Cancel;
+  return (
+    <>
+      {failure && (
+        <MoveFailureBanner failure={failure} latest={order} onDismiss={() => setFailure(null)} />
+      )}
+      {movesFor(role, order.status).length > 0 && (
+        <StickyFooter>
+          <Moves order={order} onFailure={setFailure} />
+        </StickyFooter>
+      )}
+      {role === 'consumer' && !isUnfinished(order.status) && (
+        <StickyFooter>
+          <OrderAgain order={order} />
+        </StickyFooter>
+      )}
+    </>
+  );
+}
+
+function Cancel({ order, onFailure }: Props) {
+  const money = useMoney();
+  const online = useOnline();
+  const cancel = useOrderChange(() =>
+    api(routes.cancelOrder, { params: { id: order.id }, body: {} }),
+  );
+
+  async function confirm() {
+    const agreed = await askToConfirm({
+      title: 'Cancel this order?',
+      message: `${money.format(order.totalMinor)} goes straight back to your wallet.`,
+      confirmLabel: 'Cancel and refund',
+      cancelLabel: 'Keep order',
+      destructive: true,
+    });
+    if (!agreed) return;
+    cancel.mutateAsync().catch((error: unknown) => onFailure({ order, move: 'cancel', error }));
+  }
+
+  return (
+    <>
+      {!online && (
+        <Text variant="caption" color="muted" align="center">
+          Cancelling needs a signal.
+        </Text>
+      )}
+      <Button
+        label="Cancel order"
+        variant="dangerOutlined"
+        disabled={!online}
+        busy={cancel.isPending}
+        onPress={confirm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { writePickupQr, type PickupPass } from '@vendor-wallet/contract';
+import { View } from 'react-native';
+import QrCode from 'react-native-qrcode-svg';
+import { layout } from '../../assets/styles';
+import { Card, Text } from '../../elements';
+import { useStyles } from './styles';
+
+/** A whole number of points for each of the code's 37 modules, so that their edges stay sharp. */
+const QR_DP = 222;
+
+export function PickupCode(pass: PickupPass) {
+  const styles = useStyles();
+  const digits = [...pass.code];
+  return (
+    <Card style={styles.pass}>
+      <Text variant="overline" color="muted">
+        Pickup code
+      </Text>
+      <View accessible role="img" aria-label="Pickup QR" style={styles.qr}>
+        <QrCode value={writePickupQr(pass)} size={QR_DP} />
+      </View>
+      <View
+        accessible
+        role="group"
+        aria-label={`Pickup code ${digits.join(' ')}`}
+        style={styles.digits}
+      >
+        {digits.map((digit, place) => (
+          <View key={place} style={[layout.center, styles.digit]}>
+            <Text variant="display" maxFontSizeMultiplier={1.3}>
+              {digit}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Text variant="caption" color="muted" align="center">
+        Show it only when you get your food. It works without a signal.
+      </Text>
+    </Card>
+  );
+}

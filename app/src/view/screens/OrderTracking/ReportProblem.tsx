@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { PROBLEM_MAX_LENGTH, routes, type Order } from '@vendor-wallet/contract';
+import FlagIcon from 'lucide-static/icons/flag.svg';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useOrderChange } from '../../../shared/queries/orders';
+import { api } from '../../../shared/services/api';
+import { useOnline } from '../../../shared/services/connectivity';
+import { Banner, Button, ErrorBanner, FormField, Sheet } from '../../elements';
+
+export function ReportProblem({ order }: { order: Order }) {
+  const online = useOnline();
+  const [open, setOpen] = useState(false);
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(routes.reportProblem.body) });
+  const report = useOrderChange((body: { text: string }) =>
+    api(routes.reportProblem, { params: { id: order.id }, body }),
+  );
+
+  return (
+    <>
+      {order.problemReported ? (
+        <Banner
+          tone="info"
+          title="Problem reported"
+          message="We’ll look into it. Any refund will show on this order."
+        />
+      ) : (
+        <Button
+          label="Report a problem"
+          icon={FlagIcon}
+          variant="text"
+          onPress={() => setOpen(true)}
+        />
+      )}
+      <Sheet
+        open={open && !order.problemReported}
+        onClose={() => setOpen(false)}
+        title="Report a problem"
+      >
+        <FormField
+          control={control}
+          name="text"
+          label="What went wrong?"
+          hint="This goes to support, who can refund the order."
+          multiline
+          countTo={PROBLEM_MAX_LENGTH}
+        />
+        <ErrorBanner error={report.error} />
+        <Button
+          label={online ? 'Send report' : 'Waiting for a signal'}
+          size="large"
+          disabled={!online}
+          busy={report.isPending}
+          onPress={handleSubmit(body => report.mutate(body))}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Order } from '@vendor-wallet/contract';
+import { View } from 'react-native';
+import { serverNow } from '../../../shared/services/serverClock';
+import { formatDayAndTime } from '../../../shared/utils/time';
+import { layout } from '../../assets/styles';
+import { Card, Text } from '../../elements';
+import { STATUS_LOOKS } from '../../features/Order';
+import { stepsOf } from './steps';
+import { useStyles } from './styles';
+
+export function Timeline({ order }: { order: Order }) {
+  const styles = useStyles();
+  const steps = stepsOf(order);
+  return (
+    <Card role="list" aria-label="Progress" style={styles.timeline}>
+      {steps.map(({ status, at }, place) => {
+        const next = steps[place + 1];
+        return (
+          <View key={status} role="listitem" style={styles.step}>
+            <View style={styles.rail}>
+              <View style={[styles.ring, !!at && styles.ringReached]}>
+                {!!at && <View style={styles.dot} />}
+              </View>
+              {next && <View style={[styles.stem, !!next.at && styles.stemReached]} />}
+            </View>
+            <View style={[styles.stepWords, next && styles.beforeNext]}>
+              <Text
+                variant={status === order.status ? 'strong' : 'item'}
+                color={at ? 'text' : 'muted'}
+                style={layout.grow}
+              >
+                {STATUS_LOOKS[status].label}
+              </Text>
+              <Text variant="detail" color="muted">
+                {at ? formatDayAndTime(at, serverNow()) : 'Not yet'}
+              </Text>
+            </View>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { Order } from '@vendor-wallet/contract';
+import TickIcon from 'lucide-static/icons/check.svg';
+import { View } from 'react-native';
+import { useMoney } from '../../../shared/queries/config';
+import { layout } from '../../assets/styles';
+import { Banner, Button, Card, IconDisc, Screen, StickyFooter, Text } from '../../elements';
+import { OrderLines } from '../../features/Order';
+import { useStyles } from './styles';
+
+interface Props {
+  order: Order;
+  /** The order whose own button opened the scanner, if any did. */
+  openedForId: string | undefined;
+  hasNext: boolean;
+}
+
+/** The code was right: shows what goes in the bag. */
+export function HandOver({ order, openedForId = order.id, hasNext }: Props) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const money = useMoney();
+  const footer = (
+    <StickyFooter>
+      <View style={layout.wrap}>
+        {hasNext && (
+          <Button
+            label="Scan next"
+            variant="outlined"
+            size="large"
+            onPress={() => navigation.dispatch(StackActions.replace('ScanCode'))}
+            style={layout.grow}
+          />
+        )}
+        <Button label="Done" size="large" onPress={navigation.goBack} style={layout.grow} />
+      </View>
+    </StickyFooter>
+  );
+  return (
+    <Screen title="Collected" footer={footer}>
+      <View role="alert" aria-live="assertive" style={styles.verdict}>
+        <IconDisc icon={TickIcon} tone="success" size={80} />
+        <Text variant="figure" align="center" maxFontSizeMultiplier={1.3}>
+          Hand over {order.number}
+        </Text>
+        <Text color="muted" align="center">
+          to {order.consumerName}
+        </Text>
+      </View>
+      {openedForId !== order.id && (
+        <Banner tone="warning" message="This isn’t the order that you opened. Check the bag." />
+      )}
+      <Card>
+        <OrderLines order={order} />
+      </Card>
+      <Banner tone="success" message={`You earned ${money.format(order.totalMinor)}.`} />
+    </Screen>
+  );
+}
