@@ -64,11 +64,9 @@ function MemberStack() {
   const { role, merchantId } = useMe();
   const needsSetup = role === 'merchant' && !merchantId;
   const [beganWithSetup] = useState(needsSetup);
-  // When set-up ends its screen leaves the stack, which falls back on this route.
-  const initialRouteName = beganWithSetup && !needsSetup ? 'FeeIntro' : undefined;
 
   return (
-    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={useScreenOptions()}>
+    <Stack.Navigator screenOptions={useScreenOptions()}>
       {role === 'consumer' && (
         <>
           <Stack.Screen name="ConsumerTabs" component={ConsumerTabs} />
@@ -80,8 +78,9 @@ function MemberStack() {
       {needsSetup && <Stack.Screen name="MerchantSetup" component={MerchantSetupScreen} />}
       {merchantId !== null && (
         <>
+          {/* When set-up ends its screen leaves the stack, which falls back on its first route. */}
+          {beganWithSetup && <Stack.Screen name="FeeIntro" component={FeeIntroScreen} />}
           <Stack.Screen name="MerchantTabs" component={MerchantTabs} />
-          <Stack.Screen name="FeeIntro" component={FeeIntroScreen} />
           <Stack.Screen name="MerchantProfile" component={MerchantProfileScreen} />
           <Stack.Screen name="MenuItemForm" component={MenuItemFormScreen} />
           <Stack.Screen name="ScanCode" component={ScanCodeScreen} />
