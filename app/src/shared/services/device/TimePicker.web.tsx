@@ -4,13 +4,16 @@ import type { TimePickerProps } from './TimePicker';
 
 const plainInput = {
   width: '100%',
-  minHeight: 44,
-  padding: 0,
+  minHeight: 46,
+  boxSizing: 'border-box',
+  padding: '0 8px',
   border: 0,
+  // The focus ring follows this.
+  borderRadius: 11,
   background: 'none',
   color: 'inherit',
   font: 'inherit',
-};
+} as const;
 
 export function TimePicker({ label, value, onChange, style, textStyle }: TimePickerProps) {
   // A half-typed time reads as "". The form keeps its last whole one meanwhile.

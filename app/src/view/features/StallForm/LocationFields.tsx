@@ -46,7 +46,7 @@ export function LocationFields({ control }: { control: StallControl }) {
         ref={address.field.ref}
         label="Address"
         placeholder="Street or landmark, and town"
-        hint="Customers see this just as you type it."
+        hint={`Customers see this as you type it.${pin ? '' : ' Then choose its town.'}`}
         autoComplete="street-address"
         value={address.field.value}
         onChangeText={changeAddress}

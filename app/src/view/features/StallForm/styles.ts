@@ -9,11 +9,10 @@ export const useStyles = themedStyles(colors => ({
   picker: {
     justifyContent: 'center',
     minHeight: size.control,
-    paddingHorizontal: space.sm,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.input,
   },
-  pickerText: { ...typeScale.item, color: colors.text },
+  pickerText: { ...typeScale.item, color: colors.text, textAlign: 'center' },
 }));

@@ -21,6 +21,6 @@ export function useStallForm(stall?: Merchant) {
   const faulty = Object.entries(FIELD_NAMES)
     .filter(([field]) => field in formState.errors)
     .map(([, name]) => name);
-  const fault = faulty.length > 0 ? `Check above: ${faulty.join(', ')}.` : undefined;
+  const fault = faulty.length > 0 ? `Still to fix: ${faulty.join(', ')}.` : undefined;
   return { control, handleSubmit, fault, unsaved: formState.isDirty };
 }

@@ -39,6 +39,18 @@ test.each(['DENIED', 'NOT_DETERMINED'])('%s shows nothing and does not prompt', 
   expect(notifyKit.requestPermission).not.toHaveBeenCalled();
 });
 
+test.each([
+  ['AUTHORIZED', true],
+  ['NOT_DETERMINED', false],
+  ['DENIED', false],
+])('permission %s is read without a prompt', async (status, answer) => {
+  notifyKit.getNotificationSettings.mockResolvedValueOnce({
+    authorizationStatus: AuthorizationStatus[status],
+  });
+  expect(await notifications.hasPermission()).toBe(answer);
+  expect(notifyKit.requestPermission).not.toHaveBeenCalled();
+});
+
 test('a notice that the system rejects has failed', async () => {
   notifyKit.displayNotification.mockRejectedValueOnce(new Error('Invalid notification'));
   expect(await notifications.show(notice)).toBe('failed');
