@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { routes } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { Webhook } from 'standardwebhooks';
+import { onTestFinished } from 'vitest';
 import { balanceOf } from './market.ts';
 
 export const newSecret = () => `whsec_${randomBytes(32).toString('base64')}`;
@@ -65,4 +66,13 @@ export async function whileBroken(market, table, work) {
   const alter = change => sql.raw(`alter table ${table} ${change}`).execute(market.db);
   await alter('add constraint broken check (false) not valid');
   return work().finally(() => alter('drop constraint broken'));
+}
+
+/** Keeps new top-ups pending until the test ends, or calls the function that this gives. */
+export async function holdGateway(market) {
+  const setHold = hold => market.anyone.call(routes.holdGateway, { body: { hold } });
+  const release = () => setHold(false);
+  await setHold(true);
+  onTestFinished(release);
+  return release;
 }

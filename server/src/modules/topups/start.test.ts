@@ -3,18 +3,12 @@ import { routes } from '@vendor-wallet/contract';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { linkAccount, WEDNESDAY_NOON } from '../../../test/support/fees.ts';
 import { balanceOf, outcomesOf, sharedMarket, startMarket } from '../../../test/support/market.ts';
-import { startTopUp } from '../../../test/support/topups.ts';
+import { holdGateway, startTopUp } from '../../../test/support/topups.ts';
 
 const DAY_SECONDS = 86_400;
 const market = sharedMarket({ at: WEDNESDAY_NOON });
 
 const topUpsOf = async (person, query) => (await person.call(routes.listTopUps, { query })).items;
-
-async function holdGateway() {
-  const hold = on => market.anyone.call(routes.holdGateway, { body: { hold: on } });
-  await hold(true);
-  onTestFinished(() => hold(false));
-}
 
 test('an amount out of range is refused with the range, and starts nothing', async () => {
   const person = await market.consumer();
@@ -49,7 +43,7 @@ test.each([
 test('a top-up is seen by its owner alone: pending in the wallet, and listed by status', async () => {
   const [person, stranger] = [await market.consumer(), await market.consumer()];
   const declined = await market.topUp(person, 1313);
-  await holdGateway();
+  await holdGateway(market);
   const pending = await startTopUp(person, 2000);
   expect(await person.call(routes.getWallet)).toMatchObject({
     balanceMinor: 0,
@@ -106,7 +100,7 @@ describe('a merchant’s card payments', () => {
 
   test('count while pending, also when they start together', async () => {
     const vendor = await market.merchant();
-    await holdGateway();
+    await holdGateway(market);
     const outcomes = await outcomesOf(Array.from({ length: 5 }, () => startTopUp(vendor, 3000)));
     expect(outcomes.sort()).toEqual([...Array(3).fill('limit_reached'), 'ok', 'ok']);
   });
@@ -118,7 +112,7 @@ describe('a merchant’s card payments', () => {
     await vendor.call(routes.requestPayout, { body: {} });
     await market.advance(3 * DAY_SECONDS);
     await expect(startTopUp(vendor, 501)).rejects.toMatchObject({ code: 'limit_reached' });
-    await holdGateway();
+    await holdGateway(market);
     const outcomes = await outcomesOf([startTopUp(vendor, 500), startTopUp(vendor, 500)]);
     expect(outcomes.sort()).toEqual(['limit_reached', 'ok']);
   });
