@@ -1,7 +1,7 @@
+export { authenticate } from './authenticate.ts';
 export { checkCode } from './codes.ts';
 export { countAttempt, type RateLimit } from './rate-counts.ts';
 export { identityModule } from './routes.ts';
-export { authenticate } from './tokens.ts';
 export {
   assignRole,
   ERASED_NAME,

@@ -3,8 +3,6 @@ import { sql } from 'kysely';
 import { DAY_MS, HOUR_MS, later, MINUTE_MS } from '../../platform/clock.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { keyedHash, randomToken, sha256 } from '../../platform/crypto.ts';
-import { PREPARED } from '../../platform/database/index.ts';
-import type { Bearer } from '../../platform/http/actor.ts';
 import { Refusal } from '../../platform/refusal.ts';
 
 const SESSION_MS = HOUR_MS;
@@ -95,17 +93,4 @@ export async function refreshTokens(ctx: Context, refreshToken: string): Promise
     throw new Refusal('unauthorized', 'This sign-in has ended. Sign in again.');
   }
   return tokens;
-}
-
-export async function authenticate(
-  ctx: Context,
-  sessionToken: string,
-): Promise<Bearer | undefined> {
-  const { rows } = await sql<Bearer>`
-    select sign_in_id, expires_at, users.id as user_id, role, display_name, wallets.id as wallet_id
-    from session_tokens
-    join users on users.id = session_tokens.user_id
-    left join wallets on wallets.user_id = users.id
-    where hash = ${sha256(sessionToken)} ${PREPARED}`.execute(ctx.db);
-  return rows.find(bearer => bearer.expiresAt > ctx.clock.now());
 }

@@ -1,6 +1,6 @@
 export { clawBack, NO_REVERSAL, refuseBeyond, type Reversal } from './claw-back.ts';
 export { entriesUnder } from './history.ts';
-export { legsOf, post, postWith, type Leg, type Transfer } from './posting.ts';
+export { legsOf, post, postWithOrders, type Leg, type Transfer } from './posting.ts';
 export { ledgerModule } from './routes.ts';
 export type { PlatformAccount } from './tables.ts';
 export {

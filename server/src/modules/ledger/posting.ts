@@ -3,10 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { EntryType } from '@vendor-wallet/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
-import { PREPARED, violates } from '../../platform/database/index.ts';
+import { preparedFor, tableOf, violates } from '../../platform/database/index.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import type { PlatformAccount } from './tables.ts';
-import { lockWallets } from './wallets.ts';
 
 type Side = { walletId: string; account?: never } | { account: PlatformAccount; walletId?: never };
 
@@ -30,74 +29,60 @@ export const legsOf = (amountMinor: number, { from, to }: { from: Side; to: Side
   { ...to, amountMinor },
 ];
 
-/** Statements this small recur, and are worth preparing. */
-const MAX_PREPARED_ENTRIES = 6;
+const ENTRY_COLUMNS = `transfer text, leg smallint, id uuid, wallet_id uuid, account platform_account,
+  type entry_type, amount_minor bigint, order_id uuid, external_ref text, memo text`;
 
-function toRows(transfers: Transfer[]) {
-  const changes = new Map<string, number>();
-  const entries = transfers.flatMap(({ name, type, legs, orderId, externalRef, memo }) =>
-    legs
-      .filter(({ amountMinor }) => amountMinor !== 0)
-      .map(({ walletId, account, amountMinor }, leg) => {
-        if (walletId) {
-          changes.set(walletId, (changes.get(walletId) ?? 0) + amountMinor);
-        }
-        return {
-          transfer: name,
-          leg,
-          id: randomUUID(),
-          wallet_id: walletId,
-          account,
-          type,
-          amount_minor: amountMinor,
-          change_so_far: walletId && changes.get(walletId),
-          order_id: orderId,
-          external_ref: externalRef,
-          memo: walletId && memo,
-        };
-      }),
-  );
-  return { entries, changes: Array.from(changes, ([id, change]) => ({ id, change })) };
-}
+const entriesOf = ({ name, type, legs, orderId, externalRef, memo }: Transfer) =>
+  legs
+    .filter(({ amountMinor }) => amountMinor !== 0)
+    .map(({ walletId, account, amountMinor }, leg) => ({
+      transfer: name,
+      leg,
+      id: randomUUID(),
+      wallet_id: walletId,
+      account,
+      type,
+      amount_minor: amountMinor,
+      order_id: orderId,
+      external_ref: externalRef,
+      memo: walletId && memo,
+    }));
 
-/**
- * Runs `cause`, and posts the transfers only if it returns a row: one statement, so one round trip
- * and one commit. Returns that row.
- */
-async function write<Row>(ctx: Context, cause: RawBuilder<Row>, transfers: Transfer[]) {
-  const { entries, changes } = toRows(transfers);
+/** One statement locks the wallets by id, changes their balances and appends the entries. */
+async function write<Row>(ctx: Context, transfers: Transfer[], newOrders?: RawBuilder<Row>) {
+  const entries = transfers.flatMap(entriesOf);
   const now = ctx.clock.now();
-  // Each `limit` is the exact count. It cuts nothing, and tells the planner how few rows to expect.
   const statement = sql<Row>`
-    with cause as (${cause}),
+    with new_orders as (${newOrders ?? sql`select`}),
+    entries as (
+      select * from ${tableOf(entries, ENTRY_COLUMNS)} given
+      ${newOrders ? sql`where order_id in (select id from new_orders)` : sql``}
+    ),
+    changes as (
+      select wallet_id, change
+      from (
+        select wallet_id, sum(amount_minor) as change from entries
+        where wallet_id is not null group by wallet_id order by wallet_id
+      ) sums,
+      lateral (select from wallets where id = wallet_id for no key update) locked
+    ),
     changed as (
       update wallets set balance_minor = balance_minor + change, updated_at = ${now}
-      from (
-        select * from json_to_recordset(${JSON.stringify(changes)}) as (id uuid, change bigint)
-        limit ${sql.lit(changes.length)}
-      ) changes
-      where wallets.id = changes.id and exists (select from cause)
-      returning wallets.id as wallet_id, balance_minor - change as balance_before
+      from changes where id = wallet_id
+      returning wallet_id, balance_minor - change as balance_before
     ),
     entered as (
       insert into ledger_entries (transfer, leg, id, wallet_id, account, type, amount_minor,
-        balance_after_minor, order_id, external_ref, memo, created_at)
+        order_id, external_ref, memo, created_at, balance_after_minor)
       select transfer, leg, id, wallet_id, account, type, amount_minor,
-        balance_before + change_so_far, order_id, external_ref, memo, ${now}
-      from (
-        select * from rows from (json_to_recordset(${JSON.stringify(entries)}) as (
-          transfer text, leg smallint, id uuid, wallet_id uuid, account platform_account,
-          type entry_type, amount_minor bigint, change_so_far bigint, order_id uuid,
-          external_ref text, memo text)) with ordinality
-        limit ${sql.lit(entries.length)}
-      ) entries
-      left join changed using (wallet_id)
-      where exists (select from cause)
+        order_id, external_ref, memo, ${now},
+        balance_before + sum(amount_minor) over (partition by wallet_id order by ordinality)
+      from entries left join changed using (wallet_id)
       order by ordinality
     )
-    select * from cause ${entries.length <= MAX_PREPARED_ENTRIES ? PREPARED : sql``}`;
+    select * from new_orders ${preparedFor(entries)}`;
   try {
-    return (await statement.execute(ctx.db)).rows[0];
+    return (await statement.execute(ctx.db)).rows;
   } catch (error) {
     if (violates(error, 'wallet_not_overdrawn')) {
       throw new Refusal('insufficient_balance');
@@ -111,20 +96,14 @@ async function write<Row>(ctx: Context, cause: RawBuilder<Row>, transfers: Trans
 
 /** Posts transfers, in order, as part of the caller's transaction. */
 export async function post(tx: Tx, transfers: Transfer[]): Promise<void> {
-  const walletIds = new Set(
-    transfers.flatMap(({ legs }) => legs.flatMap(leg => leg.walletId ?? [])),
-  );
-  if (walletIds.size > 1) {
-    await lockWallets(tx, [...walletIds]);
-  }
   if (transfers.length > 0) {
-    await write(tx, sql`select true as posted`, transfers);
+    await write(tx, transfers);
   }
 }
 
 /**
- * Writes a record and the one-wallet transfer that pays for it, atomically and with no transaction
- * around them. If `record` returns no row, no money moves and the result is undefined.
+ * Inserts orders and posts the transfers that pay for them, with one round trip and one commit.
+ * A transfer is left out if `insert` does not return its order.
  */
-export const postWith = <Row>(ctx: Context, record: RawBuilder<Row>, transfer: Transfer) =>
-  write(ctx, record, [transfer]);
+export const postWithOrders = <Row>(ctx: Context, insert: RawBuilder<Row>, transfers: Transfer[]) =>
+  write(ctx, transfers, insert);

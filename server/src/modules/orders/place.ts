@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { OrderRequest } from '@vendor-wallet/contract';
-import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
-import { randomSixDigits } from '../../platform/crypto.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { hashRequest, replay } from '../../platform/idempotency.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { legsOf, postWith } from '../ledger/index.ts';
-import { isTrading } from '../merchants/index.ts';
+import { insertPaidOrder } from './insert.ts';
 import { announce } from './queries.ts';
 import { quote } from './quote.ts';
 import type { OrderRow } from './tables.ts';
@@ -20,36 +17,15 @@ interface Checkout {
   request: OrderRequest;
 }
 
-/**
- * Reads once, then writes the order and its payment in one statement. Gives nothing if the key or
- * the pickup code is taken, or if the merchant stopped trading in between.
- */
 async function attempt(ctx: Context, { consumer, key, request }: Checkout, requestHash: Buffer) {
-  const { merchantName, lines, totalMinor } = await quote(ctx, request);
-  const id = randomUUID();
-  const insert = sql<OrderRow>`
-    insert into orders (id, idempotency_key, request_hash, consumer_id, consumer_wallet_id,
-      consumer_name, lines, note, total_minor, pickup_code, placed_at,
-      merchant_id, merchant_user_id, merchant_wallet_id, merchant_name, pickup_address, ticket)
-    select ${id}, ${key}, ${requestHash}, ${consumer.userId}, ${consumer.walletId},
-      ${consumer.displayName}, ${JSON.stringify(lines.map(line => ({ id: randomUUID(), ...line })))},
-      ${request.note || null}, ${totalMinor}, ${randomSixDigits()}, ${ctx.clock.now()},
-      id, user_id, wallet_id, name, address_text,
-      coalesce((
-        select ticket % 99 from orders where merchant_user_id = user_id order by seq desc limit 1
-      ), 0) + 1
-    from merchants where id = ${request.merchantId} and ${isTrading(ctx.settings)} for key share
-    on conflict do nothing
-    returning *`;
-  return postWith(ctx, insert, {
-    name: `order:${id}:hold`,
-    type: 'purchase',
-    legs: legsOf(totalMinor, {
-      from: { walletId: consumer.walletId },
-      to: { account: 'held_orders' },
-    }),
-    orderId: id,
-    memo: merchantName,
+  return insertPaidOrder(ctx, {
+    id: randomUUID(),
+    consumer,
+    merchantId: request.merchantId,
+    note: request.note || null,
+    key,
+    requestHash,
+    ...(await quote(ctx, request)),
   });
 }
 

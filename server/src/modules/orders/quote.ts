@@ -1,12 +1,14 @@
-import { formatMoney, totalOf, type OrderRequest } from '@vendor-wallet/contract';
+import { formatMoney, totalOf, type OrderLine, type OrderRequest } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
+import { batched } from '../../platform/batched.ts';
 import type { Context } from '../../platform/context.ts';
-import { PREPARED } from '../../platform/database/index.ts';
+import { preparedFor, tableOf } from '../../platform/database/index.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { whyNotTrading, type MerchantRow } from '../merchants/index.ts';
 
-/** The merchant beside each wanted item that was ever on its menu, or once with no item. */
+/** The merchant beside one wanted item, whose fields are null if it was never on this menu. */
 type Offer = Pick<MerchantRow, 'isOpen' | 'feeStatus'> & {
+  cart: number;
   merchantName: string;
   itemId: string | null;
   name: string;
@@ -14,21 +16,28 @@ type Offer = Pick<MerchantRow, 'isOpen' | 'feeStatus'> & {
   onSale: boolean;
 };
 
-async function readOffers(ctx: Context, { merchantId, lines }: OrderRequest): Promise<Offer[]> {
-  const { rows } = await sql<Offer>`
-    select merchants.name as merchant_name, is_open, fee_status, item.id as item_id, item.name,
-      price_minor, available and item.deleted_at is null as on_sale
-    from merchants
-    left join menu_items item
-      on item.id = any(${lines.map(line => line.menuItemId)}) and merchant_id = merchants.id
-    where merchants.id = ${merchantId} and merchants.deleted_at is null ${PREPARED}`.execute(
-    ctx.db,
+const readOffers = batched<OrderRequest, Offer[]>(async (ctx, requests) => {
+  const wanted = requests.flatMap(({ merchantId, lines }, cart) =>
+    lines.map(({ menuItemId }) => ({ cart, seller: merchantId, dish: menuItemId })),
   );
-  return rows;
+  const { rows } = await sql<Offer>`
+    select cart, merchants.name as merchant_name, is_open, fee_status, item.id as item_id, item.name,
+      price_minor, available and item.deleted_at is null as on_sale
+    from ${tableOf(wanted, 'cart integer, seller uuid, dish uuid')} wanted
+    join merchants on merchants.id = seller and merchants.deleted_at is null
+    left join menu_items item on item.id = dish and merchant_id = seller
+    ${preparedFor(wanted)}`.execute(ctx.db);
+  return requests.map((_, cart) => rows.filter(offer => offer.cart === cart));
+});
+
+export interface Quote {
+  merchantName: string;
+  lines: Omit<OrderLine, 'id' | 'orderId'>[];
+  totalMinor: number;
 }
 
 /** Prices a request from today's menu, or refuses it for the first reason that applies. */
-export async function quote(ctx: Context, request: OrderRequest) {
+export async function quote(ctx: Context, request: OrderRequest): Promise<Quote> {
   const offers = await readOffers(ctx, request);
   const merchant = found(offers[0], 'vendor');
   const notTrading = whyNotTrading(merchant, ctx.settings);

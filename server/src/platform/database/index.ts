@@ -8,7 +8,7 @@ import { preparingPool } from './prepared.ts';
 
 export type { Engine } from './engine.ts';
 export { isUnreachable, violates } from './errors.ts';
-export { PREPARED } from './prepared.ts';
+export { preparedFor, tableOf } from './prepared.ts';
 
 /** Each module declares its own tables into this interface, in its `tables.ts`. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type

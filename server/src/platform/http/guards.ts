@@ -1,7 +1,7 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import underPressure from '@fastify/under-pressure';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { MINUTE_MS, SECOND_MS } from '../clock.ts';
 import { Refusal } from '../refusal.ts';
 import type { Settings } from '../settings.ts';
@@ -11,7 +11,8 @@ const REQUESTS_PER_MINUTE = 1200;
 
 /** Security headers, the request rate of one address, and load shedding. */
 export async function addGuards(fastify: FastifyInstance, settings: Settings): Promise<void> {
-  await fastify.register(helmet, {
+  // Fastify's plug-in would work these out again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:'],
@@ -21,6 +22,9 @@ export async function addGuards(fastify: FastifyInstance, settings: Settings): P
       },
     },
   });
+  fastify.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   if (settings.rateLimits) {
     await fastify.register(rateLimit, {
       max: REQUESTS_PER_MINUTE,
