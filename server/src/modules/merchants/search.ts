@@ -1,5 +1,9 @@
+/**
+ * The planner has no statistics on positions, so it cannot tell a city from a prairie. This file
+ * chooses between the two indexes itself.
+ */
 import { PAGE_SIZE, type NearbyMerchant, type Page, type routes } from '@vendor-wallet/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { fold } from '../places/index.ts';
@@ -7,10 +11,14 @@ import { presentToPublic } from './present.ts';
 import type { MerchantRow } from './tables.ts';
 import { isTrading } from './trading.ts';
 
-type Search = z.output<typeof routes.searchMerchants.query>;
+type Query = z.output<typeof routes.searchMerchants.query>;
+type Search = ReturnType<typeof searchFor>;
 type Hit = MerchantRow & { chord: number; matchedItem: string | null };
 
 const EARTH_RADIUS_METERS = 6_371_008.8;
+
+/** Text that cannot fill a page from this many listings is rare enough for the text index. */
+export const MAX_WALK = 2000;
 
 // The straight line through a sphere grows with the way around it, so either one orders and bounds.
 const chordOf = (meters: number) => 2 * Math.sin(meters / EARTH_RADIUS_METERS / 2);
@@ -22,42 +30,74 @@ const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 const dishMatching = (text: string) =>
   sql`dishes[cardinality(string_to_array(left(search_text, strpos(search_text, ${text})), chr(10)))]`;
 
-export async function searchMerchants(
-  { db, settings }: Context,
-  { lat, lng, radius, q = '', page }: Search,
-): Promise<Page<NearbyMerchant>> {
+function searchFor({ lat, lng, radius, q = '', page }: Query) {
   const text = fold(q);
-  const skipped = Number(page ?? 0);
   const here = sql`on_unit_sphere(${lat}, ${lng})`;
   const reach = chordOf(radius * 1000);
+  return {
+    text,
+    reach,
+    skipped: Number(page ?? 0),
+    hasText: sql`search_text like ${containing(text)}`,
+    inBox: sql`
+      select listings.*, position <-> ${here} as chord from listings
+      where position <@ cube_enlarge(${here}, ${reach}, 3)`,
+  };
+}
 
-  // The index gives rows nearest first only while distance is the sole order. So the inner query
-  // keeps all that tie for last place, and the outer one settles ties by id.
+/** Given a limit that it cannot see, the planner picks the plan that yields its first rows soonest. */
+const walkingOutwards = ({ inBox, text }: Search) => sql`
+  ${inBox} order by chord
+  fetch first (select ${text ? MAX_WALK : Number.MAX_SAFE_INTEGER}::bigint) rows with ties`;
+
+/** The offset keeps outer conditions out, so that only the nearest matches are checked for trading. */
+const fromTextIndex = ({ inBox, hasText }: Search) =>
+  sql`${inBox} and ${hasText} order by chord offset 0`;
+
+async function isTooCrowdedToWalk({ db }: Context, { inBox }: Search) {
+  const { rows } = await sql`select 1 from (${inBox}) box offset ${MAX_WALK} limit 1`.execute(db);
+  return rows.length > 0;
+}
+
+/** A page and one row more, from candidates that come nearest first. */
+async function hitsAmong(
+  { db, settings }: Context,
+  search: Search,
+  candidates: RawBuilder<unknown>,
+) {
+  const { text, hasText, reach, skipped } = search;
+  // Reading can stop early only while distance is the sole order. So the inner query keeps all that
+  // tie for last place, and the outer one settles ties by id.
   const { rows } = await sql<Hit>`
     select merchants.*, chord, ${text ? dishMatching(text) : sql`null`} as matched_item
     from (
       select * from (
-        select listings.*, position <-> ${here} as chord
-        from listings
-        where position <@ cube_enlarge(${here}, ${reach}, 3)
-          ${text ? sql`and search_text like ${containing(text)}` : sql``}
+        select * from (${candidates}) candidates
+        where chord <= ${reach} and ${hasText}
           and (select ${isTrading(settings)} from merchants where id = merchant_id)
         order by chord
         fetch first (${skipped + PAGE_SIZE + 1}) rows with ties
       ) nearest
-      where chord <= ${reach}
       order by chord, merchant_id
       offset ${skipped} limit ${PAGE_SIZE + 1}
     ) page
     join merchants on id = merchant_id
     order by chord, id`.execute(db);
+  return rows;
+}
 
+export async function searchMerchants(ctx: Context, query: Query): Promise<Page<NearbyMerchant>> {
+  const search = searchFor(query);
+  let hits = await hitsAmong(ctx, search, walkingOutwards(search));
+  if (search.text && hits.length <= PAGE_SIZE && (await isTooCrowdedToWalk(ctx, search))) {
+    hits = await hitsAmong(ctx, search, fromTextIndex(search));
+  }
   return {
-    items: rows.slice(0, PAGE_SIZE).map(row => ({
-      ...presentToPublic(row, settings),
-      distanceMeters: Math.round(metersOf(row.chord)),
-      matchedItem: row.matchedItem,
+    items: hits.slice(0, PAGE_SIZE).map(hit => ({
+      ...presentToPublic(hit, ctx.settings),
+      distanceMeters: Math.round(metersOf(hit.chord)),
+      matchedItem: hit.matchedItem,
     })),
-    next: rows.length > PAGE_SIZE ? String(skipped + PAGE_SIZE) : null,
+    next: hits.length > PAGE_SIZE ? String(search.skipped + PAGE_SIZE) : null,
   };
 }
