@@ -45,6 +45,8 @@ export function LongList<Item extends { id: string }>({
   return (
     <FlatList
       ref={list}
+      // A keyboard can then scroll a list that holds no control.
+      tabIndex={0}
       data={items}
       renderItem={({ item, index }) => (
         <Row

@@ -51,11 +51,10 @@ function Choices({ text, onPick }: Props) {
           />
         ))}
       </RowGroup>
-      {data.items.length > MAX_CHOICES && (
-        <Text variant="caption" color="muted" align="center">
-          Not here? Add the region or country after the name.
-        </Text>
-      )}
+      <Text variant="caption" color="muted" align="center">
+        {data.items.length > MAX_CHOICES && 'Not here? Add the region or country.\n'}
+        Towns from GeoNames, CC BY 4.0
+      </Text>
     </View>
   );
 }

@@ -22,10 +22,11 @@ export const AreaControls = memo(({ positionFault }: { positionFault: string | n
   const colors = useColors();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { townName, radiusKm } = useAppSelector(state => state.searchArea);
+  const { center, townName, radiusKm } = useAppSelector(state => state.searchArea);
   const [draggedKm, setDraggedKm] = useState<number | null>(null);
 
-  const place = townName ?? (positionFault ? 'Last location' : 'Current location');
+  const here = positionFault ? 'Last location' : 'Current location';
+  const place = townName ?? (center ? here : 'Finding you…');
   const chooseTown = () => navigation.navigate('TownPrompt');
   function setRadius(km: number) {
     setDraggedKm(null);
@@ -45,7 +46,9 @@ export const AreaControls = memo(({ positionFault }: { positionFault: string | n
               onPress={chooseTown}
             />
           </View>
-          <Text variant="label">Within {draggedKm ?? radiusKm} km</Text>
+          <Text variant="label" style={styles.reach}>
+            Within {draggedKm ?? radiusKm} km
+          </Text>
         </View>
         <View style={layout.row}>
           <IconButton

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { NearbyMerchant } from '@vendor-wallet/contract';
 import StallIcon from 'lucide-static/icons/store.svg';
 import { View } from 'react-native';
-import { layout } from '../../assets/styles';
 import { Card, Photo, StatusPill, Text } from '../../elements';
 import { formatDistance } from './formatDistance';
 import { useStyles } from './styles';
@@ -23,12 +22,7 @@ export function VendorCard({ vendor }: { vendor: NearbyMerchant }) {
         style={styles.photo}
       />
       <View style={styles.cardWords}>
-        <View style={layout.row}>
-          <Text variant="strong" numberOfLines={3} style={layout.fill}>
-            {name}
-          </Text>
-          <StatusPill label="Open" tone="success" />
-        </View>
+        <Text variant="strong">{name}</Text>
         <Text variant="detail" color="muted" numberOfLines={1}>
           {[formatDistance(vendor.distanceMeters), ...vendor.cuisineTags].join(' · ')}
         </Text>
@@ -37,6 +31,9 @@ export function VendorCard({ vendor }: { vendor: NearbyMerchant }) {
             Serves {matchedItem}
           </Text>
         )}
+      </View>
+      <View style={styles.onPhoto}>
+        <StatusPill label="Open" tone="success" />
       </View>
     </Card>
   );

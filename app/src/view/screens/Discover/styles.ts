@@ -23,9 +23,11 @@ export const useStyles = themedStyles(colors => ({
   },
   area: { ...layout.column, gap: space.sm },
   spread: { ...layout.row, justifyContent: 'space-between' },
+  reach: { flexShrink: 0 },
   slider: { flex: 1, height: size.touch },
 
   photo: { width: '100%', aspectRatio: 2.3 },
+  onPhoto: { position: 'absolute', top: space.md, right: space.md },
   cardWords: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
   match: {
     alignSelf: 'flex-start',

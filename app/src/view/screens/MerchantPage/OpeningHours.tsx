@@ -42,7 +42,7 @@ export function OpeningHours({ hours, timeZone }: Pick<Merchant, 'hours' | 'time
                   {DAY_NAMES[day]}
                 </Text>
                 <Text variant="detail" color={color} align="right" style={layout.fill}>
-                  {formatDayHours(hours[day])}
+                  {formatDayHours(hours[day]).replace(', ', ',\n')}
                 </Text>
               </View>
             );

@@ -34,8 +34,8 @@ export function TownPromptScreen({ navigation }: ScreenProps<'TownPrompt'>) {
   return (
     <NightScreen
       emblem={!isTyping && <Beacon />}
-      title="Where should we look?"
-      message={`${position.fault ?? ''} Type a town to see who is open near it.`.trim()}
+      title="Where are you?"
+      message={`${position.fault ?? ''} Type a town to see who is open.`.trim()}
       footer={
         <>
           {hasTriedLocating && !!position.fault && !position.isFetching && (
