@@ -1,5 +1,5 @@
 /** The built command line as a child process, for tests, benchmarks and fault runs. */
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
 
@@ -11,14 +11,7 @@ interface Launch {
 }
 
 /** `output` grows as the process prints. */
-export function launchCli(
-  args: string[],
-  { env, cwd, file = resolve('server/dist/cli.js') }: Launch,
-) {
-  const child = spawn(process.execPath, [file, ...args], {
-    cwd,
-    env: { PATH: process.env.PATH, ...env },
-  });
+export function observe(child: ChildProcessWithoutNullStreams) {
   const output = { stdout: '', stderr: '' };
   for (const stream of ['stdout', 'stderr'] as const) {
     child[stream].setEncoding('utf8').on('data', text => (output[stream] += text));
@@ -52,9 +45,19 @@ export function launchCli(
   return { child, output, ended, printed, stop };
 }
 
+export const launchCli = (
+  args: string[],
+  { env, cwd, file = resolve('server/dist/cli.js') }: Launch,
+) =>
+  observe(
+    spawn(process.execPath, [file, ...args], { cwd, env: { PATH: process.env.PATH, ...env } }),
+  );
+
 /** Resolves once the server is serving. */
-export async function launchServer(mode: 'sandbox' | 'live', launch: Launch) {
-  const running = launchCli(mode === 'sandbox' ? ['serve', '--sandbox'] : ['serve'], launch);
+export async function serving(running: ReturnType<typeof observe>) {
   const [, url = ''] = await running.printed(/running at (http\S+)\s/);
   return { ...running, url };
 }
+
+export const launchServer = (mode: 'sandbox' | 'live', launch: Launch) =>
+  serving(launchCli(mode === 'sandbox' ? ['serve', '--sandbox'] : ['serve'], launch));
