@@ -1,0 +1,53 @@
+/** `npm run simulate`: a long simulation on a throwaway PostgreSQL. */
+import { InvalidArgumentError, program } from 'commander';
+import { startPostgres } from '../../../scripts/lib/postgres.ts';
+import { removedLater, runTidily } from '../../../scripts/lib/tidy.ts';
+import { readSettings } from '../../src/platform/settings.ts';
+import { startServer } from '../../src/server.ts';
+import { SETUP, simulationOn } from './simulation.ts';
+
+const STEPS_PER_AUDIT = 5000;
+
+function wholeNumber(text) {
+  if (!/^\d{1,9}$/.test(text)) {
+    throw new InvalidArgumentError('Use a whole number, in digits only.');
+  }
+  return Number(text);
+}
+
+const { steps, seed } = program
+  .name('npm run simulate --')
+  .option('--steps <count>', 'how many steps to take', wholeNumber, 200_000)
+  .option('--seed <number>', 'the same seed takes the same steps', wholeNumber, 1)
+  .parse()
+  .opts();
+
+await runTidily(async defer => {
+  const cluster = await removedLater(defer, startPostgres({ fsync: 'off' }));
+  const settings = readSettings('sandbox', { ...SETUP.env, DATABASE_URL: cluster.url() });
+  const server = await startServer(settings, {
+    realTimeMs: () => Date.parse(SETUP.at),
+    sendMail: async () => undefined,
+  });
+  defer(server.close);
+
+  console.log(`Taking ${steps} steps from seed ${seed}.`);
+  const simulation = simulationOn(server, seed);
+  for (let taken = 0; taken < steps;) {
+    const count = Math.min(STEPS_PER_AUDIT, steps - taken);
+    await simulation.run(count);
+    await simulation.checkBooks();
+    taken += count;
+    const date = server.ctx.clock.now().toISOString().slice(0, 10);
+    console.log(`${taken} steps, up to ${date}: audit clean (${process.uptime().toFixed()} s)`);
+  }
+
+  for (const [kind, outcomes] of Object.entries(simulation.tally)) {
+    const counts = Object.entries(outcomes).sort(([, a], [, b]) => b - a);
+    console.log(`  ${kind.padEnd(24)} ${counts.map(count => count.join(' ')).join(', ')}`);
+  }
+  if (simulation.oneSided().length > 0) {
+    throw `Take more steps. These did not both succeed and fail: ${simulation.oneSided().join(', ')}.`;
+  }
+  console.log(`All ${steps} steps from seed ${seed} agreed with the model.`);
+});

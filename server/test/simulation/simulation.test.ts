@@ -1,0 +1,65 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { legsOf, post } from '../../src/modules/ledger/index.ts';
+import { transact } from '../../src/platform/context.ts';
+import { onPostgres } from '../support/databases.ts';
+import { startMarket } from '../support/market.ts';
+import { SETUP, simulationOn } from './simulation.ts';
+
+async function simulate(seed, steps) {
+  const market = await startMarket(SETUP);
+  onTestFinished(market.close);
+  const simulation = simulationOn(market, seed);
+  await simulation.run(steps);
+  await simulation.checkBooks();
+  return { ...simulation, ctx: market.ctx };
+}
+
+test('the services agree with the model, as every kind of step succeeds and is refused', async () => {
+  const { oneSided, tally } = await simulate(onPostgres ? 1 : 2, 2500);
+  expect(oneSided()).toEqual([]);
+  expect(Object.keys(tally['enter a code'])).toEqual(
+    expect.arrayContaining(['wrong_code', 'locked']),
+  );
+});
+
+test('the same seed writes the same ledger', async () => {
+  async function ledgerOf(seed) {
+    const { ctx } = await simulate(seed, 150);
+    const columns = ['createdAt', 'type', 'account', 'amountMinor'];
+    const entries = await ctx.db.selectFrom('ledgerEntries').select(columns).execute();
+    return entries.map(entry => JSON.stringify(entry)).sort();
+  }
+  const ledger = await ledgerOf(3);
+  expect(await ledgerOf(3)).toEqual(ledger);
+  expect(await ledgerOf(4)).not.toEqual(ledger);
+});
+
+/** Balanced, and written by the ledger itself, so that the database has no reason to refuse it. */
+function refundAgain({ ctx, model }) {
+  const { real, buyer, amountMinor } = model.orders.find(
+    order => order.refundedMinor === order.amountMinor && !order.buyer.deleted,
+  );
+  const legs = legsOf(amountMinor, {
+    from: { account: 'losses' },
+    to: { walletId: buyer.real.walletId },
+  });
+  const refund = { name: `order:${real.id}:refund:case:0`, type: 'refund', orderId: real.id, legs };
+  return transact(ctx, tx => post(tx, [refund]));
+}
+
+const editBalance = ({ ctx, model }) =>
+  ctx.db
+    .updateTable('wallets')
+    .set(eb => ({ balanceMinor: eb('balanceMinor', '+', 1) }))
+    .where('id', '=', model.people[0].real.walletId)
+    .execute();
+
+test.each([
+  ['a double refund', refundAgain, /check: 'refunds'/],
+  ['an edited balance', editBalance, /check: 'balances'/],
+])('the audit and the model each catch %s', async (_name, plant, auditFault) => {
+  const simulation = await simulate(5, 300);
+  await plant(simulation);
+  await expect(simulation.checkBooks()).rejects.toThrow(auditFault);
+  await expect(simulation.run(1)).rejects.toThrow(/Seed 5, step 301 .*\+ +balanceMinor/s);
+});

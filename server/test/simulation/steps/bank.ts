@@ -1,0 +1,103 @@
+import { changeStall } from '../../../src/modules/account/index.ts';
+import { payOwedByDebit } from '../../../src/modules/fees/debits.ts';
+import { allowDebits, returnDebit, writeOffFees } from '../../../src/modules/fees/index.ts';
+import * as payouts from '../../../src/modules/payouts/index.ts';
+import { requestPayout } from '../../../src/modules/payouts/pay-out.ts';
+import * as feeRules from '../model/fees.ts';
+import * as rules from '../model/people.ts';
+import { aMerchant, aMerchantEvenIfGone, anyone, aRecent, step } from './step.ts';
+
+const OWN_ACCOUNT = { holder: 'Account Holder', reference: '12345678' };
+
+/** Mostly a merchant whom the step fits. */
+const aMerchantWho = fits => sim =>
+  sim.random.chance(0.3) ? aMerchant(sim) : sim.random.pick(sim.model.people.filter(fits));
+const aDebtor = aMerchantWho(person => person.unpaid?.length > 0);
+
+/** The nightly job makes debits too, so the model knows one only by its place in line. */
+const findDebit = ({ db }, { merchant, nth }) =>
+  db
+    .selectFrom('bankTransfers')
+    .select('id')
+    .where(eb => eb.and({ kind: 'debit', walletId: merchant.real.walletId }))
+    .orderBy('seq')
+    .offset(nth)
+    .executeTakeFirstOrThrow();
+
+export const BANK_STEPS = {
+  'link an account': step(4, aMerchantEvenIfGone, ({ ctx }, merchant) => ({
+    expected: rules.link(merchant),
+    act: () => payouts.linkTestAccount(ctx, merchant.stallId),
+  })),
+
+  'switch automatic debit': step(2, aMerchant, ({ random, ctx }, merchant) => {
+    const autoDebit = random.chance(0.6);
+    return {
+      expected: feeRules.setAutoDebit(merchant, autoDebit),
+      act: () => changeStall(ctx, merchant.real, merchant.stallId, { autoDebit }),
+    };
+  }),
+
+  'pay fees by debit': step(8, aDebtor, ({ model, ctx, key }, merchant) => ({
+    expected: feeRules.payByDebit(model, merchant),
+    repeatable: true,
+    act: () => payOwedByDebit(ctx, merchant.real.walletId, key),
+  })),
+
+  'return a debit': step(1, aRecent('debits'), ({ model, ctx, ref }, debit) => ({
+    expected: feeRules.returnDebit(model, debit),
+    repeatable: true,
+    act: async () => returnDebit(ctx, (await findDebit(ctx, debit)).id, ref),
+  })),
+
+  'allow debits again': step(
+    2,
+    aMerchantWho(person => person.debitsBlocked),
+    ({ ctx }, merchant) => ({
+      expected: rules.setFlag(merchant, 'debitsBlocked', false),
+      act: () => allowDebits(ctx, merchant.stallId),
+    }),
+  ),
+
+  'write fees off': step(2, aDebtor, ({ model, ctx, ref }, merchant) => ({
+    expected: feeRules.writeOff(model, merchant),
+    repeatable: true,
+    act: async () => (await writeOffFees(ctx, merchant.stallId, ref)) > 0,
+  })),
+
+  'request a payout': step(7, aMerchant, ({ model, ctx, key }, person) => {
+    const payout = { person, account: person.account };
+    return {
+      expected: rules.requestPayout(model, payout),
+      repeatable: true,
+      async act() {
+        payout.real = await requestPayout(ctx, person.real.walletId, key);
+      },
+    };
+  }),
+
+  'pay out a remainder': step(2, anyone, ({ model, ctx, ref }, person) => {
+    const payout = { person, account: OWN_ACCOUNT };
+    return {
+      expected: rules.payOutAll(model, payout),
+      repeatable: true,
+      async act() {
+        payout.real = await payouts.payOutRemainder(ctx, person.real.walletId, ref, OWN_ACCOUNT);
+      },
+    };
+  }),
+
+  'return a payout': step(2, aRecent('payouts'), ({ model, ctx, ref }, payout) => ({
+    expected: rules.returnPayout(model, payout),
+    repeatable: true,
+    act: () => payouts.returnPayout(ctx, payout.real.id, ref),
+  })),
+
+  'hold or release payouts': step(2, aMerchant, ({ random, ctx, ref }, merchant) => {
+    const hold = random.chance(0.25);
+    return {
+      expected: rules.setFlag(merchant, 'payoutsHeld', hold),
+      act: () => (hold ? payouts.holdPayouts : payouts.releasePayouts)(ctx, merchant.stallId, ref),
+    };
+  }),
+};

@@ -1,0 +1,56 @@
+import { chargeFees } from '../model/fees.ts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../model/market.ts';
+import { expireOrders } from '../model/orders.ts';
+import { abandonTopUps } from '../model/topups.ts';
+import { planMove } from './orders.ts';
+import { always, anOrder, step } from './step.ts';
+
+const idle = () => ({ expected: 'ok', act: async () => undefined });
+
+/** Moves the clock, plans what happens before the jobs notice, and then runs them. */
+function planWait({ model, ctx, jobs }, ms, planMeanwhile = idle) {
+  const advance = () => ctx.sandboxClock.advance(ms);
+  if (ms < 0) {
+    return { expected: 'invalid_request', act: advance };
+  }
+  model.nowMs += ms;
+  const { expected, act } = planMeanwhile();
+  [chargeFees, abandonTopUps, expireOrders].forEach(job => job(model));
+  return { expected, act: () => advance().then(act).finally(jobs.runAll) };
+}
+
+export const TIME_STEPS = {
+  'let minutes pass': step(4, always, sim =>
+    planWait(sim, sim.random.pick([-1, 1, 2, 5, 5, 10, 10, 30]) * MINUTE_MS),
+  ),
+
+  'let nights pass': step(5, always, sim => {
+    const { model, random, ctx } = sim;
+    if (random.chance(0.1)) {
+      model.feeMinor = ctx.settings.dailyFeeMinor = random.pick([100, 150, 400]);
+    }
+    // In summer, that is.
+    const toAustinMidnightMs = DAY_MS - ((model.nowMs - 5 * HOUR_MS) % DAY_MS);
+    return planWait(
+      sim,
+      random.pick([
+        -DAY_MS,
+        12 * HOUR_MS,
+        toAustinMidnightMs + 5 * MINUTE_MS - random.between(0, 1),
+        random.between(8, 30) * HOUR_MS,
+        random.between(1, 5) * DAY_MS,
+      ]),
+    );
+  }),
+
+  'accept at the deadline': step(
+    2,
+    anOrder(order => order.status === 'placed'),
+    (sim, order) => {
+      const atMs = order.placedMs + 10 * MINUTE_MS - sim.random.between(0, 1);
+      return planWait(sim, Math.max(0, atMs - sim.model.nowMs), () =>
+        planMove(sim, order, 'accepted'),
+      );
+    },
+  ),
+};
