@@ -63,7 +63,7 @@ async function charge(tx: Tx, due: DuePayer[]) {
 }
 
 /** Fees, money and schedules commit together, so a batch that is killed has simply not happened. */
-const chargeBatch = (ctx: Context, only: { id?: string } = {}) =>
+export const chargeBatch = (ctx: Context, only: { id?: string } = {}) =>
   transact(ctx, async tx => {
     const due = await selectDue(tx, 'chargeAt')
       .where(eb => eb.and(only))

@@ -15,7 +15,7 @@ export {
   unsettledBankTransfers,
 } from './bank/transfers.ts';
 export { addDays, instantOf, localDate } from './calendar.ts';
-export { chargeDailyFees } from './charge.ts';
+export { chargeBatch } from './charge.ts';
 export { allowDebits, endFees, returnDebit, writeOffFees } from './corrections.ts';
 export { credit, settleFromBalance } from './credit.ts';
 export { debitsBlocked, refuseIfDebitsBlocked } from './debits.ts';
