@@ -56,12 +56,15 @@ export interface OpenContext extends Context {
   close(): Promise<void>;
 }
 
-export async function openContext(given: Settings, world: Surroundings = {}): Promise<OpenContext> {
-  const log = openLog(given, world.logTo);
-  const { db, engine } = await openDatabase(given, log, world.engine);
+/** Builds a context on an open database, which it closes if that fails. */
+export async function contextOn(
+  { db, engine, log }: Pick<OpenContext, 'db' | 'engine' | 'log'>,
+  readDeployment: () => Promise<Pick<Context, 'settings' | 'dataKey'>>,
+  world: Surroundings = {},
+): Promise<OpenContext> {
   const { bus, close } = engine;
   try {
-    const { settings, dataKey } = await claimDeployment(db, given);
+    const { settings, dataKey } = await readDeployment();
     const sandboxClock =
       settings.mode === 'sandbox'
         ? await openSandboxClock({ db, bus, log }, world.realTimeMs ?? Date.now)
@@ -73,4 +76,10 @@ export async function openContext(given: Settings, world: Surroundings = {}): Pr
     await close();
     throw error;
   }
+}
+
+export async function openContext(given: Settings, world: Surroundings = {}): Promise<OpenContext> {
+  const log = openLog(given, world.logTo);
+  const { db, engine } = await openDatabase(given, log, world.engine);
+  return contextOn({ db, engine, log }, () => claimDeployment(db, given), world);
 }

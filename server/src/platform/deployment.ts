@@ -3,7 +3,7 @@ import type { Generated } from 'kysely';
 import { seal, sha256, unseal } from './crypto.ts';
 import type { Db } from './database/index.ts';
 import { SetupError } from './refusal.ts';
-import type { Mode, Settings } from './settings.ts';
+import { currencyFor, type Mode, type Settings } from './settings.ts';
 
 declare module './database/index.ts' {
   interface Tables {
@@ -19,16 +19,21 @@ declare module './database/index.ts' {
   }
 }
 
-/** The data key is stored sealed under the first secret, so rotating a secret re-seals one row. */
-async function openDataKey(db: Db, sealed: Buffer | null, secrets: string[]): Promise<Buffer> {
-  const keys = secrets.map(sha256);
-  const [dataKey] = keys.flatMap(key => {
+const sealingKeys = (sandboxSecret: string | null, settings: Settings): Buffer[] =>
+  [sandboxSecret ?? [], settings.encryptionKeys, settings.webhookSecrets].flat().map(sha256);
+
+const unsealWithAny = (keys: Buffer[], sealed: Buffer): Buffer | undefined =>
+  keys.flatMap(key => {
     try {
-      return [sealed ? unseal(key, sealed) : randomBytes(32)];
+      return [unseal(key, sealed)];
     } catch {
       return [];
     }
-  });
+  })[0];
+
+/** The data key is stored sealed under the first secret, so rotating a secret re-seals one row. */
+async function openDataKey(db: Db, sealed: Buffer | null, keys: Buffer[]): Promise<Buffer> {
+  const dataKey = sealed ? unsealWithAny(keys, sealed) : randomBytes(32);
   if (!dataKey || !keys[0]) {
     throw new SetupError(
       "Neither ENCRYPTION_KEY nor WEBHOOK_SECRET opens this database's data key. To change a secret, start once with the new one followed by the old one.",
@@ -69,9 +74,9 @@ export function claimDeployment(database: Db, settings: Settings) {
       );
     }
     const generated = stored.sandboxSecret ? [stored.sandboxSecret] : [];
-    const secrets = [...generated, ...settings.encryptionKeys, ...settings.webhookSecrets];
+    const keys = sealingKeys(stored.sandboxSecret, settings);
     return {
-      dataKey: await openDataKey(db, stored.sealedDataKey, secrets),
+      dataKey: await openDataKey(db, stored.sealedDataKey, keys),
       settings: {
         ...settings,
         // A later Node.js may give a currency other digits; stored amounts keep their meaning.
@@ -80,4 +85,15 @@ export function claimDeployment(database: Db, settings: Settings) {
       },
     };
   });
+}
+
+/** Adopts what is stored and changes nothing. The data key is empty unless a secret opens it. */
+export async function readDeployment(db: Db, settings: Settings) {
+  const stored = await db.selectFrom('deployment').selectAll().executeTakeFirstOrThrow();
+  const { mode, minorDigits, sealedDataKey: sealed } = stored;
+  const keys = sealingKeys(stored.sandboxSecret, settings);
+  return {
+    dataKey: (sealed && unsealWithAny(keys, sealed)) ?? Buffer.alloc(0),
+    settings: { ...settings, mode, currency: { ...currencyFor(stored.currency), minorDigits } },
+  };
 }

@@ -17,6 +17,8 @@ const listOf = (item: z.ZodString) =>
 const Environment = z.object({
   PORT: port.default(3000),
   HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'Use an http(s) address.' }).optional(),
   TRUSTED_PROXIES: listOf(z.string()).default([]),
   WEB_DIR: z.string().default(BUILT_APP_DIR),
@@ -61,7 +63,7 @@ const NEEDED_LIVE = [
   'WEBHOOK_SECRET',
 ];
 
-function currencyFor(code: string): Currency {
+export function currencyFor(code: string): Currency {
   const parts = new Intl.NumberFormat('en', {
     style: 'currency',
     currency: code,
@@ -92,6 +94,8 @@ export function readSettings(mode: Mode, environment: NodeJS.ProcessEnv) {
     mode,
     port: env.PORT,
     host: env.HOST,
+    metricsPort: env.METRICS_PORT,
+    metricsHost: env.METRICS_HOST,
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     trustedProxies: env.TRUSTED_PROXIES,
     webDir: resolve(env.WEB_DIR),

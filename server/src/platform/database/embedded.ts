@@ -55,19 +55,24 @@ function lockFolder(dataDir: string): () => void {
 }
 
 /** Built aside and then renamed, so that a first start that is killed leaves no half database. */
-async function createFolder(folder: string): Promise<void> {
+async function createFolder(folder: string, backup?: Blob): Promise<void> {
   const draft = `${folder}.new`;
   rmSync(draft, { recursive: true, force: true });
-  await (await openEmbedded({ fs: new SyncedFs(draft) })).close();
+  await (await openEmbedded({ fs: new SyncedFs(draft), loadDataDir: backup })).close();
   renameSync(draft, folder);
 }
 
-export async function openEmbeddedFolder(dataDir: string): Promise<Engine> {
+const folderIn = (dataDir: string) => join(dataDir, 'postgres');
+
+export const hasEmbeddedFolder = (dataDir: string): boolean => existsSync(folderIn(dataDir));
+
+/** A new folder starts empty, or from `backup`. */
+export async function openEmbeddedFolder(dataDir: string, backup?: Blob): Promise<Engine> {
   const unlock = lockFolder(dataDir);
   try {
-    const folder = join(dataDir, 'postgres');
+    const folder = folderIn(dataDir);
     if (!existsSync(folder)) {
-      await createFolder(folder);
+      await createFolder(folder, backup);
     }
     const engine = await openEmbedded({ fs: new SyncedFs(folder) });
     return { ...engine, close: () => engine.close().finally(unlock) };

@@ -16,7 +16,7 @@ export interface Tables {}
 
 export type Db = Kysely<Tables>;
 
-async function openEngine(settings: Settings, log: Log): Promise<Engine> {
+export async function openEngine(settings: Settings, log: Log): Promise<Engine> {
   if (settings.databaseUrl) {
     return openPostgres(settings.databaseUrl, settings.databasePoolSize, log);
   }
@@ -24,12 +24,15 @@ async function openEngine(settings: Settings, log: Log): Promise<Engine> {
   return openEmbeddedFolder(settings.dataDir);
 }
 
-export async function openDatabase(settings: Settings, log: Log, given?: Engine) {
-  const engine = given ?? (await openEngine(settings, log));
-  const db: Db = new Kysely({
+export const queryBuilder = (engine: Engine): Db =>
+  new Kysely({
     dialect: new PostgresDialect({ pool: preparingPool(engine.pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+
+export async function openDatabase(settings: Settings, log: Log, given?: Engine) {
+  const engine = given ?? (await openEngine(settings, log));
+  const db = queryBuilder(engine);
   try {
     await migrate(db);
   } catch (error) {

@@ -15,10 +15,21 @@ async function getMigrations() {
   return Object.fromEntries(files.map(file => [basename(file, '.sql'), fromFile(file)]));
 }
 
+const migratorOf = <Tables>(db: Kysely<Tables>) =>
+  new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });
+
+export async function requireMigrated<Tables>(db: Kysely<Tables>): Promise<void> {
+  const migrations = await migratorOf(db).getMigrations();
+  if (migrations.some(({ executedAt }) => !executedAt)) {
+    throw new SetupError(
+      'This database is empty or from an earlier release. If it is the right one, start the server on it first.',
+    );
+  }
+}
+
 /** Kysely holds an advisory lock and one transaction, so processes may start together. */
 export async function migrate<Tables>(db: Kysely<Tables>): Promise<void> {
-  const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await migratorOf(db).migrateToLatest();
   if (error) {
     throw new SetupError(`The database could not be migrated: ${String(error)}`, { cause: error });
   }

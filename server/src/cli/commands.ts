@@ -1,0 +1,73 @@
+/** The operator's commands as help shows them. Nothing here loads the code that runs them. */
+import type { Request } from '../modules/operator/index.ts';
+
+export interface CommandHelp {
+  summary: string;
+  /** `file` is a path, and any other is the command's subject. */
+  args?: (keyof typeof ARGUMENTS)[];
+  options?: Record<string, string>;
+  /** It needs a reason, and asks before it acts. */
+  changes?: true;
+}
+
+export const ARGUMENTS = {
+  person: 'an email address, or the id of a user, business or wallet',
+  order: "the order's id",
+  topup: "the top-up's id, or the gateway's intent id",
+  case: "the case's number",
+  batch: "the batch's number",
+  transfer: 'the id of the payout or debit, as in the bank file',
+  file: 'a new file, which only you will be able to read',
+};
+
+const PAGED = {
+  '--limit <rows>': 'how many rows to show (default: 50)',
+  '--skip <rows>': 'how many rows to leave out first',
+};
+const PART = { '--amount <amount>': 'a part, such as 4.50 (default: all that is left)' };
+
+const change = (args: CommandHelp['args'], summary: string, options?: CommandHelp['options']) =>
+  ({ summary, args, options, changes: true }) as const;
+
+export const COMMANDS: Record<Request['command'], CommandHelp> = {
+  cases: {
+    summary: 'list open cases, oldest first',
+    options: { '--all': 'include resolved cases, newest first', ...PAGED },
+  },
+  user: { summary: 'show a person with their money trail', args: ['person'], options: PAGED },
+  order: { summary: 'show an order with its money trail', args: ['order'] },
+  topup: { summary: 'show a top-up with its webhooks and money trail', args: ['topup'] },
+  arrears: { summary: 'list merchants who owe fees', options: PAGED },
+  feedback: { summary: 'read feedback, newest first', options: PAGED },
+  trail: { summary: "list operators' changes, newest first", options: PAGED },
+  audit: { summary: 'recompute the books, and name what is off' },
+  export: {
+    summary: 'write the ledger as CSV',
+    args: ['file'],
+    options: {
+      '--from <date>': 'the first day in UTC, such as 2030-01-01',
+      '--to <date>': 'the last day in UTC',
+    },
+  },
+  backup: { summary: 'copy the whole database, also while it is in use', args: ['file'] },
+
+  resolve: change(['case'], 'close a case without moving money'),
+  refund: change(['order'], 'refund an order', PART),
+  collect: change(['order'], 'mark an order collected, 12 hours after acceptance'),
+  chargeback: change(['topup'], 'record that a credited card payment was taken back', PART),
+  'gateway-refund': change(['case'], 'record the refund of a charge that credited nothing'),
+  payout: change(['person'], 'pay out all that is in a wallet', {
+    '--holder <name>': "the account holder's name",
+    '--account <number>': 'an IBAN, or routing and account number (default: the linked account)',
+  }),
+  hold: change(['person'], "stop a merchant's payouts"),
+  release: change(['person'], "let a merchant's payouts go again"),
+  'write-off': change(['person'], 'forgive the fees that a merchant owes'),
+  'allow-debits': change(['person'], 'let a merchant pay by debit after a returned one'),
+
+  'bank list': { summary: 'show what waits for the bank, and past batches', options: PAGED },
+  'bank export': change(['file'], 'write waiting payouts and debits as CSV, and mark them settled'),
+  'bank confirm': change(['batch'], 'record that the bank has a batch'),
+  'bank reprint': change(['batch', 'file'], 'write an unconfirmed batch again'),
+  'bank returned': change(['transfer'], 'record that a payout or debit bounced'),
+};

@@ -1,0 +1,71 @@
+import { BankAccount } from '@vendor-wallet/contract';
+import { requireDataKey } from '../../../platform/attach.ts';
+import type { Context } from '../../../platform/context.ts';
+import { found, Refusal } from '../../../platform/refusal.ts';
+import { returnDebit } from '../../fees/index.ts';
+import { readWallet } from '../../ledger/index.ts';
+import { findMerchant } from '../../merchants/index.ts';
+import { maskReference, payOutRemainder, returnPayout } from '../../payouts/index.ts';
+import { money, needed, type Change } from '../changes/plan.ts';
+import { findUser, findWallet } from '../find.ts';
+import { parsed, parseId, type Input } from '../input.ts';
+
+function givenAccount(ctx: Context, { holder, account }: Input): BankAccount | undefined {
+  if (holder === undefined && account === undefined) {
+    return undefined;
+  }
+  requireDataKey(ctx);
+  return {
+    holder: parsed(BankAccount.shape.holder, 'holder', holder),
+    reference: parsed(BankAccount.shape.reference, 'account', account),
+  };
+}
+
+export const payout: Change = async (tx, input) => {
+  const account = givenAccount(tx, input);
+  const { id: userId } = await findUser(tx, input.subject);
+  const wallet = found(await findWallet(tx, userId), "person's wallet");
+  return {
+    subject: `user ${userId}`,
+    about: { userId },
+    particulars: [],
+    resolves: { userId, kind: 'account_closure' },
+    walletIds: [wallet.id],
+    async apply(externalRef) {
+      needed(wallet.balanceMinor, 'This wallet is empty.');
+      if (!account && !(await findMerchant(tx, { userId }))?.payoutAccountId) {
+        throw new Refusal(
+          'payout_account_required',
+          'This person has no linked account. Give --holder and --account.',
+        );
+      }
+      const { amountMinor } = await payOutRemainder(tx, wallet.id, externalRef, account);
+      const destination = account
+        ? `the account ${maskReference(account.reference)}`
+        : 'the linked account';
+      return `Pay out ${money(tx, amountMinor)} to ${destination}, with the next bank export.`;
+    },
+  };
+};
+
+export const returned: Change = async (tx, { subject }) => {
+  const transfer = tx.db
+    .selectFrom('bankTransfers')
+    .selectAll()
+    .where('id', '=', parseId('transfer', subject));
+  const { id, kind, walletId, amountMinor } = found(
+    await transfer.executeTakeFirst(),
+    'payout or debit',
+  );
+  const { userId } = await readWallet(tx, walletId);
+  return {
+    subject: `${kind} ${id}`,
+    about: { userId },
+    walletIds: [walletId],
+    async apply(externalRef) {
+      const record = kind === 'debit' ? returnDebit : returnPayout;
+      needed(await record(tx, id, externalRef), 'This return is on record already.');
+      return `Record that the bank returned a ${kind} of ${money(tx, amountMinor)}, and unlink its account.`;
+    },
+  };
+};

@@ -1,0 +1,120 @@
+/** What every change goes through: a reason, a preview, a guard against repeats, and the trail. */
+import { line } from '@vendor-wallet/contract';
+import { sql } from 'kysely';
+import { transact, type Context, type Tx } from '../../../platform/context.ts';
+import { sha256 } from '../../../platform/crypto.ts';
+import { Refusal } from '../../../platform/refusal.ts';
+import { openCorrection, resolveCases } from '../../cases/index.ts';
+import { parsed, type Input } from '../input.ts';
+import { ACCOUNT_NAME } from '../lookups.ts';
+import { NothingToDo, type Change, type Plan } from './plan.ts';
+
+export type Outcome = {
+  outcome: 'preview' | 'done' | 'unchanged';
+  summary: string;
+  caseId?: number;
+  entries?: object[];
+  resolvedCases?: object[];
+};
+
+/** Carries a preview out of its transaction, and so rolls that back. */
+class Previewed extends Error {
+  constructor(readonly outcome: Outcome) {
+    super();
+  }
+}
+
+/** The wallets are still locked, so what this transaction wrote ends their histories. */
+const MAX_ENTRIES_SHOWN = 50;
+
+async function entriesWritten({ db }: Tx, walletIds: string[] = []) {
+  const entries = [];
+  for (const walletId of walletIds) {
+    const latest = await db
+      .selectFrom('ledgerEntries')
+      .select([ACCOUNT_NAME, 'type', 'amountMinor', 'balanceAfterMinor'])
+      .select(sql<boolean>`xmin = pg_current_xact_id()::xid`.as('ours'))
+      .where('walletId', '=', walletId)
+      .orderBy('seq', 'desc')
+      .limit(MAX_ENTRIES_SHOWN)
+      .execute();
+    entries.push(...latest.reverse().flatMap(({ ours, ...entry }) => (ours ? [entry] : [])));
+  }
+  return entries;
+}
+
+async function refuseRepeat({ db }: Tx, repeatHash: Buffer) {
+  const earlier = await db
+    .selectFrom('operatorActions')
+    .select(['doneAt', 'caseId'])
+    .where('repeatHash', '=', repeatHash)
+    .executeTakeFirst();
+  if (earlier) {
+    throw new NothingToDo(
+      `This was done at ${earlier.doneAt.toISOString()}, as case ${earlier.caseId}. To do it a second time, give another reason.`,
+    );
+  }
+}
+
+async function carryOut(
+  tx: Tx,
+  plan: Plan,
+  action: Record<'command' | 'operator' | 'reason', string>,
+) {
+  const { command, reason } = action;
+  const { subject, about, resolves, particulars } = plan;
+  const repeatHash =
+    particulars && sha256(JSON.stringify([command, subject, particulars, reason.toLowerCase()]));
+  if (repeatHash) {
+    await refuseRepeat(tx, repeatHash);
+  }
+  const resolvedCases = resolves ? await resolveCases(tx, resolves, reason) : [];
+  const caseId = about && (await openCorrection(tx, about, reason));
+  const summary = await plan.apply(`case:${caseId}`);
+  if (caseId) {
+    await resolveCases(tx, { id: caseId }, summary);
+  }
+  await tx.db
+    .insertInto('operatorActions')
+    .values({ ...action, subject, summary, caseId, repeatHash, doneAt: tx.clock.now() })
+    .execute();
+  return { summary, caseId, entries: await entriesWritten(tx, plan.walletIds), resolvedCases };
+}
+
+export async function perform(
+  ctx: Context,
+  command: string,
+  change: Change,
+  input: Input,
+): Promise<Outcome> {
+  const reason = parsed(line(3, 500), 'reason', input.reason);
+  const operator = parsed(line(1, 60), 'by', input.by);
+  try {
+    const { effects, afterCommit } = await transact(ctx, async tx => {
+      // Operators take turns, so that of two equal commands the second sees the first.
+      await sql`lock table operator_actions in exclusive mode`.execute(tx.db);
+      const plan = await change(tx, { ...input, reason });
+      const done = await carryOut(tx, plan, { command, operator, reason });
+      if (input.preview) {
+        throw new Previewed({ outcome: 'preview', ...done, caseId: undefined });
+      }
+      if (input.agreedTo && input.agreedTo !== done.summary) {
+        throw new Refusal(
+          'invalid_state',
+          'The figures moved since the preview, so nothing changed. Run it again.',
+        );
+      }
+      return { effects: done, afterCommit: plan.afterCommit };
+    });
+    await afterCommit?.(ctx);
+    return { outcome: 'done', ...effects };
+  } catch (error) {
+    if (error instanceof Previewed) {
+      return error.outcome;
+    }
+    if (error instanceof NothingToDo) {
+      return { outcome: 'unchanged', summary: error.message };
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,34 @@
+import { formatMoney } from '@vendor-wallet/contract';
+import type { Context, Tx } from '../../../platform/context.ts';
+import type { CaseSubject, WhichCases } from '../../cases/index.ts';
+import type { Input } from '../input.ts';
+
+export interface Plan {
+  /** What the trail files it under, such as `order <id>`. */
+  subject: string;
+  /** Opens a correction case, whose name `apply` gets for the ledger. */
+  about?: CaseSubject;
+  /** For a change that could happen twice. With the same particulars and reason, it is a repeat. */
+  particulars?: unknown[];
+  /** The open cases that it answers. */
+  resolves?: WhichCases;
+  /** Whose new entries to show. */
+  walletIds?: string[];
+  /** Makes the change and sums it up. The trail keeps that for ever, so it names no person. */
+  apply(externalRef: string): Promise<string>;
+  afterCommit?(ctx: Context): Promise<void>;
+}
+
+export type Change = (tx: Tx, input: Input & { reason: string }) => Promise<Plan>;
+
+/** Things are as the operator wants them already. It is no failure, and nothing is recorded. */
+export class NothingToDo extends Error {}
+
+export function needed(changed: unknown, otherwise: string): asserts changed {
+  if (!changed) {
+    throw new NothingToDo(otherwise);
+  }
+}
+
+export const money = ({ settings }: Context, amountMinor: number): string =>
+  formatMoney(amountMinor, settings.currency);

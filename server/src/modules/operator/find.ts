@@ -1,0 +1,50 @@
+/** From what an operator has at hand to the record that it means. */
+import { Email, IdInput } from '@vendor-wallet/contract';
+import type { Context } from '../../platform/context.ts';
+import { found, invalidField } from '../../platform/refusal.ts';
+import { readUser, type UserRow } from '../identity/index.ts';
+import { findMerchant, type MerchantRow } from '../merchants/index.ts';
+import { readOrder } from '../orders/index.ts';
+import { parseId } from './input.ts';
+
+/** By email, or by the id of the user, their business or their wallet. */
+export async function findUser(ctx: Context, typed: string): Promise<UserRow> {
+  const { data: email } = Email.safeParse(typed);
+  if (email) {
+    return readUser(ctx, { email });
+  }
+  const { data: id } = IdInput.safeParse(typed.trim());
+  if (!id) {
+    throw invalidField('person', 'Give an email address or an id.');
+  }
+  const owner = await ctx.db
+    .selectFrom('merchants')
+    .select('userId')
+    .where('id', '=', id)
+    .unionAll(ctx.db.selectFrom('wallets').select('userId').where('id', '=', id))
+    .executeTakeFirst();
+  return readUser(ctx, { id: owner?.userId ?? id });
+}
+
+export async function findBusiness(ctx: Context, typed: string): Promise<MerchantRow> {
+  const user = await findUser(ctx, typed);
+  return found(await findMerchant(ctx, { userId: user.id }), "person's business");
+}
+
+export const findWallet = ({ db }: Context, userId: string) =>
+  db.selectFrom('wallets').selectAll().where('userId', '=', userId).executeTakeFirst();
+
+export const findOrder = (ctx: Context, typed: string) =>
+  readOrder(ctx, 'operator', parseId('order', typed));
+
+/** By its own id or by the gateway's. */
+export async function findTopUp({ db }: Context, typed: string) {
+  const gatewayIntentId = typed.trim();
+  const topUp = await db
+    .selectFrom('topUps')
+    .select(['id', 'userId', 'walletId', 'amountMinor', 'status', 'failure', 'gatewayIntentId'])
+    .select(['createdAt', 'endedAt'])
+    .where(eb => eb.or({ gatewayIntentId, id: IdInput.safeParse(gatewayIntentId).data }))
+    .executeTakeFirst();
+  return found(topUp, 'top-up');
+}

@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context.ts';
+import { listArrears } from '../fees/index.ts';
+import { parseWindow, readWindow, type Input } from './input.ts';
+
+/** The queue, oldest first. With `all`, every case, newest first. */
+export async function listCases({ db }: Context, input: Input) {
+  const cases = db
+    .selectFrom('cases')
+    .leftJoin('users', 'users.id', 'userId')
+    .select(['cases.id', 'kind', 'openedAt', 'resolvedAt', 'email'])
+    .select(sql<string | null>`coalesce('order ' || order_id, 'topup ' || top_up_id)`.as('about'))
+    .select(['summary', 'resolution'])
+    .$if(!input.all, all => all.where('resolvedAt', 'is', null))
+    .orderBy('cases.id', input.all ? 'desc' : 'asc');
+  const { rows, more } = await readWindow(cases, input);
+  return { cases: rows, more };
+}
+
+export async function listDebtors(ctx: Context, input: Input) {
+  const debtors = await listArrears(ctx);
+  const { limit, skip } = parseWindow(input);
+  return {
+    arrears: debtors
+      .slice(skip, skip + limit)
+      .map(({ userId, name, ...debt }) => ({ ...debt, name })),
+    more: debtors.length > skip + limit,
+  };
+}
+
+export async function listFeedback({ db }: Context, input: Input) {
+  const feedback = db
+    .selectFrom('feedback')
+    .select(['id', 'receivedOn', 'contact', 'text'])
+    .orderBy('id', 'desc');
+  const { rows, more } = await readWindow(feedback, input);
+  return { feedback: rows, more };
+}
+
+export async function listActions({ db }: Context, input: Input) {
+  const actions = db
+    .selectFrom('operatorActions')
+    .select(['doneAt', 'operator', 'command', 'subject', 'caseId', 'reason', 'summary'])
+    .orderBy('id', 'desc');
+  const { rows, more } = await readWindow(actions, input);
+  return { trail: rows, more };
+}

@@ -1,0 +1,149 @@
+/** One record with its money trail. */
+import { PAGE_SIZE } from '@vendor-wallet/contract';
+import { sql } from 'kysely';
+import type { Context, Tx } from '../../platform/context.ts';
+import type { CaseSubject } from '../cases/index.ts';
+import { debitsBlocked, owedMinorOf } from '../fees/index.ts';
+import { readUser } from '../identity/index.ts';
+import { entriesUnder } from '../ledger/index.ts';
+import { findMerchant, type MerchantRow } from '../merchants/index.ts';
+import { presentOrder } from '../orders/index.ts';
+import { payoutsHeld } from '../payouts/index.ts';
+import { findOrder, findTopUp, findUser, findWallet } from './find.ts';
+import { readWindow, type Input } from './input.ts';
+
+/** For a query on `ledgerEntries`: the platform's account, or whose wallet it is. */
+export const ACCOUNT_NAME = sql<string>`coalesce(account::text, (
+  select coalesce(email, display_name) from wallets join users on users.id = user_id
+  where wallets.id = wallet_id
+))`.as('account');
+
+const trailOf = (ctx: Context, name: string) =>
+  entriesUnder(ctx, name)
+    .select(['createdAt', 'type', ACCOUNT_NAME, 'amountMinor', 'balanceAfterMinor', 'externalRef'])
+    .orderBy('seq')
+    .execute();
+
+const casesAbout = ({ db }: Context, subject: CaseSubject) =>
+  db
+    .selectFrom('cases')
+    .select(['id', 'kind', 'openedAt', 'resolvedAt', 'summary', 'resolution'])
+    .where(eb => eb.and(subject))
+    .orderBy('id')
+    .execute();
+
+export async function showOrder(ctx: Tx, { subject }: Input) {
+  const row = await findOrder(ctx, subject);
+  const { id, number, status, totalMinor, refundedMinor, note, reason, lines, events } =
+    presentOrder(row, 'merchant', ctx.clock.now());
+  const { consumerId, merchantId, merchantName } = row;
+  const { email: consumerEmail } = await readUser(ctx, { id: consumerId });
+  return {
+    order: { id, number, status, totalMinor, refundedMinor, note, reason },
+    parties: { consumerId, consumerEmail, merchantId, merchantName },
+    lines: lines.map(({ quantity, unitPriceMinor, nameSnapshot: item }) => ({
+      quantity,
+      unitPriceMinor,
+      item,
+    })),
+    events,
+    entries: await trailOf(ctx, `order:${id}`),
+    cases: await casesAbout(ctx, { orderId: id }),
+  };
+}
+
+export async function showTopUp(ctx: Tx, { subject }: Input) {
+  const topUp = await findTopUp(ctx, subject);
+  return {
+    topUp: { ...topUp, email: (await readUser(ctx, { id: topUp.userId })).email },
+    webhooks: await ctx.db
+      .selectFrom('paymentEvents')
+      .select([
+        'receivedAt',
+        'status',
+        'amountMinor as minorUnits',
+        'currency',
+        'outcome',
+        'eventId',
+      ])
+      .where('intentId', '=', topUp.gatewayIntentId)
+      .orderBy('seq')
+      .execute(),
+    entries: await trailOf(ctx, `topup:${topUp.id}`),
+    cases: await casesAbout(ctx, { topUpId: topUp.id }),
+  };
+}
+
+async function describeBusiness(ctx: Context, merchant: MerchantRow) {
+  const { id, name, isOpen, feeStatus } = merchant;
+  return {
+    id,
+    name,
+    isOpen,
+    feeStatus,
+    owedMinor: await owedMinorOf(ctx, id),
+    accountLinked: merchant.payoutAccountId !== null,
+    payoutsHeld: await payoutsHeld(ctx, id),
+    debitsBlocked: await debitsBlocked(ctx, id),
+  };
+}
+
+async function latestRecords(
+  { db }: Context,
+  userId: string,
+  walletId: string,
+  side: 'consumerId' | 'merchantUserId',
+) {
+  return {
+    latestOrders: await db
+      .selectFrom('orders')
+      .select(['id', 'placedAt', 'status', 'totalMinor', 'refundedMinor', 'merchantName'])
+      .where(side, '=', userId)
+      .orderBy('seq', 'desc')
+      .limit(PAGE_SIZE)
+      .execute(),
+    latestTopUps: await db
+      .selectFrom('topUps')
+      .select(['id', 'createdAt', 'status', 'amountMinor', 'gatewayIntentId'])
+      .where('walletId', '=', walletId)
+      .orderBy('seq', 'desc')
+      .limit(PAGE_SIZE)
+      .execute(),
+    latestBankTransfers: await db
+      .selectFrom('bankTransfers')
+      .leftJoin('bankBatchLines', 'transferId', 'id')
+      .select(['id', 'createdAt', 'kind', 'amountMinor', 'batchId', 'returnedAt'])
+      .where('walletId', '=', walletId)
+      .orderBy('seq', 'desc')
+      .limit(PAGE_SIZE)
+      .execute(),
+  };
+}
+
+async function historyOf({ db }: Context, walletId: string, input: Input) {
+  const history = db
+    .selectFrom('ledgerEntries')
+    .select(['createdAt', 'type', 'amountMinor', 'balanceAfterMinor', 'transfer', 'memo'])
+    .where('walletId', '=', walletId)
+    .orderBy('seq', 'desc');
+  const { rows, more } = await readWindow(history, input);
+  return { entries: rows, more };
+}
+
+export async function showUser(ctx: Tx, input: Input) {
+  const { id, email, displayName, phone, role, createdAt, deletedAt } = await findUser(
+    ctx,
+    input.subject,
+  );
+  const wallet = await findWallet(ctx, id);
+  const merchant = await findMerchant(ctx, { userId: id });
+  const side = role === 'merchant' ? 'merchantUserId' : 'consumerId';
+  return {
+    user: { id, email, displayName, phone, role, createdAt, deletedAt },
+    wallet: wallet && { id: wallet.id, balanceMinor: wallet.balanceMinor },
+    business: merchant && (await describeBusiness(ctx, merchant)),
+    cases: await casesAbout(ctx, { userId: id }),
+    ...(wallet && (await latestRecords(ctx, id, wallet.id, side))),
+    ...(wallet && (await historyOf(ctx, wallet.id, input))),
+  };
+}

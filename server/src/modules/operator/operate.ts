@@ -1,0 +1,73 @@
+import type { OpenContext, Tx } from '../../platform/context.ts';
+import { audit } from './audit/audit.ts';
+import { backUp } from './backup.ts';
+import { confirmBatch, exportBatch, listBatches, reprintBatch } from './bank/batches.ts';
+import { payout, returned } from './bank/transfers.ts';
+import { gatewayRefund, resolve } from './changes/cases.ts';
+import { hold, release, unblockDebits, writeOff } from './changes/merchants.ts';
+import { chargeback, collect, refund } from './changes/payments.ts';
+import { perform } from './changes/perform.ts';
+import type { Change } from './changes/plan.ts';
+import type { Input } from './input.ts';
+import { exportLedger } from './ledger-export.ts';
+import { listActions, listCases, listDebtors, listFeedback } from './lists.ts';
+import { showOrder, showTopUp, showUser } from './lookups.ts';
+import { inSnapshot, type Progress } from './snapshot.ts';
+
+/** What `--json` prints. A field whose name ends in `Minor` is an amount. */
+export type Report = Record<string, unknown>;
+
+type Operation = (
+  ctx: OpenContext,
+  input: Input & { command: string },
+  progress: Progress,
+) => Promise<Report>;
+
+const reading =
+  (read: (snapshot: Tx, input: Input) => Promise<Report>): Operation =>
+  (ctx, input) =>
+    inSnapshot(ctx, snapshot => read(snapshot, input));
+
+const changing =
+  (change: Change): Operation =>
+  (ctx, input) =>
+    perform(ctx, input.command, change, input);
+
+const OPERATIONS = {
+  cases: reading(listCases),
+  user: reading(showUser),
+  order: reading(showOrder),
+  topup: reading(showTopUp),
+  arrears: reading(listDebtors),
+  feedback: reading(listFeedback),
+  trail: reading(listActions),
+  resolve: changing(resolve),
+  refund: changing(refund),
+  collect: changing(collect),
+  chargeback: changing(chargeback),
+  'gateway-refund': changing(gatewayRefund),
+  payout: changing(payout),
+  hold: changing(hold),
+  release: changing(release),
+  'write-off': changing(writeOff),
+  'allow-debits': changing(unblockDebits),
+  'bank list': reading(listBatches),
+  'bank export': changing(exportBatch),
+  'bank reprint': changing(reprintBatch),
+  'bank confirm': changing(confirmBatch),
+  'bank returned': changing(returned),
+  audit: (ctx, _input, progress) => audit(ctx, progress),
+  export: exportLedger,
+  backup: backUp,
+} satisfies Record<string, Operation>;
+
+export type Request = Input & { command: keyof typeof OPERATIONS };
+
+/** Runs one of the operator's commands. Request and answer are plain data, fit to cross a socket. */
+export async function operate(ctx: OpenContext, request: Request, progress: Progress) {
+  const { mode, currency } = ctx.settings;
+  const report: Report = await OPERATIONS[request.command](ctx, request, progress);
+  return { mode, currency, report };
+}
+
+export type Answer = Awaited<ReturnType<typeof operate>>;

@@ -1,0 +1,150 @@
+import { existsSync, rmSync, statSync } from 'node:fs';
+import { routes } from '@vendor-wallet/contract';
+import { expect, test } from 'vitest';
+import { balanceOf } from './support/market.ts';
+import { linesOf, newFile, servedMarket } from './support/operator.ts';
+
+const { market, operator } = servedMarket();
+const DAY_SECONDS = 86_400;
+
+async function linkedMerchant(profile) {
+  const vendor = await market.merchant(profile);
+  const { url } = await vendor.call(routes.linkPayoutAccount);
+  const body = new URLSearchParams({ holder: '@Holder', reference: 'DE89 3704 0044' });
+  await fetch(url, { method: 'POST', body });
+  return vendor;
+}
+
+/** A merchant who has asked for a payout of 18.00. */
+async function paidOut(profile) {
+  const vendor = await linkedMerchant(profile);
+  const buyer = await market.consumer({ balanceMinor: 2000 });
+  await market.order(buyer, vendor, { until: 'collected', quantity: 4 });
+  return { vendor, payout: await vendor.call(routes.requestPayout) };
+}
+
+/** Exports and confirms the next batch, and gives its lines. */
+async function settle() {
+  const file = newFile('bank.csv');
+  await operator.change('bank', 'export', file);
+  const lines = linesOf(file).slice(1);
+  await operator.change('bank', 'confirm', lines[0].split(',')[0]);
+  return lines;
+}
+
+test('a payout is in one batch, a lost file is written again, and =SUM(A1) stays text', async () => {
+  const { payout } = await paidOut({ name: '=SUM(A1)' });
+  const file = newFile('bank.csv');
+  expect(await operator.refusal('bank', 'export', `${file}/nowhere`)).toContain(
+    'missing or not writable',
+  );
+  await operator.change('bank', 'export', file, '--dry-run');
+  expect(existsSync(file)).toBe(false);
+
+  await operator.change('bank', 'export', file);
+  const lines = linesOf(file);
+  expect(lines).toEqual([
+    'batch,id,kind,amount,currency,holder,account,business,created_at',
+    `1,${payout.id},payout,18.00,USD,'@Holder,DE89 3704 0044,'=SUM(A1),${payout.createdAt}`,
+  ]);
+  expect(statSync(file).mode.toString(8)).toMatch(/600$/);
+
+  // As after a crash between the commit and the file.
+  rmSync(file);
+  const next = await paidOut();
+  expect(await operator.refusal('bank', 'export', file)).toContain('Batch 1 is not confirmed');
+  await operator.change('bank', 'reprint', '1', file);
+  expect(linesOf(file)).toEqual(lines);
+  await operator.change('bank', 'confirm', '1');
+  expect(await operator.refusal('bank', 'reprint', '1', newFile('b.csv'))).toContain(
+    'The bank has batch 1',
+  );
+
+  expect(await settle()).toEqual([expect.stringContaining(`2,${next.payout.id},`)]);
+  expect(await operator.change('bank', 'export', newFile('c.csv'))).toMatchObject({
+    outcome: 'unchanged',
+  });
+});
+
+test('the ledger export sums to zero, keeps names as text and overwrites nothing', async () => {
+  const file = newFile('ledger.csv');
+  const { exported } = await operator.json('export', file);
+  const [columns, ...rows] = linesOf(file).map(line => line.split(','));
+  const column = name => rows.map(row => row[columns.indexOf(name)]);
+  expect([exported.entries, rows.length]).toEqual([16, 16]);
+  expect(column('amount').slice(0, 2)).toEqual(['-20.00', '20.00']);
+  expect(column('amount').reduce((sum, amount) => sum + Number(amount), 0)).toBe(0);
+  expect(column('memo')).toContain("'=SUM(A1)");
+  expect((await operator.run('export', file)).stderr).toContain('exists already');
+
+  const day = column('created_at')[0].slice(0, 10);
+  const count = async (...range) =>
+    (await operator.json('export', newFile('d.csv'), ...range)).exported.entries;
+  expect([await count('--from', day, '--to', day), await count('--to', '2020-01-01')]).toEqual([
+    16, 0,
+  ]);
+});
+
+test('a hold keeps a payout from the bank until its release, and a return restores the balance', async () => {
+  const { vendor, payout } = await paidOut();
+  await operator.change('hold', vendor.stall.id);
+  expect(await vendor.call(routes.getPayoutSetup)).toMatchObject({ payoutsHeld: true });
+  expect(await operator.change('bank', 'export', newFile('e.csv'))).toMatchObject({
+    outcome: 'unchanged',
+  });
+  expect((await operator.json('bank', 'list')).waiting).toMatchObject([
+    { onHold: true, payoutsMinor: 1800 },
+  ]);
+  await operator.change('release', vendor.user.id);
+  expect(await settle()).toEqual([expect.stringContaining(payout.id)]);
+
+  await operator.change('bank', 'returned', payout.id);
+  expect(await operator.change('bank', 'returned', payout.id)).toMatchObject({
+    outcome: 'unchanged',
+  });
+  expect(await balanceOf(vendor)).toBe(1800);
+});
+
+test('a remainder is paid out once, so that the account can be deleted', async () => {
+  const buyer = await market.consumer({ balanceMinor: 500 });
+  await buyer.call(routes.askForClosure);
+  expect(await operator.refusal('payout', buyer.email)).toContain('--holder and --account');
+  const payout = [
+    'payout',
+    buyer.email,
+    '--holder',
+    'Test Customer',
+    '--account',
+    'gb29-nwbk-6016',
+  ];
+  expect((await operator.change(...payout)).resolvedCases).toMatchObject([
+    { kind: 'account_closure' },
+  ]);
+  expect(await operator.change(...payout)).toMatchObject({ outcome: 'unchanged' });
+  await buyer.call(routes.deleteMe);
+  expect(await settle()).toEqual([
+    expect.stringContaining('payout,5.00,USD,Test Customer,GB29 NWBK 6016'),
+  ]);
+});
+
+test('a returned debit puts a merchant in arrears, which can be written off', async () => {
+  const vendor = await linkedMerchant();
+  await market.advance(2 * DAY_SECONDS);
+  await vendor.call(routes.payFees);
+  const [, id, kind, amount] = (await settle())[0].split(',');
+  expect([kind, amount]).toEqual(['debit', '2.00']);
+
+  await operator.change('bank', 'returned', id);
+  expect((await operator.json('arrears')).arrears).toContainEqual(
+    expect.objectContaining({ merchantId: vendor.stall.id, feeStatus: 'arrears', owedMinor: 200 }),
+  );
+  expect((await operator.change('write-off', vendor.email)).summary).toContain('$2.00');
+  await market.advance(DAY_SECONDS);
+  expect(await operator.change('write-off', vendor.email)).toMatchObject({ outcome: 'unchanged' });
+  expect((await operator.json('user', vendor.email)).business).toMatchObject({
+    owedMinor: 100,
+    debitsBlocked: true,
+  });
+  await operator.change('allow-debits', vendor.email);
+  expect(await vendor.call(routes.getPayoutSetup)).toMatchObject({ debitsBlocked: false });
+});
