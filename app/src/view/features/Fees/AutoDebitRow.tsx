@@ -35,13 +35,13 @@ export function AutoDebitRow({ finances, link, outlined }: Props) {
       return { detail: 'Your bank returned a debit, so pay fees by card for now.' };
     if (!account) {
       return {
-        detail: 'Link a payout account to pay fees from it.',
+        detail: 'Link a payout account first.',
         onPress: link?.onPress,
         disabled: link?.disabled || link?.busy,
       };
     }
     return {
-      detail: `If your balance is short at night, what you owe comes from ${account.maskedReference}.`,
+      detail: `Debits ${account.maskedReference} for what you owe on nights when your balance is short.`,
       trailing: (
         <Toggle
           label="Automatic debit"

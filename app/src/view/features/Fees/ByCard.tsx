@@ -1,11 +1,11 @@
 import { daysCovered } from '@vendor-wallet/contract';
 import { useState } from 'react';
 import { useMoney } from '../../../shared/queries/config';
-import { counted } from '../../../shared/utils/words';
 import { Facts } from '../../elements';
 import { AmountTiles, PayByCardButton, type CardPayment } from '../TopUp';
 import { cardOffers } from './cardOffers';
 import type { Finances } from './useFinances';
+import { daysInWords } from './wording';
 
 export function ByCard({ finances, payment }: { finances: Finances; payment: CardPayment }) {
   const { balanceMinor, owedMinor, dailyFeeMinor } = finances;
@@ -21,9 +21,9 @@ export function ByCard({ finances, payment }: { finances: Finances; payment: Car
       <Facts
         facts={[
           owedMinor > 0
-            ? { label: 'Owed now', value: format(owedMinor) }
+            ? { label: 'Owed, and paid first', value: format(owedMinor) }
             : { label: 'Balance now', value: format(balanceMinor) },
-          { label: 'Covered after paying', value: counted(days, 'day') },
+          { label: 'Covered after paying', value: daysInWords(days) },
         ]}
       />
       <PayByCardButton

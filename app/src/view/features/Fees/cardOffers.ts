@@ -13,8 +13,7 @@ export function cardOffers({ owedMinor, dailyFeeMinor, currency }: Finances) {
 
   function captionOf(amountMinor: number) {
     const days = daysCovered(amountMinor - owedMinor, dailyFeeMinor);
-    if (owedMinor === 0) return counted(days, 'day');
-    if (days > 0) return `Owed + ${counted(days, 'day')}`;
+    if (days > 0 || owedMinor === 0) return counted(days, 'day');
     return amountMinor < owedMinor ? 'Part of what’s owed' : 'What’s owed';
   }
 

@@ -12,7 +12,12 @@ interface FeeNews {
 }
 
 const HIDDEN = 'Customers can’t find you or order until you pay.';
-const SUSPENSION = `${UNPAID_FEES_TO_SUSPEND} unpaid fees suspend your stall.`;
+const SUSPENSION = `After ${UNPAID_FEES_TO_SUSPEND} unpaid days you’re suspended.`;
+const MOST_DAYS_COUNTED = 99;
+
+/** `12 days`. A good week's takings would cover years, which nobody needs counted. */
+export const daysInWords = (days: number) =>
+  days > MOST_DAYS_COUNTED ? `${MOST_DAYS_COUNTED}+ days` : counted(days, 'day');
 
 /** `Tomorrow, 12:05 AM`, by the clocks where the stall stands. */
 export const nextChargeOf = ({ nextChargeAt, timeZone }: Finances, nowMs: number) =>
@@ -20,7 +25,7 @@ export const nextChargeOf = ({ nextChargeAt, timeZone }: Finances, nowMs: number
 
 /** What an unpaid fee means for trading. */
 export const ifUnpaid = ({ tradeInArrears }: Finances) =>
-  tradeInArrears ? `You can still trade, but ${SUSPENSION}` : `${HIDDEN} ${SUSPENSION}`;
+  `${tradeInArrears ? 'You can still trade for now.' : HIDDEN} ${SUSPENSION}`;
 
 function describeDebt(finances: Finances): FeeNews {
   const { feeStatus, unpaidCount, tradeInArrears } = finances;
@@ -57,7 +62,7 @@ function describeCover(finances: Finances, nowMs: number): FeeNews {
   }
   return {
     tone: 'success',
-    title: days > 0 ? `Fees covered for ${counted(days, 'day')}` : 'Covered by automatic debit',
+    title: days > 0 ? `Fees covered for ${daysInWords(days)}` : 'Covered by automatic debit',
     message: `Next ${fee}: ${due}`,
     actionLabel: 'Manage',
   };

@@ -42,7 +42,11 @@ export function PayoutSheet({ finances, open, onClose }: Props) {
           { label: 'To account', value: finances.account?.maskedReference ?? '—' },
         ]}
       />
-      <Banner tone={afterwards.tone} title={afterwards.title} message={afterwards.message} />
+      <Banner
+        tone={afterwards.tone}
+        title="This empties your balance"
+        message={`${afterwards.title}. ${afterwards.message}`}
+      />
       <AutoDebitRow finances={finances} outlined />
       <BankTransferButton request={request} label={`Pay out ${amount}`} />
     </Sheet>

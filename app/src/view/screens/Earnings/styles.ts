@@ -6,7 +6,7 @@ export const useStyles = themedStyles(colors => ({
   line: { flexDirection: 'row' },
   lineLabel: { flex: 2 },
   cell: { flex: 3, textAlign: 'right' },
-  day: { flex: 1, gap: space.xs },
+  day: { flex: 1, gap: space.xs, paddingTop: space.sm },
   track: { height: CHART_HEIGHT_DP, alignItems: 'center', justifyContent: 'flex-end' },
   bar: { width: '70%', minHeight: 3, borderRadius: space.xs, backgroundColor: colors.violet },
   emptyBar: { backgroundColor: colors.border },

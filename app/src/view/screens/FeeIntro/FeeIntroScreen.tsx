@@ -1,4 +1,5 @@
 import FeeIcon from 'lucide-static/icons/calendar-days.svg';
+import TickIcon from 'lucide-static/icons/check.svg';
 import ClockIcon from 'lucide-static/icons/clock.svg';
 import HiddenIcon from 'lucide-static/icons/eye-off.svg';
 import { useState } from 'react';
@@ -6,7 +7,6 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useConfig, useMoney } from '../../../shared/queries/config';
 import { useServerNow } from '../../../shared/services/serverClock';
 import {
-  Banner,
   Button,
   IconDisc,
   IconRow,
@@ -29,26 +29,23 @@ export function FeeIntroScreen({ navigation }: ScreenProps<'FeeIntro'>) {
   const nowMs = useServerNow(60_000);
   const [paying, setPaying] = useState(false);
   const news = query.data && describeFees(query.data, nowMs);
+  const covered = news?.tone === 'success';
   const leave = () => navigation.replace('MerchantTabs');
 
-  const footer =
-    news?.tone === 'success' ? (
-      <>
-        <Banner tone="success" title={news.title} />
-        <Button label="Go to Dashboard" size="large" onPress={leave} />
-      </>
-    ) : (
-      <>
-        {news && <Button label="Pay ahead" size="large" onPress={() => setPaying(true)} />}
-        <Button label="Not now" variant="text" onPress={leave} />
-      </>
-    );
+  const footer = covered ? (
+    <Button label="Go to Dashboard" size="large" onPress={leave} />
+  ) : (
+    <>
+      {news && <Button label="Pay ahead" size="large" onPress={() => setPaying(true)} />}
+      <Button label="Not now" variant="text" onPress={leave} />
+    </>
+  );
 
   return (
     <NightScreen
       emblem={<IconDisc icon={FeeIcon} size={80} />}
       title={`Your daily fee is ${fee}`}
-      message="There’s no commission: every sale is yours in full."
+      message="No commission. Every sale is all yours."
       footer={footer}
     >
       <QueryView query={query} placeholder={<Placeholders count={2} />}>
@@ -61,12 +58,21 @@ export function FeeIntroScreen({ navigation }: ScreenProps<'FeeIntro'>) {
                 title={`First charge: ${nextChargeOf(finances, nowMs)}`}
                 detail="Then every night, open or closed, from your balance."
               />
-              <IconRow
-                icon={HiddenIcon}
-                tone="warning"
-                title="If it goes unpaid"
-                detail={ifUnpaid(finances)}
-              />
+              {covered ? (
+                <IconRow
+                  icon={TickIcon}
+                  tone="success"
+                  title={news.title}
+                  detail="Your Dashboard warns you before a fee would go unpaid."
+                />
+              ) : (
+                <IconRow
+                  icon={HiddenIcon}
+                  tone="warning"
+                  title="If it goes unpaid"
+                  detail={ifUnpaid(finances)}
+                />
+              )}
             </RowGroup>
             <PayFeesSheet finances={finances} open={paying} onClose={() => setPaying(false)} />
           </>

@@ -1,0 +1,104 @@
+import { routes } from '@vendor-wallet/contract';
+import { expect, test } from 'vitest';
+import { holdPayouts } from '../server/src/modules/payouts/index.ts';
+import { linkAccount, passNights, WEDNESDAY_NOON } from '../server/test/support/fees.ts';
+import { entriesOf, sharedMarket } from '../server/test/support/market.ts';
+import { button, tap } from './support/browser.ts';
+import { openEarnings, sheetOf, submitAccount } from './support/fees.ts';
+import { loseNextReply, toggle } from './support/forms.ts';
+import { figure } from './support/wallet.ts';
+
+const market = sharedMarket({ at: WEDNESDAY_NOON });
+
+async function linkedVendor(balanceMinor) {
+  const vendor = await market.merchant();
+  await market.topUp(vendor, balanceMinor);
+  await linkAccount(vendor);
+  return vendor;
+}
+
+test('Earnings shows takings by day, each fee’s outcome and the ledger', async () => {
+  const vendor = await market.merchant();
+  const buyer = await market.consumer({ balanceMinor: 5000 });
+  const page = await openEarnings(market, vendor);
+  const fee = date => page.getByTestId('daily-fee').filter({ hasText: date });
+  await expect(page).toShow('No sales in the last 14 days');
+
+  await passNights(market, vendor);
+  await expect(figure(page, 'Fees owed')).toShow('$1.00');
+  await expect(fee('Thu, Jun 11')).toShow('Unpaid');
+
+  await market.topUp(vendor, 500);
+  await market.order(buyer, vendor, { until: 'collected', quantity: 4 });
+  await passNights(market, vendor);
+  await market.order(buyer, vendor, { until: 'collected' });
+
+  await expect(figure(page, 'Balance')).toShow('$30.00');
+  await expect(figure(page, 'Sales: $9.00 today, $27.00 this week')).toBeVisible();
+  await expect(figure(page, 'Net: $8.00 today, $25.00 this week')).toBeVisible();
+  await expect(fee('Thu, Jun 11')).toShow('Paid late');
+  await expect(fee('Fri, Jun 12')).toShow(/^Paid$/);
+  await expect(page).toShow('Fee for Fri, Jun 12');
+  await tap(page, 'Day before');
+  await expect(page.getByLabel('Chosen day')).toShow('$18.00');
+});
+
+test('a payout says why it is unavailable, and warns that the next fee is uncovered', async () => {
+  const vendor = await market.merchant();
+  await market.topUp(vendor, 700);
+  const page = await openEarnings(market, vendor);
+  await expect(page).toShow('Link a payout account to get paid.');
+  await expect(button(page, 'Request payout')).toBeDisabled();
+
+  await tap(page, 'Link payout account');
+  await submitAccount(page, 'Taco Truck LLC', 'de89 3704 0044 0532 0130 00');
+  await expect(page).toShow('•••• 3000');
+  await expect(page).toShow('Payouts start at $10.00: $3.00 to go.');
+  await expect(button(page, 'Request payout')).toBeDisabled();
+
+  await market.topUp(vendor, 500);
+  await tap(page, 'Request payout');
+  await expect(sheetOf(page)).toShow('fee isn’t covered');
+  await toggle(sheetOf(page), 'Automatic debit').click();
+  await expect(sheetOf(page)).toShow('Covered by automatic debit');
+  await tap(page, 'Pay out $12.00');
+
+  await expect(figure(page, 'Balance')).toShow('$0.00');
+  expect((await entriesOf(vendor)).at(-1)).toEqual(['payout', -1200]);
+});
+
+test('a payout whose reply is lost is found, and made once', async () => {
+  const vendor = await linkedVendor(2000);
+  const page = await openEarnings(market, vendor);
+  await loseNextReply(page, 'POST', '**/payouts');
+
+  await tap(page, 'Request payout');
+  await tap(page, 'Pay out $20.00');
+
+  await expect(sheetOf(page)).not.toBeVisible();
+  await expect(figure(page, 'Balance')).toShow('$0.00');
+  expect((await vendor.call(routes.listPayouts)).items).toHaveLength(1);
+});
+
+test('a hold is explained as soon as it is placed', async () => {
+  const vendor = await linkedVendor(2000);
+  const page = await openEarnings(market, vendor);
+  await expect(button(page, 'Request payout')).not.toBeDisabled();
+
+  await holdPayouts(market.ctx, vendor.stall.id, 'case:1');
+
+  await expect(page).toShow('Payouts are on hold');
+  await expect(button(page, 'Request payout')).toBeDisabled();
+});
+
+test('every daily fee can be reached, back to the first', async () => {
+  const vendor = await linkedVendor(6000);
+  await market.advance(52 * 86_400);
+  const page = await openEarnings(market, vendor);
+
+  await tap(page, 'All daily fees');
+  await tap(page, 'Show earlier fees');
+
+  await expect(sheetOf(page).getByTestId('daily-fee').nth(51)).toBeVisible();
+  await expect(button(page, 'Show earlier fees')).not.toBeVisible();
+});

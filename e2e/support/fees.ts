@@ -1,0 +1,34 @@
+import { expect } from 'vitest';
+import { openApp, openTab, tap } from './browser.ts';
+
+export const sheetOf = page => page.getByRole('dialog');
+
+export async function openEarnings(market, vendor) {
+  const page = await openApp(market, { as: vendor });
+  await openTab(page, 'Earnings');
+  return page;
+}
+
+/** A new merchant's phone, just after set-up. */
+export async function openFeeIntro(market) {
+  const vendor = await market.member('merchant', 'New Vendor');
+  const page = await openApp(market, { as: vendor });
+  await page.getByLabel('Business name', { exact: true }).fill('Taco Truck');
+  await page.getByLabel('Address', { exact: true }).fill('600 Congress Ave');
+  await tap(page, 'Use current location');
+  await expect(page).toShow('Pinned where you are standing');
+  await tap(page, 'Save business');
+  await expect(page).toShow('First charge');
+  return { vendor, page };
+}
+
+/** Fills in and sends the server's page for linking a payout account. */
+export async function submitAccount(page, holder, reference) {
+  // A click inside a frame does not wait for a sheet to slide out of its way.
+  await expect(sheetOf(page)).not.toBeVisible();
+  const form = page.frameLocator('iframe');
+  await form.getByLabel('Account holder').fill(holder);
+  await form.getByLabel('Account number').fill(reference);
+  await tap(form, 'Link account');
+  return form;
+}
