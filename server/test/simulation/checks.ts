@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { sql } from 'kysely';
 import { audit } from '../../src/modules/operator/audit/audit.ts';
-import { PREPARED } from '../../src/platform/database/index.ts';
+import { preparedFor, tableOf } from '../../src/platform/database/index.ts';
 import { sumOf } from './model/market.ts';
 
 const standingOf = ({
@@ -24,6 +24,7 @@ const standingOf = ({
 
 /** Balances and fee standing are the model's. */
 export async function checkPeople({ db }, people) {
+  const wallets = people.map(person => ({ wallet_id: person.real.walletId }));
   const { rows } = await sql`
     select (select balance_minor from wallets where id = person.wallet_id), (
       select json_build_object(
@@ -35,9 +36,8 @@ export async function checkPeople({ db }, people) {
         )
       ) from merchants where wallet_id = person.wallet_id
     ) as stall
-    from unnest(${people.map(person => person.real.walletId)}::uuid[])
-      with ordinality person (wallet_id, place)
-    order by place ${PREPARED}`.execute(db);
+    from ${tableOf(wallets, 'wallet_id uuid')} person
+    order by ordinality ${preparedFor(wallets)}`.execute(db);
   people.forEach((person, place) =>
     assert.deepEqual({ name: person.name, ...rows[place] }, standingOf(person)),
   );
