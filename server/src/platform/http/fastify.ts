@@ -35,6 +35,10 @@ export async function createFastify({ settings, log, clock }: Context): Promise<
     done();
   });
   fastify.addHook('onSend', (_request, reply, _payload, done) => {
+    // A request that began before the shutdown would otherwise leave its connection holding it up.
+    if (!fastify.server.listening) {
+      reply.header('connection', 'close');
+    }
     reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
     done();
   });
