@@ -3,7 +3,7 @@ import type { Log } from '../log.ts';
 import type { Settings } from '../settings.ts';
 import type { Engine } from './engine.ts';
 import { migrate } from './migrate.ts';
-import { openPostgres } from './postgres.ts';
+import { awaitStandby, openPostgres } from './postgres.ts';
 import { preparingPool } from './prepared.ts';
 
 export type { Engine } from './engine.ts';
@@ -16,9 +16,13 @@ export interface Tables {}
 
 export type Db = Kysely<Tables>;
 
-export async function openEngine(settings: Settings, log: Log): Promise<Engine> {
+export async function openEngine(
+  settings: Settings,
+  log: Log,
+  onConnect?: typeof awaitStandby,
+): Promise<Engine> {
   if (settings.databaseUrl) {
-    return openPostgres(settings.databaseUrl, settings.databasePoolSize, log);
+    return openPostgres(settings.databaseUrl, settings.databasePoolSize, log, onConnect);
   }
   const { openEmbeddedFolder } = await import('./embedded.ts');
   return openEmbeddedFolder(settings.dataDir);
@@ -31,7 +35,7 @@ export const queryBuilder = (engine: Engine): Db =>
   });
 
 export async function openDatabase(settings: Settings, log: Log, given?: Engine) {
-  const engine = given ?? (await openEngine(settings, log));
+  const engine = given ?? (await openEngine(settings, log, awaitStandby));
   const db = queryBuilder(engine);
   try {
     await migrate(db);

@@ -4,12 +4,30 @@ import type { Log } from '../log.ts';
 import { SetupError } from '../refusal.ts';
 import { columnTypes, type Engine } from './engine.ts';
 import { openRelay } from './relay.ts';
+import { createWatchdog } from './watchdog.ts';
 
-export async function openPostgres(url: string, poolSize: number, log: Log): Promise<Engine> {
+/**
+ * A primary hides a commit until its synchronous standby has it, but forgets to after a restart. A
+ * retry could then be answered from a payment that a failover loses. No connection outlives a
+ * restart, so each new one first commits an empty message, which waits for all that came before it.
+ */
+export const awaitStandby = (client: pg.ClientBase) =>
+  client.query(
+    "select pg_logical_emit_message(true, 'vendor-wallet', '') where not pg_is_in_recovery()",
+  );
+
+export async function openPostgres(
+  url: string,
+  poolSize: number,
+  log: Log,
+  onConnect?: typeof awaitStandby,
+): Promise<Engine> {
+  const watchdog = createWatchdog(log);
   const config: pg.ClientConfig = {
     connectionString: url,
     application_name: 'vendor-wallet',
     types: columnTypes,
+    stream: watchdog.newSocket,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND_MS,
     connectionTimeoutMillis: 5 * SECOND_MS,
@@ -19,16 +37,23 @@ export async function openPostgres(url: string, poolSize: number, log: Log): Pro
   const relay = await openRelay(config, log).catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
   });
-  const pool = new pg.Pool({ ...config, max: poolSize, idleTimeoutMillis: 300 * SECOND_MS });
+  const pool = new pg.Pool({
+    ...config,
+    max: poolSize,
+    idleTimeoutMillis: 300 * SECOND_MS,
+    onConnect,
+  });
   // pg reports a lost connection as an event too, which would end the process if nobody listened.
   pool.on('error', err => log.warn({ err }, 'lost an idle database connection'));
   pool.on('connect', client => client.on('error', () => undefined));
+  const watching = watchdog.watch(relay.ping);
   return {
     pool,
     bus: relay.bus,
     embedded: null,
     async close() {
       await Promise.all([relay.close(), pool.end()]);
+      clearInterval(watching);
     },
   };
 }

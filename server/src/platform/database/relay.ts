@@ -36,7 +36,11 @@ export async function openRelay(config: pg.ClientConfig, log: Log) {
       }
     });
     await fresh.connect();
-    await fresh.query(`listen ${CHANNEL}`);
+    // A standby refuses this until it is promoted.
+    await fresh.query(`listen ${CHANNEL}`).catch(async error => {
+      await fresh.end();
+      throw error;
+    });
     return fresh.once('end', () => (reconnecting = reconnect()));
   }
 
@@ -76,6 +80,7 @@ export async function openRelay(config: pg.ClientConfig, log: Log) {
   };
   return {
     bus,
+    ping: () => client.query('select'),
     async close() {
       closed = true;
       await Promise.all([sending, reconnecting]);

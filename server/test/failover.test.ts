@@ -1,0 +1,44 @@
+import { routes } from '@vendor-wallet/contract';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { startReplicatedDatabase } from '../../scripts/faults/database.ts';
+import { until } from '../../scripts/faults/until.ts';
+import { onPostgres } from './support/databases.ts';
+import { entriesOf, outcomesOf, startMarket } from './support/market.ts';
+
+test.runIf(onPostgres)(
+  'a retry is not answered from a commit that the standby lacks, and succeeds after a failover',
+  async () => {
+    const database = await startReplicatedDatabase(onTestFinished);
+    const market = await startMarket({ env: { DATABASE_URL: database.url, LOG_LEVEL: 'silent' } });
+    onTestFinished(market.close);
+    const [buyer, vendor] = [
+      await market.consumer({ balanceMinor: 2000 }),
+      await market.merchant(),
+    ];
+    const body = {
+      merchantId: vendor.stall.id,
+      lines: [{ menuItemId: vendor.menu[0].id, quantity: 2 }],
+    };
+    const pay = () => buyer.call(routes.placeOrder, { key: 'lunch', body });
+
+    database.cutOffStandby();
+    const first = outcomesOf([pay()]);
+    await until('the order waits for the standby', database.isWaitingForStandby);
+    await database.restart('immediate');
+    expect(await first).toEqual(['unavailable']);
+
+    let answered = false;
+    const retry = outcomesOf([pay()]).finally(() => (answered = true));
+    await until('the retry is answered or waits', () => answered || database.isWaitingForStandby());
+    // Nothing tells the retry's connection of this, so the server has to notice the silence.
+    database.killPrimary();
+    await database.promoteStandby();
+    expect(await retry).toEqual(['unavailable']);
+
+    await vi.waitFor(pay, { timeout: 60_000 });
+    expect(await entriesOf(buyer)).toEqual([
+      ['topup', 2000],
+      ['purchase', -900],
+    ]);
+  },
+);
