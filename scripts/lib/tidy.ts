@@ -26,3 +26,15 @@ export function removedLater<T extends { remove(): unknown }>(defer: Defer, star
   defer(async () => (await starting.catch(() => null))?.remove());
   return starting;
 }
+
+/** Runs a part of a script, and undoes what it started as soon as it is done. */
+export async function withScope<T>(defer: Defer, part: (defer: Defer) => Promise<T>): Promise<T> {
+  const undos: (() => unknown)[] = [];
+  async function undoAll() {
+    while (undos.length > 0) {
+      await undos.pop()?.();
+    }
+  }
+  defer(undoAll);
+  return part(undo => undos.push(undo)).finally(undoAll);
+}

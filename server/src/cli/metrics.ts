@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { sql } from 'kysely';
-import { collectDefaultMetrics, Gauge, Registry } from 'prom-client';
+import { collectDefaultMetrics, Counter, Gauge, Registry } from 'prom-client';
 import { earlier, MINUTE_MS, SECOND_MS } from '../platform/clock.ts';
 import type { Context } from '../platform/context.ts';
 import { SetupError } from '../platform/refusal.ts';
@@ -41,9 +41,19 @@ function registryFor({ ctx, jobs }: Server): Registry {
       labelNames: ['name'],
       registers: [],
       collect() {
-        Object.entries(jobs.lagMs()).forEach(([name, lagMs]) =>
-          this.set({ name }, lagMs / SECOND_MS),
-        );
+        jobs.timings().forEach(({ name, lagMs }) => this.set({ name }, lagMs / SECOND_MS));
+      },
+    }),
+  );
+  registry.registerMetric(
+    new Counter({
+      name: 'vendor_wallet_job_busy_seconds_total',
+      help: 'Time that this process has spent on a job',
+      labelNames: ['name'],
+      registers: [],
+      collect() {
+        this.reset();
+        jobs.timings().forEach(({ name, busyMs }) => this.inc({ name }, busyMs / SECOND_MS));
       },
     }),
   );

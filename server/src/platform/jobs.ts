@@ -19,8 +19,8 @@ export interface JobRunner {
   start(): void;
   /** Runs every job in turn, until nothing is due. */
   runAll(): Promise<void>;
-  /** For each job, how long ago this process last saw it finish all that was due. */
-  lagMs(): Record<string, number>;
+  /** How long ago this process last saw each job finish all that was due, and its time on it so far. */
+  timings(): { name: string; lagMs: number; busyMs: number }[];
   /** Lets running batches finish. */
   stop(): Promise<void>;
 }
@@ -28,16 +28,23 @@ export interface JobRunner {
 export function jobRunner(ctx: Context, jobs: Job[]): JobRunner {
   const stopping = new AbortController();
   const { signal } = stopping;
-  const lanes = jobs.map(job => ({ job, running: Promise.resolve(), caughtUpAt: Date.now() }));
+  const lanes = jobs.map(job => ({
+    job,
+    running: Promise.resolve(),
+    caughtUpAt: Date.now(),
+    busyMs: 0,
+  }));
 
   // Runs of one job queue behind each other, so that `runAll` never skips rows that a timer holds.
   function drain(lane: (typeof lanes)[number]): Promise<void> {
     lane.running = lane.running
       .then(async () => {
+        const startMs = performance.now();
         while (!signal.aborted && (await lane.job.runBatch(ctx)).more) {
           await yieldToRequests();
         }
         lane.caughtUpAt = Date.now();
+        lane.busyMs += performance.now() - startMs;
       })
       .catch(err => ctx.log.error({ err, job: lane.job.name }, 'job failed, and will run again'));
     return lane.running;
@@ -57,8 +64,12 @@ export function jobRunner(ctx: Context, jobs: Job[]): JobRunner {
         await drain(lane);
       }
     },
-    lagMs: () =>
-      Object.fromEntries(lanes.map(lane => [lane.job.name, Date.now() - lane.caughtUpAt])),
+    timings: () =>
+      lanes.map(({ job: { name }, caughtUpAt, busyMs }) => ({
+        name,
+        lagMs: Date.now() - caughtUpAt,
+        busyMs,
+      })),
     async stop() {
       stopping.abort();
       await Promise.all(lanes.map(lane => lane.running));
