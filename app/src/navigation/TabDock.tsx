@@ -48,13 +48,13 @@ export function TabDock({ state, descriptors, navigation, insets }: BottomTabBar
               onPress={() => open(key, name)}
               style={[styles.tab, selected && styles.selected]}
             >
+              <Text variant="tag" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+                {name}
+              </Text>
               <View>
                 <Icon icon={ICONS[name as TabName]} size={22} color={ink} />
                 <CountBadge count={count} style={styles.badge} />
               </View>
-              <Text variant="tag" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-                {name}
-              </Text>
             </Tappable>
           );
         })}
@@ -71,7 +71,15 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.tabBar,
   },
   tabs: { ...layout.column, flexDirection: 'row', paddingHorizontal: space.sm },
-  tab: { ...layout.center, flex: 1, gap: 2, minHeight: size.controlLarge, borderRadius: radius.lg },
+  // Reversed, so that the name comes before the count in reading order, as it does in the label.
+  tab: {
+    ...layout.center,
+    flexDirection: 'column-reverse',
+    flex: 1,
+    gap: 2,
+    minHeight: size.controlLarge,
+    borderRadius: radius.lg,
+  },
   selected: { backgroundColor: colors.tabPill },
   badge: { top: -5, right: -13 },
 }));

@@ -5,8 +5,13 @@ import { PayFeesSheet } from './PayFeesSheet';
 import { useFinances } from './useFinances';
 import { describeFees } from './wording';
 
+interface Props {
+  /** Gives up its room while the fees are covered. */
+  onlyIfPressing?: boolean;
+}
+
 /** Where the merchant stands with the daily fee, and the way to put it right. */
-export function FeeBanner() {
+export function FeeBanner({ onlyIfPressing }: Props) {
   const { data: finances, error, isFetching, refetch } = useFinances();
   const nowMs = useServerNow(60_000);
   const [paying, setPaying] = useState(false);
@@ -19,6 +24,7 @@ export function FeeBanner() {
     }
     if (!finances) return null;
     const { actionLabel: label, ...news } = describeFees(finances, nowMs);
+    if (onlyIfPressing && news.tone === 'success') return null;
     const variant = news.tone === 'success' ? 'text' : 'filled';
     return <Banner {...news} action={{ label, variant, onPress: () => setPaying(true) }} />;
   }

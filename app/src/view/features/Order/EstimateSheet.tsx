@@ -15,7 +15,7 @@ interface Props {
 export function EstimateSheet({ order, open, onClose, onChoose }: Props) {
   return (
     <Sheet open={open} onClose={onClose} title={`Accept order ${order.number}`}>
-      <Text color="muted">How long until it’s ready? The customer sees the time.</Text>
+      <Text color="muted">Tell the customer how long it will take.</Text>
       <View style={layout.wrap}>
         {CHOICES_MINUTES.map(minutes => (
           <Button

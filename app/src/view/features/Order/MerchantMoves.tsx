@@ -50,7 +50,12 @@ export function MerchantMoves({ order, onFailure, children }: Props) {
     <View style={layout.wrap}>
       {children}
       {moves.includes('reject') && (
-        <Button {...named('Reject')} variant="quiet" onPress={() => setSheet('reject')} />
+        <Button
+          {...named('Reject')}
+          variant="quiet"
+          onPress={() => setSheet('reject')}
+          style={layout.grow}
+        />
       )}
       {moves.includes('accept') && (
         <>
@@ -94,4 +99,4 @@ export function MerchantMoves({ order, onFailure, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ main: { flexGrow: 1 } });
+const styles = StyleSheet.create({ main: { flexGrow: 100 } });

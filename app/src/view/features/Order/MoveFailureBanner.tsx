@@ -1,4 +1,5 @@
 import { ORDER_MOVES, type Order, type OrderMove } from '@vendor-wallet/contract';
+import { useEffect } from 'react';
 import { messageOf } from '../../../shared/services/api';
 import { Banner, StickyFooter } from '../../elements';
 
@@ -18,7 +19,10 @@ interface Props {
 /** Goes in a screen's footer, since the card that was tapped may have left with its order. */
 export function MoveFailureBanner({ failure: { order, move, error }, latest, onDismiss }: Props) {
   const onlyAnswerWasLost = latest?.events.some(({ status }) => status === ORDER_MOVES[move].to);
-  if (onlyAnswerWasLost) return null;
+  useEffect(() => {
+    if (onlyAnswerWasLost) onDismiss();
+  }, [onlyAnswerWasLost, onDismiss]);
+
   return (
     <StickyFooter>
       <Banner

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { REASON_MAX_LENGTH, routes, type Order } from '@vendor-wallet/contract';
+import TickIcon from 'lucide-static/icons/check.svg';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
@@ -9,6 +10,7 @@ import { api } from '../../../shared/services/api';
 import { useOnline } from '../../../shared/services/connectivity';
 import { layout } from '../../assets/styles';
 import { Button, Chip, ErrorBanner, FormField, Sheet, Text } from '../../elements';
+import { summariseLines } from './wording';
 
 const SOLD_OUT = 'Sold out';
 const USUAL_REASONS = [SOLD_OUT, 'Too busy', 'Closing soon'];
@@ -37,6 +39,9 @@ export function RejectSheet({ order, open, onClose }: Props) {
 
   return (
     <Sheet open={open} onClose={onClose} title={`Reject order ${order.number}?`}>
+      <Text variant="detail" color="muted" numberOfLines={2}>
+        {summariseLines(order)} for {order.consumerName}
+      </Text>
       <View role="radiogroup" aria-label="Usual reasons" style={layout.wrap}>
         {USUAL_REASONS.map(usual => (
           <Chip
@@ -65,6 +70,7 @@ export function RejectSheet({ order, open, onClose }: Props) {
               <Chip
                 key={menuItemId}
                 label={nameSnapshot}
+                icon={soldOutItemIds.includes(menuItemId) ? TickIcon : undefined}
                 selected={soldOutItemIds.includes(menuItemId)}
                 onPress={() => toggleSoldOut(menuItemId)}
               />

@@ -31,7 +31,7 @@ export function DashboardScreen() {
           key={stage.status}
           stage={stage}
           onFailure={setFailure}
-          header={<Standing />}
+          header={shown === 'placed' ? <Standing isBusy={stage.orders.length > 0} /> : undefined}
           awaiting={awaiting}
           contentStyle={layout.column}
         />
@@ -90,7 +90,7 @@ function ScanBar({ readyCount }: { readyCount: number }) {
   return (
     <FloatingBar
       icon={ScanIcon}
-      label="Scan any pickup code"
+      label="Scan any code"
       detail={`${counted(readyCount, 'order')} ready`}
       onPress={() => navigation.navigate('ScanCode')}
     />

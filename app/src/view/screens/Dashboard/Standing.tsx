@@ -7,7 +7,7 @@ import { OpenSwitch } from './OpenSwitch';
 import { useStyles } from './styles';
 
 /** Whether the stall is trading, and what its fees have to do with that. */
-export function Standing({ wide }: { wide?: boolean }) {
+export function Standing({ wide, isBusy }: { wide?: boolean; isBusy?: boolean }) {
   const styles = useStyles();
   const { data: stall, error, refetch } = useStall();
   return (
@@ -20,7 +20,7 @@ export function Standing({ wide }: { wide?: boolean }) {
         )}
       </View>
       <View style={wide && layout.fill}>
-        <FeeBanner />
+        <FeeBanner onlyIfPressing={isBusy} />
       </View>
     </View>
   );

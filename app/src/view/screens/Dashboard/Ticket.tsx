@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useMoney } from '../../../shared/queries/config';
 import { useServerNow } from '../../../shared/services/serverClock';
 import { formatTime } from '../../../shared/utils/time';
+import { layout } from '../../assets/styles';
 import { Button, StatusPill, Text } from '../../elements';
 import { MerchantMoves, OrderCard, OrderLines, type MoveFailure } from '../../features/Order';
 import { useStyles } from './styles';
@@ -25,18 +26,23 @@ function TicketCard({ order, onFailure }: Props) {
   const money = useMoney();
   const navigation = useNavigation();
   const strip = (
-    <>
-      <Text variant="display">{order.number}</Text>
-      <View style={styles.customer}>
-        <Text variant="action" numberOfLines={1}>
+    <View style={layout.fill}>
+      <View style={styles.headline}>
+        <Text variant="display">{order.number}</Text>
+        <Text variant="label" color="muted" numberOfLines={1} style={layout.fill}>
+          {money.format(order.totalMinor)}
+        </Text>
+        <Urgency order={order} />
+      </View>
+      <View style={layout.row}>
+        <Text variant="action" numberOfLines={1} style={layout.fill}>
           {order.consumerName}
         </Text>
         <Text variant="caption" color="muted">
-          {formatTime(order.placedAt)} · {money.format(order.totalMinor)}
+          {formatTime(order.placedAt)}
         </Text>
       </View>
-      <Urgency order={order} />
-    </>
+    </View>
   );
   return (
     <View style={styles.ticket}>
@@ -48,6 +54,7 @@ function TicketCard({ order, onFailure }: Props) {
               label="Details"
               aria-label={`Details of ${order.number}`}
               variant="quiet"
+              style={layout.grow}
               onPress={() => navigation.navigate('OrderTracking', { orderId: order.id })}
             />
           )}

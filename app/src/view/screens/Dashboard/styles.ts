@@ -29,5 +29,5 @@ export const useStyles = themedStyles(colors => ({
   tickets: { flexGrow: 1, paddingTop: space.md },
   untouchable: { pointerEvents: 'none' },
   ticket: { paddingBottom: space.md },
-  customer: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
+  headline: { ...layout.row, gap: space.sm },
 }));

@@ -27,7 +27,7 @@ function whileOnline({ isOpen, acceptingOrders, closedReason }: Stall): Trading 
   if (closedReason === 'missed_orders') {
     return {
       tone: 'warning',
-      title: 'Closed for you',
+      title: 'Closed automatically',
       detail: `${EXPIRIES_TO_CLOSE} orders in a row went unanswered and were refunded. Open again when you’re back.`,
     };
   }

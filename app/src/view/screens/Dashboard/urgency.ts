@@ -17,9 +17,9 @@ export function urgencyOf(order: Order, nowMs: number): { label: string; tone: T
   if (order.status === 'ready') {
     return order.lockedUntil && msUntil(order.lockedUntil) > 0
       ? { label: 'Locked', tone: 'danger' }
-      : { label: `Waiting ${inStage}`, tone: 'success' };
+      : { label: `${inStage} ago`, tone: 'success' };
   }
-  if (!order.readyBy) return { label: `${inStage} in`, tone: 'info' };
+  if (!order.readyBy) return { label: `${inStage} ago`, tone: 'info' };
   const dueMs = msUntil(order.readyBy);
   return dueMs > 0
     ? { label: `Due in ${formatDuration(dueMs)}`, tone: 'info' }

@@ -34,7 +34,7 @@ export function PickupCode(pass: PickupPass) {
         ))}
       </View>
       <Text variant="caption" color="muted" align="center">
-        Show it only when you get your food. It works without a signal.
+        Show it only when you get your food.
       </Text>
     </Card>
   );

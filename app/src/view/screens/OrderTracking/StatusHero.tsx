@@ -18,7 +18,8 @@ export function StatusHero({ order: { status, expiresAt, readyBy }, title, detai
   const styles = useStyles();
   return (
     <Hero>
-      <View role="status" aria-live="polite" style={styles.headline}>
+      {/* Focusable, so that a keyboard can scroll a page that may hold no control. */}
+      <View tabIndex={0} role="status" aria-live="polite" style={styles.headline}>
         <Text variant="display" color="onNavy">
           {title}
         </Text>

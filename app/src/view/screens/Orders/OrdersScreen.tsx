@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Order } from '@vendor-wallet/contract';
 import ReceiptIcon from 'lucide-static/icons/receipt-text.svg';
 import { usePastOrders, useUnfinishedOrders } from '../../../shared/queries/orders';
 import { ErrorBanner, Notice, PagedList, Screen, SectionTitle } from '../../elements';
 import { OrderSummary } from './OrderSummary';
+
+const summaryOf = (order: Order) => <OrderSummary key={order.id} order={order} />;
 
 export function OrdersScreen() {
   const navigation = useNavigation();
@@ -20,9 +23,7 @@ export function OrdersScreen() {
         />
       )}
       {hasActive && <SectionTitle title="Active" />}
-      {[...active.orders].reverse().map(order => (
-        <OrderSummary key={order.id} order={order} />
-      ))}
+      {[...active.orders].reverse().map(summaryOf)}
       {hasPast && <SectionTitle title="Past" />}
     </>
   );
@@ -44,7 +45,7 @@ export function OrdersScreen() {
       <PagedList
         query={past}
         header={header}
-        renderItem={order => <OrderSummary order={order} />}
+        renderItem={summaryOf}
         empty={empty}
         onRefresh={active.query.refetch}
       />

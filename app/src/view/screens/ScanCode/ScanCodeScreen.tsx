@@ -7,7 +7,7 @@ import { useUnfinishedOrders } from '../../../shared/queries/orders';
 import { useOnline } from '../../../shared/services/connectivity';
 import { QrScanner, type ScannerRefusal } from '../../../shared/services/device/QrScanner';
 import { layout } from '../../assets/styles';
-import { Banner, Chip, Screen, SectionTitle } from '../../elements';
+import { Banner, Chip, Screen, SectionTitle, Text } from '../../elements';
 import { CodeEntry } from './CodeEntry';
 import { HandOver } from './HandOver';
 import { useStyles } from './styles';
@@ -42,18 +42,16 @@ export function ScanCodeScreen({ route }: ScreenProps<'ScanCode'>) {
         <Banner tone="neutral" icon={CameraOffIcon} message={NO_SCANNER[noScanner]} />
       )}
       {online && !noScanner && (
-        <View
-          accessible
-          role="img"
-          aria-label="Camera. Point it at the customer’s QR."
-          style={styles.viewfinder}
-        >
+        <View style={styles.viewfinder}>
           <QrScanner
             onCode={pickup.scan}
             onUnavailable={setNoScanner}
             style={StyleSheet.absoluteFill}
           />
           <View style={styles.target} />
+          <Text variant="label" color="onNavy" align="center" style={styles.hint}>
+            Point at the customer’s QR
+          </Text>
         </View>
       )}
       {!!pickup.qrFault && <Banner tone="danger" message={pickup.qrFault} />}

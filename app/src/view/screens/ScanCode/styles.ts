@@ -1,19 +1,20 @@
-import { layout, radius, space, themedStyles } from '../../assets/styles';
+import { radius, space, themedStyles } from '../../assets/styles';
 
 export const useStyles = themedStyles(colors => ({
   viewfinder: {
-    ...layout.center,
-    height: 260,
+    alignItems: 'center',
     overflow: 'hidden',
     borderRadius: radius.xl,
     backgroundColor: colors.tabBar,
   },
   target: {
-    width: 190,
-    height: 190,
+    margin: space.xl,
+    width: 170,
+    height: 170,
     borderRadius: radius.xl,
     borderWidth: 3,
     borderColor: colors.onNavy,
   },
+  hint: { alignSelf: 'stretch', padding: space.sm, backgroundColor: colors.navy },
   verdict: { alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
 }));

@@ -1,0 +1,44 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { minutesPastNoon, orderThrough } from '../../features/Order/test/samples';
+import { describeTrading } from './trading';
+import { urgencyOf } from './urgency';
+import { useIsSettling } from './useIsSettling';
+
+const tenPast = new Date(minutesPastNoon(10)).toISOString();
+
+test.each([
+  [1, '9:00 left', 'warning', orderThrough([])],
+  [8.5, '1:30 left', 'danger', orderThrough([])],
+  [11, '0:00 left', 'danger', orderThrough([])],
+  [4, 'Due in 6 min', 'info', orderThrough(['accepted'], { readyBy: tenPast })],
+  [13, '3 min late', 'danger', orderThrough(['accepted'], { readyBy: tenPast })],
+  [9, 'Locked', 'danger', orderThrough(['accepted', 'ready'], { lockedUntil: tenPast })],
+  [10, '10 min ago', 'success', orderThrough(['accepted', 'ready'], { lockedUntil: tenPast })],
+])('%d minutes on, a ticket reads “%s”', (minutes, label, tone, order) => {
+  expect(urgencyOf(order, minutesPastNoon(minutes))).toEqual({ label, tone });
+});
+
+test('the switch promises orders only to a stall that takes them and can hear them', () => {
+  const promises = (isOpen: boolean, acceptingOrders: boolean, online: boolean) =>
+    describeTrading({ isOpen, acceptingOrders }, online).detail.includes('Customers can order');
+  expect(promises(true, true, true)).toBe(true);
+  expect(promises(true, true, false)).toBe(false);
+  expect(promises(true, false, true)).toBe(false);
+  expect(promises(false, false, true)).toBe(false);
+});
+
+test.each([
+  ['abc', false],
+  ['abcd', false],
+  ['bc', true],
+  ['ab', true],
+  ['axbc', true],
+])('when the rows abc become %s, taps are held back: %s', (ids, held) => {
+  jest.useFakeTimers();
+  const rows = (letters: string) => [...letters].map(id => ({ id }));
+  const { result, rerender } = renderHook(useIsSettling, { initialProps: rows('abc') });
+  rerender(rows(ids));
+  expect(result.current).toBe(held);
+  act(() => jest.advanceTimersByTime(1000));
+  expect(result.current).toBe(false);
+});

@@ -1,0 +1,191 @@
+import { routes } from '@vendor-wallet/contract';
+import { expect, test } from 'vitest';
+import { balanceOf, entriesOf, sharedMarket } from '../server/test/support/market.ts';
+import { tap } from './support/browser.ts';
+import { loseNextReply } from './support/forms.ts';
+import {
+  changeItem,
+  LUNCHTIME,
+  openCart,
+  pair,
+  payButton,
+  setOpen,
+  viewCart,
+} from './support/ordering.ts';
+
+const market = sharedMarket(LUNCHTIME);
+const menu = [
+  { name: 'Tacos', priceMinor: 450 },
+  { name: 'Horchata', priceMinor: 300 },
+];
+const PAID_ONCE = [
+  ['topup', 2000],
+  ['purchase', -900],
+];
+const noteField = page => page.getByLabel('Note for the vendor');
+const total = page => page.getByRole('group', { name: 'Total' });
+
+/** A cart whose own look at the menu is over, so that only paying can reveal a later change. */
+async function openSettledCart(people, dishes) {
+  const page = await openCart(market, people, dishes);
+  await page.reload();
+  await Promise.all([
+    page.waitForResponse(`**/merchants/${people.vendor.stall.id}`),
+    viewCart(page),
+  ]);
+  return page;
+}
+
+test('acceptance 5: 3.00 cannot pay 4.50, and a top-up comes back ready to pay', async () => {
+  const { buyer, vendor } = await pair(market, {
+    buyer: { balanceMinor: 1200 },
+  });
+  await market.order(buyer, vendor, { until: 'collected' });
+  const page = await openCart(market, { buyer, vendor }, ['Tacos']);
+  await expect(page).toShow('$3.00');
+  await expect(page).toShow('Your wallet is $1.50 short.');
+  await expect(payButton(page)).toBeDisabled();
+
+  await tap(page, 'Top up');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Add \$/ })
+    .click();
+  await payButton(page).click();
+  await expect(page).toShow('Waiting for the vendor');
+});
+
+test('acceptance 10: offline, Pay is disabled under the banner, and recovers by itself', async () => {
+  const page = await openCart(market, await pair(market));
+  await page.context().setOffline(true);
+  await expect(page).toShow('Offline');
+  await expect(page).toShow('You can pay as soon as the signal is back.');
+  await expect(payButton(page)).toBeDisabled();
+
+  await page.context().setOffline(false);
+  await expect(payButton(page)).not.toBeDisabled();
+  await expect(page).not.toShow('Offline');
+});
+
+test('three taps on Pay make one order', async () => {
+  const people = await pair(market);
+  const page = await openCart(market, people);
+  await payButton(page).evaluate(pay => [1, 2, 3].forEach(() => pay.click()));
+  await expect(page).toShow('Waiting for the vendor');
+  expect(await entriesOf(people.buyer)).toEqual(PAID_ONCE);
+});
+
+test('a cart and its note survive a restart, and a note that is too long says so', async () => {
+  const people = await pair(market);
+  const page = await openCart(market, people);
+  await noteField(page).fill('x'.repeat(201));
+  await expect(page).toShow('201/200');
+  await expect(page).toShow('Check your note. Use at most 200 characters.');
+  await expect(payButton(page)).toBeDisabled();
+
+  await noteField(page).fill('No <b>onions</b>');
+  await expect(payButton(page)).not.toBeDisabled();
+  await page.reload();
+  await viewCart(page);
+  await payButton(page).click();
+  await expect(page).toShow('Waiting for the vendor');
+  await expect(page).toShow('No <b>onions</b>');
+  expect(await entriesOf(people.buyer)).toEqual(PAID_ONCE);
+});
+
+test('another vendor’s dish replaces the cart only after a question', async () => {
+  const people = await pair(market);
+  const { lat } = people.vendor.stall;
+  await market.merchant({ name: 'Noodle Cart', lat, menu: [{ name: 'Ramen', priceMinor: 800 }] });
+  const page = await openCart(market, people);
+  await page.reload();
+  await page.getByRole('button', { name: 'Noodle Cart' }).click();
+  await tap(page, 'Add Ramen');
+  await tap(page, 'Keep my cart');
+  await expect(page.getByRole('button', { name: 'View cart, 2 items, $9.00' })).toBeVisible();
+
+  await tap(page, 'Add Ramen');
+  await tap(page, 'Start new cart');
+  await expect(page.getByRole('button', { name: 'View cart, 1 item, $8.00' })).toBeVisible();
+});
+
+test('a price that rises in the cart charges nothing until the new total is confirmed', async () => {
+  const { buyer, vendor } = await pair(market);
+  const page = await openSettledCart({ buyer, vendor }, ['Tacos']);
+  await changeItem(vendor, vendor.menu[0], { priceMinor: 500 });
+  await payButton(page).click();
+  await expect(page).toShow('$5.00 each, was $4.50');
+  await expect(total(page)).toShow('$5.00');
+  await expect(payButton(page)).toBeDisabled();
+  expect(await balanceOf(buyer)).toBe(2000);
+
+  await tap(page, 'Confirm total');
+  await expect(page).not.toShow('Prices have changed');
+  await payButton(page).click();
+  await expect(page).toShow('Waiting for the vendor');
+  expect(await balanceOf(buyer)).toBe(1500);
+});
+
+test('a dish that sells out in the cart is named and removed, and the rest is ordered', async () => {
+  const { buyer, vendor } = await pair(market, { menu });
+  const page = await openSettledCart({ buyer, vendor }, ['Tacos', 'Horchata']);
+  await changeItem(vendor, vendor.menu[1], { available: false });
+  await payButton(page).click();
+  await expect(page).toShow('No longer available: Horchata.');
+  await expect(page.getByRole('group', { name: 'Horchata', exact: true })).toShow('Sold out');
+
+  await tap(page, 'Remove');
+  await payButton(page).click();
+  await expect(page).toShow('Waiting for the vendor');
+  expect(await balanceOf(buyer)).toBe(1550);
+});
+
+test('a vendor who has closed refuses the order, and the cart waits for them to reopen', async () => {
+  const people = await pair(market);
+  const page = await openSettledCart(people);
+  await setOpen(people.vendor, false);
+  await payButton(page).click();
+  await expect(page).toShow('This vendor is closed right now.');
+  await expect(payButton(page)).toBeDisabled();
+  await expect(total(page)).toShow('$9.00');
+
+  await setOpen(people.vendor, true);
+  await expect(payButton(page)).not.toBeDisabled();
+  await expect(page).not.toShow('This vendor is closed right now.');
+});
+
+test('the reply to Pay is dropped and the page reloaded: one debit, and it lands on the order', async () => {
+  const people = await pair(market);
+  const page = await openCart(market, people);
+  const lookUp = url => url.searchParams.has('key');
+  await page.route(lookUp, route => route.abort());
+  await loseNextReply(page, 'POST', '**/orders');
+  await payButton(page).click();
+  await expect(page).toShow('Checking your order');
+  await expect(payButton(page)).toBeDisabled();
+
+  await page.goto(`${market.url}/health`);
+  await page.unroute(lookUp);
+  await page.goto(market.url);
+  const { items } = await people.buyer.call(routes.listOrders);
+  expect(items).toHaveLength(1);
+  await expect(page.getByRole('heading', { name: `Order ${items[0].number}` })).toBeVisible();
+  expect(await entriesOf(people.buyer)).toEqual(PAID_ONCE);
+
+  await page.reload();
+  await expect(page).toShow('Taco Truck');
+  await expect(page).not.toShow('View cart');
+});
+
+test('a payment that never arrived is sent again only by another tap', async () => {
+  const people = await pair(market);
+  const page = await openCart(market, people);
+  await page.route('**/orders', route => route.abort(), { times: 1 });
+  await payButton(page).click();
+  await expect(page).toShow('Your order didn’t get through');
+  expect(await balanceOf(people.buyer)).toBe(2000);
+
+  await payButton(page).click();
+  await expect(page).toShow('Waiting for the vendor');
+  expect(await entriesOf(people.buyer)).toEqual(PAID_ONCE);
+});

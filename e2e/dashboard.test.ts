@@ -1,0 +1,134 @@
+import { routes } from '@vendor-wallet/contract';
+import { expect, onTestFinished, test } from 'vitest';
+import { sharedMarket, startMarket } from '../server/test/support/market.ts';
+import { button, openApp, tap } from './support/browser.ts';
+import { cardOf, LUNCHTIME, pair, readOrder, soon, stage, TABLET } from './support/ordering.ts';
+
+const market = sharedMarket(LUNCHTIME);
+const openSwitch = page => page.getByRole('switch', { name: 'Open for orders' });
+const cards = page => page.getByRole('group', { name: /^Order / });
+
+async function withOrders(count, device) {
+  const { buyer, vendor } = await pair(market, { buyer: { balanceMinor: 50_000 } });
+  const orders = [];
+  while (orders.length < count)
+    orders.push(await market.order(buyer, vendor, { note: 'No onions' }));
+  return { buyer, vendor, orders, page: await openApp(market, { as: vendor, ...device }) };
+}
+
+test('more than 50 unfinished orders are all there, oldest first', async () => {
+  const { orders, page } = await withOrders(53);
+  await expect(stage(page, 'New, 53')).toBeVisible();
+  for (const text of [orders[0].number, 'Test Customer', '2×', 'Tacos', 'No onions', /\d left/]) {
+    await expect(cards(page).first()).toShow(text);
+  }
+  await page.mouse.move(195, 400);
+  await soon(async () => {
+    await page.mouse.wheel(0, 3000);
+    return cardOf(page, orders[52]).count();
+  }).toBe(1);
+});
+
+test('a card that slides under the thumb cannot be tapped until the list has settled', async () => {
+  const { vendor, orders, page } = await withOrders(2);
+  const [first, second] = orders.map(({ number }) => `Accept ${number}`);
+  await expect(button(page, second)).toBeVisible();
+  const afterShift = await button(page, first).evaluate(async (accept, nextLabel) => {
+    accept.click();
+    await new Promise(resolve =>
+      new MutationObserver(() => accept.isConnected || resolve()).observe(document, {
+        childList: true,
+        subtree: true,
+      }),
+    );
+    const next = document.querySelector(`[aria-label="${nextLabel}"]`);
+    const { x, y, width, height } = next.getBoundingClientRect();
+    return { takesTaps: next.contains(document.elementFromPoint(x + width / 2, y + height / 2)) };
+  }, second);
+  expect(afterShift).toEqual({ takesTaps: false });
+
+  await tap(page, second);
+  await soon(() => readOrder(vendor, orders[1])).toMatchObject({ status: 'accepted' });
+});
+
+test('rejecting can mark the dish sold out', async () => {
+  const { buyer, vendor, orders, page } = await withOrders(1);
+  await tap(page, `Reject ${orders[0].number}`);
+  await page.getByRole('radio', { name: 'Sold out' }).click();
+  await page.getByRole('checkbox', { name: 'Tacos' }).click();
+  await tap(page, 'Reject and refund $9.00');
+  await expect(page).toShow('No new orders');
+  expect(await readOrder(buyer, orders[0])).toMatchObject({
+    status: 'rejected',
+    reason: 'Sold out',
+  });
+  const { menu } = await buyer.call(routes.getMerchant, { params: { id: vendor.stall.id } });
+  expect(menu).toMatchObject([{ name: 'Tacos', available: false }]);
+});
+
+test('an accept that loses to a cancellation says so, although the card has gone', async () => {
+  const { buyer, orders, page } = await withOrders(1);
+  await page.route('**/accept', async route => {
+    await buyer.call(routes.cancelOrder, { params: { id: orders[0].id }, body: {} });
+    await expect(page).toShow('No new orders');
+    await route.continue();
+  });
+  await tap(page, `Accept ${orders[0].number}`);
+  await expect(page).toShow('This order is cancelled, so it cannot be marked accepted.');
+  await expect(stage(page, 'Preparing, 0')).toBeVisible();
+});
+
+test('closing with unfinished orders warns first', async () => {
+  const { page } = await withOrders(2);
+  await expect(stage(page, 'New, 2')).toBeVisible();
+  await openSwitch(page).click();
+  await expect(page).toShow('Close with 2 unfinished orders?');
+  await tap(page, 'Stay open');
+  await expect(page).toShow('Customers can order');
+
+  await openSwitch(page).click();
+  await tap(page, 'Close anyway');
+  await expect(page).toShow('No new orders come in while you’re closed.');
+  await expect(stage(page, 'New, 2')).toBeVisible();
+});
+
+test('three expiries close the stall, and the switch says why until it is reopened', async () => {
+  const { page } = await withOrders(3);
+  await expect(page).toShow('Customers can order');
+  await market.advance(600);
+  await expect(page).toShow('3 orders in a row went unanswered');
+  await openSwitch(page).click();
+  await expect(page).toShow('Customers can order');
+});
+
+test('a tablet shows the three stages side by side', async () => {
+  const { orders, page } = await withOrders(3, TABLET);
+  await tap(page, `Accept ${orders[0].number}`);
+  await tap(page, `Ready ${orders[0].number}`);
+  await tap(page, `Accept ${orders[1].number}`);
+  for (const name of ['New', 'Preparing', 'Ready']) await expect(page).toShow(`${name} · 1`);
+  const [ready, preparing, fresh] = await Promise.all(
+    orders.map(order => cardOf(page, order).boundingBox()),
+  );
+  expect([preparing.y, ready.y]).toEqual([fresh.y, fresh.y]);
+  expect(preparing.x).toBeGreaterThan(fresh.x + fresh.width);
+  expect(ready.x).toBeGreaterThan(preparing.x + preparing.width);
+});
+
+test('orders of 23:58 and 00:02 both show, and stay when an unpaid fee hides the stall', async () => {
+  const night = await startMarket({ at: '2027-06-01T23:58:00-05:00' });
+  onTestFinished(() => night.close());
+  const { buyer, vendor } = await pair(night);
+  const before = await night.order(buyer, vendor);
+  const page = await openApp(night, { as: vendor });
+  await night.advance(4 * 60);
+  const after = await night.order(buyer, vendor);
+  await expect(cardOf(page, before)).toShow('11:58');
+  await expect(cardOf(page, after)).toShow('12:02');
+
+  await night.advance(4 * 60);
+  await expect(page).toShow('Open, but hidden');
+  await expect(page).not.toShow('Customers can order');
+  await tap(page, `Accept ${before.number}`);
+  await expect(stage(page, 'Preparing, 1')).toBeVisible();
+});
