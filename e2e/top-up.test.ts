@@ -93,6 +93,21 @@ test('pending survives a closed sheet, lost signal and a restart, and polling en
   await expect(page).not.toShow('top-up pending');
 });
 
+test('a failure that came while the sheet was closed is the first thing that it shows', async () => {
+  const release = await holdGateway(market);
+  const page = await openWallet(market, await market.consumer());
+  await addMoney(page, '13.13');
+  await expect(page).toShow('$13.13 pending');
+  await tap(page, 'Close');
+  await release();
+  await expect(page).toShow('$13.13 top-up failed');
+  await tap(page, 'Top up');
+  await expect(page).toShow('$13.13 not added');
+  await tap(page, 'Close');
+  await tap(page, 'Top up');
+  await expect(amountField(page)).toBeVisible();
+});
+
 test('a lost request is sent again only on a tap, and a lost answer is found by its key', async () => {
   const person = await market.consumer();
   const page = await openWallet(market, person);

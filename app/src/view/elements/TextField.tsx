@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { layout, radius, size, space, themedStyles } from '../assets/styles';
+import { layout, radius, size, space, themedStyles, typeScale } from '../assets/styles';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldError } from './FieldError';
 import { Icon, type Glyph } from './Icon';
@@ -16,9 +16,20 @@ export interface TextFieldProps extends Omit<BareInputProps, 'style'> {
   prefix?: string;
   /** Shows "12/200". Unlike `maxLength`, it never cuts a paste short. */
   countTo?: number;
+  /** Large and bold, for the one figure that a form is about. */
+  prominent?: boolean;
 }
 
-export function TextField({ label, hint, error, icon, prefix, countTo, ...input }: TextFieldProps) {
+export function TextField({
+  label,
+  hint,
+  error,
+  icon,
+  prefix,
+  countTo,
+  prominent,
+  ...input
+}: TextFieldProps) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const length = input.value?.length ?? 0;
@@ -54,7 +65,7 @@ export function TextField({ label, hint, error, icon, prefix, countTo, ...input 
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, input.multiline && styles.multiline, prominent && styles.prominent]}
         />
       </View>
       <FieldError message={error} />
@@ -80,5 +91,6 @@ const useStyles = themedStyles(colors => ({
   focused: { borderColor: colors.violet, boxShadow: `0 0 0 1px ${colors.violet}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: { flex: 1, minHeight: size.controlLarge - 2 },
+  prominent: { fontFamily: typeScale.title.fontFamily, fontSize: typeScale.title.fontSize },
   multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
 }));

@@ -36,7 +36,7 @@ export function EntryRow({ entry, first, last, onPress }: Props) {
             <Text variant="caption" color="muted">
               {subject ? `${name} · ${time}` : time}
             </Text>
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" align="right" style={layout.grow}>
               Balance {format(entry.balanceAfterMinor)}
             </Text>
           </View>

@@ -55,6 +55,7 @@ export function AmountChooser({ form, payment, neededMinor }: Props) {
         inputMode="decimal"
         enterKeyHint="done"
         selectTextOnFocus
+        prominent
       />
       <Forecast amountMinor={amountMinor} neededMinor={neededMinor} />
       <PayByCardButton
@@ -64,7 +65,7 @@ export function AmountChooser({ form, payment, neededMinor }: Props) {
       />
       {sandbox && (
         <Text variant="caption" color="muted" align="center">
-          No real card is charged. To see a decline, add {format(testDeclineMinor(currency))}.
+          Test money. To see a decline, add {format(testDeclineMinor(currency))}.
         </Text>
       )}
     </>

@@ -7,7 +7,8 @@ import { useWhen } from './useWhen';
 
 /**
  * One card payment, from the request through the gateway's checkout page to its outcome. A sheet
- * opens on a payment that is still pending, so that nobody pays twice by mistake.
+ * opens on a payment that is still pending, so that nobody pays twice by mistake, or on one that
+ * failed while it was closed.
  */
 export function useCardPayment(open: boolean, openOn?: TopUp) {
   const navigation = useNavigation();
@@ -15,6 +16,7 @@ export function useCardPayment(open: boolean, openOn?: TopUp) {
   const pending = useWallet().data?.pendingTopUps;
   const [followed, follow] = useState<TopUp>();
   const [atCheckout, setAtCheckout] = useState(false);
+  const [leftPending, setLeftPending] = useState(false);
   const topUp = useTopUp(followed);
   // A sheet is drawn over every screen, so it steps aside for the checkout page.
   const showing = open && focused;
@@ -37,8 +39,10 @@ export function useCardPayment(open: boolean, openOn?: TopUp) {
 
   useWhen(open, () => {
     clearError();
-    follow(openOn ?? pending?.[0]);
+    const unfinished = leftPending && topUp?.status !== 'succeeded' ? topUp : undefined;
+    follow(openOn ?? pending?.[0] ?? unfinished);
   });
+  useWhen(!open, () => setLeftPending(topUp?.status === 'pending'));
   useWhen(focused, () => setAtCheckout(false));
   useWhen(atCheckout && !focused && topUp?.status !== 'pending', () =>
     navigation.dispatch(StackActions.pop()),

@@ -18,4 +18,4 @@ const FAILURES = {
 export const failureOf = (topUp: TopUp) => FAILURES[topUp.failure ?? 'declined'];
 
 export const waitOf = (topUp: TopUp) =>
-  topUp.checkoutUrl ? 'Waiting for your card' : 'Waiting for confirmation';
+  topUp.checkoutUrl ? 'Waiting for payment' : 'Waiting for confirmation';
