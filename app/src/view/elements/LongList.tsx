@@ -67,9 +67,9 @@ export function LongList<Item extends { id: string }>({
       ListFooterComponent={<View style={[layout.column, { paddingBottom }]}>{footer}</View>}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      windowSize={7}
+      windowSize={5}
       // Small batches, so that a slow phone never keeps a finger waiting on one.
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
