@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { linkAccount, passNights, WEDNESDAY_NOON } from '../../server/test/support/fees.ts';
 import { sharedMarket } from '../../server/test/support/market.ts';
 import { openApp, openTab, tap } from '../support/browser.ts';
-import { openEarnings, openFeeIntro, submitAccount } from '../support/fees.ts';
+import { openEarnings, openFeeIntro, sheetOf, submitAccount } from '../support/fees.ts';
 import { scrollTo } from '../support/forms.ts';
 import { breakRoute, LONG_NAME, photograph } from '../support/photograph.ts';
 
@@ -17,6 +17,8 @@ test('the end of set-up', async () => {
 
   await tap(page, 'Pay $5.00 by card');
   await expect(page).toShow('Fees covered for 5 days');
+  await expect(sheetOf(page)).not.toBeVisible();
+  await expect(page).not.toShow('$5.00 added');
   await photograph(page, 'fee-intro-covered');
 });
 
@@ -75,6 +77,7 @@ test('earnings after two weeks of trade, and a payout', async () => {
   await tap(page, 'Link payout account');
   await submitAccount(page, LONG_NAME, '110000000 000123456789');
   await expect(page).toShow('Best day');
+  await expect(page).not.toShow('Payout account linked');
   await photograph(page, 'earnings');
 
   await scrollTo(page, 'Takings');
