@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { readdirSync, statSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { LIVE_PATH, routes } from '@vendor-wallet/contract';
 import { expect, onTestFinished, test } from 'vitest';
@@ -145,4 +146,12 @@ test.runIf(onPostgres)(
 
 test.skipIf(onPostgres)("only the folder's owner can reach a sandbox's socket", () => {
   expect(statSync(join(market.env.DATA_DIR, 'operator')).mode.toString(8)).toMatch(/700$/);
+});
+
+test.skipIf(onPostgres)('a sandbox outlives a command that is interrupted', async () => {
+  const socket = connect(join(market.env.DATA_DIR, 'operator/socket'));
+  socket.write('{"command":"audit"}\n', () => socket.destroy());
+  await once(socket, 'close');
+  await operator.json('audit');
+  expect(await market.anyone.call(routes.getHealth)).toEqual({ status: 'ok' });
 });

@@ -39,8 +39,9 @@ async function answer(ctx: OpenContext, socket: Socket, line: string): Promise<v
 /** Call it while holding the folder's lock. Gives a function that waits for commands and stops. */
 export async function acceptCommands(ctx: OpenContext): Promise<() => Promise<unknown>> {
   const server = createServer(socket => {
-    createInterface({ input: socket })
-      .on('error', err => ctx.log.warn({ err }, "an operator's command hung up"))
+    const hungUp = (err: Error) => ctx.log.info({ err }, "an operator's command hung up");
+    createInterface({ input: socket.on('error', hungUp) })
+      .on('error', hungUp)
       .once('line', line => void answer(ctx, socket, line));
   });
   try {

@@ -1,11 +1,14 @@
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { delimiter, join } from 'node:path';
 import { afterAll, beforeAll, expect } from 'vitest';
+import { findPostgresBin } from '../../../scripts/lib/programs.ts';
 import { newFolder, runCli, startServe } from './cli.ts';
+
+const PATH = [findPostgresBin(), process.env.PATH].filter(Boolean).join(delimiter);
 
 /** The command line of an operator who knows only where the database is. */
 export function operatorAt({ DATABASE_URL, DATA_DIR }, more = {}) {
-  const env = { DATABASE_URL, DATA_DIR, USER: 'back-office', ...more };
+  const env = { DATABASE_URL, DATA_DIR, PATH, USER: 'back-office', ...more };
   const run = (...args) => runCli(args, { env });
   async function json(...args) {
     const { code, stdout, stderr } = await run(...args, '--json');
@@ -37,10 +40,10 @@ export function servedMarket() {
   beforeAll(async () => {
     Object.assign(market, await startServe());
     Object.assign(operator, operatorAt(market.env));
-    // Midday in Austin, so that no fee falls unless a test moves the clock.
-    const midday = new Date();
-    midday.setUTCHours(24 + 17, 0);
-    await market.advanceTo(midday.toISOString());
+    // Morning in Austin, so that no fee falls unless a test moves the clock.
+    const morning = new Date();
+    morning.setUTCHours(24 + 15, 0);
+    await market.advanceTo(morning.toISOString());
   });
   afterAll(() => operator.json('audit').finally(market.stop));
   return { market, operator };

@@ -6,7 +6,7 @@ import type { Context } from '../../platform/context.ts';
 import { writeNewFile } from './files.ts';
 
 /** A number is an amount in minor units. */
-type Cell = string | number | Date | null;
+export type Cell = string | number | Date | null;
 
 /** Text that a spreadsheet would run as a formula gets an apostrophe. Amounts stay numbers. */
 export function writeCsv<Row>(

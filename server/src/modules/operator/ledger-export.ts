@@ -1,25 +1,28 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { DAY_MS, later } from '../../platform/clock.ts';
 import type { Context } from '../../platform/context.ts';
 import { invalidField } from '../../platform/refusal.ts';
-import { writeCsv } from './csv.ts';
+import { writeCsv, type Cell } from './csv.ts';
 import { parsed, type Input } from './input.ts';
 import { inSnapshot, rowsOf, type Progress } from './snapshot.ts';
 
-const COLUMNS = [
-  'seq',
-  'created_at',
-  'transfer',
-  'type',
-  'account',
-  'wallet_id',
-  'amount',
-  'balance_after',
-  'currency',
-  'order_id',
-  'external_ref',
-  'memo',
-];
+const COLUMNS = {
+  seq: sql`seq::text`,
+  created_at: sql`to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
+  transfer: sql`transfer`,
+  type: sql`type`,
+  account: sql`coalesce(account::text, 'wallets')`,
+  wallet_id: sql`wallet_id`,
+  amount: sql`amount_minor`,
+  balance_after: sql`balance_after_minor`,
+  currency: sql`(select currency from deployment)`,
+  order_id: sql`order_id`,
+  external_ref: sql`external_ref`,
+  memo: sql`memo`,
+};
+// The driver reads one JSON value much faster than a dozen columns.
+const CELLS = sql<Cell[]>`json_build_array(${sql.join(Object.values(COLUMNS))})`.as('cells');
 const PROGRESS_EVERY = 50_000;
 
 const Day = z.iso
@@ -33,7 +36,7 @@ function entriesBetween({ db }: Context, input: Input) {
   if (from && to && to < from) {
     throw invalidField('to', 'It is before --from.');
   }
-  const all = db.selectFrom('ledgerEntries').selectAll().orderBy('seq');
+  const all = db.selectFrom('ledgerEntries').select(CELLS).orderBy('seq');
   const since = from ? all.where('createdAt', '>=', from) : all;
   return to ? since.where('createdAt', '<', later(to, DAY_MS)) : since;
 }
@@ -41,30 +44,12 @@ function entriesBetween({ db }: Context, input: Input) {
 export const exportLedger = (ctx: Context, input: Input, progress: Progress) =>
   inSnapshot(ctx, async snapshot => {
     let entries = 0;
-    await writeCsv(
-      ctx,
-      input.file,
-      COLUMNS,
-      rowsOf(snapshot, entriesBetween(snapshot, input)),
-      entry => {
-        if (++entries % PROGRESS_EVERY === 0) {
-          progress(`Wrote ${entries.toLocaleString('en')} entries`);
-        }
-        return [
-          String(entry.seq),
-          entry.createdAt,
-          entry.transfer,
-          entry.type,
-          entry.account ?? 'wallets',
-          entry.walletId,
-          entry.amountMinor,
-          entry.balanceAfterMinor,
-          ctx.settings.currency.code,
-          entry.orderId,
-          entry.externalRef,
-          entry.memo,
-        ];
-      },
-    );
+    const rows = rowsOf(snapshot, entriesBetween(snapshot, input));
+    await writeCsv(ctx, input.file, Object.keys(COLUMNS), rows, ({ cells }) => {
+      if (++entries % PROGRESS_EVERY === 0) {
+        progress(`Wrote ${entries.toLocaleString('en')} entries`);
+      }
+      return cells;
+    });
     return { exported: { file: input.file, entries } };
   });
