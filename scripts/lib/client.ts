@@ -22,6 +22,7 @@ interface AnyInput {
   query?: Record<string, unknown>;
   body?: unknown;
   key?: string;
+  signal?: AbortSignal;
 }
 
 export class Client {
@@ -33,7 +34,7 @@ export class Client {
   /** Sends a request as given and returns the bare response. A string or FormData body goes as it is. */
   send(
     route: Route,
-    { params, query = {}, body, key = randomUUID() }: AnyInput = {},
+    { params, query = {}, body, key = randomUUID(), signal }: AnyInput = {},
   ): Promise<Response> {
     const url = new URL(pathOf(route, params), this.url);
     for (const [name, value] of Object.entries(query)) {
@@ -44,6 +45,7 @@ export class Client {
     const isForm = body instanceof FormData;
     return fetch(url, {
       method: route.method,
+      signal,
       headers: {
         ...(this.tokens && { authorization: `Bearer ${this.tokens.sessionToken}` }),
         ...(route.keyed && { [IDEMPOTENCY_HEADER]: key }),

@@ -67,7 +67,10 @@ export async function startPostgres(
   if (owner) {
     chownSync(dir, owner.uid, owner.gid);
   }
-  await fill(dir);
+  await fill(dir).catch(error => {
+    rmSync(dir, { recursive: true, force: true });
+    throw error;
+  });
   const port = await freePort();
   const all = { port, listen_addresses: '127.0.0.1', unix_socket_directories: '', ...settings };
   const flags = Object.entries(all).map(([name, value]) => `-c ${name}='${value}'`);
@@ -94,6 +97,9 @@ export async function startPostgres(
       rmSync(dir, { recursive: true, force: true });
     },
   };
-  await cluster.start();
+  await cluster.start().catch(async error => {
+    await cluster.remove();
+    throw error;
+  });
   return cluster;
 }
