@@ -72,7 +72,9 @@ test('after ten failures a wallet waits until the first is a day old', async () 
   const person = await market.consumer();
   await market.topUp(person, 1313);
   await market.advance(3600);
-  await Promise.all(Array.from({ length: 9 }, () => market.topUp(person, 1313)));
+  for (let failures = 1; failures < 10; failures++) {
+    await market.topUp(person, 1313);
+  }
   await expect(startTopUp(person, 2000)).rejects.toMatchObject({
     code: 'rate_limited',
     retryAfterSeconds: DAY_SECONDS - 3600,
