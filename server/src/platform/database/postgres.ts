@@ -7,9 +7,9 @@ import { openRelay } from './relay.ts';
 import { createWatchdog } from './watchdog.ts';
 
 /**
- * A primary hides a commit until its synchronous standby has it, but forgets to after a restart. A
- * retry could then be answered from a payment that a failover loses. No connection outlives a
- * restart, so each new one first commits an empty message, which waits for all that came before it.
+ * A primary hides a commit until its synchronous standby has it, but forgets to after a restart. An
+ * app that looks its key up could then be shown a payment that a failover loses. No connection
+ * outlives a restart, so each new one first commits an empty message, which waits for all before it.
  */
 export const awaitStandby = (client: pg.ClientBase) =>
   client.query(
@@ -34,7 +34,8 @@ export async function openPostgres(
     // A frozen process must not keep a wallet locked.
     idle_in_transaction_session_timeout: 60 * SECOND_MS,
   };
-  const relay = await openRelay(config, log).catch((error: NodeJS.ErrnoException) => {
+  const relayConfig = { ...config, query_timeout: 20 * SECOND_MS };
+  const relay = await openRelay(relayConfig, log).catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
   });
   const pool = new pg.Pool({
@@ -47,11 +48,14 @@ export async function openPostgres(
   pool.on('error', err => log.warn({ err }, 'lost an idle database connection'));
   pool.on('connect', client => client.on('error', () => undefined));
   const watching = watchdog.watch(relay.ping);
+  // Having reconnected, the relay may be pinging another host than the one that the pool reached.
+  relay.bus.subscribe(signal => signal.kind === 'signals-missed' && watchdog.retireAll());
   return {
     pool,
     bus: relay.bus,
     embedded: null,
     async close() {
+      watchdog.retireAll();
       await Promise.all([relay.close(), pool.end()]);
       clearInterval(watching);
     },

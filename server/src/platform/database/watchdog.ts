@@ -16,7 +16,11 @@ export function createWatchdog(log: Log) {
     newSocket(): Socket {
       const socket: Socket = new Socket().once('close', () => sockets.delete(socket));
       sockets.add(socket);
-      return socket;
+      return socket.once('timeout', () => socket.destroy());
+    },
+    /** For connections that no ping speaks for: each one now open is dropped once it falls quiet. */
+    retireAll(): void {
+      sockets.forEach(socket => socket.setTimeout(SILENT_BEATS * BEAT_MS));
     },
     /** Drops every connection whenever a ping goes unanswered. Gives the timer to clear. */
     watch(ping: () => Promise<unknown>): NodeJS.Timeout {
