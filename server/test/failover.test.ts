@@ -6,7 +6,7 @@ import { onPostgres } from './support/databases.ts';
 import { entriesOf, outcomesOf, startMarket } from './support/market.ts';
 
 test.runIf(onPostgres)(
-  'a retry is not answered from a commit that the standby lacks, and succeeds after a failover',
+  'a key is not found in a commit that the standby lacks, and can be used after a failover',
   async () => {
     const database = await startReplicatedDatabase(onTestFinished);
     const market = await startMarket({ env: { DATABASE_URL: database.url, LOG_LEVEL: 'silent' } });
@@ -28,12 +28,17 @@ test.runIf(onPostgres)(
     expect(await first).toEqual(['unavailable']);
 
     let answered = false;
-    const retry = outcomesOf([pay()]).finally(() => (answered = true));
-    await until('the retry is answered or waits', () => answered || database.isWaitingForStandby());
-    // Nothing tells the retry's connection of this, so the server has to notice the silence.
+    const lookUp = outcomesOf([buyer.call(routes.listOrders, { query: { key: 'lunch' } })]).finally(
+      () => (answered = true),
+    );
+    await until(
+      'the look-up is answered or waits',
+      () => answered || database.isWaitingForStandby(),
+    );
+    // Nothing tells the look-up's connection of this, so the server has to notice the silence.
     database.killPrimary();
     await database.promoteStandby();
-    expect(await retry).toEqual(['unavailable']);
+    expect(await lookUp).toEqual(['unavailable']);
 
     await vi.waitFor(pay, { timeout: 60_000 });
     expect(await entriesOf(buyer)).toEqual([
