@@ -11,8 +11,10 @@ const UNCOMPILED = [
   'uuid',
 ];
 
-module.exports = {
+const phone = platform => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   roots: ['<rootDir>/src'],
   resolver: '<rootDir>/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest/setup.js'],
@@ -23,6 +25,13 @@ module.exports = {
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
   },
   clearMocks: true,
+});
+
+module.exports = {
+  // An adapter's own test sets the platform where it matters.
+  projects: [phone('ios'), { ...phone('android'), testMatch: ['**/App.test.tsx'] }],
+  globalSetup: '<rootDir>/jest/start-server.js',
+  globalTeardown: '<rootDir>/jest/stop-server.js',
   // A file's first render compiles much of React Native, which is slow on a cold cache.
   testTimeout: 120_000,
 };

@@ -3,6 +3,17 @@
  * is online, has no camera and refuses its position. A test changes what it needs.
  */
 /* global jest */
+const { timeoutManager } = require('@tanstack/react-query');
+
+global.WebSocket = require('ws');
+
+// Cached answers are dropped after a week, and Jest would wait that long to exit.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
