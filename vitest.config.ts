@@ -17,7 +17,7 @@ export default defineConfig({
       project('contract', ['contract/src/**/*.test.ts']),
       project('embedded', SERVER_TESTS, [EMBEDDED, CLI]),
       project('postgres', SERVER_TESTS, [POSTGRES, CLI]),
-      project('e2e', ['e2e/*.test.ts'], BROWSER),
+      project('e2e', ['e2e/*.test.ts'], [...BROWSER, CLI]),
       project('screens', ['e2e/screens/*.test.ts'], BROWSER),
     ],
   },

@@ -57,10 +57,12 @@ export class Client {
 
   /** Returns the answer or throws the refusal. Like the app, it refreshes a lapsed token once. */
   async call<R extends Route>(route: R, input?: CallInput<R>): Promise<RouteOutput<R>> {
+    const sentWith = this.tokens;
     let response = await this.send(route, input);
-    if (response.status === 401 && this.tokens) {
-      const body = { refreshToken: this.tokens.refreshToken };
-      this.tokens = await new Client(this.url).call(routes.refreshTokens, { body });
+    if (response.status === 401 && sentWith) {
+      const body = { refreshToken: sentWith.refreshToken };
+      const renewed = await new Client(this.url).call(routes.refreshTokens, { body });
+      this.tokens = this.tokens === sentWith ? renewed : this.tokens;
       response = await this.send(route, input);
     }
     if (!response.ok) {
