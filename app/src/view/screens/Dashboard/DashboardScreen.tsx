@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ScanIcon from 'lucide-static/icons/scan-line.svg';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useFormFactor } from '../../../shared/context/FormFactor';
 import { useUnfinishedOrders } from '../../../shared/queries/orders';
@@ -20,7 +20,9 @@ export function DashboardScreen() {
   const isPhone = useFormFactor() === 'phone';
   const { query, orders } = useUnfinishedOrders();
   const stages = useMemo(() => groupByStage(orders), [orders]);
-  const [shown, setShown] = useState<Stage['status']>('placed');
+  const [picked, setPicked] = useState<Stage['status']>('placed');
+  // The tile answers the tap at once, and its tickets follow as soon as they are drawn.
+  const shown = useDeferredValue(picked);
   const [failure, setFailure] = useState<MoveFailure | null>(null);
   const awaiting = query.data ? undefined : <AwaitingData query={query} />;
 
@@ -63,7 +65,7 @@ export function DashboardScreen() {
       title="Dashboard"
       scroll={false}
       hero={
-        isPhone && !awaiting && <StagePicker stages={stages} value={shown} onChange={setShown} />
+        isPhone && !awaiting && <StagePicker stages={stages} value={picked} onChange={setPicked} />
       }
       footer={
         <>
