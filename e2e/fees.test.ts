@@ -37,7 +37,7 @@ describe('when arrears stop trading', () => {
       credit: ['sale', 900],
       afterwards: 'Fees covered for 6 days',
       async recover({ page, order }) {
-        await tap(page, /^Scan any pickup code/);
+        await tap(page, /^Scan any code/);
         await page.getByLabel('Six-digit code').fill(order.pickupCode);
         await tap(page, 'Done');
       },
