@@ -1,7 +1,7 @@
 import axe from 'axe-core';
 import { expect } from 'vitest';
 
-const FOLDER = process.env.SCREENS_DIR ?? '.cache/screens';
+export const FOLDER = process.env.SCREENS_DIR ?? '.cache/screens';
 
 /** As long as a name may be. */
 export const LONG_NAME = 'Doña Esperanza’s Extraordinary Oaxacan Tlayudas & Agua Stand';

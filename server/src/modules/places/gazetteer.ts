@@ -1,5 +1,5 @@
 /**
- * Reads the two files of tab-separated lines that scripts/build-gazetteer.ts writes.
+ * Reads the two files of tab-separated lines that scripts/lib/gazetteer.ts writes.
  *
  * - towns.tsv, largest first: name, region, region code, country code, lat, lng, population.
  * - names.tsv, sorted: a spelling, the byte offset of its town, and 1 if it is the town's main name.
