@@ -52,8 +52,8 @@ export const SixDigits = z
   .overwrite(typed => withAsciiDigits(typed).replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the six digits.');
 
-/** The `next` of the page before. */
-export const PageCursor = z.string().regex(/^\d{1,15}$/, 'Send the `next` of the page before.');
+/** The `next` of the page before, or empty for the first. */
+const PageCursor = z.string().regex(/^\d{0,15}$/, 'Send the `next` of the page before.');
 export const PageQuery = z.object({ page: PageCursor.optional() });
 /** With `key`, a list holds only the record made under that idempotency key, if there is one. */
 export const KeyedPageQuery = PageQuery.extend({ key: IdempotencyKey.optional() });

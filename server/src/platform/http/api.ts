@@ -8,6 +8,7 @@ import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { Settings } from '../settings.ts';
 import { admit, type ActorFor, type Bearer } from './actor.ts';
+import { withoutNulls } from './json-body.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -85,9 +86,9 @@ export function createApi(
           }
         },
         preValidation(request, _reply, done) {
-          if (request.body === undefined) {
-            request.body = {};
-          }
+          const { body = {} } = request;
+          // In a PATCH, null asks to clear a field, so it must be obeyed or refused.
+          request.body = route.method === 'POST' ? withoutNulls(body) : body;
           done();
         },
         async handler(request, reply) {

@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import { errorCodes, type FastifyInstance } from 'fastify';
 import { invalidField } from '../refusal.ts';
 
 export const MAX_BODY_BYTES = 64 * 1024;
@@ -13,6 +13,9 @@ const nestsDeeperThan = (depth: number, value: unknown): boolean =>
 export function acceptOnlyJson(fastify: FastifyInstance): void {
   const parse = fastify.getDefaultJsonParser('error', 'error');
   fastify.removeAllContentTypeParsers();
+  fastify.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
+    done(bytes.length > 0 ? new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE() : null),
+  );
   fastify.addContentTypeParser<string>(
     'application/json',
     { parseAs: 'string' },
@@ -27,3 +30,9 @@ export function acceptOnlyJson(fastify: FastifyInstance): void {
     },
   );
 }
+
+/** Many clients write an optional field that they leave out as null. */
+export const withoutNulls = (body: unknown): unknown =>
+  body instanceof Object && !Array.isArray(body)
+    ? Object.fromEntries(Object.entries(body).filter(([, value]) => value !== null))
+    : body;

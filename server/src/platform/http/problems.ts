@@ -8,6 +8,9 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) {
     return error;
   }
+  if (error.validationContext === 'params') {
+    return new Refusal('not_found');
+  }
   if (error.validation) {
     return invalidFields(
       error.validation.slice(0, MAX_FIELDS_NAMED).map(({ instancePath, message = '' }) => ({
