@@ -53,8 +53,7 @@ export const FeeStatement = pageOf(DailyFee).extend({
 });
 export type FeeStatement = z.output<typeof FeeStatement>;
 
-export const FeeDebit = z.object({ id: Id, amountMinor: Minor, createdAt: Timestamp });
-export type FeeDebit = z.output<typeof FeeDebit>;
+const FeeDebit = z.object({ id: Id, amountMinor: Minor, createdAt: Timestamp });
 
 export const feeRoutes = defineRoutes({
   listFees: {

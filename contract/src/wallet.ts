@@ -40,8 +40,7 @@ export const LedgerEntry = z.object({
 });
 export type LedgerEntry = z.output<typeof LedgerEntry>;
 
-export const TopUpStatus = z.enum(['pending', 'succeeded', 'failed']);
-export type TopUpStatus = z.output<typeof TopUpStatus>;
+const TopUpStatus = z.enum(['pending', 'succeeded', 'failed']);
 
 export const TopUp = z.object({
   id: Id,

@@ -2,7 +2,7 @@ import type { Context } from './context.ts';
 import type { Api } from './http/api.ts';
 import type { Job } from './jobs.ts';
 
-export interface Mounted {
+interface Mounted {
   jobs?: Job[];
 }
 

@@ -12,8 +12,3 @@ export const resolveCases = (ctx: Context, which: WhichCases, resolution: string
     .where('resolvedAt', 'is', null)
     .returning(['id', 'kind', 'summary'])
     .execute();
-
-/** Resolves the open case for an occasion that has mended itself, if there is one. */
-export async function closeCaseFor(ctx: Context, occasion: string, resolution: string) {
-  await resolveCases(ctx, { occasion }, resolution);
-}

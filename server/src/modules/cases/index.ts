@@ -1,2 +1,2 @@
-export { closeCaseFor, resolveCases, type WhichCases } from './close.ts';
+export { resolveCases, type WhichCases } from './close.ts';
 export { openCase, openCorrection, readCase, type CaseSubject } from './queue.ts';

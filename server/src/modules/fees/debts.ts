@@ -43,23 +43,3 @@ export async function withFunds<P extends Payer>(tx: Tx, payers: P[]) {
     ...payer,
   }));
 }
-
-/** Everyone who owes a fee, longest behind first. */
-export const listArrears = (ctx: Context) =>
-  ctx.db
-    .selectFrom('dailyFees')
-    .innerJoin('merchants', 'merchants.id', 'merchantId')
-    .select(({ fn }) => [
-      'merchants.id as merchantId',
-      'userId',
-      'name',
-      'feeStatus',
-      fn.countAll<number>().as('unpaidCount'),
-      fn.sum<number>('amountMinor').as('owedMinor'),
-      fn.min('date').as('since'),
-    ])
-    .where('status', '=', 'unpaid')
-    .groupBy('merchants.id')
-    .orderBy('since')
-    .orderBy('merchants.id')
-    .execute();

@@ -12,14 +12,12 @@ export {
   markSettled,
   presentBankTransfer,
   recordBankTransfers,
-  unsettledBankTransfers,
 } from './bank/transfers.ts';
 export { addDays, instantOf, localDate } from './calendar.ts';
 export { chargeBatch } from './charge.ts';
 export { allowDebits, endFees, returnDebit, writeOffFees } from './corrections.ts';
 export { credit, settleFromBalance } from './credit.ts';
 export { debitsBlocked, refuseIfDebitsBlocked } from './debits.ts';
-export { listArrears, owedMinorOf } from './debts.ts';
+export { owedMinorOf } from './debts.ts';
 export { feesModule } from './routes.ts';
 export { rezoneFees, startFees } from './schedule.ts';
-export { ownBusiness } from './statement.ts';

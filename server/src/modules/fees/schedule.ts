@@ -1,6 +1,7 @@
 /** A schedule counts dates, and the zone only says when each falls due. So none repeats or is skipped. */
 import { sql } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
+import { tableOf } from '../../platform/database/index.ts';
 import { anyOf } from './any-of.ts';
 import { addDays, firstFeeDateAfter, scheduleFor } from './calendar.ts';
 import { PAYER_COLUMNS, type Payer } from './tables.ts';
@@ -71,9 +72,9 @@ export async function advanceSchedules(tx: Tx, payers: DuePayer[]): Promise<void
     known.set(key, schedule);
     return { id, ...schedule };
   });
+  const columns = 'id uuid, "nextDate" date, "chargeAt" timestamptz, "warnAt" timestamptz';
   await sql`
     update fee_schedules set next_date = "nextDate", charge_at = "chargeAt", warn_at = "warnAt"
-    from json_to_recordset(${JSON.stringify(rows)})
-      as (id uuid, "nextDate" date, "chargeAt" timestamptz, "warnAt" timestamptz)
+    from ${tableOf(rows, columns)} advanced
     where merchant_id = id`.execute(tx.db);
 }

@@ -2,23 +2,11 @@ import { feeStatusAfter, type DailyFee, type FeeStatement } from '@vendor-wallet
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import { historyPage } from '../../platform/paging.ts';
-import { Refusal } from '../../platform/refusal.ts';
-import { findMerchant, type MerchantRow } from '../merchants/index.ts';
+import { ownBusiness } from '../merchants/index.ts';
 import { chargeTimeOf } from './calendar.ts';
 import { debtOf, unpaidFees } from './debts.ts';
 import { nextFeeDate } from './schedule.ts';
 import type { FeeRow } from './tables.ts';
-
-export async function ownBusiness(
-  ctx: Context,
-  { userId }: { userId: string },
-): Promise<MerchantRow> {
-  const merchant = await findMerchant(ctx, { userId });
-  if (!merchant) {
-    throw new Refusal('not_found', 'Set up your business first.');
-  }
-  return merchant;
-}
 
 const presentFee = ({ id, merchantId, date, amountMinor, status, paidLate }: FeeRow): DailyFee => ({
   id,

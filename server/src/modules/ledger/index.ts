@@ -1,13 +1,5 @@
 export { clawBack, NO_REVERSAL, refuseBeyond, type Reversal } from './claw-back.ts';
 export { entriesUnder } from './history.ts';
-export { legsOf, post, postWithOrders, type Leg, type Transfer } from './posting.ts';
+export { legsOf, post, postWithOrders, type Transfer } from './posting.ts';
 export { ledgerModule } from './routes.ts';
-export type { PlatformAccount } from './tables.ts';
-export {
-  closeWallet,
-  lockWallet,
-  lockWallets,
-  openWallet,
-  readWallet,
-  type WalletRow,
-} from './wallets.ts';
+export { closeWallet, lockWallet, lockWallets, openWallet, readWallet } from './wallets.ts';

@@ -1,5 +1,5 @@
 export { relist } from './listings.ts';
-export { findMerchant, lockMerchant, unlistMerchant } from './lookup.ts';
+export { findMerchant, lockMerchant, ownBusiness, unlistMerchant } from './lookup.ts';
 export { addMenuItem, markSoldOut } from './menu.ts';
 export { erasePhotos } from './photo-store.ts';
 export { setMenuItemPhoto, setMerchantPhoto } from './photos.ts';

@@ -15,6 +15,17 @@ const select = ({ db }: Context, which: Which) =>
 export const findMerchant = (ctx: Context, which: Which): Promise<MerchantRow | undefined> =>
   select(ctx, which).executeTakeFirst();
 
+export async function ownBusiness(
+  ctx: Context,
+  { userId }: { userId: string },
+): Promise<MerchantRow> {
+  const merchant = await findMerchant(ctx, { userId });
+  if (!merchant) {
+    throw new Refusal('not_found', 'Set up your business first.');
+  }
+  return merchant;
+}
+
 /** This lock does not hold up new orders, which take only a key share of the row. */
 export const lockMerchant = (tx: Tx, which: Which): Promise<MerchantRow | undefined> =>
   select(tx, which).forNoKeyUpdate().executeTakeFirst();

@@ -55,17 +55,13 @@ export function parseAmount({ settings }: Context, typed?: string): number | und
 const MAX_ROWS = 1000;
 const Limit = Count.refine(rows => rows >= 1 && rows <= MAX_ROWS, `Use 1 to ${MAX_ROWS}.`);
 
-export const parseWindow = ({ limit, skip }: Input) => ({
-  limit: parsed(Limit.default(PAGE_SIZE), 'limit', limit),
-  skip: parsed(Count.default(0), 'skip', skip),
-});
-
 /** Reads the part of a list that `--limit` and `--skip` ask for, and tells whether more follows. */
 export async function readWindow<DB, Table extends keyof DB, Row>(
   list: SelectQueryBuilder<DB, Table, Row>,
   input: Input,
 ) {
-  const { limit, skip } = parseWindow(input);
+  const limit = parsed(Limit.default(PAGE_SIZE), 'limit', input.limit);
+  const skip = parsed(Count.default(0), 'skip', input.skip);
   const rows = await list
     .limit(limit + 1)
     .offset(skip)

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
-import { listArrears } from '../fees/index.ts';
-import { parseWindow, readWindow, type Input } from './input.ts';
+import { readWindow, type Input } from './input.ts';
 
 /** The queue, oldest first. With `all`, every case, newest first. */
 export async function listCases({ db }: Context, input: Input) {
@@ -17,15 +16,25 @@ export async function listCases({ db }: Context, input: Input) {
   return { cases: rows, more };
 }
 
-export async function listDebtors(ctx: Context, input: Input) {
-  const debtors = await listArrears(ctx);
-  const { limit, skip } = parseWindow(input);
-  return {
-    arrears: debtors
-      .slice(skip, skip + limit)
-      .map(({ userId, name, ...debt }) => ({ ...debt, name })),
-    more: debtors.length > skip + limit,
-  };
+/** Everyone who owes a fee, longest behind first. */
+export async function listDebtors({ db }: Context, input: Input) {
+  const debtors = db
+    .selectFrom('dailyFees')
+    .innerJoin('merchants', 'merchants.id', 'merchantId')
+    .select(({ fn }) => [
+      'merchants.id as merchantId',
+      'feeStatus',
+      fn.countAll<number>().as('unpaidCount'),
+      fn.sum<number>('amountMinor').as('owedMinor'),
+      fn.min('date').as('since'),
+      'name',
+    ])
+    .where('status', '=', 'unpaid')
+    .groupBy('merchants.id')
+    .orderBy('since')
+    .orderBy('merchants.id');
+  const { rows, more } = await readWindow(debtors, input);
+  return { arrears: rows, more };
 }
 
 export async function listFeedback({ db }: Context, input: Input) {

@@ -1,6 +1,7 @@
 import { routes } from '@vendor-wallet/contract';
 import type { Module } from '../../platform/module.ts';
-import { listBankTransfers, ownBusiness } from '../fees/index.ts';
+import { listBankTransfers } from '../fees/index.ts';
+import { ownBusiness } from '../merchants/index.ts';
 import { readEarnings } from './earnings.ts';
 import { issueLink, linkTestAccount, readPayoutSetup } from './linking.ts';
 import { linkingPage, linkingPath } from './page/routes.ts';

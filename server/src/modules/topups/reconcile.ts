@@ -1,30 +1,16 @@
 /** What happens when the webhook that should end a top-up does not. Nothing here credits. */
-import { formatMoney, type Currency } from '@vendor-wallet/contract';
 import { sql, type NotNull } from 'kysely';
 import { later, MINUTE_MS, SECOND_MS } from '../../platform/clock.ts';
 import { transact, type Context } from '../../platform/context.ts';
 import type { Job } from '../../platform/jobs.ts';
 import { openCase } from '../cases/index.ts';
 import { askStatus } from './gateway/calls.ts';
-import type { PaymentEvent, PaymentGateway } from './gateway/types.ts';
+import type { PaymentGateway } from './gateway/types.ts';
 import { endTopUp, lockByIntent } from './queries.ts';
 
 export const CHECK_AFTER_MS = 30 * MINUTE_MS;
 const ASK_AGAIN_MS = MINUTE_MS;
 const BATCH_SIZE = 10;
-
-export const missingWebhookOccasion = (topUpId: string) => `topup:${topUpId}:missing-webhook`;
-
-export function describeCharge(
-  { intentId, amountMinor, currency }: Omit<PaymentEvent, 'status'>,
-  ours: Currency,
-): string {
-  const amount =
-    currency === ours.code
-      ? formatMoney(amountMinor, ours)
-      : `${amountMinor} minor units of ${currency}`;
-  return `The gateway reports a charge of ${amount} for intent ${intentId}.`;
-}
 
 /**
  * They are left by a process that died while asking the gateway. A reservation bounds a network
@@ -45,7 +31,7 @@ async function resolveOverdue(ctx: Context, gateway: PaymentGateway, intentId: s
     }
     await tx.db.updateTable('topUps').set({ checkAt: null }).where('id', '=', topUp.id).execute();
     await openCase(tx, {
-      occasion: missingWebhookOccasion(topUp.id),
+      occasion: `topup:${topUp.id}:missing-webhook`,
       kind: 'missing_webhook',
       summary: `The gateway says that intent ${intentId} was paid, but its webhook has not come. Have the gateway send it again.`,
       userId: topUp.userId,
@@ -85,34 +71,3 @@ export const resolveAbandonedTopUps = (gateway: PaymentGateway): Job => ({
     return { more: due.length === BATCH_SIZE };
   },
 });
-
-/** A success that merely beat our own record has found it by now. Any other is nobody's money. */
-export const flagUnmatchedPayments: Job = {
-  name: 'flag-unmatched-payments',
-  everyMs: MINUTE_MS,
-  runBatch: ctx =>
-    transact(ctx, async tx => {
-      const due = await tx.db
-        .selectFrom('paymentEvents')
-        .select(['seq', 'intentId', 'amountMinor', 'currency'])
-        .where('checkAt', '<=', tx.clock.now())
-        .limit(BATCH_SIZE)
-        .forNoKeyUpdate()
-        .skipLocked()
-        .$narrowType<{ intentId: NotNull; amountMinor: NotNull; currency: NotNull }>()
-        .execute();
-      for (const { seq, ...charge } of due) {
-        const match = tx.db.selectFrom('topUps').where('gatewayIntentId', '=', charge.intentId);
-        if (!(await match.select('id').executeTakeFirst())) {
-          await openCase(tx, {
-            occasion: `intent:${charge.intentId}:unmatched`,
-            kind: 'stranded_payment',
-            summary: `${describeCharge(charge, tx.settings.currency)} No top-up has that intent. Refund it at the gateway.`,
-          });
-        }
-        const checked = tx.db.updateTable('paymentEvents').set({ checkAt: null });
-        await checked.where('seq', '=', seq).execute();
-      }
-      return { more: due.length === BATCH_SIZE };
-    }),
-};

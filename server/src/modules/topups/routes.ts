@@ -6,8 +6,9 @@ import { loadGateway } from './gateway/load.ts';
 import { openLocalGateway } from './gateway/local.ts';
 import { WEBHOOK_PATH } from './gateway/standard-webhooks.ts';
 import { listTopUps, readTopUp } from './queries.ts';
-import { flagUnmatchedPayments, resolveAbandonedTopUps } from './reconcile.ts';
+import { resolveAbandonedTopUps } from './reconcile.ts';
 import { startTopUp } from './start.ts';
+import { flagUnmatchedPayments } from './unmatched.ts';
 import { webhookRoute } from './webhook.ts';
 
 /** Live mode does not start without `PAYMENT_GATEWAY`, so only a sandbox has the local gateway. */

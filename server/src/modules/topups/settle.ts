@@ -1,13 +1,14 @@
 import { formatMoney } from '@vendor-wallet/contract';
 import { later } from '../../platform/clock.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
-import { closeCaseFor, openCase } from '../cases/index.ts';
+import { openCase, resolveCases } from '../cases/index.ts';
 import { credit } from '../fees/index.ts';
 import { legsOf } from '../ledger/index.ts';
 import type { PaymentEvent } from './gateway/types.ts';
 import { endTopUp, lockByIntent } from './queries.ts';
-import { CHECK_AFTER_MS, describeCharge, missingWebhookOccasion } from './reconcile.ts';
+import { CHECK_AFTER_MS } from './reconcile.ts';
 import type { EventOutcome, StartedTopUp } from './tables.ts';
+import { describeCharge } from './unmatched.ts';
 
 /** What an event means for a top-up as it stands. `succeeded` and `failed` are final. */
 function outcomeOf(event: PaymentEvent, topUp: StartedTopUp, currencyCode: string): EventOutcome {
@@ -49,7 +50,7 @@ async function apply(tx: Tx, event: PaymentEvent, topUp: StartedTopUp): Promise<
     });
   }
   if (topUp.status === 'pending' && topUp.checkAt === null) {
-    await closeCaseFor(tx, missingWebhookOccasion(id), 'The webhook arrived.');
+    await resolveCases(tx, { topUpId: id, kind: 'missing_webhook' }, 'The webhook arrived.');
   }
   return outcome;
 }

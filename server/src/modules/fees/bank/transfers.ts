@@ -1,13 +1,13 @@
 /** Debits and payouts move in the ledger at once, and reach the bank through the operator's export. */
 import type { Page } from '@vendor-wallet/contract';
-import type { Insertable, NotNull } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { Context, Tx } from '../../../platform/context.ts';
 import type { Tables } from '../../../platform/database/index.ts';
 import { historyPage } from '../../../platform/paging.ts';
 import { found } from '../../../platform/refusal.ts';
 import { lockMerchant } from '../../merchants/index.ts';
 import { anyOf } from '../any-of.ts';
-import { unlinkAccount, unsealAccount } from './accounts.ts';
+import { unlinkAccount } from './accounts.ts';
 import type { BankTransferRow } from './tables.ts';
 
 type NewBankTransfer = Insertable<Tables['bankTransfers']>;
@@ -45,33 +45,12 @@ export async function recordBankTransfers(tx: Tx, transfers: NewBankTransfer[]):
   }
 }
 
-/** What the bank has yet to be asked for, oldest first, each with the account that it was made to. */
-export async function unsettledBankTransfers(ctx: Context, { afterSeq = 0, limit = 1000 } = {}) {
-  const rows = await ctx.db
-    .selectFrom('bankTransfers')
-    .select(['id', 'seq', 'kind', 'walletId', 'amountMinor', 'createdAt', 'sealedAccount'])
-    .where('sealedAccount', 'is not', null)
-    .where('seq', '>', afterSeq)
-    .orderBy('seq')
-    .limit(limit)
-    .$narrowType<{ sealedAccount: NotNull }>()
-    .execute();
-  return rows.map(({ sealedAccount, ...row }) => ({
-    ...row,
-    ...unsealAccount(ctx, sealedAccount),
-  }));
-}
-
-/** Gives the ids that this call settled, so a repeat gives none. */
-export async function markSettled(ctx: Context, ids: string[]): Promise<string[]> {
-  const settled = await ctx.db
+export async function markSettled(ctx: Context, ids: string[]): Promise<void> {
+  await ctx.db
     .updateTable('bankTransfers')
     .set({ settledAt: ctx.clock.now(), sealedAccount: null })
     .where('id', '=', anyOf(ids))
-    .where('sealedAccount', 'is not', null)
-    .returning('id')
     .execute();
-  return settled.map(({ id }) => id);
 }
 
 /**

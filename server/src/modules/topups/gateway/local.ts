@@ -17,7 +17,7 @@ const MAX_RETRIES = 18;
 
 type LocalIntent = Selectable<Tables['localIntents']>;
 
-export interface LocalGateway extends PaymentGateway {
+interface LocalGateway extends PaymentGateway {
   /** Stands in for the payer finishing the checkout: the webhook goes out in the background. */
   pay(intentId: string): void;
   setHold(hold: boolean): Promise<void>;
