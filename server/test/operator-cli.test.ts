@@ -71,7 +71,7 @@ test('a case is resolved once, and keeps its reason', async () => {
   const id = String((await operator.json('cases')).cases[0].id);
   await operator.change('resolve', id, '--reason', 'Explained how to delete it');
   expect(await operator.change('resolve', id)).toMatchObject({ outcome: 'unchanged' });
-  expect(await operator.refusal('gateway-refund', id)).toContain('not about a stranded payment');
+  expect(await operator.refusal('gateway-refund', id)).toContain('not about a card payment');
   expect((await operator.json('cases', '--all', '--limit', '1')).cases).toMatchObject([
     { resolution: 'Explained how to delete it' },
   ]);

@@ -55,11 +55,12 @@ describe('deleting an account', () => {
     await expectBlocked(buyer, ['orders', 'topups']);
   });
 
-  test('asking for help twice opens one case', async () => {
-    const person = await market.consumer({ balanceMinor: 500 });
+  test('asking for help twice opens one case, which deletion closes', async () => {
+    const person = await market.consumer();
     await Promise.all([person.call(routes.askForClosure), person.call(routes.askForClosure)]);
+    await person.call(routes.deleteMe);
     expect(await rowsOf('cases', { userId: person.user.id })).toMatchObject([
-      { kind: 'account_closure' },
+      { kind: 'account_closure', resolution: 'It was deleted.' },
     ]);
   });
 

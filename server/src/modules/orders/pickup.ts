@@ -1,6 +1,7 @@
 import { PICKUP_ATTEMPTS, PICKUP_LOCK_MINUTES } from '@vendor-wallet/contract';
 import { later, MINUTE_MS } from '../../platform/clock.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { resolveCases } from '../cases/index.ts';
 import { lockedUntil } from './deadlines.ts';
 import { updateOrder } from './queries.ts';
 import type { MoveStep } from './transition.ts';
@@ -18,6 +19,9 @@ export const checkingCode =
       return locked(standingLock);
     }
     if (code === order.pickupCode) {
+      if (order.overdue) {
+        await resolveCases(tx, { orderId: order.id, kind: 'order_overdue' }, 'It was collected.');
+      }
       return {};
     }
     const wrongCodes = order.wrongCodes + 1;

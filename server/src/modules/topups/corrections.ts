@@ -1,7 +1,7 @@
 /** What the operator records about card payments. The money has moved at the gateway already. */
 import { hint } from '../../platform/bus.ts';
-import { transact, type Context } from '../../platform/context.ts';
-import { found, Refusal } from '../../platform/refusal.ts';
+import { transact, type Context, type Tx } from '../../platform/context.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import { readCase, resolveCases } from '../cases/index.ts';
 import {
   clawBack,
@@ -12,6 +12,7 @@ import {
   refuseBeyond,
   type Reversal,
 } from '../ledger/index.ts';
+import { endTopUp, lockTopUp } from './queries.ts';
 
 /** Takes back an amount, or all that is left. A repeat with the same `externalRef` moves nothing. */
 export const chargeBack = (
@@ -21,12 +22,7 @@ export const chargeBack = (
   partMinor?: number,
 ): Promise<Reversal> =>
   transact(ctx, async tx => {
-    const locked = tx.db
-      .selectFrom('topUps')
-      .selectAll()
-      .where('id', '=', topUpId)
-      .forNoKeyUpdate();
-    const topUp = found(await locked.executeTakeFirst(), 'top-up');
+    const topUp = await lockTopUp(tx, topUpId);
     if (topUp.status !== 'succeeded') {
       throw new Refusal('invalid_state', `This top-up is ${topUp.status}, so it credited nothing.`);
     }
@@ -52,9 +48,15 @@ export const chargeBack = (
  * Closes the case of a charge that credited nothing. That money never entered the books, so no
  * entry is written. Gives false if the case was closed already.
  */
-export async function recordGatewayRefund(ctx: Context, caseId: number, note: string) {
-  if ((await readCase(ctx, caseId)).kind !== 'stranded_payment') {
-    throw new Refusal('invalid_state', `Case ${caseId} is not about a stranded payment.`);
+export async function recordGatewayRefund(tx: Tx, caseId: number, note: string) {
+  const { kind, topUpId } = await readCase(tx, caseId);
+  if (kind !== 'stranded_payment' && kind !== 'missing_webhook') {
+    throw new Refusal('invalid_state', `Case ${caseId} is not about a card payment.`);
   }
-  return (await resolveCases(ctx, { id: caseId }, `Refunded at the gateway: ${note}`)).length > 0;
+  const topUp = topUpId ? await lockTopUp(tx, topUpId) : undefined;
+  // Left pending, it would be credited if its webhook came after all.
+  if (topUp?.status === 'pending') {
+    await endTopUp(tx, topUp, 'abandoned');
+  }
+  return (await resolveCases(tx, { id: caseId }, `Refunded at the gateway: ${note}`)).length > 0;
 }

@@ -50,6 +50,11 @@ export const pendingTopUps = ({ db }: Context, walletId: string): Promise<TopUpR
     .orderBy('seq', 'desc')
     .execute();
 
+export async function lockTopUp({ db }: Tx, id: string): Promise<TopUpRow> {
+  const locked = db.selectFrom('topUps').selectAll().where('id', '=', id).forNoKeyUpdate();
+  return found(await locked.executeTakeFirst(), 'top-up');
+}
+
 export const lockByIntent = (tx: Tx, intentId: string): Promise<StartedTopUp | undefined> =>
   started(tx).where('gatewayIntentId', '=', intentId).forNoKeyUpdate().executeTakeFirst();
 

@@ -1,18 +1,20 @@
 import { Refusal } from '../../../platform/refusal.ts';
-import { readCase, resolveCases } from '../../cases/index.ts';
-import { readOrder } from '../../orders/index.ts';
+import { readCase, resolveCases, type CaseKind } from '../../cases/index.ts';
 import { recordGatewayRefund } from '../../topups/index.ts';
 import { parseNumber } from '../input.ts';
 import { needed, type Change } from './plan.ts';
 
+/** These cases open only once, and are all that points at their money. */
+const HOLDING_MONEY: Partial<Record<CaseKind, string>> = {
+  order_overdue: 'Its order still holds money. Refund it or mark it collected.',
+  missing_webhook:
+    'Its top-up is paid and not credited. Have the webhook sent again, or refund the charge and run "gateway-refund".',
+};
+
 export const resolve: Change = async (tx, { subject, reason }) => {
-  const { id, kind, orderId } = await readCase(tx, parseNumber('case', subject));
-  // This case opens only once, and is all that points at the order's held money.
-  if (kind === 'order_overdue' && orderId && !(await readOrder(tx, 'operator', orderId)).endedAt) {
-    throw new Refusal(
-      'invalid_state',
-      `Order ${orderId} still holds money. Refund it or mark it collected.`,
-    );
+  const { id, kind, resolvedAt } = await readCase(tx, parseNumber('case', subject));
+  if (HOLDING_MONEY[kind] && !resolvedAt) {
+    throw new Refusal('invalid_state', HOLDING_MONEY[kind]);
   }
   return {
     subject: `case ${id}`,

@@ -68,12 +68,13 @@ async function carryOut(
   if (repeatHash) {
     await refuseRepeat(tx, repeatHash);
   }
-  const resolvedCases = resolves ? await resolveCases(tx, resolves, reason) : [];
   const caseId = about && (await openCorrection(tx, about, reason));
   const summary = await plan.apply(`case:${caseId}`);
   if (caseId) {
     await resolveCases(tx, { id: caseId }, summary);
   }
+  // After the change, since requests too lock a record before its cases.
+  const resolvedCases = resolves ? await resolveCases(tx, resolves, reason) : [];
   await tx.db
     .insertInto('operatorActions')
     .values({ ...action, subject, summary, caseId, repeatHash, doneAt: tx.clock.now() })

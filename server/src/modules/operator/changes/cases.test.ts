@@ -1,0 +1,51 @@
+import { routes } from '@vendor-wallet/contract';
+import { expect, test } from 'vitest';
+import { sharedMarketWithProvider } from '../../../../test/support/card-provider.ts';
+import { WEDNESDAY_NOON } from '../../../../test/support/fees.ts';
+import { failed, newTopUp, standingOf } from '../../../../test/support/topups.ts';
+import { operate } from '../index.ts';
+
+const market = sharedMarketWithProvider({ at: WEDNESDAY_NOON });
+
+async function run(command, subject) {
+  const request = {
+    command,
+    subject: String(subject),
+    reason: 'Agreed by phone',
+    by: 'back-office',
+  };
+  return (await operate(market.ctx, request)).report;
+}
+
+test('a payment whose webhook never comes cannot be waved away, and is not credited once refunded', async () => {
+  const topUp = await newTopUp(market);
+  market.provider.charges.get(topUp.gatewayIntentId).state = 'captured';
+  await market.advance(30 * 60);
+  const [{ id }] = (await run('cases')).cases;
+
+  await expect(run('resolve', id)).rejects.toThrow('paid and not credited');
+  await run('gateway-refund', id);
+  expect(await standingOf(market, topUp)).toEqual(failed('abandoned'));
+  expect(await run('gateway-refund', id)).toMatchObject({ outcome: 'unchanged' });
+
+  await market.provider.notify(topUp.gatewayIntentId);
+  expect(await standingOf(market, topUp)).toEqual(failed('abandoned', 'stranded_payment'));
+  await run('gateway-refund', (await run('cases')).cases[0].id);
+  expect(await standingOf(market, topUp)).toEqual(failed('abandoned'));
+});
+
+test('an overdue order that is collected after all closes its case, but not a complaint', async () => {
+  const [buyer, vendor] = [await market.consumer(), await market.merchant()];
+  const topUp = await buyer.call(routes.startTopUp, { body: { amountMinor: 900 } });
+  await market.provider.pay(topUp.gatewayIntentId);
+  const { id, pickupCode: code } = await market.order(buyer, vendor, { until: 'ready' });
+  await market.advance(12 * 3600);
+  await buyer.call(routes.reportProblem, { params: { id }, body: { text: 'Cold' } });
+
+  await vendor.call(routes.collectOrder, { params: { id }, body: { code } });
+
+  expect((await run('order', id)).cases).toMatchObject([
+    { kind: 'order_overdue', resolution: 'It was collected.' },
+    { kind: 'order_problem', resolution: null },
+  ]);
+});
