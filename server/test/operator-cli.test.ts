@@ -34,7 +34,7 @@ test('wrong usage exits with 2, and a refusal with 1 and its cause', async () =>
       /^2 .*--reason/,
       /^1 reason: Use at least/,
       /^1 We could not find that user/,
-      /^1 order: This is not an id/,
+      /^1 order: Give the order’s id/,
       /^1 limit: Use 1 to/,
       /^1 from: Use a date/,
     ].map(pattern => expect.stringMatching(pattern)),

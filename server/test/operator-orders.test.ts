@@ -49,6 +49,17 @@ test('a dispute: the case is read, the refund previewed, agreed to and recorded'
   expect(entries.at(-1)).toMatchObject({ account: buyer.email, externalRef: `case:${caseId}` });
 });
 
+test('an order is found from the number that a caller quotes, with a way to reach each side', async () => {
+  const { buyer, vendor, id, params } = await trade('collected');
+  const { number } = await buyer.call(routes.getOrder, { params });
+  expect((await operator.run('order', number)).stderr).toContain('"user <person>"');
+  expect((await operator.json('user', buyer.email)).latestOrders).toMatchObject([{ number, id }]);
+  expect((await operator.json('order', id)).parties).toMatchObject({
+    consumerEmail: buyer.email,
+    merchantEmail: vendor.email,
+  });
+});
+
 test('a partial refund sent twice at once happens once, and refunds never pass the total', async () => {
   const { id, balances } = await trade('collected');
   const both = await Promise.all(

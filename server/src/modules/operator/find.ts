@@ -1,11 +1,12 @@
 /** From what an operator has at hand to the record that it means. */
 import { Email, IdInput } from '@vendor-wallet/contract';
+import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { found, invalidField } from '../../platform/refusal.ts';
 import { readUser, type UserRow } from '../identity/index.ts';
 import { findMerchant, type MerchantRow } from '../merchants/index.ts';
 import { readOrder } from '../orders/index.ts';
-import { parseId } from './input.ts';
+import { parsed } from './input.ts';
 
 /** By email, or by the id of the user, their business or their wallet. */
 export async function findUser(ctx: Context, typed: string): Promise<UserRow> {
@@ -34,8 +35,11 @@ export async function findBusiness(ctx: Context, typed: string): Promise<Merchan
 export const findWallet = ({ db }: Context, userId: string) =>
   db.selectFrom('wallets').selectAll().where('userId', '=', userId).executeTakeFirst();
 
+/** People quote an order by its number, which is not unique. */
+const OrderId = z.guid('Give the order’s id. "user <person>" lists it beside its number.');
+
 export const findOrder = (ctx: Context, typed: string) =>
-  readOrder(ctx, 'operator', parseId('order', typed));
+  readOrder(ctx, 'operator', parsed(OrderId, 'order', typed.trim()));
 
 /** By its own id or by the gateway's. */
 export async function findTopUp({ db }: Context, typed: string) {

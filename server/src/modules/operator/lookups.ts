@@ -7,7 +7,7 @@ import { debitsBlocked, owedMinorOf } from '../fees/index.ts';
 import { readUser } from '../identity/index.ts';
 import { entriesUnder } from '../ledger/index.ts';
 import { findMerchant, type MerchantRow } from '../merchants/index.ts';
-import { presentOrder } from '../orders/index.ts';
+import { numberOf, presentOrder } from '../orders/index.ts';
 import { payoutsHeld } from '../payouts/index.ts';
 import { findOrder, findTopUp, findUser, findWallet } from './find.ts';
 import { readWindow, type Input } from './input.ts';
@@ -38,9 +38,10 @@ export async function showOrder(ctx: Tx, { subject }: Input) {
     presentOrder(row, 'merchant', ctx.clock.now());
   const { consumerId, merchantId, merchantName } = row;
   const { email: consumerEmail } = await readUser(ctx, { id: consumerId });
+  const { email: merchantEmail } = await readUser(ctx, { id: row.merchantUserId });
   return {
     order: { id, number, status, totalMinor, refundedMinor, note, reason },
-    parties: { consumerId, consumerEmail, merchantId, merchantName },
+    parties: { consumerId, consumerEmail, merchantId, merchantName, merchantEmail },
     lines: lines.map(({ quantity, unitPriceMinor, nameSnapshot: item }) => ({
       quantity,
       unitPriceMinor,
@@ -94,14 +95,19 @@ async function latestRecords(
   walletId: string,
   side: 'consumerId' | 'merchantUserId',
 ) {
+  const orders = await db
+    .selectFrom('orders')
+    .select(['id', 'placedAt', 'status', 'totalMinor', 'refundedMinor', 'merchantName'])
+    .select(['seq', 'ticket'])
+    .where(side, '=', userId)
+    .orderBy('seq', 'desc')
+    .limit(PAGE_SIZE)
+    .execute();
   return {
-    latestOrders: await db
-      .selectFrom('orders')
-      .select(['id', 'placedAt', 'status', 'totalMinor', 'refundedMinor', 'merchantName'])
-      .where(side, '=', userId)
-      .orderBy('seq', 'desc')
-      .limit(PAGE_SIZE)
-      .execute(),
+    latestOrders: orders.map(({ seq, ticket, ...order }) => ({
+      number: numberOf({ seq, ticket }),
+      ...order,
+    })),
     latestTopUps: await db
       .selectFrom('topUps')
       .select(['id', 'createdAt', 'status', 'amountMinor', 'gatewayIntentId'])

@@ -1,4 +1,4 @@
 export { markCollected, refundOrder } from './corrections.ts';
-export { presentOrder } from './present.ts';
+export { numberOf, presentOrder } from './present.ts';
 export { eraseConsumerFromOrders, heldFor, readOrder } from './queries.ts';
 export { ordersModule } from './routes.ts';

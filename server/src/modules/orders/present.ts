@@ -9,7 +9,7 @@ const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
  * Tickets are counted without a lock, so that one busy stall's orders never queue. Two placed in
  * the same instant can share a ticket, and then the letter tells them apart.
  */
-export const numberOf = ({ seq, ticket }: OrderRow): string =>
+export const numberOf = ({ seq, ticket }: Pick<OrderRow, 'seq' | 'ticket'>): string =>
   `${LETTERS[seq % LETTERS.length]}${ticket}`;
 
 function eventsOf(row: OrderRow): Order['events'] {
