@@ -105,6 +105,19 @@ test('a hold keeps a payout from the bank until its release, and a return restor
   expect(await balanceOf(vendor)).toBe(1800);
 });
 
+test('deleting the account neither ends a hold nor gets ahead of one', async () => {
+  const [first, second] = [await paidOut(), await paidOut()];
+  await operator.change('hold', first.vendor.email);
+  await first.vendor.call(routes.deleteMe);
+  await second.vendor.call(routes.deleteMe);
+  await operator.change('hold', second.vendor.stall.id);
+
+  const { heldPayouts } = await operator.json('bank', 'list');
+  expect(heldPayouts).toMatchObject([first.payout, second.payout]);
+  await operator.change('release', heldPayouts[1].walletId);
+  expect(await settle()).toEqual([expect.stringContaining(second.payout.id)]);
+});
+
 test('a remainder is paid out once, so that the account can be deleted', async () => {
   const buyer = await market.consumer({ balanceMinor: 500 });
   await buyer.call(routes.askForClosure);

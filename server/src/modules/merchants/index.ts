@@ -1,5 +1,11 @@
 export { relist } from './listings.ts';
-export { findMerchant, lockMerchant, ownBusiness, unlistMerchant } from './lookup.ts';
+export {
+  findMerchant,
+  findMerchantEvenIfDeleted,
+  lockMerchant,
+  ownBusiness,
+  unlistMerchant,
+} from './lookup.ts';
 export { addMenuItem, markSoldOut } from './menu.ts';
 export { erasePhotos } from './photo-store.ts';
 export { setMenuItemPhoto, setMerchantPhoto } from './photos.ts';

@@ -5,12 +5,18 @@ import type { MerchantRow } from './tables.ts';
 
 type Which = { id: string } | { userId: string } | { walletId: string };
 
-const select = ({ db }: Context, which: Which) =>
+const selectEvenIfDeleted = ({ db }: Context, which: Which) =>
   db
     .selectFrom('merchants')
     .selectAll()
-    .where(eb => eb.and(which))
-    .where('deletedAt', 'is', null);
+    .where(eb => eb.and(which));
+
+const select = (ctx: Context, which: Which) =>
+  selectEvenIfDeleted(ctx, which).where('deletedAt', 'is', null);
+
+/** For the operator, whose work on a merchant's money can outlast the account. */
+export const findMerchantEvenIfDeleted = (ctx: Context, which: Which) =>
+  selectEvenIfDeleted(ctx, which).executeTakeFirst();
 
 export const findMerchant = (ctx: Context, which: Which): Promise<MerchantRow | undefined> =>
   select(ctx, which).executeTakeFirst();

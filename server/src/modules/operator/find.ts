@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { found, invalidField } from '../../platform/refusal.ts';
 import { readUser, type UserRow } from '../identity/index.ts';
-import { findMerchant, type MerchantRow } from '../merchants/index.ts';
+import { findMerchantEvenIfDeleted, type MerchantRow } from '../merchants/index.ts';
 import { readOrder } from '../orders/index.ts';
 import { parsed } from './input.ts';
 
@@ -29,7 +29,7 @@ export async function findUser(ctx: Context, typed: string): Promise<UserRow> {
 
 export async function findBusiness(ctx: Context, typed: string): Promise<MerchantRow> {
   const user = await findUser(ctx, typed);
-  return found(await findMerchant(ctx, { userId: user.id }), "person's business");
+  return found(await findMerchantEvenIfDeleted(ctx, { userId: user.id }), "person's business");
 }
 
 export const findWallet = ({ db }: Context, userId: string) =>

@@ -6,7 +6,7 @@ import type { CaseSubject } from '../cases/index.ts';
 import { debitsBlocked, owedMinorOf } from '../fees/index.ts';
 import { readUser } from '../identity/index.ts';
 import { entriesUnder } from '../ledger/index.ts';
-import { findMerchant, type MerchantRow } from '../merchants/index.ts';
+import { findMerchantEvenIfDeleted, type MerchantRow } from '../merchants/index.ts';
 import { numberOf, presentOrder } from '../orders/index.ts';
 import { payoutsHeld } from '../payouts/index.ts';
 import { findOrder, findTopUp, findUser, findWallet } from './find.ts';
@@ -142,7 +142,7 @@ export async function showUser(ctx: Tx, input: Input) {
     input.subject,
   );
   const wallet = await findWallet(ctx, id);
-  const merchant = await findMerchant(ctx, { userId: id });
+  const merchant = await findMerchantEvenIfDeleted(ctx, { userId: id });
   const side = role === 'merchant' ? 'merchantUserId' : 'consumerId';
   return {
     user: { id, email, displayName, phone, role, createdAt, deletedAt },

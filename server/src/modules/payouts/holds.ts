@@ -1,17 +1,19 @@
 import { hint } from '../../platform/bus.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { found } from '../../platform/refusal.ts';
-import { lockMerchant } from '../merchants/index.ts';
+import { lockWallet } from '../ledger/index.ts';
+import { findMerchantEvenIfDeleted } from '../merchants/index.ts';
 
 export async function payoutsHeld(ctx: Context, merchantId: string): Promise<boolean> {
   const holds = ctx.db.selectFrom('payoutHolds').selectAll().where('merchantId', '=', merchantId);
   return Boolean(await holds.executeTakeFirst());
 }
 
-/** Under the merchant's lock, so that no payout slips out after a hold has been confirmed. */
+/** Under the wallet's lock, so that no payout slips out after a hold has been confirmed. */
 const changeHold = (ctx: Context, id: string, change: (tx: Tx) => Promise<unknown[]>) =>
   transact(ctx, async tx => {
-    const { userId } = found(await lockMerchant(tx, { id }), 'merchant');
+    const { userId, walletId } = found(await findMerchantEvenIfDeleted(tx, { id }), 'merchant');
+    await lockWallet(tx, walletId);
     hint(tx, userId, 'stall');
     return (await change(tx)).length > 0;
   });

@@ -22,7 +22,7 @@ const TOTALS = [
 /** A hold also stops what the merchant asked for just before it, though not the operator's payout. */
 const ON_HOLD = sql<boolean>`(
   kind = 'payout' and bank_transfers.external_ref is null and wallet_id in (
-    select wallet_id from payout_holds join merchants on id = merchant_id where deleted_at is null
+    select wallet_id from payout_holds join merchants on id = merchant_id
   )
 )`;
 
@@ -60,8 +60,15 @@ export async function listBatches(ctx: Context, input: Input) {
     .groupBy('onHold')
     .orderBy('onHold')
     .execute();
-  const { rows, more } = await readWindow(batches(ctx), input);
-  return { waiting, batches: rows, more };
+  const held = await readWindow(
+    unsettled(ctx)
+      .select(['id', 'createdAt', 'amountMinor', 'walletId'])
+      .where(ON_HOLD)
+      .orderBy('seq'),
+    input,
+  );
+  const past = await readWindow(batches(ctx), input);
+  return { waiting, heldPayouts: held.rows, batches: past.rows, more: held.more || past.more };
 }
 
 async function fillBatch(tx: Tx, id: number): Promise<void> {
