@@ -1,7 +1,9 @@
 import { routes } from '@vendor-wallet/contract';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { onPostgres } from '../../../test/support/databases.ts';
+import { linkAccount } from '../../../test/support/fees.ts';
 import { AUSTIN, outcomesOf, sharedMarket } from '../../../test/support/market.ts';
+import { holdGateway, startTopUp } from '../../../test/support/topups.ts';
 
 const market = sharedMarket({ at: '2030-03-04T18:00:00Z' });
 const rowsOf = (table, which) =>
@@ -49,9 +51,8 @@ describe('deleting an account', () => {
     await expectBlocked(buyer, ['orders']);
     await expectBlocked(vendor, ['orders']);
 
-    await market.anyone.call(routes.holdGateway, { body: { hold: true } });
-    onTestFinished(() => market.anyone.call(routes.holdGateway, { body: { hold: false } }));
-    await buyer.call(routes.startTopUp, { body: { amountMinor: 500 } });
+    await holdGateway(market);
+    await startTopUp(buyer, 500);
     await expectBlocked(buyer, ['orders', 'topups']);
   });
 
@@ -87,7 +88,7 @@ describe('deleting an account', () => {
   test('unlists a stall, writes off what it owes, stops its fees and erases its payout account', async () => {
     const [buyer, vendor] = [await market.consumer(), await market.merchant({ name: 'Last Day' })];
     const merchantId = vendor.stall.id;
-    await market.anyone.call(routes.linkTestPayoutAccount, { body: { merchantId } });
+    await linkAccount(vendor);
     await market.advance(86_400);
     expect((await vendor.call(routes.listFees)).owedMinor).toBe(100);
     await vendor.call(routes.deleteMe);
@@ -105,16 +106,26 @@ describe('deleting an account', () => {
     ).toEqual(['not_found', 'not_found']);
   });
 
+  test.runIf(onPostgres)('leaves behind no stall that was being set up', async () => {
+    const body = { name: 'Too Late', addressText: 'Main St', ...AUSTIN };
+    for (let round = 0; round < 5; round++) {
+      const owner = await market.member('merchant', 'Test Vendor');
+      const [deletion] = await outcomesOf([
+        owner.call(routes.deleteMe),
+        owner.call(routes.createMerchant, { body }),
+      ]);
+      const stalls = await rowsOf('merchants', { userId: owner.user.id });
+      expect([deletion, stalls.filter(stall => !stall.deletedAt)]).toEqual(['ok', []]);
+    }
+  });
+
   test.runIf(onPostgres)('never succeeds together with a new order or top-up', async () => {
     const buyer = await market.consumer({ balanceMinor: 20_000 });
     for (let round = 0; round < 15; round++) {
       const [vendor, leaver] = [await market.merchant(), await market.consumer()];
       const races = [
         [market.order(buyer, vendor), vendor.call(routes.deleteMe)],
-        [
-          leaver.call(routes.startTopUp, { body: { amountMinor: 500 } }),
-          leaver.call(routes.deleteMe),
-        ],
+        [startTopUp(leaver, 500), leaver.call(routes.deleteMe)],
       ];
       for (const outcomes of await Promise.all(races.map(outcomesOf))) {
         expect(outcomes.filter(outcome => outcome === 'ok')).toHaveLength(1);

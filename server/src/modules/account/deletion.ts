@@ -4,7 +4,7 @@ import type { Member } from '../../platform/http/actor.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { openCase, resolveCases } from '../cases/index.ts';
 import { endFees } from '../fees/index.ts';
-import { eraseUser } from '../identity/index.ts';
+import { eraseUser, lockAccount } from '../identity/index.ts';
 import { closeWallet, lockWallet } from '../ledger/index.ts';
 import { erasePhotos, unlistMerchant } from '../merchants/index.ts';
 import { eraseConsumerFromOrders, heldFor } from '../orders/index.ts';
@@ -32,9 +32,10 @@ async function refuseIfBlocked(tx: Tx, owner: Member): Promise<void> {
   }
 }
 
-/** Erases the person and keeps the ledger. The locks keep new orders and top-ups out meanwhile. */
+/** Erases the person and keeps the ledger. The locks keep a new stall, order or top-up out. */
 export const deleteAccount = (ctx: Context, owner: Member): Promise<void> =>
   transact(ctx, async tx => {
+    await lockAccount(tx, owner.userId);
     const merchant = await unlistMerchant(tx, owner.userId);
     await refuseIfBlocked(tx, owner);
     if (merchant) {

@@ -2,6 +2,7 @@ import type { Merchant } from '@vendor-wallet/contract';
 import { transact, type Context } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { refuseIfDebitsBlocked, rezoneFees, startFees } from '../fees/index.ts';
+import { lockAccount } from '../identity/index.ts';
 import {
   createMerchant,
   presentToOwner,
@@ -12,6 +13,7 @@ import {
 
 export const setUpStall = (ctx: Context, owner: Member, profile: NewMerchant): Promise<Merchant> =>
   transact(ctx, async tx => {
+    await lockAccount(tx, owner.userId);
     const merchant = await createMerchant(tx, owner, profile);
     await startFees(tx, merchant);
     return presentToOwner(merchant, tx.settings);

@@ -6,6 +6,7 @@ export {
   assignRole,
   ERASED_NAME,
   eraseUser,
+  lockAccount,
   readUser,
   signIn,
   updateUser,

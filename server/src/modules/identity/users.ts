@@ -33,6 +33,17 @@ export async function readUser(
   return found(user, 'user');
 }
 
+/** Comes before any other lock. Refuses if the account was deleted since its request was let in. */
+export async function lockAccount({ db }: Tx, userId: string): Promise<void> {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('deletedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new Refusal('unauthorized', 'This account was deleted.'));
+}
+
 export async function assignRole(tx: Tx, userId: string, role: Role, displayName: string) {
   const { numUpdatedRows } = await tx.db
     .updateTable('users')

@@ -17,7 +17,7 @@ export const readWallet = (ctx: Context, walletId: string): Promise<WalletRow> =
 
 /**
  * Locks are taken in one order everywhere, so that no two transactions wait for each other:
- * the order or top-up, then the merchant, then wallets by id.
+ * the user, order or top-up, then the merchant, then wallets by id.
  */
 export const lockWallets = (tx: Tx, walletIds: string[]): Promise<WalletRow[]> =>
   tx.db
