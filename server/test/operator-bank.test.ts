@@ -140,6 +140,31 @@ test('a remainder is paid out once, so that the account can be deleted', async (
   ]);
 });
 
+test('a payout that bounces after deletion stays owed, under a case, until it is paid again', async () => {
+  const buyer = await market.consumer({ balanceMinor: 2000 });
+  const order = await market.order(buyer, await market.merchant(), { until: 'collected' });
+  const payOutTo = account =>
+    operator.change(
+      'payout',
+      buyer.user.id,
+      '--holder=Customer',
+      `--account=${account}`,
+      '--reason',
+      `To ${account}`,
+    );
+  await payOutTo('11111111');
+  await buyer.call(routes.deleteMe);
+
+  await operator.change('bank', 'returned', (await settle())[0].split(',')[1]);
+
+  expect((await operator.json('cases')).cases).toMatchObject([
+    { about: `user ${buyer.user.id}`, summary: expect.stringContaining('$11.00') },
+  ]);
+  expect(await operator.refusal('refund', order.id)).toContain('deleted the account');
+  expect((await payOutTo('22222222')).resolvedCases).toHaveLength(1);
+  expect(await settle()).toEqual([expect.stringContaining('payout,11.00,USD,Customer,22222222')]);
+});
+
 test('a returned debit puts a merchant in arrears, which can be written off', async () => {
   const vendor = await linkedMerchant();
   await market.advance(2 * DAY_SECONDS);

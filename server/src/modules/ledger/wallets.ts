@@ -41,3 +41,8 @@ export async function closeWallet(tx: Tx, walletId: string): Promise<void> {
     .where('id', '=', walletId)
     .execute();
 }
+
+/** For money that was the owner's all along, and turns out not to have left. */
+export async function reopenWallet(tx: Tx, walletId: string): Promise<void> {
+  await tx.db.updateTable('wallets').set({ closedAt: null }).where('id', '=', walletId).execute();
+}

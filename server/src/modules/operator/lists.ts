@@ -8,7 +8,11 @@ export async function listCases({ db }: Context, input: Input) {
     .selectFrom('cases')
     .leftJoin('users', 'users.id', 'userId')
     .select(['cases.id', 'kind', 'openedAt', 'resolvedAt', 'email'])
-    .select(sql<string | null>`coalesce('order ' || order_id, 'topup ' || top_up_id)`.as('about'))
+    .select(
+      sql<
+        string | null
+      >`coalesce('order ' || order_id, 'topup ' || top_up_id, 'user ' || user_id)`.as('about'),
+    )
     .select(['summary', 'resolution'])
     .$if(!input.all, all => all.where('resolvedAt', 'is', null))
     .orderBy('cases.id', input.all ? 'desc' : 'asc');

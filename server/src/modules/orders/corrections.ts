@@ -3,6 +3,7 @@ import { canMove } from '@vendor-wallet/contract';
 import { later } from '../../platform/clock.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { readUser } from '../identity/index.ts';
 import {
   clawBack,
   entriesUnder,
@@ -44,6 +45,9 @@ const refundName = (orderId: string, externalRef: string) =>
 
 async function refundSale(tx: Tx, order: OrderRow, externalRef: string, amountMinor: number) {
   await lockWallets(tx, [order.merchantWalletId, order.consumerWalletId]);
+  if ((await readUser(tx, { id: order.consumerId })).deletedAt) {
+    throw new Refusal('invalid_state', 'The customer deleted the account, so it takes no refund.');
+  }
   const takings = await readWallet(tx, order.merchantWalletId);
   const { legs, shortfallMinor } = clawBack(takings, amountMinor);
   await post(tx, [

@@ -9,10 +9,8 @@ import { hint } from '../../platform/bus.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import {
-  credit,
   findBankTransfer,
   linkedAccounts,
-  markReturned,
   owedMinorOf,
   presentBankTransfer,
   recordBankTransfers,
@@ -128,27 +126,4 @@ export const payOutRemainder = (
         throw new Refusal('invalid_state', 'That wallet is empty, so there is nothing to pay out.');
       }
     },
-  });
-
-/** The bank sent a payout back, which restores the balance. Gives false if that was on record already. */
-export const returnPayout = (
-  ctx: Context,
-  payoutId: string,
-  externalRef: string,
-): Promise<boolean> =>
-  transact(ctx, async tx => {
-    const payout = await markReturned(tx, 'payout', payoutId);
-    if (!payout) {
-      return false;
-    }
-    const { id, walletId, amountMinor } = payout;
-    await credit(tx, walletId, {
-      name: `payout:${id}:returned`,
-      type: 'refund',
-      legs: legsOf(amountMinor, { from: { account: 'bank' }, to: { walletId } }),
-      externalRef,
-      memo: 'Payout returned by your bank',
-    });
-    hint(tx, (await readWallet(tx, walletId)).userId, 'wallet');
-    return true;
   });

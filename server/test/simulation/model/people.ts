@@ -67,9 +67,6 @@ export function returnPayout(market, payout) {
   if (payout.returned) {
     return 'unchanged';
   }
-  if (payout.person.deleted) {
-    return 'invalid_state';
-  }
   payout.returned = true;
   market.toBankMinor -= payout.amountMinor;
   credit(payout.person, payout.amountMinor);
