@@ -8,12 +8,17 @@ import svgr from 'vite-plugin-svgr';
 const HAS_WORKLETS =
   /\/app\/src\/view\/|react-native-(reanimated|worklets|gesture-handler|keyboard-controller)/;
 
+/** A browser has no UI thread, so it needs no copy of each worklet's source. */
+const WORKLETS_ON_WEB = ['react-native-worklets/plugin', { omitNativeOnlyData: true }];
+
 export default defineConfig({
   root: fileURLToPath(new URL('web', import.meta.url)),
+  // Drops Expo's branch for Node, whose `eval` would stop the minifier from shortening any name.
+  define: { 'typeof window': '"object"' },
   plugins: [
     svgr({ include: '**/*.svg' }),
     rnw({
-      babel: id => ({ plugins: HAS_WORKLETS.test(id) ? ['react-native-worklets/plugin'] : [] }),
+      babel: id => ({ plugins: HAS_WORKLETS.test(id) ? [WORKLETS_ON_WEB] : [] }),
     }),
     compression({ algorithms: ['brotliCompress', 'gzip'] }),
   ],
