@@ -1,6 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StatusBar } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { RootSiblingParent } from 'react-native-root-siblings';
@@ -11,9 +11,11 @@ import { FormFactorProvider } from './shared/context/FormFactor';
 import { queryClient } from './shared/queries/client';
 import { savedCache } from './shared/queries/savedCache';
 import { store } from './shared/redux/store';
+import { PinnedScheme } from './view/assets/styles';
 import { CrashScreen } from './view/screens/Crash';
 
 export default function App() {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <SafeAreaProvider>
       <GestureHandlerRootView>
@@ -21,12 +23,14 @@ export default function App() {
           <PersistQueryClientProvider client={queryClient} persistOptions={savedCache}>
             <KeyboardProvider>
               <FormFactorProvider>
-                <RootSiblingParent>
-                  <StatusBar barStyle="light-content" />
-                  <ErrorBoundary FallbackComponent={CrashScreen}>
-                    <Entrance />
-                  </ErrorBoundary>
-                </RootSiblingParent>
+                <PinnedScheme value={scheme}>
+                  <RootSiblingParent>
+                    <StatusBar barStyle="light-content" />
+                    <ErrorBoundary FallbackComponent={CrashScreen}>
+                      <Entrance />
+                    </ErrorBoundary>
+                  </RootSiblingParent>
+                </PinnedScheme>
               </FormFactorProvider>
             </KeyboardProvider>
           </PersistQueryClientProvider>

@@ -30,6 +30,9 @@ function withFirstPages(data: unknown) {
 
 /** Saves what fits: one's own orders and money before what was only browsed, newest first. */
 function serialize(client: PersistedClient) {
+  const whole = JSON.stringify(client);
+  if (whole.length <= BUDGET_CHARACTERS) return whole;
+
   const rank = (key: readonly unknown[]) => Number(ESSENTIAL.includes(key[0]));
   let room = BUDGET_CHARACTERS;
   const queries = [...client.clientState.queries]
@@ -57,6 +60,7 @@ export const savedCache: PersistQueryClientProviderProps['persistOptions'] = {
   maxAge: CACHE_LIFE_MS,
   buster: version,
   dehydrateOptions: {
+    shouldDehydrateMutation: () => false,
     serializeData: withFirstPages,
     // By default a failed refetch would drop the last good answer.
     shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.saved !== false,

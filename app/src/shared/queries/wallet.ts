@@ -11,7 +11,7 @@ import { byPage, queryClient, refreshTopics } from './client';
 
 const ONE_TOP_UP = 'topUp';
 
-export const walletQuery = queryOptions({
+const walletQuery = queryOptions({
   queryKey: ['wallet', 'balance'],
   queryFn: ({ signal }) => api(routes.getWallet, { signal }),
 });

@@ -21,7 +21,7 @@ const slices = combineReducers({
     done || type === REMEMBER_REHYDRATED,
 });
 
-export type RootState = ReturnType<typeof slices>;
+type RootState = ReturnType<typeof slices>;
 
 function reducer(state: RootState | undefined, action: UnknownAction): RootState {
   return slices(signedOut.match(action) ? { clock: state?.clock, restored: true } : state, action);

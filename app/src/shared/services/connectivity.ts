@@ -18,12 +18,12 @@ export const useOnline = () => useSyncExternalStore(subscribe, () => onlineManag
 export const reportUnreachable = () => onlineManager.setOnline(false);
 
 /** Asks the server whether it is there, and goes online or offline by the answer. */
-export async function probeServer(signal?: AbortSignal) {
+async function probeServer(signal: AbortSignal) {
   const answered = await http.get(routes.getHealth.path, { signal }).then(
     ({ headers }) => SERVER_TIME_HEADER in headers,
     () => false,
   );
-  if (!signal?.aborted) onlineManager.setOnline(answered);
+  if (!signal.aborted) onlineManager.setOnline(answered);
 }
 
 /** Notices a lost network and a return to the foreground, and probes until the server is back. */

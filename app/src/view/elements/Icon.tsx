@@ -21,16 +21,19 @@ export function Icon({ icon: Drawing, size = 20, color = 'text' }: Props & { col
   );
 }
 
-export function IconDisc({ icon, size = 40, tone = 'brand' }: Props & { tone?: Tone }) {
-  const backgroundColor = useColors()[`${tone}Tint`];
+export function IconDisc({ icon: Drawing, size = 40, tone = 'brand' }: Props & { tone?: Tone }) {
+  const colors = useColors();
+  const backgroundColor = colors[`${tone}Tint`];
+  const iconSize = Math.round(size * 0.45);
   return (
     <View
+      aria-hidden
       style={[
         layout.center,
         { width: size, height: size, borderRadius: size / 2, backgroundColor },
       ]}
     >
-      <Icon icon={icon} size={Math.round(size * 0.45)} color={tone} />
+      <Drawing width={iconSize} height={iconSize} color={colors[tone]} />
     </View>
   );
 }

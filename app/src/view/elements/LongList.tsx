@@ -1,5 +1,6 @@
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { FlatList, Platform, StyleSheet, View, type CellRendererProps } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { layout, space } from '../assets/styles';
 import { useBottomInset } from './StickyFooter';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -37,26 +38,31 @@ export function LongList<Item extends { id: string }>({
   onRefresh,
   onEndReached,
 }: LongListProps<Item>) {
-  const list = useRef<FlatList<Item>>(null);
+  const list = useRef<FlatList<Row<Item>>>(null);
   const refreshControl = usePullToRefresh(onRefresh);
   const paddingBottom = useBottomInset() + space.lg;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
+  const rows = useMemo(
+    () =>
+      items.map((item, index) => ({
+        id: item.id,
+        item,
+        previous: items[index - 1],
+        next: items[index + 1],
+        renderItem,
+        gap,
+      })),
+    [items, renderItem, gap],
+  );
 
   return (
     <FlatList
       ref={list}
       // A keyboard can then scroll a list that holds no control.
       tabIndex={0}
-      data={items}
-      renderItem={({ item, index }) => (
-        <Row
-          item={item}
-          previous={items[index - 1]}
-          next={items[index + 1]}
-          renderItem={renderItem}
-          gap={gap}
-        />
-      )}
+      data={rows}
+      renderItem={({ item: row }) => <RowContent row={row} />}
+      CellRendererComponent={Cell}
       ListHeaderComponent={
         <View style={styles.top}>
           <View>{hero}</View>
@@ -67,33 +73,46 @@ export function LongList<Item extends { id: string }>({
       ListFooterComponent={<View style={[layout.column, { paddingBottom }]}>{footer}</View>}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      windowSize={5}
+      initialNumToRender={5}
+      windowSize={4}
       // Small batches, so that a slow phone never keeps a finger waiting on one.
       maxToRenderPerBatch={2}
+      scrollEventThrottle={16}
       updateCellsBatchingPeriod={16}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      // A browser would also drop the keyboard when a new subject scrolls the list to its top.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={layout.grow}
     />
   );
 }
 
-interface RowProps<Item> extends Pick<LongListProps<Item>, 'renderItem' | 'gap'> {
+interface Row<Item> extends Pick<LongListProps<Item>, 'renderItem' | 'gap'> {
   item: Item;
   previous: Item | undefined;
   next: Item | undefined;
 }
 
-function Row<Item>({ item, previous, next, renderItem, gap }: RowProps<Item>) {
-  // The list renders every mounted row each time that its window moves.
-  return useMemo(
-    () => (
-      <View style={[layout.column, { paddingBottom: gap }]}>
-        {renderItem(item, previous, next)}
-      </View>
-    ),
-    [item, previous, next, renderItem, gap],
-  );
+function RowContent<Item>({ row }: { row: Row<Item> }) {
+  return row.renderItem(row.item, row.previous, row.next);
 }
 
-const styles = StyleSheet.create({ top: { gap: space.lg, paddingBottom: space.lg } });
+/** Left alone, the list renders every mounted cell each time that its window moves. */
+const Cell = memo(
+  ({ item: row, children, onLayout, onFocusCapture }: CellRendererProps<{ gap?: number }>) => (
+    <View {...{ onLayout, onFocusCapture }} style={[styles.cell, { paddingBottom: row.gap }]}>
+      {children}
+    </View>
+  ),
+  (before, after) => shallowEqual(before.item, after.item),
+);
+
+const styles = StyleSheet.create({
+  top: { gap: space.lg, paddingBottom: space.lg },
+  cell: {
+    ...layout.column,
+    // A browser then paints only the row that is new. The margin leaves room for a shadow.
+    ...Platform.select({ web: { contain: 'content', overflowClipMargin: space.md } }),
+  },
+});

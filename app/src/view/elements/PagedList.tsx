@@ -1,8 +1,9 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { space, useColors } from '../assets/styles';
 import { ErrorBanner } from './Banner';
 import { LongList, type LongListProps } from './LongList';
-import { Placeholders } from './Placeholders';
 import { AwaitingData } from './QueryView';
 
 interface Props<Item> extends Omit<LongListProps<Item>, 'items' | 'footer' | 'onEndReached'> {
@@ -23,6 +24,7 @@ export function PagedList<Item extends { id: string }>({
   onRefresh,
   ...list
 }: Props<Item>) {
+  const { accent } = useColors();
   const items = useMemo(() => rowsOf(query.data?.pages), [query.data]);
 
   function loadMore() {
@@ -36,7 +38,9 @@ export function PagedList<Item extends { id: string }>({
       empty={query.data ? empty : <AwaitingData query={query} placeholder={placeholder} />}
       footer={
         <>
-          {query.isFetchingNextPage && <Placeholders count={1} />}
+          {query.isFetchingNextPage && (
+            <ActivityIndicator aria-label="Loading" color={accent} style={styles.spinner} />
+          )}
           {query.isFetchNextPageError && (
             <ErrorBanner error={query.error} action={{ label: 'Try again', onPress: loadMore }} />
           )}
@@ -48,3 +52,5 @@ export function PagedList<Item extends { id: string }>({
     />
   );
 }
+
+const styles = StyleSheet.create({ spinner: { padding: space.lg } });

@@ -1,47 +1,23 @@
-import { useState } from 'react';
 import {
-  Animated,
-  Platform,
   Pressable,
+  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-
-interface Props extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
+interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-function createPressMotion() {
-  const depth = new Animated.Value(0);
-  const downTo = (value: number) =>
-    depth.interpolate({ inputRange: [0, 1], outputRange: [1, value] });
-  const springTo = (toValue: number) => () =>
-    Animated.spring(depth, {
-      toValue,
-      speed: 50,
-      bounciness: 0,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  return {
-    style: { opacity: downTo(0.8), transform: [{ scale: downTo(0.97) }] },
-    sink: springTo(1),
-    rise: springTo(0),
-  };
-}
-
-/** The base of every control: a button that sinks a little under the thumb. */
+/**
+ * The base of every control: a button that sinks a little under the thumb. It is not animated, as
+ * a scrolling list would build the animation's nodes for every row that passes.
+ */
 export function Tappable({ style, ...rest }: Props) {
-  const [motion] = useState(createPressMotion);
   return (
-    <AnimatedPressable
-      role="button"
-      {...rest}
-      onPressIn={motion.sink}
-      onPressOut={motion.rise}
-      style={[style, motion.style]}
-    />
+    <Pressable role="button" {...rest} style={({ pressed }) => [style, pressed && styles.sunk]} />
   );
 }
+
+const styles = StyleSheet.create({ sunk: { opacity: 0.8, transform: [{ scale: 0.98 }] } });

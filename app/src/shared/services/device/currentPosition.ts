@@ -2,7 +2,7 @@ import Geolocation, { type GeolocationError } from '@react-native-community/geol
 
 type Refusal = 'denied' | 'timed_out' | 'unavailable';
 
-export type PositionResult = { status: 'found'; lat: number; lng: number } | { status: Refusal };
+type PositionResult = { status: 'found'; lat: number; lng: number } | { status: Refusal };
 
 const FIX_TIMEOUT_MS = 12_000;
 // The library's time-out never starts while a permission prompt goes unanswered.

@@ -1,6 +1,6 @@
 import { launchImageLibrary } from 'react-native-image-picker';
 
-export interface PickedPhoto {
+interface PickedPhoto {
   /** Only for `formData.append(field, photo.file)`. */
   file: Blob;
   sizeBytes: number;

@@ -1,16 +1,13 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { palettes, type Palette } from './tokens';
 
 type Scheme = keyof typeof palettes;
 
-/** Pins everything inside it to one scheme, whatever the device prefers. */
-export const PinnedScheme = createContext<Scheme | null>(null);
+/** The scheme of everything inside it. The root passes the device's, so nothing else listens. */
+export const PinnedScheme = createContext<Scheme>('light');
 
-export function useScheme(): Scheme {
-  const preferred = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return useContext(PinnedScheme) ?? preferred;
-}
+export const useScheme = () => useContext(PinnedScheme);
 
 export const useColors = (): Palette => palettes[useScheme()];
 

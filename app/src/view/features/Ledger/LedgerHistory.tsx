@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { EntryType, LedgerEntry } from '@vendor-wallet/contract';
 import ReceiptIcon from 'lucide-static/icons/receipt-text.svg';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { refreshTopics } from '../../../shared/queries/client';
 import { useMe } from '../../../shared/queries/me';
 import { useLedger } from '../../../shared/queries/wallet';
 import { useOnline } from '../../../shared/services/connectivity';
 import { serverNow, useServerNow } from '../../../shared/services/serverClock';
-import { formatDate, formatDay, formatDayAndTime } from '../../../shared/utils/time';
+import { formatDay, formatDayAndTime } from '../../../shared/utils/time';
 import { space } from '../../assets/styles';
 import { FilterPills, Notice, PagedList, SectionTitle, Sheet, Text } from '../../elements';
 import { EntryRow } from './EntryRow';
@@ -20,8 +20,9 @@ const FIRST_STEP = {
   merchant: 'Sales, daily fees and payouts will show here.',
 };
 
+const dayOf = (entry: LedgerEntry) => new Date(entry.createdAt).toDateString();
 const sameDay = (entry: LedgerEntry, other?: LedgerEntry) =>
-  !!other && formatDate(entry.createdAt) === formatDate(other.createdAt);
+  !!other && dayOf(entry) === dayOf(other);
 
 /**
  * The signed-in person's ledger, as the whole body of a `Screen` with `scroll={false}`. `hero` and
@@ -35,10 +36,27 @@ export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: Rea
   const query = useLedger(type);
   const outOfDate = (!useOnline() || query.isRefetchError) && !!query.data;
 
-  function openEntry(entry: LedgerEntry) {
-    if (entry.orderId) navigation.navigate('OrderTracking', { orderId: entry.orderId });
-    else setReceipt({ entry, open: true });
-  }
+  // Each page that arrives renders this component, in the middle of a scroll.
+  const filters = useMemo(
+    () => <FilterPills label="Kind" options={filtersFor(role)} value={type} onChange={setType} />,
+    [role, type],
+  );
+  const renderEntry = useCallback(
+    (entry: LedgerEntry, previous?: LedgerEntry, next?: LedgerEntry) => {
+      const startsDay = !sameDay(entry, previous);
+      function open() {
+        if (entry.orderId) navigation.navigate('OrderTracking', { orderId: entry.orderId });
+        else setReceipt({ entry, open: true });
+      }
+      return (
+        <>
+          {startsDay && <DayHeading day={entry.createdAt} first={!previous} />}
+          <EntryRow entry={entry} first={startsDay} last={!sameDay(entry, next)} onPress={open} />
+        </>
+      );
+    },
+    [navigation],
+  );
 
   return (
     <>
@@ -54,7 +72,7 @@ export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: Rea
               title="History"
               trailing={outOfDate && <FetchedAt deviceMs={query.dataUpdatedAt} />}
             />
-            <FilterPills label="Kind" options={filtersFor(role)} value={type} onChange={setType} />
+            {filters}
           </>
         }
         empty={
@@ -64,17 +82,7 @@ export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: Rea
             message={type ? 'Choose All to see the whole history.' : FIRST_STEP[role]}
           />
         }
-        renderItem={(entry, previous, next) => (
-          <>
-            {!sameDay(entry, previous) && <DayHeading day={entry.createdAt} first={!previous} />}
-            <EntryRow
-              entry={entry}
-              first={!sameDay(entry, previous)}
-              last={!sameDay(entry, next)}
-              onPress={() => openEntry(entry)}
-            />
-          </>
-        )}
+        renderItem={renderEntry}
       />
       <Sheet
         title="Receipt"
