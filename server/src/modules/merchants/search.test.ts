@@ -94,7 +94,8 @@ test('stalls at the very same pin are paged with none lost or repeated', async (
   }
   const first = await search(spot);
   const second = await search({ ...spot, page: first.next });
-  expect([first.items.length, second.next]).toEqual([50, null]);
+  expect([first.items.length, first.next, second.next]).toEqual([50, '2', null]);
+  expect(await search({ ...spot, page: '1' })).toEqual(first);
   expect([...first.items, ...second.items].map(hit => hit.id)).toEqual(ids.sort());
   expect(await search({ ...spot, page: '9'.repeat(15) })).toEqual({ items: [], next: null });
 });

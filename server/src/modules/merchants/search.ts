@@ -34,10 +34,12 @@ function searchFor({ lat, lng, radius, q = '', page }: Query) {
   const text = fold(q);
   const here = sql`on_unit_sphere(${lat}, ${lng})`;
   const reach = chordOf(radius * 1000);
+  const pageNumber = Math.max(1, Number(page ?? 1));
   return {
     text,
     reach,
-    skipped: Number(page ?? 0),
+    pageNumber,
+    skipped: (pageNumber - 1) * PAGE_SIZE,
     hasText: sql`search_text like ${containing(text)}`,
     inBox: sql`
       select listings.*, position <-> ${here} as chord from listings
@@ -98,6 +100,6 @@ export async function searchMerchants(ctx: Context, query: Query): Promise<Page<
       distanceMeters: Math.round(metersOf(hit.chord)),
       matchedItem: hit.matchedItem,
     })),
-    next: hits.length > PAGE_SIZE ? String(search.skipped + PAGE_SIZE) : null,
+    next: hits.length > PAGE_SIZE ? String(search.pageNumber + 1) : null,
   };
 }
