@@ -1,5 +1,4 @@
 /** The only code that writes money. */
-import { randomUUID } from 'node:crypto';
 import type { EntryType } from '@vendor-wallet/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
@@ -29,7 +28,7 @@ export const legsOf = (amountMinor: number, { from, to }: { from: Side; to: Side
   { ...to, amountMinor },
 ];
 
-const ENTRY_COLUMNS = `transfer text, leg smallint, id uuid, wallet_id uuid, account platform_account,
+const ENTRY_COLUMNS = `transfer text, leg smallint, wallet_id uuid, account platform_account,
   type entry_type, amount_minor bigint, order_id uuid, external_ref text, memo text`;
 
 const entriesOf = ({ name, type, legs, orderId, externalRef, memo }: Transfer) =>
@@ -38,7 +37,6 @@ const entriesOf = ({ name, type, legs, orderId, externalRef, memo }: Transfer) =
     .map(({ walletId, account, amountMinor }, leg) => ({
       transfer: name,
       leg,
-      id: randomUUID(),
       wallet_id: walletId,
       account,
       type,
@@ -74,7 +72,7 @@ async function write<Row>(ctx: Context, transfers: Transfer[], newOrders?: RawBu
     entered as (
       insert into ledger_entries (transfer, leg, id, wallet_id, account, type, amount_minor,
         order_id, external_ref, memo, created_at, balance_after_minor)
-      select transfer, leg, id, wallet_id, account, type, amount_minor,
+      select transfer, leg, gen_random_uuid(), wallet_id, account, type, amount_minor,
         order_id, external_ref, memo, ${now},
         balance_before + sum(amount_minor) over (partition by wallet_id order by ordinality)
       from entries left join changed using (wallet_id)

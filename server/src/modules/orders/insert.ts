@@ -1,41 +1,43 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { batched } from '../../platform/batched.ts';
-import { randomSixDigits } from '../../platform/crypto.ts';
 import { tableOf } from '../../platform/database/index.ts';
-import type { Member } from '../../platform/http/actor.ts';
 import { legsOf, postWithOrders, type Transfer } from '../ledger/index.ts';
 import { isTrading } from '../merchants/index.ts';
-import type { Quote } from './quote.ts';
 import type { OrderRow } from './tables.ts';
 
-interface Draft extends Quote {
-  id: string;
-  consumer: Member;
-  merchantId: string;
-  note: string | null;
-  key: string;
-  requestHash: Buffer;
-}
+/** What the database adds to a new order. */
+type Assigned = Pick<
+  OrderRow,
+  'seq' | 'ticket' | 'merchantUserId' | 'merchantWalletId' | 'pickupAddress'
+>;
 
-const DRAFT_COLUMNS = `id uuid, key text, hash text, consumer_id uuid, consumer_wallet_id uuid,
-  consumer_name text, merchant_id uuid, lines json, note text, total_minor bigint, pickup_code text`;
+export type Draft = Omit<OrderRow, keyof Assigned>;
 
-const rowOf = ({ consumer, ...draft }: Draft) => ({
+const DRAFT_COLUMNS = `id uuid, key text, hash text, buyer uuid, buyer_wallet uuid, buyer_name text,
+  seller uuid, seller_name text, lines json, note text, total bigint, code text, at timestamptz`;
+
+const rowOf = (draft: Draft) => ({
   id: draft.id,
-  key: draft.key,
+  key: draft.idempotencyKey,
   hash: draft.requestHash.toString('hex'),
-  consumer_id: consumer.userId,
-  consumer_wallet_id: consumer.walletId,
-  consumer_name: consumer.displayName,
-  merchant_id: draft.merchantId,
-  lines: draft.lines.map(line => ({ id: randomUUID(), ...line })),
+  buyer: draft.consumerId,
+  buyer_wallet: draft.consumerWalletId,
+  buyer_name: draft.consumerName,
+  seller: draft.merchantId,
+  seller_name: draft.merchantName,
+  lines: draft.lines,
   note: draft.note,
-  total_minor: draft.totalMinor,
-  pickup_code: randomSixDigits(),
+  total: draft.totalMinor,
+  code: draft.pickupCode,
+  at: draft.placedAt.toISOString(),
 });
 
-const paymentOf = ({ id, consumer: { walletId }, totalMinor, merchantName }: Draft): Transfer => ({
+const paymentOf = ({
+  id,
+  consumerWalletId: walletId,
+  totalMinor,
+  merchantName,
+}: Draft): Transfer => ({
   name: `order:${id}:hold`,
   type: 'purchase',
   legs: legsOf(totalMinor, { from: { walletId }, to: { account: 'held_orders' } }),
@@ -48,23 +50,26 @@ const paymentOf = ({ id, consumer: { walletId }, totalMinor, merchantName }: Dra
  * taken, or if the merchant has stopped trading since the quote.
  */
 export const insertPaidOrder = batched<Draft, OrderRow | undefined>(async (ctx, drafts) => {
-  const insert = sql<OrderRow>`
+  const insert = sql<Assigned & { id: string }>`
     insert into orders (id, idempotency_key, request_hash, consumer_id, consumer_wallet_id,
-      consumer_name, merchant_id, lines, note, total_minor, pickup_code, placed_at,
-      merchant_user_id, merchant_wallet_id, merchant_name, pickup_address, ticket)
-    select id, key, decode(hash, 'hex'), consumer_id, consumer_wallet_id,
-      consumer_name, merchant_id, lines, note, total_minor, pickup_code, ${ctx.clock.now()},
-      user_id, wallet_id, name, address_text,
-      (coalesce(last_ticket, 0) + row_number() over (partition by merchant_id order by key) - 1) % 99 + 1
+      consumer_name, merchant_id, merchant_name, lines, note, total_minor, pickup_code, placed_at,
+      merchant_user_id, merchant_wallet_id, pickup_address, ticket)
+    select id, key, decode(hash, 'hex'), buyer, buyer_wallet,
+      buyer_name, seller, seller_name, lines, note, total, code, at,
+      user_id, wallet_id, address_text,
+      (coalesce(last_ticket, 0) + row_number() over (partition by seller order by key) - 1) % 99 + 1
     from ${tableOf(drafts.map(rowOf), DRAFT_COLUMNS)} drafts,
     lateral (
-      select user_id, wallet_id, name, address_text, (
+      select user_id, wallet_id, address_text, (
         select ticket from orders where merchant_user_id = user_id order by seq desc limit 1
       ) as last_ticket
-      from merchants where id = merchant_id and ${isTrading(ctx.settings)} for key share
+      from merchants where id = seller and ${isTrading(ctx.settings)} for key share
     ) merchant
     on conflict do nothing
-    returning *`;
-  const orders = await postWithOrders(ctx, insert, drafts.map(paymentOf));
-  return drafts.map(({ id }) => orders.find(order => order.id === id));
+    returning id, seq, ticket, merchant_user_id, merchant_wallet_id, pickup_address`;
+  const inserted = await postWithOrders(ctx, insert, drafts.map(paymentOf));
+  return drafts.map(draft => {
+    const assigned = inserted.find(({ id }) => id === draft.id);
+    return assigned && Object.assign(draft, assigned);
+  });
 });

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { OrderRequest } from '@vendor-wallet/contract';
 import type { Context } from '../../platform/context.ts';
+import { randomSixDigits } from '../../platform/crypto.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { hashRequest, replay } from '../../platform/idempotency.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { insertPaidOrder } from './insert.ts';
+import { insertPaidOrder, type Draft } from './insert.ts';
 import { announce } from './queries.ts';
 import { quote } from './quote.ts';
 import type { OrderRow } from './tables.ts';
@@ -17,16 +18,38 @@ interface Checkout {
   request: OrderRequest;
 }
 
-async function attempt(ctx: Context, { consumer, key, request }: Checkout, requestHash: Buffer) {
-  return insertPaidOrder(ctx, {
+async function draftOf(
+  ctx: Context,
+  { consumer, key, request }: Checkout,
+  requestHash: Buffer,
+): Promise<Draft> {
+  const { merchantName, lines, totalMinor } = await quote(ctx, request);
+  return {
     id: randomUUID(),
-    consumer,
-    merchantId: request.merchantId,
-    note: request.note || null,
-    key,
+    idempotencyKey: key,
     requestHash,
-    ...(await quote(ctx, request)),
-  });
+    consumerId: consumer.userId,
+    consumerWalletId: consumer.walletId,
+    consumerName: consumer.displayName,
+    merchantId: request.merchantId,
+    merchantName,
+    lines,
+    note: request.note || null,
+    totalMinor,
+    refundedMinor: 0,
+    pickupCode: randomSixDigits(),
+    wrongCodes: 0,
+    lockedUntil: null,
+    status: 'placed',
+    placedAt: ctx.clock.now(),
+    acceptedAt: null,
+    readyAt: null,
+    endedAt: null,
+    readyBy: null,
+    reason: null,
+    reportedBy: [],
+    overdue: false,
+  };
 }
 
 /** Retries are rare, so the key is looked up only once a fresh attempt has come to nothing. */
@@ -35,7 +58,7 @@ export async function placeOrder(ctx: Context, checkout: Checkout): Promise<Orde
   for (let attempts = 0; attempts < MAX_ATTEMPTS; attempts++) {
     let refusal: Refusal | undefined;
     try {
-      const order = await attempt(ctx, checkout, requestHash);
+      const order = await insertPaidOrder(ctx, await draftOf(ctx, checkout, requestHash));
       if (order) {
         announce(ctx, order);
         return order;

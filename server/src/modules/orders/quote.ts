@@ -1,4 +1,5 @@
-import { formatMoney, totalOf, type OrderLine, type OrderRequest } from '@vendor-wallet/contract';
+import { randomUUID } from 'node:crypto';
+import { formatMoney, totalOf, type OrderRequest } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { batched } from '../../platform/batched.ts';
 import type { Context } from '../../platform/context.ts';
@@ -30,14 +31,8 @@ const readOffers = batched<OrderRequest, Offer[]>(async (ctx, requests) => {
   return requests.map((_, cart) => rows.filter(offer => offer.cart === cart));
 });
 
-export interface Quote {
-  merchantName: string;
-  lines: Omit<OrderLine, 'id' | 'orderId'>[];
-  totalMinor: number;
-}
-
 /** Prices a request from today's menu, or refuses it for the first reason that applies. */
-export async function quote(ctx: Context, request: OrderRequest): Promise<Quote> {
+export async function quote(ctx: Context, request: OrderRequest) {
   const offers = await readOffers(ctx, request);
   const merchant = found(offers[0], 'vendor');
   const notTrading = whyNotTrading(merchant, ctx.settings);
@@ -51,6 +46,7 @@ export async function quote(ctx: Context, request: OrderRequest): Promise<Quote>
     const offer = offers.find(({ itemId }) => itemId === menuItemId);
     if (offer?.onSale) {
       lines.push({
+        id: randomUUID(),
         menuItemId,
         nameSnapshot: offer.name,
         unitPriceMinor: offer.priceMinor,

@@ -11,11 +11,6 @@ const GATHER_MS = 10;
 // A payload holds 8,000 bytes, and the longest signal is about 110.
 const SIGNALS_PER_PAYLOAD = 60;
 
-interface Parcel {
-  sender: string;
-  signals: Signal[];
-}
-
 /** A bus that also reaches the other processes, by LISTEN/NOTIFY on a connection of its own. */
 export async function openRelay(config: pg.ClientConfig, log: Log) {
   const local = localBus();
@@ -30,9 +25,8 @@ export async function openRelay(config: pg.ClientConfig, log: Log) {
     const fresh = new pg.Client(config);
     fresh.on('error', err => log.warn({ err }, 'lost the signal connection'));
     fresh.on('notification', ({ payload = '' }) => {
-      const parcel = JSON.parse(payload) as Parcel;
-      if (parcel.sender !== sender) {
-        parcel.signals.forEach(local.publish);
+      if (!payload.startsWith(sender)) {
+        (JSON.parse(payload.slice(sender.length)) as Signal[]).forEach(local.publish);
       }
     });
     await fresh.connect();
@@ -60,8 +54,7 @@ export async function openRelay(config: pg.ClientConfig, log: Log) {
       await sleep(GATHER_MS);
       const payloads: string[] = [];
       while (waiting.length > 0) {
-        const parcel: Parcel = { sender, signals: waiting.splice(0, SIGNALS_PER_PAYLOAD) };
-        payloads.push(JSON.stringify(parcel));
+        payloads.push(sender + JSON.stringify(waiting.splice(0, SIGNALS_PER_PAYLOAD)));
       }
       await client
         .query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, payloads])

@@ -91,12 +91,12 @@ export function createApi(
           request.body = route.method === 'POST' ? withoutNulls(body) : body;
           done();
         },
-        async handler(request, reply) {
+        handler(request, reply) {
           const { bearer: actor, params, query, body } = request;
           const key = request.raw.headers[IDEMPOTENCY_HEADER];
           const call = { actor, params, query, body, key, request } as Call<typeof route>;
-          const answer = await handler(call);
-          return reply.status(status).send(answer);
+          reply.status(status);
+          return handler(call);
         },
       });
     },

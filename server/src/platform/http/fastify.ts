@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
 import { SERVER_TIME_HEADER } from '@vendor-wallet/contract';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { MINUTE_MS } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../refusal.ts';
@@ -9,6 +8,7 @@ import { addGuards } from './guards.ts';
 import { acceptOnlyJson, MAX_BODY_BYTES } from './json-body.ts';
 import { serveOpenApi } from './openapi.ts';
 import { sendProblem } from './problems.ts';
+import { checkWithZod } from './schemas.ts';
 import { serveWebApp } from './web-app.ts';
 
 /** An HTTP server with everything that all routes share, and no route of the API yet. */
@@ -24,8 +24,7 @@ export async function createFastify({ settings, log, clock }: Context): Promise<
     return503OnClosing: false,
     frameworkErrors: sendProblem,
   });
-  fastify.setValidatorCompiler(validatorCompiler);
-  fastify.setSerializerCompiler(serializerCompiler);
+  checkWithZod(fastify);
   fastify.setErrorHandler(sendProblem);
   fastify.setNotFoundHandler((request, reply) =>
     sendProblem(new Refusal('not_found', 'There is no such route.'), request, reply),

@@ -9,10 +9,16 @@ import type { Settings } from '../settings.ts';
 // Generous, because a mobile carrier puts many phones behind one address.
 const REQUESTS_PER_MINUTE = 1200;
 
+/** The other headers concern pages, and would outweigh most JSON answers. */
+const JSON_SECURITY_HEADERS = {
+  'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
 /** Security headers, the request rate of one address, and load shedding. */
 export async function addGuards(fastify: FastifyInstance, settings: Settings): Promise<void> {
-  // Fastify's plug-in would work these out again for every request.
-  const setSecurityHeaders = helmet({
+  const securePage = helmet({
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:'],
@@ -22,9 +28,14 @@ export async function addGuards(fastify: FastifyInstance, settings: Settings): P
       },
     },
   });
-  fastify.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  fastify.addHook('onRequest', (request, reply, done) => {
+    if (request.routeOptions.config.route) {
+      reply.headers(JSON_SECURITY_HEADERS);
+      done();
+    } else {
+      securePage(request.raw, reply.raw, () => done());
+    }
+  });
   if (settings.rateLimits) {
     await fastify.register(rateLimit, {
       max: REQUESTS_PER_MINUTE,
