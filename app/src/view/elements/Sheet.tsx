@@ -73,14 +73,17 @@ function Panel({ open, onClose, title, children }: Props) {
   }, [open, onClose]);
 
   return (
-    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={onClose}
-        style={StyleSheet.absoluteFill}
-      />
+    // While it slides out, whatever it has uncovered can be tapped, and its own buttons cannot.
+    <View accessibilityViewIsModal={open} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {open && (
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <BottomSheet
         ref={sheet}
         onClose={open ? onClose : undefined}
@@ -104,6 +107,7 @@ function Panel({ open, onClose, title, children }: Props) {
             role="dialog"
             aria-modal
             aria-label={title}
+            pointerEvents={open ? 'auto' : 'box-only'}
             style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
           >
             <View style={layout.row}>
