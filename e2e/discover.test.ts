@@ -90,6 +90,9 @@ describe('a market with vendors', () => {
     }
     await tap(page, 'Clear search');
     await expect(page).toShow('2 vendors open');
+    await search(page, 'sushi');
+    await tap(page, 'Show all vendors');
+    await expect(page).toShow('2 vendors open');
   });
 
   test('a slow earlier answer never replaces a later one', async () => {
@@ -193,7 +196,8 @@ describe('a market with vendors', () => {
     await expect(page).toShow('Grilled over charcoal.');
     await expect(page).toShow('12 Market Square');
     await choose(page, 'Usual hours today');
-    await expect(page).toShow(/Monday11:00–13:00,\s18:00–20:00TuesdayClosed.*Saturday18:00–02:00/);
+    await expect(page).toShow('Monday11:00 AM–1:00 PM, 6:00 PM–8:00 PMTuesdayClosed');
+    await expect(page).toShow('Saturday6:00 PM–2:00 AM');
     const soup = page.getByRole('group', { name: 'Soup' });
     await expect(soup).toShow('Sold out');
     expect(await soup.getByRole('button').count()).toBe(0);

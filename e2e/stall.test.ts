@@ -73,7 +73,9 @@ test('a business is set up by its address, and both spans of a day are saved and
   });
   await page.reload();
   await openSetting(page, 'Business profile');
-  await expect(page.getByRole('group', { name: 'Monday' })).toShow('11:00–13:00, 18:00–20:00');
+  await expect(page.getByRole('group', { name: 'Monday' })).toShow(
+    '11:00 AM–1:00 PM, 6:00 PM–8:00 PM',
+  );
 });
 
 test('set-up outlasts a lost reply and a refused photo, and keeps later changes', async () => {

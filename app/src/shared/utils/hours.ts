@@ -1,5 +1,6 @@
 /** Opening hours are the stall's own clock times, so no zone converts them. */
 import { spansOf, WEEKDAYS, type Hours, type Weekday } from '@vendor-wallet/contract';
+import { formatTime } from './time';
 
 export const DAY_NAMES: Record<Weekday, string> = {
   mon: 'Monday',
@@ -11,10 +12,14 @@ export const DAY_NAMES: Record<Weekday, string> = {
   sun: 'Sunday',
 };
 
-/** `11:00–13:00, 18:00–02:00`, `24 hours` or `Closed`, for `hours[day]`. */
+/** `18:00` as the device's locale writes it, kept on one line. The date means nothing. */
+const formatClockTime = (time: string) =>
+  formatTime(`2024-01-15T${time}:00Z`, 'UTC').replace(/\s/g, '\u00a0');
+
+/** `11:00 AM–1:00 PM, 6:00 PM–2:00 AM`, `24 hours` or `Closed`, for `hours[day]`. */
 export function formatDayHours(times: string[] | undefined) {
   const spans = spansOf(times).map(({ open, close }) =>
-    open === close ? '24 hours' : `${open}–${close}`,
+    open === close ? '24 hours' : `${formatClockTime(open)}–${formatClockTime(close)}`,
   );
   return spans.join(', ') || 'Closed';
 }

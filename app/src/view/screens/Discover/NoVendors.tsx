@@ -13,14 +13,8 @@ export function NoVendors({ text, onClearText }: { text: string; onClearText: ()
   const canWiden = radiusKm < RADIUS_KM.max;
 
   const actions: Action[] = [];
-  if (demoPlace && !isSameSpot(demoPlace, center)) {
-    actions.push({
-      label: 'Show demo vendors',
-      onPress() {
-        onClearText();
-        dispatch(townChosen(demoPlace));
-      },
-    });
+  if (!text && demoPlace && !isSameSpot(demoPlace, center)) {
+    actions.push({ label: 'Show demo vendors', onPress: () => dispatch(townChosen(demoPlace)) });
   }
   if (canWiden) {
     actions.push({
@@ -28,6 +22,7 @@ export function NoVendors({ text, onClearText }: { text: string; onClearText: ()
       onPress: () => dispatch(radiusSet(RADIUS_KM.max)),
     });
   }
+  if (text) actions.push({ label: 'Show all vendors', onPress: onClearText });
   const [main, other] = actions;
   const advice = [
     text && `Nothing within ${radiusKm} km matches “${text}”.`,

@@ -10,6 +10,8 @@ import { layout } from '../../assets/styles';
 import { Icon, Tappable, Text } from '../../elements';
 import { styles } from './styles';
 
+const spanPerLine = (times?: string[]) => formatDayHours(times).replace(', ', ',\n');
+
 /** Today's hours, which unfold into the week's. They are "usual" since the Open switch decides. */
 export function OpeningHours({ hours, timeZone }: Pick<Merchant, 'hours' | 'timeZone'>) {
   const [isUnfolded, setIsUnfolded] = useState(false);
@@ -28,7 +30,7 @@ export function OpeningHours({ hours, timeZone }: Pick<Merchant, 'hours' | 'time
           <Text variant="caption" color="muted">
             Usual hours today
           </Text>
-          <Text variant="label">{formatDayHours(hours[today])}</Text>
+          <Text variant="label">{spanPerLine(hours[today])}</Text>
         </View>
         <Icon icon={isUnfolded ? UpIcon : DownIcon} color="muted" />
       </Tappable>
@@ -42,7 +44,7 @@ export function OpeningHours({ hours, timeZone }: Pick<Merchant, 'hours' | 'time
                   {DAY_NAMES[day]}
                 </Text>
                 <Text variant="detail" color={color} align="right" style={layout.fill}>
-                  {formatDayHours(hours[day]).replace(', ', ',\n')}
+                  {spanPerLine(hours[day])}
                 </Text>
               </View>
             );
