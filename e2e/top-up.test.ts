@@ -162,6 +162,8 @@ describe('with a gateway that hosts its own checkout', () => {
     await expect(page.getByRole('dialog')).toShow('Card declined');
 
     await tap(page, 'Try again');
+    await expect(amountField(page)).toBeVisible();
+    await expect(page).not.toShow('To see a decline');
     await tap(page, 'Add $35.00');
     await payAtCheckout(page, GOOD_CARD);
     await expect(figure(page, 'New balance')).toShow('$35.00');

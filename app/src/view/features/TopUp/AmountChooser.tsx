@@ -1,6 +1,5 @@
 import {
   formatAmount,
-  testDeclineMinor,
   TOP_UP_PRESET_UNITS,
   topUpRange,
   typedAmount,
@@ -8,7 +7,7 @@ import {
 } from '@vendor-wallet/contract';
 import BagIcon from 'lucide-static/icons/shopping-bag.svg';
 import { useWatch } from 'react-hook-form';
-import { useIsSandbox, useMoney } from '../../../shared/queries/config';
+import { useConfig, useMoney } from '../../../shared/queries/config';
 import { useWallet } from '../../../shared/queries/wallet';
 import { Banner, Facts, FormField, Text } from '../../elements';
 import { AmountTiles } from './AmountTiles';
@@ -24,7 +23,7 @@ interface Props {
 
 export function AmountChooser({ form, payment, neededMinor }: Props) {
   const { currency, format } = useMoney();
-  const sandbox = useIsSandbox();
+  const { testDeclineMinor } = useConfig();
   const range = topUpRange(currency);
   const typed = useWatch({ control: form.control, name: 'amount' });
   const amountMinor = typedAmount(range, currency).safeParse(typed).data;
@@ -63,9 +62,9 @@ export function AmountChooser({ form, payment, neededMinor }: Props) {
         label={amountMinor ? `Add ${format(amountMinor)}` : 'Add money'}
         onPress={submit}
       />
-      {sandbox && (
+      {!!testDeclineMinor && (
         <Text variant="caption" color="muted" align="center">
-          Test money. To see a decline, add {format(testDeclineMinor(currency))}.
+          Test money. To see a decline, add {format(testDeclineMinor)}.
         </Text>
       )}
     </>
