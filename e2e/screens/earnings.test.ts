@@ -18,7 +18,7 @@ test('the end of set-up', async () => {
   await tap(page, 'Pay $5.00 by card');
   await expect(page).toShow('Fees covered for 5 days');
   await expect(sheetOf(page)).not.toBeVisible();
-  await expect(page).not.toShow('$5.00 added');
+  await expect(page).not.toShow('$5.00 paid towards your fees');
   await photograph(page, 'fee-intro-covered');
 });
 

@@ -11,6 +11,7 @@ export { FieldError } from './FieldError';
 export { FloatingBar } from './FloatingBar';
 export { FormField } from './FormField';
 export { Hero } from './Hero';
+export { HeroAction } from './HeroAction';
 export { Icon, IconDisc, type Glyph } from './Icon';
 export { IconButton } from './IconButton';
 export { LongList } from './LongList';

@@ -42,6 +42,7 @@ export function PayFeesSheet({ finances, ...sheet }: SheetControl & { finances: 
       onClose={close}
       title={owedMinor > 0 ? 'Pay your fees' : 'Pay fees ahead'}
       closeOnSuccess
+      successToast={amount => `${amount} paid towards your fees`}
     >
       {payment => (
         <>

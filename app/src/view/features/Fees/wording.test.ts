@@ -13,7 +13,7 @@ const NEW_STALL = {
 const BEHIND = { feeStatus: 'arrears', unpaidCount: 2, owedMinor: 200 };
 
 test.each([
-  [{ balanceMinor: 99 }, 'warning', /isn’t covered.*Tomorrow.*stall is hidden/],
+  [{ balanceMinor: 99 }, 'warning', /isn’t covered.*Due tomorrow.*stall will be hidden/],
   [{ tradeInArrears: true }, 'warning', /isn’t covered.*fall into arrears/],
   [{ balanceMinor: 199 }, 'success', /covered for 1 day\b/],
   [{ autoDebit: true }, 'success', /automatic debit/],

@@ -50,20 +50,20 @@ function describeCover(finances: Finances, nowMs: number): FeeNews {
   const { balanceMinor, dailyFeeMinor, autoDebit, tradeInArrears } = finances;
   const fee = formatMoney(dailyFeeMinor, finances.currency);
   const days = daysCovered(balanceMinor, dailyFeeMinor);
-  const due = nextChargeOf(finances, nowMs);
+  const due = nextChargeOf(finances, nowMs).replace(/^(Today|Tomorrow)/, day => day.toLowerCase());
   if (days === 0 && !autoDebit) {
-    const outcome = tradeInArrears ? 'you fall into arrears' : 'your stall is hidden';
+    const outcome = tradeInArrears ? 'you’ll fall into arrears' : 'your stall will be hidden';
     return {
       tone: 'warning',
       title: `Next ${fee} fee isn’t covered`,
-      message: `Due: ${due}. With no sale or payment by then, ${outcome}.`,
+      message: `Due ${due}. With no sale or payment by then, ${outcome}.`,
       actionLabel: 'Pay ahead',
     };
   }
   return {
     tone: 'success',
     title: days > 0 ? `Fees covered for ${daysInWords(days)}` : 'Covered by automatic debit',
-    message: `Next ${fee}: ${due}`,
+    message: `${fee} due ${due}`,
     actionLabel: 'Manage',
   };
 }

@@ -77,10 +77,12 @@ export function LocationFields({ control }: { control: StallControl }) {
       <FieldError
         message={POSITION_FAULTS[locating.data?.status ?? 'found'] ?? fieldState.error?.message}
       />
-      <Text variant="caption" color="muted">
-        An address puts your pin in the middle of its town. Standing at the stall and using your
-        current location is more exact.
-      </Text>
+      {pin?.source !== 'device' && (
+        <Text variant="caption" color="muted">
+          An address puts your pin in the middle of its town. Standing at the stall and using your
+          current location is more exact.
+        </Text>
+      )}
     </Card>
   );
 }

@@ -17,20 +17,24 @@ interface Props extends SheetControl {
   title: string;
   /** Closes with a toast on success, for someone who was in the middle of something else. */
   closeOnSuccess?: boolean;
+  /** The toast for a success, given its amount. */
+  successToast?: (amount: string) => string;
   /** The amount chooser. It ends in a `PayByCardButton` that calls `payment.start`. */
   children: (payment: CardPayment) => ReactNode;
 }
 
+const added = (amount: string) => `${amount} added`;
+
 /** Takes a card payment into the wallet, and shows it until it has succeeded or failed. */
 export function CardPaymentSheet(props: Props) {
-  const { open, onClose, openOn, title, closeOnSuccess, children } = props;
+  const { open, onClose, openOn, title, closeOnSuccess, successToast = added, children } = props;
   const { format } = useMoney();
   const payment = useCardPayment(open, openOn);
   const { topUp } = payment;
 
   useWhen(topUp?.status === 'succeeded', () => {
     if (!topUp || (open && !closeOnSuccess)) return;
-    showToast(`${format(topUp.amountMinor)} added`);
+    showToast(successToast(format(topUp.amountMinor)));
     if (open) onClose();
   });
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useMoney } from '../../../shared/queries/config';
 import { useOnline } from '../../../shared/services/connectivity';
 import { layout } from '../../assets/styles';
-import { Button, ErrorBanner, Hero, Text } from '../../elements';
+import { Button, ErrorBanner, Hero, HeroAction } from '../../elements';
 import { useAccountLink, type Finances } from '../../features/Fees';
 import { PayoutSheet } from './PayoutSheet';
 import { whyNoPayout } from './whyNoPayout';
@@ -29,18 +29,12 @@ export function PayoutHero({ finances }: { finances?: Finances }) {
       ]}
     >
       <View style={layout.stack}>
-        <Button
+        <HeroAction
           label="Request payout"
           icon={BankIcon}
-          size="large"
-          disabled={obstacle !== null}
+          obstacle={obstacle}
           onPress={() => setAsking(true)}
         />
-        {obstacle !== null && (
-          <Text variant="caption" color="onNavyMuted" align="center">
-            {obstacle}
-          </Text>
-        )}
         {finances?.account === null && (
           <Button {...link} label="Link payout account" icon={LinkIcon} />
         )}

@@ -12,5 +12,5 @@ export function whyNoPayout(finances: Finances | undefined, online: boolean): st
   if (owedMinor > 0) return 'Pay the fees that you owe first.';
   const minimumMinor = minimumPayoutMinor(currency);
   if (balanceMinor >= minimumMinor) return null;
-  return `Payouts start at ${formatMoney(minimumMinor, currency)}: ${formatMoney(minimumMinor - balanceMinor, currency)} to go.`;
+  return `Payouts start at ${formatMoney(minimumMinor, currency)}. You need ${formatMoney(minimumMinor - balanceMinor, currency)} more.`;
 }

@@ -68,7 +68,7 @@ export function NotificationSetting() {
             icon={MutedIcon}
             tone="warning"
             title="Allow on this device"
-            detail="It shows none until you do"
+            detail="Needed before notifications can show"
             onPress={asking.mutate}
           />
         )}

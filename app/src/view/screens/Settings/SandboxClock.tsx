@@ -3,13 +3,13 @@ import { routes, type RouteInput } from '@vendor-wallet/contract';
 import SkipIcon from 'lucide-static/icons/fast-forward.svg';
 import NightIcon from 'lucide-static/icons/moon.svg';
 import { queryClient } from '../../../shared/queries/client';
-import { useFees } from '../../../shared/queries/fees';
 import { useMe } from '../../../shared/queries/me';
 import { api } from '../../../shared/services/api';
 import { useOnline } from '../../../shared/services/connectivity';
 import { useServerNow } from '../../../shared/services/serverClock';
 import { formatDate, formatTime } from '../../../shared/utils/time';
 import { ErrorBanner, IconRow, RowGroup, SectionTitle, showToast, Text } from '../../elements';
+import { nextChargeOf, useFinances } from '../../features/Fees';
 
 const STEP_MINUTES = 10;
 
@@ -64,15 +64,18 @@ function ClockFace() {
 }
 
 function NextFeeRow({ disabled, onSkip }: { disabled: boolean; onSkip: (to: string) => void }) {
-  const nextChargeAt = useFees().data?.nextChargeAt;
+  const finances = useFinances().data;
+  const nowMs = useServerNow(60_000);
   return (
     <IconRow
       icon={NightIcon}
       tone="info"
       title="Skip to the next fee"
-      detail={nextChargeAt ? formatMoment(nextChargeAt) : 'Its time has not loaded yet'}
-      disabled={disabled || !nextChargeAt}
-      onPress={() => nextChargeAt && onSkip(nextChargeAt)}
+      detail={
+        finances ? `${nextChargeOf(finances, nowMs)} at your stall` : 'Its time has not loaded yet'
+      }
+      disabled={disabled || !finances}
+      onPress={() => finances && onSkip(finances.nextChargeAt)}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { Wallet } from '@vendor-wallet/contract';
 import PlusIcon from 'lucide-static/icons/plus.svg';
 import { useMoney } from '../../../shared/queries/config';
 import { useOnline } from '../../../shared/services/connectivity';
-import { Button, Hero, Text } from '../../elements';
+import { Hero, HeroAction } from '../../elements';
 
 /** The person's money that is not in the balance, where there is any. */
 function elsewhere({ heldMinor, pendingTopUps }: Wallet) {
@@ -22,12 +22,12 @@ export function BalanceHero({ wallet, onTopUp }: { wallet?: Wallet; onTopUp: () 
       figure={{ label: 'Balance', value: wallet ? format(wallet.balanceMinor) : '—' }}
       tiles={sums.map(({ label, amountMinor }) => ({ label, value: format(amountMinor) }))}
     >
-      <Button label="Top up" icon={PlusIcon} size="large" disabled={!online} onPress={onTopUp} />
-      {!online && (
-        <Text variant="caption" color="onNavyMuted" align="center">
-          You can top up when the signal is back.
-        </Text>
-      )}
+      <HeroAction
+        label="Top up"
+        icon={PlusIcon}
+        obstacle={online ? null : 'You can top up when the signal is back.'}
+        onPress={onTopUp}
+      />
     </Hero>
   );
 }
