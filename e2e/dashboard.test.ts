@@ -2,6 +2,7 @@ import { routes } from '@vendor-wallet/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { sharedMarket, startMarket } from '../server/test/support/market.ts';
 import { button, openApp, tap } from './support/browser.ts';
+import { fillIn } from './support/forms.ts';
 import { cardOf, LUNCHTIME, pair, readOrder, soon, stage, TABLET } from './support/ordering.ts';
 
 const market = sharedMarket(LUNCHTIME);
@@ -27,6 +28,28 @@ test('more than 50 unfinished orders are all there, oldest first', async () => {
     await page.mouse.wheel(0, 3000);
     return cardOf(page, orders[52]).count();
   }).toBe(1);
+});
+
+test('a stall with no dishes is not told that customers can order, and is led to add one', async () => {
+  const page = await openApp(market, { as: await market.merchant({ menu: [] }) });
+  await expect(page).toShow('No dishes yet');
+  await expect(page).not.toShow('Customers can order');
+  await tap(page, 'Add one');
+  await fillIn(page, { 'Dish name': 'Tacos', Price: '4.50' });
+  await tap(page, 'Add to menu');
+  await expect(page).toShow('Customers can order');
+  await expect(page).not.toShow('No dishes yet');
+});
+
+test('a cook who is watching another stage still learns that the stall is hidden', async () => {
+  const overnight = await startMarket(LUNCHTIME);
+  onTestFinished(() => overnight.close());
+  const page = await openApp(overnight, { as: await overnight.merchant() });
+  await stage(page, 'Preparing').click();
+  await expect(openSwitch(page)).not.toBeVisible();
+  await overnight.advance(13 * 60 * 60);
+  await expect(page).toShow('Open, but hidden');
+  await expect(button(page, 'Pay now')).toBeVisible();
 });
 
 test('a card that slides under the thumb cannot be tapped until the list has settled', async () => {

@@ -3,6 +3,7 @@ import ScanIcon from 'lucide-static/icons/scan-line.svg';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useFormFactor } from '../../../shared/context/FormFactor';
+import { useStall } from '../../../shared/queries/merchant';
 import { useUnfinishedOrders } from '../../../shared/queries/orders';
 import { useOnline } from '../../../shared/services/connectivity';
 import { counted } from '../../../shared/utils/words';
@@ -14,6 +15,7 @@ import { StagePicker } from './StagePicker';
 import { groupByStage, type Stage } from './stages';
 import { Standing } from './Standing';
 import { useStyles } from './styles';
+import { isInterrupted } from './trading';
 
 export function DashboardScreen() {
   const styles = useStyles();
@@ -25,6 +27,8 @@ export function DashboardScreen() {
   const shown = useDeferredValue(picked);
   const [failure, setFailure] = useState<MoveFailure | null>(null);
   const awaiting = query.data ? undefined : <AwaitingData query={query} />;
+  const stall = useStall().data;
+  const showsStanding = shown === 'placed' || (stall && isInterrupted(stall));
 
   const oneStage = stages.map(
     stage =>
@@ -33,7 +37,7 @@ export function DashboardScreen() {
           key={stage.status}
           stage={stage}
           onFailure={setFailure}
-          header={shown === 'placed' ? <Standing isBusy={stage.orders.length > 0} /> : undefined}
+          header={showsStanding ? <Standing isBusy={stage.orders.length > 0} /> : undefined}
           awaiting={awaiting}
           contentStyle={layout.column}
         />

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { routes, type Merchant } from '@vendor-wallet/contract';
+import { routes, type MerchantWithMenu } from '@vendor-wallet/contract';
 import { View } from 'react-native';
 import { queryClient, refreshTopics } from '../../../shared/queries/client';
 import { stallQuery } from '../../../shared/queries/merchant';
@@ -20,7 +20,7 @@ const askToClose = (unfinished: number) =>
     cancelLabel: 'Stay open',
   });
 
-export function OpenSwitch({ stall }: { stall: Merchant }) {
+export function OpenSwitch({ stall }: { stall: MerchantWithMenu }) {
   const online = useOnline();
   const unfinished = useOrderCount();
   const { tone, title, detail } = describeTrading(stall, online);

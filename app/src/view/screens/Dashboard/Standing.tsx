@@ -3,6 +3,7 @@ import { useStall } from '../../../shared/queries/merchant';
 import { layout } from '../../assets/styles';
 import { ErrorBanner } from '../../elements';
 import { FeeBanner } from '../../features/Fees';
+import { EmptyMenuBanner } from './EmptyMenuBanner';
 import { OpenSwitch } from './OpenSwitch';
 import { useStyles } from './styles';
 
@@ -14,7 +15,10 @@ export function Standing({ wide, isBusy }: { wide?: boolean; isBusy?: boolean })
     <View style={[styles.standing, wide && styles.standingWide]}>
       <View style={wide && layout.fill}>
         {stall ? (
-          <OpenSwitch stall={stall} />
+          <View style={layout.stack}>
+            <OpenSwitch stall={stall} />
+            <EmptyMenuBanner menu={stall.menu} />
+          </View>
         ) : (
           <ErrorBanner error={error} action={{ label: 'Try again', onPress: refetch }} />
         )}

@@ -19,9 +19,12 @@ test.each([
 });
 
 test('the switch promises orders only to a stall that takes them and can hear them', () => {
-  const promises = (isOpen: boolean, acceptingOrders: boolean, online: boolean) =>
-    describeTrading({ isOpen, acceptingOrders }, online).detail.includes('Customers can order');
+  const promises = (isOpen: boolean, acceptingOrders: boolean, online: boolean, available = true) =>
+    describeTrading({ isOpen, acceptingOrders, menu: [{ available }] }, online).detail.includes(
+      'Customers can order',
+    );
   expect(promises(true, true, true)).toBe(true);
+  expect(promises(true, true, true, false)).toBe(false);
   expect(promises(true, true, false)).toBe(false);
   expect(promises(true, false, true)).toBe(false);
   expect(promises(false, false, true)).toBe(false);

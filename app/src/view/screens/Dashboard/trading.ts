@@ -1,7 +1,7 @@
-import { EXPIRIES_TO_CLOSE, type Merchant } from '@vendor-wallet/contract';
+import { EXPIRIES_TO_CLOSE, type MerchantWithMenu } from '@vendor-wallet/contract';
 import type { Tone } from '../../assets/styles';
 
-type Stall = Pick<Merchant, 'isOpen' | 'acceptingOrders' | 'closedReason'>;
+type Stall = Pick<MerchantWithMenu, 'isOpen' | 'acceptingOrders' | 'closedReason' | 'menu'>;
 
 interface Trading {
   tone: Tone;
@@ -9,7 +9,14 @@ interface Trading {
   detail: string;
 }
 
-function whileOnline({ isOpen, acceptingOrders, closedReason }: Stall): Trading {
+function whileOnline({ isOpen, acceptingOrders, closedReason, menu }: Stall): Trading {
+  if (acceptingOrders && !menu.some(item => item.available)) {
+    return {
+      tone: 'warning',
+      title: 'Open',
+      detail: 'Customers can find you, but can’t order yet.',
+    };
+  }
   if (acceptingOrders) {
     return {
       tone: 'success',
@@ -33,6 +40,10 @@ function whileOnline({ isOpen, acceptingOrders, closedReason }: Stall): Trading 
   }
   return { tone: 'neutral', title: 'Closed', detail: 'No new orders come in while you’re closed.' };
 }
+
+/** Orders have stopped, and not because the merchant closed. */
+export const isInterrupted = ({ isOpen, acceptingOrders, closedReason }: Stall) =>
+  isOpen ? !acceptingOrders : closedReason === 'missed_orders';
 
 /** What the Open switch says of a stall. */
 export function describeTrading(stall: Stall, online: boolean): Trading {
