@@ -21,6 +21,9 @@ test('acceptance 12: a consumer with a balance cannot delete the account, and is
   const cases = market.db.selectFrom('cases').select('kind').where('userId', '=', buyer.user.id);
   expect(await cases.execute()).toEqual([{ kind: 'account_closure' }]);
   expect(await balanceOf(buyer)).toBe(2000);
+
+  await tap(page, /^Your wallet still holds/);
+  await expect(page.getByRole('searchbox')).toBeVisible();
 });
 
 test('a name and a phone number are checked, saved and shown', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { NOTE_MAX_LENGTH } from '@vendor-wallet/contract';
 import BagIcon from 'lucide-static/icons/shopping-bag.svg';
 import StallIcon from 'lucide-static/icons/store.svg';
@@ -15,10 +16,13 @@ import { useCartReview } from './useCartReview';
 
 export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
   const merchant = useAppSelector(({ cart }) => (cart.lines.length > 0 ? cart.merchant : null));
+  const isFocused = useIsFocused();
   if (merchant) {
     const openMenu = () => navigation.popTo('MerchantPage', { merchantId: merchant.id });
     return <FilledCart merchant={merchant} onOpenMenu={openMenu} />;
   }
+  // Paying empties the cart while it is still sliding away.
+  if (!isFocused) return <Screen title="Cart" />;
   return (
     <Screen title="Cart">
       <Notice

@@ -7,6 +7,15 @@ import { OrderSummary } from './OrderSummary';
 
 const summaryOf = (order: Order) => <OrderSummary key={order.id} order={order} />;
 
+/** Food that is waiting comes first, and then the newest. */
+function byNeed(oldestFirst: Order[]) {
+  const isReady = (order: Order) => order.status === 'ready';
+  return [
+    ...oldestFirst.filter(isReady),
+    ...oldestFirst.filter(order => !isReady(order)).reverse(),
+  ];
+}
+
 export function OrdersScreen() {
   const navigation = useNavigation();
   const active = useUnfinishedOrders();
@@ -23,7 +32,7 @@ export function OrdersScreen() {
         />
       )}
       {hasActive && <SectionTitle title="Active" />}
-      {[...active.orders].reverse().map(summaryOf)}
+      {byNeed(active.orders).map(summaryOf)}
       {hasPast && <SectionTitle title="Past" />}
     </>
   );
