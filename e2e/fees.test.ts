@@ -138,7 +138,7 @@ describe('when a stall may trade in arrears', () => {
   test('the banner and the Open switch say so, until suspension', async () => {
     const vendor = await market.merchant();
     const page = await openApp(market, { as: vendor });
-    await expect(page).toShow('you fall into arrears');
+    await expect(page).toShow('you’ll fall into arrears');
 
     await passNights(market, vendor, 2);
     await expect(page).toShow('day 2 of 3');
