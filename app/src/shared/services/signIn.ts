@@ -7,8 +7,15 @@ import { deviceStore } from './device/deviceStore';
 import { tokenVault } from './device/tokenVault';
 
 let held: Tokens | null = null;
+let endedCount = 0;
 
 export const heldTokens = () => held;
+
+/** Gives a check that holds for as long as the present sign-in lasts. */
+export function watchSignIn() {
+  const endedBefore = endedCount;
+  return () => endedCount === endedBefore;
+}
 
 export async function keepTokens(tokens: Tokens) {
   held = tokens;
@@ -34,6 +41,7 @@ export async function resumeSignIn() {
 /** Signs out on this device alone, for when the server has ended the sign-in already. */
 export async function forgetSignIn() {
   held = null;
+  endedCount += 1;
   store.dispatch(signedOut());
   forgetPrivateQueries();
   await Promise.all([tokenVault.clear(), deviceStore.clear()]);

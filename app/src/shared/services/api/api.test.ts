@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { api } from '.';
 import { tokenVault } from '../device/tokenVault';
-import { keepTokens } from '../signIn';
+import { forgetSignIn, keepTokens } from '../signIn';
 import { UnknownOutcome } from './errors';
 import { http } from './http';
 
@@ -32,6 +32,17 @@ test('five requests that get 401 together share one refresh, and all succeed', a
     ...Array(5).fill('/me 401'),
   ]);
   expect((await tokenVault.read()).sessionToken).not.toBe('lapsed');
+});
+
+test('a request that outlives its sign-in is not sent again as the next person', async () => {
+  const body = { email: 'next@example.com', code: SANDBOX_SIGN_IN_CODE };
+  const nextTokens = await api(routes.verifyCode, { body });
+  await signInWithLapsedToken('leaver@example.com');
+
+  const outcome = api(routes.getMe).catch(error => error);
+  await Promise.all([forgetSignIn(), keepTokens(nextTokens)]);
+
+  expect((await outcome).problem.code).toBe('unauthorized');
 });
 
 describe('with a server that never answers', () => {

@@ -1,4 +1,5 @@
 import type { Route, RouteInput, RouteOutput } from '@vendor-wallet/contract';
+import { watchSignIn } from '../signIn';
 import { isRefusal } from './errors';
 import { exchange, type RequestParts } from './exchange';
 import { currentSessionToken, renewSessionToken } from './sessionToken';
@@ -26,11 +27,13 @@ export async function callRoute<R extends Route>(
 ): Promise<RouteOutput<R>> {
   if (route.access === 'public') return exchange(route, parts);
   const sessionToken = currentSessionToken();
+  const isSameSignIn = watchSignIn();
   try {
     return await exchange(route, parts, sessionToken);
   } catch (error) {
     const renewed = isRefusal(error, 'unauthorized') && (await renewSessionToken(sessionToken));
-    if (!renewed) throw error;
+    // A slow request must never be sent again as the next person to sign in.
+    if (!renewed || !isSameSignIn()) throw error;
     return exchange(route, parts, renewed);
   }
 }
