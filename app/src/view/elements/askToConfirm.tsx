@@ -13,11 +13,17 @@ interface Question {
   destructive?: boolean;
 }
 
+let isAsking = false;
+
 /** Shows a dialog and resolves to whether the person agreed. */
 export function askToConfirm(question: Question): Promise<boolean> {
+  // A double tap asks twice, and iOS cannot present a second modal beside the first.
+  if (isAsking) return Promise.resolve(false);
+  isAsking = true;
   return new Promise(resolve => {
     const dialog = new RootSibling(<Dialog {...question} onAnswer={answer} />);
     function answer(agreed: boolean) {
+      isAsking = false;
       dialog.destroy();
       resolve(agreed);
     }

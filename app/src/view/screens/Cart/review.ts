@@ -39,7 +39,7 @@ export const isRepriced = (line: ReviewedLine) => line.unitPriceMinor !== line.a
 export const noteFault = (note: string) =>
   OrderRequest.shape.note.safeParse(note).error?.issues[0]?.message;
 
-export interface Obstacle {
+interface Obstacle {
   message: string;
   remedy?: 'removeSoldOut' | 'agreePrices' | 'topUp';
 }
