@@ -138,6 +138,6 @@ test('a vendor sets up, a customer orders, and the order reaches the scanner', a
   await tap(/^Accept( \S+)?$/);
   await tap(/^Preparing/, 'radio');
   await tap(/ready/i);
-  await tap('Scan any pickup code');
+  await tap(/^Scan any code/);
   expect(await see(/no camera/i)).toHaveLength(1);
 }, 600_000);
