@@ -13,7 +13,7 @@ export const DAY_NAMES: Record<Weekday, string> = {
 };
 
 /** `18:00` as the device's locale writes it, kept on one line. The date means nothing. */
-const formatClockTime = (time: string) =>
+export const formatClockTime = (time: string) =>
   formatTime(`2024-01-15T${time}:00Z`, 'UTC').replace(/\s/g, '\u00a0');
 
 /** `11:00 AM–1:00 PM, 6:00 PM–2:00 AM`, `24 hours` or `Closed`, for `hours[day]`. */

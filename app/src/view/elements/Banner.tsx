@@ -8,6 +8,7 @@ import { layout, radius, space, useColors, type Tone } from '../assets/styles';
 import { Button, type Action } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
+import { useSpokenOnIos } from './useSpokenOnIos';
 
 const ICONS: Partial<Record<Tone, Glyph>> = {
   success: DoneIcon,
@@ -25,6 +26,7 @@ interface Props {
 
 export function Banner({ tone, title, message, icon = ICONS[tone] ?? InfoIcon, action }: Props) {
   const backgroundColor = useColors()[`${tone}Tint`];
+  useSpokenOnIos(tone === 'danger' ? (title ?? message) : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

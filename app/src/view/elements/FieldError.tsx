@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../assets/styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useSpokenOnIos } from './useSpokenOnIos';
 
 /** What is wrong with the control above it. Draws nothing without a message. */
 export function FieldError({ message }: { message?: string }) {
+  useSpokenOnIos(message);
   if (!message) return null;
   return (
     <View role="alert" aria-live="polite" style={styles.line}>

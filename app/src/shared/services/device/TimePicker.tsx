@@ -8,6 +8,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+import { formatClockTime } from '../../utils/hours';
 
 export interface TimePickerProps {
   /** What a screen reader calls it, such as "Monday opens". */
@@ -41,11 +42,11 @@ export function TimePicker({ label, value, onChange, style, textStyle }: TimePic
     <TouchableOpacity
       role="button"
       aria-label={label}
-      aria-valuetext={value}
+      aria-valuetext={formatClockTime(value)}
       style={style}
-      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })}
+      onPress={() => DateTimePickerAndroid.open(picker)}
     >
-      <Text style={textStyle}>{value}</Text>
+      <Text style={textStyle}>{formatClockTime(value)}</Text>
     </TouchableOpacity>
   );
 }

@@ -1,6 +1,7 @@
 import WarningIcon from 'lucide-static/icons/triangle-alert.svg';
 import type { FallbackProps } from 'react-error-boundary';
-import { NightGround, Notice } from '../../elements';
+import { signOut } from '../../../shared/services/signOut';
+import { Button, NightGround, Notice } from '../../elements';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (
@@ -11,6 +12,12 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
         title="The app hit a problem"
         message="Your balance and orders are kept on the server, so they are safe."
         action={{ label: 'Open again', onPress: resetErrorBoundary }}
+      />
+      {/* The way out when what the device has saved is itself the problem. */}
+      <Button
+        label="Sign out and start afresh"
+        variant="text"
+        onPress={() => signOut().finally(resetErrorBoundary)}
       />
     </NightGround>
   );

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { MenuItem } from '@vendor-wallet/contract';
 import PlusIcon from 'lucide-static/icons/plus.svg';
 import DishIcon from 'lucide-static/icons/utensils.svg';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStall } from '../../../shared/queries/merchant';
 import { useOnline } from '../../../shared/services/connectivity';
-import { layout, space } from '../../assets/styles';
-import { AwaitingData, Button, Notice, Screen, Text, usePullToRefresh } from '../../elements';
+import { AwaitingData, Button, LongList, Notice, Screen, Text } from '../../elements';
 import { MenuRow } from './MenuRow';
+
+const renderDish = (item: MenuItem) => <MenuRow item={item} />;
 
 export function MenuScreen() {
   const navigation = useNavigation();
   const stall = useStall();
-  const refreshControl = usePullToRefresh(stall.refetch);
   const menu = stall.data?.menu ?? [];
   const add = () => navigation.navigate('MenuItemForm');
 
@@ -26,11 +26,11 @@ export function MenuScreen() {
         )
       }
     >
-      <FlatList
-        data={menu}
-        renderItem={({ item }) => <MenuRow item={item} />}
-        ListHeaderComponent={menu.length > 0 ? <Summary menu={menu} /> : null}
-        ListEmptyComponent={
+      <LongList
+        items={menu}
+        renderItem={renderDish}
+        header={menu.length > 0 && <Summary menu={menu} />}
+        empty={
           stall.data ? (
             <Notice
               icon={DishIcon}
@@ -42,8 +42,7 @@ export function MenuScreen() {
             <AwaitingData query={stall} />
           )
         }
-        refreshControl={refreshControl}
-        contentContainerStyle={styles.list}
+        onRefresh={stall.refetch}
       />
     </Screen>
   );
@@ -64,7 +63,3 @@ function Summary({ menu }: { menu: MenuItem[] }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { ...layout.column, ...layout.stack, flexGrow: 1, paddingVertical: space.lg },
-});
