@@ -17,14 +17,17 @@ type Hit = MerchantRow & { chord: number; matchedItem: string | null };
 
 const EARTH_RADIUS_METERS = 6_371_008.8;
 
-/** Text that cannot fill a page from this many listings is rare enough for the text index. */
-export const MAX_WALK = 2000;
+/** Text that cannot fill a page from this many listings is too rare to find by walking outwards. */
+export const MAX_WALK = 1000;
 
 // The straight line through a sphere grows with the way around it, so either one orders and bounds.
 const chordOf = (meters: number) => 2 * Math.sin(meters / EARTH_RADIUS_METERS / 2);
 const metersOf = (chord: number) => 2 * Math.asin(chord / 2) * EARTH_RADIUS_METERS;
 
 const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+
+const longestWordOf = (text: string) =>
+  text.split(' ').reduce((longest, word) => (word.length > longest.length ? word : longest));
 
 /** The dishes are the first lines of the search text, so the line that matches names the dish. */
 const dishMatching = (text: string) =>
@@ -40,7 +43,7 @@ function searchFor({ lat, lng, radius, q = '', page }: Query) {
     reach,
     pageNumber,
     skipped: (pageNumber - 1) * PAGE_SIZE,
-    hasText: sql`search_text like ${containing(text)}`,
+    hasText: sql`strpos(search_text, ${text}) > 0`,
     inBox: sql`
       select listings.*, position <-> ${here} as chord from listings
       where position <@ cube_enlarge(${here}, ${reach}, 3)`,
@@ -52,9 +55,14 @@ const walkingOutwards = ({ inBox, text }: Search) => sql`
   ${inBox} order by chord
   fetch first (select ${text ? MAX_WALK : Number.MAX_SAFE_INTEGER}::bigint) rows with ties`;
 
-/** The offset keeps outer conditions out, so that only the nearest matches are checked for trading. */
-const fromTextIndex = ({ inBox, hasText }: Search) =>
-  sql`${inBox} and ${hasText} order by chord offset 0`;
+/**
+ * The text index is asked for one word only: each further trigram has it read that trigram's vendors
+ * worldwide, which costs more than reading the area. For a common word the planner leaves it out.
+ * The offset keeps outer conditions out, so that only the nearest matches are checked for trading.
+ */
+const fromWholeArea = ({ inBox, text, hasText }: Search) => sql`
+  ${inBox} and ${hasText} and search_text like ${containing(longestWordOf(text))}
+  order by chord offset 0`;
 
 async function isTooCrowdedToWalk({ db }: Context, { inBox }: Search) {
   const { rows } = await sql`select 1 from (${inBox}) box offset ${MAX_WALK} limit 1`.execute(db);
@@ -92,7 +100,7 @@ export async function searchMerchants(ctx: Context, query: Query): Promise<Page<
   const search = searchFor(query);
   let hits = await hitsAmong(ctx, search, walkingOutwards(search));
   if (search.text && hits.length <= PAGE_SIZE && (await isTooCrowdedToWalk(ctx, search))) {
-    hits = await hitsAmong(ctx, search, fromTextIndex(search));
+    hits = await hitsAmong(ctx, search, fromWholeArea(search));
   }
   return {
     items: hits.slice(0, PAGE_SIZE).map(hit => ({
