@@ -1,7 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { legsOf, post } from '../../src/modules/ledger/index.ts';
 import { transact } from '../../src/platform/context.ts';
-import { onPostgres } from '../support/databases.ts';
 import { startMarket } from '../support/market.ts';
 import { SETUP, simulationOn } from './simulation.ts';
 
@@ -15,8 +14,8 @@ async function simulate(seed, steps) {
 }
 
 test('the services agree with the model, as every kind of step succeeds and is refused', async () => {
-  // These seeds reach every kind early. New steps or weights may call for other seeds.
-  const { oneSided, tally } = await simulate(onPostgres ? 6 : 2, 1500);
+  // This seed reaches every kind early. New steps or weights may call for another.
+  const { oneSided, tally } = await simulate(6, 1500);
   expect(oneSided()).toEqual([]);
   expect(Object.keys(tally['enter a code'])).toEqual(
     expect.arrayContaining(['wrong_code', 'locked']),
