@@ -26,6 +26,15 @@ test('a new order rings on another tab until it is answered', async () => {
   await soon(alerts).toEqual({ ringing: false, notices: [noticeOf(order)] });
 });
 
+test('news that arrives together shows together', async () => {
+  const { page, place } = await openStall();
+  const orders = [await place(), await place()];
+  await expect(stage(page, 'New, 2')).toBeVisible();
+  await market.advance(600);
+  const toast = page.getByRole('alert').filter({ hasText: `Order expired: ${orders[0].number}` });
+  await expect(toast).toShow(`Order expired: ${orders[1].number}`);
+});
+
 test('an order placed during a two-minute outage shows and rings on reconnection', async () => {
   const { page, place } = await openStall();
   const alerts = await recordAlerts(page);

@@ -1,30 +1,42 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-root-toast';
-import { palettes, radius, shadow, space, typeScale } from '../assets/styles';
+import Toast, { type ToastOptions } from 'react-native-root-toast';
+import { palettes, radius, shadow, size, space, typeScale } from '../assets/styles';
 
-/** Clear of the tab bar and of a sticky footer. */
-const ABOVE_BOTTOM_DP = 96;
+const READING_MS = Toast.durations.LONG;
+const MAX_MESSAGES = 3;
 
-let showing: unknown;
+/** Over the header's title and between its buttons, where it covers nothing that can be tapped. */
+const LOOK: ToastOptions = {
+  position: space.sm,
+  duration: READING_MS,
+  opacity: 1,
+  shadow: false,
+  backgroundColor: palettes.light.card,
+  textColor: palettes.light.text,
+  textStyle: typeScale.label,
+  containerStyle: {
+    maxWidth: 300,
+    marginHorizontal: space.xl + size.touch,
+    padding: space.md,
+    borderRadius: radius.lg,
+    boxShadow: shadow.floating,
+  },
+};
 
-/** Confirms something that went well. A failure needs a banner, which stays until it is read. */
+let toast: unknown;
+let unread: { message: string; untilMs: number }[] = [];
+
+/**
+ * Tells of a success or of news, beneath any message that has not had its time to be read. A failure
+ * needs a banner, which stays.
+ */
 export function showToast(message: string) {
-  if (showing) Toast.hide(showing);
+  const nowMs = Date.now();
+  unread = unread
+    .filter(earlier => earlier.untilMs > nowMs && earlier.message !== message)
+    .concat({ message, untilMs: nowMs + READING_MS })
+    .slice(-MAX_MESSAGES);
+  if (toast) Toast.hide(toast);
+  toast = Toast.show(unread.map(line => line.message).join('\n'), LOOK);
   AccessibilityInfo.announceForAccessibility(message);
-  showing = Toast.show(message, {
-    position: -ABOVE_BOTTOM_DP,
-    duration: Toast.durations.LONG,
-    opacity: 1,
-    shadow: false,
-    backgroundColor: palettes.light.navy,
-    textColor: palettes.light.onNavy,
-    textStyle: typeScale.label,
-    containerStyle: {
-      maxWidth: 360,
-      paddingHorizontal: space.xl,
-      paddingVertical: space.md,
-      borderRadius: radius.xl,
-      boxShadow: shadow.floating,
-    },
-  });
 }
