@@ -1,3 +1,4 @@
+import { routes } from '@vendor-wallet/contract';
 import QrCode from 'qrcode';
 import { expect, test } from 'vitest';
 import { balanceOf, sharedMarket } from '../server/test/support/market.ts';
@@ -96,5 +97,20 @@ test('when the reply to a right code is lost, the merchant still learns that it 
   await scanAny(stall);
   await codeField(stall).fill(order.pickupCode);
   await expect(stall).toShow(`Hand over ${order.number}`);
+  expect(await balanceOf(vendor)).toBe(900);
+});
+
+test('a second phone that has not heard of the pickup does not hand the order over again', async () => {
+  const { vendor, order, stall } = await readyOrder();
+  await stall.routeWebSocket('**/live', socket =>
+    socket.onMessage(() => socket.send(JSON.stringify({ type: 'beat' }))),
+  );
+  await stall.reload();
+  await Promise.all([stall.waitForResponse(`**/orders/${order.id}`), scanAny(stall)]);
+  await vendor.call(routes.collectOrder, { params: order, body: { code: order.pickupCode } });
+
+  await codeField(stall).fill(order.pickupCode);
+  await expect(stall).toShow(`Order ${order.number} was already collected`);
+  await expect(stall).not.toShow(`Hand over ${order.number}`);
   expect(await balanceOf(vendor)).toBe(900);
 });

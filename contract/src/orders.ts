@@ -55,6 +55,8 @@ export const Order = z.object({
   /** Wrong codes that may still be entered before the lock. */
   attemptsLeft: z.int(),
   lockedUntil: Timestamp.nullable(),
+  /** What the request that collected it sent as `handOverId`. */
+  handOverId: Id.nullable(),
   /** When the order expires if it is still `placed`. */
   expiresAt: Timestamp,
   /** The merchant's estimate. */
@@ -164,7 +166,11 @@ export const orderRoutes = defineRoutes({
     path: '/orders/:id/collect',
     summary: "Hands an order over against the consumer's code and pays the merchant",
     access: 'merchant',
-    body: z.object({ code: SixDigits }),
+    body: z.object({
+      code: SixDigits,
+      /** A repeat succeeds too, so a device makes this up to tell its own retry from a used code. */
+      handOverId: IdInput.optional(),
+    }),
   },
   reportProblem: {
     ...move,

@@ -24,6 +24,7 @@ create table orders (
   pickup_code text collate "C" not null,
   wrong_codes smallint not null default 0,
   locked_until timestamptz,
+  hand_over_id uuid,
   status order_status not null default 'placed',
   placed_at timestamptz not null,
   accepted_at timestamptz,

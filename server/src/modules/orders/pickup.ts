@@ -1,4 +1,5 @@
-import { PICKUP_ATTEMPTS, PICKUP_LOCK_MINUTES } from '@vendor-wallet/contract';
+import { PICKUP_ATTEMPTS, PICKUP_LOCK_MINUTES, type routes } from '@vendor-wallet/contract';
+import type { z } from 'zod';
 import { later, MINUTE_MS } from '../../platform/clock.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { resolveCases } from '../cases/index.ts';
@@ -11,7 +12,7 @@ const locked = (until: Date) =>
 
 /** A wrong code is counted although its request is refused. */
 export const checkingCode =
-  (code: string): MoveStep =>
+  ({ code, handOverId }: z.output<typeof routes.collectOrder.body>): MoveStep =>
   async (tx, order) => {
     const now = tx.clock.now();
     const standingLock = lockedUntil(order, now);
@@ -22,7 +23,7 @@ export const checkingCode =
       if (order.overdue) {
         await resolveCases(tx, { orderId: order.id, kind: 'order_overdue' }, 'It was collected.');
       }
-      return {};
+      return { handOverId };
     }
     const wrongCodes = order.wrongCodes + 1;
     if (wrongCodes < PICKUP_ATTEMPTS) {

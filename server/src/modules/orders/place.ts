@@ -40,6 +40,7 @@ async function draftOf(
     pickupCode: randomSixDigits(),
     wrongCodes: 0,
     lockedUntil: null,
+    handOverId: null,
     status: 'placed',
     placedAt: ctx.clock.now(),
     acceptedAt: null,

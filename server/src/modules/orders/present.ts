@@ -38,6 +38,7 @@ export const presentOrder = (row: OrderRow, viewer: Role, now: Date): Order => (
   pickupCode: viewer === 'consumer' ? row.pickupCode : undefined,
   attemptsLeft: lockedUntil(row, now) ? 0 : PICKUP_ATTEMPTS - row.wrongCodes,
   lockedUntil: lockedUntil(row, now)?.toISOString() ?? null,
+  handOverId: row.handOverId,
   expiresAt: expiresAt(row).toISOString(),
   readyBy: row.readyBy?.toISOString() ?? null,
   reason: row.reason,

@@ -29,7 +29,7 @@ export const ordersModule: Module = async (api, ctx) => {
   api.handle(routes.acceptOrder, call => make('accept', call, accepting(call.body)));
   api.handle(routes.rejectOrder, call => make('reject', call, rejecting(call.body)));
   api.handle(routes.readyOrder, call => make('ready', call));
-  api.handle(routes.collectOrder, call => make('collect', call, checkingCode(call.body.code)));
+  api.handle(routes.collectOrder, call => make('collect', call, checkingCode(call.body)));
   api.handle(routes.reportProblem, ({ actor, params, body }) =>
     show(actor, reportProblem(ctx, actor, params.id, body.text)),
   );

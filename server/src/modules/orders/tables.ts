@@ -22,6 +22,7 @@ export interface OrderRow {
   pickupCode: string;
   wrongCodes: number;
   lockedUntil: Date | null;
+  handOverId: string | null;
   status: OrderStatus;
   placedAt: Date;
   acceptedAt: Date | null;

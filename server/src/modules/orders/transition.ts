@@ -29,7 +29,9 @@ function settle(tx: Tx, order: OrderRow, type: 'refund' | 'sale', externalRef?: 
 }
 
 /** What a move records beside its status. `externalRef` goes on its ledger entries. */
-type Extras = Partial<Pick<OrderRow, 'readyBy' | 'reason'>> & { externalRef?: string };
+type Extras = Partial<Pick<OrderRow, 'readyBy' | 'reason' | 'handOverId'>> & {
+  externalRef?: string;
+};
 
 async function apply(
   tx: Tx,

@@ -28,8 +28,7 @@ export function CodeEntry({ order, pickup, isOnlyWay }: Props) {
   }, [isOnlyWay]);
 
   const fault = whyNotCollectable(order, serverNow());
-  // A hint can tell of our own collection before its answer arrives.
-  if (fault && !pickup.isChecking) return <Banner tone="warning" message={fault} />;
+  if (fault) return <Banner tone="warning" message={fault} />;
 
   const { error, isChecking } = pickup;
   const refusal = isRefusal(error) ? error.problem : undefined;

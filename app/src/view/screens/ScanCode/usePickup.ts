@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { readPickupQr, routes, type Order, type PickupPass } from '@vendor-wallet/contract';
 import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
 import { useOrder, useOrderChange } from '../../../shared/queries/orders';
 import { api, isRefusal, messageOf } from '../../../shared/services/api';
 import { serverNow } from '../../../shared/services/serverClock';
@@ -19,10 +20,12 @@ export function usePickup(ready: Order[], openedForId: string | undefined) {
   const [orderId, setOrderId] = useState(
     openedForId ?? (ready.length === 1 ? ready[0]?.id : undefined),
   );
-  const { order } = useOrder(orderId);
+  const [handOverId] = useState(() => uuid());
+  const { order: fetched } = useOrder(orderId);
   const collect = useOrderChange(({ orderId: id, code }: PickupPass) =>
-    api(routes.collectOrder, { params: { id }, body: { code } }),
+    api(routes.collectOrder, { params: { id }, body: { code, handOverId } }),
   );
+  const order = collect.data ?? fetched;
 
   const reading = useMutation({
     async mutationFn(text: string) {
@@ -39,12 +42,11 @@ export function usePickup(ready: Order[], openedForId: string | undefined) {
   });
 
   const isChecking = collect.isPending || reading.isPending;
-  const onlyAnswerWasLost =
-    collect.isError && !isRefusal(collect.error) && order?.status === 'collected';
   return {
     order,
     isChecking,
-    collected: onlyAnswerWasLost ? order : collect.data,
+    /** Set if it was collected here, even if the answer was lost, and not if another phone did it. */
+    collected: order?.handOverId === handOverId ? order : undefined,
     qrFault: reading.data,
     error: collect.error,
     scan(text: string) {
