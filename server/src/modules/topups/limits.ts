@@ -7,6 +7,7 @@ import { owedMinorOf } from '../fees/index.ts';
 import { findMerchant } from '../merchants/index.ts';
 
 const MAX_FAILURES_A_DAY = 10;
+const MAX_PENDING = 10;
 const MERCHANT_WINDOW_DAYS = 30;
 const MERCHANT_FEES_AHEAD = 60;
 
@@ -28,6 +29,23 @@ async function checkFailures(tx: Tx, walletId: string): Promise<void> {
       'rate_limited',
       `${MAX_FAILURES_A_DAY} top-ups have failed within a day, so this wallet takes no more for now. Try again tomorrow.`,
       { retryAfterSeconds: Math.ceil(waitMs / SECOND_MS) },
+    );
+  }
+}
+
+/** Otherwise any number could start before the first of them had failed. */
+async function checkPending(tx: Tx, walletId: string): Promise<void> {
+  const lastAllowed = await tx.db
+    .selectFrom('topUps')
+    .select('id')
+    .where(eb => eb.and({ walletId, status: 'pending' }))
+    .offset(MAX_PENDING - 1)
+    .limit(1)
+    .executeTakeFirst();
+  if (lastAllowed) {
+    throw new Refusal(
+      'rate_limited',
+      `${MAX_PENDING} top-ups are still pending. Try again when one of them has ended.`,
     );
   }
 }
@@ -74,5 +92,8 @@ export async function checkLimits(tx: Tx, owner: Member, amountMinor: number): P
   await checkFailures(tx, owner.walletId);
   if (owner.role === 'merchant') {
     await checkMerchantLimit(tx, owner.walletId, amountMinor);
+  }
+  if (tx.settings.rateLimits) {
+    await checkPending(tx, owner.walletId);
   }
 }

@@ -83,6 +83,15 @@ test('after ten failures a wallet waits until the first is a day old', async () 
   expect((await market.topUp(person, 2000)).status).toBe('succeeded');
 });
 
+test('a wallet has at most ten top-ups pending, also when they start together', async () => {
+  const limited = await startMarket({ env: { RATE_LIMITS: 'on' } });
+  onTestFinished(limited.close);
+  const person = await limited.consumer();
+  await limited.anyone.call(routes.holdGateway, { body: { hold: true } });
+  const outcomes = await outcomesOf(Array.from({ length: 12 }, () => startTopUp(person, 1313)));
+  expect(outcomes.sort()).toEqual([...Array(10).fill('ok'), 'rate_limited', 'rate_limited']);
+});
+
 describe('a merchant’s card payments', () => {
   test('total 60 fees and one least top-up in 30 days, and failures do not count', async () => {
     const vendor = await market.merchant();
