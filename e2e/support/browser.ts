@@ -1,6 +1,6 @@
 import { chromium } from 'playwright-core';
 import { afterAll, expect, onTestFinished } from 'vitest';
-import { findChromium } from '../../scripts/lib/programs.ts';
+import { chromiumOptions } from '../../scripts/lib/programs.ts';
 import { AUSTIN } from '../../server/test/support/market.ts';
 import './matchers.ts';
 
@@ -12,10 +12,7 @@ afterAll(async () => (await launched)?.close());
  * who arrives signed in. `position: null` denies location. An uncaught error fails the test.
  */
 export async function openApp(market, { as, position = AUSTIN, ...device } = {}) {
-  launched ??= chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic'],
-  });
+  launched ??= chromium.launch(chromiumOptions());
   const browser = await launched;
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },

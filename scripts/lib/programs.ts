@@ -28,3 +28,8 @@ export function findChromium(): string | undefined {
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
   ].find(file => file && existsSync(file));
 }
+
+export const chromiumOptions = () => ({
+  executablePath: findChromium(),
+  args: ['--disable-gpu', '--disable-quic'],
+});
