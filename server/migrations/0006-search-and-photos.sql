@@ -16,7 +16,8 @@ create table listings (
   dishes text[] not null
 );
 create index listings_by_position on listings using gist (position);
-create index listings_by_text on listings using gin (search_text gin_trgm_ops)
+-- Without spaces, trigrams span two words, so the index can tell a phrase from its words.
+create index listings_by_text on listings using gin (replace(search_text, ' ', '') gin_trgm_ops)
   with (gin_pending_list_limit = 256);
 
 create table photos (

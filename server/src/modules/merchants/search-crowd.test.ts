@@ -50,6 +50,7 @@ test.each([
   ['common text', '7', 100],
   ['rare text', '77.', 100],
   ['text found only far out', `l ${MAX_WALK + 400}`, 100],
+  ['a rare phrase of common words', 'Stall 149', 100],
   ['text in a small area', '7', 5],
   ['text in an area that cuts the crowd', '9.', 28],
 ])('%s gives what measuring every stall gives', async (_, q, radius) => {

@@ -24,10 +24,16 @@ export const MAX_WALK = 1000;
 const chordOf = (meters: number) => 2 * Math.sin(meters / EARTH_RADIUS_METERS / 2);
 const metersOf = (chord: number) => 2 * Math.asin(chord / 2) * EARTH_RADIUS_METERS;
 
-const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-
-const longestWordOf = (text: string) =>
-  text.split(' ').reduce((longest, word) => (word.length > longest.length ? word : longest));
+/**
+ * A pattern that every match fits once its spaces are gone. Common words make a rare phrase, and
+ * each trigram has the index read its vendors worldwide. So of a phrase this keeps only the letters
+ * where words meet: `grilled chicken tacos` gives `%gr%edch%enta%os%`.
+ */
+function outlineOf(text: string) {
+  const loose = text.replace(/[\\%]/g, '_');
+  const joints = loose.replace(/(\S\S)\S*(\S\S)/gu, '$1%$2').replaceAll(' ', '');
+  return `%${text.includes(' ') ? joints : loose}%`;
+}
 
 /** The dishes are the first lines of the search text, so the line that matches names the dish. */
 const dishMatching = (text: string) =>
@@ -56,12 +62,11 @@ const walkingOutwards = ({ inBox, text }: Search) => sql`
   fetch first (select ${text ? MAX_WALK : Number.MAX_SAFE_INTEGER}::bigint) rows with ties`;
 
 /**
- * The text index is asked for one word only: each further trigram has it read that trigram's vendors
- * worldwide, which costs more than reading the area. For a common word the planner leaves it out.
+ * The outline is there for the text index, which the planner leaves out if the text is common.
  * The offset keeps outer conditions out, so that only the nearest matches are checked for trading.
  */
 const fromWholeArea = ({ inBox, text, hasText }: Search) => sql`
-  ${inBox} and ${hasText} and search_text like ${containing(longestWordOf(text))}
+  ${inBox} and ${hasText} and replace(search_text, ' ', '') like ${outlineOf(text)}
   order by chord offset 0`;
 
 async function isTooCrowdedToWalk({ db }: Context, { inBox }: Search) {
