@@ -12,7 +12,7 @@ const project = (name: string, include: string[], globalSetup: string[] = []) =>
 
 export default defineConfig({
   test: {
-    globalSetup: 'server/test/support/setup-gazetteer.ts',
+    globalSetup: 'server/test/support/setup-built-files.ts',
     projects: [
       project('contract', ['contract/src/**/*.test.ts']),
       project('embedded', SERVER_TESTS, [EMBEDDED, CLI]),

@@ -3,7 +3,11 @@ import manifest from '../../package.json' with { type: 'json' };
 
 export const bundleServer = (outdir: string) =>
   build({
-    entryPoints: { cli: 'server/src/cli/main.ts', gateway: 'server/src/gateway.ts' },
+    entryPoints: {
+      cli: 'server/src/cli/main.ts',
+      gateway: 'server/src/gateway.ts',
+      'photo-worker': 'server/src/modules/merchants/photo-worker.ts',
+    },
     outdir,
     bundle: true,
     splitting: true,

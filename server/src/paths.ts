@@ -6,3 +6,4 @@ const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 export const MIGRATIONS_DIR = beside('../migrations');
 export const BUILT_APP_DIR = beside('../../app/dist');
 export const GAZETTEER_DIR = beside('../data');
+export const PHOTO_WORKER_FILE = beside('../dist/photo-worker.js');
