@@ -136,3 +136,15 @@ test('an order is marked collected only after 12 hours, which resolves its case'
   expect(await operator.change('collect', id)).toMatchObject({ outcome: 'unchanged' });
   expect(await entriesOf(vendor)).toEqual([['sale', 900]]);
 });
+
+test('a chargeback books no shortfall while an order could still refund the wallet', async () => {
+  const [buyer, vendor] = [await market.consumer(), await market.merchant()];
+  const topUp = await market.topUp(buyer, 1800);
+  const order = await market.order(buyer, vendor);
+  expect(await operator.refusal('chargeback', topUp.id)).toContain('$9.00 in unfinished orders');
+  await operator.change('chargeback', topUp.id, '--amount', '9');
+
+  await buyer.call(routes.cancelOrder, { params: order });
+  expect((await operator.change('chargeback', topUp.id)).summary).not.toContain('shortfall');
+  expect(await balanceOf(buyer)).toBe(0);
+});

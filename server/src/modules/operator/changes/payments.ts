@@ -1,5 +1,6 @@
 import type { Context } from '../../../platform/context.ts';
-import { markCollected, refundOrder } from '../../orders/index.ts';
+import { Refusal } from '../../../platform/refusal.ts';
+import { heldFor, markCollected, refundOrder } from '../../orders/index.ts';
 import { chargeBack } from '../../topups/index.ts';
 import { findOrder, findTopUp } from '../find.ts';
 import { parseAmount } from '../input.ts';
@@ -50,6 +51,17 @@ export const collect: Change = async (tx, { subject }) => {
   };
 };
 
+/** The customer could cancel those orders afterwards, and be repaid by both us and the card's bank. */
+async function refuseIfMoneyIsHeld(ctx: Context, userId: string) {
+  const heldMinor = await heldFor(ctx, { userId, role: 'consumer' });
+  if (heldMinor > 0) {
+    throw new Refusal(
+      'invalid_state',
+      `The wallet is short, and ${money(ctx, heldMinor)} in unfinished orders may yet return to it. Take its balance now with --amount, and the rest when those orders have ended.`,
+    );
+  }
+}
+
 export const chargeback: Change = async (tx, { subject, amount }) => {
   const partMinor = parseAmount(tx, amount);
   const topUp = await findTopUp(tx, subject);
@@ -66,6 +78,9 @@ export const chargeback: Change = async (tx, { subject, amount }) => {
         partMinor,
       );
       needed(amountMinor, 'This top-up has been charged back in full already.');
+      if (shortfallMinor > 0) {
+        await refuseIfMoneyIsHeld(tx, topUp.userId);
+      }
       return `Take back ${money(tx, amountMinor)} of a top-up of ${money(tx, topUp.amountMinor)}.${shortfall(tx, shortfallMinor)}`;
     },
   };
