@@ -1,4 +1,4 @@
-import { formatMoney } from '@vendor-wallet/contract';
+import { formatMoney, type Currency } from '@vendor-wallet/contract';
 import { later } from '../../platform/clock.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { openCase, resolveCases } from '../cases/index.ts';
@@ -25,6 +25,21 @@ function outcomeOf(event: PaymentEvent, topUp: StartedTopUp, currencyCode: strin
   return event.status === 'succeeded' ? 'success_after_failure' : 'failure_after_success';
 }
 
+/** The gateway has said that it is paid, and the operator has a case about its webhook. */
+const isAwaitingWebhook = (topUp: StartedTopUp) =>
+  topUp.status === 'pending' && topUp.checkAt === null;
+
+/** Why a card may have been charged with nothing credited, if it may. */
+function whyStranded(outcome: EventOutcome, topUp: StartedTopUp, currency: Currency) {
+  if (outcome === 'mismatch') {
+    return `was for ${formatMoney(topUp.amountMinor, currency)}`;
+  }
+  if (outcome === 'declined' && isAwaitingWebhook(topUp)) {
+    return 'was then reported as failed';
+  }
+  return outcome === 'success_after_failure' ? 'had already failed' : null;
+}
+
 async function apply(tx: Tx, event: PaymentEvent, topUp: StartedTopUp): Promise<EventOutcome> {
   const { currency } = tx.settings;
   const { id, userId, walletId, amountMinor } = topUp;
@@ -40,16 +55,17 @@ async function apply(tx: Tx, event: PaymentEvent, topUp: StartedTopUp): Promise<
   } else if (topUp.status === 'pending') {
     await endTopUp(tx, topUp, outcome === 'mismatch' ? 'mismatch' : 'declined');
   }
-  if (outcome === 'mismatch' || outcome === 'success_after_failure') {
+  const stranded = whyStranded(outcome, topUp, currency);
+  if (stranded) {
     await openCase(tx, {
       occasion: `topup:${id}:stranded`,
       kind: 'stranded_payment',
-      summary: `${describeCharge(event, currency)} The top-up ${outcome === 'mismatch' ? `was for ${formatMoney(amountMinor, currency)}` : 'had already failed'}, so that was not credited. Refund it at the gateway, and record the refund.`,
+      summary: `${describeCharge(event, currency)} The top-up ${stranded}, so that was not credited. Refund it at the gateway, and record the refund.`,
       userId,
       topUpId: id,
     });
   }
-  if (topUp.status === 'pending' && topUp.checkAt === null) {
+  if (isAwaitingWebhook(topUp)) {
     await resolveCases(tx, { topUpId: id, kind: 'missing_webhook' }, 'The webhook arrived.');
   }
   return outcome;

@@ -34,6 +34,19 @@ test('a payment whose webhook never comes cannot be waved away, and is not credi
   expect(await standingOf(market, topUp)).toEqual(failed('abandoned'));
 });
 
+test('a payment that the gateway calls paid and then failed stays with the operator', async () => {
+  const topUp = await newTopUp(market);
+  const charge = market.provider.charges.get(topUp.gatewayIntentId);
+  charge.state = 'captured';
+  await market.advance(30 * 60);
+  charge.state = 'refused';
+  await market.provider.notify(topUp.gatewayIntentId);
+
+  expect(await standingOf(market, topUp)).toEqual(failed('declined', 'stranded_payment'));
+  const [{ id }] = (await run('cases')).cases;
+  await expect(run('resolve', id)).rejects.toThrow('A card may have been charged');
+});
+
 test('an overdue order that is collected after all closes its case, but not a complaint', async () => {
   const [buyer, vendor] = [await market.consumer(), await market.merchant()];
   const topUp = await buyer.call(routes.startTopUp, { body: { amountMinor: 900 } });

@@ -9,11 +9,14 @@ const HOLDING_MONEY: Partial<Record<CaseKind, string>> = {
   order_overdue: 'Its order still holds money. Refund it or mark it collected.',
   missing_webhook:
     'Its top-up is paid and not credited. Have the webhook sent again, or refund the charge and run "gateway-refund".',
+  stranded_payment:
+    'A card may have been charged. Refund the charge at the gateway and run "gateway-refund".',
 };
 
 export const resolve: Change = async (tx, { subject, reason }) => {
-  const { id, kind, resolvedAt } = await readCase(tx, parseNumber('case', subject));
-  if (HOLDING_MONEY[kind] && !resolvedAt) {
+  const { id, kind, userId, resolvedAt } = await readCase(tx, parseNumber('case', subject));
+  // A charge that is nobody's may be for something else that shares the gateway's account.
+  if (HOLDING_MONEY[kind] && userId && !resolvedAt) {
     throw new Refusal('invalid_state', HOLDING_MONEY[kind]);
   }
   return {
