@@ -37,5 +37,5 @@ export async function copiesOf(upload: Buffer) {
   if (!copies) {
     throw badPhoto(`This photo is damaged or over ${MAX_MEGAPIXELS} megapixels. Choose another.`);
   }
-  return copies;
+  return { large: Buffer.from(copies.large), thumb: Buffer.from(copies.thumb) };
 }

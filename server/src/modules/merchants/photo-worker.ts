@@ -26,7 +26,7 @@ export default async function convert({
 }: {
   upload: Buffer;
   maxPixels: number;
-}) {
+}): Promise<Record<'large' | 'thumb', Uint8Array> | null> {
   const decoded = await sharp(upload, {
     autoOrient: true,
     // Some phone cameras write files that draw a harmless warning.
