@@ -196,4 +196,12 @@ test('either side can report a problem, and closing the sheet keeps what was typ
     await expect(side).toShow('Problem reported');
     expect(await readOrder(person, order)).toMatchObject({ problemReported: true });
   }
+
+  await tap(page, 'Report another problem');
+  await page.getByLabel('What went wrong?').fill('It was cold');
+  await tap(page, 'Send report');
+  const cases = market.db.selectFrom('cases').select('summary').where('orderId', '=', order.id);
+  await soon(() => cases.execute()).toContainEqual({
+    summary: 'The consumer reports: It was cold',
+  });
 });

@@ -70,6 +70,7 @@ describe('deleting an account', () => {
     const vendor = await market.merchant();
     await buyer.call(routes.updateMe, { body: { phone: '512 555 0100' } });
     const { id } = await market.order(buyer, vendor, { until: 'collected', note: 'Red coat' });
+    await buyer.call(routes.reportProblem, { params: { id }, body: { text: 'Call 555 0100' } });
     const wallet = await buyer.call(routes.getWallet);
     await buyer.call(routes.deleteMe);
 
@@ -81,6 +82,9 @@ describe('deleting an account', () => {
       consumerName: 'Deleted account',
       note: null,
     });
+    expect(await rowsOf('cases', { orderId: id })).toMatchObject([
+      { summary: 'The report was erased with its account.' },
+    ]);
     expect(await rowsOf('ledgerEntries', { walletId: wallet.id })).toHaveLength(2);
     expect((await market.signIn(buyer.email)).user).toBeNull();
   });

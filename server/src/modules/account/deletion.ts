@@ -2,7 +2,7 @@ import { deletionBlockers, formatMoney } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { openCase, resolveCases } from '../cases/index.ts';
+import { eraseReportsBy, openCase, resolveCases } from '../cases/index.ts';
 import { endFees } from '../fees/index.ts';
 import { eraseUser, lockAccount } from '../identity/index.ts';
 import { closeWallet, lockWallet } from '../ledger/index.ts';
@@ -45,6 +45,7 @@ export const deleteAccount = (ctx: Context, owner: Member): Promise<void> =>
     }
     await closeWallet(tx, owner.walletId);
     await eraseConsumerFromOrders(tx, owner.userId);
+    await eraseReportsBy(tx, owner.userId);
     await eraseUser(tx, owner.userId);
     await resolveCases(tx, { userId: owner.userId, kind: 'account_closure' }, 'It was deleted.');
   });

@@ -12,3 +12,11 @@ export const resolveCases = (ctx: Context, which: WhichCases, resolution: string
     .where('resolvedAt', 'is', null)
     .returning(['id', 'kind', 'summary'])
     .execute();
+
+/** A report is in the person's own words, which may hold a name or a phone number. */
+export const eraseReportsBy = (ctx: Context, userId: string) =>
+  ctx.db
+    .updateTable('cases')
+    .set({ summary: 'The report was erased with its account.' })
+    .where(eb => eb.and({ userId, kind: 'order_problem' }))
+    .execute();

@@ -16,12 +16,15 @@ export interface NewCase extends CaseSubject {
   summary: string;
 }
 
-export async function openCase(ctx: Context, details: NewCase): Promise<void> {
-  await ctx.db
+/** Gives false if its occasion has a case already. */
+export async function openCase(ctx: Context, details: NewCase): Promise<boolean> {
+  const opened = await ctx.db
     .insertInto('cases')
     .values({ ...details, openedAt: ctx.clock.now() })
     .onConflict(conflict => conflict.column('occasion').doNothing())
+    .returning('id')
     .execute();
+  return opened.length > 0;
 }
 
 /** The case that a correction's ledger entries name. Gives its id. */

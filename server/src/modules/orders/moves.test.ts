@@ -216,3 +216,14 @@ test('a problem can be reported after acceptance, and opens one case', async () 
     { kind: 'order_problem', summary: 'The consumer reports: The truck has left' },
   ]);
 });
+
+test('each further problem opens a case of its own, up to five', async () => {
+  const { accept, report, cases } = await anOrder();
+  await accept();
+  for (const text of ['Slow', 'Cold', 'Raw', 'Small', 'Salty']) {
+    await report({ text });
+  }
+  await expect(report({ text: 'Dry' })).rejects.toMatchObject({ code: 'limit_reached' });
+  await report({ text: 'Salty' });
+  expect(await cases()).toHaveLength(5);
+});

@@ -1,11 +1,14 @@
 import { canReportProblem } from '@vendor-wallet/contract';
 import { transact, type Context } from '../../platform/context.ts';
+import { sha256 } from '../../platform/crypto.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { openCase } from '../cases/index.ts';
 import { lockOrder, updateOrder, type Party } from './queries.ts';
 import type { OrderRow } from './tables.ts';
 
-/** Opens one operator case for each side that reports. Reporting again changes nothing. */
+const MAX_REPORTS_A_SIDE = 5;
+
+/** Each report opens an operator case. The same words again change nothing, so a retry is safe. */
 export const reportProblem = (
   ctx: Context,
   by: Party,
@@ -14,21 +17,27 @@ export const reportProblem = (
 ): Promise<OrderRow> =>
   transact(ctx, async tx => {
     const order = await lockOrder(tx, by, id);
-    if (order.reportedBy.includes(by.role)) {
-      return order;
-    }
     if (!canReportProblem(order.status)) {
       throw new Refusal(
         'invalid_state',
         `This order is ${order.status}, so there is nothing to dispute.`,
       );
     }
-    await openCase(tx, {
-      occasion: `order:${id}:problem:${by.role}`,
+    const isNew = await openCase(tx, {
+      occasion: `order:${id}:problem:${by.role}:${sha256(text).toString('hex')}`,
       kind: 'order_problem',
       summary: `The ${by.role} reports: ${text}`,
       userId: by.userId,
       orderId: id,
     });
+    if (!isNew) {
+      return order;
+    }
+    if (order.reportedBy.filter(role => role === by.role).length >= MAX_REPORTS_A_SIDE) {
+      throw new Refusal(
+        'limit_reached',
+        `An order takes at most ${MAX_REPORTS_A_SIDE} reports from you.`,
+      );
+    }
     return updateOrder(tx, id, { reportedBy: [...order.reportedBy, by.role] });
   });

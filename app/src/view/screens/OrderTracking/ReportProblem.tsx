@@ -11,32 +11,34 @@ import { Banner, Button, ErrorBanner, FormField, Sheet } from '../../elements';
 export function ReportProblem({ order }: { order: Order }) {
   const online = useOnline();
   const [open, setOpen] = useState(false);
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(routes.reportProblem.body) });
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(routes.reportProblem.body),
+  });
   const report = useOrderChange((body: { text: string }) =>
     api(routes.reportProblem, { params: { id: order.id }, body }),
   );
 
+  function finish() {
+    setOpen(false);
+    reset({ text: '' });
+  }
+
   return (
     <>
-      {order.problemReported ? (
+      {order.problemReported && (
         <Banner
           tone="info"
           title="Problem reported"
           message="We’ll look into it. Any refund will show on this order."
         />
-      ) : (
-        <Button
-          label="Report a problem"
-          icon={FlagIcon}
-          variant="text"
-          onPress={() => setOpen(true)}
-        />
       )}
-      <Sheet
-        open={open && !order.problemReported}
-        onClose={() => setOpen(false)}
-        title="Report a problem"
-      >
+      <Button
+        label={order.problemReported ? 'Report another problem' : 'Report a problem'}
+        icon={FlagIcon}
+        variant="text"
+        onPress={() => setOpen(true)}
+      />
+      <Sheet open={open} onClose={() => setOpen(false)} title="Report a problem">
         <FormField
           control={control}
           name="text"
@@ -51,7 +53,7 @@ export function ReportProblem({ order }: { order: Order }) {
           size="large"
           disabled={!online}
           busy={report.isPending}
-          onPress={handleSubmit(body => report.mutate(body))}
+          onPress={handleSubmit(body => report.mutate(body, { onSuccess: finish }))}
         />
       </Sheet>
     </>
