@@ -1,5 +1,7 @@
 import { routes } from '@vendor-wallet/contract';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { sql } from 'kysely';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { transact } from '../src/platform/context.ts';
 import { readSettings } from '../src/platform/settings.ts';
 import { newPostgresDatabase, onPostgres } from './support/databases.ts';
 import { sharedMarket, startMarket } from './support/market.ts';
@@ -115,4 +117,19 @@ describe.runIf(onPostgres)('on one PostgreSQL', () => {
       'cannot be opened in live mode',
     );
   });
+});
+
+test.runIf(onPostgres)('a transaction that loses a deadlock runs again', async () => {
+  const market = await startMarket();
+  onTestFinished(market.close);
+  let runs = 0;
+  const lockBoth = (first, second) =>
+    transact(market.ctx, async ({ db }) => {
+      await sql`select pg_advisory_xact_lock(${first})`.execute(db);
+      runs++;
+      await vi.waitUntil(() => runs >= 2, { timeout: 30_000 });
+      await sql`select pg_advisory_xact_lock(${second})`.execute(db);
+    });
+  await Promise.all([lockBoth(1, 2), lockBoth(2, 1)]);
+  expect(runs).toBe(3);
 });

@@ -2,7 +2,7 @@ import type { Transaction } from 'kysely';
 import type { DestinationStream } from 'pino';
 import type { Bus, Signal } from './bus.ts';
 import type { Clock } from './clock.ts';
-import { openDatabase, type Db, type Engine, type Tables } from './database/index.ts';
+import { lostDeadlock, openDatabase, type Db, type Engine, type Tables } from './database/index.ts';
 import { claimDeployment } from './deployment.ts';
 import { openLog, type Log } from './log.ts';
 import { openMailer, type Mailer } from './mail.ts';
@@ -28,16 +28,24 @@ export interface Tx extends Context {
 
 const isTx = (ctx: Context): ctx is Tx => ctx.db.isTransaction;
 
-/** Runs `work` in one transaction, or in the caller's. Signals go out only after the commit. */
-export async function transact<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
-  if (isTx(ctx)) {
-    return work(ctx);
-  }
+async function commit<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
   const signals: Signal[] = [];
   const bus: Bus = { ...ctx.bus, publish: signal => void signals.push(signal) };
   const result = await ctx.db.transaction().execute(db => work({ ...ctx, db, bus }));
   signals.forEach(signal => ctx.bus.publish(signal));
   return result;
+}
+
+/**
+ * Runs `work` in one transaction, or in the caller's. Signals go out only after the commit. If the
+ * database rolls it back to break a deadlock, it runs once more.
+ */
+export async function transact<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
+  return isTx(ctx)
+    ? work(ctx)
+    : commit(ctx, work).catch(error =>
+        lostDeadlock(error) ? commit(ctx, work) : Promise.reject(error),
+      );
 }
 
 /** The outside world, for tests and simulations to replace. */

@@ -72,10 +72,11 @@ export async function updateUser(
 }
 
 export async function eraseUser(tx: Tx, userId: string): Promise<void> {
+  // First, because a refresh locks its sign-in before it refers to the user.
+  await endSignIns(tx, { userId });
   await tx.db
     .updateTable('users')
     .set({ email: null, phone: null, displayName: ERASED_NAME, deletedAt: tx.clock.now() })
     .where('id', '=', userId)
     .execute();
-  await endSignIns(tx, { userId });
 }

@@ -16,7 +16,7 @@ export const readWallet = (ctx: Context, walletId: string): Promise<WalletRow> =
   ctx.db.selectFrom('wallets').selectAll().where('id', '=', walletId).executeTakeFirstOrThrow();
 
 /**
- * Locks are taken in one order everywhere, so that no two transactions wait for each other:
+ * Locks are taken in one order, so that no two payments wait for each other:
  * the user, order or top-up, then the merchant, then wallets by id.
  */
 export const lockWallets = (tx: Tx, walletIds: string[]): Promise<WalletRow[]> =>

@@ -2,6 +2,9 @@
 export const violates = (error: unknown, constraint: string): boolean =>
   error instanceof Error && 'constraint' in error && error.constraint === constraint;
 
+export const lostDeadlock = (error: unknown): boolean =>
+  error instanceof Error && 'code' in error && error.code === '40P01';
+
 // Connection exception, insufficient resources, operator intervention; a standby that is not yet
 // promoted; and a transaction that lost a deadlock.
 const PASSING_SQL_STATE = /^(08|53|57|25006|40P01)/;

@@ -7,7 +7,7 @@ import { awaitStandby, openPostgres } from './postgres.ts';
 import { preparingPool } from './prepared.ts';
 
 export type { Engine } from './engine.ts';
-export { isUnreachable, violates } from './errors.ts';
+export { isUnreachable, lostDeadlock, violates } from './errors.ts';
 export { preparedFor, tableOf } from './prepared.ts';
 
 /** Each module declares its own tables into this interface, in its `tables.ts`. */
