@@ -1,6 +1,7 @@
 import { existsSync, rmSync, statSync } from 'node:fs';
 import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
+import { changeStall } from './support/fees.ts';
 import { balanceOf } from './support/market.ts';
 import { linesOf, newFile, servedMarket } from './support/operator.ts';
 
@@ -103,6 +104,20 @@ test('a hold keeps a payout from the bank until its release, and a return restor
     outcome: 'unchanged',
   });
   expect(await balanceOf(vendor)).toBe(1800);
+  expect((await operator.json('bank', 'list')).batches[0]).toMatchObject({ payoutsMinor: 1800 });
+});
+
+test('a payout can be cancelled until its export, and the account stays linked', async () => {
+  const { vendor, payout } = await paidOut();
+  await operator.change('bank', 'cancel', payout.id);
+  expect((await vendor.call(routes.listEntries)).items[0]).toMatchObject({
+    memo: 'Payout cancelled by support',
+    balanceAfterMinor: 1800,
+  });
+
+  const second = await vendor.call(routes.requestPayout);
+  expect(await settle()).toEqual([expect.stringContaining(second.id)]);
+  expect(await operator.refusal('bank', 'cancel', second.id)).toContain('awaits export');
 });
 
 test('deleting the account neither ends a hold nor gets ahead of one', async () => {
@@ -185,4 +200,18 @@ test('a returned debit puts a merchant in arrears, which can be written off', as
   });
   await operator.change('allow-debits', vendor.email);
   expect(await vendor.call(routes.getPayoutSetup)).toMatchObject({ debitsBlocked: false });
+});
+
+test('an account whose debit bounced is in no later export', async () => {
+  const vendor = await linkedMerchant();
+  await changeStall(vendor, { autoDebit: true });
+  await market.advance(DAY_SECONDS);
+  const [, id] = (await settle())[0].split(',');
+  await market.advance(DAY_SECONDS);
+
+  expect((await operator.change('bank', 'returned', id)).summary).toContain('debits of $1.00');
+  expect(await operator.change('bank', 'export', newFile('f.csv'))).toMatchObject({
+    outcome: 'unchanged',
+  });
+  expect(await vendor.call(routes.listFees)).toMatchObject({ owedMinor: 200 });
 });

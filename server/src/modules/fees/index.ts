@@ -12,6 +12,7 @@ export {
   markSettled,
   presentBankTransfer,
   recordBankTransfers,
+  type ReturnCause,
 } from './bank/transfers.ts';
 export { addDays, instantOf, localDate } from './calendar.ts';
 export { chargeBatch } from './charge.ts';

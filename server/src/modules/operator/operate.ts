@@ -2,7 +2,8 @@ import type { OpenContext, Tx } from '../../platform/context.ts';
 import { audit } from './audit/audit.ts';
 import { backUp } from './backup.ts';
 import { confirmBatch, exportBatch, listBatches, reprintBatch } from './bank/batches.ts';
-import { payout, returned } from './bank/transfers.ts';
+import { payout } from './bank/payout.ts';
+import { cancelPayout, returned } from './bank/returns.ts';
 import { gatewayRefund, resolve } from './changes/cases.ts';
 import { hold, release, unblockDebits, writeOff } from './changes/merchants.ts';
 import { chargeback, collect, refund } from './changes/payments.ts';
@@ -56,6 +57,7 @@ const OPERATIONS = {
   'bank reprint': changing(reprintBatch),
   'bank confirm': changing(confirmBatch),
   'bank returned': changing(returned),
+  'bank cancel': changing(cancelPayout),
   audit: (ctx, _input, progress) => audit(ctx, progress),
   export: exportLedger,
   backup: backUp,

@@ -2,21 +2,22 @@ import { formatMoney } from '@vendor-wallet/contract';
 import { hint } from '../../platform/bus.ts';
 import { transact, type Context } from '../../platform/context.ts';
 import { openCase } from '../cases/index.ts';
-import { credit, markReturned } from '../fees/index.ts';
+import { credit, markReturned, type ReturnCause } from '../fees/index.ts';
 import { readUser } from '../identity/index.ts';
 import { legsOf, lockWallet, reopenWallet } from '../ledger/index.ts';
 
 /**
- * The bank sent a payout back, which restores the balance. That of a deleted account waits under a
- * case, as its owner can no longer ask for it. Gives false if the return was on record already.
+ * Undoes a payout, which restores the balance. That of a deleted account waits under a case,
+ * as its owner can no longer ask for it. Gives false if the return was on record already.
  */
 export const returnPayout = (
   ctx: Context,
   payoutId: string,
   externalRef: string,
+  cause: ReturnCause = 'bounced',
 ): Promise<boolean> =>
   transact(ctx, async tx => {
-    const payout = await markReturned(tx, 'payout', payoutId);
+    const payout = await markReturned(tx, 'payout', payoutId, cause);
     if (!payout) {
       return false;
     }
@@ -37,7 +38,7 @@ export const returnPayout = (
       type: 'refund',
       legs: legsOf(amountMinor, { from: { account: 'bank' }, to: { walletId } }),
       externalRef,
-      memo: 'Payout returned by your bank',
+      memo: cause === 'bounced' ? 'Payout returned by your bank' : 'Payout cancelled by support',
     });
     hint(tx, userId, 'wallet');
     return true;

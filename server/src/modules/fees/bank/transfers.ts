@@ -53,11 +53,19 @@ export async function markSettled(ctx: Context, ids: string[]): Promise<void> {
     .execute();
 }
 
+/** The bank bounces a transfer, or the operator stops it from going there. */
+export type ReturnCause = 'bounced' | 'cancelled';
+
 /**
- * Marks a transfer as bounced and unlinks its account, though not one linked since. Gives it with
- * its locked merchant, if there still is one, or nothing if the return is on record already.
+ * Marks a transfer as undone. A bounce unlinks its account, though not one linked since. Gives it
+ * with its locked merchant, if there still is one, or nothing if the return is on record already.
  */
-export async function markReturned(tx: Tx, kind: BankTransferRow['kind'], id: string) {
+export async function markReturned(
+  tx: Tx,
+  kind: BankTransferRow['kind'],
+  id: string,
+  cause: ReturnCause = 'bounced',
+) {
   const { walletId } = found(await findBankTransfer(tx, { kind, id }), kind);
   const merchant = await lockMerchant(tx, { walletId });
   const returned = await tx.db
@@ -67,7 +75,12 @@ export async function markReturned(tx: Tx, kind: BankTransferRow['kind'], id: st
     .where('returnedAt', 'is', null)
     .returningAll()
     .executeTakeFirst();
-  if (returned && merchant && merchant.payoutAccountId === returned.accountId) {
+  if (
+    cause === 'bounced' &&
+    returned &&
+    merchant &&
+    merchant.payoutAccountId === returned.accountId
+  ) {
     await unlinkAccount(tx, merchant.id);
   }
   return returned && { ...returned, merchant };

@@ -39,7 +39,8 @@ const batches = ({ db }: Context) =>
           .innerJoin('bankTransfers', 'bankTransfers.id', 'transferId')
           .select(TOTALS)
           .whereRef('batchId', '=', 'batch.id')
-          .where('returnedAt', 'is', null)
+          // Once the bank has a file, its totals stay what they were.
+          .where(sql<boolean>`(returned_at is null or returned_at >= batch.confirmed_at)`)
           .as('totals'),
       join => join.onTrue(),
     )

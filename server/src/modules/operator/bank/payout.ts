@@ -2,13 +2,11 @@ import { BankAccount } from '@vendor-wallet/contract';
 import { requireDataKey } from '../../../platform/attach.ts';
 import type { Context } from '../../../platform/context.ts';
 import { found, Refusal } from '../../../platform/refusal.ts';
-import { returnDebit } from '../../fees/index.ts';
-import { readWallet } from '../../ledger/index.ts';
 import { findMerchant } from '../../merchants/index.ts';
-import { maskReference, payOutRemainder, returnPayout } from '../../payouts/index.ts';
+import { maskReference, payOutRemainder } from '../../payouts/index.ts';
 import { money, needed, type Change } from '../changes/plan.ts';
 import { findUser, findWallet } from '../find.ts';
-import { parsed, parseId, type Input } from '../input.ts';
+import { parsed, type Input } from '../input.ts';
 
 function givenAccount(ctx: Context, { holder, account }: Input): BankAccount | undefined {
   if (holder === undefined && account === undefined) {
@@ -44,28 +42,6 @@ export const payout: Change = async (tx, input) => {
         ? `the account ${maskReference(account.reference)}`
         : 'the linked account';
       return `Pay out ${money(tx, amountMinor)} to ${destination}, with the next bank export.`;
-    },
-  };
-};
-
-export const returned: Change = async (tx, { subject }) => {
-  const transfer = tx.db
-    .selectFrom('bankTransfers')
-    .selectAll()
-    .where('id', '=', parseId('transfer', subject));
-  const { id, kind, walletId, amountMinor } = found(
-    await transfer.executeTakeFirst(),
-    'payout or debit',
-  );
-  const { userId } = await readWallet(tx, walletId);
-  return {
-    subject: `${kind} ${id}`,
-    about: { userId },
-    walletIds: [walletId],
-    async apply(externalRef) {
-      const record = kind === 'debit' ? returnDebit : returnPayout;
-      needed(await record(tx, id, externalRef), 'This return is on record already.');
-      return `Record that the bank returned a ${kind} of ${money(tx, amountMinor)}, and unlink its account.`;
     },
   };
 };
