@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withAsciiDigits } from './digits.ts';
 import type { DeletionBlocker } from './errors.ts';
 import { Id, line, NoFields, prose, SixDigits, Timestamp } from './fields.ts';
 import { defineRoutes } from './route.ts';
@@ -20,10 +21,9 @@ export const Email = z
 
 export const DisplayName = line(1, 60);
 
-export const Phone = line(0, 30).regex(
-  /^$|^\(?\+?(?:[ ()./-]*\d){5,15}$/,
-  'Enter a phone number, like +1 512 555 0100.',
-);
+export const Phone = line(0, 30)
+  .overwrite(typed => withAsciiDigits(typed).replace(/[\u2010-\u2015]/g, '-'))
+  .regex(/^$|^\(?\+?(?:[ ()./-]*\d){5,15}$/, 'Enter a phone number, like +1 512 555 0100.');
 
 export const User = z.object({
   id: Id,

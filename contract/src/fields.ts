@@ -38,9 +38,12 @@ function typedText(min: number, max: number, tidy: (value: string) => string) {
     .refine(value => !UNSTORABLE.test(value), 'Remove the hidden control characters.');
 }
 
+// Zero-width spaces and direction marks, which come along when text is pasted.
+const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+
 /** One line as a person types it: runs of white space become one space. */
 export const line = (min: number, max: number) =>
-  typedText(min, max, value => value.replace(/\s+/g, ' '));
+  typedText(min, max, value => value.replace(INVISIBLE, '').replace(/\s+/g, ' '));
 
 /** Free text that may be empty and may hold line breaks. */
 export const prose = (max: number, min = 0) =>

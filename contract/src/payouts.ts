@@ -18,6 +18,16 @@ export const minimumPayoutMinor = (currency: Currency): number => unitsToMinor(1
 export const Payout = z.object({ id: Id, amountMinor: Minor, createdAt: Timestamp });
 export type Payout = z.output<typeof Payout>;
 
+/** ISO 13616: with its first four characters moved to the end, an IBAN leaves 1 when divided by 97. */
+function isMistypedIban(reference: string) {
+  const [, head, rest] = /^([A-Z]{2}\d\d)([A-Z\d]+)$/.exec(reference.replaceAll(' ', '')) ?? [];
+  if (!head) {
+    return false;
+  }
+  const digits = `${rest}${head}`.replace(/[A-Z]/g, letter => String(parseInt(letter, 36)));
+  return BigInt(digits) % 97n !== 1n;
+}
+
 export const BankAccount = z.object({
   holder: line(2, 70),
   /** An IBAN, or a routing and an account number. Groups stay apart, since they tell which is which. */
@@ -29,10 +39,11 @@ export const BankAccount = z.object({
         .replace(/[\s.,/–-]+/g, ' ')
         .trim(),
     )
-    .regex(
-      /^(?=.*\d)(?:[A-Z\d] ?){6,40}$/,
-      'Enter the account number or IBAN: 6 to 40 digits and letters.',
-    ),
+    .regex(/^(?=.*\d)(?:[A-Z\d] ?){6,40}$/, {
+      error: 'Enter the account number or IBAN: 6 to 40 digits and letters.',
+      abort: true,
+    })
+    .refine(typed => !isMistypedIban(typed), 'This IBAN has a typo. Check each character.'),
 });
 export type BankAccount = z.output<typeof BankAccount>;
 

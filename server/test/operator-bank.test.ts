@@ -11,7 +11,7 @@ const DAY_SECONDS = 86_400;
 async function linkedMerchant(profile) {
   const vendor = await market.merchant(profile);
   const { url } = await vendor.call(routes.linkPayoutAccount);
-  const body = new URLSearchParams({ holder: '@Holder', reference: 'DE89 3704 0044' });
+  const body = new URLSearchParams({ holder: '@Holder', reference: 'DE89 3704 0044 0532 0130 00' });
   await fetch(url, { method: 'POST', body });
   return vendor;
 }
@@ -46,7 +46,7 @@ test('a payout is in one batch, a lost file is written again, and =SUM(A1) stays
   const lines = linesOf(file);
   expect(lines).toEqual([
     'batch,id,kind,amount,currency,holder,account,business,created_at',
-    `1,${payout.id},payout,18.00,USD,'@Holder,DE89 3704 0044,'=SUM(A1),${payout.createdAt}`,
+    `1,${payout.id},payout,18.00,USD,'@Holder,DE89 3704 0044 0532 0130 00,'=SUM(A1),${payout.createdAt}`,
   ]);
   expect(statSync(file).mode.toString(8)).toMatch(/600$/);
 
@@ -143,7 +143,7 @@ test('a remainder is paid out once, so that the account can be deleted', async (
     '--holder',
     'Test Customer',
     '--account',
-    'gb29-nwbk-6016',
+    'gb29-nwbk-6016-1331-9268-19',
   ];
   expect((await operator.change(...payout)).resolvedCases).toMatchObject([
     { kind: 'account_closure' },
@@ -151,7 +151,7 @@ test('a remainder is paid out once, so that the account can be deleted', async (
   expect(await operator.change(...payout)).toMatchObject({ outcome: 'unchanged' });
   await buyer.call(routes.deleteMe);
   expect(await settle()).toEqual([
-    expect.stringContaining('payout,5.00,USD,Test Customer,GB29 NWBK 6016'),
+    expect.stringContaining('payout,5.00,USD,Test Customer,GB29 NWBK 6016 1331 9268 19'),
   ]);
 });
 
