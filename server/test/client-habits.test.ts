@@ -40,3 +40,9 @@ test('an empty page is the first, and a path with no id in it is not found', asy
   expect((await person.call(routes.listEntries, { query: { page: '' } })).items).toHaveLength(1);
   expect((await person.send(routes.getOrder, { params: { id: 'B42' } })).status).toBe(404);
 });
+
+test('a cursor beyond every fee gives the first page', async () => {
+  const vendor = await market.merchant();
+  const query = { page: '99999999999' };
+  expect(await vendor.call(routes.listFees, { query })).toMatchObject({ items: [], next: null });
+});

@@ -10,7 +10,7 @@ export async function historyPage<DB, Table extends keyof DB, Row extends { seq:
   cursor: string | undefined,
   present: (row: Row) => Item,
 ): Promise<Page<Item>> {
-  const rest = cursor ? query.where(sql<boolean>`seq < ${cursor}`) : query;
+  const rest = cursor ? query.where(sql<boolean>`seq < ${cursor}::bigint`) : query;
   const rows = (await rest
     .orderBy(sql`seq desc`)
     .limit(PAGE_SIZE + 1)
