@@ -24,7 +24,10 @@ test('a backup of a running market restores whole, and only into an empty databa
 
   const env = await newDatabaseEnv();
   writeFileSync(cutShort, readFileSync(file).subarray(0, -2000));
-  expect((await operatorAt(env).run('restore', cutShort)).code).toBe(1);
+  expect(await operatorAt(env).run('restore', cutShort)).toMatchObject({
+    code: 1,
+    stderr: expect.not.stringContaining('node:internal'),
+  });
   expect(await operatorAt(env).json('restore', file)).toMatchObject({ clean: true });
 
   const restored = await startServe({ env });
