@@ -21,3 +21,7 @@ test('an IBAN must fit its check digits, which other account numbers lack', () =
   expect(() => reference.parse('DE89 3704 0044 0532 0130 01')).toThrow('has a typo');
   expect(reference.parse('021000021-12345678')).toBe('021000021 12345678');
 });
+
+test('an account number that names no bank is refused', () => {
+  expect(() => BankAccount.shape.reference.parse('12345678')).toThrow('routing number');
+});

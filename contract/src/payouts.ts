@@ -28,6 +28,9 @@ function isMistypedIban(reference: string) {
   return BigInt(digits) % 97n !== 1n;
 }
 
+/** Too few digits to name a bank as well. */
+const BARE_ACCOUNT_NUMBER = /^\d{1,12}$/;
+
 export const BankAccount = z.object({
   holder: line(2, 70),
   /** An IBAN, or a routing and an account number. Groups stay apart, since they tell which is which. */
@@ -43,6 +46,10 @@ export const BankAccount = z.object({
       error: 'Enter the account number or IBAN: 6 to 40 digits and letters.',
       abort: true,
     })
+    .refine(
+      typed => !BARE_ACCOUNT_NUMBER.test(typed),
+      'Put the routing number or bank code first, then a space and the account number.',
+    )
     .refine(typed => !isMistypedIban(typed), 'This IBAN has a typo. Check each character.'),
 });
 export type BankAccount = z.output<typeof BankAccount>;

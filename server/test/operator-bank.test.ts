@@ -167,7 +167,7 @@ test('a payout that bounces after deletion stays owed, under a case, until it is
       '--reason',
       `To ${account}`,
     );
-  await payOutTo('11111111');
+  await payOutTo('1111 1111');
   await buyer.call(routes.deleteMe);
 
   await operator.change('bank', 'returned', (await settle())[0].split(',')[1]);
@@ -176,8 +176,8 @@ test('a payout that bounces after deletion stays owed, under a case, until it is
     { about: `user ${buyer.user.id}`, summary: expect.stringContaining('$11.00') },
   ]);
   expect(await operator.refusal('refund', order.id)).toContain('deleted the account');
-  expect((await payOutTo('22222222')).resolvedCases).toHaveLength(1);
-  expect(await settle()).toEqual([expect.stringContaining('payout,11.00,USD,Customer,22222222')]);
+  expect((await payOutTo('2222 2222')).resolvedCases).toHaveLength(1);
+  expect(await settle()).toEqual([expect.stringContaining('payout,11.00,USD,Customer,2222 2222')]);
 });
 
 test('a returned debit puts a merchant in arrears, which can be written off', async () => {

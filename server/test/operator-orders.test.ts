@@ -5,7 +5,7 @@ import { balanceOf, entriesOf } from './support/market.ts';
 import { servedMarket } from './support/operator.ts';
 
 const { market, operator } = servedMarket();
-const ACCOUNT = ['--holder', 'Test Vendor', '--account', '12345678'];
+const ACCOUNT = ['--holder', 'Test Vendor', '--account', '110000000 12345678'];
 
 /** An order of 9.00 from a wallet of 20.00. */
 async function trade(until) {

@@ -17,8 +17,8 @@ const FIELDS = {
     attributes: 'autocomplete="name" autocapitalize="words"',
   },
   reference: {
-    label: 'Account number',
-    hint: 'An IBAN, or the routing number and then the account number.',
+    label: 'Routing and account number, or IBAN',
+    hint: 'The routing number or bank code comes first, then a space.',
     attributes: 'autocomplete="off" autocapitalize="characters"',
   },
 };
