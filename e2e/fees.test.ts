@@ -5,11 +5,22 @@ import { balanceOf, entriesOf, sharedMarket } from '../server/test/support/marke
 import { button, openApp, tap } from './support/browser.ts';
 import { openFeeIntro, sheetOf, submitAccount } from './support/fees.ts';
 import { loseNextReply, toggle } from './support/forms.ts';
+import { stage } from './support/ordering.ts';
 
 const FEE = ['daily_fee', -100];
 
 describe('when arrears stop trading', () => {
   const market = sharedMarket({ at: WEDNESDAY_NOON });
+
+  test('paying from another stage is confirmed, although its banner goes', async () => {
+    const vendor = await market.merchant();
+    await passNights(market, vendor);
+    const page = await openApp(market, { as: vendor });
+    await stage(page, 'Preparing').click();
+    await tap(page, 'Pay now');
+    await tap(page, 'Pay $5.00 by card');
+    await expect(page).toShow('$5.00 paid towards your fees');
+  });
 
   test.each([
     {
@@ -29,6 +40,7 @@ describe('when arrears stop trading', () => {
       afterwards: 'Next $1.00 fee isn’t covered',
       async recover({ page }) {
         await tap(page, 'Pay now');
+        await expect(page).toShow('Starts once you have paid what you owe.');
         await tap(page, 'Debit $3.00');
       },
     },

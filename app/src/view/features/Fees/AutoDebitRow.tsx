@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function AutoDebitRow({ finances, link, outlined }: Props) {
-  const { account, autoDebit, debitsBlocked } = finances;
+  const { account, autoDebit, debitsBlocked, feeStatus } = finances;
   const styles = useStyles();
   const id = useStallId();
   const online = useOnline();
@@ -41,7 +41,10 @@ export function AutoDebitRow({ finances, link, outlined }: Props) {
       };
     }
     return {
-      detail: `Debits ${account.maskedReference} for what you owe on nights when your balance is short.`,
+      detail:
+        feeStatus === 'suspended'
+          ? 'Starts once you have paid what you owe.'
+          : `Debits ${account.maskedReference} for what you owe on nights when your balance is short.`,
       trailing: (
         <Toggle
           label="Automatic debit"

@@ -16,7 +16,12 @@ const METHODS = [
 ] as const;
 
 /** The three ways out: a card, a debit of the payout account, and automatic debit. */
-export function PayFeesSheet({ finances, ...sheet }: SheetControl & { finances: Finances }) {
+export function PayFeesSheet(sheet: SheetControl) {
+  const finances = useFinances().data;
+  return finances && <WaysToPay {...sheet} finances={finances} />;
+}
+
+function WaysToPay({ finances, ...sheet }: SheetControl & { finances: Finances }) {
   const { owedMinor, account, debitsBlocked } = finances;
   const [method, setMethod] = useState<'debit' | 'card'>('debit');
   const link = useAccountLink();

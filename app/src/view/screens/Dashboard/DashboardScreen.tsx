@@ -9,6 +9,7 @@ import { useOnline } from '../../../shared/services/connectivity';
 import { counted } from '../../../shared/utils/words';
 import { layout } from '../../assets/styles';
 import { AwaitingData, FloatingBar, Screen, SectionTitle } from '../../elements';
+import { PayFeesSheet } from '../../features/Fees';
 import { MoveFailureBanner, type MoveFailure } from '../../features/Order';
 import { StageList } from './StageList';
 import { StagePicker } from './StagePicker';
@@ -26,6 +27,8 @@ export function DashboardScreen() {
   // The tile answers the tap at once, and its tickets follow as soon as they are drawn.
   const shown = useDeferredValue(picked);
   const [failure, setFailure] = useState<MoveFailure | null>(null);
+  const [payingFees, setPayingFees] = useState(false);
+  const payFees = () => setPayingFees(true);
   const awaiting = query.data ? undefined : <AwaitingData query={query} />;
   const stall = useStall().data;
   const showsStanding = shown === 'placed' || (stall && isInterrupted(stall));
@@ -37,7 +40,11 @@ export function DashboardScreen() {
           key={stage.status}
           stage={stage}
           onFailure={setFailure}
-          header={showsStanding ? <Standing isBusy={stage.orders.length > 0} /> : undefined}
+          header={
+            showsStanding ? (
+              <Standing isBusy={stage.orders.length > 0} onPayFees={payFees} />
+            ) : undefined
+          }
           awaiting={awaiting}
           contentStyle={layout.column}
         />
@@ -46,7 +53,7 @@ export function DashboardScreen() {
 
   const sideBySide = (
     <>
-      <Standing wide />
+      <Standing wide onPayFees={payFees} />
       {awaiting ? (
         <View style={layout.column}>{awaiting}</View>
       ) : (
@@ -85,6 +92,7 @@ export function DashboardScreen() {
       }
     >
       {isPhone ? oneStage : sideBySide}
+      <PayFeesSheet open={payingFees} onClose={() => setPayingFees(false)} />
     </Screen>
   );
 }

@@ -7,8 +7,14 @@ import { EmptyMenuBanner } from './EmptyMenuBanner';
 import { OpenSwitch } from './OpenSwitch';
 import { useStyles } from './styles';
 
+interface Props {
+  wide?: boolean;
+  isBusy?: boolean;
+  onPayFees: () => void;
+}
+
 /** Whether the stall is trading, and what its fees have to do with that. */
-export function Standing({ wide, isBusy }: { wide?: boolean; isBusy?: boolean }) {
+export function Standing({ wide, isBusy, onPayFees }: Props) {
   const styles = useStyles();
   const { data: stall, error, refetch } = useStall();
   return (
@@ -24,7 +30,7 @@ export function Standing({ wide, isBusy }: { wide?: boolean; isBusy?: boolean })
         )}
       </View>
       <View style={wide && layout.fill}>
-        <FeeBanner onlyIfPressing={isBusy} />
+        <FeeBanner onlyIfOwing={isBusy} onPay={onPayFees} />
       </View>
     </View>
   );

@@ -14,11 +14,11 @@ import { TakingsTable } from './TakingsTable';
 export function EarningsScreen() {
   const finances = useFinances().data;
   const earnings = useEarnings();
-  const [payment, setPayment] = useState<TopUp>();
+  const [paying, setPaying] = useState<{ openOn?: TopUp }>();
   const header = (
     <>
-      <FeeBanner />
-      <UncreditedTopUps onOpen={setPayment} />
+      <FeeBanner onPay={() => setPaying({})} />
+      <UncreditedTopUps onOpen={openOn => setPaying({ openOn })} />
       <SectionTitle title="Takings" />
       <QueryView query={earnings} placeholder={<Placeholders shape="photo" count={2} />}>
         {({ today, week, days }) => (
@@ -35,14 +35,7 @@ export function EarningsScreen() {
   return (
     <Screen title="Earnings" scroll={false}>
       <LedgerHistory hero={<PayoutHero finances={finances} />} header={header} />
-      {finances && (
-        <PayFeesSheet
-          finances={finances}
-          open={!!payment}
-          openOn={payment}
-          onClose={() => setPayment(undefined)}
-        />
-      )}
+      <PayFeesSheet {...paying} open={!!paying} onClose={() => setPaying(undefined)} />
     </Screen>
   );
 }

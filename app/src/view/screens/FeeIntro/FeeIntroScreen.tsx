@@ -74,7 +74,7 @@ export function FeeIntroScreen({ navigation }: ScreenProps<'FeeIntro'>) {
                 />
               )}
             </RowGroup>
-            <PayFeesSheet finances={finances} open={paying} onClose={() => setPaying(false)} />
+            <PayFeesSheet open={paying} onClose={() => setPaying(false)} />
           </>
         )}
       </QueryView>
