@@ -189,3 +189,15 @@ test('a payment that never arrived is sent again only by another tap', async () 
   await expect(page).toShow('Waiting for the vendor');
   expect(await entriesOf(people.buyer)).toEqual(PAID_ONCE);
 });
+
+test('a cart whose vendor has left offers no top-up', async () => {
+  const people = await pair(market, { buyer: { balanceMinor: 500 } });
+  const page = await openCart(market, people);
+  await expect(page).toShow('Your wallet is $4.00 short.');
+  await people.vendor.call(routes.deleteMe);
+  await page.reload();
+  await viewCart(page);
+  await expect(page).toShow('This vendor has left the market.');
+  await expect(page).not.toShow('short.');
+  await expect(payButton(page)).toBeDisabled();
+});

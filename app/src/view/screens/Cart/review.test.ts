@@ -16,7 +16,9 @@ const fine = {
   note: '',
   online: true,
   merchant: undefined,
+  hasVendorLeft: false,
   shortfallMinor: 0,
+  isTopUpPending: false,
   currency: USD,
 };
 
@@ -44,6 +46,7 @@ test.each([
   ],
   ['Check your note. Use at most 200 characters.', { note: 'x'.repeat(201) }],
   ['Your wallet is $1.50 short.', {}],
+  ['Your wallet is $1.50 short. A top-up is pending.', { isTopUpPending: true }],
 ])('a short wallet first hears “%s”', (message, trouble) => {
   expect(obstacleToPaying({ ...fine, shortfallMinor: 150, ...trouble })?.message).toBe(message);
 });

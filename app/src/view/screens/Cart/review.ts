@@ -49,7 +49,9 @@ interface Circumstances {
   note: string;
   online: boolean;
   merchant: Pick<Merchant, 'isOpen' | 'acceptingOrders'> | undefined;
+  hasVendorLeft: boolean;
   shortfallMinor: number;
+  isTopUpPending: boolean;
   currency: Currency;
 }
 
@@ -59,6 +61,9 @@ export function obstacleToPaying(now: Circumstances): Obstacle | null {
   const soldOut = lines.filter(line => line.isSoldOut);
   if (!now.online) {
     return { message: 'You can pay as soon as the signal is back.' };
+  }
+  if (now.hasVendorLeft) {
+    return { message: 'This vendor has left the market.' };
   }
   if (merchant && !merchant.acceptingOrders) {
     return { message: REFUSALS[merchant.isOpen ? 'suspended' : 'closed'].title };
@@ -80,7 +85,8 @@ export function obstacleToPaying(now: Circumstances): Obstacle | null {
   }
   if (shortfallMinor > 0) {
     const shortfall = formatMoney(shortfallMinor, currency);
-    return { message: `Your wallet is ${shortfall} short.`, remedy: 'topUp' };
+    const pending = now.isTopUpPending ? ' A top-up is pending.' : '';
+    return { message: `Your wallet is ${shortfall} short.${pending}`, remedy: 'topUp' };
   }
   return null;
 }

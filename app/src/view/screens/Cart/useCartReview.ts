@@ -4,6 +4,7 @@ import { useMoney } from '../../../shared/queries/config';
 import { merchantQuery } from '../../../shared/queries/merchant';
 import { useWallet } from '../../../shared/queries/wallet';
 import { useAppSelector } from '../../../shared/redux/store';
+import { isRefusal } from '../../../shared/services/api';
 import { useOnline } from '../../../shared/services/connectivity';
 import { useCheckout } from '../../features/Cart';
 import { obstacleToPaying, payableTotal, reviewLines } from './review';
@@ -17,7 +18,11 @@ export function useCartReview(merchantId: string) {
   const online = useOnline();
   const checkout = useCheckout();
   const wallet = useWallet();
-  const { data: merchant, refetch } = useQuery({
+  const {
+    data: merchant,
+    error,
+    refetch,
+  } = useQuery({
     ...merchantQuery(merchantId),
     refetchInterval: ({ state }) => state.data?.acceptingOrders === false && REOPENING_POLL_MS,
   });
@@ -26,7 +31,16 @@ export function useCartReview(merchantId: string) {
   const lines = reviewLines(cart.lines, merchant?.menu);
   const totalMinor = payableTotal(lines);
   const shortfallMinor = wallet.data ? Math.max(0, totalMinor - wallet.data.balanceMinor) : 0;
-  const obstacle = obstacleToPaying({ lines, note, online, merchant, shortfallMinor, currency });
+  const obstacle = obstacleToPaying({
+    lines,
+    note,
+    online,
+    merchant,
+    hasVendorLeft: isRefusal(error, 'not_found'),
+    shortfallMinor,
+    isTopUpPending: !!wallet.data?.pendingTopUps.length,
+    currency,
+  });
 
   // A refusal means that the menu or the balance has moved on. Fetched again, they show what to mend.
   const catchUp = useEffectEvent(() => Promise.all([refetch(), wallet.refetch()]));
