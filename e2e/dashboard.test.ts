@@ -74,16 +74,16 @@ test('a card that slides under the thumb cannot be tapped until the list has set
   await soon(() => readOrder(vendor, orders[1])).toMatchObject({ status: 'accepted' });
 });
 
-test('rejecting can mark the dish sold out', async () => {
-  const { buyer, vendor, orders, page } = await withOrders(1);
+test('rejecting can mark the dish sold out, which other waiting orders then show', async () => {
+  const { buyer, vendor, orders, page } = await withOrders(2);
   await tap(page, `Reject ${orders[0].number}`);
   await page.getByRole('radio', { name: 'Sold out' }).click();
   await page.getByRole('checkbox', { name: 'Tacos' }).click();
   await tap(page, 'Reject and refund $9.00');
-  await expect(page).toShow('No new orders');
+  await expect(cardOf(page, orders[1])).toShow('Sold out');
   expect(await readOrder(buyer, orders[0])).toMatchObject({
     status: 'rejected',
-    reason: 'Sold out',
+    reason: 'Sold out: Tacos',
   });
   const { menu } = await buyer.call(routes.getMerchant, { params: { id: vendor.stall.id } });
   expect(menu).toMatchObject([{ name: 'Tacos', available: false }]);

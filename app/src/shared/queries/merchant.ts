@@ -23,3 +23,7 @@ export function useStallId(): string {
 /** The signed-in merchant's own business, which live hints keep fresh. */
 export const stallQuery = withMenu('stall');
 export const useStall = () => useQuery(stallQuery(useStallId()));
+
+/** For a row of a list, which should cause no fetch of its own. */
+export const useStallMenu = () =>
+  useQuery({ ...stallQuery(useStallId()), refetchOnMount: false }).data?.menu;

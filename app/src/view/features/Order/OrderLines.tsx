@@ -1,12 +1,19 @@
-import { totalOf, type Order } from '@vendor-wallet/contract';
+import { totalOf, type MenuItem, type Order } from '@vendor-wallet/contract';
 import NoteIcon from 'lucide-static/icons/message-square-text.svg';
 import { View } from 'react-native';
 import { useMoney } from '../../../shared/queries/config';
 import { layout, radius, space, themedStyles } from '../../assets/styles';
-import { Icon, Text } from '../../elements';
+import { Icon, StatusPill, Text } from '../../elements';
+
+interface Props {
+  order: Order;
+  priced?: boolean;
+  /** Today's menu, to mark the dishes that have sold out since. */
+  menu?: MenuItem[];
+}
 
 /** What was ordered, and the note. It reads as a receipt when `priced`, or else as a kitchen ticket. */
-export function OrderLines({ order, priced }: { order: Order; priced?: boolean }) {
+export function OrderLines({ order, priced, menu }: Props) {
   const styles = useStyles();
   const money = useMoney();
   return (
@@ -19,6 +26,9 @@ export function OrderLines({ order, priced }: { order: Order; priced?: boolean }
           <Text variant={priced ? 'item' : 'heading'} style={layout.fill}>
             {line.nameSnapshot}
           </Text>
+          {menu?.some(({ id, available }) => id === line.menuItemId && !available) && (
+            <StatusPill label="Sold out" tone="danger" />
+          )}
           {priced && <Text variant="item">{money.format(totalOf([line]))}</Text>}
         </View>
       ))}

@@ -17,6 +17,14 @@ const USUAL_REASONS = [SOLD_OUT, 'Too busy', 'Closing soon'];
 
 const Rejection = routes.rejectOrder.body;
 
+function soldOutReason({ lines }: Order, itemIds: string[]) {
+  const names = lines
+    .filter(line => itemIds.includes(line.menuItemId))
+    .map(line => line.nameSnapshot);
+  const named = `${SOLD_OUT}: ${names.join(', ')}`;
+  return names.length > 0 && named.length <= REASON_MAX_LENGTH ? named : SOLD_OUT;
+}
+
 interface Props {
   order: Order;
   open: boolean;
@@ -34,7 +42,11 @@ export function RejectSheet({ order, open, onClose }: Props) {
 
   function toggleSoldOut(itemId: string) {
     const others = soldOutItemIds.filter(id => id !== itemId);
-    setValue('soldOutItemIds', soldOutItemIds.includes(itemId) ? others : [...others, itemId]);
+    const ids = soldOutItemIds.includes(itemId) ? others : [...others, itemId];
+    setValue('soldOutItemIds', ids);
+    // The reason follows the ticks, until the vendor words it differently.
+    if (reason === soldOutReason(order, soldOutItemIds))
+      setValue('reason', soldOutReason(order, ids));
   }
 
   return (
@@ -48,7 +60,7 @@ export function RejectSheet({ order, open, onClose }: Props) {
             key={usual}
             role="radio"
             label={usual}
-            selected={usual === reason}
+            selected={!!reason?.startsWith(usual)}
             onPress={() => setValue('reason', usual, { shouldValidate: true })}
           />
         ))}

@@ -3,6 +3,7 @@ import type { Order } from '@vendor-wallet/contract';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '../../../shared/queries/config';
+import { useStallMenu } from '../../../shared/queries/merchant';
 import { useServerNow } from '../../../shared/services/serverClock';
 import { formatTime } from '../../../shared/utils/time';
 import { layout } from '../../assets/styles';
@@ -25,6 +26,7 @@ function TicketCard({ order, onFailure }: Props) {
   const styles = useStyles();
   const money = useMoney();
   const navigation = useNavigation();
+  const menu = useStallMenu();
   const strip = (
     <View style={layout.fill}>
       <View style={styles.headline}>
@@ -47,7 +49,7 @@ function TicketCard({ order, onFailure }: Props) {
   return (
     <View style={styles.ticket}>
       <OrderCard order={order} strip={strip}>
-        <OrderLines order={order} />
+        <OrderLines order={order} menu={order.status === 'placed' ? menu : undefined} />
         <MerchantMoves order={order} onFailure={onFailure}>
           {order.status !== 'placed' && (
             <Button
