@@ -91,6 +91,16 @@ test('cancelling asks first, then refunds', async () => {
   expect(await balanceOf(buyer)).toBe(2000);
 });
 
+test('a cancellation that came too late says so, until the order is ready', async () => {
+  const { vendor, order, page } = await tracking();
+  await tap(page, 'Cancel order');
+  await vendor.call(routes.acceptOrder, { params: order });
+  await tap(page, 'Cancel and refund');
+  await expect(page).toShow('cannot be marked cancelled');
+  await vendor.call(routes.readyOrder, { params: order });
+  await expect(page).not.toShow('cannot be marked cancelled');
+});
+
 test('countdowns follow the server when the phone’s clock is seven minutes fast', async () => {
   const { buyer, vendor } = await pair(market);
   const order = await market.order(buyer, vendor);

@@ -35,6 +35,7 @@ test('acceptance 8: five wrong codes lock the order, and ten minutes on the righ
   }
   await expect(stall).toShow('This order is locked');
   await expect(stall).toShow(/Try again in (10:00|9:\d\d)/);
+  await expect(page).toShow('Too many wrong codes');
   expect(await balanceOf(vendor)).toBe(0);
 
   await market.advance(600);

@@ -14,7 +14,11 @@ interface Props {
   detail: string;
 }
 
-export function StatusHero({ order: { status, expiresAt, readyBy }, title, detail }: Props) {
+export function StatusHero({
+  order: { status, expiresAt, readyBy, lockedUntil },
+  title,
+  detail,
+}: Props) {
   const styles = useStyles();
   return (
     <Hero>
@@ -29,6 +33,7 @@ export function StatusHero({ order: { status, expiresAt, readyBy }, title, detai
       </View>
       {status === 'placed' && <Expiry expiresAt={expiresAt} />}
       {status === 'accepted' && !!readyBy && <Timer>Ready at about {formatTime(readyBy)}</Timer>}
+      {status === 'ready' && !!lockedUntil && <Lock until={lockedUntil} />}
     </Hero>
   );
 }
@@ -36,6 +41,11 @@ export function StatusHero({ order: { status, expiresAt, readyBy }, title, detai
 function Expiry({ expiresAt }: Pick<Order, 'expiresAt'>) {
   const leftMs = Date.parse(expiresAt) - useServerNow();
   return <Timer>Expires in {formatCountdown(leftMs)}</Timer>;
+}
+
+function Lock({ until }: { until: string }) {
+  const leftMs = Date.parse(until) - useServerNow();
+  return leftMs > 0 && <Timer>Too many wrong codes. Try again in {formatCountdown(leftMs)}</Timer>;
 }
 
 function Timer({ children }: PropsWithChildren) {
