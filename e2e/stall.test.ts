@@ -33,7 +33,7 @@ async function finishSetup(page) {
 test('a business is set up by its address, and both spans of a day are saved and shown', async () => {
   const { vendor, page } = await openSetup({ position: null });
   await tap(page, 'Save business');
-  await expect(page).toShow('Still to fix: business name, address, pin.');
+  await expect(page).toShow('Still to fix: business name, address, town or location.');
   await tap(page, 'Use current location');
   await expect(page).toShow('Location is off for this app');
 

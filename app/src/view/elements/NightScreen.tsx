@@ -1,11 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { layout, palettes, radius, space } from '../assets/styles';
 import { NightGround } from './NightGround';
 import { FIELD_CLEARANCE_DP } from './Screen';
 import { Text } from './Text';
 import { TopBar } from './TopBar';
+
+/** On a shorter screen the emblem would push the buttons out of sight. */
+const EMBLEM_NEEDS_DP = 640;
 
 interface Progress {
   step: number;
@@ -24,6 +27,7 @@ interface Props extends PropsWithChildren {
 
 /** The page for one question or greeting. It is dark in both schemes, as is all that it holds. */
 export function NightScreen({ emblem, title, message, progress, footer, children }: Props) {
+  const hasRoom = useWindowDimensions().height >= EMBLEM_NEEDS_DP;
   return (
     <NightGround>
       <TopBar>{progress && <ProgressDots {...progress} />}</TopBar>
@@ -34,7 +38,7 @@ export function NightScreen({ emblem, title, message, progress, footer, children
       >
         <View style={styles.column}>
           <View style={styles.body}>
-            {!!emblem && <View style={layout.center}>{emblem}</View>}
+            {hasRoom && !!emblem && <View style={layout.center}>{emblem}</View>}
             <View style={styles.group}>
               <Text role="heading" variant="display" align="center">
                 {title}

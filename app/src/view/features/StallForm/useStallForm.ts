@@ -8,7 +8,7 @@ const FIELD_NAMES = {
   description: 'description',
   cuisineTags: 'cuisine tags',
   addressText: 'address',
-  pin: 'pin',
+  pin: 'town or location',
   hours: 'opening hours',
 };
 

@@ -32,7 +32,7 @@ function useAdvice({ balanceMinor }: Wallet) {
   return {
     balance: balanceMinor >= minimumPayoutMinor(currency) ? payOut : askForHelp,
     orders: {
-      detail: 'Finish or reject it on your Dashboard.',
+      detail: 'Finish it on your Dashboard, or report a problem with it.',
       onPress: () => popTo('MerchantTabs', { screen: 'Dashboard' }),
     },
   };
