@@ -62,6 +62,13 @@ describe('a market with vendors', () => {
     await expect(page).toShow('Corner Truck');
   });
 
+  test('a plural that finds nothing offers its singular', async () => {
+    const page = await open();
+    await search(page, 'juices');
+    await tap(page, 'Try “juice”');
+    await expect(page).toShow('100% Juice');
+  });
+
   test('a position that times out asks for a town, and going back leaves the offer', async () => {
     const page = await open({ position: null });
     await expect(page).toShow('Where are you?');

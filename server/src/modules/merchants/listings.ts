@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
-import { fold } from '../places/index.ts';
+import { searchable } from './searchable.ts';
 
 /**
  * Rewrites what search knows of these merchants, after a change to a profile or a menu. The caller
@@ -26,7 +26,7 @@ export async function relist({ db }: Context, merchantIds: string[]): Promise<vo
         merchantId: id,
         position: sql<string>`on_unit_sphere(${lat}, ${lng})`,
         dishes,
-        searchText: fold([...dishes, name, ...cuisineTags].join('\n')),
+        searchText: searchable([...dishes, name, ...cuisineTags].join('\n')),
       })),
     )
     .onConflict(conflict =>

@@ -18,7 +18,11 @@ describe('text', () => {
   beforeAll(async () => {
     const menu = menuOf('Tacos', 'Jalapeño', '100% Juice', 'Smørrebrød', 'Борщ', '拉面');
     await market.merchant({ ...spot, name: 'Río’s Grill', cuisineTags: ['Tex-Mex'], menu });
-    await market.merchant({ ...spot, name: 'Other', menu: menuOf('100 Dumplings', 'Snake_case') });
+    await market.merchant({
+      ...spot,
+      name: 'Other',
+      menu: menuOf('100 Dumplings', 'Snake_case', 'Mac & Cheese'),
+    });
   });
 
   test.each([
@@ -31,6 +35,9 @@ describe('text', () => {
     ['борщ', 'Río’s Grill', 'Борщ'],
     ['面', 'Río’s Grill', '拉面'],
     ["rio's   grill", 'Río’s Grill', null],
+    ['rios grill', 'Río’s Grill', null],
+    ['mac and cheese', 'Other', 'Mac & Cheese'],
+    ['mac &', 'Other', 'Mac & Cheese'],
     ['tex-mex', 'Río’s Grill', null],
   ])('%j finds %s, by the dish %s', async (q, name, matchedItem) => {
     expect((await search({ ...spot, q })).items).toMatchObject([{ name, matchedItem }]);

@@ -6,8 +6,8 @@ import { PAGE_SIZE, type NearbyMerchant, type Page, type routes } from '@vendor-
 import { sql, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
-import { fold } from '../places/index.ts';
 import { presentToPublic } from './present.ts';
+import { searchable } from './searchable.ts';
 import type { MerchantRow } from './tables.ts';
 import { isTrading } from './trading.ts';
 
@@ -40,7 +40,7 @@ const dishMatching = (text: string) =>
   sql`dishes[cardinality(string_to_array(left(search_text, strpos(search_text, ${text})), chr(10)))]`;
 
 function searchFor({ lat, lng, radius, q = '', page }: Query) {
-  const text = fold(q);
+  const text = searchable(q);
   const here = sql`on_unit_sphere(${lat}, ${lng})`;
   const reach = chordOf(radius * 1000);
   const pageNumber = Math.max(1, Number(page ?? 1));

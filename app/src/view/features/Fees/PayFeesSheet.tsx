@@ -8,7 +8,7 @@ import { AutoDebitRow } from './AutoDebitRow';
 import { ByCard } from './ByCard';
 import { ByDebit } from './ByDebit';
 import { useAccountLink } from './useAccountLink';
-import type { Finances } from './useFinances';
+import { useFinances, type Finances } from './useFinances';
 
 const METHODS = [
   { value: 'debit', label: 'Payout account' },

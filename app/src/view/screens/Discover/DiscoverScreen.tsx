@@ -49,7 +49,7 @@ export function DiscoverScreen() {
           vendors.isPlaceholderData ? (
             <AwaitingData query={vendors} placeholder={placeholder} />
           ) : (
-            <NoVendors text={text} onClearText={() => setTyped('')} />
+            <NoVendors text={text} onText={setTyped} />
           )
         }
         onRefresh={follow ? position.refetch : undefined}

@@ -6,7 +6,7 @@ import { isSameSpot, radiusSet, townChosen } from '../../../shared/redux/searchA
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/store';
 import { Button, Notice, type Action } from '../../elements';
 
-export function NoVendors({ text, onClearText }: { text: string; onClearText: () => void }) {
+export function NoVendors({ text, onText }: { text: string; onText: (text: string) => void }) {
   const dispatch = useAppDispatch();
   const { center, radiusKm } = useAppSelector(state => state.searchArea);
   const { demoPlace } = useConfig();
@@ -16,14 +16,16 @@ export function NoVendors({ text, onClearText }: { text: string; onClearText: ()
   if (!text && demoPlace && !isSameSpot(demoPlace, center)) {
     actions.push({ label: 'Show demo vendors', onPress: () => dispatch(townChosen(demoPlace)) });
   }
+  const singular = /^(.{2,}[^s])s$/i.exec(text)?.[1];
+  if (singular) actions.push({ label: `Try “${singular}”`, onPress: () => onText(singular) });
   if (canWiden) {
     actions.push({
       label: `Widen to ${RADIUS_KM.max} km`,
       onPress: () => dispatch(radiusSet(RADIUS_KM.max)),
     });
   }
-  if (text) actions.push({ label: 'Show all vendors', onPress: onClearText });
-  const [main, other] = actions;
+  if (text) actions.push({ label: 'Show all vendors', onPress: () => onText('') });
+  const [main, ...others] = actions;
   const advice = [
     text && `Nothing within ${radiusKm} km matches “${text}”.`,
     !canWiden && 'This is as wide as it goes, so try another town.',
@@ -36,7 +38,9 @@ export function NoVendors({ text, onClearText }: { text: string; onClearText: ()
       message={advice.filter(Boolean).join(' ')}
       action={main}
     >
-      {other && <Button {...other} variant="text" size="small" />}
+      {others.map(other => (
+        <Button key={other.label} {...other} variant="text" size="small" />
+      ))}
     </Notice>
   );
 }
