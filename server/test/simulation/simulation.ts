@@ -20,6 +20,7 @@ export const SETUP = {
     PAYMENT_GATEWAY: fileURLToPath(new URL('gateway.mjs', import.meta.url)),
     LOG_LEVEL: 'error',
     PORT: '0',
+    RATE_LIMITS: 'off',
   },
 };
 

@@ -11,7 +11,7 @@ const MOVES = {
   accepted: { move: 'accept', by: 'merchant', partFor: () => accepting({}) },
   rejected: { move: 'reject', by: 'merchant', partFor: () => rejecting({}) },
   ready: { move: 'ready', by: 'merchant' },
-  collected: { move: 'collect', by: 'merchant', partFor: checkingCode },
+  collected: { move: 'collect', by: 'merchant', partFor: code => checkingCode({ code }) },
 };
 
 export function planMove({ model, ctx }, order, to, rightCode = true) {
