@@ -4,6 +4,7 @@ const UNCOMPILED = [
   '@react-native',
   '@react-navigation',
   '@gorhom',
+  '@shopify',
   '@?expo',
   '@reduxjs',
   'react-redux',
@@ -17,7 +18,11 @@ const phone = platform => ({
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   roots: ['<rootDir>/src'],
   resolver: '<rootDir>/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest/setup.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '<rootDir>/jest/setup.js',
+  ],
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
   moduleNameMapper: {
     '\\.svg$': '<rootDir>/jest/svg.js',

@@ -40,13 +40,17 @@ test('scrolling goes on past the first page with no gap or repeat', async () => 
   await expect(page).toShow('Balance $265.00');
   await market.topUp(person, 500);
 
+  await page.mouse.move(195, 500);
   await vi.waitFor(async () => {
-    await entries(page)
-      .last()
-      .evaluate(row => row.scrollIntoView());
+    await page.mouse.wheel(0, 1500);
+    // Rows are reused, so their order in the document is not their order on the screen.
     const balances = await entries(page)
       .getByText(/^Balance/)
-      .allTextContents();
+      .evaluateAll(all =>
+        all
+          .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+          .map(text => text.textContent),
+      );
     expect(balances.slice(-6)).toEqual([30, 25, 20, 15, 10, 5].map(sum => `Balance $${sum}.00`));
   }, 60_000);
 });

@@ -1,9 +1,20 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { FlatList, Platform, StyleSheet, View, type CellRendererProps } from 'react-native';
-import { shallowEqual } from 'react-redux';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { layout, space } from '../assets/styles';
 import { useBottomInset } from './StickyFooter';
 import { usePullToRefresh } from './usePullToRefresh';
+
+/** So that a slow phone never keeps a finger waiting on one. */
+const SMALL_BATCHES = {
+  initialNumToRender: 5,
+  windowSize: 4,
+  maxToRenderPerBatch: 2,
+  scrollEventThrottle: 16,
+  updateCellsBatchingPeriod: 16,
+};
+
+const NEW_ROWS_PUSH_DOWN = { disabled: true };
 
 export interface LongListProps<Item> {
   items: Item[];
@@ -21,6 +32,11 @@ export interface LongListProps<Item> {
   /** What is listed, such as the text searched for. A new one starts from the top. */
   subject?: string;
   gap?: number;
+  /**
+   * Reuses a row that has scrolled away for the next, which is far cheaper than a new one. Rows must
+   * then hold no state, and once scrolled, a browser's Tab key meets them out of order.
+   */
+  recycles?: boolean;
   onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
 }
@@ -35,10 +51,11 @@ export function LongList<Item extends { id: string }>({
   footer,
   subject,
   gap = space.md,
+  recycles,
   onRefresh,
   onEndReached,
 }: LongListProps<Item>) {
-  const list = useRef<FlatList<Row<Item>>>(null);
+  const list = useRef<FlatList<Row<Item>> & FlashListRef<Row<Item>>>(null);
   const refreshControl = usePullToRefresh(onRefresh);
   const paddingBottom = useBottomInset() + space.lg;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
@@ -55,36 +72,33 @@ export function LongList<Item extends { id: string }>({
     [items, renderItem, gap],
   );
 
-  return (
-    <FlatList
-      ref={list}
-      // A keyboard can then scroll a list that holds no control.
-      tabIndex={0}
-      data={rows}
-      renderItem={({ item: row }) => <RowContent row={row} />}
-      CellRendererComponent={Cell}
-      ListHeaderComponent={
-        <View style={styles.top}>
-          <View>{hero}</View>
-          {!!header && <View style={[layout.column, layout.stack]}>{header}</View>}
-        </View>
-      }
-      ListEmptyComponent={<View style={[layout.column, layout.grow]}>{empty}</View>}
-      ListFooterComponent={<View style={[layout.column, { paddingBottom }]}>{footer}</View>}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={2}
-      initialNumToRender={5}
-      windowSize={4}
-      // Small batches, so that a slow phone never keeps a finger waiting on one.
-      maxToRenderPerBatch={2}
-      scrollEventThrottle={16}
-      updateCellsBatchingPeriod={16}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      // A browser would also drop the keyboard when a new subject scrolls the list to its top.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      contentContainerStyle={layout.grow}
-    />
+  const shared = {
+    ref: list,
+    // A keyboard can then scroll a list that holds no control.
+    tabIndex: 0,
+    data: rows,
+    renderItem: renderRow<Item>,
+    ListHeaderComponent: (
+      <View style={styles.top}>
+        <View>{hero}</View>
+        {!!header && <View style={[layout.column, layout.stack]}>{header}</View>}
+      </View>
+    ),
+    ListEmptyComponent: <View style={[layout.column, layout.grow]}>{empty}</View>,
+    ListFooterComponent: <View style={[layout.column, { paddingBottom }]}>{footer}</View>,
+    onEndReached,
+    onEndReachedThreshold: 2,
+    refreshControl,
+    keyboardShouldPersistTaps: 'handled',
+    // A browser would also drop the keyboard when a new subject scrolls the list to its top.
+    keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
+    contentContainerStyle: layout.grow,
+  } as const;
+
+  return recycles ? (
+    <FlashList {...shared} maintainVisibleContentPosition={NEW_ROWS_PUSH_DOWN} />
+  ) : (
+    <FlatList {...shared} {...SMALL_BATCHES} />
   );
 }
 
@@ -94,19 +108,16 @@ interface Row<Item> extends Pick<LongListProps<Item>, 'renderItem' | 'gap'> {
   next: Item | undefined;
 }
 
-function RowContent<Item>({ row }: { row: Row<Item> }) {
-  return row.renderItem(row.item, row.previous, row.next);
+function RowContent<Item>({ item, previous, next, renderItem, gap }: Row<Item>) {
+  return (
+    <View style={[styles.cell, { paddingBottom: gap }]}>{renderItem(item, previous, next)}</View>
+  );
 }
 
-/** Left alone, the list renders every mounted cell each time that its window moves. */
-const Cell = memo(
-  ({ item: row, children, onLayout, onFocusCapture }: CellRendererProps<{ gap?: number }>) => (
-    <View {...{ onLayout, onFocusCapture }} style={[styles.cell, { paddingBottom: row.gap }]}>
-      {children}
-    </View>
-  ),
-  (before, after) => shallowEqual(before.item, after.item),
-);
+/** Left alone, the list renders every mounted row each time that its window or its data changes. */
+const Cell = memo(RowContent) as typeof RowContent;
+
+const renderRow = <Item,>({ item: row }: { item: Row<Item> }) => <Cell {...row} />;
 
 const styles = StyleSheet.create({
   top: { gap: space.lg, paddingBottom: space.lg },

@@ -64,6 +64,7 @@ export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: Rea
         query={query}
         hero={hero}
         gap={0}
+        recycles
         onRefresh={() => refreshTopics('wallet', 'stall')}
         header={
           <>
