@@ -1,7 +1,8 @@
+import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
 import { sharedMarket } from '../../server/test/support/market.ts';
 import { openApp, signIn, tap } from '../support/browser.ts';
-import { holdUpToCamera, LUNCHTIME, pair, stage, TABLET } from '../support/ordering.ts';
+import { changeItem, holdUpToCamera, LUNCHTIME, pair, stage, TABLET } from '../support/ordering.ts';
 import { breakRoute, LONG_NAME, photograph } from '../support/photograph.ts';
 
 const market = sharedMarket(LUNCHTIME);
@@ -50,6 +51,17 @@ test('dashboard', async () => {
   await page.context().setOffline(true);
   await expect(page).toShow('Offline');
   await photograph(page, 'dashboard-offline');
+});
+
+test('a sold-out dish on a waiting order, and news from customers', async () => {
+  const { buyer, vendor } = await pair(market, { buyer: { balanceMinor: 5000 } });
+  const [, ...cancelled] = await Promise.all([1, 2, 3].map(() => market.order(buyer, vendor)));
+  await changeItem(vendor, vendor.menu[0], { available: false });
+  const page = await openApp(market, { as: vendor });
+  await expect(page).toShow('Sold out');
+  await Promise.all(cancelled.map(params => buyer.call(routes.cancelOrder, { params })));
+  await expect(page).toShow('Order cancelled');
+  await photograph(page, 'dashboard-news');
 });
 
 test('dashboard on a tablet', async () => {

@@ -5,7 +5,7 @@ import { palettes, radius, shadow, size, space, typeScale } from '../assets/styl
 const READING_MS = Toast.durations.LONG;
 const MAX_MESSAGES = 3;
 
-/** Over the header's title and between its buttons, where it covers nothing that can be tapped. */
+/** Over the header's title and between its buttons, clear of the main action under the thumb. */
 const LOOK: ToastOptions = {
   position: space.sm,
   duration: READING_MS,
