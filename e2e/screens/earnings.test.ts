@@ -33,7 +33,7 @@ test('the fee banner and its ways out', async () => {
   await photograph(page, 'fee-arrears');
 
   await passNights(market, vendor, 2);
-  await expect(page).toShow('Suspended');
+  await expect(page).toShow('Suspended: $3.00 owed');
   await photograph(page, 'fee-suspended');
 
   await tap(page, 'Pay now');
