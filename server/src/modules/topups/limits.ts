@@ -5,6 +5,7 @@ import type { Member } from '../../platform/http/actor.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { owedMinorOf } from '../fees/index.ts';
 import { findMerchant } from '../merchants/index.ts';
+import { pendingTopUps } from './queries.ts';
 
 const MAX_FAILURES_A_DAY = 10;
 const MAX_PENDING = 10;
@@ -35,14 +36,7 @@ async function checkFailures(tx: Tx, walletId: string): Promise<void> {
 
 /** Otherwise any number could start before the first of them had failed. */
 async function checkPending(tx: Tx, walletId: string): Promise<void> {
-  const lastAllowed = await tx.db
-    .selectFrom('topUps')
-    .select('id')
-    .where(eb => eb.and({ walletId, status: 'pending' }))
-    .offset(MAX_PENDING - 1)
-    .limit(1)
-    .executeTakeFirst();
-  if (lastAllowed) {
+  if ((await pendingTopUps(tx, walletId)).length >= MAX_PENDING) {
     throw new Refusal(
       'rate_limited',
       `${MAX_PENDING} top-ups are still pending. Try again when one of them has ended.`,
