@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { onPostgres } from '../../../test/support/databases.ts';
 import { balanceOf, entriesOf, outcomesOf, sharedMarket } from '../../../test/support/market.ts';
 import { expireOrders } from './jobs.ts';
+import { refundOrder } from './index.ts';
 
 const market = sharedMarket({ at: '2030-03-04T08:00:00Z' });
 const REFUNDED = [
@@ -226,4 +227,13 @@ test('each further problem opens a case of its own, up to five', async () => {
   await expect(report({ text: 'Dry' })).rejects.toMatchObject({ code: 'limit_reached' });
   await report({ text: 'Salty' });
   expect(await cases()).toHaveLength(5);
+});
+
+test('a report sent again after its order was refunded still succeeds', async () => {
+  const { order, accept, report } = await anOrder();
+  await accept();
+  await report({ text: 'Slow' });
+  await refundOrder(market.ctx, order.id, 'case:1');
+  expect(await report({ text: 'Slow' })).toMatchObject({ status: 'rejected' });
+  await expect(report({ text: 'Cold' })).rejects.toMatchObject({ code: 'invalid_state' });
 });

@@ -17,12 +17,6 @@ export const reportProblem = (
 ): Promise<OrderRow> =>
   transact(ctx, async tx => {
     const order = await lockOrder(tx, by, id);
-    if (!canReportProblem(order.status)) {
-      throw new Refusal(
-        'invalid_state',
-        `This order is ${order.status}, so there is nothing to dispute.`,
-      );
-    }
     const isNew = await openCase(tx, {
       occasion: `order:${id}:problem:${by.role}:${sha256(text).toString('hex')}`,
       kind: 'order_problem',
@@ -32,6 +26,13 @@ export const reportProblem = (
     });
     if (!isNew) {
       return order;
+    }
+    // Either refusal rolls the new case back.
+    if (!canReportProblem(order.status)) {
+      throw new Refusal(
+        'invalid_state',
+        `This order is ${order.status}, so there is nothing to dispute.`,
+      );
     }
     if (order.reportedBy.filter(role => role === by.role).length >= MAX_REPORTS_A_SIDE) {
       throw new Refusal(
