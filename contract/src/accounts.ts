@@ -33,7 +33,7 @@ export const User = z.object({
   displayName: z.string(),
   phone: z.string().nullable(),
   notificationsEnabled: z.boolean(),
-  /** Null for a consumer, and for a merchant who has not set up a business yet. */
+  /** Null for a consumer, and for a merchant who has not set up a profile yet. */
   merchantId: Id.nullable(),
   createdAt: Timestamp,
   deletedAt: Timestamp.nullable(),

@@ -11,7 +11,7 @@ export const LIVE_UNAUTHORIZED = 4401;
 /** The server sends `beat` this often, so that a client can tell a dead link from a quiet one. */
 export const LIVE_BEAT_SECONDS = 20;
 
-/** `wallet` covers top-ups, payouts and earnings; `stall` covers profile, menu and fees. */
+/** `wallet` covers top-ups, payouts and earnings; `stall` a merchant's own profile, menu and fees. */
 export const HINT_TOPICS = ['orders', 'wallet', 'stall'] as const;
 export type HintTopic = (typeof HINT_TOPICS)[number];
 

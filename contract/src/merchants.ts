@@ -50,7 +50,7 @@ const OwnerFields = z.object({
   feeStatus: FeeStatus,
   autoDebit: z.boolean(),
   payoutAccountId: z.string().nullable(),
-  /** Set when the server closed the stall, until it is opened again. */
+  /** Set when the server turned `isOpen` off, until the merchant opens again. */
   closedReason: z.enum(['missed_orders']).nullable(),
 });
 
@@ -80,7 +80,7 @@ export const MenuItemDraft = z.object({
 });
 export type MenuItemDraft = z.output<typeof MenuItemDraft>;
 
-const stall = { access: 'merchant', params: ById, response: Merchant } as const;
+const ownProfile = { access: 'merchant', params: ById, response: Merchant } as const;
 const item = { access: 'merchant', params: ById.extend({ itemId: IdInput }) } as const;
 
 export const merchantRoutes = defineRoutes({
@@ -102,27 +102,27 @@ export const merchantRoutes = defineRoutes({
     response: MerchantWithMenu,
   },
   updateMerchant: {
-    ...stall,
+    ...ownProfile,
     method: 'PATCH',
     path: '/merchants/:id',
     summary: 'Changes the profile, opens or closes, or switches automatic debit',
     body: MerchantProfile.extend({ isOpen: z.boolean(), autoDebit: z.boolean() }).partial(),
   },
   setMerchantPhoto: {
-    ...stall,
+    ...ownProfile,
     method: 'PUT',
     path: '/merchants/:id/photo',
     summary: "Replaces the stall's photo",
     upload: true,
   },
   removeMerchantPhoto: {
-    ...stall,
+    ...ownProfile,
     method: 'DELETE',
     path: '/merchants/:id/photo',
     summary: "Removes the stall's photo",
   },
   addMenuItem: {
-    ...stall,
+    ...ownProfile,
     method: 'POST',
     path: '/merchants/:id/items',
     summary: 'Adds a menu item; sent again with the same `id`, it changes that item instead',

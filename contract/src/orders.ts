@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_ORDER_LINES, WantedLines } from './cart.ts';
 import {
   ById,
   Id,
@@ -12,11 +13,9 @@ import {
   SixDigits,
   Timestamp,
 } from './fields.ts';
-import { OrderStatus } from './order-moves.ts';
+import { isUnfinished, ORDER_MOVES, OrderStatus } from './order-moves.ts';
 import { defineRoutes } from './route.ts';
 
-export const MAX_QUANTITY = 20;
-export const MAX_ORDER_LINES = 50;
 export const NOTE_MAX_LENGTH = 200;
 export const REASON_MAX_LENGTH = 200;
 export const PROBLEM_MAX_LENGTH = 500;
@@ -32,9 +31,6 @@ export const OrderLine = z.object({
   quantity: z.int(),
 });
 export type OrderLine = z.output<typeof OrderLine>;
-
-export const totalOf = (lines: readonly Pick<OrderLine, 'unitPriceMinor' | 'quantity'>[]): number =>
-  lines.reduce((sum, { unitPriceMinor, quantity }) => sum + unitPriceMinor * quantity, 0);
 
 export const Order = z.object({
   id: Id,
@@ -72,29 +68,14 @@ export const Order = z.object({
 });
 export type Order = z.output<typeof Order>;
 
-const QUANTITY_RULE = `Order 1 to ${MAX_QUANTITY} of each item.`;
-const WantedLine = z.object({
-  menuItemId: IdInput,
-  quantity: z.int(QUANTITY_RULE).min(1, QUANTITY_RULE).max(MAX_QUANTITY, QUANTITY_RULE),
-});
-type WantedLine = z.output<typeof WantedLine>;
-
-function mergeLines(lines: WantedLine[]): WantedLine[] {
-  const quantities = new Map<string, number>();
-  for (const { menuItemId, quantity } of lines) {
-    quantities.set(menuItemId, (quantities.get(menuItemId) ?? 0) + quantity);
-  }
-  return Array.from(quantities, ([menuItemId, quantity]) => ({ menuItemId, quantity }));
-}
+/** What the platform holds for an order: all that ending it now would refund, or pay its merchant. */
+export const heldMinorOf = (
+  order: Pick<Order, 'status' | 'totalMinor' | 'refundedMinor'>,
+): number => (isUnfinished(order.status) ? order.totalMinor - order.refundedMinor : 0);
 
 export const OrderRequest = z.object({
   merchantId: IdInput,
-  lines: z
-    .array(WantedLine)
-    .min(1, 'Add at least one item.')
-    .overwrite(mergeLines)
-    .max(MAX_ORDER_LINES, `An order holds at most ${MAX_ORDER_LINES} different items.`)
-    .refine(lines => lines.every(({ quantity }) => quantity <= MAX_QUANTITY), QUANTITY_RULE),
+  lines: WantedLines,
   note: prose(NOTE_MAX_LENGTH).nullish(),
   /** The total that the person saw. If today's differs, nothing is charged. */
   expectedTotalMinor: Minor.min(0).optional(),
@@ -134,21 +115,21 @@ export const orderRoutes = defineRoutes({
     ...move,
     path: '/orders/:id/cancel',
     summary: 'Cancels an unanswered order and refunds it',
-    access: 'consumer',
+    access: ORDER_MOVES.cancel.by,
     body: NoFields,
   },
   acceptOrder: {
     ...move,
     path: '/orders/:id/accept',
     summary: 'Accepts an order, with an optional estimate',
-    access: 'merchant',
+    access: ORDER_MOVES.accept.by,
     body: z.object({ readyInMinutes: z.int().min(1).max(240).optional() }),
   },
   rejectOrder: {
     ...move,
     path: '/orders/:id/reject',
     summary: 'Rejects an order and refunds it, optionally marking its items sold out',
-    access: 'merchant',
+    access: ORDER_MOVES.reject.by,
     body: z.object({
       reason: line(0, REASON_MAX_LENGTH).optional(),
       soldOutItemIds: z.array(IdInput).max(MAX_ORDER_LINES).optional(),
@@ -158,14 +139,14 @@ export const orderRoutes = defineRoutes({
     ...move,
     path: '/orders/:id/ready',
     summary: 'Marks an order ready for pickup',
-    access: 'merchant',
+    access: ORDER_MOVES.ready.by,
     body: NoFields,
   },
   collectOrder: {
     ...move,
     path: '/orders/:id/collect',
     summary: "Hands an order over against the consumer's code and pays the merchant",
-    access: 'merchant',
+    access: ORDER_MOVES.collect.by,
     body: z.object({
       code: SixDigits,
       /** A repeat succeeds too, so a device makes this up to tell its own retry from a used code. */

@@ -15,6 +15,23 @@ import { defineRoutes } from './route.ts';
 
 export const minimumPayoutMinor = (currency: Currency): number => unitsToMinor(10, currency);
 
+const PAYOUT_BLOCKERS = ['no_account', 'below_minimum', 'fees_owed', 'on_hold'] as const;
+export type PayoutBlocker = (typeof PAYOUT_BLOCKERS)[number];
+
+/** Everything that stops a merchant from requesting a payout. With none, it is possible. */
+export function payoutBlockers(
+  merchant: { hasAccount: boolean; balanceMinor: number; owedMinor: number; payoutsHeld: boolean },
+  currency: Currency,
+): PayoutBlocker[] {
+  const applies: Record<PayoutBlocker, boolean> = {
+    no_account: !merchant.hasAccount,
+    below_minimum: merchant.balanceMinor < minimumPayoutMinor(currency),
+    fees_owed: merchant.owedMinor > 0,
+    on_hold: merchant.payoutsHeld,
+  };
+  return PAYOUT_BLOCKERS.filter(blocker => applies[blocker]);
+}
+
 export const Payout = z.object({ id: Id, amountMinor: Minor, createdAt: Timestamp });
 export type Payout = z.output<typeof Payout>;
 

@@ -12,7 +12,7 @@ export const Config = z.object({
   tradeInArrears: z.boolean(),
   /** The top-up amount that is always declined, if this server uses the local gateway. */
   testDeclineMinor: Minor.nullable(),
-  /** Where the demo vendors trade, if this server has them. */
+  /** Where the demo merchants trade, if this server has them. */
   demoPlace: z.object({ name: z.string(), lat: z.number(), lng: z.number() }).nullable(),
   now: Timestamp,
 });
