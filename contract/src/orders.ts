@@ -36,6 +36,8 @@ export const Order = z.object({
   id: Id,
   /** Short enough to call out, such as `B42`. */
   number: z.string(),
+  /** 1 when placed, and one more with every change. Of two copies, the higher is the newer. */
+  version: z.int(),
   consumerId: Id,
   consumerName: z.string(),
   merchantId: Id,

@@ -48,6 +48,7 @@ export async function showOrder(ctx: Tx, { subject }: Input) {
       item,
     })),
     events,
+    history: row.history.map(change => ({ ...change, madeAt: new Date(change.madeAt) })),
     entries: await trailOf(ctx, `order:${id}`),
     cases: await casesAbout(ctx, { orderId: id }),
   };

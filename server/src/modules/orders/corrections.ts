@@ -1,5 +1,5 @@
 /** What the operator does to orders. `externalRef` names the case in the ledger. */
-import { canMove } from '@vendor-wallet/contract';
+import { canMove, heldMinorOf } from '@vendor-wallet/contract';
 import { later } from '../../platform/clock.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -16,7 +16,8 @@ import {
 } from '../ledger/index.ts';
 import { COLLECT_WITHIN_HOURS, COLLECT_WITHIN_MS } from './deadlines.ts';
 import { numberOf } from './present.ts';
-import { lockOrder, updateOrder } from './queries.ts';
+import { changeOrder } from './history.ts';
+import { lockOrder } from './queries.ts';
 import type { OrderRow } from './tables.ts';
 import { moveOrder } from './transition.ts';
 
@@ -27,7 +28,7 @@ async function refundHeld(tx: Tx, order: OrderRow, externalRef: string, amountMi
       'This order has not been accepted. The customer can cancel it, or it expires and is refunded.',
     );
   }
-  if (amountMinor < order.totalMinor) {
+  if (amountMinor < heldMinorOf(order)) {
     throw new Refusal(
       'invalid_state',
       'Until it is collected, an order is refunded only in whole.',
@@ -60,7 +61,12 @@ async function refundSale(tx: Tx, order: OrderRow, externalRef: string, amountMi
       memo: `Order ${numberOf(order)}, ${order.merchantName}`,
     },
   ]);
-  await updateOrder(tx, order.id, { refundedMinor: order.refundedMinor + amountMinor });
+  await changeOrder(
+    tx,
+    order,
+    { kind: 'refunded', madeBy: 'operator', amountMinor },
+    { refundedMinor: order.refundedMinor + amountMinor },
+  );
   return { amountMinor, shortfallMinor };
 }
 

@@ -1,4 +1,5 @@
 export { markCollected, refundOrder } from './corrections.ts';
 export { numberOf, presentOrder } from './present.ts';
-export { eraseConsumerFromOrders, heldFor, readOrder } from './queries.ts';
+export { eraseConsumerFromOrders } from './history.ts';
+export { heldFor, readOrder } from './queries.ts';
 export { ordersModule } from './routes.ts';

@@ -3,6 +3,7 @@ import { batched } from '../../platform/batched.ts';
 import { tableOf } from '../../platform/database/index.ts';
 import { legsOf, postWithOrders, type Transfer } from '../ledger/index.ts';
 import { isTrading } from '../merchants/index.ts';
+import type { OrderWithHistory } from './history.ts';
 import type { OrderRow } from './tables.ts';
 
 /** What the database adds to a new order. */
@@ -11,7 +12,7 @@ type Assigned = Pick<
   'seq' | 'ticket' | 'merchantUserId' | 'merchantWalletId' | 'pickupAddress'
 >;
 
-export type Draft = Omit<OrderRow, keyof Assigned>;
+export type Draft = Omit<OrderWithHistory, keyof Assigned>;
 
 const DRAFT_COLUMNS = `id uuid, key text, hash text, buyer uuid, buyer_wallet uuid, buyer_name text,
   seller uuid, seller_name text, lines json, note text, total bigint, code text, at timestamptz`;
@@ -49,7 +50,7 @@ const paymentOf = ({
  * Writes an order and its payment in one statement. Gives nothing if the key or the pickup code is
  * taken, or if the merchant has stopped trading since the quote.
  */
-export const insertPaidOrder = batched<Draft, OrderRow | undefined>(async (ctx, drafts) => {
+export const insertPaidOrder = batched<Draft, OrderWithHistory | undefined>(async (ctx, drafts) => {
   const insert = sql<Assigned & { id: string }>`
     insert into orders (id, idempotency_key, request_hash, consumer_id, consumer_wallet_id,
       consumer_name, merchant_id, merchant_name, lines, note, total_minor, pickup_code, placed_at,

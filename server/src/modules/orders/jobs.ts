@@ -3,7 +3,7 @@ import { transact } from '../../platform/context.ts';
 import type { Job } from '../../platform/jobs.ts';
 import { openCase } from '../cases/index.ts';
 import { ANSWER_WITHIN_MS, COLLECT_WITHIN_HOURS, COLLECT_WITHIN_MS } from './deadlines.ts';
-import { updateOrder } from './queries.ts';
+import { changeOrder } from './history.ts';
 import { expireIfDue } from './transition.ts';
 
 const BATCH_SIZE = 50;
@@ -46,7 +46,7 @@ export const flagOverdueOrders: Job = {
     transact(ctx, async tx => {
       const due = await tx.db
         .selectFrom('orders')
-        .select(['id', 'consumerId'])
+        .selectAll()
         .where('acceptedAt', '<=', earlier(tx.clock.now(), COLLECT_WITHIN_MS))
         .where('endedAt', 'is', null)
         .where('overdue', '=', false)
@@ -54,14 +54,14 @@ export const flagOverdueOrders: Job = {
         .forNoKeyUpdate()
         .skipLocked()
         .execute();
-      for (const { id, consumerId } of due) {
-        await updateOrder(tx, id, { overdue: true });
+      for (const order of due) {
+        await changeOrder(tx, order, { kind: 'overdue', madeBy: 'clock' }, { overdue: true });
         await openCase(tx, {
-          occasion: `order:${id}:overdue`,
+          occasion: `order:${order.id}:overdue`,
           kind: 'order_overdue',
           summary: `Not collected within ${COLLECT_WITHIN_HOURS} hours of acceptance. Refund it or mark it collected.`,
-          userId: consumerId,
-          orderId: id,
+          userId: order.consumerId,
+          orderId: order.id,
         });
       }
       return { more: due.length === BATCH_SIZE };

@@ -4,8 +4,10 @@ import { later, MINUTE_MS } from '../../platform/clock.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { resolveCases } from '../cases/index.ts';
 import { lockedUntil } from './deadlines.ts';
-import { updateOrder } from './queries.ts';
+import { changeOrder } from './history.ts';
 import type { MoveStep } from './transition.ts';
+
+const WRONG_CODE = { kind: 'wrong_code', madeBy: 'merchant' } as const;
 
 const locked = (until: Date) =>
   new Refusal('locked', undefined, { lockedUntil: until.toISOString() });
@@ -27,10 +29,10 @@ export const checkingCode =
     }
     const wrongCodes = order.wrongCodes + 1;
     if (wrongCodes < PICKUP_ATTEMPTS) {
-      await updateOrder(tx, order.id, { wrongCodes });
+      await changeOrder(tx, order, WRONG_CODE, { wrongCodes });
       return new Refusal('wrong_code', undefined, { attemptsLeft: PICKUP_ATTEMPTS - wrongCodes });
     }
     const newLock = later(now, PICKUP_LOCK_MINUTES * MINUTE_MS);
-    await updateOrder(tx, order.id, { wrongCodes: 0, lockedUntil: newLock });
+    await changeOrder(tx, order, WRONG_CODE, { wrongCodes: 0, lockedUntil: newLock });
     return locked(newLock);
   };

@@ -5,10 +5,9 @@ import { randomSixDigits } from '../../platform/crypto.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { hashRequest, replay } from '../../platform/idempotency.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { hintBothSides, HISTORY, type OrderWithHistory } from './history.ts';
 import { insertPaidOrder, type Draft } from './insert.ts';
-import { announce } from './queries.ts';
 import { quote } from './quote.ts';
-import type { OrderRow } from './tables.ts';
 
 const MAX_ATTEMPTS = 10;
 
@@ -26,6 +25,8 @@ async function draftOf(
   const { merchantName, lines, totalMinor } = await quote(ctx, request);
   return {
     id: randomUUID(),
+    version: 1,
+    history: [],
     idempotencyKey: key,
     requestHash,
     consumerId: consumer.userId,
@@ -44,7 +45,6 @@ async function draftOf(
     status: 'placed',
     placedAt: ctx.clock.now(),
     acceptedAt: null,
-    readyAt: null,
     endedAt: null,
     readyBy: null,
     reason: null,
@@ -54,14 +54,14 @@ async function draftOf(
 }
 
 /** Retries are rare, so the key is looked up only once a fresh attempt has come to nothing. */
-export async function placeOrder(ctx: Context, checkout: Checkout): Promise<OrderRow> {
+export async function placeOrder(ctx: Context, checkout: Checkout): Promise<OrderWithHistory> {
   const requestHash = hashRequest(checkout.request);
   for (let attempts = 0; attempts < MAX_ATTEMPTS; attempts++) {
     let refusal: Refusal | undefined;
     try {
       const order = await insertPaidOrder(ctx, await draftOf(ctx, checkout, requestHash));
       if (order) {
-        announce(ctx, order);
+        hintBothSides(ctx, order);
         return order;
       }
     } catch (error) {
@@ -73,6 +73,7 @@ export async function placeOrder(ctx: Context, checkout: Checkout): Promise<Orde
     const earlier = await ctx.db
       .selectFrom('orders')
       .selectAll()
+      .select(HISTORY)
       .where(eb => eb.and({ consumerId: checkout.consumer.userId, idempotencyKey: checkout.key }))
       .executeTakeFirst();
     if (earlier) {

@@ -3,8 +3,8 @@ import { transact, type Context } from '../../platform/context.ts';
 import { sha256 } from '../../platform/crypto.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { openCase } from '../cases/index.ts';
-import { lockOrder, updateOrder, type Party } from './queries.ts';
-import type { OrderRow } from './tables.ts';
+import { changeOrder, type OrderWithHistory } from './history.ts';
+import { lockOrder, readOrder, type Party } from './queries.ts';
 
 const MAX_REPORTS_A_SIDE = 5;
 
@@ -14,7 +14,7 @@ export const reportProblem = (
   by: Party,
   id: string,
   text: string,
-): Promise<OrderRow> =>
+): Promise<OrderWithHistory> =>
   transact(ctx, async tx => {
     const order = await lockOrder(tx, by, id);
     const isNew = await openCase(tx, {
@@ -25,7 +25,7 @@ export const reportProblem = (
       orderId: id,
     });
     if (!isNew) {
-      return order;
+      return readOrder(tx, by, id);
     }
     // Either refusal rolls the new case back.
     if (!canReportProblem(order.status)) {
@@ -40,5 +40,6 @@ export const reportProblem = (
         `An order takes at most ${MAX_REPORTS_A_SIDE} reports from you.`,
       );
     }
-    return updateOrder(tx, id, { reportedBy: [...order.reportedBy, by.role] });
+    const reportedBy = [...order.reportedBy, by.role];
+    return changeOrder(tx, order, { kind: 'problem_reported', madeBy: by.role }, { reportedBy });
   });

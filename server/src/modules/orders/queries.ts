@@ -1,12 +1,10 @@
-import type { Order, Page, routes } from '@vendor-wallet/contract';
-import { sql } from 'kysely';
+import { heldMinorOf, type Order, type Page, type routes } from '@vendor-wallet/contract';
 import type { z } from 'zod';
-import { hint } from '../../platform/bus.ts';
 import type { Context, Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { historyPage } from '../../platform/paging.ts';
 import { found } from '../../platform/refusal.ts';
-import { ERASED_NAME } from '../identity/index.ts';
+import { HISTORY, type OrderWithHistory } from './history.ts';
 import { presentOrder } from './present.ts';
 import type { OrderRow } from './tables.ts';
 
@@ -23,13 +21,12 @@ export async function readOrder(
   ctx: Context,
   viewer: Party | 'operator',
   id: string,
-): Promise<OrderRow> {
-  return found(
-    await visibleTo(ctx, viewer).selectAll().where('id', '=', id).executeTakeFirst(),
-    'order',
-  );
+): Promise<OrderWithHistory> {
+  const order = visibleTo(ctx, viewer).selectAll().select(HISTORY).where('id', '=', id);
+  return found(await order.executeTakeFirst(), 'order');
 }
 
+/** Without its history, which a statement that had to wait for the lock would read out of date. */
 export async function lockOrder(tx: Tx, viewer: Party | 'operator', id: string): Promise<OrderRow> {
   const order = visibleTo(tx, viewer).selectAll().where('id', '=', id).forNoKeyUpdate();
   return found(await order.executeTakeFirst(), 'order');
@@ -40,7 +37,7 @@ export function listOrders(
   viewer: Party,
   { page, key, stage }: z.output<typeof routes.listOrders.query>,
 ): Promise<Page<Order>> {
-  let orders = visibleTo(ctx, viewer).selectAll();
+  let orders = visibleTo(ctx, viewer).selectAll().select(HISTORY);
   if (key) {
     orders = orders.where('consumerId', '=', viewer.userId).where('idempotencyKey', '=', key);
   }
@@ -51,42 +48,16 @@ export function listOrders(
   return historyPage(orders, page, row => presentOrder(row, viewer.role, now));
 }
 
-/** The total of a person's unfinished orders. Every order costs something, so zero means none. */
+/** What a person's unfinished orders hold. Each holds something, so zero means that there are none. */
 export async function heldFor(ctx: Context, party: Party): Promise<number> {
-  const { heldMinor } = await visibleTo(ctx, party)
-    .select(sql<number>`coalesce(sum(total_minor), 0)`.as('heldMinor'))
+  const sumsByStatus = await visibleTo(ctx, party)
+    .select(({ fn }) => [
+      'status',
+      fn.sum<number>('totalMinor').as('totalMinor'),
+      fn.sum<number>('refundedMinor').as('refundedMinor'),
+    ])
     .where('endedAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  return heldMinor;
-}
-
-/** Tells both sides. Their wallets show what is held, which changes as an order starts and ends. */
-export function announce(ctx: Context, order: OrderRow): void {
-  const holdChanged = order.status === 'placed' || order.endedAt !== null;
-  for (const userId of [order.consumerId, order.merchantUserId]) {
-    hint(ctx, userId, 'orders', ...(holdChanged ? (['wallet'] as const) : []));
-  }
-}
-
-export async function updateOrder(
-  tx: Tx,
-  id: string,
-  changes: Partial<OrderRow>,
-): Promise<OrderRow> {
-  const order = await tx.db
-    .updateTable('orders')
-    .set(changes)
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  announce(tx, order);
-  return order;
-}
-
-export async function eraseConsumerFromOrders(tx: Tx, userId: string): Promise<void> {
-  await tx.db
-    .updateTable('orders')
-    .set({ consumerName: ERASED_NAME, note: null })
-    .where('consumerId', '=', userId)
+    .groupBy('status')
     .execute();
+  return sumsByStatus.reduce((heldMinor, sums) => heldMinor + heldMinorOf(sums), 0);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { formatMoney, totalOf, type OrderRequest } from '@vendor-wallet/contract';
+import { formatMoney, priceCart, type MenuItem, type OrderRequest } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { batched } from '../../platform/batched.ts';
 import type { Context } from '../../platform/context.ts';
@@ -7,28 +7,24 @@ import { preparedFor, tableOf } from '../../platform/database/index.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { whyNotTrading, type MerchantRow } from '../merchants/index.ts';
 
-/** The merchant beside one wanted item, whose fields are null if it was never on this menu. */
+/** The merchant beside one wanted item, or beside no item if that was never on this menu. */
 type Offer = Pick<MerchantRow, 'isOpen' | 'feeStatus'> & {
-  cart: number;
+  requestIndex: number;
   merchantName: string;
-  itemId: string | null;
-  name: string;
-  priceMinor: number;
-  onSale: boolean;
-};
+} & (Pick<MenuItem, 'id' | 'name' | 'priceMinor' | 'available'> | { id: null });
 
 const readOffers = batched<OrderRequest, Offer[]>(async (ctx, requests) => {
-  const wanted = requests.flatMap(({ merchantId, lines }, cart) =>
-    lines.map(({ menuItemId }) => ({ cart, seller: merchantId, dish: menuItemId })),
+  const wanted = requests.flatMap(({ merchantId, lines }, index) =>
+    lines.map(line => ({ request_index: index, merchant_id: merchantId, id: line.menuItemId })),
   );
   const { rows } = await sql<Offer>`
-    select cart, merchants.name as merchant_name, is_open, fee_status, item.id as item_id, item.name,
-      price_minor, available and item.deleted_at is null as on_sale
-    from ${tableOf(wanted, 'cart integer, seller uuid, dish uuid')} wanted
-    join merchants on merchants.id = seller and merchants.deleted_at is null
-    left join menu_items item on item.id = dish and merchant_id = seller
+    select request_index, merchants.name as merchant_name, is_open, fee_status,
+      item.id, item.name, price_minor, available and item.deleted_at is null as available
+    from ${tableOf(wanted, 'request_index integer, merchant_id uuid, id uuid')} wanted
+    join merchants on merchants.id = wanted.merchant_id and merchants.deleted_at is null
+    left join menu_items item on item.id = wanted.id and item.merchant_id = wanted.merchant_id
     ${preparedFor(wanted)}`.execute(ctx.db);
-  return requests.map((_, cart) => rows.filter(offer => offer.cart === cart));
+  return requests.map((_, index) => rows.filter(offer => offer.requestIndex === index));
 });
 
 /** Prices a request from today's menu, or refuses it for the first reason that applies. */
@@ -40,20 +36,15 @@ export async function quote(ctx: Context, request: OrderRequest) {
     throw new Refusal(notTrading);
   }
 
+  const menu = offers.filter(offer => offer.id !== null);
+  const { lines: priced, totalMinor } = priceCart(request.lines, menu);
   const lines = [];
   const gone = [];
-  for (const { menuItemId, quantity } of request.lines) {
-    const offer = offers.find(({ itemId }) => itemId === menuItemId);
-    if (offer?.onSale) {
-      lines.push({
-        id: randomUUID(),
-        menuItemId,
-        nameSnapshot: offer.name,
-        unitPriceMinor: offer.priceMinor,
-        quantity,
-      });
+  for (const { line, item, available, unitPriceMinor } of priced) {
+    if (available) {
+      lines.push({ id: randomUUID(), ...line, nameSnapshot: item.name, unitPriceMinor });
     } else {
-      gone.push({ menuItemId, name: offer?.name ?? null });
+      gone.push({ menuItemId: line.menuItemId, name: item?.name ?? null });
     }
   }
   if (gone.length > 0) {
@@ -61,7 +52,6 @@ export async function quote(ctx: Context, request: OrderRequest) {
     throw new Refusal('item_unavailable', `No longer available: ${names}.`, { items: gone });
   }
 
-  const totalMinor = totalOf(lines);
   if ((request.expectedTotalMinor ?? totalMinor) !== totalMinor) {
     const total = formatMoney(totalMinor, ctx.settings.currency);
     throw new Refusal('price_changed', `Prices have changed. The total is now ${total}.`, {

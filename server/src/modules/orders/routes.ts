@@ -1,6 +1,7 @@
 import { routes, type OrderMove } from '@vendor-wallet/contract';
 import type { Module } from '../../platform/module.ts';
 import { accepting, rejecting } from './answers.ts';
+import type { OrderWithHistory } from './history.ts';
 import { expireOrders, flagOverdueOrders } from './jobs.ts';
 import { serveLiveUpdates } from './live.ts';
 import { checkingCode } from './pickup.ts';
@@ -8,11 +9,10 @@ import { placeOrder } from './place.ts';
 import { presentOrder } from './present.ts';
 import { reportProblem } from './problems.ts';
 import { listOrders, readOrder, type Party } from './queries.ts';
-import type { OrderRow } from './tables.ts';
 import { moveOrder, type MoveStep } from './transition.ts';
 
 export const ordersModule: Module = async (api, ctx) => {
-  const show = async (viewer: Party, order: Promise<OrderRow>) =>
+  const show = async (viewer: Party, order: Promise<OrderWithHistory>) =>
     presentOrder(await order, viewer.role, ctx.clock.now());
   const make = (
     move: OrderMove,

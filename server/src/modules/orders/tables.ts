@@ -1,42 +1,65 @@
-import type { OrderLine, OrderStatus, Role } from '@vendor-wallet/contract';
+import type { Mover, OrderLine, OrderStatus, Role } from '@vendor-wallet/contract';
+import type { Generated, Selectable } from 'kysely';
+import type { Tables } from '../../platform/database/index.ts';
 
-export interface OrderRow {
-  id: string;
-  seq: number;
-  /** Counts this merchant's orders from 1 to 99, and round again. */
-  ticket: number;
-  idempotencyKey: string;
-  requestHash: Buffer;
-  consumerId: string;
-  consumerWalletId: string;
-  consumerName: string;
-  merchantId: string;
-  merchantUserId: string;
-  merchantWalletId: string;
-  merchantName: string;
-  pickupAddress: string;
-  lines: Omit<OrderLine, 'orderId'>[];
-  note: string | null;
-  totalMinor: number;
-  refundedMinor: number;
-  pickupCode: string;
-  wrongCodes: number;
-  lockedUntil: Date | null;
-  handOverId: string | null;
-  status: OrderStatus;
-  placedAt: Date;
-  acceptedAt: Date | null;
-  readyAt: Date | null;
-  endedAt: Date | null;
-  readyBy: Date | null;
-  reason: string | null;
-  reportedBy: Role[];
-  /** Its 12-hour case has been opened. */
-  overdue: boolean;
-}
+/** The status that an order moved to, or what else happened to it. */
+export type ChangeKind =
+  | Exclude<OrderStatus, 'placed'>
+  /** In whole or in part, after it was collected. */
+  | 'refunded'
+  | 'wrong_code'
+  | 'problem_reported'
+  | 'overdue'
+  | 'consumer_erased';
 
 declare module '../../platform/database/index.ts' {
   interface Tables {
-    orders: OrderRow;
+    orders: {
+      id: string;
+      seq: Generated<number>;
+      version: Generated<number>;
+      /** Counts this merchant's orders from 1 to 99, and round again. */
+      ticket: number;
+      idempotencyKey: string;
+      requestHash: Buffer;
+      consumerId: string;
+      consumerWalletId: string;
+      consumerName: string;
+      merchantId: string;
+      merchantUserId: string;
+      merchantWalletId: string;
+      merchantName: string;
+      pickupAddress: string;
+      lines: Omit<OrderLine, 'orderId'>[];
+      note: string | null;
+      totalMinor: number;
+      refundedMinor: Generated<number>;
+      pickupCode: string;
+      wrongCodes: Generated<number>;
+      lockedUntil: Date | null;
+      handOverId: string | null;
+      status: Generated<OrderStatus>;
+      placedAt: Date;
+      /** The 12 hours for collecting count from here. */
+      acceptedAt: Date | null;
+      endedAt: Date | null;
+      readyBy: Date | null;
+      reason: string | null;
+      reportedBy: Generated<Role[]>;
+      /** Its 12-hour case has been opened. */
+      overdue: Generated<boolean>;
+    };
+    orderChanges: {
+      orderId: string;
+      /** The order's version after this change. */
+      version: number;
+      kind: ChangeKind;
+      madeBy: Mover;
+      /** The money that this change moved, if any. */
+      amountMinor: number | null;
+      madeAt: Date;
+    };
   }
 }
+
+export type OrderRow = Selectable<Tables['orders']>;

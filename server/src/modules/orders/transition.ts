@@ -1,20 +1,21 @@
-import { canMove, ORDER_MOVES, type OrderMove } from '@vendor-wallet/contract';
+import { canMove, heldMinorOf, ORDER_MOVES, type OrderMove } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { credit } from '../fees/index.ts';
 import { legsOf, post } from '../ledger/index.ts';
 import { countMissedOrder } from '../merchants/index.ts';
 import { expiresAt } from './deadlines.ts';
+import { changeOrder, type OrderWithHistory } from './history.ts';
 import { numberOf } from './present.ts';
-import { lockOrder, updateOrder, type Party } from './queries.ts';
+import { lockOrder, readOrder, type Party } from './queries.ts';
 import type { OrderRow } from './tables.ts';
 
-/** Pays out the held total. A refund and a sale share one name, so only one can ever happen. */
+/** Releases what the order holds. A refund and a sale share one name, so only one can ever happen. */
 function settle(tx: Tx, order: OrderRow, type: 'refund' | 'sale', externalRef?: string) {
   const transferTo = (walletId: string, memo: string) => ({
     name: `order:${order.id}:settle`,
     type,
-    legs: legsOf(order.totalMinor, { from: { account: 'held_orders' }, to: { walletId } }),
+    legs: legsOf(heldMinorOf(order), { from: { account: 'held_orders' }, to: { walletId } }),
     orderId: order.id,
     externalRef,
     memo,
@@ -29,26 +30,29 @@ function settle(tx: Tx, order: OrderRow, type: 'refund' | 'sale', externalRef?: 
 }
 
 /** What a move records beside its status. `externalRef` goes on its ledger entries. */
-type Extras = Partial<Pick<OrderRow, 'readyBy' | 'reason' | 'handOverId'>> & {
+type MoveDetails = Partial<Pick<OrderRow, 'readyBy' | 'reason' | 'handOverId'>> & {
   externalRef?: string;
 };
 
-async function apply(
+async function applyMove(
   tx: Tx,
   order: OrderRow,
   move: OrderMove,
-  { externalRef, ...extras }: Extras = {},
+  { externalRef, ...details }: MoveDetails = {},
 ) {
-  const { to, money } = ORDER_MOVES[move];
+  const { to, by, money } = ORDER_MOVES[move];
   const now = tx.clock.now();
+  const heldMinor = heldMinorOf(order);
   if (money) {
     await settle(tx, order, money, externalRef);
   }
-  return updateOrder(tx, order.id, {
-    ...extras,
+  const change = { kind: to, madeBy: by, amountMinor: money && heldMinor };
+  return changeOrder(tx, order, change, {
+    ...details,
     status: to,
-    ...(money ? { endedAt: now } : { [`${to}At`]: now }),
-    ...(money === 'refund' && { refundedMinor: order.totalMinor }),
+    acceptedAt: to === 'accepted' ? now : undefined,
+    endedAt: money ? now : undefined,
+    refundedMinor: money === 'refund' ? order.refundedMinor + heldMinor : undefined,
   });
 }
 
@@ -58,26 +62,29 @@ export async function expireIfDue(tx: Tx, order: OrderRow): Promise<OrderRow> {
     return order;
   }
   await countMissedOrder(tx, order.merchantId);
-  return apply(tx, order, 'expire');
+  return applyMove(tx, order, 'expire');
 }
 
 /**
  * A move's own part, run under the order's lock once the move is known to be possible. To refuse
  * and yet keep what it wrote, it returns the refusal instead of throwing it.
  */
-export type MoveStep = (tx: Tx, order: OrderRow) => Promise<Extras | Refusal>;
+export type MoveStep = (tx: Tx, order: OrderRow) => Promise<MoveDetails | Refusal>;
 
 /** The order's lock makes racing moves take turns, so exactly one finds its `from` status. */
 export async function moveOrder(
   ctx: Context,
   { by, id, move }: { by: Party | 'operator'; id: string; move: OrderMove },
   step?: MoveStep,
-): Promise<OrderRow> {
+): Promise<OrderWithHistory> {
+  const { to, by: allowed } = ORDER_MOVES[move];
+  if ((by === 'operator' ? by : by.role) !== allowed) {
+    throw new Refusal('forbidden', `Only the ${allowed} can do that.`);
+  }
   const outcome = await transact(ctx, async tx => {
     const order = await expireIfDue(tx, await lockOrder(tx, by, id));
-    const { to } = ORDER_MOVES[move];
     if (order.status === to) {
-      return order;
+      return readOrder(tx, by, id);
     }
     if (!canMove(move, order.status)) {
       return new Refusal(
@@ -85,8 +92,8 @@ export async function moveOrder(
         `This order is ${order.status}, so it cannot be marked ${to}.`,
       );
     }
-    const extras = await step?.(tx, order);
-    return extras instanceof Refusal ? extras : apply(tx, order, move, extras);
+    const details = await step?.(tx, order);
+    return details instanceof Refusal ? details : applyMove(tx, order, move, details);
   });
   if (outcome instanceof Refusal) {
     throw outcome;

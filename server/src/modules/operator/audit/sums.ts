@@ -48,6 +48,18 @@ export const SUM_CHECKS: Check[] = [
       where ordered <> held`,
   },
   {
+    name: 'order histories',
+    faults: sql`
+      select 'order:' || id, 'Its history does not add up to its version and its refunds.',
+        refunded_minor, coalesce(refunded, 0)
+      from orders full join (
+        select order_id as id, count(*) as changes,
+          sum(amount_minor) filter (where kind <> 'collected') as refunded
+        from order_changes group by order_id
+      ) histories using (id)
+      where (version, refunded_minor) is distinct from (1 + coalesce(changes, 0), coalesce(refunded, 0))`,
+  },
+  {
     name: 'debited fees',
     faults: sql`
       select 'debit:' || id, 'It is not the total of the fees that it paid.', paid, amount_minor

@@ -1,3 +1,4 @@
+import { heldMinorOf } from '@vendor-wallet/contract';
 import type { Context } from '../../../platform/context.ts';
 import { Refusal } from '../../../platform/refusal.ts';
 import { heldFor, markCollected, refundOrder } from '../../orders/index.ts';
@@ -46,7 +47,7 @@ export const collect: Change = async (tx, { subject }) => {
     async apply(externalRef) {
       needed(order.status !== 'collected', 'This order is collected already.');
       await markCollected(tx, order.id, externalRef);
-      return `Mark the order collected, and pay the merchant ${money(tx, order.totalMinor)}.`;
+      return `Mark the order collected, and pay the merchant ${money(tx, heldMinorOf(order))}.`;
     },
   };
 };

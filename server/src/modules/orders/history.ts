@@ -1,0 +1,68 @@
+/** The only code that changes a placed order. Each change raises its version and joins its history. */
+import type { Mover } from '@vendor-wallet/contract';
+import { sql } from 'kysely';
+import { hint } from '../../platform/bus.ts';
+import type { Context, Tx } from '../../platform/context.ts';
+import { ERASED_NAME } from '../identity/index.ts';
+import type { ChangeKind, OrderRow } from './tables.ts';
+
+interface Change {
+  kind: ChangeKind;
+  madeBy: Mover;
+  amountMinor?: number | null;
+}
+
+/** Oldest change first. The history is read as JSON, so its times are text. */
+export type OrderWithHistory = OrderRow & { history: (Change & { madeAt: string })[] };
+
+/** Select it beside an order's own columns. */
+export const HISTORY = sql<OrderWithHistory['history']>`(
+  select coalesce(json_agg(json_build_object(
+    'kind', kind, 'madeBy', made_by, 'amountMinor', amount_minor, 'madeAt', made_at
+  ) order by version), '[]')
+  from order_changes where order_id = orders.id)`.as('history');
+
+/** Both sides' wallets show what is held, which changes as an order starts and ends. */
+export function hintBothSides(ctx: Context, order: OrderRow): void {
+  const holdChanged = order.status === 'placed' || order.endedAt !== null;
+  for (const userId of [order.consumerId, order.merchantUserId]) {
+    hint(ctx, userId, 'orders', ...(holdChanged ? (['wallet'] as const) : []));
+  }
+}
+
+/** Takes a locked order. The database refuses a stale copy, as its next version is taken. */
+export async function changeOrder(
+  tx: Tx,
+  order: OrderRow,
+  change: Change,
+  columns: Partial<OrderRow>,
+): Promise<OrderWithHistory> {
+  const version = order.version + 1;
+  const madeAt = tx.clock.now();
+  const changed = await tx.db
+    .with('appended', db =>
+      db.insertInto('orderChanges').values({ orderId: order.id, version, ...change, madeAt }),
+    )
+    .updateTable('orders')
+    .set({ ...columns, version })
+    .where('id', '=', order.id)
+    .returningAll()
+    .returning(HISTORY)
+    .executeTakeFirstOrThrow();
+  // A statement does not see the rows that it inserts.
+  changed.history.push({ ...change, madeAt: madeAt.toISOString() });
+  hintBothSides(tx, changed);
+  return changed;
+}
+
+export async function eraseConsumerFromOrders(tx: Tx, userId: string): Promise<void> {
+  await sql`
+    with erased as (
+      update orders set consumer_name = ${ERASED_NAME}, note = null, version = version + 1
+      where consumer_id = ${userId}
+      returning id, version
+    )
+    insert into order_changes (order_id, version, kind, made_by, made_at)
+    select id, version, 'consumer_erased', 'consumer', ${tx.clock.now()} from erased
+  `.execute(tx.db);
+}
