@@ -1,6 +1,6 @@
 import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
-import { holdPayouts } from '../server/src/modules/payouts/index.ts';
+import { holdPayouts } from '../server/src/modules/bank/index.ts';
 import { linkAccount, passNights, WEDNESDAY_NOON } from '../server/test/support/fees.ts';
 import { entriesOf, sharedMarket } from '../server/test/support/market.ts';
 import { button, tap } from './support/browser.ts';

@@ -30,45 +30,48 @@ async function member(url: string, role: Role) {
   return person;
 }
 
-async function openStall(vendor: Client) {
+async function startTrading(merchant: Client) {
   const { lat, lng } = DEMO_PLACE;
   const body = { name: 'Jalapeño Truck', addressText: 'Austin', lat, lng };
-  const params = { id: (await vendor.call(routes.createMerchant, { body })).id };
-  const item = await vendor.call(routes.addMenuItem, {
+  const params = { id: (await merchant.call(routes.createMerchant, { body })).id };
+  const item = await merchant.call(routes.addMenuItem, {
     params,
     body: { name: 'Tacos', priceMinor: 450 },
   });
-  await vendor.call(routes.updateMerchant, { params, body: { isOpen: true } });
-  await vendor.call(routes.linkTestPayoutAccount, { body: { merchantId: params.id } });
+  await merchant.call(routes.updateMerchant, { params, body: { isOpen: true } });
+  await merchant.call(routes.linkTestPayoutAccount, { body: { merchantId: params.id } });
   return { merchantId: params.id, lines: [{ menuItemId: item.id, quantity: 3 }] };
 }
 
 /** Leaves held money, a refund, paid and unpaid fees, a case and an unconfirmed bank batch. */
 async function trade({ url, ctx }: Server, file: string) {
-  const [buyer, vendor] = [await member(url, 'consumer'), await member(url, 'merchant')];
-  const nextDay = () => buyer.call(routes.moveClock, { body: { advanceSeconds: DAY_SECONDS } });
+  const [consumer, merchant] = [await member(url, 'consumer'), await member(url, 'merchant')];
+  const nextDay = () => consumer.call(routes.moveClock, { body: { advanceSeconds: DAY_SECONDS } });
   const correct = (request: Pick<Request, 'command' | 'subject' | 'amount'>) =>
     operate(ctx, { ...request, file, reason: 'For the stored release', by: 'script' }, console.log);
-  const body = await openStall(vendor);
+  const body = await startTrading(merchant);
   await nextDay();
-  await vendor.call(routes.payFees);
-  await buyer.call(routes.startTopUp, { body: { amountMinor: 5000 } });
-  while ((await buyer.call(routes.getWallet)).balanceMinor === 0) {
+  await merchant.call(routes.payFees);
+  await consumer.call(routes.startTopUp, { body: { amountMinor: 5000 } });
+  while ((await consumer.call(routes.getWallet)).balanceMinor === 0) {
     await sleep(50);
   }
-  const place = () => buyer.call(routes.placeOrder, { body });
+  const place = () => consumer.call(routes.placeOrder, { body });
   const [sold, waiting, rejected] = [await place(), await place(), await place()];
-  await vendor.call(routes.rejectOrder, { params: rejected, body: {} });
+  await merchant.call(routes.rejectOrder, { params: rejected, body: {} });
   for (const params of [sold, waiting]) {
-    await vendor.call(routes.acceptOrder, { params, body: {} });
-    await vendor.call(routes.readyOrder, { params, body: {} });
+    await merchant.call(routes.acceptOrder, { params, body: {} });
+    await merchant.call(routes.readyOrder, { params, body: {} });
   }
-  await vendor.call(routes.collectOrder, { params: sold, body: { code: String(sold.pickupCode) } });
+  await merchant.call(routes.collectOrder, {
+    params: sold,
+    body: { code: String(sold.pickupCode) },
+  });
   await correct({ command: 'refund', subject: sold.id, amount: '2' });
-  await vendor.call(routes.requestPayout);
+  await merchant.call(routes.requestPayout);
   await correct({ command: 'bank export', subject: '' });
   await nextDay();
-  return [buyer, vendor];
+  return [consumer, merchant];
 }
 
 const viewOf = async (person: Client & { email: string }) => ({

@@ -5,8 +5,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { routes, type Order, type Payout, type Role, type TopUp } from '@vendor-wallet/contract';
 import { pick, type Phone } from './phones.ts';
 
-const BUYERS = 12;
-const VENDORS = 4;
+const CONSUMERS = 12;
+const MERCHANTS = 4;
 export const DECLINED_MINOR = 1313;
 
 const ORDER_PATHS = [
@@ -20,7 +20,7 @@ const ORDER_PATHS = [
 /** The latest answer about each record, by its idempotency key. */
 const newJournal = () => ({
   topUps: new Map<string, TopUp>(),
-  orders: new Map<string, Order & { buyerWalletId: string; vendorWalletId: string }>(),
+  orders: new Map<string, Order & { consumerWalletId: string; vendorWalletId: string }>(),
   payouts: new Map<string, Payout & { walletId: string }>(),
   debits: new Map<string, { walletId: string }>(),
 });
@@ -34,18 +34,18 @@ async function join(call: Phone, role: Role) {
 }
 type Person = Awaited<ReturnType<typeof join>>;
 
-async function openStall(call: Phone) {
+async function startTrading(call: Phone) {
   const person = await join(call, 'merchant');
   const body = { name: 'Taco Truck', addressText: 'Austin', lat: 30.27, lng: -97.74 };
-  const stall = await call(routes.createMerchant, { body });
-  assert(stall);
-  const params = { id: stall.id };
+  const profile = await call(routes.createMerchant, { body });
+  assert(profile);
+  const params = { id: profile.id };
   const dish = await call(routes.addMenuItem, { params, body: { name: 'Tacos', priceMinor: 450 } });
   assert(dish);
-  await call(routes.linkTestPayoutAccount, { body: { merchantId: stall.id } });
-  return { ...person, merchantId: stall.id, menuItemId: dish.id };
+  await call(routes.linkTestPayoutAccount, { body: { merchantId: profile.id } });
+  return { ...person, merchantId: profile.id, menuItemId: dish.id };
 }
-type Vendor = Awaited<ReturnType<typeof openStall>>;
+type Merchant = Awaited<ReturnType<typeof startTrading>>;
 
 async function topUp(journal: Journal, { call }: Person) {
   const key = randomUUID();
@@ -55,31 +55,31 @@ async function topUp(journal: Journal, { call }: Person) {
   journal.topUps.set(key, started);
 }
 
-async function buy(journal: Journal, buyer: Person, vendor: Vendor) {
+async function buy(journal: Journal, consumer: Person, merchant: Merchant) {
   const key = randomUUID();
-  const { merchantId, menuItemId } = vendor;
-  const wallets = { buyerWalletId: buyer.walletId, vendorWalletId: vendor.walletId };
+  const { merchantId, menuItemId } = merchant;
+  const wallets = { consumerWalletId: consumer.walletId, vendorWalletId: merchant.walletId };
   const note = (order: Order | null) => order && journal.orders.set(key, { ...order, ...wallets });
   const body = { merchantId, lines: [{ menuItemId, quantity: randomInt(1, 4) }] };
-  const placed = await buyer.call(routes.placeOrder, { key, body });
+  const placed = await consumer.call(routes.placeOrder, { key, body });
   if (placed) {
     note(placed);
     assert(placed.pickupCode);
     const input = { params: { id: placed.id }, body: { code: placed.pickupCode } };
     for (const move of pick(ORDER_PATHS) ?? []) {
-      note(await (move.access === 'consumer' ? buyer : vendor).call(move, input));
+      note(await (move.access === 'consumer' ? consumer : merchant).call(move, input));
     }
   }
 }
 
-async function payFees(journal: Journal, { call, walletId }: Vendor) {
+async function payFees(journal: Journal, { call, walletId }: Merchant) {
   const key = randomUUID();
   if (await call(routes.payFees, { key })) {
     journal.debits.set(key, { walletId });
   }
 }
 
-async function mindStall(journal: Journal, { call, walletId, merchantId }: Vendor) {
+async function keepTrading(journal: Journal, { call, walletId, merchantId }: Merchant) {
   await call(routes.updateMerchant, { params: { id: merchantId }, body: { isOpen: true } });
   const key = randomUUID();
   const payout = await call(routes.requestPayout, { key });
@@ -91,10 +91,10 @@ async function mindStall(journal: Journal, { call, walletId, merchantId }: Vendo
 export async function startLoad(newPhone: () => Phone) {
   const journal = newJournal();
   const phones = (length: number) => Array.from({ length }, newPhone);
-  const buyers = await Promise.all(phones(BUYERS).map(phone => join(phone, 'consumer')));
-  const vendors = await Promise.all(phones(VENDORS).map(openStall));
+  const consumers = await Promise.all(phones(CONSUMERS).map(phone => join(phone, 'consumer')));
+  const merchants = await Promise.all(phones(MERCHANTS).map(startTrading));
   // Sells nothing, and so owes a fee after every night.
-  const debtor = await openStall(newPhone());
+  const debtor = await startTrading(newPhone());
   let stopping = false;
 
   async function repeat(pauseMs: number, act: () => Promise<unknown>) {
@@ -104,15 +104,15 @@ export async function startLoad(newPhone: () => Phone) {
     }
   }
 
-  function shop(buyer: Person) {
-    const vendor = pick([...vendors, null]);
-    return vendor ? buy(journal, buyer, vendor) : topUp(journal, buyer);
+  function shop(consumer: Person) {
+    const merchant = pick([...merchants, null]);
+    return merchant ? buy(journal, consumer, merchant) : topUp(journal, consumer);
   }
 
   const running = Promise.all([
-    ...buyers.map(buyer => repeat(20, () => shop(buyer))),
-    ...vendors.map(vendor => repeat(400, () => mindStall(journal, vendor))),
-    ...[debtor, ...vendors].map(vendor => repeat(400, () => payFees(journal, vendor))),
+    ...consumers.map(consumer => repeat(20, () => shop(consumer))),
+    ...merchants.map(merchant => repeat(400, () => keepTrading(journal, merchant))),
+    ...[debtor, ...merchants].map(merchant => repeat(400, () => payFees(journal, merchant))),
     repeat(3000, () => debtor.call(routes.moveClock, { body: { advanceSeconds: 86_400 } })),
   ]);
   return {

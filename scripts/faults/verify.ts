@@ -50,7 +50,7 @@ async function* checkRecords(cluster: Cluster, journal: Journal): AsyncGenerator
     const status = told.status === 'placed' ? 'expired' : told.status;
     assert.deepEqual([stored.id, stored.status], [told.id, status]);
     if (status === 'collected') {
-      yield [told.buyerWalletId, -told.totalMinor];
+      yield [told.consumerWalletId, -told.totalMinor];
       yield [told.vendorWalletId, told.totalMinor];
     }
   }

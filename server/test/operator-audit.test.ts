@@ -1,11 +1,13 @@
 import { routes } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
+import { linkTestAccount, startBatch } from '../src/modules/bank/index.ts';
+import { chargeBack, refundOrder } from '../src/modules/disputes/index.ts';
 import { returnDebit, writeOffFees } from '../src/modules/fees/index.ts';
 import { audit } from '../src/modules/operator/index.ts';
-import { markCollected, refundOrder } from '../src/modules/orders/index.ts';
-import { linkTestAccount, payOutRemainder, returnPayout } from '../src/modules/payouts/index.ts';
-import { chargeBack } from '../src/modules/topups/index.ts';
+import { markCollected } from '../src/modules/orders/index.ts';
+import { payOutRemainder, returnPayout } from '../src/modules/payouts/index.ts';
+import { transact } from '../src/platform/context.ts';
 import { onPostgres } from './support/databases.ts';
 import { balanceOf, outcomesOf, sharedMarket } from './support/market.ts';
 
@@ -14,6 +16,7 @@ const MONEY_TABLES = [
   'ledger_entries',
   'wallets',
   'orders',
+  'order_changes',
   'top_ups',
   'daily_fees',
   'merchants',
@@ -25,7 +28,7 @@ const market = sharedMarket({ at: '2030-06-03T17:00:00Z' });
 async function tradeOrders() {
   const { ctx } = market;
   const [buyer, vendor] = [await market.consumer(), await market.merchant()];
-  const topUp = await market.topUp(buyer, 5000);
+  const topUp = await market.topUp(buyer, 3200);
   await market.topUp(buyer, 1313);
   const sold = await market.order(buyer, vendor, { until: 'collected' });
   await refundOrder(ctx, sold.id, 'case:1', 200);
@@ -37,16 +40,14 @@ async function tradeOrders() {
   await returnPayout(ctx, payout.id, 'case:4');
   await refundOrder(ctx, (await market.order(buyer, vendor, { until: 'ready' })).id, 'case:5');
   await market.order(buyer, vendor);
-  await market.order(buyer, vendor, { until: 'accepted' });
   const forgotten = await market.order(buyer, vendor, { until: 'ready' });
-  await chargeBack(ctx, topUp.id, 'case:6', 3000);
-  return forgotten;
+  return { buyer, vendor, topUp, forgotten };
 }
 
 // A market in which every kind of transfer has happened.
 beforeAll(async () => {
   const { ctx, db } = market;
-  const forgotten = await tradeOrders();
+  const { buyer, vendor, topUp, forgotten } = await tradeOrders();
   const [debited, forgiven] = [await market.merchant(), await market.merchant()];
   await linkTestAccount(ctx, debited.stall.id);
   await db
@@ -55,8 +56,12 @@ beforeAll(async () => {
     .where('id', '=', debited.stall.id)
     .execute();
   await market.advance(3 * DAY_SECONDS);
-  await markCollected(ctx, forgotten.id, 'case:7');
+  await markCollected(ctx, forgotten.id, 'case:6');
+  await chargeBack(ctx, topUp.id, 'case:7', 3000);
+  await market.topUp(buyer, 1800);
+  await market.order(buyer, vendor, { until: 'accepted' });
   await writeOffFees(ctx, forgiven.stall.id, 'case:8');
+  await transact(ctx, tx => startBatch(tx, 1));
   const debits = db.selectFrom('bankTransfers').select('id').where('kind', '=', 'debit');
   await returnDebit(ctx, (await debits.executeTakeFirst()).id, 'case:9');
 });
@@ -118,6 +123,8 @@ test.each([
   ["a purchase from another's wallet", 'orders', /:hold$/, entries(VENDOR_WALLET, "type = 'purchase' and account is null")],
   ['a double refund', 'refunds', /^order:/, copied('%:refund:%', "transfer || '0'")],
   ['a refund to the wrong wallet', 'refunds', /^order:/, entries(VENDOR_WALLET, "transfer like '%:refund:%' and amount_minor > 0")],
+  ['a change that is in no history', 'order histories', /^order:/, "delete from order_changes where kind = 'ready'"],
+  ['a refund that its history understates', 'order histories', /^order:/, "update order_changes set amount_minor = 1 where kind = 'refunded'"],
   ['a fee marked paid for nothing', 'fees', /^fee:/, "update daily_fees set status = 'charged' where status = 'unpaid'"],
   ['a fee taken twice', 'fees', /:07$/, copied('fee:%:0', "transfer || '7'")],
   ['a write-off that is not in the books', 'fees', /:written-off$/, without('%:written-off')],

@@ -1,23 +1,29 @@
 import type { Module } from '../platform/module.ts';
 import { accountModule } from './account/index.ts';
+import { bankModule } from './bank/index.ts';
 import { feesModule } from './fees/index.ts';
 import { identityModule } from './identity/index.ts';
 import { ledgerModule } from './ledger/index.ts';
+import { liveModule } from './live/index.ts';
 import { merchantsModule } from './merchants/index.ts';
+import { noticesModule } from './notices/index.ts';
 import { ordersModule } from './orders/index.ts';
 import { payoutsModule } from './payouts/index.ts';
-import { topUpsModule } from './topups/index.ts';
 import { placesModule } from './places/index.ts';
+import { topUpsModule } from './topups/index.ts';
 
+/** A move of the sandbox's clock runs their jobs in this order, so the one that sends mail is last. */
 export const MODULES: Module[] = [
-  // In the order in which they build on each other, which is also the order of their jobs.
   ledgerModule,
   identityModule,
   placesModule,
+  liveModule,
   merchantsModule,
+  bankModule,
   feesModule,
   topUpsModule,
   ordersModule,
   payoutsModule,
   accountModule,
+  noticesModule,
 ];

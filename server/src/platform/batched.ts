@@ -6,7 +6,8 @@ const MAX_BATCH_SIZE = 8;
 
 /**
  * Lets requests that arrive in the same turn of the event loop share one statement, which costs
- * little more for several rows than for one. Nothing waits for company, and nothing is cached.
+ * little more for several rows than for one. No request waits for others to arrive, and
+ * nothing is cached.
  * `run` answers in the order of its inputs. If it fails, it is run again for each input alone, so
  * that one request's fault is only its own.
  */

@@ -24,6 +24,8 @@ export interface Context {
 /** A context inside a transaction. A function that takes one relies on its locks or atomicity. */
 export interface Tx extends Context {
   db: Transaction<Tables>;
+  /** For a caller that wants to know: the ledger adds the name of each transfer that it posts. */
+  postedTransfers?: string[];
 }
 
 const isTx = (ctx: Context): ctx is Tx => ctx.db.isTransaction;

@@ -97,3 +97,13 @@ export async function readDeployment(db: Db, settings: Settings) {
     settings: { ...settings, mode, currency: { ...currencyFor(stored.currency), minorDigits } },
   };
 }
+
+/** Marks a sandbox as having its demo data. Gives false if it had the mark already. */
+export async function markDemoData(db: Db): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('deployment')
+    .set({ hasDemoData: true })
+    .where('hasDemoData', '=', false)
+    .executeTakeFirst();
+  return numUpdatedRows > 0n;
+}

@@ -1,12 +1,12 @@
 import { REFUSALS, type Problem, type RefusalCode } from '@vendor-wallet/contract';
 
-type Particulars = Partial<Omit<Problem, 'code' | 'title' | 'detail'>>;
+type ExtraFields = Partial<Omit<Problem, 'code' | 'title' | 'detail'>>;
 
 /** An expected no. The API answers it as a problem document; the command line prints it. */
 export class Refusal extends Error {
   readonly problem: Problem;
 
-  constructor(code: RefusalCode, detail: string = REFUSALS[code].title, more: Particulars = {}) {
+  constructor(code: RefusalCode, detail: string = REFUSALS[code].title, more: ExtraFields = {}) {
     super(detail);
     this.problem = { ...REFUSALS[code], code, detail, ...more };
   }

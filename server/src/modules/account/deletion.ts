@@ -2,13 +2,14 @@ import { deletionBlockers, formatMoney } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { eraseBankDetails } from '../bank/index.ts';
 import { eraseReportsBy, openCase, resolveCases } from '../cases/index.ts';
 import { endFees } from '../fees/index.ts';
 import { eraseUser, lockAccount } from '../identity/index.ts';
 import { closeWallet, lockWallet } from '../ledger/index.ts';
 import { erasePhotos, unlistMerchant } from '../merchants/index.ts';
+import { eraseNoticesTo } from '../notices/index.ts';
 import { eraseConsumerFromOrders, heldFor } from '../orders/index.ts';
-import { erasePayoutAccount } from '../payouts/index.ts';
 import { pendingTopUps } from '../topups/index.ts';
 
 async function refuseIfBlocked(tx: Tx, owner: Member): Promise<void> {
@@ -32,7 +33,7 @@ async function refuseIfBlocked(tx: Tx, owner: Member): Promise<void> {
   }
 }
 
-/** Erases the person and keeps the ledger. The locks keep a new stall, order or top-up out. */
+/** Erases the person and keeps the ledger. The locks keep a new merchant, order or top-up out. */
 export const deleteAccount = (ctx: Context, owner: Member): Promise<void> =>
   transact(ctx, async tx => {
     await lockAccount(tx, owner.userId);
@@ -40,12 +41,13 @@ export const deleteAccount = (ctx: Context, owner: Member): Promise<void> =>
     await refuseIfBlocked(tx, owner);
     if (merchant) {
       await endFees(tx, merchant);
-      await erasePayoutAccount(tx, merchant.id);
+      await eraseBankDetails(tx, merchant.id);
       await erasePhotos(tx, merchant.id);
     }
     await closeWallet(tx, owner.walletId);
     await eraseConsumerFromOrders(tx, owner.userId);
     await eraseReportsBy(tx, owner.userId);
+    await eraseNoticesTo(tx, owner.userId);
     await eraseUser(tx, owner.userId);
     await resolveCases(tx, { userId: owner.userId, kind: 'account_closure' }, 'It was deleted.');
   });

@@ -1,3 +1,3 @@
 export { chooseRole } from './profile.ts';
 export { accountModule } from './routes.ts';
-export { changeStall, setUpStall } from './stall.ts';
+export { changeMerchant, setUpMerchant } from './merchant.ts';

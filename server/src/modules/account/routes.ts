@@ -4,7 +4,7 @@ import { checkCode, signIn, updateUser } from '../identity/index.ts';
 import { askForClosure, deleteAccount } from './deletion.ts';
 import { storeFeedback } from './feedback.ts';
 import { chooseRole, readProfile } from './profile.ts';
-import { changeStall, setUpStall } from './stall.ts';
+import { changeMerchant, setUpMerchant } from './merchant.ts';
 import { describeWallet } from './wallet.ts';
 
 /** The routes that span several modules. */
@@ -27,9 +27,9 @@ export const accountModule: Module = (api, ctx) => {
   api.handle(routes.askForClosure, ({ actor }) => askForClosure(ctx, actor.userId));
   api.handle(routes.sendFeedback, ({ body, request }) => storeFeedback(ctx, body, request.ip));
   api.handle(routes.getWallet, ({ actor }) => describeWallet(ctx, actor));
-  api.handle(routes.createMerchant, ({ actor, body }) => setUpStall(ctx, actor, body));
+  api.handle(routes.createMerchant, ({ actor, body }) => setUpMerchant(ctx, actor, body));
   api.handle(routes.updateMerchant, ({ actor, params, body }) =>
-    changeStall(ctx, actor, params.id, body),
+    changeMerchant(ctx, actor, params.id, body),
   );
   return {};
 };

@@ -1,5 +1,7 @@
 import type { Context } from '../../platform/context.ts';
-import type { NewCase } from './queue.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { readCase, type NewCase } from './queue.ts';
+import type { CaseKind } from './tables.ts';
 
 export type WhichCases = Partial<Omit<NewCase, 'summary'> & { id: number }>;
 
@@ -12,6 +14,25 @@ export const resolveCases = (ctx: Context, which: WhichCases, resolution: string
     .where('resolvedAt', 'is', null)
     .returning(['id', 'kind', 'summary'])
     .execute();
+
+/** These cases open only once, and are all that points at their money. */
+const HOLDING_MONEY: Partial<Record<CaseKind, string>> = {
+  order_overdue: 'Its order still holds money. Refund it or mark it collected.',
+  missing_webhook:
+    'Its top-up is paid and not credited. Have the webhook sent again, or refund the charge and run "gateway-refund".',
+  stranded_payment:
+    'A card may have been charged. Refund the charge at the gateway and run "gateway-refund".',
+};
+
+/** Resolves a case without moving money, unless that would strand some. Gives false for a repeat. */
+export async function resolveByHand(ctx: Context, id: number, resolution: string) {
+  const { kind, userId, resolvedAt } = await readCase(ctx, id);
+  // A charge that is nobody's may be for something else that shares the gateway's account.
+  if (HOLDING_MONEY[kind] && userId && !resolvedAt) {
+    throw new Refusal('invalid_state', HOLDING_MONEY[kind]);
+  }
+  return (await resolveCases(ctx, { id }, resolution)).length > 0;
+}
 
 /** A report is in the person's own words, which may hold a name or a phone number. */
 export const eraseReportsBy = (ctx: Context, userId: string) =>

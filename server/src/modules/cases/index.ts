@@ -1,3 +1,3 @@
-export { eraseReportsBy, resolveCases, type WhichCases } from './close.ts';
+export { eraseReportsBy, resolveByHand, resolveCases, type WhichCases } from './close.ts';
 export { openCase, openCorrection, readCase, type CaseSubject } from './queue.ts';
-export type { CaseKind } from './tables.ts';
+export { addToTrail, findOnTrail, lockTrail } from './trail.ts';

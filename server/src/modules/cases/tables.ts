@@ -25,5 +25,16 @@ declare module '../../platform/database/index.ts' {
       resolvedAt: Date | null;
       resolution: string | null;
     };
+    operatorActions: {
+      id: Generated<number>;
+      operator: string;
+      command: string;
+      subject: string;
+      summary: string;
+      reason: string;
+      caseId: number | null;
+      repeatHash: Buffer | null;
+      doneAt: Date;
+    };
   }
 }

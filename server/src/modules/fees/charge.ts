@@ -7,7 +7,7 @@ import { payLate } from './credit.ts';
 import { debitAccounts } from './debits.ts';
 import { totalMinorOf, withFunds } from './debts.ts';
 import { feePayment } from './entries.ts';
-import { advanceSchedules, selectDue, updateSchedules, type DuePayer } from './schedule.ts';
+import { advanceSchedules, selectDue, updateSchedules, type DueMerchant } from './schedule.ts';
 import { updateStandings } from './standing.ts';
 
 const RETRY_AFTER_MS = 5 * MINUTE_MS;
@@ -15,34 +15,34 @@ const RETRY_AFTER_MS = 5 * MINUTE_MS;
 const BATCHES_AT_ONCE = 2;
 
 /** Charges each locked merchant for one date. One who is further behind comes up again. */
-async function charge(tx: Tx, due: DuePayer[]) {
+async function charge(tx: Tx, due: DueMerchant[]) {
   const amountMinor = tx.settings.dailyFeeMinor;
-  const payers = await withFunds(tx, due);
+  const merchants = await withFunds(tx, due);
   // The debit takes older debt too. Otherwise a merchant would pay every night and stay hidden.
   const debitIds = await debitAccounts(
     tx,
-    payers
-      .filter(payer => payer.autoDebit && payer.balanceMinor < amountMinor)
-      .map(payer => ({ payer, amountMinor: totalMinorOf(payer.unpaid) + amountMinor })),
+    merchants
+      .filter(merchant => merchant.autoDebit && merchant.balanceMinor < amountMinor)
+      .map(merchant => ({ merchant, amountMinor: totalMinorOf(merchant.unpaid) + amountMinor })),
   );
-  const nights = payers.map(payer => {
-    const debitId = debitIds.get(payer.id) ?? null;
-    const status = debitId || payer.balanceMinor >= amountMinor ? 'charged' : 'unpaid';
+  const nights = merchants.map(merchant => {
+    const debitId = debitIds.get(merchant.id) ?? null;
+    const status = debitId || merchant.balanceMinor >= amountMinor ? 'charged' : 'unpaid';
     const fee = {
-      merchantId: payer.id,
-      date: payer.nextDate,
+      merchantId: merchant.id,
+      date: merchant.nextDate,
       amountMinor,
       reversals: 0,
       status,
       debitId,
     } as const;
-    const older = debitId ? [] : payer.unpaid;
-    return { payer, fee, unpaid: status === 'unpaid' ? [...older, fee] : older };
+    const older = debitId ? [] : merchant.unpaid;
+    return { merchant, fee, unpaid: status === 'unpaid' ? [...older, fee] : older };
   });
 
-  for (const { payer, fee } of nights) {
+  for (const { merchant, fee } of nights) {
     if (fee.debitId) {
-      await payLate(tx, payer, payer.unpaid, fee.debitId);
+      await payLate(tx, merchant, merchant.unpaid, fee.debitId);
     }
   }
   await tx.db
@@ -53,12 +53,12 @@ async function charge(tx: Tx, due: DuePayer[]) {
     tx,
     nights
       .filter(({ fee }) => fee.status === 'charged')
-      .map(({ payer, fee }) => feePayment(fee, payer.walletId)),
+      .map(({ merchant, fee }) => feePayment(fee, merchant.walletId)),
   );
   await advanceSchedules(tx, due);
   await updateStandings(
     tx,
-    nights.map(({ payer, unpaid }) => ({ ...payer, unpaid })),
+    nights.map(({ merchant, unpaid }) => ({ ...merchant, unpaid })),
   );
 }
 
@@ -79,11 +79,11 @@ export const chargeBatch = (ctx: Context, only: { id?: string } = {}) =>
 /** Finds whoever spoiled a batch and puts them off, so that they hold up nobody else. */
 async function chargeOneByOne(ctx: Context) {
   const due = await selectDue(ctx, 'chargeAt').execute();
-  for (const payer of due) {
-    await chargeBatch(ctx, { id: payer.id }).catch(async err => {
-      ctx.log.error({ err, merchantId: payer.id }, 'could not charge a daily fee');
+  for (const merchant of due) {
+    await chargeBatch(ctx, { id: merchant.id }).catch(async err => {
+      ctx.log.error({ err, merchantId: merchant.id }, 'could not charge a daily fee');
       const now = ctx.clock.now();
-      await updateSchedules(ctx, [payer])
+      await updateSchedules(ctx, [merchant])
         .set({ chargeAt: later(now, RETRY_AFTER_MS) })
         .where('chargeAt', '<=', now)
         .execute();

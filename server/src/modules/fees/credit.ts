@@ -1,16 +1,16 @@
 import type { Tx } from '../../platform/context.ts';
+import { anyOf } from '../../platform/database/index.ts';
 import { lockWallet, post, type Transfer } from '../ledger/index.ts';
 import { lockMerchant } from '../merchants/index.ts';
-import { anyOf } from './any-of.ts';
 import { totalMinorOf, unpaidFees } from './debts.ts';
 import { feePayment } from './entries.ts';
 import { updateStandings } from './standing.ts';
-import type { FeeRow, Payer } from './tables.ts';
+import type { FeeRow, BilledMerchant } from './tables.ts';
 
 /** Pays overdue fees from the wallet of their locked merchant, each at its original amount. */
 export async function payLate(
   tx: Tx,
-  payer: Payer,
+  merchant: BilledMerchant,
   fees: FeeRow[],
   debitId?: string,
 ): Promise<void> {
@@ -19,25 +19,25 @@ export async function payLate(
   }
   await post(
     tx,
-    fees.map(fee => feePayment(fee, payer.walletId)),
+    fees.map(fee => feePayment(fee, merchant.walletId)),
   );
   await tx.db
     .updateTable('dailyFees')
     .set({ status: 'charged', paidLate: true, debitId })
-    .where('merchantId', '=', payer.id)
+    .where('merchantId', '=', merchant.id)
     .where('date', '=', anyOf(fees.map(fee => fee.date)))
     .execute();
 }
 
 /** Pays as many whole fees as a locked merchant's balance covers, oldest first. */
-export async function settleFromBalance(tx: Tx, payer: Payer): Promise<void> {
-  const { balanceMinor } = await lockWallet(tx, payer.walletId);
-  const unpaid = await unpaidFees(tx, payer.id);
+export async function settleFromBalance(tx: Tx, merchant: BilledMerchant): Promise<void> {
+  const { balanceMinor } = await lockWallet(tx, merchant.walletId);
+  const unpaid = await unpaidFees(tx, merchant.id);
   const covered = unpaid.filter(
     (_, index) => totalMinorOf(unpaid.slice(0, index + 1)) <= balanceMinor,
   );
-  await payLate(tx, payer, covered);
-  await updateStandings(tx, [{ ...payer, unpaid: unpaid.slice(covered.length) }]);
+  await payLate(tx, merchant, covered);
+  await updateStandings(tx, [{ ...merchant, unpaid: unpaid.slice(covered.length) }]);
 }
 
 /** The way in for every transfer that may credit a merchant's wallet, since owed fees come first. */

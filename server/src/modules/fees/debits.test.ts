@@ -8,7 +8,8 @@ import {
   WEDNESDAY_NOON,
 } from '../../../test/support/fees.ts';
 import { balanceOf, entriesOf, outcomesOf, sharedMarket } from '../../../test/support/market.ts';
-import { allowDebits, returnDebit } from './index.ts';
+import { allowDebits } from '../bank/index.ts';
+import { returnDebit } from './index.ts';
 
 const market = sharedMarket({ at: WEDNESDAY_NOON });
 const FEE = ['daily_fee', -100];

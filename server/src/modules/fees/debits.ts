@@ -1,17 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
+import {
+  findBankTransfer,
+  linkedAccounts,
+  recordBankTransfers,
+  refuseIfDebitsBlocked,
+} from '../bank/index.ts';
 import { legsOf, post } from '../ledger/index.ts';
 import { lockMerchant } from '../merchants/index.ts';
-import { linkedAccounts } from './bank/accounts.ts';
-import { findBankTransfer, recordBankTransfers } from './bank/transfers.ts';
 import { payLate } from './credit.ts';
 import { totalMinorOf, unpaidFees } from './debts.ts';
 import { updateStandings } from './standing.ts';
-import type { Payer } from './tables.ts';
+import type { BilledMerchant } from './tables.ts';
 
 interface DebitRequest {
-  payer: Payer;
+  merchant: BilledMerchant;
   amountMinor: number;
   idempotencyKey?: string;
 }
@@ -27,20 +31,20 @@ export async function debitAccounts(
   }
   const accounts = await linkedAccounts(
     tx,
-    requests.map(({ payer }) => payer.id),
+    requests.map(({ merchant }) => merchant.id),
   );
-  const debits = requests.map(({ payer, ...request }) => {
+  const debits = requests.map(({ merchant, ...request }) => {
     const account = found(
-      accounts.find(({ merchantId }) => merchantId === payer.id),
+      accounts.find(({ merchantId }) => merchantId === merchant.id),
       'payout account',
     );
     const id = randomUUID();
-    debitIds.set(payer.id, id);
+    debitIds.set(merchant.id, id);
     return {
       ...request,
       id,
       kind: 'debit' as const,
-      walletId: payer.walletId,
+      walletId: merchant.walletId,
       accountId: account.id,
       sealedAccount: account.sealed,
       createdAt: tx.clock.now(),
@@ -52,23 +56,12 @@ export async function debitAccounts(
     debits.map(({ id, walletId, amountMinor }) => ({
       name: `debit:${id}`,
       type: 'topup',
+      reason: { code: 'debit' },
       legs: legsOf(amountMinor, { from: { account: 'bank' }, to: { walletId } }),
       externalRef: `debit:${id}`,
-      memo: 'From your payout account',
     })),
   );
   return debitIds;
-}
-
-export async function debitsBlocked(ctx: Context, merchantId: string): Promise<boolean> {
-  const blocks = ctx.db.selectFrom('debitBlocks').selectAll().where('merchantId', '=', merchantId);
-  return Boolean(await blocks.executeTakeFirst());
-}
-
-export async function refuseIfDebitsBlocked(ctx: Context, merchantId: string): Promise<void> {
-  if (await debitsBlocked(ctx, merchantId)) {
-    throw new Refusal('invalid_state', 'Your bank returned a debit, so pay fees by card for now.');
-  }
 }
 
 /** Debits the payout account for exactly what is owed. The merchant's lock makes repeats take turns. */
@@ -78,21 +71,21 @@ export const payOwedByDebit = (
   idempotencyKey: string,
 ): Promise<void> =>
   transact(ctx, async tx => {
-    const payer = await lockMerchant(tx, { walletId });
+    const merchant = await lockMerchant(tx, { walletId });
     if (await findBankTransfer(tx, { kind: 'debit', walletId, idempotencyKey })) {
       return;
     }
-    if (!payer?.payoutAccountId) {
+    if (!merchant?.payoutAccountId) {
       throw new Refusal('payout_account_required', 'Link a payout account first, or pay by card.');
     }
-    const unpaid = await unpaidFees(tx, payer.id);
+    const unpaid = await unpaidFees(tx, merchant.id);
     if (unpaid.length === 0) {
       throw new Refusal('invalid_state', 'You owe no fees, so nothing was debited.');
     }
-    await refuseIfDebitsBlocked(tx, payer.id);
+    await refuseIfDebitsBlocked(tx, merchant.id);
     const debitIds = await debitAccounts(tx, [
-      { payer, amountMinor: totalMinorOf(unpaid), idempotencyKey },
+      { merchant, amountMinor: totalMinorOf(unpaid), idempotencyKey },
     ]);
-    await payLate(tx, payer, unpaid, debitIds.get(payer.id));
-    await updateStandings(tx, [{ ...payer, unpaid: [] }]);
+    await payLate(tx, merchant, unpaid, debitIds.get(merchant.id));
+    await updateStandings(tx, [{ ...merchant, unpaid: [] }]);
   });

@@ -1,7 +1,7 @@
 import type { Context, Tx } from '../../platform/context.ts';
+import { anyOf } from '../../platform/database/index.ts';
 import { lockWallets } from '../ledger/index.ts';
-import { anyOf } from './any-of.ts';
-import type { FeeRow, Payer } from './tables.ts';
+import type { FeeRow, BilledMerchant } from './tables.ts';
 
 export type Owed = Pick<FeeRow, 'amountMinor'>[];
 
@@ -27,19 +27,21 @@ export const owedMinorOf = async (ctx: Context, merchantId: string): Promise<num
   totalMinorOf(await unpaidFees(ctx, merchantId));
 
 /** Adds what each of a batch of locked merchants has and owes. */
-export async function withFunds<P extends Payer>(tx: Tx, payers: P[]) {
+export async function withFunds<P extends BilledMerchant>(tx: Tx, merchants: P[]) {
   const wallets = await lockWallets(
     tx,
-    payers.map(payer => payer.walletId),
+    merchants.map(merchant => merchant.walletId),
   );
   const balances = new Map(wallets.map(wallet => [wallet.id, wallet.balanceMinor]));
-  const behind = payers.filter(payer => payer.feeStatus !== 'active').map(payer => payer.id);
+  const behind = merchants
+    .filter(merchant => merchant.feeStatus !== 'active')
+    .map(merchant => merchant.id);
   const unpaid = behind.length > 0 ? await unpaidFees(tx, ...behind) : [];
   const debts = new Map(behind.map(id => [id, [] as FeeRow[]]));
   unpaid.forEach(fee => debts.get(fee.merchantId)?.push(fee));
-  return payers.map(payer => ({
-    balanceMinor: balances.get(payer.walletId) ?? 0,
-    unpaid: debts.get(payer.id) ?? [],
-    ...payer,
+  return merchants.map(merchant => ({
+    balanceMinor: balances.get(merchant.walletId) ?? 0,
+    unpaid: debts.get(merchant.id) ?? [],
+    ...merchant,
   }));
 }

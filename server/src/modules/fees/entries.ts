@@ -12,21 +12,22 @@ const nameOf = (fee: Fee) => `fee:${fee.date}:${fee.merchantId}:${fee.reversals}
 export const feePayment = (fee: Fee, walletId: string): Transfer => ({
   name: nameOf(fee),
   type: 'daily_fee',
+  reason: { code: 'fee_paid', date: fee.date },
   legs: legsOf(fee.amountMinor, { from: { walletId }, to: INCOME }),
-  memo: fee.date,
 });
 
 export const feeReversal = (fee: Fee, walletId: string, externalRef: string): Transfer => ({
   name: `${nameOf(fee)}:reversed`,
   type: 'refund',
+  reason: { code: 'fee_owed_again', date: fee.date },
   legs: legsOf(fee.amountMinor, { from: INCOME, to: { walletId } }),
   externalRef,
-  memo: `Fee for ${fee.date} owed again`,
 });
 
 export const feeWriteOff = (fee: Fee, externalRef: string): Transfer => ({
   name: `${nameOf(fee)}:written-off`,
   type: 'refund',
+  reason: { code: 'fee_written_off', date: fee.date },
   legs: legsOf(fee.amountMinor, { from: { account: 'losses' }, to: INCOME }),
   externalRef,
 });

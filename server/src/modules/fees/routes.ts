@@ -1,9 +1,8 @@
 import { routes } from '@vendor-wallet/contract';
 import type { Module } from '../../platform/module.ts';
-import { listBankTransfers } from './bank/transfers.ts';
+import { listBankTransfers } from '../bank/index.ts';
 import { chargeDailyFees } from './charge.ts';
 import { payOwedByDebit } from './debits.ts';
-import { sendNotices } from './notices.ts';
 import { readStatement } from './statement.ts';
 import { warnOfUncoveredFees } from './warn.ts';
 
@@ -16,5 +15,5 @@ export const feesModule: Module = (api, ctx) => {
   api.handle(routes.listFeeDebits, ({ actor, query }) =>
     listBankTransfers(ctx, { kind: 'debit', walletId: actor.walletId }, query),
   );
-  return { jobs: [chargeDailyFees, warnOfUncoveredFees, sendNotices] };
+  return { jobs: [chargeDailyFees, warnOfUncoveredFees] };
 };

@@ -1,33 +1,32 @@
 /** A schedule counts dates, and the zone only says when each falls due. So none repeats or is skipped. */
 import { sql } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
-import { tableOf } from '../../platform/database/index.ts';
-import { anyOf } from './any-of.ts';
+import { anyOf, tableOf } from '../../platform/database/index.ts';
 import { addDays, firstFeeDateAfter, scheduleFor } from './calendar.ts';
-import { PAYER_COLUMNS, type Payer } from './tables.ts';
+import { BILLING_COLUMNS, type BilledMerchant } from './tables.ts';
 
 /** Small enough that a request which needs one of a batch's merchants hardly notices the wait. */
 const BATCH_SIZE = 250;
 
-export type DuePayer = Payer & { nextDate: string };
+export type DueMerchant = BilledMerchant & { nextDate: string };
 
 /** The next batch of merchants whose time to be charged, or warned, has come. */
 export const selectDue = (ctx: Context, time: 'chargeAt' | 'warnAt') =>
   ctx.db
     .selectFrom('merchants')
     .innerJoin('feeSchedules', 'merchantId', 'id')
-    .select([...PAYER_COLUMNS, 'nextDate'])
+    .select([...BILLING_COLUMNS, 'nextDate'])
     .where(time, '<=', ctx.clock.now())
     .orderBy(time)
     .limit(BATCH_SIZE);
 
-export const updateSchedules = ({ db }: Context, payers: Payer[]) =>
-  db.updateTable('feeSchedules').where('merchantId', '=', anyOf(payers.map(({ id }) => id)));
+export const updateSchedules = ({ db }: Context, merchants: BilledMerchant[]) =>
+  db.updateTable('feeSchedules').where('merchantId', '=', anyOf(merchants.map(({ id }) => id)));
 
-const readSchedule = ({ db }: Context, { id }: Payer) =>
+const readSchedule = ({ db }: Context, { id }: BilledMerchant) =>
   db.selectFrom('feeSchedules').selectAll().where('merchantId', '=', id).executeTakeFirstOrThrow();
 
-export async function startFees(tx: Tx, { id, timeZone }: Payer): Promise<void> {
+export async function startFees(tx: Tx, { id, timeZone }: BilledMerchant): Promise<void> {
   const schedule = scheduleFor(firstFeeDateAfter(tx.clock.now(), timeZone), timeZone);
   await tx.db
     .insertInto('feeSchedules')
@@ -36,37 +35,37 @@ export async function startFees(tx: Tx, { id, timeZone }: Payer): Promise<void> 
 }
 
 /** After the pin has moved: the same date is next, by the clocks of the new place. */
-export async function rezoneFees(tx: Tx, payer: Payer): Promise<void> {
-  const before = await readSchedule(tx, payer);
-  const { chargeAt, warnAt } = scheduleFor(before.nextDate, payer.timeZone);
-  await updateSchedules(tx, [payer])
+export async function rezoneFees(tx: Tx, merchant: BilledMerchant): Promise<void> {
+  const before = await readSchedule(tx, merchant);
+  const { chargeAt, warnAt } = scheduleFor(before.nextDate, merchant.timeZone);
+  await updateSchedules(tx, [merchant])
     .set({ chargeAt: before.chargeAt && chargeAt, warnAt: before.warnAt && warnAt })
     .execute();
 }
 
 /** Dates that began under suspension are passed over for good. */
-export async function nextFeeDate(ctx: Context, payer: Payer): Promise<string> {
-  const { nextDate, chargeAt } = await readSchedule(ctx, payer);
+export async function nextFeeDate(ctx: Context, merchant: BilledMerchant): Promise<string> {
+  const { nextDate, chargeAt } = await readSchedule(ctx, merchant);
   if (chargeAt) {
     return nextDate;
   }
-  const upcoming = firstFeeDateAfter(ctx.clock.now(), payer.timeZone);
+  const upcoming = firstFeeDateAfter(ctx.clock.now(), merchant.timeZone);
   return upcoming > nextDate ? upcoming : nextDate;
 }
 
-export async function pauseFees(tx: Tx, payers: Payer[]): Promise<void> {
-  await updateSchedules(tx, payers).set({ chargeAt: null, warnAt: null }).execute();
+export async function pauseFees(tx: Tx, merchants: BilledMerchant[]): Promise<void> {
+  await updateSchedules(tx, merchants).set({ chargeAt: null, warnAt: null }).execute();
 }
 
-export async function resumeFees(tx: Tx, payer: Payer): Promise<void> {
-  const schedule = scheduleFor(await nextFeeDate(tx, payer), payer.timeZone);
-  await updateSchedules(tx, [payer]).set(schedule).execute();
+export async function resumeFees(tx: Tx, merchant: BilledMerchant): Promise<void> {
+  const schedule = scheduleFor(await nextFeeDate(tx, merchant), merchant.timeZone);
+  await updateSchedules(tx, [merchant]).set(schedule).execute();
 }
 
-export async function advanceSchedules(tx: Tx, payers: DuePayer[]): Promise<void> {
+export async function advanceSchedules(tx: Tx, merchants: DueMerchant[]): Promise<void> {
   // Zone arithmetic is slow, and a batch holds few different zones and dates.
   const known = new Map<string, ReturnType<typeof scheduleFor>>();
-  const rows = payers.map(({ id, nextDate, timeZone }) => {
+  const rows = merchants.map(({ id, nextDate, timeZone }) => {
     const key = `${nextDate} ${timeZone}`;
     const schedule = known.get(key) ?? scheduleFor(addDays(nextDate, 1), timeZone);
     known.set(key, schedule);

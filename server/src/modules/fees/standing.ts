@@ -1,40 +1,44 @@
 import { FeeStatus, feeStatusAfter } from '@vendor-wallet/contract';
 import { hint } from '../../platform/bus.ts';
 import type { Tx } from '../../platform/context.ts';
-import { anyOf } from './any-of.ts';
+import { setFeeStatus } from '../merchants/index.ts';
+import { queueNotices } from '../notices/index.ts';
 import type { Owed } from './debts.ts';
-import { queueNotices } from './notices.ts';
+import { feeNotice } from './notices.ts';
 import { pauseFees, resumeFees } from './schedule.ts';
-import type { Payer } from './tables.ts';
+import type { BilledMerchant } from './tables.ts';
 
 /** A locked merchant with the status that it had, and the fees that are unpaid now. */
-type Standing = Payer & { unpaid: Owed };
+type Standing = BilledMerchant & { unpaid: Owed };
 
-async function enter(tx: Tx, feeStatus: FeeStatus, payers: Standing[]) {
-  await tx.db
-    .updateTable('merchants')
-    .set({ feeStatus })
-    .where('id', '=', anyOf(payers.map(({ id }) => id)))
-    .execute();
+async function enterStatus(tx: Tx, feeStatus: FeeStatus, merchants: Standing[]) {
+  await setFeeStatus(
+    tx,
+    merchants.map(({ id }) => id),
+    feeStatus,
+  );
   if (feeStatus === 'suspended') {
-    await pauseFees(tx, payers);
+    await pauseFees(tx, merchants);
   }
-  for (const payer of payers.filter(before => before.feeStatus === 'suspended')) {
-    await resumeFees(tx, payer);
+  for (const merchant of merchants.filter(before => before.feeStatus === 'suspended')) {
+    await resumeFees(tx, merchant);
   }
-  await queueNotices(tx, feeStatus, payers);
+  await queueNotices(
+    tx,
+    merchants.map(merchant => feeNotice(`fee_${feeStatus}`, merchant)),
+  );
 }
 
-/** Every change to fees ends here: the one writer of the fee status, and of all that follows from it. */
-export async function updateStandings(tx: Tx, payers: Standing[]): Promise<void> {
+/** Every change to fees ends here: it alone decides the fee status, and all that follows from it. */
+export async function updateStandings(tx: Tx, merchants: Standing[]): Promise<void> {
   for (const status of FeeStatus.options) {
-    const entering = payers.filter(
+    const entering = merchants.filter(
       ({ feeStatus, unpaid }) =>
         feeStatus !== status && feeStatusAfter(feeStatus, unpaid.length) === status,
     );
     if (entering.length > 0) {
-      await enter(tx, status, entering);
+      await enterStatus(tx, status, entering);
     }
   }
-  payers.forEach(({ userId }) => hint(tx, userId, 'stall', 'wallet'));
+  merchants.forEach(({ userId }) => hint(tx, userId, 'stall', 'wallet'));
 }

@@ -2,7 +2,7 @@ import { feeStatusAfter, type DailyFee, type FeeStatement } from '@vendor-wallet
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import { historyPage } from '../../platform/paging.ts';
-import { ownBusiness } from '../merchants/index.ts';
+import { readOwnMerchant } from '../merchants/index.ts';
 import { chargeTimeOf } from './calendar.ts';
 import { debtOf, unpaidFees } from './debts.ts';
 import { nextFeeDate } from './schedule.ts';
@@ -23,7 +23,7 @@ export async function readStatement(
   owner: { userId: string },
   page?: string,
 ): Promise<FeeStatement> {
-  const merchant = await ownBusiness(ctx, owner);
+  const merchant = await readOwnMerchant(ctx, owner);
   const fees = ctx.db
     .selectFrom('dailyFees')
     .selectAll()

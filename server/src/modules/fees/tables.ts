@@ -1,10 +1,6 @@
-import type { FeeStatus } from '@vendor-wallet/contract';
 import type { Generated, Selectable } from 'kysely';
 import type { Tables } from '../../platform/database/index.ts';
 import type { MerchantRow } from '../merchants/index.ts';
-
-/** The evening's warning, or the status that the merchant has just entered. */
-export type NoticeKind = 'uncovered' | FeeStatus;
 
 declare module '../../platform/database/index.ts' {
   interface Tables {
@@ -30,30 +26,20 @@ declare module '../../platform/database/index.ts' {
       reversals: Generated<number>;
       writeOffRef: string | null;
     };
-    feeNotices: {
-      id: Generated<number>;
-      merchantId: string;
-      kind: NoticeKind;
-      owedMinor: number;
-      unpaidCount: number;
-      attempts: Generated<number>;
-      sendAt: Date;
-      expiresAt: Date;
-    };
-    debitBlocks: { merchantId: string; externalRef: string };
   }
 }
 
 export type FeeRow = Selectable<Tables['dailyFees']>;
 
-export const PAYER_COLUMNS = [
+export const BILLING_COLUMNS = [
   'id',
   'userId',
   'walletId',
+  'name',
   'timeZone',
   'feeStatus',
   'autoDebit',
 ] as const;
 
 /** As much of a merchant as fees depend on. */
-export type Payer = Pick<MerchantRow, (typeof PAYER_COLUMNS)[number]>;
+export type BilledMerchant = Pick<MerchantRow, (typeof BILLING_COLUMNS)[number]>;

@@ -1,6 +1,6 @@
-export { clawBack, NO_REVERSAL, refuseBeyond, type Reversal } from './claw-back.ts';
 export { entriesUnder } from './history.ts';
-export { legsOf, post, postWithOrders, type Transfer } from './posting.ts';
+export { insertAndPay, legsOf, post, type Leg, type Payment, type Transfer } from './posting.ts';
+export { memoOf } from './reasons.ts';
 export { ledgerModule } from './routes.ts';
 export {
   closeWallet,
@@ -9,4 +9,5 @@ export {
   openWallet,
   readWallet,
   reopenWallet,
+  type WalletRow,
 } from './wallets.ts';

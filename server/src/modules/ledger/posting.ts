@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
 import { preparedFor, tableOf, violates } from '../../platform/database/index.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import type { Reason } from './reasons.ts';
 import type { PlatformAccount } from './tables.ts';
 
 type Side = { walletId: string; account?: never } | { account: PlatformAccount; walletId?: never };
@@ -11,16 +12,18 @@ type Side = { walletId: string; account?: never } | { account: PlatformAccount; 
 export type Leg = Side & { amountMinor: number };
 
 export interface Transfer {
-  /** Names the occasion, such as `order:<id>:settle`. The database takes each name once. */
+  /** Names the occasion, such as `topup:<id>`. The database takes each name once. */
   name: string;
   type: EntryType;
-  /** They sum to zero. A leg of zero is left out. */
+  reason: Reason;
+  /** They sum to zero. Each becomes an entry, unless it is zero itself. */
   legs: Leg[];
   orderId?: string;
   externalRef?: string;
-  /** Shown in the wallet's history. It can never be erased, so it names no person. */
-  memo?: string;
 }
+
+/** A transfer that is posted only if the record with this id is inserted. */
+export type Payment = Transfer & { recordId: string };
 
 /** The two legs that move an amount from one side to the other. */
 export const legsOf = (amountMinor: number, { from, to }: { from: Side; to: Side }): Leg[] => [
@@ -29,56 +32,70 @@ export const legsOf = (amountMinor: number, { from, to }: { from: Side; to: Side
 ];
 
 const ENTRY_COLUMNS = `transfer text, leg smallint, wallet_id uuid, account platform_account,
-  type entry_type, amount_minor bigint, order_id uuid, external_ref text, memo text`;
+  type entry_type, amount_minor bigint, reason jsonb, order_id uuid, external_ref text,
+  record_id uuid`;
 
-const entriesOf = ({ name, type, legs, orderId, externalRef, memo }: Transfer) =>
-  legs
+const entriesOf = (transfer: Transfer & Partial<Payment>) =>
+  transfer.legs
     .filter(({ amountMinor }) => amountMinor !== 0)
     .map(({ walletId, account, amountMinor }, leg) => ({
-      transfer: name,
+      transfer: transfer.name,
       leg,
       wallet_id: walletId,
       account,
-      type,
+      type: transfer.type,
       amount_minor: amountMinor,
-      order_id: orderId,
-      external_ref: externalRef,
-      memo: walletId && memo,
+      reason: transfer.reason,
+      order_id: transfer.orderId,
+      external_ref: transfer.externalRef,
+      record_id: transfer.recordId,
     }));
 
-/** One statement locks the wallets by id, changes their balances and appends the entries. */
-async function write<Row>(ctx: Context, transfers: Transfer[], newOrders?: RawBuilder<Row>) {
+/** One statement, so that balances and entries change together or not at all. */
+async function write<Row>(ctx: Context, transfers: Transfer[], insertRecords?: RawBuilder<Row>) {
   const entries = transfers.flatMap(entriesOf);
   const now = ctx.clock.now();
   const statement = sql<Row>`
-    with new_orders as (${newOrders ?? sql`select`}),
-    entries as (
-      select * from ${tableOf(entries, ENTRY_COLUMNS)} given
-      ${newOrders ? sql`where order_id in (select id from new_orders)` : sql``}
+    with
+    -- 1. Insert the caller's records, if it has any.
+    inserted_records as (${insertRecords ?? sql`select`}),
+
+    -- 2. Leave out the entries of any record that was not inserted.
+    new_entries as (
+      select * from ${tableOf(entries, ENTRY_COLUMNS)} given_entries
+      ${insertRecords ? sql`where record_id in (select id from inserted_records)` : sql``}
     ),
-    changes as (
-      select wallet_id, change
+
+    -- 3. Add up each wallet's entries, and lock the wallets. Locking in the order of their ids
+    --    keeps two postings from each waiting for the other.
+    balance_changes as (
+      select wallet_id, change_minor
       from (
-        select wallet_id, sum(amount_minor) as change from entries
+        select wallet_id, sum(amount_minor) as change_minor from new_entries
         where wallet_id is not null group by wallet_id order by wallet_id
-      ) sums,
-      lateral (select from wallets where id = wallet_id for no key update) locked
+      ) sums_by_wallet,
+      lateral (select from wallets where id = wallet_id for no key update) locked_wallet
     ),
-    changed as (
-      update wallets set balance_minor = balance_minor + change, updated_at = ${now}
-      from changes where id = wallet_id
-      returning wallet_id, balance_minor - change as balance_before
+
+    -- 4. Change their balances. The table's checks refuse an overdraft and a closed wallet.
+    updated_wallets as (
+      update wallets set balance_minor = balance_minor + change_minor, updated_at = ${now}
+      from balance_changes where id = wallet_id
+      returning wallet_id, balance_minor - change_minor as balance_before_minor
     ),
-    entered as (
+
+    -- 5. Append the entries in the order given, each with its wallet's running balance.
+    appended_entries as (
       insert into ledger_entries (transfer, leg, id, wallet_id, account, type, amount_minor,
-        order_id, external_ref, memo, created_at, balance_after_minor)
+        reason, order_id, external_ref, created_at, balance_after_minor)
       select transfer, leg, gen_random_uuid(), wallet_id, account, type, amount_minor,
-        order_id, external_ref, memo, ${now},
-        balance_before + sum(amount_minor) over (partition by wallet_id order by ordinality)
-      from entries left join changed using (wallet_id)
+        reason, order_id, external_ref, ${now},
+        balance_before_minor + sum(amount_minor) over (partition by wallet_id order by ordinality)
+      from new_entries left join updated_wallets using (wallet_id)
       order by ordinality
     )
-    select * from new_orders ${preparedFor(entries)}`;
+
+    select * from inserted_records ${preparedFor(entries)}`;
   try {
     return (await statement.execute(ctx.db)).rows;
   } catch (error) {
@@ -96,12 +113,16 @@ async function write<Row>(ctx: Context, transfers: Transfer[], newOrders?: RawBu
 export async function post(tx: Tx, transfers: Transfer[]): Promise<void> {
   if (transfers.length > 0) {
     await write(tx, transfers);
+    tx.postedTransfers?.push(...transfers.map(({ name }) => name));
   }
 }
 
 /**
- * Inserts orders and posts the transfers that pay for them, with one round trip and one commit.
- * A transfer is left out if `insert` does not return its order.
+ * Inserts records and posts the payments for them, with one round trip and one commit. Gives the
+ * rows that `insert` returns.
  */
-export const postWithOrders = <Row>(ctx: Context, insert: RawBuilder<Row>, transfers: Transfer[]) =>
-  write(ctx, transfers, insert);
+export const insertAndPay = <Row extends { id: string }>(
+  ctx: Context,
+  insert: RawBuilder<Row>,
+  payments: Payment[],
+) => write(ctx, payments, insert);

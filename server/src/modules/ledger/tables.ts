@@ -1,5 +1,6 @@
 import type { EntryType } from '@vendor-wallet/contract';
 import type { Generated } from 'kysely';
+import type { Reason } from './reasons.ts';
 
 /**
  * The platform's side of each transfer. `card_clearing` and `bank` face the outside world: money
@@ -28,6 +29,8 @@ declare module '../../platform/database/index.ts' {
       balanceAfterMinor: number | null;
       orderId: string | null;
       externalRef: string | null;
+      /** Null on entries of release 0.1.0, which have their words in `memo` instead. */
+      reason: Reason | null;
       memo: string | null;
       createdAt: Date;
     };

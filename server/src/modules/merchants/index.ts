@@ -1,9 +1,10 @@
+export { setFeeStatus, setPayoutAccount, turnOffAutoDebit } from './billing.ts';
 export { relist } from './listings.ts';
 export {
   findMerchant,
   findMerchantEvenIfDeleted,
   lockMerchant,
-  ownBusiness,
+  readOwnMerchant,
   unlistMerchant,
 } from './lookup.ts';
 export { addMenuItem, markSoldOut } from './menu.ts';

@@ -21,7 +21,7 @@ export const findMerchantEvenIfDeleted = (ctx: Context, which: Which) =>
 export const findMerchant = (ctx: Context, which: Which): Promise<MerchantRow | undefined> =>
   select(ctx, which).executeTakeFirst();
 
-export async function ownBusiness(
+export async function readOwnMerchant(
   ctx: Context,
   { userId }: { userId: string },
 ): Promise<MerchantRow> {

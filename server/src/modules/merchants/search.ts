@@ -26,7 +26,7 @@ const metersOf = (chord: number) => 2 * Math.asin(chord / 2) * EARTH_RADIUS_METE
 
 /**
  * A pattern that every match fits once its spaces are gone. Common words make a rare phrase, and
- * each trigram has the index read its vendors worldwide. So of a phrase this keeps only the letters
+ * each trigram has the index read its merchants worldwide. So of a phrase this keeps only the letters
  * where words meet: `grilled chicken tacos` gives `%gr%edch%enta%os%`.
  */
 function outlineOf(text: string) {

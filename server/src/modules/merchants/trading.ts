@@ -20,7 +20,7 @@ export function whyNotTrading(
 export const isTrading = (settings: Settings) =>
   sql<boolean>`is_open and fee_status in (${sql.join(tradingStatuses(settings).map(sql.lit))})`;
 
-/** Closes a stall that nobody seems to be minding, so that customers stop waiting on it. */
+/** Closes a merchant that nobody seems to be minding, so that customers stop waiting on it. */
 export async function countMissedOrder(tx: Tx, merchantId: string): Promise<void> {
   const { userId } = await tx.db
     .updateTable('merchants')

@@ -4,12 +4,12 @@ import { stat, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import type { OpenContext } from '../../platform/context.ts';
 import { openDatabase, openEngine, type Engine } from '../../platform/database/index.ts';
+import { writeNewFile } from '../../platform/files.ts';
 import { openLog, type Log } from '../../platform/log.ts';
 import { SetupError } from '../../platform/refusal.ts';
 import type { Settings } from '../../platform/settings.ts';
-import { writeNewFile } from './files.ts';
 import type { Input } from './input.ts';
-import type { Progress } from './snapshot.ts';
+import type { Progress } from './progress.ts';
 
 /** The password travels in the environment, since anyone can list a process's arguments. */
 async function runClientTool(tool: string, { databaseUrl = '' }: Settings, args: string[]) {

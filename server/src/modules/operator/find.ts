@@ -27,7 +27,7 @@ export async function findUser(ctx: Context, typed: string): Promise<UserRow> {
   return readUser(ctx, { id: owner?.userId ?? id });
 }
 
-export async function findBusiness(ctx: Context, typed: string): Promise<MerchantRow> {
+export async function findMerchantOf(ctx: Context, typed: string): Promise<MerchantRow> {
   const user = await findUser(ctx, typed);
   return found(await findMerchantEvenIfDeleted(ctx, { userId: user.id }), "person's business");
 }

@@ -2,10 +2,12 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { DAY_MS, later } from '../../platform/clock.ts';
 import type { Context } from '../../platform/context.ts';
+import { writeCsv, type Cell } from '../../platform/csv.ts';
 import { invalidField } from '../../platform/refusal.ts';
-import { writeCsv, type Cell } from './csv.ts';
+import { inSnapshot, rowsOf } from '../../platform/snapshot.ts';
+import { memoOf } from '../ledger/index.ts';
 import { parsed, type Input } from './input.ts';
-import { inSnapshot, rowsOf, type Progress } from './snapshot.ts';
+import type { Progress } from './progress.ts';
 
 const COLUMNS = {
   seq: sql`seq::text`,
@@ -19,7 +21,6 @@ const COLUMNS = {
   currency: sql`(select currency from deployment)`,
   order_id: sql`order_id`,
   external_ref: sql`external_ref`,
-  memo: sql`memo`,
 };
 // The driver reads one JSON value much faster than a dozen columns.
 const CELLS = sql<Cell[]>`json_build_array(${sql.join(Object.values(COLUMNS))})`.as('cells');
@@ -36,7 +37,10 @@ function entriesBetween({ db }: Context, input: Input) {
   if (from && to && to < from) {
     throw invalidField('to', 'It is before --from.');
   }
-  const all = db.selectFrom('ledgerEntries').select(CELLS).orderBy('seq');
+  const all = db
+    .selectFrom('ledgerEntries')
+    .select([CELLS, 'walletId', 'reason', 'memo'])
+    .orderBy('seq');
   const since = from ? all.where('createdAt', '>=', from) : all;
   return to ? since.where('createdAt', '<', later(to, DAY_MS)) : since;
 }
@@ -45,11 +49,11 @@ export const exportLedger = (ctx: Context, input: Input, progress: Progress) =>
   inSnapshot(ctx, async snapshot => {
     let entries = 0;
     const rows = rowsOf(snapshot, entriesBetween(snapshot, input));
-    await writeCsv(ctx, input.file, Object.keys(COLUMNS), rows, ({ cells }) => {
+    await writeCsv(ctx, input.file, [...Object.keys(COLUMNS), 'memo'], rows, entry => {
       if (++entries % PROGRESS_EVERY === 0) {
         progress(`Wrote ${entries.toLocaleString('en')} entries`);
       }
-      return cells;
+      return [...entry.cells, memoOf(entry)];
     });
     return { exported: { file: input.file, entries } };
   });

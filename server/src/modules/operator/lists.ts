@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
+import { selectBatches, selectHeldPayouts, unsettledTotals } from '../bank/index.ts';
 import { readWindow, type Input } from './input.ts';
 
 /** The queue, oldest first. With `all`, every case, newest first. */
@@ -57,4 +58,11 @@ export async function listActions({ db }: Context, input: Input) {
     .orderBy('id', 'desc');
   const { rows, more } = await readWindow(actions, input);
   return { trail: rows, more };
+}
+
+export async function listBatches(ctx: Context, input: Input) {
+  const waiting = await unsettledTotals(ctx);
+  const held = await readWindow(selectHeldPayouts(ctx), input);
+  const past = await readWindow(selectBatches(ctx), input);
+  return { waiting, heldPayouts: held.rows, batches: past.rows, more: held.more || past.more };
 }

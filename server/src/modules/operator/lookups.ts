@@ -2,13 +2,13 @@
 import { PAGE_SIZE } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
+import { debitsBlocked, payoutsHeld } from '../bank/index.ts';
 import type { CaseSubject } from '../cases/index.ts';
-import { debitsBlocked, owedMinorOf } from '../fees/index.ts';
+import { owedMinorOf } from '../fees/index.ts';
 import { readUser } from '../identity/index.ts';
-import { entriesUnder } from '../ledger/index.ts';
+import { entriesUnder, memoOf } from '../ledger/index.ts';
 import { findMerchantEvenIfDeleted, type MerchantRow } from '../merchants/index.ts';
 import { numberOf, presentOrder } from '../orders/index.ts';
-import { payoutsHeld } from '../payouts/index.ts';
 import { findOrder, findTopUp, findUser, findWallet } from './find.ts';
 import { readWindow, type Input } from './input.ts';
 
@@ -76,7 +76,7 @@ export async function showTopUp(ctx: Tx, { subject }: Input) {
   };
 }
 
-async function describeBusiness(ctx: Context, merchant: MerchantRow) {
+async function describeMerchant(ctx: Context, merchant: MerchantRow) {
   const { id, name, isOpen, feeStatus } = merchant;
   return {
     id,
@@ -130,11 +130,16 @@ async function latestRecords(
 async function historyOf({ db }: Context, walletId: string, input: Input) {
   const history = db
     .selectFrom('ledgerEntries')
-    .select(['createdAt', 'type', 'amountMinor', 'balanceAfterMinor', 'transfer', 'memo'])
+    .select(['createdAt', 'type', 'amountMinor', 'balanceAfterMinor', 'transfer'])
+    .select(['reason', 'memo'])
     .where('walletId', '=', walletId)
     .orderBy('seq', 'desc');
   const { rows, more } = await readWindow(history, input);
-  return { entries: rows, more };
+  const entries = rows.map(({ reason, memo, ...entry }) => ({
+    ...entry,
+    memo: memoOf({ walletId, reason, memo }),
+  }));
+  return { entries, more };
 }
 
 export async function showUser(ctx: Tx, input: Input) {
@@ -148,7 +153,7 @@ export async function showUser(ctx: Tx, input: Input) {
   return {
     user: { id, email, displayName, phone, role, createdAt, deletedAt },
     wallet: wallet && { id: wallet.id, balanceMinor: wallet.balanceMinor },
-    business: merchant && (await describeBusiness(ctx, merchant)),
+    business: merchant && (await describeMerchant(ctx, merchant)),
     cases: await casesAbout(ctx, { userId: id }),
     ...(wallet && (await latestRecords(ctx, id, wallet.id, side))),
     ...(wallet && (await historyOf(ctx, wallet.id, input))),

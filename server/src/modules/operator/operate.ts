@@ -1,19 +1,20 @@
 import type { OpenContext, Tx } from '../../platform/context.ts';
+import { inSnapshot } from '../../platform/snapshot.ts';
 import { audit } from './audit/audit.ts';
 import { backUp } from './backup.ts';
-import { confirmBatch, exportBatch, listBatches, reprintBatch } from './bank/batches.ts';
-import { payout } from './bank/payout.ts';
-import { cancelPayout, returned } from './bank/returns.ts';
+import { bankConfirm, bankExport, bankReprint } from './changes/batches.ts';
 import { gatewayRefund, resolve } from './changes/cases.ts';
 import { hold, release, unblockDebits, writeOff } from './changes/merchants.ts';
 import { chargeback, collect, refund } from './changes/payments.ts';
+import { payout } from './changes/payout.ts';
 import { perform } from './changes/perform.ts';
 import type { Change } from './changes/plan.ts';
+import { bankCancel, bankReturned } from './changes/returns.ts';
 import type { Input } from './input.ts';
 import { exportLedger } from './ledger-export.ts';
-import { listActions, listCases, listDebtors, listFeedback } from './lists.ts';
+import { listActions, listBatches, listCases, listDebtors, listFeedback } from './lists.ts';
 import { showOrder, showTopUp, showUser } from './lookups.ts';
-import { inSnapshot, type Progress } from './snapshot.ts';
+import type { Progress } from './progress.ts';
 
 /** What `--json` prints. A field whose name ends in `Minor` is an amount. */
 export type Report = Record<string, unknown>;
@@ -53,11 +54,11 @@ const OPERATIONS = {
   'write-off': changing(writeOff),
   'allow-debits': changing(unblockDebits),
   'bank list': reading(listBatches),
-  'bank export': changing(exportBatch),
-  'bank reprint': changing(reprintBatch),
-  'bank confirm': changing(confirmBatch),
-  'bank returned': changing(returned),
-  'bank cancel': changing(cancelPayout),
+  'bank export': changing(bankExport),
+  'bank reprint': changing(bankReprint),
+  'bank confirm': changing(bankConfirm),
+  'bank returned': changing(bankReturned),
+  'bank cancel': changing(bankCancel),
   audit: (ctx, _input, progress) => audit(ctx, progress),
   export: exportLedger,
   backup: backUp,

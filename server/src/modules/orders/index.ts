@@ -1,5 +1,6 @@
-export { markCollected, refundOrder } from './corrections.ts';
+export { eraseConsumerFromOrders, recordRefund } from './history.ts';
+export { markCollected, markRejected } from './operator-moves.ts';
 export { numberOf, presentOrder } from './present.ts';
-export { eraseConsumerFromOrders } from './history.ts';
-export { heldFor, readOrder } from './queries.ts';
+export { heldFor, lockOrder, readOrder } from './queries.ts';
 export { ordersModule } from './routes.ts';
+export type { OrderRow } from './tables.ts';

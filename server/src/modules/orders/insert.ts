@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import { batched } from '../../platform/batched.ts';
 import { tableOf } from '../../platform/database/index.ts';
-import { legsOf, postWithOrders, type Transfer } from '../ledger/index.ts';
+import { insertAndPay, legsOf, type Payment } from '../ledger/index.ts';
 import { isTrading } from '../merchants/index.ts';
 import type { OrderWithHistory } from './history.ts';
 import type { OrderRow } from './tables.ts';
+
+const LAST_TICKET = 99;
 
 /** What the database adds to a new order. */
 type Assigned = Pick<
@@ -14,36 +16,36 @@ type Assigned = Pick<
 
 export type Draft = Omit<OrderWithHistory, keyof Assigned>;
 
-const DRAFT_COLUMNS = `id uuid, key text, hash text, buyer uuid, buyer_wallet uuid, buyer_name text,
-  seller uuid, seller_name text, lines json, note text, total bigint, code text, at timestamptz`;
+const DRAFT_COLUMNS = `id uuid, idempotency_key text, request_hash bytea, consumer_id uuid,
+  consumer_wallet_id uuid, consumer_name text, merchant_id uuid, merchant_name text, lines json,
+  note text, total_minor bigint, pickup_code text, placed_at timestamptz`;
 
 const rowOf = (draft: Draft) => ({
   id: draft.id,
-  key: draft.idempotencyKey,
-  hash: draft.requestHash.toString('hex'),
-  buyer: draft.consumerId,
-  buyer_wallet: draft.consumerWalletId,
-  buyer_name: draft.consumerName,
-  seller: draft.merchantId,
-  seller_name: draft.merchantName,
+  idempotency_key: draft.idempotencyKey,
+  request_hash: `\\x${draft.requestHash.toString('hex')}`,
+  consumer_id: draft.consumerId,
+  consumer_wallet_id: draft.consumerWalletId,
+  consumer_name: draft.consumerName,
+  merchant_id: draft.merchantId,
+  merchant_name: draft.merchantName,
   lines: draft.lines,
   note: draft.note,
-  total: draft.totalMinor,
-  code: draft.pickupCode,
-  at: draft.placedAt.toISOString(),
+  total_minor: draft.totalMinor,
+  pickup_code: draft.pickupCode,
+  placed_at: draft.placedAt.toISOString(),
 });
 
-const paymentOf = ({
-  id,
-  consumerWalletId: walletId,
-  totalMinor,
-  merchantName,
-}: Draft): Transfer => ({
+const paymentFor = ({ id, consumerWalletId, totalMinor, merchantName }: Draft): Payment => ({
+  recordId: id,
   name: `order:${id}:hold`,
   type: 'purchase',
-  legs: legsOf(totalMinor, { from: { walletId }, to: { account: 'held_orders' } }),
+  reason: { code: 'order_paid', merchantName },
+  legs: legsOf(totalMinor, {
+    from: { walletId: consumerWalletId },
+    to: { account: 'held_orders' },
+  }),
   orderId: id,
-  memo: merchantName,
 });
 
 /**
@@ -55,20 +57,29 @@ export const insertPaidOrder = batched<Draft, OrderWithHistory | undefined>(asyn
     insert into orders (id, idempotency_key, request_hash, consumer_id, consumer_wallet_id,
       consumer_name, merchant_id, merchant_name, lines, note, total_minor, pickup_code, placed_at,
       merchant_user_id, merchant_wallet_id, pickup_address, ticket)
-    select id, key, decode(hash, 'hex'), buyer, buyer_wallet,
-      buyer_name, seller, seller_name, lines, note, total, code, at,
-      user_id, wallet_id, address_text,
-      (coalesce(last_ticket, 0) + row_number() over (partition by seller order by key) - 1) % 99 + 1
+    select id, idempotency_key, request_hash, consumer_id, consumer_wallet_id,
+      consumer_name, merchant_id, merchant_name, lines, note, total_minor, pickup_code, placed_at,
+      merchant.user_id, merchant.wallet_id, merchant.address_text,
+      -- Tickets count on from the merchant's latest, also for several orders in one batch.
+      1 + (
+        coalesce(merchant.latest_ticket, 0) - 1
+        + row_number() over (partition by merchant_id order by idempotency_key)
+      ) % ${sql.lit(LAST_TICKET)}
     from ${tableOf(drafts.map(rowOf), DRAFT_COLUMNS)} drafts,
+
+    -- A draft finds no row here unless its merchant is trading. A key share keeps the merchant from
+    -- being deleted meanwhile, and does not make other orders wait.
     lateral (
       select user_id, wallet_id, address_text, (
         select ticket from orders where merchant_user_id = user_id order by seq desc limit 1
-      ) as last_ticket
-      from merchants where id = seller and ${isTrading(ctx.settings)} for key share
+      ) as latest_ticket
+      from merchants where id = drafts.merchant_id and ${isTrading(ctx.settings)} for key share
     ) merchant
+
+    -- A key that was used before, or a pickup code that is in use, skips only its own draft.
     on conflict do nothing
     returning id, seq, ticket, merchant_user_id, merchant_wallet_id, pickup_address`;
-  const inserted = await postWithOrders(ctx, insert, drafts.map(paymentOf));
+  const inserted = await insertAndPay(ctx, insert, drafts.map(paymentFor));
   return drafts.map(draft => {
     const assigned = inserted.find(({ id }) => id === draft.id);
     return assigned && Object.assign(draft, assigned);

@@ -2,8 +2,8 @@ import { routes } from '@vendor-wallet/contract';
 import { describe, expect, test } from 'vitest';
 import { onPostgres } from '../../../test/support/databases.ts';
 import { balanceOf, entriesOf, outcomesOf, sharedMarket } from '../../../test/support/market.ts';
+import { refundOrder } from '../disputes/index.ts';
 import { expireOrders } from './jobs.ts';
-import { refundOrder } from './index.ts';
 
 const market = sharedMarket({ at: '2030-03-04T08:00:00Z' });
 const REFUNDED = [

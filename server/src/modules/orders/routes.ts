@@ -3,7 +3,6 @@ import type { Module } from '../../platform/module.ts';
 import { accepting, rejecting } from './answers.ts';
 import type { OrderWithHistory } from './history.ts';
 import { expireOrders, flagOverdueOrders } from './jobs.ts';
-import { serveLiveUpdates } from './live.ts';
 import { checkingCode } from './pickup.ts';
 import { placeOrder } from './place.ts';
 import { presentOrder } from './present.ts';
@@ -11,7 +10,7 @@ import { reportProblem } from './problems.ts';
 import { listOrders, readOrder, type Party } from './queries.ts';
 import { moveOrder, type MoveStep } from './transition.ts';
 
-export const ordersModule: Module = async (api, ctx) => {
+export const ordersModule: Module = (api, ctx) => {
   const show = async (viewer: Party, order: Promise<OrderWithHistory>) =>
     presentOrder(await order, viewer.role, ctx.clock.now());
   const make = (
@@ -33,6 +32,5 @@ export const ordersModule: Module = async (api, ctx) => {
   api.handle(routes.reportProblem, ({ actor, params, body }) =>
     show(actor, reportProblem(ctx, actor, params.id, body.text)),
   );
-  await serveLiveUpdates(api.fastify, ctx);
   return { jobs: [expireOrders, flagOverdueOrders] };
 };

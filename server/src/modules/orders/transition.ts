@@ -2,7 +2,7 @@ import { canMove, heldMinorOf, ORDER_MOVES, type OrderMove } from '@vendor-walle
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { credit } from '../fees/index.ts';
-import { legsOf, post } from '../ledger/index.ts';
+import { legsOf, post, type Transfer } from '../ledger/index.ts';
 import { countMissedOrder } from '../merchants/index.ts';
 import { expiresAt } from './deadlines.ts';
 import { changeOrder, type OrderWithHistory } from './history.ts';
@@ -12,21 +12,19 @@ import type { OrderRow } from './tables.ts';
 
 /** Releases what the order holds. A refund and a sale share one name, so only one can ever happen. */
 function settle(tx: Tx, order: OrderRow, type: 'refund' | 'sale', externalRef?: string) {
-  const transferTo = (walletId: string, memo: string) => ({
+  const isSale = type === 'sale';
+  const walletId = isSale ? order.merchantWalletId : order.consumerWalletId;
+  const transfer: Transfer = {
     name: `order:${order.id}:settle`,
     type,
+    reason: isSale
+      ? { code: 'sale', orderNumber: numberOf(order) }
+      : { code: 'order_refunded', merchantName: order.merchantName },
     legs: legsOf(heldMinorOf(order), { from: { account: 'held_orders' }, to: { walletId } }),
     orderId: order.id,
     externalRef,
-    memo,
-  });
-  return type === 'refund'
-    ? post(tx, [transferTo(order.consumerWalletId, order.merchantName)])
-    : credit(
-        tx,
-        order.merchantWalletId,
-        transferTo(order.merchantWalletId, `Order ${numberOf(order)}`),
-      );
+  };
+  return isSale ? credit(tx, walletId, transfer) : post(tx, [transfer]);
 }
 
 /** What a move records beside its status. `externalRef` goes on its ledger entries. */

@@ -2,7 +2,8 @@ import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
 import { feesOf, linkAccount, passNights, WEDNESDAY_NOON } from '../../../test/support/fees.ts';
 import { balanceOf, entriesOf, outcomesOf, sharedMarket } from '../../../test/support/market.ts';
-import { holdPayouts, releasePayouts, returnPayout } from './index.ts';
+import { holdPayouts, releasePayouts } from '../bank/index.ts';
+import { returnPayout } from './index.ts';
 
 const market = sharedMarket({ at: WEDNESDAY_NOON });
 

@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 import {
   formatMoney,
   minimumPayoutMinor,
+  payoutBlockers,
   type BankAccount,
+  type Currency,
   type Payout,
+  type PayoutBlocker,
 } from '@vendor-wallet/contract';
 import { hint } from '../../platform/bus.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
@@ -11,19 +14,18 @@ import { Refusal } from '../../platform/refusal.ts';
 import {
   findBankTransfer,
   linkedAccounts,
-  owedMinorOf,
+  payoutsHeld,
   presentBankTransfer,
   recordBankTransfers,
   sealAccount,
-  settleFromBalance,
-} from '../fees/index.ts';
+} from '../bank/index.ts';
+import { owedMinorOf, settleFromBalance } from '../fees/index.ts';
 import { legsOf, lockWallet, post, readWallet } from '../ledger/index.ts';
 import { lockMerchant, type MerchantRow } from '../merchants/index.ts';
-import { payoutsHeld } from './holds.ts';
 
-interface PayoutOrder {
+interface PayoutRequest {
   walletId: string;
-  /** A second order for the same occasion gives the first one's payout. */
+  /** A second request for the same occasion gives the first one's payout. */
   occasion: { idempotencyKey: string; externalRef?: never } | { externalRef: string };
   /** In place of the linked account. */
   account?: BankAccount;
@@ -45,7 +47,7 @@ async function destinationOf(tx: Tx, merchant?: MerchantRow, given?: BankAccount
 /** Settles owed fees, then empties the wallet. */
 const payOut = (
   ctx: Context,
-  { walletId, occasion, account, approve }: PayoutOrder,
+  { walletId, occasion, account, approve }: PayoutRequest,
 ): Promise<Payout> =>
   transact(ctx, async tx => {
     const merchant = await lockMerchant(tx, { walletId });
@@ -71,44 +73,56 @@ const payOut = (
     };
     const name = `payout:${payout.id}`;
     const legs = legsOf(amountMinor, { from: { walletId }, to: { account: 'bank' } });
+    const externalRef = occasion.externalRef ?? name;
     await recordBankTransfers(tx, [payout]);
-    await post(tx, [{ name, type: 'payout', legs, externalRef: occasion.externalRef ?? name }]);
+    await post(tx, [{ name, type: 'payout', reason: { code: 'payout' }, legs, externalRef }]);
     hint(tx, userId, 'wallet');
     return presentBankTransfer(payout);
   });
+
+function refusalFor(blocker: PayoutBlocker, balanceMinor: number, currency: Currency): Refusal {
+  switch (blocker) {
+    case 'no_account':
+      return new Refusal('payout_account_required');
+    case 'below_minimum':
+      return new Refusal(
+        'below_minimum',
+        `The smallest payout is ${formatMoney(minimumPayoutMinor(currency), currency)}, and you have ${formatMoney(balanceMinor, currency)}.`,
+      );
+    // It comes first only where one fee is more than the minimum payout.
+    case 'fees_owed':
+      return new Refusal(
+        'below_minimum',
+        'You owe more in fees than your balance. Pay those first.',
+      );
+    case 'on_hold':
+      return new Refusal(
+        'invalid_state',
+        'Payouts are on hold while we look into your account. Your balance is safe.',
+      );
+  }
+}
+
+async function refuseIfBlocked(tx: Tx, balanceMinor: number, merchant?: MerchantRow) {
+  const { currency } = tx.settings;
+  const standing = {
+    balanceMinor,
+    hasAccount: Boolean(merchant?.payoutAccountId),
+    owedMinor: merchant ? await owedMinorOf(tx, merchant.id) : 0,
+    payoutsHeld: merchant ? await payoutsHeld(tx, merchant.id) : false,
+  };
+  const [blocker] = payoutBlockers(standing, currency);
+  if (blocker) {
+    throw refusalFor(blocker, balanceMinor, currency);
+  }
+}
 
 export const requestPayout = (
   ctx: Context,
   walletId: string,
   idempotencyKey: string,
 ): Promise<Payout> =>
-  payOut(ctx, {
-    walletId,
-    occasion: { idempotencyKey },
-    async approve(tx, amountMinor, merchant) {
-      const { currency } = tx.settings;
-      const minimumMinor = minimumPayoutMinor(currency);
-      if (amountMinor < minimumMinor) {
-        throw new Refusal(
-          'below_minimum',
-          `The smallest payout is ${formatMoney(minimumMinor, currency)}, and you have ${formatMoney(amountMinor, currency)}.`,
-        );
-      }
-      // Possible only where one fee is more than the minimum payout.
-      if (merchant && (await owedMinorOf(tx, merchant.id)) > 0) {
-        throw new Refusal(
-          'below_minimum',
-          'You owe more in fees than your balance. Pay those first.',
-        );
-      }
-      if (merchant && (await payoutsHeld(tx, merchant.id))) {
-        throw new Refusal(
-          'invalid_state',
-          'Payouts are on hold while we look into your account. Your balance is safe.',
-        );
-      }
-    },
-  });
+  payOut(ctx, { walletId, occasion: { idempotencyKey }, approve: refuseIfBlocked });
 
 /** The operator's payout of anyone's whole balance, whatever its size and despite a hold. */
 export const payOutRemainder = (

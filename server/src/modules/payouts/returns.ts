@@ -1,8 +1,9 @@
 import { formatMoney } from '@vendor-wallet/contract';
 import { hint } from '../../platform/bus.ts';
 import { transact, type Context } from '../../platform/context.ts';
+import { markReturned, type ReturnCause } from '../bank/index.ts';
 import { openCase } from '../cases/index.ts';
-import { credit, markReturned, type ReturnCause } from '../fees/index.ts';
+import { credit } from '../fees/index.ts';
 import { readUser } from '../identity/index.ts';
 import { legsOf, lockWallet, reopenWallet } from '../ledger/index.ts';
 
@@ -36,9 +37,9 @@ export const returnPayout = (
     await credit(tx, walletId, {
       name,
       type: 'refund',
+      reason: { code: cause === 'bounced' ? 'payout_returned' : 'payout_cancelled' },
       legs: legsOf(amountMinor, { from: { account: 'bank' }, to: { walletId } }),
       externalRef,
-      memo: cause === 'bounced' ? 'Payout returned by your bank' : 'Payout cancelled by support',
     });
     hint(tx, userId, 'wallet');
     return true;

@@ -1,3 +1,3 @@
-export { chargeBack, recordGatewayRefund } from './corrections.ts';
-export { isStarted, pendingTopUps, presentTopUp } from './queries.ts';
+export { recordGatewayRefund } from './gateway-refund.ts';
+export { isStarted, lockTopUp, pendingTopUps, presentTopUp } from './queries.ts';
 export { topUpsModule } from './routes.ts';

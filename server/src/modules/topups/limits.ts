@@ -44,7 +44,7 @@ async function checkPending(tx: Tx, walletId: string): Promise<void> {
   }
 }
 
-/** A merchant's balance can be paid out, so without this a stall would turn cards into cash. */
+/** A merchant's balance can be paid out, so without this a merchant would turn cards into cash. */
 async function checkMerchantLimit(tx: Tx, walletId: string, amountMinor: number): Promise<void> {
   const { currency, dailyFeeMinor } = tx.settings;
   const { minMinor } = topUpRange(currency);

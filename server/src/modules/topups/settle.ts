@@ -49,6 +49,7 @@ async function apply(tx: Tx, event: PaymentEvent, topUp: StartedTopUp): Promise<
     await credit(tx, walletId, {
       name: `topup:${id}`,
       type: 'topup',
+      reason: { code: 'card_payment' },
       externalRef: topUp.gatewayIntentId,
       legs: legsOf(amountMinor, { from: { account: 'card_clearing' }, to: { walletId } }),
     });

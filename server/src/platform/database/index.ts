@@ -6,6 +6,7 @@ import { migrate } from './migrate.ts';
 import { awaitStandby, openPostgres } from './postgres.ts';
 import { preparingPool } from './prepared.ts';
 
+export { anyOf } from './any-of.ts';
 export type { Engine } from './engine.ts';
 export { isUnreachable, lostDeadlock, violates } from './errors.ts';
 export { preparedFor, tableOf } from './prepared.ts';

@@ -82,10 +82,7 @@ export function unlink(merchant, account) {
   }
 }
 
-export function returnDebit(market, debit) {
-  if (debit.returned) {
-    return 'unchanged';
-  }
+function undoDebit(market, debit) {
   const { merchant, fees } = debit;
   debit.returned = true;
   market.toBankMinor += sumOf(fees);
@@ -93,9 +90,21 @@ export function returnDebit(market, debit) {
   Object.assign(merchant, { debitsBlocked: true, autoDebit: false });
   unlink(merchant, debit.account);
   if (merchant.deleted) {
-    return writeOff(market, merchant);
+    writeOff(market, merchant);
+  } else {
+    credit(merchant, 0);
   }
-  credit(merchant, 0);
+}
+
+/** No step exports to the bank, so every other debit of the account still waits, and goes too. */
+export function returnDebit(market, debit) {
+  if (debit.returned) {
+    return 'unchanged';
+  }
+  undoDebit(market, debit);
+  market.debits
+    .filter(other => other.merchant === debit.merchant && other.account === debit.account)
+    .forEach(other => other.returned || undoDebit(market, other));
   return 'ok';
 }
 

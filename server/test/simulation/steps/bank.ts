@@ -1,6 +1,7 @@
-import { changeStall } from '../../../src/modules/account/index.ts';
+import { changeMerchant } from '../../../src/modules/account/index.ts';
+import * as bank from '../../../src/modules/bank/index.ts';
 import { payOwedByDebit } from '../../../src/modules/fees/debits.ts';
-import { allowDebits, returnDebit, writeOffFees } from '../../../src/modules/fees/index.ts';
+import { returnDebit, writeOffFees } from '../../../src/modules/fees/index.ts';
 import * as payouts from '../../../src/modules/payouts/index.ts';
 import { requestPayout } from '../../../src/modules/payouts/pay-out.ts';
 import * as feeRules from '../model/fees.ts';
@@ -27,14 +28,14 @@ const findDebit = ({ db }, { merchant, nth }) =>
 export const BANK_STEPS = {
   'link an account': step(4, aMerchantEvenIfGone, ({ ctx }, merchant) => ({
     expected: rules.link(merchant),
-    act: () => payouts.linkTestAccount(ctx, merchant.stallId),
+    act: () => bank.linkTestAccount(ctx, merchant.stallId),
   })),
 
   'switch automatic debit': step(2, aMerchant, ({ random, ctx }, merchant) => {
     const autoDebit = random.chance(0.6);
     return {
       expected: feeRules.setAutoDebit(merchant, autoDebit),
-      act: () => changeStall(ctx, merchant.real, merchant.stallId, { autoDebit }),
+      act: () => changeMerchant(ctx, merchant.real, merchant.stallId, { autoDebit }),
     };
   }),
 
@@ -55,7 +56,7 @@ export const BANK_STEPS = {
     aMerchantWho(person => person.debitsBlocked),
     ({ ctx }, merchant) => ({
       expected: rules.setFlag(merchant, 'debitsBlocked', false),
-      act: () => allowDebits(ctx, merchant.stallId),
+      act: () => bank.allowDebits(ctx, merchant.stallId),
     }),
   ),
 
@@ -97,7 +98,7 @@ export const BANK_STEPS = {
     const hold = random.chance(0.25);
     return {
       expected: rules.setFlag(merchant, 'payoutsHeld', hold),
-      act: () => (hold ? payouts.holdPayouts : payouts.releasePayouts)(ctx, merchant.stallId, ref),
+      act: () => (hold ? bank.holdPayouts : bank.releasePayouts)(ctx, merchant.stallId, ref),
     };
   }),
 };

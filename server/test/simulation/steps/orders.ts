@@ -1,5 +1,6 @@
+import { refundOrder } from '../../../src/modules/disputes/index.ts';
 import { accepting, rejecting } from '../../../src/modules/orders/answers.ts';
-import { markCollected, refundOrder } from '../../../src/modules/orders/index.ts';
+import { markCollected } from '../../../src/modules/orders/index.ts';
 import { checkingCode } from '../../../src/modules/orders/pickup.ts';
 import { placeOrder } from '../../../src/modules/orders/place.ts';
 import { moveOrder } from '../../../src/modules/orders/transition.ts';

@@ -1,5 +1,5 @@
 import { deleteAccount } from '../../../src/modules/account/deletion.ts';
-import { changeStall, chooseRole, setUpStall } from '../../../src/modules/account/index.ts';
+import { changeMerchant, chooseRole, setUpMerchant } from '../../../src/modules/account/index.ts';
 import { signIn } from '../../../src/modules/identity/index.ts';
 import { addMenuItem, changeMenuItem } from '../../../src/modules/merchants/menu.ts';
 import * as rules from '../model/people.ts';
@@ -26,7 +26,7 @@ async function enrol(ctx, person, email) {
   if (person.role === 'merchant') {
     const { lat, lng } = person.town;
     const profile = { name: person.name, addressText: 'Market Square', lat, lng };
-    person.stallId = (await setUpStall(ctx, person.real, profile)).id;
+    person.stallId = (await setUpMerchant(ctx, person.real, profile)).id;
     person.dishId = (await addMenuItem(ctx, person.real, person.stallId, person.dish)).id;
   }
 }
@@ -51,7 +51,7 @@ export const PEOPLE_STEPS = {
     const actor = sim.random.chance(0.1) ? aMerchant(sim) : merchant;
     return {
       expected: actor === merchant ? rules.setOpen(merchant, isOpen) : 'forbidden',
-      act: () => changeStall(sim.ctx, actor.real, merchant.stallId, { isOpen }),
+      act: () => changeMerchant(sim.ctx, actor.real, merchant.stallId, { isOpen }),
     };
   }),
 

@@ -1,8 +1,8 @@
+import { chargeBack } from '../../../src/modules/disputes/index.ts';
 import {
   WEBHOOK_PATH,
   writeStandardWebhook,
 } from '../../../src/modules/topups/gateway/standard-webhooks.ts';
-import { chargeBack } from '../../../src/modules/topups/index.ts';
 import { startTopUp } from '../../../src/modules/topups/start.ts';
 import openGateway, { isPaidAtGateway } from '../gateway.mjs';
 import { HOUR_MS } from '../model/market.ts';

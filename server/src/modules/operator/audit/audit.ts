@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../platform/context.ts';
-import { inSnapshot, type Progress } from '../snapshot.ts';
+import { inSnapshot } from '../../../platform/snapshot.ts';
+import type { Progress } from '../progress.ts';
 import type { Check, Fault } from './check.ts';
 import { RECORD_CHECKS } from './records.ts';
 import { SUM_CHECKS } from './sums.ts';

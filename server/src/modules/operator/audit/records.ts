@@ -6,7 +6,7 @@ const IS_CHARGEBACK = sql`transfer like 'topup:%:chargeback:%'`;
 const IS_LATE_REFUND = sql`transfer like 'order:%:refund:%'`;
 const REFUNDED = sql`('rejected', 'cancelled', 'expired')`;
 
-/** Compares the entries in `scope` with `due`: rows of name, type, amount, payer and payee. */
+/** Compares the entries in `scope` with `due`: rows of name, type, amount, source and destination. */
 const transfersMatch = (scope: RawBuilder<unknown>, due: RawBuilder<unknown>) => sql`
   select coalesce(due.transfer, made.transfer),
     case
@@ -15,16 +15,16 @@ const transfersMatch = (scope: RawBuilder<unknown>, due: RawBuilder<unknown>) =>
       else 'Its entries have the wrong amount, type or account.'
     end,
     due.amount, made.amount
-  from (${due}) due (transfer, type, amount, payer, payee)
+  from (${due}) due (transfer, type, amount, source, destination)
   full join (
     select transfer, count(*) = 2 and min(type) = max(type) as paired,
       min(type)::text as type, max(amount_minor) as amount,
-      min(coalesce(wallet_id::text, account::text)) filter (where amount_minor < 0) as payer,
-      min(coalesce(wallet_id::text, account::text)) filter (where amount_minor > 0) as payee
+      min(coalesce(wallet_id::text, account::text)) filter (where amount_minor < 0) as source,
+      min(coalesce(wallet_id::text, account::text)) filter (where amount_minor > 0) as destination
     from ledger_entries where ${scope} group by transfer
   ) made on made.transfer = due.transfer
-  where (true, due.type, due.amount, due.payer, due.payee)
-    is distinct from (made.paired, made.type, made.amount, made.payer, made.payee)`;
+  where (true, due.type, due.amount, due.source, due.destination)
+    is distinct from (made.paired, made.type, made.amount, made.source, made.destination)`;
 
 export const RECORD_CHECKS: Check[] = [
   {
@@ -120,13 +120,13 @@ export const RECORD_CHECKS: Check[] = [
         with moves as (
           select kind || ':' || id as name, amount_minor, returned_at,
             case kind when 'debit' then 'topup' else 'payout' end as type,
-            case kind when 'debit' then 'bank' else wallet_id::text end as payer,
-            case kind when 'debit' then wallet_id::text else 'bank' end as payee
+            case kind when 'debit' then 'bank' else wallet_id::text end as source,
+            case kind when 'debit' then wallet_id::text else 'bank' end as destination
           from bank_transfers
         )
-        select name, type, amount_minor, payer, payee from moves
+        select name, type, amount_minor, source, destination from moves
         union all
-        select name || ':returned', 'refund', amount_minor, payee, payer
+        select name || ':returned', 'refund', amount_minor, destination, source
         from moves where returned_at is not null`,
     ),
   },

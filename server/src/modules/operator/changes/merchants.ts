@@ -1,17 +1,17 @@
 import type { Tx } from '../../../platform/context.ts';
-import { allowDebits, writeOffFees } from '../../fees/index.ts';
+import { allowDebits, holdPayouts, releasePayouts } from '../../bank/index.ts';
+import { writeOffFees } from '../../fees/index.ts';
 import type { MerchantRow } from '../../merchants/index.ts';
-import { holdPayouts, releasePayouts } from '../../payouts/index.ts';
-import { findBusiness } from '../find.ts';
-import { money, needed, type Change, type Plan } from './plan.ts';
+import { findMerchantOf } from '../find.ts';
+import { money, nothingToDoUnless, type Change, type Plan } from './plan.ts';
 
-const toBusiness =
+const changeToMerchant =
   (
     apply: (tx: Tx, merchant: MerchantRow, externalRef: string) => Promise<string>,
     more?: Partial<Plan>,
   ): Change =>
   async (tx, { subject }) => {
-    const merchant = await findBusiness(tx, subject);
+    const merchant = await findMerchantOf(tx, subject);
     return {
       subject: `user ${merchant.userId}`,
       about: { userId: merchant.userId },
@@ -20,26 +20,26 @@ const toBusiness =
     };
   };
 
-export const hold = toBusiness(async (tx, { id, name }, externalRef) => {
-  needed(await holdPayouts(tx, id, externalRef), 'These payouts are on hold already.');
+export const hold = changeToMerchant(async (tx, { id, name }, externalRef) => {
+  nothingToDoUnless(await holdPayouts(tx, id, externalRef), 'These payouts are on hold already.');
   return `Hold the payouts of ${name}.`;
 });
 
-export const release = toBusiness(async (tx, { id, name }) => {
-  needed(await releasePayouts(tx, id), 'These payouts are not on hold.');
+export const release = changeToMerchant(async (tx, { id, name }) => {
+  nothingToDoUnless(await releasePayouts(tx, id), 'These payouts are not on hold.');
   return `Release the payouts of ${name}.`;
 });
 
-export const unblockDebits = toBusiness(async (tx, { id, name }) => {
-  needed(await allowDebits(tx, id), 'This merchant may pay by debit already.');
+export const unblockDebits = changeToMerchant(async (tx, { id, name }) => {
+  nothingToDoUnless(await allowDebits(tx, id), 'This merchant may pay by debit already.');
   return `Let ${name} pay fees by debit again.`;
 });
 
-export const writeOff = toBusiness(
+export const writeOff = changeToMerchant(
   async (tx, { id, name }, externalRef) => {
     const amountMinor = await writeOffFees(tx, id, externalRef);
-    needed(amountMinor, 'This merchant owes nothing.');
+    nothingToDoUnless(amountMinor, 'This merchant owes nothing.');
     return `Write off ${money(tx, amountMinor)} of fees owed by ${name}.`;
   },
-  { particulars: [] },
+  { repeatKey: [] },
 );

@@ -1,11 +1,10 @@
 import { heldMinorOf } from '@vendor-wallet/contract';
 import type { Context } from '../../../platform/context.ts';
-import { Refusal } from '../../../platform/refusal.ts';
-import { heldFor, markCollected, refundOrder } from '../../orders/index.ts';
-import { chargeBack } from '../../topups/index.ts';
+import { chargeBack, refundOrder } from '../../disputes/index.ts';
+import { markCollected } from '../../orders/index.ts';
 import { findOrder, findTopUp } from '../find.ts';
 import { parseAmount } from '../input.ts';
-import { money, needed, type Change } from './plan.ts';
+import { money, nothingToDoUnless, type Change } from './plan.ts';
 
 const shortfall = (ctx: Context, shortfallMinor: number) =>
   shortfallMinor > 0 ? ` The platform bears a shortfall of ${money(ctx, shortfallMinor)}.` : '';
@@ -14,7 +13,6 @@ const aboutOrder = (order: Awaited<ReturnType<typeof findOrder>>) => ({
   subject: `order ${order.id}`,
   about: { orderId: order.id, userId: order.consumerId },
   resolves: { orderId: order.id },
-  walletIds: [order.merchantWalletId, order.consumerWalletId],
 });
 
 export const refund: Change = async (tx, { subject, amount }) => {
@@ -22,7 +20,7 @@ export const refund: Change = async (tx, { subject, amount }) => {
   const order = await findOrder(tx, subject);
   return {
     ...aboutOrder(order),
-    particulars: [partMinor],
+    repeatKey: [partMinor],
     async apply(externalRef) {
       const { amountMinor, shortfallMinor } = await refundOrder(
         tx,
@@ -30,7 +28,7 @@ export const refund: Change = async (tx, { subject, amount }) => {
         externalRef,
         partMinor,
       );
-      needed(amountMinor, 'This order has been refunded in full already.');
+      nothingToDoUnless(amountMinor, 'This order has been refunded in full already.');
       const before =
         order.refundedMinor > 0
           ? `, on top of ${money(tx, order.refundedMinor)} refunded earlier`
@@ -45,23 +43,12 @@ export const collect: Change = async (tx, { subject }) => {
   return {
     ...aboutOrder(order),
     async apply(externalRef) {
-      needed(order.status !== 'collected', 'This order is collected already.');
+      nothingToDoUnless(order.status !== 'collected', 'This order is collected already.');
       await markCollected(tx, order.id, externalRef);
       return `Mark the order collected, and pay the merchant ${money(tx, heldMinorOf(order))}.`;
     },
   };
 };
-
-/** The customer could cancel those orders afterwards, and be repaid by both us and the card's bank. */
-async function refuseIfMoneyIsHeld(ctx: Context, userId: string) {
-  const heldMinor = await heldFor(ctx, { userId, role: 'consumer' });
-  if (heldMinor > 0) {
-    throw new Refusal(
-      'invalid_state',
-      `The wallet is short, and ${money(ctx, heldMinor)} in unfinished orders may yet return to it. Take its balance now with --amount, and the rest when those orders have ended.`,
-    );
-  }
-}
 
 export const chargeback: Change = async (tx, { subject, amount }) => {
   const partMinor = parseAmount(tx, amount);
@@ -69,8 +56,7 @@ export const chargeback: Change = async (tx, { subject, amount }) => {
   return {
     subject: `topup ${topUp.id}`,
     about: { topUpId: topUp.id, userId: topUp.userId },
-    particulars: [partMinor],
-    walletIds: [topUp.walletId],
+    repeatKey: [partMinor],
     async apply(externalRef) {
       const { amountMinor, shortfallMinor } = await chargeBack(
         tx,
@@ -78,10 +64,7 @@ export const chargeback: Change = async (tx, { subject, amount }) => {
         externalRef,
         partMinor,
       );
-      needed(amountMinor, 'This top-up has been charged back in full already.');
-      if (shortfallMinor > 0) {
-        await refuseIfMoneyIsHeld(tx, topUp.userId);
-      }
+      nothingToDoUnless(amountMinor, 'This top-up has been charged back in full already.');
       return `Take back ${money(tx, amountMinor)} of a top-up of ${money(tx, topUp.amountMinor)}.${shortfall(tx, shortfallMinor)}`;
     },
   };

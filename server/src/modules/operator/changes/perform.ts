@@ -1,10 +1,16 @@
 /** What every change goes through: a reason, a preview, a guard against repeats, and the trail. */
 import { line } from '@vendor-wallet/contract';
-import { sql } from 'kysely';
 import { transact, type Context, type Tx } from '../../../platform/context.ts';
 import { sha256 } from '../../../platform/crypto.ts';
+import { anyOf } from '../../../platform/database/index.ts';
 import { Refusal } from '../../../platform/refusal.ts';
-import { openCorrection, resolveCases } from '../../cases/index.ts';
+import {
+  addToTrail,
+  findOnTrail,
+  lockTrail,
+  openCorrection,
+  resolveCases,
+} from '../../cases/index.ts';
 import { parsed, type Input } from '../input.ts';
 import { ACCOUNT_NAME } from '../lookups.ts';
 import { NothingToDo, type Change, type Plan } from './plan.ts';
@@ -24,31 +30,23 @@ class Previewed extends Error {
   }
 }
 
-/** The wallets are still locked, so what this transaction wrote ends their histories. */
 const MAX_ENTRIES_SHOWN = 50;
 
-async function entriesWritten({ db }: Tx, walletIds: string[] = []) {
-  const entries = [];
-  for (const walletId of walletIds) {
-    const latest = await db
-      .selectFrom('ledgerEntries')
-      .select([ACCOUNT_NAME, 'type', 'amountMinor', 'balanceAfterMinor'])
-      .select(sql<boolean>`xmin = pg_current_xact_id()::xid`.as('ours'))
-      .where('walletId', '=', walletId)
-      .orderBy('seq', 'desc')
-      .limit(MAX_ENTRIES_SHOWN)
-      .execute();
-    entries.push(...latest.reverse().flatMap(({ ours, ...entry }) => (ours ? [entry] : [])));
-  }
-  return entries;
+/** The wallets' side of these transfers, oldest first. Of very many, only the last. */
+async function walletEntriesOf({ db }: Tx, transfers: string[]) {
+  const newestFirst = await db
+    .selectFrom('ledgerEntries')
+    .select([ACCOUNT_NAME, 'type', 'amountMinor', 'balanceAfterMinor'])
+    .where('transfer', '=', anyOf(transfers))
+    .where('walletId', 'is not', null)
+    .orderBy('seq', 'desc')
+    .limit(MAX_ENTRIES_SHOWN)
+    .execute();
+  return newestFirst.reverse();
 }
 
-async function refuseRepeat({ db }: Tx, repeatHash: Buffer) {
-  const earlier = await db
-    .selectFrom('operatorActions')
-    .select(['doneAt', 'caseId'])
-    .where('repeatHash', '=', repeatHash)
-    .executeTakeFirst();
+async function refuseRepeat(tx: Tx, repeatHash: Buffer) {
+  const earlier = await findOnTrail(tx, repeatHash);
   if (earlier) {
     throw new NothingToDo(
       `This was done at ${earlier.doneAt.toISOString()}, as case ${earlier.caseId}. To do it a second time, give another reason.`,
@@ -57,14 +55,14 @@ async function refuseRepeat({ db }: Tx, repeatHash: Buffer) {
 }
 
 async function carryOut(
-  tx: Tx,
+  tx: Tx & { postedTransfers: string[] },
   plan: Plan,
   action: Record<'command' | 'operator' | 'reason', string>,
 ) {
   const { command, reason } = action;
-  const { subject, about, resolves, particulars } = plan;
+  const { subject, about, resolves, repeatKey } = plan;
   const repeatHash =
-    particulars && sha256(JSON.stringify([command, subject, particulars, reason.toLowerCase()]));
+    repeatKey && sha256(JSON.stringify([command, subject, repeatKey, reason.toLowerCase()]));
   if (repeatHash) {
     await refuseRepeat(tx, repeatHash);
   }
@@ -75,11 +73,8 @@ async function carryOut(
   }
   // After the change, since requests too lock a record before its cases.
   const resolvedCases = resolves ? await resolveCases(tx, resolves, reason) : [];
-  await tx.db
-    .insertInto('operatorActions')
-    .values({ ...action, subject, summary, caseId, repeatHash, doneAt: tx.clock.now() })
-    .execute();
-  return { summary, caseId, entries: await entriesWritten(tx, plan.walletIds), resolvedCases };
+  await addToTrail(tx, { ...action, subject, summary, caseId, repeatHash });
+  return { summary, caseId, entries: await walletEntriesOf(tx, tx.postedTransfers), resolvedCases };
 }
 
 export async function perform(
@@ -91,9 +86,9 @@ export async function perform(
   const reason = parsed(line(3, 500), 'reason', input.reason);
   const operator = parsed(line(1, 60), 'by', input.by);
   try {
-    const { effects, afterCommit } = await transact(ctx, async tx => {
-      // Operators take turns, so that of two equal commands the second sees the first.
-      await sql`lock table operator_actions in exclusive mode`.execute(tx.db);
+    const { effects, afterCommit } = await transact(ctx, async begun => {
+      const tx = { ...begun, postedTransfers: [] };
+      await lockTrail(tx);
       const plan = await change(tx, { ...input, reason });
       const done = await carryOut(tx, plan, { command, operator, reason });
       if (input.preview) {

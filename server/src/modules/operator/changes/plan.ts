@@ -8,23 +8,25 @@ export interface Plan {
   subject: string;
   /** Opens a correction case, whose name `apply` gets for the ledger. */
   about?: CaseSubject;
-  /** For a change that could happen twice. With the same particulars and reason, it is a repeat. */
-  particulars?: unknown[];
+  /**
+   * For a change that could happen twice: the options that tell one from another, such as its
+   * amount. With the same subject, options and reason, it is a repeat and changes nothing.
+   */
+  repeatKey?: unknown[];
   /** The open cases that it answers. */
   resolves?: WhichCases;
-  /** Whose new entries to show. */
-  walletIds?: string[];
   /** Makes the change and sums it up. The trail keeps that for ever, so it names no person. */
   apply(externalRef: string): Promise<string>;
   afterCommit?(ctx: Context): Promise<void>;
 }
 
+/** A command reads what was typed, calls the module that has the rules, and words the result. */
 export type Change = (tx: Tx, input: Input & { reason: string }) => Promise<Plan>;
 
 /** Things are as the operator wants them already. It is no failure, and nothing is recorded. */
 export class NothingToDo extends Error {}
 
-export function needed(changed: unknown, otherwise: string): asserts changed {
+export function nothingToDoUnless(changed: unknown, otherwise: string): asserts changed {
   if (!changed) {
     throw new NothingToDo(otherwise);
   }

@@ -1,0 +1,42 @@
+import type { Merchant } from '@vendor-wallet/contract';
+import { transact, type Context } from '../../platform/context.ts';
+import type { Member } from '../../platform/http/actor.ts';
+import { refuseIfDebitsBlocked } from '../bank/index.ts';
+import { rezoneFees, startFees } from '../fees/index.ts';
+import { lockAccount } from '../identity/index.ts';
+import {
+  createMerchant,
+  presentToOwner,
+  updateMerchant,
+  type MerchantChanges,
+  type NewMerchant,
+} from '../merchants/index.ts';
+
+export const setUpMerchant = (
+  ctx: Context,
+  owner: Member,
+  profile: NewMerchant,
+): Promise<Merchant> =>
+  transact(ctx, async tx => {
+    await lockAccount(tx, owner.userId);
+    const merchant = await createMerchant(tx, owner, profile);
+    await startFees(tx, merchant);
+    return presentToOwner(merchant, tx.settings);
+  });
+
+export const changeMerchant = (
+  ctx: Context,
+  owner: Member,
+  id: string,
+  changes: MerchantChanges,
+): Promise<Merchant> =>
+  transact(ctx, async tx => {
+    const merchant = await updateMerchant(tx, owner, id, changes);
+    if (changes.autoDebit) {
+      await refuseIfDebitsBlocked(tx, id);
+    }
+    if (changes.lat !== undefined || changes.lng !== undefined) {
+      await rezoneFees(tx, merchant);
+    }
+    return presentToOwner(merchant, tx.settings);
+  });

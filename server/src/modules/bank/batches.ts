@@ -1,0 +1,120 @@
+/**
+ * A transfer joins one batch, in the transaction that marks it settled, and the file is written
+ * from that batch afterwards. Until the operator confirms that the bank has it, the file can be
+ * written again and no other batch starts. So none is paid twice, and none is forgotten.
+ */
+import { sql } from 'kysely';
+import type { Context, Tx } from '../../platform/context.ts';
+import { anyOf } from '../../platform/database/index.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
+import { markSettled, selectUnsettled } from './transfers.ts';
+
+const TOTALS = [
+  sql<number>`count(*)`.as('transfers'),
+  sql<number>`coalesce(sum(amount_minor) filter (where kind = 'payout'), 0)`.as('payoutsMinor'),
+  sql<number>`coalesce(sum(amount_minor) filter (where kind = 'debit'), 0)`.as('debitsMinor'),
+] as const;
+
+/** A hold also stops what the merchant asked for just before it, though not the operator's payout. */
+const ON_HOLD = sql<boolean>`(
+  kind = 'payout' and bank_transfers.external_ref is null and wallet_id in (
+    select wallet_id from payout_holds join merchants on id = merchant_id
+  )
+)`;
+
+/** The transfers that are in no batch yet: those that the next will take, then those on hold. */
+export const unsettledTotals = (ctx: Context) =>
+  selectUnsettled(ctx)
+    .select([ON_HOLD.as('onHold'), ...TOTALS])
+    .groupBy('onHold')
+    .orderBy('onHold')
+    .execute();
+
+export const selectHeldPayouts = (ctx: Context) =>
+  selectUnsettled(ctx)
+    .select(['id', 'createdAt', 'amountMinor', 'walletId'])
+    .where(ON_HOLD)
+    .orderBy('seq');
+
+/** Newest first, each with its totals. */
+export const selectBatches = ({ db }: Context) =>
+  db
+    .selectFrom('bankBatches as batch')
+    .innerJoinLateral(
+      eb =>
+        eb
+          .selectFrom('bankBatchLines')
+          .innerJoin('bankTransfers', 'bankTransfers.id', 'transferId')
+          .select(TOTALS)
+          .whereRef('batchId', '=', 'batch.id')
+          // Once the bank has a file, its totals stay what they were.
+          .where(sql<boolean>`(returned_at is null or returned_at >= batch.confirmed_at)`)
+          .as('totals'),
+      join => join.onTrue(),
+    )
+    .selectAll()
+    .orderBy('batch.id', 'desc');
+
+export const readBatch = async (ctx: Context, id: number) =>
+  found(await selectBatches(ctx).where('batch.id', '=', id).executeTakeFirst(), 'batch');
+
+/** The number of the next batch. Refuses while the last one is unconfirmed. */
+export async function nextBatchId(ctx: Context): Promise<number> {
+  const last = await selectBatches(ctx).limit(1).executeTakeFirst();
+  if (last && !last.confirmedAt) {
+    throw new Refusal(
+      'invalid_state',
+      `Batch ${last.id} is not confirmed. If the bank has it, run "bank confirm ${last.id}". If its file is lost, run "bank reprint ${last.id} <file>".`,
+    );
+  }
+  return (last?.id ?? 0) + 1;
+}
+
+/** Makes a batch of all that waits and is not on hold. Gives false, and makes none, if nothing does. */
+export async function startBatch(tx: Tx, id: number): Promise<boolean> {
+  const due = await selectUnsettled(tx)
+    .select('id')
+    .where(eb => eb.not(ON_HOLD))
+    .forNoKeyUpdate()
+    .execute();
+  if (due.length === 0) {
+    return false;
+  }
+  const transferIds = due.map(transfer => transfer.id);
+  const lines = selectUnsettled(tx)
+    .select(['id', sql.lit(id).as('batchId'), 'sealedAccount'])
+    .where('id', '=', anyOf(transferIds));
+  await tx.db.insertInto('bankBatches').values({ id, exportedAt: tx.clock.now() }).execute();
+  await tx.db
+    .insertInto('bankBatchLines')
+    .columns(['transferId', 'batchId', 'sealedAccount'])
+    .expression(lines)
+    .execute();
+  await markSettled(tx, transferIds);
+  return true;
+}
+
+/** A second copy of a file that the bank has would pay everyone in it again. */
+export async function refuseIfConfirmed(ctx: Context, id: number): Promise<void> {
+  if ((await readBatch(ctx, id)).confirmedAt) {
+    throw new Refusal('invalid_state', `The bank has batch ${id}, so it cannot be written again.`);
+  }
+}
+
+/** Records that the bank has a batch, and erases its account numbers. Gives false for a repeat. */
+export async function confirmBatch(tx: Tx, id: number): Promise<boolean> {
+  if ((await readBatch(tx, id)).confirmedAt) {
+    return false;
+  }
+  await tx.db
+    .updateTable('bankBatches')
+    .set({ confirmedAt: tx.clock.now() })
+    .where('id', '=', id)
+    .execute();
+  await tx.db
+    .updateTable('bankBatchLines')
+    .set({ sealedAccount: null })
+    .where('batchId', '=', id)
+    .execute();
+  return true;
+}

@@ -1,0 +1,26 @@
+export { linkedAccounts, maskReference, sealAccount } from './accounts.ts';
+export { writeBatchFile } from './batch-file.ts';
+export {
+  confirmBatch,
+  nextBatchId,
+  readBatch,
+  refuseIfConfirmed,
+  selectBatches,
+  selectHeldPayouts,
+  startBatch,
+  unsettledTotals,
+} from './batches.ts';
+export { allowDebits, blockDebits, debitsBlocked, refuseIfDebitsBlocked } from './debit-blocks.ts';
+export { holdPayouts, payoutsHeld, releasePayouts } from './holds.ts';
+export { eraseBankDetails, linkTestAccount } from './linking.ts';
+export { bankModule } from './routes.ts';
+export type { BankTransferRow } from './tables.ts';
+export {
+  findBankTransfer,
+  listBankTransfers,
+  markReturned,
+  presentBankTransfer,
+  recordBankTransfers,
+  unsettledDebitsOf,
+  type ReturnCause,
+} from './transfers.ts';

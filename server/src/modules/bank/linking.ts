@@ -1,0 +1,95 @@
+import type { BankAccount, PayoutSetup } from '@vendor-wallet/contract';
+import { later, MINUTE_MS } from '../../platform/clock.ts';
+import { transact, type Context, type Tx } from '../../platform/context.ts';
+import { randomToken, sha256 } from '../../platform/crypto.ts';
+import { found } from '../../platform/refusal.ts';
+import { findMerchant, lockMerchant, type MerchantRow } from '../merchants/index.ts';
+import {
+  linkAccount,
+  linkedAccounts,
+  maskReference,
+  unlinkAccount,
+  unsealAccount,
+} from './accounts.ts';
+import { debitsBlocked, removeDebitBlock } from './debit-blocks.ts';
+import { payoutsHeld } from './holds.ts';
+
+export const LINK_LASTS_MINUTES = 15;
+
+const TEST_ACCOUNT: BankAccount = { holder: 'Test Account', reference: '110000000 000123456789' };
+
+/** A token for the linking page. It ends any earlier one. */
+export async function issueLink(ctx: Context, merchantId: string): Promise<string> {
+  const token = randomToken();
+  const link = {
+    tokenHash: sha256(token),
+    expiresAt: later(ctx.clock.now(), LINK_LASTS_MINUTES * MINUTE_MS),
+  };
+  await ctx.db
+    .insertInto('payoutLinks')
+    .values({ merchantId, ...link })
+    .onConflict(conflict => conflict.column('merchantId').doUpdateSet(link))
+    .execute();
+  return token;
+}
+
+/** Whose link this is, while it is unused and fresh. */
+export async function merchantOfLink(
+  ctx: Context,
+  token: string,
+): Promise<MerchantRow | undefined> {
+  const link = await ctx.db
+    .selectFrom('payoutLinks')
+    .select('merchantId as id')
+    .where('tokenHash', '=', sha256(token))
+    .where('expiresAt', '>', ctx.clock.now())
+    .executeTakeFirst();
+  return link && findMerchant(ctx, link);
+}
+
+/** Links the account and uses up the link. Gives false if another request got there first. */
+export const redeemLink = (
+  ctx: Context,
+  merchantId: string,
+  token: string,
+  account: BankAccount,
+): Promise<boolean> =>
+  transact(ctx, async tx => {
+    const merchant = await lockMerchant(tx, { id: merchantId });
+    const { numDeletedRows } = await tx.db
+      .deleteFrom('payoutLinks')
+      .where('merchantId', '=', merchantId)
+      .where('tokenHash', '=', sha256(token))
+      .executeTakeFirst();
+    if (!merchant || !numDeletedRows) {
+      return false;
+    }
+    await linkAccount(tx, merchantId, account);
+    return true;
+  });
+
+/** Does what finishing the linking page would. Gives the account's id. */
+export const linkTestAccount = (ctx: Context, merchantId: string): Promise<string> =>
+  transact(ctx, async tx => {
+    const { id } = found(await lockMerchant(tx, { id: merchantId }), 'merchant');
+    return linkAccount(tx, id, TEST_ACCOUNT);
+  });
+
+/** For account deletion. A payout or debit that the bank has yet to settle keeps its own copy. */
+export async function eraseBankDetails(tx: Tx, merchantId: string): Promise<void> {
+  await unlinkAccount(tx, merchantId);
+  await removeDebitBlock(tx, merchantId);
+  await tx.db.deleteFrom('payoutLinks').where('merchantId', '=', merchantId).execute();
+}
+
+export async function readPayoutSetup(ctx: Context, merchantId: string): Promise<PayoutSetup> {
+  const [account = null] = (await linkedAccounts(ctx, [merchantId])).map(({ id, sealed }) => {
+    const { holder, reference } = unsealAccount(ctx, sealed);
+    return { id, holder, maskedReference: maskReference(reference) };
+  });
+  return {
+    account,
+    debitsBlocked: await debitsBlocked(ctx, merchantId),
+    payoutsHeld: await payoutsHeld(ctx, merchantId),
+  };
+}

@@ -1,0 +1,70 @@
+import type { BankAccount } from '@vendor-wallet/contract';
+import escape from 'escape-html';
+import { maskReference } from '../accounts.ts';
+import { LINK_LASTS_MINUTES } from '../linking.ts';
+import { STYLE } from './style.ts';
+
+type FieldName = keyof BankAccount;
+
+interface FormState {
+  typed?: Partial<Record<FieldName, string>>;
+  faults?: Partial<Record<FieldName, string[]>>;
+}
+
+const FIELDS = {
+  holder: {
+    label: 'Account holder',
+    hint: 'The name on the account.',
+    attributes: 'autocomplete="name" autocapitalize="words"',
+  },
+  reference: {
+    label: 'Routing and account number, or IBAN',
+    hint: 'The routing number or bank code comes first, then a space.',
+    attributes: 'autocomplete="off" autocapitalize="characters"',
+  },
+};
+
+const page = (title: string, content: string, mark = '') => `<!doctype html>
+<html lang="en">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${title}</title>
+<style>${STYLE}</style>
+<main>${mark}<h1>${title}</h1>${content}</main>
+</html>`;
+
+function field(name: FieldName, { typed, faults }: FormState) {
+  const { label, hint, attributes } = FIELDS[name];
+  const fault = faults?.[name]?.[0];
+  return `<div class="field">
+    <label for="${name}">${label}</label>
+    <input id="${name}" name="${name}" value="${escape(typed?.[name] ?? '')}" ${attributes}
+      autocorrect="off" spellcheck="false" aria-invalid="${Boolean(fault)}" aria-describedby="${name}-note">
+    <p id="${name}-note" ${fault ? 'role="alert"' : ''}>${escape(fault ?? hint)}</p>
+  </div>`;
+}
+
+export const formPage = (merchantName: string, state: FormState = {}): string =>
+  page(
+    'Where should your money go?',
+    `<p>Payouts for ${escape(merchantName)} go to this bank account. Fees are debited from it only when you say so.</p>
+    <form method="post">
+      ${field('holder', state)}
+      ${field('reference', state)}
+      <button>Link account</button>
+    </form>
+    <p>Stored encrypted. The app shows only the last four characters.</p>`,
+  );
+
+export const linkedPage = ({ holder, reference }: BankAccount): string =>
+  page(
+    'Account linked',
+    `<p>Payouts go to ${escape(holder)}, ${escape(maskReference(reference))}. You can go back to the app.</p>`,
+    '<div class="tick" aria-hidden="true">✓</div>',
+  );
+
+export const spentLinkPage = (): string =>
+  page(
+    'This link no longer works',
+    `<p>A link works once, for ${LINK_LASTS_MINUTES} minutes. Go back to Earnings in the app, which shows whether your account is linked and gives you a new link.</p>`,
+  );

@@ -1,0 +1,2 @@
+export { chargeBack } from './chargeback.ts';
+export { refundOrder } from './refund.ts';

@@ -1,0 +1,51 @@
+/**
+ * Why money moved. An entry stores a code and its values, and is worded when it is read, since the
+ * ledger can never be rewritten. For the same reason, no value names a person.
+ */
+export type Reason =
+  | { code: 'order_paid' | 'order_refunded'; merchantName: string }
+  | { code: 'sale'; orderNumber: string }
+  | { code: 'sale_refunded'; orderNumber: string; merchantName: string }
+  | { code: 'fee_paid' | 'fee_owed_again' | 'fee_written_off'; date: string }
+  | { code: 'card_payment' | 'chargeback' }
+  | { code: 'debit' | 'debit_returned' }
+  | { code: 'payout' | 'payout_returned' | 'payout_cancelled' };
+
+function wordsFor(reason: Reason): string | null {
+  switch (reason.code) {
+    case 'order_paid':
+    case 'order_refunded':
+      return reason.merchantName;
+    case 'sale':
+      return `Order ${reason.orderNumber}`;
+    case 'sale_refunded':
+      return `Order ${reason.orderNumber}, ${reason.merchantName}`;
+    case 'fee_paid':
+      return reason.date;
+    case 'fee_owed_again':
+      return `Fee for ${reason.date} owed again`;
+    case 'chargeback':
+      return 'Card payment reversed';
+    case 'debit':
+      return 'From your payout account';
+    case 'debit_returned':
+      return 'Debit returned by your bank';
+    case 'payout_returned':
+      return 'Payout returned by your bank';
+    case 'payout_cancelled':
+      return 'Payout cancelled by support';
+    case 'card_payment':
+    case 'payout':
+    case 'fee_written_off':
+      return null;
+  }
+}
+
+/** What a wallet's owner reads beside an entry. The platform's side of a transfer has no memo. */
+export function memoOf(entry: {
+  walletId: string | null;
+  reason: Reason | null;
+  memo: string | null;
+}): string | null {
+  return entry.walletId && entry.reason ? wordsFor(entry.reason) : entry.memo;
+}

@@ -1,0 +1,3 @@
+export type { FeeNotice } from './fee-mail.ts';
+export { eraseNoticesTo, queueNotices, type NewNotice } from './outbox.ts';
+export { noticesModule } from './send.ts';

@@ -1,0 +1,18 @@
+import type { Generated } from 'kysely';
+import type { FeeNotice } from './fee-mail.ts';
+
+/** What a mail is to say: a kind and its values. */
+export type NoticeContent = FeeNotice;
+
+declare module '../../platform/database/index.ts' {
+  interface Tables {
+    notices: {
+      id: Generated<number>;
+      userId: string;
+      content: NoticeContent;
+      attempts: Generated<number>;
+      sendAt: Date;
+      expiresAt: Date;
+    };
+  }
+}

@@ -1,0 +1,2 @@
+/** Told how far a long piece of work has come. */
+export type Progress = (text: string) => void;

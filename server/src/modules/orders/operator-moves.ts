@@ -1,0 +1,27 @@
+/** The two moves that only the operator makes. `externalRef` names the case in the ledger. */
+import { later } from '../../platform/clock.ts';
+import type { Context } from '../../platform/context.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { COLLECT_WITHIN_HOURS, COLLECT_WITHIN_MS } from './deadlines.ts';
+import type { OrderRow } from './tables.ts';
+import { moveOrder } from './transition.ts';
+
+/** Rejects an order that was accepted, and refunds all that it holds. */
+export const markRejected = (ctx: Context, id: string, externalRef: string): Promise<OrderRow> =>
+  moveOrder(ctx, { by: 'operator', id, move: 'forceRefund' }, async () => ({
+    externalRef,
+    reason: 'Refunded by support.',
+  }));
+
+/** Pays the merchant for an order that nobody came for. A collected order is left as it is. */
+export const markCollected = (ctx: Context, id: string, externalRef: string): Promise<OrderRow> =>
+  moveOrder(ctx, { by: 'operator', id, move: 'forceCollect' }, async (tx, order) => {
+    const now = tx.clock.now();
+    const allowedAt = later(order.acceptedAt ?? now, COLLECT_WITHIN_MS);
+    return now >= allowedAt
+      ? { externalRef }
+      : new Refusal(
+          'invalid_state',
+          `The customer has ${COLLECT_WITHIN_HOURS} hours from acceptance to collect, until ${allowedAt.toISOString()}.`,
+        );
+  });
