@@ -8,6 +8,7 @@ import { currencyFor, type Mode, type Settings } from './settings.ts';
 declare module './database/index.ts' {
   interface Tables {
     deployment: {
+      onlyRow: Generated<true>;
       mode: Mode;
       currency: string;
       minorDigits: number;

@@ -46,7 +46,7 @@ declare module '../../platform/database/index.ts' {
       receivedAt: Date;
       checkAt: Date | null;
     };
-    localGateway: { hold: boolean };
+    localGateway: { onlyRow: Generated<true>; hold: boolean };
     localIntents: {
       id: string;
       amountMinor: number;
