@@ -45,6 +45,23 @@ test('history pages have no gaps or repeats while new entries arrive, and filter
   expect(refunds.items.map(entry => entry.amountMinor)).toEqual([7]);
 });
 
+test('an entry stores why it was made as a code and values, and is worded when it is read', async () => {
+  const [consumer, merchant] = [
+    await market.consumer({ balanceMinor: 900 }),
+    await market.merchant(),
+  ];
+  const { id, number } = await market.order(consumer, merchant, { until: 'collected' });
+  const stored = market.db.selectFrom('ledgerEntries').select(['reason', 'memo']);
+  const ofWallets = stored.where('orderId', '=', id).where('walletId', 'is not', null);
+  expect(await ofWallets.orderBy('seq').execute()).toEqual([
+    { reason: { code: 'order_paid', merchantName: 'Taco Truck' }, memo: null },
+    { reason: { code: 'sale', orderNumber: number }, memo: null },
+  ]);
+  expect((await merchant.call(routes.listEntries)).items).toMatchObject([
+    { memo: `Order ${number}` },
+  ]);
+});
+
 describe('the database refuses', () => {
   test('an overdraft, and with it the whole batch', async () => {
     const { owner, change } = await newWallet();
