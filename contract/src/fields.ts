@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { withAsciiDigits } from './digits.ts';
+import { isBlank, withoutPastedMarks } from './invisible.ts';
 import { IdempotencyKey } from './route.ts';
 
 export const PAGE_SIZE = 50;
@@ -32,18 +33,15 @@ const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f-\u009f\ud800-\
 function typedText(min: number, max: number, tidy: (value: string) => string) {
   return z
     .string('Fill this in.')
-    .overwrite(value => tidy(value).trim().normalize('NFC'))
+    .overwrite(value => (isBlank(value) ? '' : tidy(value).trim().normalize('NFC')))
     .min(min, min === 1 ? 'Fill this in.' : `Use at least ${min} characters.`)
     .max(max, `Use at most ${max} characters.`)
     .refine(value => !UNSTORABLE.test(value), 'Remove the hidden control characters.');
 }
 
-// Zero-width spaces and direction marks, which come along when text is pasted.
-const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
-
 /** One line as a person types it: runs of white space become one space. */
 export const line = (min: number, max: number) =>
-  typedText(min, max, value => value.replace(INVISIBLE, '').replace(/\s+/g, ' '));
+  typedText(min, max, value => withoutPastedMarks(value).replace(/\s+/g, ' '));
 
 /** Free text that may be empty and may hold line breaks. */
 export const prose = (max: number, min = 0) =>

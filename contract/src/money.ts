@@ -32,8 +32,6 @@ export function formatMoney(amountMinor: number, currency: Currency, { signed = 
 }
 
 const MAX_DIGITS = 15;
-/** Invisible, and often pasted along with a number from right-to-left text. */
-const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
 const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
 /** Such as `1,234.50`, `1.234,50` or `1 234`. */
 const GROUPED = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
@@ -43,7 +41,6 @@ function bareNumber(typed: string, currency: Currency): string {
     .toUpperCase()
     .replace(currency.code, ' ')
     .replace(currency.symbol.toUpperCase(), ' ')
-    .replace(DIRECTION_MARKS, '')
     .replace(/[٫．]/g, '.')
     .replace(/[،，]/g, ',')
     .replace(/[\s'’٬]+/g, ' ')
