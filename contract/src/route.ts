@@ -11,6 +11,8 @@ export interface Route {
   access: Access;
   /** Needs an `Idempotency-Key` header. */
   keyed?: true;
+  /** Needs none, but with one it is safe to send again. */
+  takesKey?: true;
   /** Takes one multipart file, in the field `photo`. */
   upload?: true;
   /** Answers 201. Otherwise a route answers 200, or 204 if it has no `response`. */
@@ -34,7 +36,8 @@ type Sent<R, Part extends 'params' | 'query' | 'body'> =
 export type RouteInput<R extends Route> = Sent<R, 'params'> &
   Sent<R, 'query'> &
   Sent<R, 'body'> &
-  (R extends { keyed: true } ? { key: string } : unknown);
+  (R extends { keyed: true } ? { key: string } : unknown) &
+  (R extends { takesKey: true } ? { key?: string } : unknown);
 
 export type RouteOutput<R extends Route> = R extends { response: infer Schema extends z.ZodType }
   ? z.output<Schema>

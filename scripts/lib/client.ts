@@ -29,12 +29,13 @@ export class Client {
   constructor(
     public url: string,
     public tokens?: Tokens,
+    public headers: Record<string, string> = {},
   ) {}
 
   /** Sends a request as given and returns the bare response. A string or FormData body goes as it is. */
   send(
     route: Route,
-    { params, query = {}, body, key = randomUUID(), signal }: AnyInput = {},
+    { params, query = {}, body, key = route.keyed && randomUUID(), signal }: AnyInput = {},
   ): Promise<Response> {
     const url = new URL(pathOf(route, params), this.url);
     for (const [name, value] of Object.entries(query)) {
@@ -47,8 +48,9 @@ export class Client {
       method: route.method,
       signal,
       headers: {
+        ...this.headers,
         ...(this.tokens && { authorization: `Bearer ${this.tokens.sessionToken}` }),
-        ...(route.keyed && { [IDEMPOTENCY_HEADER]: key }),
+        ...(key !== undefined && { [IDEMPOTENCY_HEADER]: key }),
         ...(body !== undefined && !isForm && { 'content-type': 'application/json' }),
       },
       body: isForm || typeof body === 'string' ? body : JSON.stringify(body),

@@ -4,7 +4,7 @@ import { openContext, type OpenContext, type Surroundings } from './platform/con
 import { embeddedMaintenance } from './platform/database/maintenance.ts';
 import { createApi } from './platform/http/api.ts';
 import { createFastify } from './platform/http/fastify.ts';
-import { jobRunner, type JobRunner } from './platform/jobs.ts';
+import { jobRunner, type JobRunner } from './platform/jobs/index.ts';
 import { SetupError } from './platform/refusal.ts';
 import type { Settings } from './platform/settings.ts';
 import { serveSystemRoutes } from './system-routes.ts';
@@ -19,8 +19,8 @@ export interface Server {
 }
 
 async function listen(ctx: OpenContext): Promise<Server> {
-  const fastify = await createFastify(ctx);
-  const api = createApi(fastify, ctx.settings, token => authenticate(ctx, token));
+  const fastify = await createFastify(ctx, token => authenticate(ctx, token));
+  const api = createApi(fastify, ctx.settings);
   const jobList = ctx.engine.embedded ? [embeddedMaintenance()] : [];
   for (const mount of MODULES) {
     jobList.push(...((await mount(api, ctx)).jobs ?? []));

@@ -4,14 +4,18 @@ import { DEMO_PLACE } from './demo/place.ts';
 import { SECOND_MS } from './platform/clock.ts';
 import type { OpenContext } from './platform/context.ts';
 import type { Api } from './platform/http/api.ts';
-import type { JobRunner } from './platform/jobs.ts';
+import type { JobRunner } from './platform/jobs/index.ts';
 
 export function serveSystemRoutes(api: Api, ctx: OpenContext, jobs: JobRunner): void {
   const { settings, clock, sandboxClock } = ctx;
-  api.handle(routes.getHealth, async () => {
-    await sql`select`.execute(ctx.db);
-    return { status: 'ok' as const };
-  });
+  api.handle(
+    routes.getHealth,
+    async () => {
+      await sql`select`.execute(ctx.db);
+      return { status: 'ok' as const };
+    },
+    { essential: true },
+  );
   api.handle(routes.getConfig, async () => ({
     mode: settings.mode,
     currency: settings.currency.code,

@@ -27,6 +27,8 @@ test('live mode names every setting that it lacks', async () => {
     'PAYMENT_GATEWAY',
     'PUBLIC_URL',
     'WEBHOOK_SECRET',
+    'ENCRYPTION_KEY',
+    'TRUSTED_PROXIES',
   ]);
 });
 
@@ -43,6 +45,8 @@ describe.runIf(onPostgres)('a live server', () => {
       MAIL_FROM: 'Market <market@example.com>',
       PUBLIC_URL: 'https://market.example.com',
       WEBHOOK_SECRET: `whsec_${randomBytes(24).toString('base64')}`,
+      ENCRYPTION_KEY: randomBytes(32).toString('base64'),
+      TRUSTED_PROXIES: 'none',
       RATE_LIMITS: 'off',
       DEMO_DATA: 'on',
       LOG_LEVEL: 'debug',
@@ -50,7 +54,7 @@ describe.runIf(onPostgres)('a live server', () => {
     };
     server = await startServe({ mode: 'live', env });
     provider.webhookUrl = `${server.url}/webhooks/payments`;
-    secrets.push(env.WEBHOOK_SECRET, env.CARD_PROVIDER_KEY);
+    secrets.push(env.WEBHOOK_SECRET, env.ENCRYPTION_KEY, env.CARD_PROVIDER_KEY);
   });
   afterAll(() => Promise.all([server.stop('SIGKILL'), smtp.close(), provider.close()]));
 

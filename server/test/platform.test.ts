@@ -112,6 +112,8 @@ describe.runIf(onPostgres)('on one PostgreSQL', () => {
       PAYMENT_GATEWAY: 'gateway.js',
       PUBLIC_URL: 'https://market.example',
       WEBHOOK_SECRET: `whsec_${'A'.repeat(32)}`,
+      ENCRYPTION_KEY: 'B'.repeat(32),
+      TRUSTED_PROXIES: 'none',
     };
     await expect(startMarket({ mode: 'live', env: { ...market.env, ...live } })).rejects.toThrow(
       'cannot be opened in live mode',
@@ -125,6 +127,8 @@ test.runIf(onPostgres)('a transaction that loses a deadlock runs again', async (
   let runs = 0;
   const lockBoth = (first, second) =>
     transact(market.ctx, async ({ db }) => {
+      // Or the wait would time out before the database saw the deadlock.
+      await sql`set local lock_timeout = 0`.execute(db);
       await sql`select pg_advisory_xact_lock(${first})`.execute(db);
       runs++;
       await vi.waitUntil(() => runs >= 2, { timeout: 30_000 });

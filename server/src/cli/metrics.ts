@@ -36,12 +36,23 @@ function registryFor({ ctx, jobs }: Server): Registry {
   registry.registerMetric(
     new Gauge({
       name: 'vendor_wallet_job_lag_seconds',
-      help: 'Time since this process last finished all that was due for a job',
+      help: 'Time since this process last had nothing due or set aside for a job',
       // Prometheus keeps the label `job` for itself.
       labelNames: ['name'],
       registers: [],
       collect() {
-        jobs.timings().forEach(({ name, lagMs }) => this.set({ name }, lagMs / SECOND_MS));
+        jobs.figures().forEach(({ name, lagMs }) => this.set({ name }, lagMs / SECOND_MS));
+      },
+    }),
+  );
+  registry.registerMetric(
+    new Gauge({
+      name: 'vendor_wallet_job_rows_set_aside',
+      help: 'Rows that a job failed on in this process, and will try again',
+      labelNames: ['name'],
+      registers: [],
+      collect() {
+        jobs.figures().forEach(({ name, rowsSetAside }) => this.set({ name }, rowsSetAside));
       },
     }),
   );
@@ -53,7 +64,7 @@ function registryFor({ ctx, jobs }: Server): Registry {
       registers: [],
       collect() {
         this.reset();
-        jobs.timings().forEach(({ name, busyMs }) => this.inc({ name }, busyMs / SECOND_MS));
+        jobs.figures().forEach(({ name, busyMs }) => this.inc({ name }, busyMs / SECOND_MS));
       },
     }),
   );

@@ -27,8 +27,6 @@ export async function attachContext(given: Settings): Promise<OpenContext> {
 /** A visitor needs the server's secret only to read or store a bank account. */
 export function requireDataKey({ dataKey }: Context): void {
   if (dataKey.length === 0) {
-    throw new SetupError(
-      "Bank accounts are encrypted. Set the server's ENCRYPTION_KEY, or its WEBHOOK_SECRET if it has none.",
-    );
+    throw new SetupError("Bank accounts are encrypted. Set the server's ENCRYPTION_KEY.");
   }
 }

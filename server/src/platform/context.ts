@@ -2,7 +2,14 @@ import type { Transaction } from 'kysely';
 import type { DestinationStream } from 'pino';
 import type { Bus, Signal } from './bus.ts';
 import type { Clock } from './clock.ts';
-import { lostDeadlock, openDatabase, type Db, type Engine, type Tables } from './database/index.ts';
+import {
+  isLockBusy,
+  LOCK_ATTEMPTS,
+  openDatabase,
+  type Db,
+  type Engine,
+  type Tables,
+} from './database/index.ts';
 import { claimDeployment } from './deployment.ts';
 import { openLog, type Log } from './log.ts';
 import { openMailer, type Mailer } from './mail.ts';
@@ -30,7 +37,8 @@ export interface Tx extends Context {
 
 const isTx = (ctx: Context): ctx is Tx => ctx.db.isTransaction;
 
-async function commit<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
+/** One try at a transaction. Its signals go out only after the commit. */
+export async function transactOnce<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
   const signals: Signal[] = [];
   const bus: Bus = { ...ctx.bus, publish: signal => void signals.push(signal) };
   const result = await ctx.db.transaction().execute(db => work({ ...ctx, db, bus }));
@@ -39,15 +47,22 @@ async function commit<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T>
 }
 
 /**
- * Runs `work` in one transaction, or in the caller's. Signals go out only after the commit. If the
- * database rolls it back to break a deadlock, it runs once more.
+ * Runs `work` in one transaction, or in the caller's. If it cannot get a lock, it is rolled back and
+ * run again, so `work` must do nothing outside the database.
  */
 export async function transact<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
-  return isTx(ctx)
-    ? work(ctx)
-    : commit(ctx, work).catch(error =>
-        lostDeadlock(error) ? commit(ctx, work) : Promise.reject(error),
-      );
+  if (isTx(ctx)) {
+    return work(ctx);
+  }
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await transactOnce(ctx, work);
+    } catch (error) {
+      if (!isLockBusy(error) || attempt === LOCK_ATTEMPTS) {
+        throw error;
+      }
+    }
+  }
 }
 
 /** The outside world, for tests and simulations to replace. */

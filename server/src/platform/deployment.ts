@@ -20,6 +20,7 @@ declare module './database/index.ts' {
   }
 }
 
+/** The first one seals. Release 0.1.0 sealed with the webhook secret if it had no other, so that still opens. */
 const sealingKeys = (sandboxSecret: string | null, settings: Settings): Buffer[] =>
   [sandboxSecret ?? [], settings.encryptionKeys, settings.webhookSecrets].flat().map(sha256);
 
@@ -32,12 +33,19 @@ const unsealWithAny = (keys: Buffer[], sealed: Buffer): Buffer | undefined =>
     }
   })[0];
 
+/** Whether a server with these settings could start on a database with this row. */
+export const opensWith = (
+  settings: Settings,
+  stored: { sandboxSecret: string | null; sealedDataKey: Buffer },
+): boolean =>
+  Boolean(unsealWithAny(sealingKeys(stored.sandboxSecret, settings), stored.sealedDataKey));
+
 /** The data key is stored sealed under the first secret, so rotating a secret re-seals one row. */
 async function openDataKey(db: Db, sealed: Buffer | null, keys: Buffer[]): Promise<Buffer> {
   const dataKey = sealed ? unsealWithAny(keys, sealed) : randomBytes(32);
   if (!dataKey || !keys[0]) {
     throw new SetupError(
-      "Neither ENCRYPTION_KEY nor WEBHOOK_SECRET opens this database's data key. To change a secret, start once with the new one followed by the old one.",
+      'ENCRYPTION_KEY does not open this database. To change it, start once with the new key followed by the old one.',
     );
   }
   await db
@@ -80,7 +88,7 @@ export function claimDeployment(database: Db, settings: Settings) {
       dataKey: await openDataKey(db, stored.sealedDataKey, keys),
       settings: {
         ...settings,
-        // A later Node.js may give a currency other digits; stored amounts keep their meaning.
+        // Whatever digits the currency is given today, stored amounts keep their meaning.
         currency: { ...currency, minorDigits: stored.minorDigits },
         webhookSecrets: settings.webhookSecrets.length > 0 ? settings.webhookSecrets : generated,
       },

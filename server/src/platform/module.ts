@@ -1,6 +1,6 @@
 import type { Context } from './context.ts';
 import type { Api } from './http/api.ts';
-import type { Job } from './jobs.ts';
+import type { Job } from './jobs/index.ts';
 
 interface Mounted {
   jobs?: Job[];

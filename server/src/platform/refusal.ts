@@ -1,4 +1,5 @@
 import { REFUSALS, type Problem, type RefusalCode } from '@vendor-wallet/contract';
+import { SECOND_MS } from './clock.ts';
 
 type ExtraFields = Partial<Omit<Problem, 'code' | 'title' | 'detail'>>;
 
@@ -18,6 +19,9 @@ export function invalidFields(errors: NonNullable<Problem['errors']>): Refusal {
 }
 
 export const invalidField = (field: string, message: string) => invalidFields([{ field, message }]);
+
+export const tooSoon = (detail: string, waitMs: number) =>
+  new Refusal('rate_limited', detail, { retryAfterSeconds: Math.ceil(waitMs / SECOND_MS) });
 
 /** The record, or a `not_found` refusal that names what was looked for. */
 export function found<T>(record: T | undefined, what: string): T {

@@ -39,11 +39,30 @@ test('feedback is stored with no trace of who sent it', async () => {
   const person = await market.consumer();
   await person.call(routes.sendFeedback, { body: { text: 'More salsa' } });
   expect(await rowsOf('feedback', { text: 'More salsa' })).toEqual([
-    { id: 1, text: 'More salsa', contact: null, receivedOn: '2030-03-04' },
+    { id: 1, text: 'More salsa', contact: null, receivedOn: '2030-03-04', requestHash: null },
   ]);
 });
 
+test('feedback sent again under its key is stored once', async () => {
+  const person = await market.consumer();
+  const send = (key, text = 'Less salsa') =>
+    person.call(routes.sendFeedback, { body: { text }, key });
+  await Promise.all([send('first'), send('first')]);
+  await send('first');
+  expect(await rowsOf('feedback', { text: 'Less salsa' })).toHaveLength(1);
+  await Promise.all([send('second'), send('first', 'No salsa')]);
+  expect(await rowsOf('feedback', { text: 'Less salsa' })).toHaveLength(2);
+  expect(await rowsOf('feedback', { text: 'No salsa' })).toHaveLength(1);
+});
+
 describe('deleting an account', () => {
+  test('needs no role', async () => {
+    const newcomer = await market.signIn();
+    await newcomer.call(routes.deleteMe);
+    expect(await rowsOf('users', { email: newcomer.email })).toEqual([]);
+    expect((await newcomer.send(routes.signOut)).status).toBe(401);
+  });
+
   test('is blocked by a balance, an unfinished order or a pending top-up, and says which', async () => {
     const [buyer, vendor] = [await market.consumer({ balanceMinor: 900 }), await market.merchant()];
     await expect(buyer.call(routes.deleteMe)).rejects.toThrow('still holds $9.00');
@@ -137,4 +156,15 @@ describe('deleting an account', () => {
       }
     }
   });
+});
+
+test('an account with no role is erased once it has been unused for 30 days', async () => {
+  const people = [await market.signIn(), await market.signIn(), await market.consumer()];
+  const stillThere = () =>
+    Promise.all(people.map(async ({ email }) => (await rowsOf('users', { email })).length));
+  await market.advance(30 * 86_400 - 1);
+  await market.signIn(people[1].email);
+  expect(await stillThere()).toEqual([1, 1, 1]);
+  await market.advance(1);
+  expect(await stillThere()).toEqual([0, 1, 1]);
 });

@@ -1,12 +1,12 @@
 import { deletionBlockers, formatMoney } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
-import { Refusal } from '../../platform/refusal.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
 import { eraseBankDetails } from '../bank/index.ts';
 import { eraseReportsBy, openCase, resolveCases } from '../cases/index.ts';
 import { endFees } from '../fees/index.ts';
 import { eraseUser, lockAccount } from '../identity/index.ts';
-import { closeWallet, lockWallet } from '../ledger/index.ts';
+import { closeWallet, findWalletOf, lockWallet } from '../ledger/index.ts';
 import { erasePhotos, unlistMerchant } from '../merchants/index.ts';
 import { eraseNoticesTo } from '../notices/index.ts';
 import { eraseConsumerFromOrders, heldFor } from '../orders/index.ts';
@@ -33,23 +33,30 @@ async function refuseIfBlocked(tx: Tx, owner: Member): Promise<void> {
   }
 }
 
-/** Erases the person and keeps the ledger. The locks keep a new merchant, order or top-up out. */
-export const deleteAccount = (ctx: Context, owner: Member): Promise<void> =>
+async function eraseTrade(tx: Tx, owner: Member): Promise<void> {
+  const merchant = await unlistMerchant(tx, owner.userId);
+  await refuseIfBlocked(tx, owner);
+  if (merchant) {
+    await endFees(tx, merchant);
+    await eraseBankDetails(tx, merchant.id);
+    await erasePhotos(tx, merchant.id);
+  }
+  await closeWallet(tx, owner.walletId);
+  await eraseConsumerFromOrders(tx, owner.userId);
+  await eraseReportsBy(tx, owner.userId);
+  await eraseNoticesTo(tx, owner.userId);
+}
+
+/** Erases the person and keeps the ledger. The locks keep a new role, profile, order or top-up out. */
+export const deleteAccount = (ctx: Context, userId: string): Promise<void> =>
   transact(ctx, async tx => {
-    await lockAccount(tx, owner.userId);
-    const merchant = await unlistMerchant(tx, owner.userId);
-    await refuseIfBlocked(tx, owner);
-    if (merchant) {
-      await endFees(tx, merchant);
-      await eraseBankDetails(tx, merchant.id);
-      await erasePhotos(tx, merchant.id);
+    const { role, displayName } = await lockAccount(tx, userId);
+    if (role) {
+      const { id: walletId } = found(await findWalletOf(tx, userId), 'wallet');
+      await eraseTrade(tx, { userId, role, displayName, walletId });
     }
-    await closeWallet(tx, owner.walletId);
-    await eraseConsumerFromOrders(tx, owner.userId);
-    await eraseReportsBy(tx, owner.userId);
-    await eraseNoticesTo(tx, owner.userId);
-    await eraseUser(tx, owner.userId);
-    await resolveCases(tx, { userId: owner.userId, kind: 'account_closure' }, 'It was deleted.');
+    await eraseUser(tx, userId);
+    await resolveCases(tx, { userId, kind: 'account_closure' }, 'It was deleted.');
   });
 
 /** Asking again opens a new case only once the earlier one is resolved. */

@@ -1,25 +1,43 @@
 import type { Generated } from 'kysely';
 import { HOUR_MS } from '../../platform/clock.ts';
-import type { Context } from '../../platform/context.ts';
+import { transact, type Context } from '../../platform/context.ts';
+import { hashRequest } from '../../platform/idempotency.ts';
 import { countAttempt, type RateLimit } from '../identity/index.ts';
 
 declare module '../../platform/database/index.ts' {
   interface Tables {
-    feedback: { id: Generated<number>; text: string; contact: string | null; receivedOn: string };
+    feedback: {
+      id: Generated<number>;
+      text: string;
+      contact: string | null;
+      receivedOn: string;
+      requestHash: Buffer | null;
+    };
   }
 }
 
-const PER_ADDRESS: RateLimit = { name: 'feedback-per-address', max: 20, windowMs: HOUR_MS };
+const PER_PERSON: RateLimit = { name: 'feedback', max: 20, windowMs: HOUR_MS };
 
-export async function storeFeedback(
+/** The same words under the same key are stored once. The sender is only counted, for an hour. */
+export const storeFeedback = (
   ctx: Context,
+  userId: string,
   { text, contact }: { text: string; contact?: string },
-  address: string,
-) {
-  await countAttempt(ctx, PER_ADDRESS, address);
-  const receivedOn = ctx.clock.now().toISOString().slice(0, 10);
-  await ctx.db
-    .insertInto('feedback')
-    .values({ text, contact: contact || null, receivedOn })
-    .execute();
-}
+  key?: string,
+) =>
+  transact(ctx, async tx => {
+    const stored = await tx.db
+      .insertInto('feedback')
+      .values({
+        text,
+        contact: contact || null,
+        receivedOn: tx.clock.now().toISOString().slice(0, 10),
+        requestHash: key === undefined ? null : hashRequest({ key, text, contact }),
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (stored) {
+      await countAttempt(tx, [PER_PERSON, userId]);
+    }
+  });

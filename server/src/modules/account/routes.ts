@@ -1,6 +1,7 @@
 import { routes } from '@vendor-wallet/contract';
+import { addressOf } from '../../platform/http/request-rates.ts';
 import type { Module } from '../../platform/module.ts';
-import { checkCode, signIn, updateUser } from '../identity/index.ts';
+import { enterCode, updateUser } from '../identity/index.ts';
 import { askForClosure, deleteAccount } from './deletion.ts';
 import { storeFeedback } from './feedback.ts';
 import { chooseRole, readProfile } from './profile.ts';
@@ -9,9 +10,9 @@ import { describeWallet } from './wallet.ts';
 
 /** The routes that span several modules. */
 export const accountModule: Module = (api, ctx) => {
-  api.handle(routes.verifyCode, async ({ body, request }) => {
-    await checkCode(ctx, body.email, body.code, request.ip);
-    const { user, tokens } = await signIn(ctx, body.email);
+  api.handle(routes.verifyCode, async ({ body: { code, ...visitor }, request }) => {
+    const address = addressOf(request);
+    const { user, tokens } = await enterCode(ctx, { ...visitor, address }, code);
     return { ...tokens, user: user.role && (await readProfile(ctx, user.id)) };
   });
   api.handle(routes.chooseRole, async ({ actor, body }) => {
@@ -23,9 +24,11 @@ export const accountModule: Module = (api, ctx) => {
     await updateUser(ctx, actor.userId, body);
     return readProfile(ctx, actor.userId);
   });
-  api.handle(routes.deleteMe, ({ actor }) => deleteAccount(ctx, actor));
+  api.handle(routes.deleteMe, ({ actor }) => deleteAccount(ctx, actor.userId));
   api.handle(routes.askForClosure, ({ actor }) => askForClosure(ctx, actor.userId));
-  api.handle(routes.sendFeedback, ({ body, request }) => storeFeedback(ctx, body, request.ip));
+  api.handle(routes.sendFeedback, ({ actor, body, key }) =>
+    storeFeedback(ctx, actor.userId, body, key),
+  );
   api.handle(routes.getWallet, ({ actor }) => describeWallet(ctx, actor));
   api.handle(routes.createMerchant, ({ actor, body }) => setUpMerchant(ctx, actor, body));
   api.handle(routes.updateMerchant, ({ actor, params, body }) =>

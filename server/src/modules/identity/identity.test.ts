@@ -2,6 +2,7 @@ import { routes } from '@vendor-wallet/contract';
 import { describe, expect, test } from 'vitest';
 import { Client } from '../../../../scripts/lib/client.ts';
 import { sharedMarket } from '../../../test/support/market.ts';
+import { runToEnd } from '../../platform/jobs/index.ts';
 import { sweepExpired } from './sweep.ts';
 
 const market = sharedMarket({ at: '2030-03-04T12:00:00Z' });
@@ -80,7 +81,7 @@ describe('tokens', () => {
     await market.advance(1);
     await expect(refresh(absent.tokens)).rejects.toMatchObject(unauthorized);
 
-    await sweepExpired.runBatch(market.ctx);
+    await runToEnd(market.ctx, sweepExpired);
     expect(await market.db.selectFrom('signIns').select('userId').execute()).toEqual([
       { userId: active.user.id },
     ]);

@@ -1,5 +1,5 @@
 export { authenticate } from './authenticate.ts';
-export { checkCode } from './codes.ts';
+export { enterCode } from './enter-code.ts';
 export { countAttempt, type RateLimit } from './rate-counts.ts';
 export { identityModule } from './routes.ts';
 export {

@@ -1,12 +1,19 @@
 import { routes } from '@vendor-wallet/contract';
+import { addressOf } from '../../platform/http/request-rates.ts';
 import type { Module } from '../../platform/module.ts';
-import { sendCode } from './codes.ts';
-import { sweepExpired } from './sweep.ts';
+import { sendCode } from './send-code.ts';
+import { sweepAccountsWithoutRole, sweepExpired } from './sweep.ts';
 import { endSignIns, refreshTokens } from './tokens.ts';
 
 export const identityModule: Module = (api, ctx) => {
-  api.handle(routes.requestCode, ({ body, request }) => sendCode(ctx, body.email, request.ip));
-  api.handle(routes.refreshTokens, ({ body }) => refreshTokens(ctx, body.refreshToken));
+  api.handle(
+    routes.requestCode,
+    ({ body, key, request }) => sendCode(ctx, { ...body, address: addressOf(request) }, key),
+    { waitsOnOthers: true },
+  );
+  api.handle(routes.refreshTokens, ({ body, key }) => refreshTokens(ctx, body.refreshToken, key), {
+    essential: true,
+  });
   api.handle(routes.signOut, ({ actor }) => endSignIns(ctx, { id: actor.signInId }));
-  return { jobs: [sweepExpired] };
+  return { jobs: [sweepExpired, sweepAccountsWithoutRole] };
 };

@@ -15,10 +15,30 @@ declare module '../../platform/database/index.ts' {
       createdAt: Date;
       deletedAt: Date | null;
     };
-    signInCodes: { emailHash: Buffer; codeHash: Buffer; tries: number; expiresAt: Date };
-    signIns: { id: Generated<string>; userId: string; expiresAt: Date };
+    signInCodes: {
+      emailHash: Buffer;
+      codeHash: Buffer;
+      /** For mailing it again. Null on a code of release 0.1.0. */
+      sealedCode: Buffer | null;
+      sentKeyHash: Buffer | null;
+      expiresAt: Date;
+    };
+    knownDevices: { deviceHash: Buffer; userId: string; expiresAt: Date };
+    signIns: {
+      id: Generated<string>;
+      userId: string;
+      expiresAt: Date;
+      proofHash: Buffer | null;
+      resumableUntil: Date | null;
+    };
     sessionTokens: { hash: Buffer; signInId: string; userId: string; expiresAt: Date };
-    refreshTokens: { hash: Buffer; signInId: string; expiresAt: Date; replacedAt: Date | null };
+    refreshTokens: {
+      hash: Buffer;
+      signInId: string;
+      expiresAt: Date;
+      replacedAt: Date | null;
+      replacedKeyHash: Buffer | null;
+    };
     rateCounts: { keyHash: Buffer; count: number; expiresAt: Date };
   }
 }

@@ -3,14 +3,19 @@ import type { Selectable } from 'kysely';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import type { Tables } from '../../platform/database/index.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import { endSignIns, startSignIn } from './tokens.ts';
+import { forgetDevices } from './devices.ts';
+import { endSignIns, startSignIn, type Resumable } from './tokens.ts';
 
 export type UserRow = Selectable<Tables['users']>;
 
 export const ERASED_NAME = 'Deleted account';
 
 /** Signs in the proven owner of an email. The first time, that makes a user with no role. */
-export const signIn = (ctx: Context, email: string): Promise<{ user: UserRow; tokens: Tokens }> =>
+export const signIn = (
+  ctx: Context,
+  email: string,
+  resumable?: Resumable,
+): Promise<{ user: UserRow; tokens: Tokens }> =>
   transact(ctx, async tx => {
     const user = await tx.db
       .insertInto('users')
@@ -18,7 +23,7 @@ export const signIn = (ctx: Context, email: string): Promise<{ user: UserRow; to
       .onConflict(conflict => conflict.column('email').doUpdateSet({ deletedAt: null }))
       .returningAll()
       .executeTakeFirstOrThrow();
-    return { user, tokens: await startSignIn(tx, user.id) };
+    return { user, tokens: await startSignIn(tx, user.id, resumable) };
   });
 
 export async function readUser(
@@ -34,10 +39,10 @@ export async function readUser(
 }
 
 /** Comes before any other lock. Refuses if the account was deleted since its request was let in. */
-export async function lockAccount({ db }: Tx, userId: string): Promise<void> {
-  await db
+export function lockAccount({ db }: Tx, userId: string): Promise<UserRow> {
+  return db
     .selectFrom('users')
-    .select('id')
+    .selectAll()
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
     .forNoKeyUpdate()
@@ -45,6 +50,7 @@ export async function lockAccount({ db }: Tx, userId: string): Promise<void> {
 }
 
 export async function assignRole(tx: Tx, userId: string, role: Role, displayName: string) {
+  await lockAccount(tx, userId);
   const { numUpdatedRows } = await tx.db
     .updateTable('users')
     .set({ role, displayName })
@@ -74,6 +80,7 @@ export async function updateUser(
 export async function eraseUser(tx: Tx, userId: string): Promise<void> {
   // First, because a refresh locks its sign-in before it refers to the user.
   await endSignIns(tx, { userId });
+  await forgetDevices(tx, userId);
   await tx.db
     .updateTable('users')
     .set({ email: null, phone: null, displayName: ERASED_NAME, deletedAt: tx.clock.now() })

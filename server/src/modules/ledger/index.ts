@@ -4,6 +4,7 @@ export { memoOf } from './reasons.ts';
 export { ledgerModule } from './routes.ts';
 export {
   closeWallet,
+  findWalletOf,
   lockWallet,
   lockWallets,
   openWallet,

@@ -15,6 +15,9 @@ export const openWallet = (tx: Tx, userId: string): Promise<WalletRow> =>
 export const readWallet = (ctx: Context, walletId: string): Promise<WalletRow> =>
   ctx.db.selectFrom('wallets').selectAll().where('id', '=', walletId).executeTakeFirstOrThrow();
 
+export const findWalletOf = ({ db }: Context, userId: string): Promise<WalletRow | undefined> =>
+  db.selectFrom('wallets').selectAll().where('userId', '=', userId).executeTakeFirst();
+
 /**
  * Locks are taken in one order, so that no two payments wait for each other:
  * the user, order or top-up, then the merchant, then wallets by id.

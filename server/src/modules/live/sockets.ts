@@ -48,7 +48,7 @@ export const liveModule: Module = async ({ fastify }, ctx) => {
   }
 
   await fastify.register(websocket, { options: { maxPayload: MAX_HELLO_BYTES } });
-  fastify.get(LIVE_PATH, { websocket: true }, socket => {
+  fastify.get(LIVE_PATH, { websocket: true, config: { essential: true } }, socket => {
     const helloDeadline = setTimeout(() => socket.terminate(), HELLO_WITHIN_MS).unref();
     socket.once('message', hello => {
       clearTimeout(helloDeadline);

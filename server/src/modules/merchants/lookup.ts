@@ -36,13 +36,16 @@ export async function readOwnMerchant(
 export const lockMerchant = (tx: Tx, which: Which): Promise<MerchantRow | undefined> =>
   select(tx, which).forNoKeyUpdate().executeTakeFirst();
 
-export async function lockOwnMerchant(tx: Tx, owner: Member, id: string): Promise<MerchantRow> {
-  const merchant = found(await lockMerchant(tx, { id }), 'vendor');
+export function refuseUnlessOwner(row: MerchantRow | undefined, owner: Member): MerchantRow {
+  const merchant = found(row, 'vendor');
   if (merchant.userId !== owner.userId) {
     throw new Refusal('forbidden', 'Only its owner can change this business.');
   }
   return merchant;
 }
+
+export const lockOwnMerchant = async (tx: Tx, owner: Member, id: string): Promise<MerchantRow> =>
+  refuseUnlessOwner(await lockMerchant(tx, { id }), owner);
 
 /** Waits for orders that are being placed, so that the caller then sees every one of them. */
 export async function unlistMerchant(tx: Tx, userId: string): Promise<MerchantRow | undefined> {

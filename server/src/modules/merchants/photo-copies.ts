@@ -2,16 +2,14 @@ import { Tinypool } from 'tinypool';
 import { PHOTO_WORKER_FILE } from '../../paths.ts';
 import { SECOND_MS } from '../../platform/clock.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import type convert from './photo-worker.ts';
+import type { default as convert, PhotoFault } from './photo-worker.ts';
 
-const MAX_MEGAPIXELS = 120;
-
-// Told by their first bytes, so that no other kind of file ever reaches a decoder.
-const JPEG_PNG_OR_WEBP = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
+/** A picture's bytes, or the path of its file. */
+export type Upload = Buffer | string;
 
 /**
- * Photos are decoded in short-lived processes. So a decoder's crash stops no payment, and the memory
- * that it would keep goes back to the system.
+ * Photos are decoded one at a time, in a short-lived process. So a decoder's crash stops no payment,
+ * and the memory that it would keep goes back to the system.
  */
 const workers = new Tinypool({
   filename: PHOTO_WORKER_FILE,
@@ -19,7 +17,7 @@ const workers = new Tinypool({
   serialization: 'advanced',
   execArgv: [],
   minThreads: 0,
-  maxThreads: 2,
+  maxThreads: 1,
   idleTimeout: 10 * SECOND_MS,
 });
 // A worker that dies with a photo fails that request. This is one that died idle.
@@ -28,14 +26,17 @@ workers.on('error', () => undefined);
 export const badPhoto = (message: string, status = 400) =>
   new Refusal('invalid_request', message, { status, errors: [{ field: 'photo', message }] });
 
-export async function copiesOf(upload: Buffer) {
-  if (!JPEG_PNG_OR_WEBP.test(upload.toString('hex', 0, 12))) {
-    throw badPhoto('Choose a JPEG, PNG or WebP photo.', 415);
-  }
+const FAULTS: Record<PhotoFault, Parameters<typeof badPhoto>> = {
+  wrong_kind: ['Choose a JPEG, PNG or WebP photo.', 415],
+  too_many_pixels: ['This photo has too many pixels. Choose a smaller copy of it.'],
+  damaged: ['This photo is damaged. Choose another.'],
+};
+
+export async function copiesOf(upload: Upload) {
   const inWorker: typeof convert = task => workers.run(task);
-  const copies = await inWorker({ upload, maxPixels: MAX_MEGAPIXELS * 1e6 });
-  if (!copies) {
-    throw badPhoto(`This photo is damaged or over ${MAX_MEGAPIXELS} megapixels. Choose another.`);
+  const copies = await inWorker(upload);
+  if (typeof copies === 'string') {
+    throw badPhoto(...FAULTS[copies]);
   }
   return { large: Buffer.from(copies.large), thumb: Buffer.from(copies.thumb) };
 }

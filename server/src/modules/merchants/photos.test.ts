@@ -60,6 +60,28 @@ test.each([
   expect(await sharp(await bytesAt(url)).metadata()).toMatchObject({ width: 60, height: 40 });
 });
 
+test.each([{ progressive: false }, { progressive: true }])(
+  'a JPEG (%o) is taken without its two closing bytes, but not without more',
+  async options => {
+    const raw = { width: 300, height: 200, channels: 3 };
+    const noise = createHash('shake128', { outputLength: 300 * 200 * 3 }).digest();
+    const whole = await sharp(noise, { raw }).jpeg(options).toBuffer();
+    const merchant = await market.merchant();
+    const copy = await bytesAt(await upload(merchant, whole));
+    expect(await bytesAt(await upload(merchant, whole.subarray(0, -2)))).toEqual(copy);
+    await expect(upload(merchant, whole.subarray(0, -2000))).rejects.toThrow('damaged');
+  },
+);
+
+test('a large photo is taken, unless it would have to be unpacked whole', async () => {
+  const merchant = await market.merchant();
+  const large = options => plain(6000, 4500).jpeg(options).toBuffer();
+  expect(await statusesOf(await upload(merchant, await large()))).toEqual([200]);
+  await expect(upload(merchant, await large({ progressive: true }))).rejects.toThrow(
+    'too many pixels',
+  );
+});
+
 test('a photo of exactly 15 MB is taken', async () => {
   const url = await upload(await market.merchant(), Buffer.concat([JPEG], MAX_PHOTO_BYTES));
   expect(await statusesOf(url)).toEqual([200]);

@@ -2,7 +2,7 @@ import type { MenuItem, Merchant } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { changeMenuItem, type ItemAddress } from './menu.ts';
-import { copiesOf } from './photo-copies.ts';
+import { copiesOf, type Upload } from './photo-copies.ts';
 import { lockOwnMerchant } from './lookup.ts';
 import { dropUnusedPhotos, storePhoto } from './photo-store.ts';
 import { presentToOwner } from './present.ts';
@@ -13,7 +13,7 @@ async function replacePhoto<T>(
   ctx: Context,
   owner: Member,
   merchantId: string,
-  upload: Buffer | null,
+  upload: Upload | null,
   attach: (tx: Tx, photoId: string | null) => Promise<T>,
 ): Promise<T> {
   const copies = upload && (await copiesOf(upload));
@@ -30,7 +30,7 @@ export const setMerchantPhoto = (
   ctx: Context,
   owner: Member,
   id: string,
-  upload: Buffer | null,
+  upload: Upload | null,
 ): Promise<Merchant> =>
   replacePhoto(ctx, owner, id, upload, async (tx, photoId) =>
     presentToOwner(await updateMerchant(tx, owner, id, { photoId }), tx.settings),
@@ -41,7 +41,7 @@ export const setMenuItemPhoto = (
   ctx: Context,
   owner: Member,
   item: ItemAddress,
-  upload: Buffer | null,
+  upload: Upload | null,
 ): Promise<MenuItem> =>
   replacePhoto(ctx, owner, item.id, upload, (tx, photoId) =>
     changeMenuItem(tx, owner, item, { photoId }),

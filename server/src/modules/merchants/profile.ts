@@ -59,6 +59,7 @@ export async function updateMerchant(
     .set({
       ...changes,
       ...(changes.isOpen && { missedOrders: 0 }),
+      ...(changes.isOpen && !merchant.isOpen && { openedAt: tx.clock.now() }),
       timeZone: timeZoneAt({ ...merchant, ...changes }),
     })
     .where('id', '=', id)

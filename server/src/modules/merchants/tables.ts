@@ -18,6 +18,8 @@ declare module '../../platform/database/index.ts' {
       hours: Generated<Hours>;
       timeZone: string;
       isOpen: Generated<boolean>;
+      /** When `isOpen` was last turned on, if that is known. */
+      openedAt: Date | null;
       missedOrders: Generated<number>;
       feeStatus: Generated<FeeStatus>;
       autoDebit: Generated<boolean>;

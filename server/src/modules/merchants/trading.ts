@@ -20,18 +20,27 @@ export function whyNotTrading(
 export const isTrading = (settings: Settings) =>
   sql<boolean>`is_open and fee_status in (${sql.join(tradingStatuses(settings).map(sql.lit))})`;
 
-/** Closes a merchant that nobody seems to be minding, so that customers stop waiting on it. */
-export async function countMissedOrder(tx: Tx, merchantId: string): Promise<void> {
-  const { userId } = await tx.db
+/**
+ * Closes a merchant who keeps missing orders, so that consumers stop waiting. An order from before
+ * the merchant last opened says nothing about now, and is not counted.
+ */
+export async function countMissedOrder(
+  tx: Tx,
+  { merchantId, placedAt }: { merchantId: string; placedAt: Date },
+): Promise<void> {
+  const counted = await tx.db
     .updateTable('merchants')
     .set({
       missedOrders: sql`missed_orders + 1`,
       isOpen: sql`is_open and missed_orders + 1 < ${EXPIRIES_TO_CLOSE}`,
     })
     .where('id', '=', merchantId)
+    .where(eb => eb('openedAt', 'is', null).or('openedAt', '<=', placedAt))
     .returning('userId')
-    .executeTakeFirstOrThrow();
-  hint(tx, userId, 'stall');
+    .executeTakeFirst();
+  if (counted) {
+    hint(tx, counted.userId, 'stall');
+  }
 }
 
 export async function resetMissedOrders(tx: Tx, merchantId: string): Promise<void> {

@@ -1,4 +1,5 @@
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
+import type { Tables } from '../../platform/database/index.ts';
 import type { FeeNotice } from './fee-mail.ts';
 
 /** What a mail is to say: a kind and its values. */
@@ -16,3 +17,5 @@ declare module '../../platform/database/index.ts' {
     };
   }
 }
+
+export type NoticeRow = Selectable<Tables['notices']>;

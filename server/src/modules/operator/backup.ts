@@ -4,6 +4,7 @@ import { stat, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import type { OpenContext } from '../../platform/context.ts';
 import { openDatabase, openEngine, type Engine } from '../../platform/database/index.ts';
+import { opensWith } from '../../platform/deployment.ts';
 import { writeNewFile } from '../../platform/files.ts';
 import { openLog, type Log } from '../../platform/log.ts';
 import { SetupError } from '../../platform/refusal.ts';
@@ -11,20 +12,24 @@ import type { Settings } from '../../platform/settings.ts';
 import type { Input } from './input.ts';
 import type { Progress } from './progress.ts';
 
+/** Runs one of PostgreSQL's client programs, and gives what it printed. */
+async function runClientTool(tool: string, args: string[], env = process.env): Promise<string> {
+  const { stdout } = await promisify(execFile)(tool, args, { env }).catch(({ code, stderr }) => {
+    throw new SetupError(
+      code === 'ENOENT'
+        ? `${tool} is not on the PATH. Install PostgreSQL's client programs.`
+        : `${tool} failed. ${stderr.trim()}`,
+    );
+  });
+  return stdout;
+}
+
 /** The password travels in the environment, since anyone can list a process's arguments. */
-async function runClientTool(tool: string, { databaseUrl = '' }: Settings, args: string[]) {
+function runOnDatabase(tool: string, { databaseUrl = '' }: Settings, args: string[]) {
   const [, password] = /^[^/]*\/\/[^:/]*:([^/]*)@/.exec(databaseUrl) ?? [];
   const env = { ...process.env, ...(password && { PGPASSWORD: decodeURIComponent(password) }) };
   const target = password ? databaseUrl.replace(`:${password}@`, '@') : databaseUrl;
-  await promisify(execFile)(tool, ['--no-password', `--dbname=${target}`, ...args], { env }).catch(
-    ({ code, stderr }) => {
-      throw new SetupError(
-        code === 'ENOENT'
-          ? `${tool} is not on the PATH. Install PostgreSQL's client programs.`
-          : `${tool} failed. ${stderr.trim()}`,
-      );
-    },
-  );
+  return runClientTool(tool, ['--no-password', `--dbname=${target}`, ...args], env);
 }
 
 export async function backUp(
@@ -41,7 +46,7 @@ export async function backUp(
       const archive = await embedded.dumpDataDir('gzip').finally(() => connection.release());
       await writeFile(draft, archive.stream());
     } else {
-      await runClientTool('pg_dump', settings, ['--format=custom', `--file=${draft}`]);
+      await runOnDatabase('pg_dump', settings, ['--format=custom', `--file=${draft}`]);
     }
   });
   return { backup: { file, bytes: (await stat(file)).size } };
@@ -69,6 +74,24 @@ async function restoreEmbedded({ dataDir }: Settings, file: string): Promise<Eng
   return openEmbeddedFolder(dataDir, archive);
 }
 
+/** Books that audit clean are of no use if no server can start on them. A sandbox's key is in its backup. */
+async function refuseUnlessKeyOpens(settings: Settings, file: string): Promise<void> {
+  const row = await runClientTool('pg_restore', [
+    '--data-only',
+    '--table=deployment',
+    '--file=-',
+    file,
+  ]);
+  // Of the row's columns, only the data key is bytes, and only the sandbox's secret begins so.
+  const sealedDataKey = Buffer.from(/\t\\\\x(\w+)/.exec(row)?.[1] ?? '', 'hex');
+  const sandboxSecret = /\t(whsec_\S+)/.exec(row)?.[1] ?? null;
+  if (!opensWith(settings, { sandboxSecret, sealedDataKey })) {
+    throw new SetupError(
+      'ENCRYPTION_KEY does not open this backup, so nothing was restored. Set it to the present key followed by the one in use when the backup was made.',
+    );
+  }
+}
+
 async function restorePostgres(settings: Settings, file: string, log: Log): Promise<Engine> {
   const engine = await openEngine(settings, log);
   try {
@@ -76,7 +99,8 @@ async function restorePostgres(settings: Settings, file: string, log: Log): Prom
     if (tables.rowCount) {
       throw new SetupError('DATABASE_URL names a database with tables. Restore into an empty one.');
     }
-    await runClientTool('pg_restore', settings, [
+    await refuseUnlessKeyOpens(settings, file);
+    await runOnDatabase('pg_restore', settings, [
       '--single-transaction',
       '--no-owner',
       '--no-privileges',

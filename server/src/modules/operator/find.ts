@@ -32,9 +32,6 @@ export async function findMerchantOf(ctx: Context, typed: string): Promise<Merch
   return found(await findMerchantEvenIfDeleted(ctx, { userId: user.id }), "person's business");
 }
 
-export const findWallet = ({ db }: Context, userId: string) =>
-  db.selectFrom('wallets').selectAll().where('userId', '=', userId).executeTakeFirst();
-
 /** People quote an order by its number, which is not unique. */
 const OrderId = z.guid('Give the order’s id. "user <person>" lists it beside its number.');
 

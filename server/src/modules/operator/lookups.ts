@@ -6,10 +6,10 @@ import { debitsBlocked, payoutsHeld } from '../bank/index.ts';
 import type { CaseSubject } from '../cases/index.ts';
 import { owedMinorOf } from '../fees/index.ts';
 import { readUser } from '../identity/index.ts';
-import { entriesUnder, memoOf } from '../ledger/index.ts';
+import { entriesUnder, findWalletOf, memoOf } from '../ledger/index.ts';
 import { findMerchantEvenIfDeleted, type MerchantRow } from '../merchants/index.ts';
 import { numberOf, presentOrder } from '../orders/index.ts';
-import { findOrder, findTopUp, findUser, findWallet } from './find.ts';
+import { findOrder, findTopUp, findUser } from './find.ts';
 import { readWindow, type Input } from './input.ts';
 
 /** For a query on `ledgerEntries`: the platform's account, or whose wallet it is. */
@@ -147,7 +147,7 @@ export async function showUser(ctx: Tx, input: Input) {
     ctx,
     input.subject,
   );
-  const wallet = await findWallet(ctx, id);
+  const wallet = await findWalletOf(ctx, id);
   const merchant = await findMerchantEvenIfDeleted(ctx, { userId: id });
   const side = role === 'merchant' ? 'merchantUserId' : 'consumerId';
   return {

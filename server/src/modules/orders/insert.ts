@@ -18,7 +18,7 @@ export type Draft = Omit<OrderWithHistory, keyof Assigned>;
 
 const DRAFT_COLUMNS = `id uuid, idempotency_key text, request_hash bytea, consumer_id uuid,
   consumer_wallet_id uuid, consumer_name text, merchant_id uuid, merchant_name text, lines json,
-  note text, total_minor bigint, pickup_code text, placed_at timestamptz`;
+  note text, total_minor bigint, pickup_code text, placed_at timestamptz, previous_seq bigint`;
 
 const rowOf = (draft: Draft) => ({
   id: draft.id,
@@ -34,6 +34,7 @@ const rowOf = (draft: Draft) => ({
   total_minor: draft.totalMinor,
   pickup_code: draft.pickupCode,
   placed_at: draft.placedAt.toISOString(),
+  previous_seq: draft.previousSeq,
 });
 
 const paymentFor = ({ id, consumerWalletId, totalMinor, merchantName }: Draft): Payment => ({
@@ -49,17 +50,17 @@ const paymentFor = ({ id, consumerWalletId, totalMinor, merchantName }: Draft): 
 });
 
 /**
- * Writes an order and its payment in one statement. Gives nothing if the key or the pickup code is
- * taken, or if the merchant has stopped trading since the quote.
+ * Writes an order and its payment in one statement. Gives nothing, and charges nothing, if the draft
+ * cannot go in as it is. A fresh one may.
  */
 export const insertPaidOrder = batched<Draft, OrderWithHistory | undefined>(async (ctx, drafts) => {
   const insert = sql<Assigned & { id: string }>`
     insert into orders (id, idempotency_key, request_hash, consumer_id, consumer_wallet_id,
       consumer_name, merchant_id, merchant_name, lines, note, total_minor, pickup_code, placed_at,
-      merchant_user_id, merchant_wallet_id, pickup_address, ticket)
+      previous_seq, merchant_user_id, merchant_wallet_id, pickup_address, ticket)
     select id, idempotency_key, request_hash, consumer_id, consumer_wallet_id,
       consumer_name, merchant_id, merchant_name, lines, note, total_minor, pickup_code, placed_at,
-      merchant.user_id, merchant.wallet_id, merchant.address_text,
+      previous_seq, merchant.user_id, merchant.wallet_id, merchant.address_text,
       -- Tickets count on from the merchant's latest, also for several orders in one batch.
       1 + (
         coalesce(merchant.latest_ticket, 0) - 1
@@ -68,15 +69,17 @@ export const insertPaidOrder = batched<Draft, OrderWithHistory | undefined>(asyn
     from ${tableOf(drafts.map(rowOf), DRAFT_COLUMNS)} drafts,
 
     -- A draft finds no row here unless its merchant is trading. A key share keeps the merchant from
-    -- being deleted meanwhile, and does not make other orders wait.
+    -- being deleted meanwhile, and does not make other orders wait. Nor does the batch wait for
+    -- a merchant that is locked.
     lateral (
       select user_id, wallet_id, address_text, (
         select ticket from orders where merchant_user_id = user_id order by seq desc limit 1
       ) as latest_ticket
-      from merchants where id = drafts.merchant_id and ${isTrading(ctx.settings)} for key share
+      from merchants where id = drafts.merchant_id and ${isTrading(ctx.settings)}
+      for key share skip locked
     ) merchant
 
-    -- A key that was used before, or a pickup code that is in use, skips only its own draft.
+    -- A key, pickup code or previous_seq that is taken skips only its own draft.
     on conflict do nothing
     returning id, seq, ticket, merchant_user_id, merchant_wallet_id, pickup_address`;
   const inserted = await insertAndPay(ctx, insert, drafts.map(paymentFor));

@@ -2,6 +2,7 @@ import { routes } from '@vendor-wallet/contract';
 import { describe, expect, test } from 'vitest';
 import { onPostgres } from '../../../test/support/databases.ts';
 import { balanceOf, entriesOf, outcomesOf, sharedMarket } from '../../../test/support/market.ts';
+import { runToEnd } from '../../platform/jobs/index.ts';
 import { refundOrder } from '../disputes/index.ts';
 import { expireOrders } from './jobs.ts';
 
@@ -108,7 +109,7 @@ describe('moves', () => {
       const { buyer, order, accept, reject, cancel, read } = await anOrder();
       // A second server whose clock has just reached the deadline.
       const expire = () =>
-        expireOrders.runBatch({ ...market.ctx, clock: { now: () => new Date(order.expiresAt) } });
+        runToEnd({ ...market.ctx, clock: { now: () => new Date(order.expiresAt) } }, expireOrders);
       const [outcomes] = await Promise.all([
         outcomesOf([accept(), reject(), cancel()]),
         round % 2 ? expire() : read().then(expire),

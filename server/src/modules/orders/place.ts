@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { OrderRequest } from '@vendor-wallet/contract';
 import type { Context } from '../../platform/context.ts';
 import { randomSixDigits } from '../../platform/crypto.ts';
+import { isLockBusy, LOCK_ATTEMPTS, LOCK_WAIT_MS } from '../../platform/database/index.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { hashRequest, replay } from '../../platform/idempotency.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { hintBothSides, HISTORY, type OrderWithHistory } from './history.ts';
 import { insertPaidOrder, type Draft } from './insert.ts';
+import { checkOrderLimits } from './limits.ts';
 import { quote } from './quote.ts';
-
-const MAX_ATTEMPTS = 10;
 
 interface Checkout {
   consumer: Member;
@@ -23,10 +24,12 @@ async function draftOf(
   requestHash: Buffer,
 ): Promise<Draft> {
   const { merchantName, lines, totalMinor } = await quote(ctx, request);
+  const parties = { consumerId: consumer.userId, merchantId: request.merchantId };
   return {
     id: randomUUID(),
     version: 1,
     history: [],
+    previousSeq: await checkOrderLimits(ctx, parties),
     idempotencyKey: key,
     requestHash,
     consumerId: consumer.userId,
@@ -56,7 +59,7 @@ async function draftOf(
 /** Retries are rare, so the key is looked up only once a fresh attempt has come to nothing. */
 export async function placeOrder(ctx: Context, checkout: Checkout): Promise<OrderWithHistory> {
   const requestHash = hashRequest(checkout.request);
-  for (let attempts = 0; attempts < MAX_ATTEMPTS; attempts++) {
+  for (let attempt = 0; attempt < LOCK_ATTEMPTS; attempt++) {
     let refusal: Refusal | undefined;
     try {
       const order = await insertPaidOrder(ctx, await draftOf(ctx, checkout, requestHash));
@@ -65,10 +68,11 @@ export async function placeOrder(ctx: Context, checkout: Checkout): Promise<Orde
         return order;
       }
     } catch (error) {
-      if (!(error instanceof Refusal)) {
+      if (error instanceof Refusal) {
+        refusal = error;
+      } else if (!isLockBusy(error)) {
         throw error;
       }
-      refusal = error;
     }
     const earlier = await ctx.db
       .selectFrom('orders')
@@ -82,6 +86,11 @@ export async function placeOrder(ctx: Context, checkout: Checkout): Promise<Orde
     if (refusal) {
       throw refusal;
     }
+    // A clash with another order is over at once. A lock may take a while.
+    await sleep((attempt / LOCK_ATTEMPTS) * LOCK_WAIT_MS);
   }
-  throw new Refusal('unavailable', 'This vendor has too many open orders. Try again in a moment.');
+  throw new Refusal(
+    'unavailable',
+    'This vendor is busy, and nothing was charged. Try again in a moment.',
+  );
 }

@@ -20,6 +20,8 @@ declare module '../../platform/database/index.ts' {
       version: Generated<number>;
       /** Counts this merchant's orders from 1 to 99, and round again. */
       ticket: number;
+      /** The consumer's latest order when this one was counted against their limits, if it was. */
+      previousSeq: number | null;
       idempotencyKey: string;
       requestHash: Buffer;
       consumerId: string;

@@ -59,7 +59,7 @@ export async function expireIfDue(tx: Tx, order: OrderRow): Promise<OrderRow> {
   if (!canMove('expire', order.status) || tx.clock.now() < expiresAt(order)) {
     return order;
   }
-  await countMissedOrder(tx, order.merchantId);
+  await countMissedOrder(tx, order);
   return applyMove(tx, order, 'expire');
 }
 

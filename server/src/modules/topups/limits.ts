@@ -1,8 +1,8 @@
 import { formatMoney, topUpRange } from '@vendor-wallet/contract';
-import { DAY_MS, earlier, SECOND_MS } from '../../platform/clock.ts';
+import { DAY_MS, earlier } from '../../platform/clock.ts';
 import type { Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
-import { Refusal } from '../../platform/refusal.ts';
+import { Refusal, tooSoon } from '../../platform/refusal.ts';
 import { owedMinorOf } from '../fees/index.ts';
 import { findMerchant } from '../merchants/index.ts';
 import { pendingTopUps } from './queries.ts';
@@ -26,10 +26,9 @@ async function checkFailures(tx: Tx, walletId: string): Promise<void> {
     .executeTakeFirst();
   if (oldestThatCounts?.endedAt) {
     const waitMs = oldestThatCounts.endedAt.getTime() - since.getTime();
-    throw new Refusal(
-      'rate_limited',
+    throw tooSoon(
       `${MAX_FAILURES_A_DAY} top-ups have failed within a day, so this wallet takes no more for now. Try again tomorrow.`,
-      { retryAfterSeconds: Math.ceil(waitMs / SECOND_MS) },
+      waitMs,
     );
   }
 }

@@ -2,7 +2,8 @@
 import { sql, type NotNull } from 'kysely';
 import { later, MINUTE_MS, SECOND_MS } from '../../platform/clock.ts';
 import { transact, type Context } from '../../platform/context.ts';
-import type { Job } from '../../platform/jobs.ts';
+import { anyOf } from '../../platform/database/index.ts';
+import { rowJob } from '../../platform/jobs/index.ts';
 import { openCase } from '../cases/index.ts';
 import { askStatus } from './gateway/calls.ts';
 import type { PaymentGateway } from './gateway/types.ts';
@@ -13,11 +14,10 @@ const ASK_AGAIN_MS = MINUTE_MS;
 const BATCH_SIZE = 10;
 
 /**
- * They are left by a process that died while asking the gateway. A reservation bounds a network
+ * One is left by a process that died while asking the gateway. A reservation bounds a network
  * call, so it goes by the database's real clock and not by business time.
  */
-export const deleteLapsedReservations = ({ db }: Context) =>
-  db.deleteFrom('topUps').where('reservedUntil', '<', sql<Date>`statement_timestamp()`);
+export const IS_LAPSED_RESERVATION = sql<boolean>`reserved_until < statement_timestamp()`;
 
 async function resolveOverdue(ctx: Context, gateway: PaymentGateway, intentId: string) {
   const status = await askStatus(gateway, intentId);
@@ -40,34 +40,42 @@ async function resolveOverdue(ctx: Context, gateway: PaymentGateway, intentId: s
   });
 }
 
-/** A batch is claimed by putting off its next check, so no lock is held while the gateway answers. */
-export const resolveAbandonedTopUps = (gateway: PaymentGateway): Job => ({
-  name: 'resolve-abandoned-top-ups',
+export const resolveAbandonedTopUps = (gateway: PaymentGateway) =>
+  rowJob({
+    name: 'resolve-abandoned-top-ups',
+    everyMs: 10 * SECOND_MS,
+    batchesAtOnce: 1,
+    due: ({ db, clock }) =>
+      db
+        .selectFrom('topUps')
+        .select(['id', 'gatewayIntentId'])
+        .where('checkAt', '<=', clock.now())
+        .where('gatewayIntentId', 'is not', null)
+        .orderBy('checkAt')
+        .limit(BATCH_SIZE)
+        .$narrowType<{ gatewayIntentId: NotNull }>(),
+    async handle({ db, clock }, due) {
+      const checkAt = later(clock.now(), ASK_AGAIN_MS);
+      const ids = due.map(({ id }) => id);
+      await db.updateTable('topUps').set({ checkAt }).where('id', '=', anyOf(ids)).execute();
+      return due.map(({ id, gatewayIntentId }) => ({
+        id,
+        bookedFor: checkAt,
+        run: ctx => resolveOverdue(ctx, gateway, gatewayIntentId),
+      }));
+    },
+  });
+
+export const deleteLapsedReservations = rowJob({
+  name: 'delete-lapsed-reservations',
   everyMs: 10 * SECOND_MS,
-  async runBatch(ctx) {
-    await deleteLapsedReservations(ctx).execute();
-    const now = ctx.clock.now();
-    const batch = ctx.db
-      .selectFrom('topUps')
-      .select('id')
-      .where('checkAt', '<=', now)
-      .where('gatewayIntentId', 'is not', null)
-      .orderBy('checkAt')
-      .limit(BATCH_SIZE);
-    const due = await ctx.db
-      .updateTable('topUps')
-      .set({ checkAt: later(now, ASK_AGAIN_MS) })
-      .where('id', '=', sql<string>`any(array${batch.forNoKeyUpdate().skipLocked()})`)
-      .returning('gatewayIntentId as intentId')
-      .$narrowType<{ intentId: NotNull }>()
+  batchesAtOnce: 1,
+  due: ({ db }) =>
+    db.selectFrom('topUps').select('id').where(IS_LAPSED_RESERVATION).limit(BATCH_SIZE),
+  async handle({ db }, lapsed) {
+    await db
+      .deleteFrom('topUps')
+      .where('id', '=', anyOf(lapsed.map(({ id }) => id)))
       .execute();
-    await Promise.all(
-      due.map(({ intentId }) =>
-        resolveOverdue(ctx, gateway, intentId).catch(err =>
-          ctx.log.warn({ err, intentId }, 'could not resolve a top-up, and will try again'),
-        ),
-      ),
-    );
-    return { more: due.length === BATCH_SIZE };
   },
 });

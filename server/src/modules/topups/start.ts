@@ -11,16 +11,21 @@ import { transact, type Context, type Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { hashRequest, replay } from '../../platform/idempotency.ts';
 import { invalidField, Refusal } from '../../platform/refusal.ts';
+import { sharingOutcomes, takingTurns } from '../../platform/turns.ts';
 import { lockWallet } from '../ledger/index.ts';
 import { createIntent, GATEWAY_TIMEOUT_MS } from './gateway/calls.ts';
 import type { PaymentGateway } from './gateway/types.ts';
 import { checkLimits } from './limits.ts';
 import { isStarted, presentTopUp } from './queries.ts';
-import { CHECK_AFTER_MS, deleteLapsedReservations } from './reconcile.ts';
+import { CHECK_AFTER_MS, IS_LAPSED_RESERVATION } from './reconcile.ts';
 import type { StartedTopUp, TopUpRow } from './tables.ts';
 
 const RESERVATION_MS = GATEWAY_TIMEOUT_MS + 2 * SECOND_MS;
-const LOOK_AGAIN_MS = 100;
+const LOOK_AGAIN_MS = 250;
+
+const onceForRepeats = sharingOutcomes<TopUp>();
+/** They would otherwise queue for the wallet's lock, each on a database connection. */
+const inWalletTurn = takingTurns(1);
 
 interface TopUpRequest {
   amountMinor: number;
@@ -43,7 +48,9 @@ async function reserve(tx: Tx, owner: Member, { amountMinor, key }: TopUpRequest
     .where(eb => eb.and(keyed))
     .executeTakeFirst();
   if (existing) {
-    const lapsed = await deleteLapsedReservations(tx)
+    const lapsed = await tx.db
+      .deleteFrom('topUps')
+      .where(IS_LAPSED_RESERVATION)
       .where('id', '=', existing.id)
       .executeTakeFirst();
     if (lapsed.numDeletedRows === 0n) {
@@ -88,6 +95,29 @@ async function attachIntent(
   return { ...row, gatewayIntentId: intentId };
 }
 
+async function start(
+  ctx: Context,
+  gateway: PaymentGateway,
+  owner: Member,
+  request: TopUpRequest,
+): Promise<TopUp> {
+  const deadline = AbortSignal.timeout(RESERVATION_MS + SECOND_MS);
+  while (!deadline.aborted) {
+    const { row, isNew } = await inWalletTurn(owner.walletId, () =>
+      transact(ctx, tx => reserve(tx, owner, request)),
+    );
+    if (isNew) {
+      return presentTopUp(await attachIntent(ctx, gateway, row));
+    }
+    if (isStarted(row)) {
+      return presentTopUp(row);
+    }
+    // Another process is at the gateway with this key.
+    await sleep(LOOK_AGAIN_MS);
+  }
+  throw gatewayDown();
+}
+
 export async function startTopUp(
   ctx: Context,
   gateway: PaymentGateway,
@@ -99,17 +129,6 @@ export async function startTopUp(
   if (fault) {
     throw invalidField('amountMinor', fault);
   }
-  const patience = AbortSignal.timeout(RESERVATION_MS + SECOND_MS);
-  while (!patience.aborted) {
-    const { row, isNew } = await transact(ctx, tx => reserve(tx, owner, request));
-    if (isNew) {
-      return presentTopUp(await attachIntent(ctx, gateway, row));
-    }
-    if (isStarted(row)) {
-      return presentTopUp(row);
-    }
-    // Another request with this key is at the gateway, perhaps in another process.
-    await sleep(LOOK_AGAIN_MS);
-  }
-  throw gatewayDown();
+  const sameRequest = `${owner.walletId} ${request.amountMinor} ${request.key}`;
+  return onceForRepeats(sameRequest, () => start(ctx, gateway, owner, request));
 }

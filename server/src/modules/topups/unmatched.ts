@@ -1,8 +1,7 @@
 import { formatMoney, type Currency } from '@vendor-wallet/contract';
 import type { NotNull } from 'kysely';
 import { MINUTE_MS } from '../../platform/clock.ts';
-import { transact } from '../../platform/context.ts';
-import type { Job } from '../../platform/jobs.ts';
+import { rowJob } from '../../platform/jobs/index.ts';
 import { openCase } from '../cases/index.ts';
 import type { PaymentEvent } from './gateway/types.ts';
 
@@ -20,32 +19,30 @@ export function describeCharge(
 }
 
 /** A success that merely beat our own record has found it by now. Any other is nobody's money. */
-export const flagUnmatchedPayments: Job = {
+export const flagUnmatchedPayments = rowJob({
   name: 'flag-unmatched-payments',
   everyMs: MINUTE_MS,
-  runBatch: ctx =>
-    transact(ctx, async tx => {
-      const due = await tx.db
-        .selectFrom('paymentEvents')
-        .select(['seq', 'intentId', 'amountMinor', 'currency'])
-        .where('checkAt', '<=', tx.clock.now())
-        .limit(BATCH_SIZE)
-        .forNoKeyUpdate()
-        .skipLocked()
-        .$narrowType<{ intentId: NotNull; amountMinor: NotNull; currency: NotNull }>()
-        .execute();
-      for (const { seq, ...charge } of due) {
-        const match = tx.db.selectFrom('topUps').where('gatewayIntentId', '=', charge.intentId);
-        if (!(await match.select('id').executeTakeFirst())) {
-          await openCase(tx, {
-            occasion: `intent:${charge.intentId}:unmatched`,
-            kind: 'stranded_payment',
-            summary: `${describeCharge(charge, tx.settings.currency)} No top-up has that intent. Refund it at the gateway.`,
-          });
-        }
-        const checked = tx.db.updateTable('paymentEvents').set({ checkAt: null });
-        await checked.where('seq', '=', seq).execute();
+  batchesAtOnce: 1,
+  idColumn: 'seq',
+  due: ({ db, clock }) =>
+    db
+      .selectFrom('paymentEvents')
+      .select(['seq as id', 'intentId', 'amountMinor', 'currency'])
+      .where('checkAt', '<=', clock.now())
+      .limit(BATCH_SIZE)
+      .$narrowType<{ intentId: NotNull; amountMinor: NotNull; currency: NotNull }>(),
+  async handle(tx, events) {
+    for (const { id, ...charge } of events) {
+      const match = tx.db.selectFrom('topUps').where('gatewayIntentId', '=', charge.intentId);
+      if (!(await match.select('id').executeTakeFirst())) {
+        await openCase(tx, {
+          occasion: `intent:${charge.intentId}:unmatched`,
+          kind: 'stranded_payment',
+          summary: `${describeCharge(charge, tx.settings.currency)} No top-up has that intent. Refund it at the gateway.`,
+        });
       }
-      return { more: due.length === BATCH_SIZE };
-    }),
-};
+      const checked = tx.db.updateTable('paymentEvents').set({ checkAt: null });
+      await checked.where('seq', '=', id).execute();
+    }
+  },
+});

@@ -157,3 +157,20 @@ test('the database itself keeps an ended top-up from being reopened', async () =
   const reopen = market.db.updateTable('topUps').set({ status: 'pending', endedAt: null });
   await expect(reopen.where('id', '=', topUp.id).execute()).rejects.toThrow('top_ups');
 });
+
+test('after 30 days, webhooks that said nothing new are removed and the rest stay', async () => {
+  const topUp = await newTopUp(market);
+  const unknown = { gatewayIntentId: 'not-ours', amountMinor: 700 };
+  for (const status of ['succeeded', 'failed', 'created', 'succeeded', 'failed']) {
+    await report(status, topUp);
+    await report('succeeded', unknown);
+  }
+  await market.advance(29 * 86_400);
+  expect(await eventsOf(market, topUp)).toHaveLength(4);
+
+  await market.advance(86_400);
+  expect(await eventsOf(market, topUp)).toEqual(['credited', 'failure_after_success']);
+  expect(await eventsOf(market, unknown)).toEqual(['unknown_intent']);
+  const aboutNoPayment = market.db.selectFrom('paymentEvents').where('intentId', 'is', null);
+  expect(await aboutNoPayment.select('outcome').execute()).toEqual([]);
+});

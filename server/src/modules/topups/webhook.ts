@@ -1,7 +1,8 @@
 import type { FastifyPluginAsync } from 'fastify';
 import type { Context } from '../../platform/context.ts';
+import { DeadlinePassed } from '../../platform/deadline.ts';
 import { invalidFields, Refusal } from '../../platform/refusal.ts';
-import { GatewayTimeout, readMessage, ReportedEvent } from './gateway/calls.ts';
+import { readMessage, ReportedEvent } from './gateway/calls.ts';
 import { WEBHOOK_PATH } from './gateway/standard-webhooks.ts';
 import type { PaymentGateway, WebhookRequest } from './gateway/types.ts';
 import { receiveEvent } from './settle.ts';
@@ -12,7 +13,7 @@ async function verified(ctx: Context, gateway: PaymentGateway, request: WebhookR
     return await readMessage(gateway, ctx.settings.webhookSecrets, request);
   } catch (err) {
     ctx.log.warn({ err }, 'refused a webhook');
-    throw err instanceof GatewayTimeout
+    throw err instanceof DeadlinePassed
       ? new Refusal('unavailable', 'The webhook could not be verified in time. Send it again.')
       : new Refusal('unauthorized', "The webhook's signature is missing, wrong or out of date.");
   }
@@ -48,8 +49,7 @@ export const webhookRoute =
       done(null, body),
     );
     scope.post<{ Body?: Buffer }>(WEBHOOK_PATH, {
-      // Every payment's webhook comes from the provider's few addresses.
-      config: { rateLimit: false },
+      config: { essential: true },
       schema: {
         operationId: 'receivePaymentWebhook',
         summary: "The gateway's signed word on a top-up, which alone credits it",

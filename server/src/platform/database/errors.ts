@@ -2,12 +2,15 @@
 export const violates = (error: unknown, constraint: string): boolean =>
   error instanceof Error && 'constraint' in error && error.constraint === constraint;
 
-export const lostDeadlock = (error: unknown): boolean =>
-  error instanceof Error && 'code' in error && error.code === '40P01';
+// A wait for a lock that timed out, and one that was ended to break a deadlock.
+const LOCK_FAILURES: unknown[] = ['55P03', '40P01'];
 
-// Connection exception, insufficient resources, operator intervention; a standby that is not yet
-// promoted; and a transaction that lost a deadlock.
-const PASSING_SQL_STATE = /^(08|53|57|25006|40P01)/;
+/** Another transaction held a lock that this one needed. Nothing was written. */
+export const isLockBusy = (error: unknown): boolean =>
+  error instanceof Error && 'code' in error && LOCK_FAILURES.includes(error.code);
+
+// Connection exception, insufficient resources, operator intervention; a standby not yet promoted.
+const PASSING_SQL_STATE = /^(08|53|57|25006)/;
 const LOST_SOCKET = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // pg gives its own connection errors no code.
 const LOST_CLIENT = /^Connection terminated|not queryable|^timeout exceeded when trying to connect/;

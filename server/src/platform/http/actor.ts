@@ -14,13 +14,15 @@ export type Bearer = { signInId: string; expiresAt: Date } & (
   Member | { userId: string; role: null }
 );
 
+export type Authenticate = (sessionToken: string) => Promise<Bearer | undefined>;
+
 export type ActorFor<A extends Access> = A extends 'public'
   ? null
   : A extends 'signed-in'
     ? Bearer
     : Bearer & Member;
 
-export function admit(bearer: Bearer | undefined, access: Exclude<Access, 'public'>): Bearer {
+export function admit(bearer: Bearer | null, access: Exclude<Access, 'public'>): Bearer {
   if (!bearer) {
     throw new Refusal('unauthorized');
   }

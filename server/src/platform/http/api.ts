@@ -4,11 +4,13 @@ import {
   type Route,
   type RouteOutput,
 } from '@vendor-wallet/contract';
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { FastifyContextConfig, FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { Settings } from '../settings.ts';
+import { takingTurns } from '../turns.ts';
 import { admit, type ActorFor, type Bearer } from './actor.ts';
 import { withoutNulls } from './json-body.ts';
+import { callerOf } from './request-rates.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -27,13 +29,26 @@ interface Call<R extends Route> {
   params: Parsed<R['params']>;
   query: Parsed<R['query']>;
   body: Parsed<R['body']>;
-  key: R extends { keyed: true } ? string : undefined;
+  key: R extends { keyed: true }
+    ? string
+    : R extends { takesKey: true }
+      ? string | undefined
+      : undefined;
   request: FastifyRequest;
+}
+
+interface HandlerOptions extends Pick<FastifyContextConfig, 'essential'> {
+  /** It waits for mail, a gateway or an upload. So it takes none of the caller's turns, and bounds itself. */
+  waitsOnOthers?: true;
 }
 
 export interface Api {
   /** Serves a route of the contract. Access, input and output are checked around the handler. */
-  handle<R extends Route>(route: R, handler: (call: Call<R>) => Promise<RouteOutput<R>>): void;
+  handle<R extends Route>(
+    route: R,
+    handler: (call: Call<R>) => Promise<RouteOutput<R>>,
+    options?: HandlerOptions,
+  ): void;
   /** For what is not JSON in and out: the webhook, photos, pages and the socket. */
   fastify: FastifyInstance;
   /** Where this process listens. */
@@ -41,6 +56,9 @@ export interface Api {
   /** The origin at which the sender of this request reaches the deployment. */
   publicUrl(request: FastifyRequest): string;
 }
+
+/** The rest of a caller's requests wait, so that nobody can take every database connection. */
+const AT_ONCE_PER_CALLER = 2;
 
 const KeyHeader = z.looseObject({ [IDEMPOTENCY_HEADER]: IdempotencyKey });
 
@@ -56,34 +74,31 @@ const schemaOf = (route: Route): FastifySchema => ({
   ...(route.query && { querystring: route.query }),
   ...(route.body && { body: route.body }),
   ...(route.keyed && { headers: KeyHeader }),
+  ...(route.takesKey && { headers: KeyHeader.partial() }),
   response: { [statusOf(route)]: route.response ?? z.undefined() },
 });
 
-export function createApi(
-  fastify: FastifyInstance,
-  settings: Settings,
-  authenticate: (token: string) => Promise<Bearer | undefined>,
-): Api {
-  fastify.decorateRequest('bearer', null);
+export function createApi(fastify: FastifyInstance, settings: Settings): Api {
+  const inCallerTurn = takingTurns(AT_ONCE_PER_CALLER);
   return {
     fastify,
     localUrl: () =>
       fastify.listeningOrigin.replace('0.0.0.0', '127.0.0.1').replace('[::]', '[::1]'),
     publicUrl: request => settings.publicUrl ?? `${request.protocol}://${request.host}`,
-    handle(route, handler) {
+    handle(route, handler, { essential, waitsOnOthers } = {}) {
       const { access } = route;
       const status = statusOf(route);
+      const takesTurns = settings.rateLimits && !essential && !waitsOnOthers;
       fastify.route({
         method: route.method,
         url: route.path,
         schema: schemaOf(route),
-        config: { route },
-        // Before the body is read, so that a stranger cannot make the server parse anything.
-        async preParsing(request) {
+        config: { route, essential },
+        preParsing(request, _reply, _payload, done) {
           if (access !== 'public') {
-            const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-            request.bearer = admit(token ? await authenticate(token) : undefined, access);
+            admit(request.bearer, access);
           }
+          done();
         },
         preValidation(request, _reply, done) {
           const { body = {} } = request;
@@ -96,7 +111,7 @@ export function createApi(
           const key = request.raw.headers[IDEMPOTENCY_HEADER];
           const call = { actor, params, query, body, key, request } as Call<typeof route>;
           reply.status(status);
-          return handler(call);
+          return takesTurns ? inCallerTurn(callerOf(request), () => handler(call)) : handler(call);
         },
       });
     },

@@ -4,6 +4,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { MINUTE_MS } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../refusal.ts';
+import type { Authenticate } from './actor.ts';
 import { addGuards } from './guards.ts';
 import { acceptOnlyJson, MAX_BODY_BYTES } from './json-body.ts';
 import { serveOpenApi } from './openapi.ts';
@@ -12,7 +13,10 @@ import { checkWithZod } from './schemas.ts';
 import { serveWebApp } from './web-app.ts';
 
 /** An HTTP server with everything that all routes share, and no route of the API yet. */
-export async function createFastify({ settings, log, clock }: Context): Promise<FastifyInstance> {
+export async function createFastify(
+  { settings, log, clock }: Context,
+  authenticate: Authenticate,
+): Promise<FastifyInstance> {
   const fastify = Fastify({
     loggerInstance: log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: settings.logLevel !== 'debug' }),
@@ -42,7 +46,7 @@ export async function createFastify({ settings, log, clock }: Context): Promise<
     done();
   });
   acceptOnlyJson(fastify);
-  await addGuards(fastify, settings);
+  await addGuards(fastify, settings, authenticate);
   await fastify.register(compress, { threshold: 2048, globalDecompression: false });
   await serveOpenApi(fastify);
   await serveWebApp(fastify, settings.webDir);

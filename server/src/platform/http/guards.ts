@@ -1,13 +1,11 @@
-import rateLimit from '@fastify/rate-limit';
 import underPressure from '@fastify/under-pressure';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
-import { MINUTE_MS, SECOND_MS } from '../clock.ts';
+import { SECOND_MS } from '../clock.ts';
 import { Refusal } from '../refusal.ts';
 import type { Settings } from '../settings.ts';
-
-// Generous, because a mobile carrier puts many phones behind one address.
-const REQUESTS_PER_MINUTE = 1200;
+import type { Authenticate } from './actor.ts';
+import { limitRequestRates } from './request-rates.ts';
 
 /** The other headers concern pages, and would outweigh most JSON answers. */
 const JSON_SECURITY_HEADERS = {
@@ -16,8 +14,12 @@ const JSON_SECURITY_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
-/** Security headers, the request rate of one address, and load shedding. */
-export async function addGuards(fastify: FastifyInstance, settings: Settings): Promise<void> {
+/** Security headers, load shedding, who is calling, and how often. */
+export async function addGuards(
+  fastify: FastifyInstance,
+  settings: Settings,
+  authenticate: Authenticate,
+): Promise<void> {
   const securePage = helmet({
     contentSecurityPolicy: {
       directives: {
@@ -36,19 +38,25 @@ export async function addGuards(fastify: FastifyInstance, settings: Settings): P
       securePage(request.raw, reply.raw, () => done());
     }
   });
-  if (settings.rateLimits) {
-    await fastify.register(rateLimit, {
-      max: REQUESTS_PER_MINUTE,
-      timeWindow: MINUTE_MS,
-      errorResponseBuilder: (_request, { ttl }) =>
-        new Refusal('rate_limited', undefined, { retryAfterSeconds: Math.ceil(ttl / SECOND_MS) }),
-    });
-  }
   // The embedded database runs on the event loop, where a pause is no sign of overload.
   if (settings.mode === 'live') {
     await fastify.register(underPressure, {
       maxEventLoopDelay: SECOND_MS,
-      pressureHandler: () => Promise.reject(new Refusal('unavailable')),
+      pressureHandler: request =>
+        request.routeOptions.config.essential
+          ? undefined
+          : Promise.reject(new Refusal('unavailable')),
     });
+  }
+  // Before the body is read, so that a stranger cannot make the server parse anything.
+  fastify.decorateRequest('bearer', null);
+  fastify.addHook('onRequest', async request => {
+    const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (token && request.routeOptions.config.route) {
+      request.bearer = (await authenticate(token)) ?? null;
+    }
+  });
+  if (settings.rateLimits) {
+    await limitRequestRates(fastify);
   }
 }

@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isUnreachable } from '../database/index.ts';
+import { isLockBusy, isUnreachable } from '../database/index.ts';
 import { invalidFields, Refusal } from '../refusal.ts';
 
 const MAX_FIELDS_NAMED = 20;
@@ -25,7 +25,7 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
     return new Refusal('invalid_request', error.message, { status });
   }
   request.log.error({ err: error, req: request }, 'request failed');
-  return new Refusal(isUnreachable(error) ? 'unavailable' : 'internal');
+  return new Refusal(isUnreachable(error) || isLockBusy(error) ? 'unavailable' : 'internal');
 }
 
 /** Answers any error as RFC 9457 problem details. */

@@ -1,5 +1,6 @@
 import { setImmediate as yieldToRequests, setTimeout as sleep } from 'node:timers/promises';
-import type { Context } from './context.ts';
+import type { Context } from '../context.ts';
+import { SetAside } from './set-aside.ts';
 
 /**
  * A job is a query for rows that are due, so it keeps no state: it can be rerun, killed, or run by
@@ -10,8 +11,8 @@ export interface Job {
   everyMs: number;
   /** Nothing about it falls due with business time, so `runAll` leaves it to its timer. */
   upkeep?: true;
-  /** Handles one bounded batch, and says whether more may be due. */
-  runBatch(ctx: Context): Promise<{ more: boolean }>;
+  /** Handles one bounded batch, sets aside each row that fails, and says whether more may be due. */
+  runBatch(ctx: Context, setAside: SetAside): Promise<{ more: boolean }>;
 }
 
 export interface JobRunner {
@@ -19,17 +20,31 @@ export interface JobRunner {
   start(): void;
   /** Runs every job in turn, until nothing is due. */
   runAll(): Promise<void>;
-  /** How long ago this process last saw each job finish all that was due, and its time on it so far. */
-  timings(): { name: string; lagMs: number; busyMs: number }[];
+  /** For each job in this process. `lagMs` is the time since it last had nothing due or set aside. */
+  figures(): { name: string; lagMs: number; busyMs: number; rowsSetAside: number }[];
   /** Lets running batches finish. */
   stop(): Promise<void>;
 }
+
+/** Runs one job until nothing is due but what it has set aside. */
+export const runToEnd = (
+  ctx: Context,
+  job: Job,
+  setAside = new SetAside(ctx, job.name),
+  stop?: AbortSignal,
+): Promise<void> =>
+  setAside.retryDuring(async () => {
+    while (!stop?.aborted && (await job.runBatch(ctx, setAside)).more) {
+      await yieldToRequests();
+    }
+  });
 
 export function jobRunner(ctx: Context, jobs: Job[]): JobRunner {
   const stopping = new AbortController();
   const { signal } = stopping;
   const lanes = jobs.map(job => ({
     job,
+    setAside: new SetAside(ctx, job.name),
     running: Promise.resolve(),
     caughtUpAt: Date.now(),
     busyMs: 0,
@@ -40,10 +55,10 @@ export function jobRunner(ctx: Context, jobs: Job[]): JobRunner {
     lane.running = lane.running
       .then(async () => {
         const startMs = performance.now();
-        while (!signal.aborted && (await lane.job.runBatch(ctx)).more) {
-          await yieldToRequests();
+        await runToEnd(ctx, lane.job, lane.setAside, signal);
+        if (lane.setAside.size === 0) {
+          lane.caughtUpAt = Date.now();
         }
-        lane.caughtUpAt = Date.now();
         lane.busyMs += performance.now() - startMs;
       })
       .catch(err => ctx.log.error({ err, job: lane.job.name }, 'job failed, and will run again'));
@@ -64,11 +79,12 @@ export function jobRunner(ctx: Context, jobs: Job[]): JobRunner {
         await drain(lane);
       }
     },
-    timings: () =>
-      lanes.map(({ job: { name }, caughtUpAt, busyMs }) => ({
+    figures: () =>
+      lanes.map(({ job: { name }, caughtUpAt, busyMs, setAside }) => ({
         name,
         lagMs: Date.now() - caughtUpAt,
         busyMs,
+        rowsSetAside: setAside.size,
       })),
     async stop() {
       stopping.abort();

@@ -67,6 +67,6 @@ export const PEOPLE_STEPS = {
 
   'delete an account': step(4, anyone, ({ model, ctx }, person) => ({
     expected: rules.deleteAccount(model, person),
-    act: () => deleteAccount(ctx, person.real),
+    act: () => deleteAccount(ctx, person.real.userId),
   })),
 };

@@ -22,6 +22,7 @@ export const linkingPage =
       method: ['GET', 'POST'],
       url: linkingPath(':token'),
       schema: { hide: true },
+      config: { essential: true },
       async handler({ method, params: { token }, body }, reply) {
         const merchant = await merchantOfLink(ctx, token);
         if (!merchant) {

@@ -3,10 +3,11 @@ import { requireDataKey } from '../../../platform/attach.ts';
 import type { Context } from '../../../platform/context.ts';
 import { found, Refusal } from '../../../platform/refusal.ts';
 import { maskReference } from '../../bank/index.ts';
+import { findWalletOf } from '../../ledger/index.ts';
 import { findMerchant } from '../../merchants/index.ts';
 import { payOutRemainder } from '../../payouts/index.ts';
 import { money, nothingToDoUnless, type Change } from '../changes/plan.ts';
-import { findUser, findWallet } from '../find.ts';
+import { findUser } from '../find.ts';
 import { parsed, type Input } from '../input.ts';
 
 function givenAccount(ctx: Context, { holder, account }: Input): BankAccount | undefined {
@@ -23,7 +24,7 @@ function givenAccount(ctx: Context, { holder, account }: Input): BankAccount | u
 export const payout: Change = async (tx, input) => {
   const account = givenAccount(tx, input);
   const { id: userId } = await findUser(tx, input.subject);
-  const wallet = found(await findWallet(tx, userId), "person's wallet");
+  const wallet = found(await findWalletOf(tx, userId), "person's wallet");
   return {
     subject: `user ${userId}`,
     about: { userId },

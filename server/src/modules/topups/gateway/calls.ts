@@ -1,5 +1,6 @@
 /** Calls into a gateway. It is someone else's code, so each is timed and its answer checked. */
 import { z } from 'zod';
+import { within } from '../../../platform/deadline.ts';
 import { readStandardWebhook } from './standard-webhooks.ts';
 import type {
   Intent,
@@ -30,19 +31,7 @@ export const ReportedEvent: z.ZodType<PaymentEvent> = z.object({
     .regex(/^[A-Z]{3}$/, 'Use an ISO 4217 code.'),
 });
 
-export class GatewayTimeout extends Error {}
-
-function inTime<T>(answer: T | Promise<T>): Promise<T> {
-  let timer: NodeJS.Timeout;
-  const timeUp = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(
-      () =>
-        reject(new GatewayTimeout(`The gateway gave no answer within ${GATEWAY_TIMEOUT_MS} ms.`)),
-      GATEWAY_TIMEOUT_MS,
-    );
-  });
-  return Promise.race([answer, timeUp]).finally(() => clearTimeout(timer));
-}
+const inTime = <T>(answer: T | Promise<T>) => within(GATEWAY_TIMEOUT_MS, answer);
 
 export const createIntent = async (gateway: PaymentGateway, amountMinor: number): Promise<Intent> =>
   CreatedIntent.parse(await inTime(gateway.createTopUp(amountMinor)));

@@ -4,8 +4,8 @@ import { testDeclineMinor } from '@vendor-wallet/contract';
 import { sql, type Selectable } from 'kysely';
 import { later, SECOND_MS } from '../../../platform/clock.ts';
 import { transact, type Context } from '../../../platform/context.ts';
-import type { Tables } from '../../../platform/database/index.ts';
-import type { Job } from '../../../platform/jobs.ts';
+import { anyOf, type Tables } from '../../../platform/database/index.ts';
+import { rowJob, runToEnd, type Job } from '../../../platform/jobs/index.ts';
 import { GATEWAY_TIMEOUT_MS } from './calls.ts';
 import { writeStandardWebhook } from './standard-webhooks.ts';
 import type { PaymentGateway } from './types.ts';
@@ -26,13 +26,12 @@ interface LocalGateway extends PaymentGateway {
   close(): Promise<void>;
 }
 
+const undelivered = ({ db }: Context) =>
+  db.selectFrom('localIntents').where('held', '=', false).where('retryAt', 'is not', null);
+
 export function openLocalGateway(ctx: Context, webhookUrl: () => string): LocalGateway {
   const { db, clock, settings, log } = ctx;
   const underWay = new Set<Promise<unknown>>();
-  const undelivered = db
-    .selectFrom('localIntents')
-    .where('held', '=', false)
-    .where('retryAt', 'is not', null);
 
   const outcomeOf = ({ amountMinor }: LocalIntent) =>
     amountMinor === testDeclineMinor(settings.currency) ? 'failed' : 'succeeded';
@@ -56,24 +55,31 @@ export function openLocalGateway(ctx: Context, webhookUrl: () => string): LocalG
     await db.updateTable('localIntents').set({ retryAt: null }).where('id', '=', id).execute();
   }
 
-  const noteFailure = (err: unknown) => log.warn({ err }, 'a local webhook was not delivered');
-
-  async function deliverDue() {
-    const now = clock.now();
-    const batch = undelivered.select('id').where('retryAt', '<=', now).limit(BATCH_SIZE);
-    const due = await db
-      .updateTable('localIntents')
-      .set({
-        retries: sql`retries + 1`,
-        retryAt: sql`case when retries + 1 < ${MAX_RETRIES}
-          then ${now}::timestamptz + interval '1 second' * 2 ^ retries end`,
-      })
-      .where('id', '=', sql<string>`any(array${batch.forUpdate().skipLocked()})`)
-      .returningAll()
-      .execute();
-    await Promise.all(due.map(intent => deliver(intent).catch(noteFailure)));
-    return { more: due.length === BATCH_SIZE };
-  }
+  const redeliver = rowJob({
+    name: 'redeliver-local-webhooks',
+    everyMs: SECOND_MS,
+    batchesAtOnce: 1,
+    due: within =>
+      undelivered(within).select('id').where('retryAt', '<=', clock.now()).limit(BATCH_SIZE),
+    async handle(tx, due) {
+      const now = clock.now();
+      const intents = await tx.db
+        .updateTable('localIntents')
+        .set({
+          retries: sql`retries + 1`,
+          retryAt: sql`case when retries + 1 < ${MAX_RETRIES}
+            then ${now}::timestamptz + interval '1 second' * 2 ^ retries end`,
+        })
+        .where('id', '=', anyOf(due.map(({ id }) => id)))
+        .returningAll()
+        .execute();
+      return intents.map(intent => ({
+        id: intent.id,
+        bookedFor: intent.retryAt ?? now,
+        run: () => deliver(intent),
+      }));
+    },
+  });
 
   return {
     async createTopUp(amountMinor) {
@@ -93,12 +99,12 @@ export function openLocalGateway(ctx: Context, webhookUrl: () => string): LocalG
       return intent.held ? 'pending' : outcomeOf(intent);
     },
     pay(intentId) {
-      const delivery = undelivered
+      const delivery = undelivered(ctx)
         .selectAll()
         .where('id', '=', intentId)
         .executeTakeFirst()
         .then(intent => intent && deliver(intent))
-        .catch(noteFailure)
+        .catch(err => log.warn({ err }, 'a local webhook was not delivered'))
         .finally(() => underWay.delete(delivery));
       underWay.add(delivery);
     },
@@ -110,12 +116,11 @@ export function openLocalGateway(ctx: Context, webhookUrl: () => string): LocalG
           await tx.db.updateTable('localIntents').set(released).where('held', '=', true).execute();
         }
       });
-      let more = !hold;
-      while (more) {
-        ({ more } = await deliverDue());
+      if (!hold) {
+        await runToEnd(ctx, redeliver);
       }
     },
-    redeliver: { name: 'redeliver-local-webhooks', everyMs: SECOND_MS, runBatch: deliverDue },
+    redeliver,
     async close() {
       await Promise.all(underWay);
     },

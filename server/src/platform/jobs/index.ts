@@ -1,0 +1,2 @@
+export { rowJob } from './row-job.ts';
+export { jobRunner, runToEnd, type Job, type JobRunner } from './runner.ts';
