@@ -1,6 +1,7 @@
 import reactNative from '@react-native/eslint-config/flat';
 import typescript from 'typescript-eslint';
 import hermes from './app/eslint.hermes.mjs';
+import appImports from './app/eslint.imports.mjs';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
@@ -31,4 +32,5 @@ export default [
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },
   ...hermes,
+  ...appImports,
 ];

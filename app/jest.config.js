@@ -27,6 +27,7 @@ const phone = platform => ({
   moduleNameMapper: {
     '\\.svg$': '<rootDir>/jest/svg.js',
     '\\.wav$': '<rootDir>/jest/asset.js',
+    '^@/(.*)$': '<rootDir>/src/$1',
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
   },
   clearMocks: true,

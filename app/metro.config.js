@@ -1,5 +1,6 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const expo = require('expo/metro-config');
+const { join } = require('node:path');
 
 const expoConfig = expo.getDefaultConfig(__dirname);
 const { resolver, transformer } = expoConfig;
@@ -14,6 +15,11 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), expoConfig, {
     ...resolver,
     assetExts: resolver.assetExts.filter(extension => extension !== 'svg'),
     sourceExts: [...resolver.sourceExts, 'svg'],
+    // React Native's own commands do not read the `@/` alias from tsconfig.json.
+    resolveRequest(context, name, platform) {
+      const target = name.startsWith('@/') ? join(__dirname, 'src', name.slice(2)) : name;
+      return context.resolveRequest(context, target, platform);
+    },
   },
   transformer: {
     ...transformer,

@@ -15,6 +15,7 @@ export default defineConfig({
   root: fileURLToPath(new URL('web', import.meta.url)),
   // Drops Expo's branch for Node, whose `eval` would stop the minifier from shortening any name.
   define: { 'typeof window': '"object"' },
+  resolve: { tsconfigPaths: true },
   plugins: [
     svgr({ include: '**/*.svg' }),
     rnw({

@@ -1,1 +1,2 @@
+export { version as appVersion } from '../../package.json';
 export { serverUrl } from './serverUrl';

@@ -3,13 +3,13 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { ServerConfig, useConfigQuery } from '../shared/queries/config';
-import { useMeQuery } from '../shared/queries/me';
-import { useAppSelector } from '../shared/redux/store';
-import { useConnectivityWatch } from '../shared/services/connectivity';
-import { resumeSignIn } from '../shared/services/signIn';
-import { useColors } from '../view/assets/styles';
-import { LaunchScreen } from '../view/screens/Launch';
+import { ServerConfig, useConfigQuery } from '@/shared/queries/config';
+import { useMeQuery } from '@/shared/queries/me';
+import { useAppSelector } from '@/shared/redux/store';
+import { useConnectivityWatch } from '@/shared/services/connectivity';
+import { resumeSignIn } from '@/shared/services/signIn';
+import { useColors } from '@/view/assets/styles';
+import { LaunchScreen } from '@/view/screens/Launch';
 import { RootStack } from './RootStack';
 
 /** True once the saved state, the saved answers and the tokens have been read from the device. */

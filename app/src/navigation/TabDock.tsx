@@ -7,8 +7,8 @@ import StallIcon from 'lucide-static/icons/store.svg';
 import DishIcon from 'lucide-static/icons/utensils.svg';
 import WalletIcon from 'lucide-static/icons/wallet.svg';
 import { View } from 'react-native';
-import { layout, radius, size, space, themedStyles } from '../view/assets/styles';
-import { CountBadge, Icon, labelWithCount, Tappable, Text, type Glyph } from '../view/elements';
+import { layout, radius, size, space, themedStyles } from '@/view/assets/styles';
+import { CountBadge, Icon, labelWithCount, Tappable, Text, type Glyph } from '@/view/elements';
 import type { ConsumerTabParams, MerchantTabParams } from './types';
 
 type TabName = keyof ConsumerTabParams | keyof MerchantTabParams;

@@ -1,12 +1,12 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useOrderCount } from '../shared/queries/orders';
-import { DashboardScreen } from '../view/screens/Dashboard';
-import { DiscoverScreen } from '../view/screens/Discover';
-import { EarningsScreen } from '../view/screens/Earnings';
-import { MenuScreen } from '../view/screens/Menu';
-import { OrdersScreen } from '../view/screens/Orders';
-import { SettingsScreen } from '../view/screens/Settings';
-import { WalletScreen } from '../view/screens/Wallet';
+import { useOrderCount } from '@/shared/queries/orders';
+import { DashboardScreen } from '@/view/screens/Dashboard';
+import { DiscoverScreen } from '@/view/screens/Discover';
+import { EarningsScreen } from '@/view/screens/Earnings';
+import { MenuScreen } from '@/view/screens/Menu';
+import { OrdersScreen } from '@/view/screens/Orders';
+import { SettingsScreen } from '@/view/screens/Settings';
+import { WalletScreen } from '@/view/screens/Wallet';
 import { TabDock } from './TabDock';
 import type { ConsumerTabParams, MerchantTabParams } from './types';
 

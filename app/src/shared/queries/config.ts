@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { currencyOf, formatMoney, parseMoney, routes, type Config } from '@vendor-wallet/contract';
 import { createContext, useContext, useMemo } from 'react';
-import { api } from '../services/api';
+import { api } from '@/shared/services/api';
 import { CONFIG_KEY } from './client';
 
 export const useConfigQuery = () =>

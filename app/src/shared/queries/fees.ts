@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
-import { api } from '../services/api';
+import { api } from '@/shared/services/api';
 import { byPage } from './client';
 
 /** The merchant's standing: status, debt and `nextChargeAt`. */

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { routes, type User } from '@vendor-wallet/contract';
-import { userChanged } from '../redux/session';
-import { store, useAppSelector } from '../redux/store';
-import { api, isRefusal } from '../services/api';
+import { userChanged } from '@/shared/redux/session';
+import { store, useAppSelector } from '@/shared/redux/store';
+import { api, isRefusal } from '@/shared/services/api';
 import { queryClient } from './client';
 
 const queryKey = ['me'];

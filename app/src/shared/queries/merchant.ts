@@ -1,6 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
-import { api } from '../services/api';
+import { api } from '@/shared/services/api';
 import { useMe } from './me';
 
 const withMenu = (topic: 'merchant' | 'stall') => (id: string) =>

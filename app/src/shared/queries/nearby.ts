@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { routes, type NearbyMerchant, type Page } from '@vendor-wallet/contract';
-import type { SearchArea } from '../redux/searchArea';
-import { api } from '../services/api';
+import type { SearchArea } from '@/shared/redux/searchArea';
+import { api } from '@/shared/services/api';
 import { byPage, queryClient } from './client';
 
 type Results = InfiniteData<Page<NearbyMerchant>, string | undefined>;

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { isUnfinished, routes, type Order, type OrderStatus } from '@vendor-wallet/contract';
 import { useMemo } from 'react';
-import { api } from '../services/api';
+import { api } from '@/shared/services/api';
 import { byPage, queryClient, refreshTopics } from './client';
 
 /** Keyed by id, so that an unchanged order stays the same object when those before it leave. */

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
-import { api } from '../services/api';
+import { api } from '@/shared/services/api';
 
 export const useEarnings = () =>
   useQuery({

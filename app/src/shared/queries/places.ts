@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
-import { api } from '../services/api';
+import { api } from '@/shared/services/api';
 
 /** The towns that a name or an address may mean. The last answer stays while the next loads. */
 export const usePlaces = (q: string) =>

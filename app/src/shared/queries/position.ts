@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { deviceLocated } from '../redux/searchArea';
-import { store } from '../redux/store';
-import { currentPosition } from '../services/device/currentPosition';
+import { deviceLocated } from '@/shared/redux/searchArea';
+import { store } from '@/shared/redux/store';
+import { currentPosition } from '@/shared/services/device/currentPosition';
 
 const FAULTS = {
   denied: 'Location is switched off for this app.',

@@ -5,8 +5,8 @@ import type {
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import { HINT_TOPICS } from '@vendor-wallet/contract';
-import { version } from '../../../package.json';
-import { deviceStore } from '../services/device/deviceStore';
+import { appVersion } from '@/config';
+import { deviceStore } from '@/shared/services/device/deviceStore';
 import { CACHE_LIFE_MS, CONFIG_KEY } from './client';
 
 /** Android cannot read back a stored value over 2 MB, and a character takes up to three bytes. */
@@ -58,7 +58,7 @@ export const savedCache: PersistQueryClientProviderProps['persistOptions'] = {
     serialize,
   }),
   maxAge: CACHE_LIFE_MS,
-  buster: version,
+  buster: appVersion,
   dehydrateOptions: {
     shouldDehydrateMutation: () => false,
     serializeData: withFirstPages,

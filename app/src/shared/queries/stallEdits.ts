@@ -6,7 +6,7 @@ import {
   type MerchantProfile,
   type MerchantWithMenu,
 } from '@vendor-wallet/contract';
-import { api, isRefusal } from '../services/api';
+import { api, isRefusal } from '@/shared/services/api';
 import { queryClient, refreshTopics } from './client';
 import { stallQuery } from './merchant';
 

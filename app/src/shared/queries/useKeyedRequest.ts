@@ -3,8 +3,8 @@ import type { Page, Route, RouteOutput } from '@vendor-wallet/contract';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { z } from 'zod';
-import { callRoute, isRefusal } from '../services/api';
-import { deviceStore } from '../services/device/deviceStore';
+import { callRoute, isRefusal } from '@/shared/services/api';
+import { deviceStore } from '@/shared/services/device/deviceStore';
 
 const LOOK_UP_EVERY_MS = 3000;
 /** A request that has not reached the server after this long never will. */

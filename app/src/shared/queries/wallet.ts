@@ -6,7 +6,7 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import { routes, TOP_UP_POLL_MS, type EntryType, type TopUp } from '@vendor-wallet/contract';
-import { api } from '../services/api';
+import { api } from '@/shared/services/api';
 import { byPage, queryClient, refreshTopics } from './client';
 
 const ONE_TOP_UP = 'topUp';

@@ -1,5 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { dish } from '../../view/features/Order/test/samples';
+import { dish } from '@/view/features/Order/test/samples';
 import { cartPaid, cartSlice, itemAdded, noteTyped, pricesAgreed, quantitySet } from './cart';
 
 const after = (...actions: UnknownAction[]) =>

@@ -1,7 +1,7 @@
 import { combineReducers, configureStore, type UnknownAction } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
-import { deviceStore } from '../services/device/deviceStore';
+import { deviceStore } from '@/shared/services/device/deviceStore';
 import { cartSlice } from './cart';
 import { clockSlice } from './clock';
 import { searchAreaSlice } from './searchArea';

@@ -9,8 +9,8 @@ import {
 } from '@vendor-wallet/contract';
 import ReconnectingSocket from 'partysocket/ws';
 import { useEffect } from 'react';
-import { serverUrl } from '../../config';
-import { queryClient, refreshTopics } from '../queries/client';
+import { serverUrl } from '@/config';
+import { queryClient, refreshTopics } from '@/shared/queries/client';
 import { currentSessionToken, renewSessionToken } from './api/sessionToken';
 import { useOnline } from './connectivity';
 

@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from 'react';
-import { clockCorrected } from '../redux/clock';
-import { store, useAppSelector } from '../redux/store';
+import { clockCorrected } from '@/shared/redux/clock';
+import { store, useAppSelector } from '@/shared/redux/store';
 
 /** A smaller difference is only the time that an answer spent on its way. */
 const TOLERANCE_MS = 1500;

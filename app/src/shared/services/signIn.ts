@@ -1,8 +1,8 @@
 /** What this device holds of a sign-in: its tokens, its user and all that was cached under it. */
 import type { Tokens, User } from '@vendor-wallet/contract';
-import { forgetPrivateQueries } from '../queries/client';
-import { signedIn, signedOut, userChanged } from '../redux/session';
-import { store } from '../redux/store';
+import { forgetPrivateQueries } from '@/shared/queries/client';
+import { signedIn, signedOut, userChanged } from '@/shared/redux/session';
+import { store } from '@/shared/redux/store';
 import { deviceStore } from './device/deviceStore';
 import { tokenVault } from './device/tokenVault';
 

@@ -1,7 +1,7 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { ComponentType, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { font, typeScale, useColors } from '../assets/styles';
+import { font, typeScale, useColors } from '@/view/assets/styles';
 
 export type BareInputProps = TextInputProps & { ref?: Ref<TextInput> };
 

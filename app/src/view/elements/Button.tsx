@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { layout, radius, size, space, useColors, type ColorName } from '../assets/styles';
+import { layout, radius, size, space, useColors, type ColorName } from '@/view/assets/styles';
 import { Icon, type Glyph } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

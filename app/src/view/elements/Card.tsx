@@ -1,5 +1,5 @@
 import { View, type ViewProps } from 'react-native';
-import { radius, shadow, space, themedStyles } from '../assets/styles';
+import { radius, shadow, space, themedStyles } from '@/view/assets/styles';
 import { Tappable } from './Tappable';
 
 interface Props extends Pick<ViewProps, 'children' | 'style' | 'role' | 'aria-label' | 'testID'> {

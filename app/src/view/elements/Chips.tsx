@@ -1,5 +1,5 @@
 import { ScrollView, type PressableProps } from 'react-native';
-import { layout, radius, size, space, themedStyles } from '../assets/styles';
+import { layout, radius, size, space, themedStyles } from '@/view/assets/styles';
 import { Icon, type Glyph } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

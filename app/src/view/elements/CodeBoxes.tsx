@@ -1,7 +1,7 @@
 import { withAsciiDigits } from '@vendor-wallet/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, radius, space, themedStyles } from '../assets/styles';
+import { layout, radius, space, themedStyles } from '@/view/assets/styles';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldError } from './FieldError';
 import { Text } from './Text';

@@ -1,5 +1,5 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { layout, radius, space, themedStyles } from '../assets/styles';
+import { layout, radius, space, themedStyles } from '@/view/assets/styles';
 import { Text } from './Text';
 
 const MOST_SHOWN = 99;

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { layout, radius, space, themedStyles } from '../assets/styles';
+import { layout, radius, space, themedStyles } from '@/view/assets/styles';
 import { Text } from './Text';
 
 interface Fact {

@@ -1,6 +1,6 @@
 import AlertIcon from 'lucide-static/icons/circle-alert.svg';
 import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../assets/styles';
+import { layout, space } from '@/view/assets/styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useSpokenOnIos } from './useSpokenOnIos';

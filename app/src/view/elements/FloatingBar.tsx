@@ -1,6 +1,6 @@
 import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import { View } from 'react-native';
-import { layout, radius, shadow, size, space, themedStyles } from '../assets/styles';
+import { layout, radius, shadow, size, space, themedStyles } from '@/view/assets/styles';
 import { Icon, type Glyph } from './Icon';
 import { useBottomInset } from './StickyFooter';
 import { Tappable } from './Tappable';

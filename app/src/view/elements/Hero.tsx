@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { layout, radius, space, themedStyles } from '../assets/styles';
+import { layout, radius, space, themedStyles } from '@/view/assets/styles';
 import { Text } from './Text';
 
 interface Figure {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { layout, PinnedScheme, themedStyles } from '../assets/styles';
+import { layout, PinnedScheme, themedStyles } from '@/view/assets/styles';
 import { Button } from './Button';
 import type { Glyph } from './Icon';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 import type { SvgProps } from 'react-native-svg';
-import { layout, useColors, type ColorName, type Tone } from '../assets/styles';
+import { layout, useColors, type ColorName, type Tone } from '@/view/assets/styles';
 
 /** What `import WalletIcon from 'lucide-static/icons/wallet.svg'` gives. */
 export type Glyph = ComponentType<SvgProps>;

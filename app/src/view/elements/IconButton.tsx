@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { layout, radius, size, useColors } from '../assets/styles';
+import { layout, radius, size, useColors } from '@/view/assets/styles';
 import { CountBadge, labelWithCount } from './CountBadge';
 import { Icon, type Glyph } from './Icon';
 import { Tappable } from './Tappable';

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
-import { layout, space } from '../assets/styles';
+import { layout, space } from '@/view/assets/styles';
 import { useBottomInset } from './StickyFooter';
 import { usePullToRefresh } from './usePullToRefresh';
 

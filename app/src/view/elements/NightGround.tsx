@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { palettes, PinnedScheme, radius } from '../assets/styles';
+import { palettes, PinnedScheme, radius } from '@/view/assets/styles';
 
 /** The near-black page with its two glows. All that it holds is dark in both schemes. */
 export function NightGround({ children }: PropsWithChildren) {

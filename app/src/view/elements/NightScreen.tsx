@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { layout, palettes, radius, space } from '../assets/styles';
+import { layout, palettes, radius, space } from '@/view/assets/styles';
 import { NightGround } from './NightGround';
 import { FIELD_CLEARANCE_DP } from './Screen';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, space, type Tone } from '../assets/styles';
+import { layout, space, type Tone } from '@/view/assets/styles';
 import { Button, type Action } from './Button';
 import { IconDisc, type Glyph } from './Icon';
 import { Text } from './Text';

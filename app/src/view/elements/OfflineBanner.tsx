@@ -1,7 +1,7 @@
 import NoSignalIcon from 'lucide-static/icons/wifi-off.svg';
 import { View } from 'react-native';
-import { useOnline } from '../../shared/services/connectivity';
-import { layout, radius, space, themedStyles } from '../assets/styles';
+import { useOnline } from '@/shared/services/connectivity';
+import { layout, radius, space, themedStyles } from '@/view/assets/styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { layout, space, useColors, type Tone } from '../assets/styles';
+import { layout, space, useColors, type Tone } from '@/view/assets/styles';
 import { IconDisc, type Glyph } from './Icon';
 import { StatusPill } from './StatusPill';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { space, useColors } from '../assets/styles';
+import { space, useColors } from '@/view/assets/styles';
 import { ErrorBanner } from './Banner';
 import { LongList, type LongListProps } from './LongList';
 import { AwaitingData } from './QueryView';

@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import DishIcon from 'lucide-static/icons/utensils.svg';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { serverUrl } from '../../config';
-import { layout, useColors, type Tone } from '../assets/styles';
+import { serverUrl } from '@/config';
+import { layout, useColors, type Tone } from '@/view/assets/styles';
 import { Icon, type Glyph } from './Icon';
 
 const PASTELS: Tone[] = ['brand', 'warning', 'success', 'info'];

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { layout, radius, themedStyles } from '../assets/styles';
+import { layout, radius, themedStyles } from '@/view/assets/styles';
 import { Card } from './Card';
 
 const PULSE = {

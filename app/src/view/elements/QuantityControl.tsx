@@ -1,7 +1,7 @@
 import MinusIcon from 'lucide-static/icons/minus.svg';
 import PlusIcon from 'lucide-static/icons/plus.svg';
 import { View } from 'react-native';
-import { layout, radius, size, themedStyles } from '../assets/styles';
+import { layout, radius, size, themedStyles } from '@/view/assets/styles';
 import { Icon, type Glyph } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import AlertIcon from 'lucide-static/icons/circle-alert.svg';
 import NoSignalIcon from 'lucide-static/icons/cloud-off.svg';
 import type { ReactNode } from 'react';
-import { messageOf } from '../../shared/services/api';
-import { useOnline } from '../../shared/services/connectivity';
+import { messageOf } from '@/shared/services/api';
+import { useOnline } from '@/shared/services/connectivity';
 import { Notice } from './Notice';
 import { Placeholders } from './Placeholders';
 

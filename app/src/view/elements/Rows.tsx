@@ -1,7 +1,7 @@
 import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, space, type Tone } from '../assets/styles';
+import { layout, space, type Tone } from '@/view/assets/styles';
 import { Card, Divider } from './Card';
 import { Icon, IconDisc, type Glyph } from './Icon';
 import { Tappable } from './Tappable';

@@ -1,5 +1,5 @@
-import { fieldFaultOf, messageOf } from '../../shared/services/api';
-import { useOnline } from '../../shared/services/connectivity';
+import { fieldFaultOf, messageOf } from '@/shared/services/api';
+import { useOnline } from '@/shared/services/connectivity';
 import { Button } from './Button';
 import { FieldError } from './FieldError';
 import { StickyFooter } from './StickyFooter';

@@ -2,7 +2,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { layout, space, themedStyles } from '../assets/styles';
+import { layout, space, themedStyles } from '@/view/assets/styles';
 import { useBottomInset } from './StickyFooter';
 import { Text } from './Text';
 import { TopBar } from './TopBar';

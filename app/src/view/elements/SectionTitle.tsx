@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { layout, radius, space, themedStyles } from '../assets/styles';
+import { layout, radius, space, themedStyles } from '@/view/assets/styles';
 import { Text } from './Text';
 
 export function SectionTitle({ title, trailing }: { title: string; trailing?: ReactNode }) {

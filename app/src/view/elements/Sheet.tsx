@@ -9,7 +9,7 @@ import { useEffect, useId, useRef, useState, type PropsWithChildren } from 'reac
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, PinnedScheme, radius, space, themedStyles, useScheme } from '../assets/styles';
+import { layout, PinnedScheme, radius, space, themedStyles, useScheme } from '@/view/assets/styles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 

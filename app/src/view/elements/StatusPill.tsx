@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { layout, radius, space, useColors, type Tone } from '../assets/styles';
+import { layout, radius, space, useColors, type Tone } from '@/view/assets/styles';
 import { Text } from './Text';
 
 export function StatusPill({ label, tone }: { label: string; tone: Tone }) {

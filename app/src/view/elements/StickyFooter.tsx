@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, space, themedStyles } from '../assets/styles';
+import { layout, space, themedStyles } from '@/view/assets/styles';
 
 /** The room to leave for the home bar. On a tab, the tab bar has left it already. */
 export function useBottomInset() {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useIsSandbox } from '../../shared/queries/config';
-import { radius, space, themedStyles } from '../assets/styles';
+import { useIsSandbox } from '@/shared/queries/config';
+import { radius, space, themedStyles } from '@/view/assets/styles';
 import { Text } from './Text';
 
 /** Says, on a dark ground, that this server moves no real money. */

@@ -1,5 +1,5 @@
 import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
-import { themedStyles, typeScale, type ColorName } from '../assets/styles';
+import { themedStyles, typeScale, type ColorName } from '@/view/assets/styles';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { layout, radius, size, space, themedStyles, typeScale } from '../assets/styles';
+import { layout, radius, size, space, themedStyles, typeScale } from '@/view/assets/styles';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldError } from './FieldError';
 import { Icon, type Glyph } from './Icon';

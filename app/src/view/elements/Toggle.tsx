@@ -1,7 +1,7 @@
 import TickIcon from 'lucide-static/icons/check.svg';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { layout, radius, size, themedStyles } from '../assets/styles';
+import { layout, radius, size, themedStyles } from '@/view/assets/styles';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 

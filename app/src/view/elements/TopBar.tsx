@@ -3,7 +3,7 @@ import BackIcon from 'lucide-static/icons/arrow-left.svg';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, space } from '../assets/styles';
+import { layout, space } from '@/view/assets/styles';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { TestMoneyMark } from './TestMoneyMark';

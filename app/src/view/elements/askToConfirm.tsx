@@ -1,6 +1,6 @@
 import { Modal, ScrollView, View } from 'react-native';
 import RootSibling from 'react-native-root-siblings';
-import { layout, radius, shadow, space, themedStyles } from '../assets/styles';
+import { layout, radius, shadow, space, themedStyles } from '@/view/assets/styles';
 import { Button } from './Button';
 import { Text } from './Text';
 

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast, { type ToastOptions } from 'react-native-root-toast';
-import { palettes, radius, shadow, size, space, typeScale } from '../assets/styles';
+import { palettes, radius, shadow, size, space, typeScale } from '@/view/assets/styles';
 
 const READING_MS = Toast.durations.LONG;
 const MAX_MESSAGES = 3;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { useOnline } from '../../shared/services/connectivity';
-import { useColors } from '../assets/styles';
+import { useOnline } from '@/shared/services/connectivity';
+import { useColors } from '@/view/assets/styles';
 
 /** A `refreshControl` that spins for a pull alone, never for a refetch in the background. */
 export function usePullToRefresh(refresh?: () => Promise<unknown>) {

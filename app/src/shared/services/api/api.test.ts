@@ -2,9 +2,9 @@ import { onlineManager } from '@tanstack/react-query';
 import { routes, SANDBOX_SIGN_IN_CODE } from '@vendor-wallet/contract';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { tokenVault } from '@/shared/services/device/tokenVault';
+import { forgetSignIn, keepTokens } from '@/shared/services/signIn';
 import { api } from '.';
-import { tokenVault } from '../device/tokenVault';
-import { forgetSignIn, keepTokens } from '../signIn';
 import { UnknownOutcome } from './errors';
 import { http } from './http';
 

@@ -7,8 +7,8 @@ import {
   type RouteOutput,
 } from '@vendor-wallet/contract';
 import { isCancel } from 'axios';
-import { reportUnreachable } from '../connectivity';
-import { noteServerTime } from '../serverClock';
+import { reportUnreachable } from '@/shared/services/connectivity';
+import { noteServerTime } from '@/shared/services/serverClock';
 import { Refusal, UnknownOutcome } from './errors';
 import { http } from './http';
 

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { serverUrl } from '../../../config';
+import { serverUrl } from '@/config';
 
 const TIMEOUT_MS = 15_000;
 

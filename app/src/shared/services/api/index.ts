@@ -1,5 +1,5 @@
 import type { Route, RouteInput, RouteOutput } from '@vendor-wallet/contract';
-import { watchSignIn } from '../signIn';
+import { watchSignIn } from '@/shared/services/signIn';
 import { isRefusal } from './errors';
 import { exchange, type RequestParts } from './exchange';
 import { currentSessionToken, renewSessionToken } from './sessionToken';

@@ -1,5 +1,5 @@
 import { routes, type Tokens } from '@vendor-wallet/contract';
-import { forgetSignIn, heldTokens, keepTokens } from '../signIn';
+import { forgetSignIn, heldTokens, keepTokens } from '@/shared/services/signIn';
 import { isRefusal } from './errors';
 import { exchange } from './exchange';
 

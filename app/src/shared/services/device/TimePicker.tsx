@@ -8,7 +8,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
-import { formatClockTime } from '../../utils/hours';
+import { formatClockTime } from '@/shared/utils/hours';
 
 export interface TimePickerProps {
   /** What a screen reader calls it, such as "Monday opens". */

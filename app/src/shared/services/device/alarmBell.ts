@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Vibration } from 'react-native';
-import chime from '../../../view/assets/sounds/new-order.wav';
+import chime from '@/view/assets/sounds/new-order.wav';
 
 export interface AlarmBell {
   /** One chime and one buzz. Rejects when the device will not play sound just now. */

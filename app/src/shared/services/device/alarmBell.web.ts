@@ -1,4 +1,4 @@
-import chime from '../../../view/assets/sounds/new-order.wav';
+import chime from '@/view/assets/sounds/new-order.wav';
 import type { AlarmBell } from './alarmBell';
 
 /** expo-audio's browser player leaves a refusal to play as an unhandled rejection. */

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import LeaveIcon from 'lucide-static/icons/log-out.svg';
 import BinIcon from 'lucide-static/icons/trash-2.svg';
-import { signOut } from '../../../shared/services/signOut';
-import { askToConfirm, IconRow, RowGroup } from '../../elements';
+import { signOut } from '@/shared/services/signOut';
+import { askToConfirm, IconRow, RowGroup } from '@/view/elements';
 
 /** The two ways out of an account. `consequence` says what signing out means just now. */
 export function AccountExits({ consequence }: { consequence: string }) {

@@ -1,8 +1,8 @@
 import { MAX_ORDER_LINES, MAX_QUANTITY, type MenuItem } from '@vendor-wallet/contract';
 import PlusIcon from 'lucide-static/icons/plus.svg';
-import { itemAdded, quantitySet, type CartMerchant } from '../../../shared/redux/cart';
-import { useAppDispatch, useAppSelector } from '../../../shared/redux/store';
-import { Button, QuantityControl, StatusPill } from '../../elements';
+import { itemAdded, quantitySet, type CartMerchant } from '@/shared/redux/cart';
+import { useAppDispatch, useAppSelector } from '@/shared/redux/store';
+import { Button, QuantityControl, StatusPill } from '@/view/elements';
 import { askToReplaceCart } from './askToReplaceCart';
 
 /** Add, which turns into the quantity control once the item is in the cart. */

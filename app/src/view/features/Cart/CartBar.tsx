@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { totalOf } from '@vendor-wallet/contract';
 import BagIcon from 'lucide-static/icons/shopping-bag.svg';
-import { useMoney } from '../../../shared/queries/config';
-import { useAppSelector } from '../../../shared/redux/store';
-import { counted } from '../../../shared/utils/words';
-import { FloatingBar } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { useAppSelector } from '@/shared/redux/store';
+import { counted } from '@/shared/utils/words';
+import { FloatingBar } from '@/view/elements';
 
 /** The way to the cart, as the `footer` of a `Screen`. Draws nothing while the cart is empty. */
 export function CartBar() {

@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { routes } from '@vendor-wallet/contract';
 import { createContext, useContext, type PropsWithChildren } from 'react';
-import { refreshTopics } from '../../../shared/queries/client';
-import { takeInOrder } from '../../../shared/queries/orders';
-import { useKeyedRequest } from '../../../shared/queries/useKeyedRequest';
-import { cartPaid } from '../../../shared/redux/cart';
-import { useAppDispatch } from '../../../shared/redux/store';
+import { refreshTopics } from '@/shared/queries/client';
+import { takeInOrder } from '@/shared/queries/orders';
+import { useKeyedRequest } from '@/shared/queries/useKeyedRequest';
+import { cartPaid } from '@/shared/redux/cart';
+import { useAppDispatch } from '@/shared/redux/store';
 
 function usePayment() {
   const dispatch = useAppDispatch();

@@ -1,5 +1,5 @@
-import { store } from '../../../shared/redux/store';
-import { askToConfirm } from '../../elements';
+import { store } from '@/shared/redux/store';
+import { askToConfirm } from '@/view/elements';
 
 /** Whether what the cart holds may be thrown away. An empty cart needs no question. */
 export async function askToReplaceCart() {

@@ -1,9 +1,9 @@
 import type { MenuItem } from '@vendor-wallet/contract';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMoney } from '../../../shared/queries/config';
-import { layout, radius, space, themedStyles } from '../../assets/styles';
-import { Card, Photo, Text } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { layout, radius, space, themedStyles } from '@/view/assets/styles';
+import { Card, Photo, Text } from '@/view/elements';
 
 const PHOTO_DP = 84;
 

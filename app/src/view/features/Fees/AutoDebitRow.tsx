@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
 import RepeatIcon from 'lucide-static/icons/repeat.svg';
 import { View } from 'react-native';
-import { refreshTopics } from '../../../shared/queries/client';
-import { useStallId } from '../../../shared/queries/merchant';
-import { api } from '../../../shared/services/api';
-import { useOnline } from '../../../shared/services/connectivity';
-import { radius, themedStyles } from '../../assets/styles';
-import { ErrorBanner, IconRow, Toggle } from '../../elements';
+import { refreshTopics } from '@/shared/queries/client';
+import { useStallId } from '@/shared/queries/merchant';
+import { api } from '@/shared/services/api';
+import { useOnline } from '@/shared/services/connectivity';
+import { radius, themedStyles } from '@/view/assets/styles';
+import { ErrorBanner, IconRow, Toggle } from '@/view/elements';
 import type { AccountLink } from './useAccountLink';
 import type { Finances } from './useFinances';
 

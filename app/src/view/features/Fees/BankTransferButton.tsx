@@ -1,7 +1,7 @@
 import BankIcon from 'lucide-static/icons/landmark.svg';
-import type { useKeyedRequest } from '../../../shared/queries/useKeyedRequest';
-import { useOnline } from '../../../shared/services/connectivity';
-import { Banner, Button, ErrorBanner } from '../../elements';
+import type { useKeyedRequest } from '@/shared/queries/useKeyedRequest';
+import { useOnline } from '@/shared/services/connectivity';
+import { Banner, Button, ErrorBanner } from '@/view/elements';
 
 export type BankRequest = Pick<ReturnType<typeof useKeyedRequest>, 'phase' | 'error'> & {
   send: (body: Record<string, never>) => void;

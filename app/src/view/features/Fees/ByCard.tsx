@@ -1,8 +1,8 @@
 import { daysCovered } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { useMoney } from '../../../shared/queries/config';
-import { Facts } from '../../elements';
-import { AmountTiles, PayByCardButton, type CardPayment } from '../TopUp';
+import { useMoney } from '@/shared/queries/config';
+import { Facts } from '@/view/elements';
+import { AmountTiles, PayByCardButton, type CardPayment } from '@/view/features/TopUp';
 import { cardOffers } from './cardOffers';
 import type { Finances } from './useFinances';
 import { daysInWords } from './wording';

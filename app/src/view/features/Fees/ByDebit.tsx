@@ -1,6 +1,6 @@
-import { useMoney } from '../../../shared/queries/config';
-import { counted } from '../../../shared/utils/words';
-import { Facts } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { counted } from '@/shared/utils/words';
+import { Facts } from '@/view/elements';
 import { BankTransferButton, type BankRequest } from './BankTransferButton';
 import type { Finances } from './useFinances';
 

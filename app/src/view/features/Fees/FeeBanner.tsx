@@ -1,5 +1,5 @@
-import { useServerNow } from '../../../shared/services/serverClock';
-import { Banner } from '../../elements';
+import { useServerNow } from '@/shared/services/serverClock';
+import { Banner } from '@/view/elements';
 import { useFinances } from './useFinances';
 import { describeFees } from './wording';
 

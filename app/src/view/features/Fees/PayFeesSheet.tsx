@@ -1,9 +1,9 @@
 import { routes } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { refreshTopics } from '../../../shared/queries/client';
-import { useKeyedRequest } from '../../../shared/queries/useKeyedRequest';
-import { ErrorBanner, FilterPills, showToast } from '../../elements';
-import { CardPaymentSheet, type SheetControl } from '../TopUp';
+import { refreshTopics } from '@/shared/queries/client';
+import { useKeyedRequest } from '@/shared/queries/useKeyedRequest';
+import { ErrorBanner, FilterPills, showToast } from '@/view/elements';
+import { CardPaymentSheet, type SheetControl } from '@/view/features/TopUp';
 import { AutoDebitRow } from './AutoDebitRow';
 import { ByCard } from './ByCard';
 import { ByDebit } from './ByDebit';

@@ -1,5 +1,5 @@
 import { daysCovered, topUpRange } from '@vendor-wallet/contract';
-import { counted } from '../../../shared/utils/words';
+import { counted } from '@/shared/utils/words';
 import type { Finances } from './useFinances';
 
 const DAYS_AHEAD = [14, 30];

@@ -2,12 +2,12 @@ import { StackActions, useIsFocused, useNavigation } from '@react-navigation/nat
 import { useMutation } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { refreshTopics } from '../../../shared/queries/client';
-import { usePayoutSetup } from '../../../shared/queries/payouts';
-import { api } from '../../../shared/services/api';
-import { useOnline } from '../../../shared/services/connectivity';
-import { showToast } from '../../elements';
-import { useWhen } from '../TopUp';
+import { refreshTopics } from '@/shared/queries/client';
+import { usePayoutSetup } from '@/shared/queries/payouts';
+import { api } from '@/shared/services/api';
+import { useOnline } from '@/shared/services/connectivity';
+import { showToast } from '@/view/elements';
+import { useWhen } from '@/view/features/TopUp';
 
 /** Opens the server's page for linking a payout account, and leaves it once one is linked. */
 export function useAccountLink() {

@@ -1,8 +1,8 @@
-import { useConfig, useMoney } from '../../../shared/queries/config';
-import { useFees } from '../../../shared/queries/fees';
-import { useStall } from '../../../shared/queries/merchant';
-import { usePayoutSetup } from '../../../shared/queries/payouts';
-import { useWallet } from '../../../shared/queries/wallet';
+import { useConfig, useMoney } from '@/shared/queries/config';
+import { useFees } from '@/shared/queries/fees';
+import { useStall } from '@/shared/queries/merchant';
+import { usePayoutSetup } from '@/shared/queries/payouts';
+import { useWallet } from '@/shared/queries/wallet';
 
 /** All that decides what a merchant has, owes and can do about it, read as one query. */
 export function useFinances() {

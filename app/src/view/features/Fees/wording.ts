@@ -1,7 +1,7 @@
 import { daysCovered, formatMoney, UNPAID_FEES_TO_SUSPEND } from '@vendor-wallet/contract';
-import { formatDayAndTime } from '../../../shared/utils/time';
-import { counted } from '../../../shared/utils/words';
-import type { Tone } from '../../assets/styles';
+import { formatDayAndTime } from '@/shared/utils/time';
+import { counted } from '@/shared/utils/words';
+import type { Tone } from '@/view/assets/styles';
 import type { Finances } from './useFinances';
 
 interface FeeNews {

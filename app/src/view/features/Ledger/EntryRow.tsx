@@ -1,9 +1,9 @@
 import type { LedgerEntry } from '@vendor-wallet/contract';
 import { View } from 'react-native';
-import { useMoney } from '../../../shared/queries/config';
-import { formatTime } from '../../../shared/utils/time';
-import { layout, radius, space, themedStyles } from '../../assets/styles';
-import { IconDisc, Tappable, Text } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { formatTime } from '@/shared/utils/time';
+import { layout, radius, space, themedStyles } from '@/view/assets/styles';
+import { IconDisc, Tappable, Text } from '@/view/elements';
 import { describeEntry } from './kinds';
 
 interface Props {

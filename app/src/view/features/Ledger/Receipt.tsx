@@ -1,7 +1,7 @@
 import type { LedgerEntry } from '@vendor-wallet/contract';
-import { useMoney } from '../../../shared/queries/config';
-import { formatDate, formatTime } from '../../../shared/utils/time';
-import { Facts, Outcome } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { formatDate, formatTime } from '@/shared/utils/time';
+import { Facts, Outcome } from '@/view/elements';
 import { describeEntry } from './kinds';
 
 export function Receipt({ entry }: { entry: LedgerEntry }) {

@@ -5,9 +5,9 @@ import BankIcon from 'lucide-static/icons/landmark.svg';
 import SaleIcon from 'lucide-static/icons/shopping-bag.svg';
 import RefundIcon from 'lucide-static/icons/undo-2.svg';
 import FoodIcon from 'lucide-static/icons/utensils.svg';
-import { formatLocalDate } from '../../../shared/utils/time';
-import type { Tone } from '../../assets/styles';
-import type { Glyph } from '../../elements';
+import { formatLocalDate } from '@/shared/utils/time';
+import type { Tone } from '@/view/assets/styles';
+import type { Glyph } from '@/view/elements';
 
 export const KINDS: Record<EntryType, { name: string; icon: Glyph; tone: Tone }> = {
   topup: { name: 'Top-up', icon: CardIcon, tone: 'success' },

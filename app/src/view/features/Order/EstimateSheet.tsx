@@ -1,7 +1,7 @@
 import type { Order } from '@vendor-wallet/contract';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../assets/styles';
-import { Button, Sheet, Text } from '../../elements';
+import { layout } from '@/view/assets/styles';
+import { Button, Sheet, Text } from '@/view/elements';
 
 const CHOICES_MINUTES = [5, 10, 15, 20, 30, 45];
 

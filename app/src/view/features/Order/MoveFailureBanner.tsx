@@ -1,7 +1,7 @@
 import { ORDER_MOVES, type Order, type OrderMove } from '@vendor-wallet/contract';
 import { useEffect } from 'react';
-import { messageOf } from '../../../shared/services/api';
-import { Banner, StickyFooter } from '../../elements';
+import { messageOf } from '@/shared/services/api';
+import { Banner, StickyFooter } from '@/view/elements';
 
 export interface MoveFailure {
   order: Order;

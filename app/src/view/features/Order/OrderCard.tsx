@@ -1,8 +1,8 @@
 import type { Order } from '@vendor-wallet/contract';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { layout, radius, space, themedStyles } from '../../assets/styles';
-import { Card } from '../../elements';
+import { layout, radius, space, themedStyles } from '@/view/assets/styles';
+import { Card } from '@/view/elements';
 
 interface Props extends PropsWithChildren {
   order: Order;

@@ -1,12 +1,12 @@
 import type { PropsWithChildren } from 'react';
-import { useMe } from '../../../shared/queries/me';
-import { useStall } from '../../../shared/queries/merchant';
-import { useUnfinishedOrders } from '../../../shared/queries/orders';
-import { useOnline } from '../../../shared/services/connectivity';
-import { useOrderAlarm } from '../../../shared/services/device/useOrderAlarm';
-import { useScreenAwake } from '../../../shared/services/device/useScreenAwake';
-import { useLiveUpdates } from '../../../shared/services/liveUpdates';
-import { CheckoutProvider } from '../Cart';
+import { useMe } from '@/shared/queries/me';
+import { useStall } from '@/shared/queries/merchant';
+import { useUnfinishedOrders } from '@/shared/queries/orders';
+import { useOnline } from '@/shared/services/connectivity';
+import { useOrderAlarm } from '@/shared/services/device/useOrderAlarm';
+import { useScreenAwake } from '@/shared/services/device/useScreenAwake';
+import { useLiveUpdates } from '@/shared/services/liveUpdates';
+import { CheckoutProvider } from '@/view/features/Cart';
 import { useOrderNews } from './useOrderNews';
 
 /** The parts of ordering that run whichever of a member's screens is open. */

@@ -1,9 +1,9 @@
 import { totalOf, type MenuItem, type Order } from '@vendor-wallet/contract';
 import NoteIcon from 'lucide-static/icons/message-square-text.svg';
 import { View } from 'react-native';
-import { useMoney } from '../../../shared/queries/config';
-import { layout, radius, space, themedStyles } from '../../assets/styles';
-import { Icon, StatusPill, Text } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { layout, radius, space, themedStyles } from '@/view/assets/styles';
+import { Icon, StatusPill, Text } from '@/view/elements';
 
 interface Props {
   order: Order;

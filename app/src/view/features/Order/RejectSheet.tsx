@@ -4,12 +4,12 @@ import TickIcon from 'lucide-static/icons/check.svg';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
-import { useMoney } from '../../../shared/queries/config';
-import { useOrderChange } from '../../../shared/queries/orders';
-import { api } from '../../../shared/services/api';
-import { useOnline } from '../../../shared/services/connectivity';
-import { layout } from '../../assets/styles';
-import { Button, Chip, ErrorBanner, FormField, Sheet, Text } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { useOrderChange } from '@/shared/queries/orders';
+import { api } from '@/shared/services/api';
+import { useOnline } from '@/shared/services/connectivity';
+import { layout } from '@/view/assets/styles';
+import { Button, Chip, ErrorBanner, FormField, Sheet, Text } from '@/view/elements';
 import { summariseLines } from './wording';
 
 const SOLD_OUT = 'Sold out';

@@ -1,6 +1,6 @@
 import { ORDER_MOVES, type Currency, type Order, type Role } from '@vendor-wallet/contract';
-import type { OrdersById } from '../../../shared/queries/orders';
-import type { Notice } from '../../../shared/services/device/notifications';
+import type { OrdersById } from '@/shared/queries/orders';
+import type { Notice } from '@/shared/services/device/notifications';
 import { describeOrder, summariseLines } from './wording';
 
 /** What happened between two readings of the unfinished orders. */

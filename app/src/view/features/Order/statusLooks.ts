@@ -1,5 +1,5 @@
 import type { OrderStatus } from '@vendor-wallet/contract';
-import type { Tone } from '../../assets/styles';
+import type { Tone } from '@/view/assets/styles';
 
 export const STATUS_LOOKS: Record<OrderStatus, { label: string; tone: Tone }> = {
   placed: { label: 'Placed', tone: 'warning' },

@@ -1,12 +1,12 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { routes, type Order } from '@vendor-wallet/contract';
 import { useContext, useEffect, useEffectEvent, useRef } from 'react';
-import { useMoney } from '../../../shared/queries/config';
-import { useMe } from '../../../shared/queries/me';
-import type { OrdersById } from '../../../shared/queries/orders';
-import { api } from '../../../shared/services/api';
-import { notifications } from '../../../shared/services/device/notifications';
-import { showToast } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { useMe } from '@/shared/queries/me';
+import type { OrdersById } from '@/shared/queries/orders';
+import { api } from '@/shared/services/api';
+import { notifications } from '@/shared/services/device/notifications';
+import { showToast } from '@/view/elements';
 import { changesBetween, newsOf } from './news';
 
 /**

@@ -3,11 +3,11 @@ import PictureIcon from 'lucide-static/icons/image-plus.svg';
 import BinIcon from 'lucide-static/icons/trash-2.svg';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PhotoDraft } from '../../../shared/queries/stallEdits';
-import { fieldFaultOf } from '../../../shared/services/api';
-import { pickPhoto } from '../../../shared/services/device/pickPhoto';
-import { layout, radius } from '../../assets/styles';
-import { Button, Card, FieldError, IconButton, Photo, type Glyph } from '../../elements';
+import type { PhotoDraft } from '@/shared/queries/stallEdits';
+import { fieldFaultOf } from '@/shared/services/api';
+import { pickPhoto } from '@/shared/services/device/pickPhoto';
+import { layout, radius } from '@/view/assets/styles';
+import { Button, Card, FieldError, IconButton, Photo, type Glyph } from '@/view/elements';
 
 const FAULTS = {
   cancelled: undefined,

@@ -3,10 +3,10 @@ import CopyIcon from 'lucide-static/icons/copy.svg';
 import MinusIcon from 'lucide-static/icons/minus.svg';
 import PlusIcon from 'lucide-static/icons/plus.svg';
 import { View } from 'react-native';
-import { TimePicker } from '../../../shared/services/device/TimePicker';
-import { DAY_NAMES, EVENING_HOURS } from '../../../shared/utils/hours';
-import { layout } from '../../assets/styles';
-import { Chip, Text } from '../../elements';
+import { TimePicker } from '@/shared/services/device/TimePicker';
+import { DAY_NAMES, EVENING_HOURS } from '@/shared/utils/hours';
+import { layout } from '@/view/assets/styles';
+import { Chip, Text } from '@/view/elements';
 import { useStyles } from './styles';
 
 const TIME_NAMES = ['opens', 'closes', 'opens again', 'closes again'];

@@ -3,9 +3,9 @@ import UnfoldIcon from 'lucide-static/icons/chevron-down.svg';
 import FoldIcon from 'lucide-static/icons/chevron-up.svg';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { DAY_NAMES, formatDayHours } from '../../../shared/utils/hours';
-import { layout } from '../../assets/styles';
-import { FieldError, Icon, Tappable, Text, Toggle } from '../../elements';
+import { DAY_NAMES, formatDayHours } from '@/shared/utils/hours';
+import { layout } from '@/view/assets/styles';
+import { FieldError, Icon, Tappable, Text, Toggle } from '@/view/elements';
 import { useStyles } from './styles';
 
 interface Props extends PropsWithChildren {

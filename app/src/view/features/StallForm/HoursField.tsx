@@ -1,7 +1,7 @@
 import { WEEKDAYS, type Hours, type Weekday } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { likelyHours, withHours } from '../../../shared/utils/hours';
-import { RowGroup, Text } from '../../elements';
+import { likelyHours, withHours } from '@/shared/utils/hours';
+import { RowGroup, Text } from '@/view/elements';
 import { DayEditor } from './DayEditor';
 import { DayRow } from './DayRow';
 

@@ -3,9 +3,9 @@ import type { Place } from '@vendor-wallet/contract';
 import LocateIcon from 'lucide-static/icons/locate-fixed.svg';
 import PinIcon from 'lucide-static/icons/map-pin.svg';
 import { useController } from 'react-hook-form';
-import { currentPosition } from '../../../shared/services/device/currentPosition';
-import { Banner, Button, Card, FieldError, Text, TextField } from '../../elements';
-import { TownChoices, townLabel } from '../Town';
+import { currentPosition } from '@/shared/services/device/currentPosition';
+import { Banner, Button, Card, FieldError, Text, TextField } from '@/view/elements';
+import { TownChoices, townLabel } from '@/view/features/Town';
 import type { Pin, StallControl } from './values';
 
 const POSITION_FAULTS = {

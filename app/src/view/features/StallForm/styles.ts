@@ -1,4 +1,4 @@
-import { layout, radius, size, space, themedStyles, typeScale } from '../../assets/styles';
+import { layout, radius, size, space, themedStyles, typeScale } from '@/view/assets/styles';
 
 export const useStyles = themedStyles(colors => ({
   day: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },

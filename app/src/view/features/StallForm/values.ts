@@ -2,7 +2,7 @@
 import { MerchantProfile, type Merchant } from '@vendor-wallet/contract';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-import type { PhotoDraft, StallDraft } from '../../../shared/queries/stallEdits';
+import type { PhotoDraft, StallDraft } from '@/shared/queries/stallEdits';
 
 export type Pin = { lat: number; lng: number } & (
   { source: 'saved' | 'device' } | { source: 'town'; town: string }

@@ -7,9 +7,9 @@ import {
 } from '@vendor-wallet/contract';
 import BagIcon from 'lucide-static/icons/shopping-bag.svg';
 import { useWatch } from 'react-hook-form';
-import { useConfig, useMoney } from '../../../shared/queries/config';
-import { useWallet } from '../../../shared/queries/wallet';
-import { Banner, Facts, FormField, Text } from '../../elements';
+import { useConfig, useMoney } from '@/shared/queries/config';
+import { useWallet } from '@/shared/queries/wallet';
+import { Banner, Facts, FormField, Text } from '@/view/elements';
 import { AmountTiles } from './AmountTiles';
 import { PayByCardButton } from './PayByCardButton';
 import type { AmountForm } from './useAmountForm';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { useMoney } from '../../../shared/queries/config';
-import { layout, radius, size, space, themedStyles } from '../../assets/styles';
-import { Tappable, Text } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { layout, radius, size, space, themedStyles } from '@/view/assets/styles';
+import { Tappable, Text } from '@/view/elements';
 
 interface Props {
   /** `caption` says what the amount buys, such as "7 days". */

@@ -1,7 +1,7 @@
 import type { TopUp } from '@vendor-wallet/contract';
 import type { ReactNode } from 'react';
-import { useMoney } from '../../../shared/queries/config';
-import { Sheet, showToast } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { Sheet, showToast } from '@/view/elements';
 import { Checking, Failed, Pending, Succeeded } from './Progress';
 import { useCardPayment, type CardPayment } from './useCardPayment';
 import { useWhen } from './useWhen';

@@ -1,6 +1,6 @@
 import CardIcon from 'lucide-static/icons/credit-card.svg';
-import { useOnline } from '../../../shared/services/connectivity';
-import { Banner, Button, ErrorBanner, type Action } from '../../elements';
+import { useOnline } from '@/shared/services/connectivity';
+import { Banner, Button, ErrorBanner, type Action } from '@/view/elements';
 import type { CardPayment } from './useCardPayment';
 
 /** The button that ends an amount chooser, under whatever stands in its way. */

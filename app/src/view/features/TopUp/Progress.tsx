@@ -4,10 +4,10 @@ import CardIcon from 'lucide-static/icons/credit-card.svg';
 import WaitIcon from 'lucide-static/icons/hourglass.svg';
 import SignalIcon from 'lucide-static/icons/radio-tower.svg';
 import CrossIcon from 'lucide-static/icons/x.svg';
-import { useMoney } from '../../../shared/queries/config';
-import { useWallet } from '../../../shared/queries/wallet';
-import { useOnline } from '../../../shared/services/connectivity';
-import { Banner, Button, Facts, Outcome } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { useWallet } from '@/shared/queries/wallet';
+import { useOnline } from '@/shared/services/connectivity';
+import { Banner, Button, Facts, Outcome } from '@/view/elements';
 import type { CardPayment } from './useCardPayment';
 import { failureOf, waitOf } from './wording';
 

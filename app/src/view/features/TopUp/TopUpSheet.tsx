@@ -1,6 +1,6 @@
 import { formatAmount, suggestedTopUpMinor } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { useMoney } from '../../../shared/queries/config';
+import { useMoney } from '@/shared/queries/config';
 import { AmountChooser } from './AmountChooser';
 import { CardPaymentSheet, type SheetControl } from './CardPaymentSheet';
 import { useAmountForm } from './useAmountForm';

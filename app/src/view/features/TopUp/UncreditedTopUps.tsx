@@ -1,11 +1,11 @@
 import type { TopUp } from '@vendor-wallet/contract';
 import WaitIcon from 'lucide-static/icons/hourglass.svg';
 import CrossIcon from 'lucide-static/icons/x.svg';
-import { useMoney } from '../../../shared/queries/config';
-import { useLatestTopUps, useWallet } from '../../../shared/queries/wallet';
-import { serverNow } from '../../../shared/services/serverClock';
-import { formatDayAndTime } from '../../../shared/utils/time';
-import { IconRow, RowGroup } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { useLatestTopUps, useWallet } from '@/shared/queries/wallet';
+import { serverNow } from '@/shared/services/serverClock';
+import { formatDayAndTime } from '@/shared/utils/time';
+import { IconRow, RowGroup } from '@/view/elements';
 import { failuresToShow } from './failuresToShow';
 import { failureOf, waitOf } from './wording';
 

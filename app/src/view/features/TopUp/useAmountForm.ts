@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { topUpRange, typedAmount } from '@vendor-wallet/contract';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useMoney } from '../../../shared/queries/config';
+import { useMoney } from '@/shared/queries/config';
 
 export function useAmountForm() {
   const { currency } = useMoney();

@@ -1,8 +1,8 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { routes, type TopUp } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { useKeyedRequest } from '../../../shared/queries/useKeyedRequest';
-import { noteTopUp, useTopUp, useWallet } from '../../../shared/queries/wallet';
+import { useKeyedRequest } from '@/shared/queries/useKeyedRequest';
+import { noteTopUp, useTopUp, useWallet } from '@/shared/queries/wallet';
 import { useWhen } from './useWhen';
 
 /**

@@ -1,11 +1,11 @@
 import type { Place } from '@vendor-wallet/contract';
 import PinIcon from 'lucide-static/icons/map-pin.svg';
 import { View } from 'react-native';
-import { usePlaces } from '../../../shared/queries/places';
-import { useOnline } from '../../../shared/services/connectivity';
-import { useThrottled } from '../../../shared/utils/useThrottled';
-import { layout } from '../../assets/styles';
-import { Banner, ErrorBanner, IconRow, Placeholders, RowGroup, Text } from '../../elements';
+import { usePlaces } from '@/shared/queries/places';
+import { useOnline } from '@/shared/services/connectivity';
+import { useThrottled } from '@/shared/utils/useThrottled';
+import { layout } from '@/view/assets/styles';
+import { Banner, ErrorBanner, IconRow, Placeholders, RowGroup, Text } from '@/view/elements';
 
 const MAX_CHOICES = 6;
 

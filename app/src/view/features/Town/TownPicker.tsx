@@ -2,8 +2,8 @@ import type { Place } from '@vendor-wallet/contract';
 import SearchIcon from 'lucide-static/icons/search.svg';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { layout } from '../../assets/styles';
-import { TextField } from '../../elements';
+import { layout } from '@/view/assets/styles';
+import { TextField } from '@/view/elements';
 import { TownChoices } from './TownChoices';
 
 interface Props {

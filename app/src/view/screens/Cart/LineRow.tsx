@@ -1,11 +1,11 @@
 import { MAX_QUANTITY, totalOf } from '@vendor-wallet/contract';
 import BinIcon from 'lucide-static/icons/trash-2.svg';
 import { View } from 'react-native';
-import { useMoney } from '../../../shared/queries/config';
-import { quantitySet } from '../../../shared/redux/cart';
-import { useAppDispatch } from '../../../shared/redux/store';
-import { layout } from '../../assets/styles';
-import { IconButton, Photo, QuantityControl, StatusPill, Text } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { quantitySet } from '@/shared/redux/cart';
+import { useAppDispatch } from '@/shared/redux/store';
+import { layout } from '@/view/assets/styles';
+import { IconButton, Photo, QuantityControl, StatusPill, Text } from '@/view/elements';
 import { isRepriced, type ReviewedLine } from './review';
 import { useStyles } from './styles';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useMoney } from '../../../shared/queries/config';
-import { pricesAgreed, quantitySet } from '../../../shared/redux/cart';
-import { useAppDispatch } from '../../../shared/redux/store';
-import { layout } from '../../assets/styles';
-import { Banner, Button, ErrorBanner, StickyFooter, Text } from '../../elements';
-import { useCheckout } from '../../features/Cart';
-import { TopUpSheet } from '../../features/TopUp';
+import { useMoney } from '@/shared/queries/config';
+import { pricesAgreed, quantitySet } from '@/shared/redux/cart';
+import { useAppDispatch } from '@/shared/redux/store';
+import { layout } from '@/view/assets/styles';
+import { Banner, Button, ErrorBanner, StickyFooter, Text } from '@/view/elements';
+import { useCheckout } from '@/view/features/Cart';
+import { TopUpSheet } from '@/view/features/TopUp';
 import { useStyles } from './styles';
 import type { CartReview } from './useCartReview';
 

@@ -1,5 +1,5 @@
 import type { MenuItem } from '@vendor-wallet/contract';
-import { dish, USD } from '../../features/Order/test/samples';
+import { dish, USD } from '@/view/features/Order/test/samples';
 import { obstacleToPaying, payableTotal, reviewLines } from './review';
 
 const against = (menu?: MenuItem[]) =>

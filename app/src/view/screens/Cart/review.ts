@@ -8,7 +8,7 @@ import {
   type MenuItem,
   type Merchant,
 } from '@vendor-wallet/contract';
-import type { CartLine } from '../../../shared/redux/cart';
+import type { CartLine } from '@/shared/redux/cart';
 
 /** `unitPriceMinor` is today's price. */
 export interface ReviewedLine extends CartLine {

@@ -1,4 +1,4 @@
-import { layout, radius, space, themedStyles } from '../../assets/styles';
+import { layout, radius, space, themedStyles } from '@/view/assets/styles';
 
 export const useStyles = themedStyles(colors => ({
   line: { flexDirection: 'row', gap: space.md, padding: space.lg },

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { useMoney } from '../../../shared/queries/config';
-import { merchantQuery } from '../../../shared/queries/merchant';
-import { useWallet } from '../../../shared/queries/wallet';
-import { useAppSelector } from '../../../shared/redux/store';
-import { isRefusal } from '../../../shared/services/api';
-import { useOnline } from '../../../shared/services/connectivity';
-import { useCheckout } from '../../features/Cart';
+import { useMoney } from '@/shared/queries/config';
+import { merchantQuery } from '@/shared/queries/merchant';
+import { useWallet } from '@/shared/queries/wallet';
+import { useAppSelector } from '@/shared/redux/store';
+import { isRefusal } from '@/shared/services/api';
+import { useOnline } from '@/shared/services/connectivity';
+import { useCheckout } from '@/view/features/Cart';
 import { obstacleToPaying, payableTotal, reviewLines } from './review';
 
 const REOPENING_POLL_MS = 5000;

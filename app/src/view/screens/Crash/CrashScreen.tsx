@@ -1,7 +1,7 @@
 import WarningIcon from 'lucide-static/icons/triangle-alert.svg';
 import type { FallbackProps } from 'react-error-boundary';
-import { signOut } from '../../../shared/services/signOut';
-import { Button, NightGround, Notice } from '../../elements';
+import { signOut } from '@/shared/services/signOut';
+import { Button, NightGround, Notice } from '@/view/elements';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MenuItem } from '@vendor-wallet/contract';
 import DishIcon from 'lucide-static/icons/utensils.svg';
-import { Banner } from '../../elements';
+import { Banner } from '@/view/elements';
 
 /** A stall with nothing for sale would wait for orders in vain. */
 export function EmptyMenuBanner({ menu }: { menu: MenuItem[] }) {

@@ -1,14 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { routes, type MerchantWithMenu } from '@vendor-wallet/contract';
 import { View } from 'react-native';
-import { queryClient, refreshTopics } from '../../../shared/queries/client';
-import { stallQuery } from '../../../shared/queries/merchant';
-import { useOrderCount } from '../../../shared/queries/orders';
-import { api } from '../../../shared/services/api';
-import { useOnline } from '../../../shared/services/connectivity';
-import { counted } from '../../../shared/utils/words';
-import { layout } from '../../assets/styles';
-import { askToConfirm, Card, ErrorBanner, Text, Toggle } from '../../elements';
+import { queryClient, refreshTopics } from '@/shared/queries/client';
+import { stallQuery } from '@/shared/queries/merchant';
+import { useOrderCount } from '@/shared/queries/orders';
+import { api } from '@/shared/services/api';
+import { useOnline } from '@/shared/services/connectivity';
+import { counted } from '@/shared/utils/words';
+import { layout } from '@/view/assets/styles';
+import { askToConfirm, Card, ErrorBanner, Text, Toggle } from '@/view/elements';
 import { describeTrading } from './trading';
 
 const askToClose = (unfinished: number) =>

@@ -1,9 +1,9 @@
 import type { Order } from '@vendor-wallet/contract';
 import { useCallback, type ReactElement } from 'react';
 import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
-import { refreshTopics } from '../../../shared/queries/client';
-import { Notice, usePullToRefresh } from '../../elements';
-import type { MoveFailure } from '../../features/Order';
+import { refreshTopics } from '@/shared/queries/client';
+import { Notice, usePullToRefresh } from '@/view/elements';
+import type { MoveFailure } from '@/view/features/Order';
 import type { Stage } from './stages';
 import { useStyles } from './styles';
 import { Ticket } from './Ticket';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Tappable, Text } from '../../elements';
+import { Tappable, Text } from '@/view/elements';
 import type { Stage } from './stages';
 import { useStyles } from './styles';
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { useStall } from '../../../shared/queries/merchant';
-import { layout } from '../../assets/styles';
-import { ErrorBanner } from '../../elements';
-import { FeeBanner } from '../../features/Fees';
+import { useStall } from '@/shared/queries/merchant';
+import { layout } from '@/view/assets/styles';
+import { ErrorBanner } from '@/view/elements';
+import { FeeBanner } from '@/view/features/Fees';
 import { EmptyMenuBanner } from './EmptyMenuBanner';
 import { OpenSwitch } from './OpenSwitch';
 import { useStyles } from './styles';

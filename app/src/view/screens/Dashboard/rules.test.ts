@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { minutesPastNoon, orderThrough } from '../../features/Order/test/samples';
+import { minutesPastNoon, orderThrough } from '@/view/features/Order/test/samples';
 import { describeTrading } from './trading';
 import { urgencyOf } from './urgency';
 import { useIsSettling } from './useIsSettling';

@@ -1,5 +1,5 @@
 import { EXPIRIES_TO_CLOSE, type MerchantWithMenu } from '@vendor-wallet/contract';
-import type { Tone } from '../../assets/styles';
+import type { Tone } from '@/view/assets/styles';
 
 type Stall = Pick<MerchantWithMenu, 'isOpen' | 'acceptingOrders' | 'closedReason' | 'menu'>;
 

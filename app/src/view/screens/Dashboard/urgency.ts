@@ -1,6 +1,6 @@
 import type { Order } from '@vendor-wallet/contract';
-import { formatCountdown, formatDuration } from '../../../shared/utils/time';
-import type { Tone } from '../../assets/styles';
+import { formatCountdown, formatDuration } from '@/shared/utils/time';
+import type { Tone } from '@/view/assets/styles';
 
 const NEARLY_EXPIRED_MS = 2 * 60_000;
 

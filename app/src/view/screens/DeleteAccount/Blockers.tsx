@@ -3,10 +3,10 @@ import { deletionBlockers, minimumPayoutMinor, type Wallet } from '@vendor-walle
 import CardIcon from 'lucide-static/icons/credit-card.svg';
 import OrderIcon from 'lucide-static/icons/receipt-text.svg';
 import WalletIcon from 'lucide-static/icons/wallet.svg';
-import type { ScreenProps } from '../../../navigation/types';
-import { useMoney } from '../../../shared/queries/config';
-import { useMe } from '../../../shared/queries/me';
-import { Banner, IconRow, RowGroup, SectionTitle, Text } from '../../elements';
+import type { ScreenProps } from '@/navigation/types';
+import { useMoney } from '@/shared/queries/config';
+import { useMe } from '@/shared/queries/me';
+import { Banner, IconRow, RowGroup, SectionTitle, Text } from '@/view/elements';
 
 /** What to do about a balance and about an order, and the way to where it is done. */
 function useAdvice({ balanceMinor }: Wallet) {

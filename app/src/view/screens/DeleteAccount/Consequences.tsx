@@ -2,8 +2,8 @@ import EraseIcon from 'lucide-static/icons/eraser.svg';
 import BankIcon from 'lucide-static/icons/landmark.svg';
 import RecordIcon from 'lucide-static/icons/scroll-text.svg';
 import StoreIcon from 'lucide-static/icons/store.svg';
-import { useMe } from '../../../shared/queries/me';
-import { IconRow, RowGroup, SectionTitle } from '../../elements';
+import { useMe } from '@/shared/queries/me';
+import { IconRow, RowGroup, SectionTitle } from '@/view/elements';
 
 export function Consequences() {
   const hasStall = useMe().merchantId !== null;

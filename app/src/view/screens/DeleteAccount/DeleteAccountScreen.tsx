@@ -1,6 +1,6 @@
 import { deletionBlockers } from '@vendor-wallet/contract';
-import { useWallet } from '../../../shared/queries/wallet';
-import { QueryView, Screen } from '../../elements';
+import { useWallet } from '@/shared/queries/wallet';
+import { QueryView, Screen } from '@/view/elements';
 import { Blockers } from './Blockers';
 import { Consequences } from './Consequences';
 import { DeleteFooter } from './DeleteFooter';

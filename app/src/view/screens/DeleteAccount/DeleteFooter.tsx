@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
-import { refreshTopics } from '../../../shared/queries/client';
-import { api } from '../../../shared/services/api';
-import { forgetSignIn } from '../../../shared/services/signIn';
-import { askToConfirm, SaveFooter, showToast } from '../../elements';
+import { refreshTopics } from '@/shared/queries/client';
+import { api } from '@/shared/services/api';
+import { forgetSignIn } from '@/shared/services/signIn';
+import { askToConfirm, SaveFooter, showToast } from '@/view/elements';
 
 export function DeleteFooter() {
   const deleting = useMutation({

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
-import { useMe } from '../../../shared/queries/me';
-import { api } from '../../../shared/services/api';
-import { Banner, SaveFooter, StickyFooter } from '../../elements';
+import { useMe } from '@/shared/queries/me';
+import { api } from '@/shared/services/api';
+import { Banner, SaveFooter, StickyFooter } from '@/view/elements';
 
 export function HelpFooter() {
   const { email } = useMe();

@@ -7,10 +7,10 @@ import MinusIcon from 'lucide-static/icons/minus.svg';
 import PlusIcon from 'lucide-static/icons/plus.svg';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
-import { radiusSet } from '../../../shared/redux/searchArea';
-import { useAppDispatch, useAppSelector } from '../../../shared/redux/store';
-import { layout, useColors } from '../../assets/styles';
-import { Banner, Chip, IconButton, Text } from '../../elements';
+import { radiusSet } from '@/shared/redux/searchArea';
+import { useAppDispatch, useAppSelector } from '@/shared/redux/store';
+import { layout, useColors } from '@/view/assets/styles';
+import { Banner, Chip, IconButton, Text } from '@/view/elements';
 import { useStyles } from './styles';
 
 /** Where the buttons stop. They serve a keyboard, and short distances that a thumb overshoots. */

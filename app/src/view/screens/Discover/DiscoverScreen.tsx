@@ -1,11 +1,11 @@
 import type { NearbyMerchant } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { useNearbyMerchants } from '../../../shared/queries/nearby';
-import { usePosition } from '../../../shared/queries/position';
-import { useAppSelector } from '../../../shared/redux/store';
-import { useThrottled } from '../../../shared/utils/useThrottled';
-import { AwaitingData, PagedList, Placeholders, Screen } from '../../elements';
-import { CartBar } from '../../features/Cart';
+import { useNearbyMerchants } from '@/shared/queries/nearby';
+import { usePosition } from '@/shared/queries/position';
+import { useAppSelector } from '@/shared/redux/store';
+import { useThrottled } from '@/shared/utils/useThrottled';
+import { AwaitingData, PagedList, Placeholders, Screen } from '@/view/elements';
+import { CartBar } from '@/view/features/Cart';
 import { AreaControls } from './AreaControls';
 import { NoVendors } from './NoVendors';
 import { ResultsHeading } from './ResultsHeading';

@@ -1,10 +1,10 @@
 import { RADIUS_KM } from '@vendor-wallet/contract';
 import NoMatchIcon from 'lucide-static/icons/search-x.svg';
 import StallIcon from 'lucide-static/icons/store.svg';
-import { useConfig } from '../../../shared/queries/config';
-import { isSameSpot, radiusSet, townChosen } from '../../../shared/redux/searchArea';
-import { useAppDispatch, useAppSelector } from '../../../shared/redux/store';
-import { Button, Notice, type Action } from '../../elements';
+import { useConfig } from '@/shared/queries/config';
+import { isSameSpot, radiusSet, townChosen } from '@/shared/redux/searchArea';
+import { useAppDispatch, useAppSelector } from '@/shared/redux/store';
+import { Button, Notice, type Action } from '@/view/elements';
 
 export function NoVendors({ text, onText }: { text: string; onText: (text: string) => void }) {
   const dispatch = useAppDispatch();

@@ -1,7 +1,7 @@
-import type { useNearbyMerchants } from '../../../shared/queries/nearby';
-import { useOnline } from '../../../shared/services/connectivity';
-import { counted } from '../../../shared/utils/words';
-import { Banner, ErrorBanner, SectionTitle, Text } from '../../elements';
+import type { useNearbyMerchants } from '@/shared/queries/nearby';
+import { useOnline } from '@/shared/services/connectivity';
+import { counted } from '@/shared/utils/words';
+import { Banner, ErrorBanner, SectionTitle, Text } from '@/view/elements';
 
 /** Counts the vendors below, or says that they are not yet the answer to what was asked. */
 export function ResultsHeading({ vendors }: { vendors: ReturnType<typeof useNearbyMerchants> }) {

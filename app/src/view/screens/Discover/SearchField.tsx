@@ -3,8 +3,8 @@ import SearchIcon from 'lucide-static/icons/search.svg';
 import ClearIcon from 'lucide-static/icons/x.svg';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { layout } from '../../assets/styles';
-import { BareInput, Icon, Tappable } from '../../elements';
+import { layout } from '@/view/assets/styles';
+import { BareInput, Icon, Tappable } from '@/view/elements';
 import { useStyles } from './styles';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import NoPinIcon from 'lucide-static/icons/map-pin-off.svg';
 import { useEffect, useRef } from 'react';
-import { Notice } from '../../elements';
+import { Notice } from '@/view/elements';
 
 /** Opens the town prompt once, and stays behind it for someone who goes back without a town. */
 export function TownNeeded({ fault }: { fault: string }) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NearbyMerchant } from '@vendor-wallet/contract';
 import StallIcon from 'lucide-static/icons/store.svg';
 import { View } from 'react-native';
-import { Card, Photo, StatusPill, Text } from '../../elements';
+import { Card, Photo, StatusPill, Text } from '@/view/elements';
 import { formatDistance } from './formatDistance';
 import { useStyles } from './styles';
 

@@ -1,12 +1,12 @@
 import type { DailyFee } from '@vendor-wallet/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useMoney } from '../../../shared/queries/config';
-import { useFeeHistory, useFees } from '../../../shared/queries/fees';
-import { useOnline } from '../../../shared/services/connectivity';
-import { formatLocalDate } from '../../../shared/utils/time';
-import { layout, type Tone } from '../../assets/styles';
-import { Button, Card, ErrorBanner, SectionTitle, Sheet, StatusPill, Text } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { useFeeHistory, useFees } from '@/shared/queries/fees';
+import { useOnline } from '@/shared/services/connectivity';
+import { formatLocalDate } from '@/shared/utils/time';
+import { layout, type Tone } from '@/view/assets/styles';
+import { Button, Card, ErrorBanner, SectionTitle, Sheet, StatusPill, Text } from '@/view/elements';
 
 const LATEST_SHOWN = 4;
 

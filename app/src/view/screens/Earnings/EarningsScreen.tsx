@@ -1,10 +1,10 @@
 import type { TopUp } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { useEarnings } from '../../../shared/queries/payouts';
-import { Placeholders, QueryView, Screen, SectionTitle } from '../../elements';
-import { FeeBanner, PayFeesSheet, useFinances } from '../../features/Fees';
-import { LedgerHistory } from '../../features/Ledger';
-import { UncreditedTopUps } from '../../features/TopUp';
+import { useEarnings } from '@/shared/queries/payouts';
+import { Placeholders, QueryView, Screen, SectionTitle } from '@/view/elements';
+import { FeeBanner, PayFeesSheet, useFinances } from '@/view/features/Fees';
+import { LedgerHistory } from '@/view/features/Ledger';
+import { UncreditedTopUps } from '@/view/features/TopUp';
 import { DailyFees } from './DailyFees';
 import { PayoutAccount } from './PayoutAccount';
 import { PayoutHero } from './PayoutHero';

@@ -1,6 +1,6 @@
 import BankIcon from 'lucide-static/icons/landmark.svg';
-import { Button, ErrorBanner, IconRow, RowGroup, SectionTitle } from '../../elements';
-import { AutoDebitRow, useAccountLink, type Finances } from '../../features/Fees';
+import { Button, ErrorBanner, IconRow, RowGroup, SectionTitle } from '@/view/elements';
+import { AutoDebitRow, useAccountLink, type Finances } from '@/view/features/Fees';
 
 export function PayoutAccount({ finances }: { finances: Finances }) {
   const { error, ...link } = useAccountLink();

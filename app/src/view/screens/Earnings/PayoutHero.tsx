@@ -2,11 +2,11 @@ import BankIcon from 'lucide-static/icons/landmark.svg';
 import LinkIcon from 'lucide-static/icons/link.svg';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useMoney } from '../../../shared/queries/config';
-import { useOnline } from '../../../shared/services/connectivity';
-import { layout } from '../../assets/styles';
-import { Button, ErrorBanner, Hero, HeroAction } from '../../elements';
-import { useAccountLink, type Finances } from '../../features/Fees';
+import { useMoney } from '@/shared/queries/config';
+import { useOnline } from '@/shared/services/connectivity';
+import { layout } from '@/view/assets/styles';
+import { Button, ErrorBanner, Hero, HeroAction } from '@/view/elements';
+import { useAccountLink, type Finances } from '@/view/features/Fees';
 import { PayoutSheet } from './PayoutSheet';
 import { whyNoPayout } from './whyNoPayout';
 

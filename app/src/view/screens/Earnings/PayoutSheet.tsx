@@ -1,10 +1,15 @@
 import { routes } from '@vendor-wallet/contract';
-import { refreshTopics } from '../../../shared/queries/client';
-import { useMoney } from '../../../shared/queries/config';
-import { useKeyedRequest } from '../../../shared/queries/useKeyedRequest';
-import { serverNow } from '../../../shared/services/serverClock';
-import { Banner, Facts, Sheet, showToast } from '../../elements';
-import { AutoDebitRow, BankTransferButton, describeFees, type Finances } from '../../features/Fees';
+import { refreshTopics } from '@/shared/queries/client';
+import { useMoney } from '@/shared/queries/config';
+import { useKeyedRequest } from '@/shared/queries/useKeyedRequest';
+import { serverNow } from '@/shared/services/serverClock';
+import { Banner, Facts, Sheet, showToast } from '@/view/elements';
+import {
+  AutoDebitRow,
+  BankTransferButton,
+  describeFees,
+  type Finances,
+} from '@/view/features/Fees';
 
 interface Props {
   finances: Finances;

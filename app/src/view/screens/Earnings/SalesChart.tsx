@@ -3,11 +3,11 @@ import EarlierIcon from 'lucide-static/icons/chevron-left.svg';
 import LaterIcon from 'lucide-static/icons/chevron-right.svg';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { useMoney } from '../../../shared/queries/config';
-import { formatLocalDate, formatWeekdayInitial } from '../../../shared/utils/time';
-import { counted } from '../../../shared/utils/words';
-import { layout } from '../../assets/styles';
-import { Card, IconButton, Text } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { formatLocalDate, formatWeekdayInitial } from '@/shared/utils/time';
+import { counted } from '@/shared/utils/words';
+import { layout } from '@/view/assets/styles';
+import { Card, IconButton, Text } from '@/view/elements';
 import { CHART_HEIGHT_DP, useStyles } from './styles';
 
 /** Sales by day. A bar is too thin for a sure thumb, so the arrows reach every day as well. */

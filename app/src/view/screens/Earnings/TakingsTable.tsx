@@ -1,7 +1,7 @@
 import type { Earnings, Takings } from '@vendor-wallet/contract';
 import { View } from 'react-native';
-import { useMoney } from '../../../shared/queries/config';
-import { Card, Divider, Text } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { Card, Divider, Text } from '@/view/elements';
 import { useStyles } from './styles';
 
 export function TakingsTable({ today, week }: Omit<Earnings, 'days'>) {

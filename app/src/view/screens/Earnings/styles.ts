@@ -1,4 +1,4 @@
-import { space, themedStyles } from '../../assets/styles';
+import { space, themedStyles } from '@/view/assets/styles';
 
 export const CHART_HEIGHT_DP = 112;
 

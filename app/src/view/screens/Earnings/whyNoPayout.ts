@@ -1,5 +1,5 @@
 import { formatMoney, minimumPayoutMinor } from '@vendor-wallet/contract';
-import type { Finances } from '../../features/Fees';
+import type { Finances } from '@/view/features/Fees';
 
 /** Why a payout cannot be requested, or null if it can. */
 export function whyNoPayout(finances: Finances | undefined, online: boolean): string | null {

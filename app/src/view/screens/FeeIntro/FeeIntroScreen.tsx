@@ -3,9 +3,9 @@ import TickIcon from 'lucide-static/icons/check.svg';
 import ClockIcon from 'lucide-static/icons/clock.svg';
 import HiddenIcon from 'lucide-static/icons/eye-off.svg';
 import { useState } from 'react';
-import type { ScreenProps } from '../../../navigation/types';
-import { useConfig, useMoney } from '../../../shared/queries/config';
-import { useServerNow } from '../../../shared/services/serverClock';
+import type { ScreenProps } from '@/navigation/types';
+import { useConfig, useMoney } from '@/shared/queries/config';
+import { useServerNow } from '@/shared/services/serverClock';
 import {
   Button,
   IconDisc,
@@ -14,14 +14,14 @@ import {
   Placeholders,
   QueryView,
   RowGroup,
-} from '../../elements';
+} from '@/view/elements';
 import {
   describeFees,
   ifUnpaid,
   nextChargeOf,
   PayFeesSheet,
   useFinances,
-} from '../../features/Fees';
+} from '@/view/features/Fees';
 
 export function FeeIntroScreen({ navigation }: ScreenProps<'FeeIntro'>) {
   const fee = useMoney().format(useConfig().dailyFeeMinor);

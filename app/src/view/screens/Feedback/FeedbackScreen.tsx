@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { FEEDBACK_MAX_LENGTH, routes, type RouteInput } from '@vendor-wallet/contract';
 import HiddenIcon from 'lucide-static/icons/eye-off.svg';
 import { useForm } from 'react-hook-form';
-import { api } from '../../../shared/services/api';
+import { api } from '@/shared/services/api';
 import {
   Banner,
   Card,
@@ -12,7 +12,7 @@ import {
   Screen,
   showToast,
   useFormExit,
-} from '../../elements';
+} from '@/view/elements';
 
 export function FeedbackScreen() {
   const { control, handleSubmit, formState } = useForm({

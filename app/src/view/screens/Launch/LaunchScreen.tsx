@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
-import { layout, palettes } from '../../assets/styles';
-import { AwaitingData, NightGround } from '../../elements';
+import { layout, palettes } from '@/view/assets/styles';
+import { AwaitingData, NightGround } from '@/view/elements';
 
 const spinner = (
   <ActivityIndicator

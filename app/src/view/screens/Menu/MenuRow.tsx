@@ -3,11 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import type { MenuItem } from '@vendor-wallet/contract';
 import EditIcon from 'lucide-static/icons/pencil.svg';
 import { View } from 'react-native';
-import { setDishAvailable } from '../../../shared/queries/stallEdits';
-import { useOnline } from '../../../shared/services/connectivity';
-import { layout } from '../../assets/styles';
-import { ErrorBanner, IconButton, Toggle } from '../../elements';
-import { DishRow } from '../../features/Dish';
+import { setDishAvailable } from '@/shared/queries/stallEdits';
+import { useOnline } from '@/shared/services/connectivity';
+import { layout } from '@/view/assets/styles';
+import { ErrorBanner, IconButton, Toggle } from '@/view/elements';
+import { DishRow } from '@/view/features/Dish';
 
 export function MenuRow({ item }: { item: MenuItem }) {
   const navigation = useNavigation();

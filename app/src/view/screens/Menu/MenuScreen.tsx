@@ -3,9 +3,9 @@ import type { MenuItem } from '@vendor-wallet/contract';
 import PlusIcon from 'lucide-static/icons/plus.svg';
 import DishIcon from 'lucide-static/icons/utensils.svg';
 import { View } from 'react-native';
-import { useStall } from '../../../shared/queries/merchant';
-import { useOnline } from '../../../shared/services/connectivity';
-import { AwaitingData, Button, LongList, Notice, Screen, Text } from '../../elements';
+import { useStall } from '@/shared/queries/merchant';
+import { useOnline } from '@/shared/services/connectivity';
+import { AwaitingData, Button, LongList, Notice, Screen, Text } from '@/view/elements';
 import { MenuRow } from './MenuRow';
 
 const renderDish = (item: MenuItem) => <MenuRow item={item} />;

@@ -2,9 +2,9 @@ import { DESCRIPTION_MAX_LENGTH } from '@vendor-wallet/contract';
 import DishIcon from 'lucide-static/icons/utensils.svg';
 import type { ComponentProps } from 'react';
 import { useController } from 'react-hook-form';
-import { useMoney } from '../../../shared/queries/config';
-import { Card, FormField, IconRow, RowGroup, Toggle } from '../../elements';
-import { PhotoField } from '../../features/PhotoField';
+import { useMoney } from '@/shared/queries/config';
+import { Card, FormField, IconRow, RowGroup, Toggle } from '@/view/elements';
+import { PhotoField } from '@/view/features/PhotoField';
 import type { useDishForm } from './useDishForm';
 
 interface Props extends Pick<ComponentProps<typeof PhotoField>, 'saving'> {

@@ -3,10 +3,10 @@ import type { MenuItem } from '@vendor-wallet/contract';
 import BinIcon from 'lucide-static/icons/trash-2.svg';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import type { ScreenProps } from '../../../navigation/types';
-import { useStall, useStallId } from '../../../shared/queries/merchant';
-import { deleteDish, saveDish, type DishDraft } from '../../../shared/queries/stallEdits';
-import { useOnline } from '../../../shared/services/connectivity';
+import type { ScreenProps } from '@/navigation/types';
+import { useStall, useStallId } from '@/shared/queries/merchant';
+import { deleteDish, saveDish, type DishDraft } from '@/shared/queries/stallEdits';
+import { useOnline } from '@/shared/services/connectivity';
 import {
   askToConfirm,
   Button,
@@ -15,7 +15,7 @@ import {
   Screen,
   showToast,
   useFormExit,
-} from '../../elements';
+} from '@/view/elements';
 import { DishFields } from './DishFields';
 import { useDishForm } from './useDishForm';
 

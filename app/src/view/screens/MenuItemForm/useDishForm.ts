@@ -8,8 +8,8 @@ import {
 } from '@vendor-wallet/contract';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useMoney } from '../../../shared/queries/config';
-import type { PhotoDraft } from '../../../shared/queries/stallEdits';
+import { useMoney } from '@/shared/queries/config';
+import type { PhotoDraft } from '@/shared/queries/stallEdits';
 
 /** The form of a new dish, or of `dish`. It holds the price as typed and gives minor units. */
 export function useDishForm(dish?: MenuItem) {

@@ -1,9 +1,9 @@
 import type { MenuItem, MerchantWithMenu } from '@vendor-wallet/contract';
 import DishIcon from 'lucide-static/icons/utensils.svg';
 import { useCallback } from 'react';
-import { LongList, Notice } from '../../elements';
-import { AddToCart } from '../../features/Cart';
-import { DishRow } from '../../features/Dish';
+import { LongList, Notice } from '@/view/elements';
+import { AddToCart } from '@/view/features/Cart';
+import { DishRow } from '@/view/features/Dish';
 import { Storefront } from './Storefront';
 
 interface Props {

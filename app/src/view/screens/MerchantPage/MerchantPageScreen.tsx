@@ -1,9 +1,9 @@
 import StallIcon from 'lucide-static/icons/store.svg';
-import type { ScreenProps } from '../../../navigation/types';
-import { useMerchant } from '../../../shared/queries/merchant';
-import { isRefusal } from '../../../shared/services/api';
-import { AwaitingData, Notice, Placeholders, Screen } from '../../elements';
-import { CartBar } from '../../features/Cart';
+import type { ScreenProps } from '@/navigation/types';
+import { useMerchant } from '@/shared/queries/merchant';
+import { isRefusal } from '@/shared/services/api';
+import { AwaitingData, Notice, Placeholders, Screen } from '@/view/elements';
+import { CartBar } from '@/view/features/Cart';
 import { MenuList } from './MenuList';
 
 const placeholder = (

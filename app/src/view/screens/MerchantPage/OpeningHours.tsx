@@ -4,10 +4,10 @@ import UpIcon from 'lucide-static/icons/chevron-up.svg';
 import ClockIcon from 'lucide-static/icons/clock.svg';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useServerNow } from '../../../shared/services/serverClock';
-import { DAY_NAMES, formatDayHours, weekdayAt } from '../../../shared/utils/hours';
-import { layout } from '../../assets/styles';
-import { Icon, Tappable, Text } from '../../elements';
+import { useServerNow } from '@/shared/services/serverClock';
+import { DAY_NAMES, formatDayHours, weekdayAt } from '@/shared/utils/hours';
+import { layout } from '@/view/assets/styles';
+import { Icon, Tappable, Text } from '@/view/elements';
 import { styles } from './styles';
 
 const spanPerLine = (times?: string[]) => formatDayHours(times).replace(', ', ',\n');

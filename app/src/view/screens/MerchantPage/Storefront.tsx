@@ -2,8 +2,17 @@ import type { Merchant } from '@vendor-wallet/contract';
 import PinIcon from 'lucide-static/icons/map-pin.svg';
 import StallIcon from 'lucide-static/icons/store.svg';
 import { View } from 'react-native';
-import { layout } from '../../assets/styles';
-import { Banner, Card, Divider, Icon, Photo, SectionTitle, StatusPill, Text } from '../../elements';
+import { layout } from '@/view/assets/styles';
+import {
+  Banner,
+  Card,
+  Divider,
+  Icon,
+  Photo,
+  SectionTitle,
+  StatusPill,
+  Text,
+} from '@/view/elements';
 import { OpeningHours } from './OpeningHours';
 import { styles } from './styles';
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { layout, size, space } from '../../assets/styles';
+import { layout, size, space } from '@/view/assets/styles';
 
 export const styles = StyleSheet.create({
   banner: { width: '100%', aspectRatio: 2, maxHeight: 320 },

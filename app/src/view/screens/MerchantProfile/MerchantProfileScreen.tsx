@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Merchant } from '@vendor-wallet/contract';
-import { useStall } from '../../../shared/queries/merchant';
-import { saveStall, type StallDraft } from '../../../shared/queries/stallEdits';
-import { useWallet } from '../../../shared/queries/wallet';
+import { useStall } from '@/shared/queries/merchant';
+import { saveStall, type StallDraft } from '@/shared/queries/stallEdits';
+import { useWallet } from '@/shared/queries/wallet';
 import {
   askToConfirm,
   AwaitingData,
@@ -10,8 +10,8 @@ import {
   Screen,
   showToast,
   useFormExit,
-} from '../../elements';
-import { StallFields, useStallForm } from '../../features/StallForm';
+} from '@/view/elements';
+import { StallFields, useStallForm } from '@/view/features/StallForm';
 
 const TITLE = 'Business profile';
 const PLACE_FIELDS = ['lat', 'lng', 'addressText'] as const;

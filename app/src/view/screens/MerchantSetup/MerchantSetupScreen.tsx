@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { setMe, useMe } from '../../../shared/queries/me';
-import { saveStall, type StallDraft } from '../../../shared/queries/stallEdits';
-import { Hero, SaveFooter, Screen, SectionTitle, Text } from '../../elements';
-import { AccountExits } from '../../features/AccountExits';
-import { StallFields, useStallForm } from '../../features/StallForm';
+import { setMe, useMe } from '@/shared/queries/me';
+import { saveStall, type StallDraft } from '@/shared/queries/stallEdits';
+import { Hero, SaveFooter, Screen, SectionTitle, Text } from '@/view/elements';
+import { AccountExits } from '@/view/features/AccountExits';
+import { StallFields, useStallForm } from '@/view/features/StallForm';
 
 export function MerchantSetupScreen() {
   const me = useMe();

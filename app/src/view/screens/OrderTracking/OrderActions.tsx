@@ -1,12 +1,12 @@
 import { isUnfinished, movesFor, routes, type Order, type Role } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { useMoney } from '../../../shared/queries/config';
-import { useOrderChange } from '../../../shared/queries/orders';
-import { api } from '../../../shared/services/api';
-import { useOnline } from '../../../shared/services/connectivity';
-import { askToConfirm, Button, StickyFooter, Text } from '../../elements';
-import { OrderAgain } from '../../features/Cart';
-import { MerchantMoves, MoveFailureBanner, type MoveFailure } from '../../features/Order';
+import { useMoney } from '@/shared/queries/config';
+import { useOrderChange } from '@/shared/queries/orders';
+import { api } from '@/shared/services/api';
+import { useOnline } from '@/shared/services/connectivity';
+import { askToConfirm, Button, StickyFooter, Text } from '@/view/elements';
+import { OrderAgain } from '@/view/features/Cart';
+import { MerchantMoves, MoveFailureBanner, type MoveFailure } from '@/view/features/Order';
 
 interface Props {
   order: Order;

@@ -2,11 +2,11 @@ import { canReportProblem, isUnfinished, type Order } from '@vendor-wallet/contr
 import PinIcon from 'lucide-static/icons/map-pin.svg';
 import PersonIcon from 'lucide-static/icons/user-round.svg';
 import { View } from 'react-native';
-import type { ScreenProps } from '../../../navigation/types';
-import { useMoney } from '../../../shared/queries/config';
-import { useMe } from '../../../shared/queries/me';
-import { useOrder } from '../../../shared/queries/orders';
-import { layout } from '../../assets/styles';
+import type { ScreenProps } from '@/navigation/types';
+import { useMoney } from '@/shared/queries/config';
+import { useMe } from '@/shared/queries/me';
+import { useOrder } from '@/shared/queries/orders';
+import { layout } from '@/view/assets/styles';
 import {
   AwaitingData,
   Banner,
@@ -17,8 +17,8 @@ import {
   Screen,
   SectionTitle,
   Text,
-} from '../../elements';
-import { describeOrder, OrderLines } from '../../features/Order';
+} from '@/view/elements';
+import { describeOrder, OrderLines } from '@/view/features/Order';
 import { OrderActions } from './OrderActions';
 import { PickupCode } from './PickupCode';
 import { ReportProblem } from './ReportProblem';

@@ -1,8 +1,8 @@
 import { writePickupQr, type PickupPass } from '@vendor-wallet/contract';
 import { View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
-import { layout } from '../../assets/styles';
-import { Card, Text } from '../../elements';
+import { layout } from '@/view/assets/styles';
+import { Card, Text } from '@/view/elements';
 import { useStyles } from './styles';
 
 /** A whole number of points for each of the code's 37 modules, so that their edges stay sharp. */

@@ -3,10 +3,10 @@ import { PROBLEM_MAX_LENGTH, routes, type Order } from '@vendor-wallet/contract'
 import FlagIcon from 'lucide-static/icons/flag.svg';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useOrderChange } from '../../../shared/queries/orders';
-import { api } from '../../../shared/services/api';
-import { useOnline } from '../../../shared/services/connectivity';
-import { Banner, Button, ErrorBanner, FormField, Sheet } from '../../elements';
+import { useOrderChange } from '@/shared/queries/orders';
+import { api } from '@/shared/services/api';
+import { useOnline } from '@/shared/services/connectivity';
+import { Banner, Button, ErrorBanner, FormField, Sheet } from '@/view/elements';
 
 export function ReportProblem({ order }: { order: Order }) {
   const online = useOnline();

@@ -2,10 +2,10 @@ import type { Order } from '@vendor-wallet/contract';
 import TimerIcon from 'lucide-static/icons/timer.svg';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { useServerNow } from '../../../shared/services/serverClock';
-import { formatCountdown, formatTime } from '../../../shared/utils/time';
-import { layout } from '../../assets/styles';
-import { Hero, Icon, Text } from '../../elements';
+import { useServerNow } from '@/shared/services/serverClock';
+import { formatCountdown, formatTime } from '@/shared/utils/time';
+import { layout } from '@/view/assets/styles';
+import { Hero, Icon, Text } from '@/view/elements';
 import { useStyles } from './styles';
 
 interface Props {

@@ -1,10 +1,10 @@
 import type { Order } from '@vendor-wallet/contract';
 import { View } from 'react-native';
-import { serverNow } from '../../../shared/services/serverClock';
-import { formatDayAndTime } from '../../../shared/utils/time';
-import { layout } from '../../assets/styles';
-import { Card, Text } from '../../elements';
-import { STATUS_LOOKS } from '../../features/Order';
+import { serverNow } from '@/shared/services/serverClock';
+import { formatDayAndTime } from '@/shared/utils/time';
+import { layout } from '@/view/assets/styles';
+import { Card, Text } from '@/view/elements';
+import { STATUS_LOOKS } from '@/view/features/Order';
 import { stepsOf } from './steps';
 import { useStyles } from './styles';
 

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { isUnfinished, type Order } from '@vendor-wallet/contract';
 import QrIcon from 'lucide-static/icons/qr-code.svg';
 import { View } from 'react-native';
-import { useMoney } from '../../../shared/queries/config';
-import { serverNow } from '../../../shared/services/serverClock';
-import { formatDayAndTime } from '../../../shared/utils/time';
-import { layout } from '../../assets/styles';
-import { Button, StatusPill, Text } from '../../elements';
-import { OrderAgain } from '../../features/Cart';
-import { OrderCard, STATUS_LOOKS, summariseLines } from '../../features/Order';
+import { useMoney } from '@/shared/queries/config';
+import { serverNow } from '@/shared/services/serverClock';
+import { formatDayAndTime } from '@/shared/utils/time';
+import { layout } from '@/view/assets/styles';
+import { Button, StatusPill, Text } from '@/view/elements';
+import { OrderAgain } from '@/view/features/Cart';
+import { OrderCard, STATUS_LOOKS, summariseLines } from '@/view/features/Order';
 
 export function OrderSummary({ order }: { order: Order }) {
   const money = useMoney();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Order } from '@vendor-wallet/contract';
 import ReceiptIcon from 'lucide-static/icons/receipt-text.svg';
-import { usePastOrders, useUnfinishedOrders } from '../../../shared/queries/orders';
-import { ErrorBanner, Notice, PagedList, Screen, SectionTitle } from '../../elements';
+import { usePastOrders, useUnfinishedOrders } from '@/shared/queries/orders';
+import { ErrorBanner, Notice, PagedList, Screen, SectionTitle } from '@/view/elements';
 import { OrderSummary } from './OrderSummary';
 
 const summaryOf = (order: Order) => <OrderSummary key={order.id} order={order} />;

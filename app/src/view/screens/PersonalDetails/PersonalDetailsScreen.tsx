@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { DisplayName, Phone, routes } from '@vendor-wallet/contract';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { setMe, useMe } from '../../../shared/queries/me';
-import { api } from '../../../shared/services/api';
-import { Card, FormField, SaveFooter, Screen, showToast, useFormExit } from '../../elements';
+import { setMe, useMe } from '@/shared/queries/me';
+import { api } from '@/shared/services/api';
+import { Card, FormField, SaveFooter, Screen, showToast, useFormExit } from '@/view/elements';
 
 const Details = z.object({ displayName: DisplayName, phone: Phone });
 

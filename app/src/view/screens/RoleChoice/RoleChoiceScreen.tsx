@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { routes, type RouteInput } from '@vendor-wallet/contract';
 import { useController, useForm } from 'react-hook-form';
-import { setMe } from '../../../shared/queries/me';
-import { api, isRefusal } from '../../../shared/services/api';
-import { signOut } from '../../../shared/services/signOut';
-import { Button, ErrorBanner, FormField, NightScreen } from '../../elements';
+import { setMe } from '@/shared/queries/me';
+import { api, isRefusal } from '@/shared/services/api';
+import { signOut } from '@/shared/services/signOut';
+import { Button, ErrorBanner, FormField, NightScreen } from '@/view/elements';
 import { RolePicker } from './RolePicker';
 
 async function chooseRole(input: RouteInput<typeof routes.chooseRole>) {

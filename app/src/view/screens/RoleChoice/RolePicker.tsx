@@ -4,8 +4,8 @@ import RingIcon from 'lucide-static/icons/circle.svg';
 import StallIcon from 'lucide-static/icons/store.svg';
 import DishIcon from 'lucide-static/icons/utensils.svg';
 import { View } from 'react-native';
-import { layout } from '../../assets/styles';
-import { FieldError, Icon, IconDisc, Tappable, Text } from '../../elements';
+import { layout } from '@/view/assets/styles';
+import { FieldError, Icon, IconDisc, Tappable, Text } from '@/view/elements';
 import { useStyles } from './styles';
 
 const ROLES = [

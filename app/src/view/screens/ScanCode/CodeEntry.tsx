@@ -1,14 +1,14 @@
 import { PICKUP_ATTEMPTS, REFUSALS, type Order } from '@vendor-wallet/contract';
 import LockIcon from 'lucide-static/icons/lock.svg';
 import { useEffect, useRef, useState, type ComponentRef } from 'react';
-import { isRefusal, messageOf } from '../../../shared/services/api';
-import { useOnline } from '../../../shared/services/connectivity';
-import { serverNow, useServerNow } from '../../../shared/services/serverClock';
-import { formatCountdown } from '../../../shared/utils/time';
-import { counted } from '../../../shared/utils/words';
-import { layout } from '../../assets/styles';
-import { Banner, CodeBoxes, Text } from '../../elements';
-import { OrderCard } from '../../features/Order';
+import { isRefusal, messageOf } from '@/shared/services/api';
+import { useOnline } from '@/shared/services/connectivity';
+import { serverNow, useServerNow } from '@/shared/services/serverClock';
+import { formatCountdown } from '@/shared/utils/time';
+import { counted } from '@/shared/utils/words';
+import { layout } from '@/view/assets/styles';
+import { Banner, CodeBoxes, Text } from '@/view/elements';
+import { OrderCard } from '@/view/features/Order';
 import type { Pickup } from './usePickup';
 import { whyNotCollectable } from './whyNotCollectable';
 

@@ -2,10 +2,10 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Order } from '@vendor-wallet/contract';
 import TickIcon from 'lucide-static/icons/check.svg';
 import { View } from 'react-native';
-import { useMoney } from '../../../shared/queries/config';
-import { layout } from '../../assets/styles';
-import { Banner, Button, Card, IconDisc, Screen, StickyFooter, Text } from '../../elements';
-import { OrderLines } from '../../features/Order';
+import { useMoney } from '@/shared/queries/config';
+import { layout } from '@/view/assets/styles';
+import { Banner, Button, Card, IconDisc, Screen, StickyFooter, Text } from '@/view/elements';
+import { OrderLines } from '@/view/features/Order';
 import { useStyles } from './styles';
 
 interface Props {

@@ -1,4 +1,4 @@
-import { radius, space, themedStyles } from '../../assets/styles';
+import { radius, space, themedStyles } from '@/view/assets/styles';
 
 export const useStyles = themedStyles(colors => ({
   viewfinder: {

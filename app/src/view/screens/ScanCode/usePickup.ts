@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { readPickupQr, routes, type Order, type PickupPass } from '@vendor-wallet/contract';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { useOrder, useOrderChange } from '../../../shared/queries/orders';
-import { api, isRefusal, messageOf } from '../../../shared/services/api';
-import { serverNow } from '../../../shared/services/serverClock';
+import { useOrder, useOrderChange } from '@/shared/queries/orders';
+import { api, isRefusal, messageOf } from '@/shared/services/api';
+import { serverNow } from '@/shared/services/serverClock';
 import { whyNotCollectable } from './whyNotCollectable';
 
 /** Why a QR's order is not among the ready ones, or null if it has only just joined them. */

@@ -1,5 +1,5 @@
 import { canMove, isUnfinished, type Order } from '@vendor-wallet/contract';
-import { formatDayAndTime } from '../../../shared/utils/time';
+import { formatDayAndTime } from '@/shared/utils/time';
 
 export function whyNotCollectable({ number, status, updatedAt }: Order, nowMs: number) {
   if (canMove('collect', status)) return null;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useMe } from '../../../shared/queries/me';
-import { Hero, StatusPill, Text } from '../../elements';
+import { useMe } from '@/shared/queries/me';
+import { Hero, StatusPill, Text } from '@/view/elements';
 import { useStyles } from './styles';
 
 const initialsOf = (name: string) =>

@@ -1,6 +1,6 @@
 import { Linking, View } from 'react-native';
-import { version } from '../../../../package.json';
-import { Tappable, Text } from '../../elements';
+import { appVersion } from '@/config';
+import { Tappable, Text } from '@/view/elements';
 import { useStyles } from './styles';
 
 const LINKS = [
@@ -13,7 +13,7 @@ export function Credits() {
   return (
     <View>
       <Text variant="caption" color="muted" align="center">
-        Food Vendor Wallet {version}
+        Food Vendor Wallet {appVersion}
         {'\n'}
         Town data is adapted from GeoNames.
       </Text>

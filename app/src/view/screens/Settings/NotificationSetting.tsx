@@ -4,11 +4,11 @@ import { routes } from '@vendor-wallet/contract';
 import BellIcon from 'lucide-static/icons/bell.svg';
 import MutedIcon from 'lucide-static/icons/bell-off.svg';
 import { Linking, Platform } from 'react-native';
-import { setMe, useMe } from '../../../shared/queries/me';
-import { api } from '../../../shared/services/api';
-import { useOnline } from '../../../shared/services/connectivity';
-import { notifications } from '../../../shared/services/device/notifications';
-import { Banner, ErrorBanner, IconRow, RowGroup, Toggle } from '../../elements';
+import { setMe, useMe } from '@/shared/queries/me';
+import { api } from '@/shared/services/api';
+import { useOnline } from '@/shared/services/connectivity';
+import { notifications } from '@/shared/services/device/notifications';
+import { Banner, ErrorBanner, IconRow, RowGroup, Toggle } from '@/view/elements';
 
 const TOPICS = {
   consumer: 'News of your orders',

@@ -2,14 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { routes, type RouteInput } from '@vendor-wallet/contract';
 import SkipIcon from 'lucide-static/icons/fast-forward.svg';
 import NightIcon from 'lucide-static/icons/moon.svg';
-import { queryClient } from '../../../shared/queries/client';
-import { useMe } from '../../../shared/queries/me';
-import { api } from '../../../shared/services/api';
-import { useOnline } from '../../../shared/services/connectivity';
-import { useServerNow } from '../../../shared/services/serverClock';
-import { formatDate, formatTime } from '../../../shared/utils/time';
-import { ErrorBanner, IconRow, RowGroup, SectionTitle, showToast, Text } from '../../elements';
-import { nextChargeOf, useFinances } from '../../features/Fees';
+import { queryClient } from '@/shared/queries/client';
+import { useMe } from '@/shared/queries/me';
+import { api } from '@/shared/services/api';
+import { useOnline } from '@/shared/services/connectivity';
+import { useServerNow } from '@/shared/services/serverClock';
+import { formatDate, formatTime } from '@/shared/utils/time';
+import { ErrorBanner, IconRow, RowGroup, SectionTitle, showToast, Text } from '@/view/elements';
+import { nextChargeOf, useFinances } from '@/view/features/Fees';
 
 const STEP_MINUTES = 10;
 

@@ -1,4 +1,4 @@
-import { layout, radius, size, space, themedStyles } from '../../assets/styles';
+import { layout, radius, size, space, themedStyles } from '@/view/assets/styles';
 
 export const useStyles = themedStyles(colors => ({
   identity: { ...layout.row, gap: space.lg },

@@ -1,8 +1,8 @@
 import PinIcon from 'lucide-static/icons/map-pin.svg';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { layout } from '../../assets/styles';
-import { IconDisc } from '../../elements';
+import { layout } from '@/view/assets/styles';
+import { IconDisc } from '@/view/elements';
 import { useStyles } from './styles';
 
 const BREATHE = {

@@ -2,13 +2,13 @@ import type { Place } from '@vendor-wallet/contract';
 import LocateIcon from 'lucide-static/icons/locate-fixed.svg';
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { ScreenProps } from '../../../navigation/types';
-import { usePosition } from '../../../shared/queries/position';
-import { deviceChosen, townChosen } from '../../../shared/redux/searchArea';
-import { useAppDispatch } from '../../../shared/redux/store';
-import { layout } from '../../assets/styles';
-import { Banner, Button, NightScreen } from '../../elements';
-import { townLabel, TownPicker } from '../../features/Town';
+import type { ScreenProps } from '@/navigation/types';
+import { usePosition } from '@/shared/queries/position';
+import { deviceChosen, townChosen } from '@/shared/redux/searchArea';
+import { useAppDispatch } from '@/shared/redux/store';
+import { layout } from '@/view/assets/styles';
+import { Banner, Button, NightScreen } from '@/view/elements';
+import { townLabel, TownPicker } from '@/view/features/Town';
 import { Beacon } from './Beacon';
 
 export function TownPromptScreen({ navigation }: ScreenProps<'TownPrompt'>) {

@@ -1,4 +1,4 @@
-import { radius, space, themedStyles } from '../../assets/styles';
+import { radius, space, themedStyles } from '@/view/assets/styles';
 
 const ring = { borderRadius: radius.pill, borderWidth: 1.5 };
 

@@ -1,8 +1,8 @@
 import type { Wallet } from '@vendor-wallet/contract';
 import PlusIcon from 'lucide-static/icons/plus.svg';
-import { useMoney } from '../../../shared/queries/config';
-import { useOnline } from '../../../shared/services/connectivity';
-import { Hero, HeroAction } from '../../elements';
+import { useMoney } from '@/shared/queries/config';
+import { useOnline } from '@/shared/services/connectivity';
+import { Hero, HeroAction } from '@/view/elements';
 
 /** The person's money that is not in the balance, where there is any. */
 function elsewhere({ heldMinor, pendingTopUps }: Wallet) {

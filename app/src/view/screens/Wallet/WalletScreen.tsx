@@ -1,9 +1,9 @@
 import type { TopUp } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { useWallet } from '../../../shared/queries/wallet';
-import { ErrorBanner, Screen } from '../../elements';
-import { LedgerHistory } from '../../features/Ledger';
-import { TopUpSheet, UncreditedTopUps } from '../../features/TopUp';
+import { useWallet } from '@/shared/queries/wallet';
+import { ErrorBanner, Screen } from '@/view/elements';
+import { LedgerHistory } from '@/view/features/Ledger';
+import { TopUpSheet, UncreditedTopUps } from '@/view/features/TopUp';
 import { BalanceHero } from './BalanceHero';
 
 export function WalletScreen() {

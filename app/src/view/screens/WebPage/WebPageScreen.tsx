@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import BrowserIcon from 'lucide-static/icons/external-link.svg';
 import { Platform, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import type { ScreenProps } from '../../../navigation/types';
-import { WebPage } from '../../../shared/services/device/WebPage';
-import { layout } from '../../assets/styles';
-import { ErrorBanner, Notice, Screen, useBottomInset } from '../../elements';
+import type { ScreenProps } from '@/navigation/types';
+import { WebPage } from '@/shared/services/device/WebPage';
+import { layout } from '@/view/assets/styles';
+import { ErrorBanner, Notice, Screen, useBottomInset } from '@/view/elements';
 
 export function WebPageScreen({ route }: ScreenProps<'WebPage'>) {
   const { url, title } = route.params;

@@ -3,7 +3,7 @@ import { routes } from '@vendor-wallet/contract';
 import MailIcon from 'lucide-static/icons/mail.svg';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, ErrorBanner, FormField, Sheet } from '../../elements';
+import { Button, ErrorBanner, FormField, Sheet } from '@/view/elements';
 import { CodeStep } from './CodeStep';
 import { useCodeRequest, type SentCode } from './useCodeRequest';
 

@@ -4,8 +4,8 @@ import StallIcon from 'lucide-static/icons/store.svg';
 import WalletIcon from 'lucide-static/icons/wallet.svg';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { layout } from '../../assets/styles';
-import { Button, Icon, IconDisc, NightScreen, Text } from '../../elements';
+import { layout } from '@/view/assets/styles';
+import { Button, Icon, IconDisc, NightScreen, Text } from '@/view/elements';
 import { SignInSheet } from './SignInSheet';
 import { styles } from './styles';
 

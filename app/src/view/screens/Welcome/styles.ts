@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { layout, palettes, radius, space } from '../../assets/styles';
+import { layout, palettes, radius, space } from '@/view/assets/styles';
 
 export const styles = StyleSheet.create({
   halo: { padding: space.md, borderRadius: radius.pill, backgroundColor: palettes.dark.brandTint },

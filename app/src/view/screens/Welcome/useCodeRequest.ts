@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
-import { api } from '../../../shared/services/api';
-import { serverNow } from '../../../shared/services/serverClock';
+import { api } from '@/shared/services/api';
+import { serverNow } from '@/shared/services/serverClock';
 
 export interface SentCode {
   email: string;

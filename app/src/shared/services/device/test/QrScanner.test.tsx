@@ -1,8 +1,8 @@
 import { act, renderAsync, renderHook, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { getDefaultCameraDevice, VisionCamera } from 'react-native-vision-camera';
-import { QrScanner } from '../QrScanner';
-import { useQrOutput as useAndroidOutput } from '../useQrOutput.ts';
+import { QrScanner } from '@/shared/services/device/QrScanner';
+import { useQrOutput as useAndroidOutput } from '@/shared/services/device/useQrOutput.ts';
 
 const onCode = jest.fn();
 const onUnavailable = jest.fn();

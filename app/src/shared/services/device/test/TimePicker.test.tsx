@@ -4,7 +4,7 @@ import {
 } from '@react-native-community/datetimepicker/jest';
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { TimePicker } from '../TimePicker';
+import { TimePicker } from '@/shared/services/device/TimePicker';
 
 // Jest resolves iOS files, so the library's Android dialog is named outright.
 jest.mock('@react-native-community/datetimepicker/src/DateTimePickerAndroid', () =>

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Button, Linking } from 'react-native';
-import { WebPage } from '../WebPage';
+import { WebPage } from '@/shared/services/device/WebPage';
 
 const CHECKOUT_URL = 'https://gateway.example/checkout/1';
 const fallback = open => <Button title="Open in browser" onPress={open} />;

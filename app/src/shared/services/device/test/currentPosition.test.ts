@@ -1,5 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
-import { currentPosition } from '../currentPosition';
+import { currentPosition } from '@/shared/services/device/currentPosition';
 
 const { getCurrentPosition } = Geolocation;
 const CODES = { PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3 };

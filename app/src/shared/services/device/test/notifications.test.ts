@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import notifyKit, { AuthorizationStatus } from 'react-native-notify-kit';
 import validateChannel from 'react-native-notify-kit/dist/validators/validateAndroidChannel.js';
 import validateNotification from 'react-native-notify-kit/dist/validators/validateNotification.js';
-import { notifications } from '../notifications';
+import { notifications } from '@/shared/services/device/notifications';
 
 const notice = { id: 'order-1', title: 'New order', body: '<b>Fish & chips' };
 

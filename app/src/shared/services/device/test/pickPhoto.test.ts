@@ -1,5 +1,5 @@
 import { launchImageLibrary } from 'react-native-image-picker';
-import { pickPhoto } from '../pickPhoto';
+import { pickPhoto } from '@/shared/services/device/pickPhoto';
 
 const PhoneFormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 

@@ -9,7 +9,7 @@ test("partysocket delivers a message with only a phone's globals", async () => {
   globalThis.Event = fromPhone('dom/events/Event');
   globalThis.EventTarget = fromPhone('dom/events/EventTarget');
   globalThis.MessageEvent = undefined;
-  jest.requireActual('../polyfills');
+  jest.requireActual('@/shared/services/device/polyfills');
 
   let wire;
   class PhoneSocket extends EventTarget {

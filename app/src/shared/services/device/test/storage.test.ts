@@ -1,6 +1,6 @@
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
-import { deviceStore } from '../deviceStore';
-import { tokenVault } from '../tokenVault';
+import { deviceStore } from '@/shared/services/device/deviceStore';
+import { tokenVault } from '@/shared/services/device/tokenVault';
 
 const tokens = { sessionToken: 'session', refreshToken: 'refresh' };
 

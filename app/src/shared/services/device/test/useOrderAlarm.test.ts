@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Vibration } from 'react-native';
-import { useOrderAlarm } from '../useOrderAlarm';
+import { useOrderAlarm } from '@/shared/services/device/useOrderAlarm';
 
 const player = () => createAudioPlayer.mock.results[0].value;
 const renderAlarm = isRinging => renderHook(useOrderAlarm, { initialProps: isRinging });

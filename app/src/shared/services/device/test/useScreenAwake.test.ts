@@ -1,7 +1,7 @@
 import { renderHookAsync } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
-import { useScreenAwake } from '../useScreenAwake';
+import { useScreenAwake } from '@/shared/services/device/useScreenAwake';
 
 test('holds the screen only while asked, and releases its own hold', async () => {
   const { rerenderAsync } = await renderHookAsync(useScreenAwake, { initialProps: false });

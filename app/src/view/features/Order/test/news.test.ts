@@ -1,5 +1,5 @@
 import type { OrderStatus } from '@vendor-wallet/contract';
-import { changesBetween, newsOf } from '../news';
+import { changesBetween, newsOf } from '@/view/features/Order/news';
 import { orderThrough, USD } from './samples';
 
 test.each<[OrderStatus[], string[]]>([
