@@ -9,7 +9,7 @@ import { useMe } from '@/shared/queries/me';
 import { useAppSelector } from '@/shared/redux/store';
 import { layout } from '@/view/assets/styles';
 import { OrderFlow } from '@/view/features/Order';
-import { CartScreen } from '@/view/screens/Cart';
+import { CartReviewScreen } from '@/view/screens/CartReview';
 import { DeleteAccountScreen } from '@/view/screens/DeleteAccount';
 import { FeedbackScreen } from '@/view/screens/Feedback';
 import { FeeIntroScreen } from '@/view/screens/FeeIntro';
@@ -71,7 +71,7 @@ function MemberStack() {
         <>
           <Stack.Screen name="ConsumerTabs" component={ConsumerTabs} />
           <Stack.Screen name="MerchantPage" component={MerchantPageScreen} />
-          <Stack.Screen name="Cart" component={CartScreen} />
+          <Stack.Screen name="CartReview" component={CartReviewScreen} />
           <Stack.Screen name="TownPrompt" component={TownPromptScreen} />
         </>
       )}

@@ -33,7 +33,7 @@ export function TabDock({ state, descriptors, navigation, insets }: BottomTabBar
   }
 
   return (
-    <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
+    <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.dash) }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => {
           const selected = index === state.index;
@@ -65,12 +65,12 @@ export function TabDock({ state, descriptors, navigation, insets }: BottomTabBar
 
 const useStyles = themedStyles(colors => ({
   dock: {
-    paddingTop: space.sm,
-    borderTopLeftRadius: radius.xl,
-    borderTopRightRadius: radius.xl,
+    paddingTop: space.dash,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
     backgroundColor: colors.tabBar,
   },
-  tabs: { ...layout.column, flexDirection: 'row', paddingHorizontal: space.sm },
+  tabs: { ...layout.column, flexDirection: 'row', paddingHorizontal: space.dash },
   // Reversed, so that the name comes before the count in reading order, as it does in the label.
   tab: {
     ...layout.center,
@@ -78,7 +78,7 @@ const useStyles = themedStyles(colors => ({
     flex: 1,
     gap: 2,
     minHeight: size.controlLarge,
-    borderRadius: radius.lg,
+    borderRadius: radius.card,
   },
   selected: { backgroundColor: colors.tabPill },
   badge: { top: -5, right: -13 },

@@ -11,7 +11,7 @@ export type StackParams = {
 
   ConsumerTabs: NavigatorScreenParams<ConsumerTabParams> | undefined;
   MerchantPage: { merchantId: string };
-  Cart: undefined;
+  CartReview: undefined;
   OrderTracking: { orderId: string };
   TownPrompt: undefined;
 

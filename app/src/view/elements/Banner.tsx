@@ -55,7 +55,7 @@ export function ErrorBanner({ error, action }: { error: unknown; action?: Action
 }
 
 const styles = StyleSheet.create({
-  banner: { ...layout.wrap, gap: space.md, padding: space.md, borderRadius: radius.lg },
+  banner: { ...layout.wrap, gap: space.spoon, padding: space.spoon, borderRadius: radius.card },
   // The button sits beside the words where both fit, and fills a line of its own where not.
-  words: { flexDirection: 'row', gap: space.sm, flexGrow: 1000, flexShrink: 1, flexBasis: 210 },
+  words: { flexDirection: 'row', gap: space.dash, flexGrow: 1000, flexShrink: 1, flexBasis: 210 },
 });

@@ -24,8 +24,8 @@ export function Divider() {
 }
 
 const useStyles = themedStyles(colors => ({
-  card: { borderRadius: radius.lg, backgroundColor: colors.card, boxShadow: shadow.card },
-  padded: { padding: space.lg, gap: space.md },
+  card: { borderRadius: radius.card, backgroundColor: colors.card, boxShadow: shadow.resting },
+  padded: { padding: space.ladle, gap: space.spoon },
   flush: { overflow: 'hidden' },
   divider: { height: 1, backgroundColor: colors.border },
 }));

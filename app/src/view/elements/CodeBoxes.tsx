@@ -69,13 +69,13 @@ export function CodeBoxes({ label, value, onChange, onComplete, error, ...input 
 }
 
 const useStyles = themedStyles(colors => ({
-  field: { width: '100%', maxWidth: 352, alignSelf: 'center', gap: space.md },
-  boxes: { flexDirection: 'row', gap: space.sm },
+  field: { width: '100%', maxWidth: 352, alignSelf: 'center', gap: space.spoon },
+  boxes: { flexDirection: 'row', gap: space.dash },
   box: {
     ...layout.center,
     flex: 1,
     height: 58,
-    borderRadius: radius.md,
+    borderRadius: radius.control,
     borderWidth: 1.5,
     borderColor: colors.outline,
     backgroundColor: colors.input,

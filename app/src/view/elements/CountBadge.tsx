@@ -29,8 +29,8 @@ const useStyles = themedStyles(colors => ({
     right: -2,
     minWidth: 18,
     minHeight: 18,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.pill,
+    paddingHorizontal: space.pinch,
+    borderRadius: radius.round,
     backgroundColor: colors.brandFill,
   },
 }));

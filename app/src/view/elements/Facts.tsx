@@ -29,6 +29,11 @@ export function Facts({ facts }: { facts: Fact[] }) {
 }
 
 const useStyles = themedStyles(colors => ({
-  box: { gap: space.sm, padding: space.lg, borderRadius: radius.md, backgroundColor: colors.input },
+  box: {
+    gap: space.dash,
+    padding: space.ladle,
+    borderRadius: radius.control,
+    backgroundColor: colors.input,
+  },
   line: { ...layout.wrap, justifyContent: 'space-between', rowGap: 0 },
 }));

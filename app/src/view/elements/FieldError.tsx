@@ -19,4 +19,4 @@ export function FieldError({ message }: { message?: string }) {
   );
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row', gap: space.sm } });
+const styles = StyleSheet.create({ line: { flexDirection: 'row', gap: space.dash } });

@@ -18,7 +18,7 @@ interface Props {
 /** A dark bar that leads on to the next step. Pass it as the `footer` of a `Screen`. */
 export function FloatingBar({ icon, label, detail, figure, onPress }: Props) {
   const styles = useStyles();
-  const paddingBottom = useBottomInset() + space.sm;
+  const paddingBottom = useBottomInset() + space.dash;
   return (
     <View style={[styles.margin, { paddingBottom }]}>
       <Tappable
@@ -47,13 +47,13 @@ export function FloatingBar({ icon, label, detail, figure, onPress }: Props) {
 }
 
 const useStyles = themedStyles(colors => ({
-  margin: { ...layout.column, paddingTop: space.sm },
+  margin: { ...layout.column, paddingTop: space.dash },
   bar: {
     ...layout.row,
     minHeight: size.controlLarge,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.lg,
+    paddingHorizontal: space.spoon,
+    paddingVertical: space.dash,
+    borderRadius: radius.card,
     backgroundColor: colors.navy,
     boxShadow: shadow.floating,
   },
@@ -61,7 +61,7 @@ const useStyles = themedStyles(colors => ({
     ...layout.center,
     width: 38,
     height: 38,
-    borderRadius: radius.md,
+    borderRadius: radius.control,
     backgroundColor: colors.brandFill,
   },
 }));

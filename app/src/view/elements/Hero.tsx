@@ -56,13 +56,18 @@ const useStyles = themedStyles(colors => ({
     borderBottomRightRadius: radius.hero,
     backgroundColor: colors.navy,
   },
-  content: { ...layout.column, gap: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
+  content: {
+    ...layout.column,
+    gap: space.ladle,
+    paddingTop: space.dash,
+    paddingBottom: space.bowl,
+  },
   tiles: { ...layout.wrap, alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
     minWidth: '30%',
-    padding: space.md,
-    borderRadius: radius.lg,
+    padding: space.spoon,
+    borderRadius: radius.card,
     backgroundColor: colors.navyGlass,
   },
 }));

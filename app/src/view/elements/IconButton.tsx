@@ -38,5 +38,5 @@ export function IconButton({ icon, label, onPress, variant = 'quiet', count, dis
 }
 
 const styles = StyleSheet.create({
-  disc: { ...layout.center, width: size.touch, height: size.touch, borderRadius: radius.pill },
+  disc: { ...layout.center, width: size.touch, height: size.touch, borderRadius: radius.round },
 });

@@ -50,14 +50,14 @@ export function LongList<Item extends { id: string }>({
   header,
   footer,
   subject,
-  gap = space.md,
+  gap = space.spoon,
   recycles,
   onRefresh,
   onEndReached,
 }: LongListProps<Item>) {
   const list = useRef<FlatList<Row<Item>> & FlashListRef<Row<Item>>>(null);
   const refreshControl = usePullToRefresh(onRefresh);
-  const paddingBottom = useBottomInset() + space.lg;
+  const paddingBottom = useBottomInset() + space.ladle;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
   const rows = useMemo(
     () =>
@@ -120,10 +120,10 @@ const Cell = memo(RowContent) as typeof RowContent;
 const renderRow = <Item,>({ item: row }: { item: Row<Item> }) => <Cell {...row} />;
 
 const styles = StyleSheet.create({
-  top: { gap: space.lg, paddingBottom: space.lg },
+  top: { gap: space.ladle, paddingBottom: space.ladle },
   cell: {
     ...layout.column,
     // A browser then paints only the row that is new. The margin leaves room for a shadow.
-    ...Platform.select({ web: { contain: 'content', overflowClipMargin: space.md } }),
+    ...Platform.select({ web: { contain: 'content', overflowClipMargin: space.spoon } }),
   },
 });

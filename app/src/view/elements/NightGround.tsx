@@ -19,7 +19,7 @@ export function NightGround({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palettes.dark.page },
   sky: { overflow: 'hidden' },
-  glow: { position: 'absolute', aspectRatio: 1, borderRadius: radius.pill, opacity: 0.14 },
+  glow: { position: 'absolute', aspectRatio: 1, borderRadius: radius.round, opacity: 0.14 },
   violetGlow: { width: 300, top: -120, right: -100, backgroundColor: palettes.dark.violet },
   pinkGlow: { width: 240, bottom: -60, left: -100, backgroundColor: palettes.dark.accent },
 });

@@ -39,10 +39,10 @@ const styles = StyleSheet.create({
   notice: {
     ...layout.center,
     flexGrow: 1,
-    gap: space.xl,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xxxl,
+    gap: space.cup,
+    paddingHorizontal: space.ladle,
+    paddingVertical: space.pot,
   },
-  words: { width: '100%', maxWidth: 320, gap: space.sm },
+  words: { width: '100%', maxWidth: 320, gap: space.dash },
   action: { minWidth: 180 },
 });

@@ -24,11 +24,11 @@ export function OfflineBanner() {
 const useStyles = themedStyles(colors => ({
   banner: {
     ...layout.wrap,
-    marginHorizontal: space.lg,
-    marginBottom: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.md,
+    marginHorizontal: space.ladle,
+    marginBottom: space.spoon,
+    paddingHorizontal: space.spoon,
+    paddingVertical: space.dash,
+    borderRadius: radius.control,
     backgroundColor: colors.warningTint,
   },
 }));

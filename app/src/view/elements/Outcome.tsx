@@ -37,6 +37,6 @@ export function Outcome({ icon, tone, headline, status, message, busy }: Props) 
 }
 
 const styles = StyleSheet.create({
-  outcome: { alignItems: 'center', gap: space.md, paddingBottom: space.sm },
+  outcome: { alignItems: 'center', gap: space.spoon, paddingBottom: space.dash },
   message: { width: '100%', maxWidth: 320 },
 });

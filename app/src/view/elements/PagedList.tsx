@@ -53,4 +53,4 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({ spinner: { padding: space.lg } });
+const styles = StyleSheet.create({ spinner: { padding: space.ladle } });

@@ -43,7 +43,7 @@ export function Placeholders({ shape = 'row', count = 4 }: Props) {
 }
 
 const useStyles = themedStyles(colors => ({
-  block: { borderRadius: radius.md, backgroundColor: colors.neutralTint },
+  block: { borderRadius: radius.control, backgroundColor: colors.neutralTint },
   row: { width: 56, height: 56 },
   photo: { height: 120 },
   longLine: { width: '70%', height: 14 },

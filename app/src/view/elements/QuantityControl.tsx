@@ -50,7 +50,7 @@ const useStyles = themedStyles(colors => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: radius.pill,
+    borderRadius: radius.round,
     backgroundColor: colors.neutralTint,
   },
   target: { ...layout.center, width: size.touch, height: size.touch },
@@ -58,7 +58,7 @@ const useStyles = themedStyles(colors => ({
     ...layout.center,
     width: 34,
     height: 34,
-    borderRadius: radius.pill,
+    borderRadius: radius.round,
     backgroundColor: colors.brandFill,
   },
   discOff: { backgroundColor: colors.card },

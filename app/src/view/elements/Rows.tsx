@@ -70,5 +70,5 @@ export function IconRow({
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.row, paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: { ...layout.row, paddingHorizontal: space.ladle, paddingVertical: space.spoon },
 });

@@ -38,7 +38,7 @@ export function Screen({
   const bottomInset = useBottomInset();
   const refreshControl = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
-  const paddingBottom = space.xxl + (footer ? 0 : bottomInset);
+  const paddingBottom = space.bowl + (footer ? 0 : bottomInset);
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.page}>
@@ -82,5 +82,5 @@ export function Screen({
 const useStyles = themedStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
   header: { backgroundColor: colors.navy },
-  content: { ...layout.column, flexGrow: 1, gap: space.lg, paddingTop: space.lg },
+  content: { ...layout.column, flexGrow: 1, gap: space.ladle, paddingTop: space.ladle },
 }));

@@ -17,6 +17,6 @@ export function SectionTitle({ title, trailing }: { title: string; trailing?: Re
 }
 
 const useStyles = themedStyles(colors => ({
-  line: { ...layout.row, gap: space.sm, marginTop: space.xs },
-  marker: { width: 4, height: 16, borderRadius: radius.pill, backgroundColor: colors.accent },
+  line: { ...layout.row, gap: space.dash, marginTop: space.pinch },
+  marker: { width: 4, height: 16, borderRadius: radius.round, backgroundColor: colors.accent },
 }));

@@ -92,7 +92,7 @@ function Panel({ open, onClose, title, children }: Props) {
         enableOverDrag={false}
         // Otherwise its container clips, and a browser scrolls that to reach a focused field.
         detached={Platform.OS === 'web'}
-        topInset={insets.top + space.lg}
+        topInset={insets.top + space.ladle}
         keyboardBlurBehavior="restore"
         enableBlurKeyboardOnGesture
         accessible={false}
@@ -108,7 +108,7 @@ function Panel({ open, onClose, title, children }: Props) {
             aria-modal
             aria-label={title}
             pointerEvents={open ? 'auto' : 'box-only'}
-            style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
+            style={[styles.content, { paddingBottom: insets.bottom + space.cup }]}
           >
             <View style={layout.row}>
               <Text role="heading" aria-level={2} variant="title" style={layout.fill}>
@@ -153,11 +153,11 @@ function Handle() {
 const useStyles = themedStyles(colors => ({
   scrim: { backgroundColor: colors.scrim },
   ground: {
-    borderTopLeftRadius: radius.xl,
-    borderTopRightRadius: radius.xl,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
     backgroundColor: colors.card,
   },
-  grip: { alignItems: 'center', padding: space.sm },
-  handle: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.outline },
-  content: { ...layout.column, gap: space.lg },
+  grip: { alignItems: 'center', padding: space.dash },
+  handle: { width: 40, height: 4, borderRadius: radius.round, backgroundColor: colors.outline },
+  content: { ...layout.column, gap: space.ladle },
 }));

@@ -23,8 +23,8 @@ const styles = StyleSheet.create({
     ...layout.row,
     gap: 6,
     paddingHorizontal: 10,
-    paddingVertical: space.xs,
-    borderRadius: radius.pill,
+    paddingVertical: space.pinch,
+    borderRadius: radius.round,
   },
-  dot: { width: 6, height: 6, borderRadius: radius.pill },
+  dot: { width: 6, height: 6, borderRadius: radius.round },
 });

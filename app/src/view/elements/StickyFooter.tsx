@@ -23,5 +23,5 @@ export function StickyFooter({ children }: PropsWithChildren) {
 
 const useStyles = themedStyles(colors => ({
   footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
-  content: { ...layout.column, gap: space.sm, paddingVertical: space.md },
+  content: { ...layout.column, gap: space.dash, paddingVertical: space.spoon },
 }));

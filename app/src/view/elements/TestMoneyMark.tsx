@@ -18,9 +18,9 @@ export function TestMoneyMark() {
 
 const useStyles = themedStyles(colors => ({
   mark: {
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-    borderRadius: radius.pill,
+    paddingHorizontal: space.dash,
+    paddingVertical: space.pinch,
+    borderRadius: radius.round,
     backgroundColor: colors.navyGlass,
   },
 }));

@@ -79,11 +79,11 @@ export function TextField({
 }
 
 const useStyles = themedStyles(colors => ({
-  field: { gap: space.sm },
+  field: { gap: space.dash },
   frame: {
     ...layout.row,
-    paddingHorizontal: space.lg,
-    borderRadius: radius.md,
+    paddingHorizontal: space.ladle,
+    borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.input,
@@ -92,5 +92,5 @@ const useStyles = themedStyles(colors => ({
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: { flex: 1, minHeight: size.controlLarge - 2 },
   prominent: { fontFamily: typeScale.title.fontFamily, fontSize: typeScale.title.fontSize },
-  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, paddingVertical: space.spoon, textAlignVertical: 'top' },
 }));

@@ -41,14 +41,14 @@ export function Toggle({ label, value, onChange, disabled }: Props) {
 
 const useStyles = themedStyles(colors => ({
   target: { width: 52, height: size.touch, justifyContent: 'center' },
-  track: { padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
+  track: { padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
   on: { backgroundColor: colors.successFill },
   disabled: { opacity: 0.45 },
   thumb: {
     ...layout.center,
     width: 26,
     height: 26,
-    borderRadius: radius.pill,
+    borderRadius: radius.round,
     backgroundColor: colors.onFill,
   },
 }));

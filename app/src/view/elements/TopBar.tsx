@@ -37,5 +37,10 @@ export function TopBar({ actions, style, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { ...layout.row, minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  bar: {
+    ...layout.row,
+    minHeight: 64,
+    paddingHorizontal: space.ladle,
+    paddingVertical: space.dash,
+  },
 });

@@ -73,15 +73,15 @@ function Dialog({
 
 const useStyles = themedStyles(colors => ({
   scrim: { backgroundColor: colors.scrim },
-  page: { ...layout.center, flexGrow: 1, padding: space.xxl },
+  page: { ...layout.center, flexGrow: 1, padding: space.bowl },
   dialog: {
     width: '100%',
     maxWidth: 360,
-    padding: space.xxl,
-    borderRadius: radius.xl,
+    padding: space.bowl,
+    borderRadius: radius.panel,
     backgroundColor: colors.card,
     boxShadow: shadow.floating,
   },
-  message: { marginTop: space.sm, marginBottom: space.xl },
-  answers: { flexDirection: 'column-reverse', gap: space.sm },
+  message: { marginTop: space.dash, marginBottom: space.cup },
+  answers: { flexDirection: 'column-reverse', gap: space.dash },
 }));

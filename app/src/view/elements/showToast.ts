@@ -7,7 +7,7 @@ const MAX_MESSAGES = 3;
 
 /** Over the header's title and between its buttons, clear of the main action under the thumb. */
 const LOOK: ToastOptions = {
-  position: space.sm,
+  position: space.dash,
   duration: READING_MS,
   opacity: 1,
   shadow: false,
@@ -16,9 +16,9 @@ const LOOK: ToastOptions = {
   textStyle: typeScale.label,
   containerStyle: {
     maxWidth: 300,
-    marginHorizontal: space.xl + size.touch,
-    padding: space.md,
-    borderRadius: radius.lg,
+    marginHorizontal: space.cup + size.touch,
+    padding: space.spoon,
+    borderRadius: radius.card,
     boxShadow: shadow.floating,
   },
 };

@@ -7,13 +7,13 @@ export const layout = StyleSheet.create({
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   center: { alignItems: 'center', justifyContent: 'center' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  stack: { gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.spoon },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.dash },
+  stack: { gap: space.spoon },
   column: {
     width: '100%',
     maxWidth: size.column,
     alignSelf: 'center',
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.ladle,
   },
 });

@@ -74,9 +74,18 @@ export const palettes = { light, dark };
 /** A meaning. Each has a text colour of its own name and a ground named `…Tint`. */
 export type Tone = 'brand' | 'success' | 'warning' | 'danger' | 'info' | 'neutral';
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+/** Kitchen measures, smallest first. */
+export const space = {
+  pinch: 4,
+  dash: 8,
+  spoon: 12,
+  ladle: 16,
+  cup: 20,
+  bowl: 24,
+  pot: 32,
+} as const;
 
-export const radius = { sm: 8, md: 12, lg: 16, xl: 20, hero: 28, pill: 999 } as const;
+export const radius = { tag: 8, control: 12, card: 16, panel: 20, hero: 28, round: 999 } as const;
 
 export const size = {
   /** The least height and width of anything that can be tapped. */
@@ -88,7 +97,7 @@ export const size = {
 } as const;
 
 export const shadow = {
-  card: '0 2px 8px rgba(16, 24, 40, 0.07)',
+  resting: '0 2px 8px rgba(16, 24, 40, 0.07)',
   floating: '0 8px 24px rgba(16, 24, 40, 0.22)',
 } as const;
 

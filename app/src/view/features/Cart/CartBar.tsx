@@ -19,7 +19,7 @@ export function CartBar() {
       label="View cart"
       detail={counted(itemCount, 'item')}
       figure={money.format(totalOf(lines))}
-      onPress={() => navigation.navigate('Cart')}
+      onPress={() => navigation.navigate('CartReview')}
     />
   );
 }

@@ -15,7 +15,7 @@ export function OrderAgain({ order }: { order: Order }) {
   async function repeat() {
     if (!(await askToReplaceCart())) return;
     dispatch(orderRepeated(order));
-    navigation.navigate('Cart');
+    navigation.navigate('CartReview');
   }
 
   return (

@@ -48,16 +48,16 @@ export function DishRow({ item, children }: PropsWithChildren<{ item: MenuItem }
 }
 
 const useStyles = themedStyles(colors => ({
-  card: { flexDirection: 'row', padding: space.md },
+  card: { flexDirection: 'row', padding: space.spoon },
   picture: {
     width: PHOTO_DP,
     height: PHOTO_DP,
     justifyContent: 'flex-end',
-    borderRadius: radius.md,
+    borderRadius: radius.control,
     overflow: 'hidden',
   },
   veiled: { opacity: 0.4 },
-  band: { paddingVertical: space.xs, backgroundColor: colors.navy },
-  words: { flex: 1, gap: space.xs },
+  band: { paddingVertical: space.pinch, backgroundColor: colors.navy },
+  words: { flex: 1, gap: space.pinch },
   foot: { ...layout.wrap, justifyContent: 'flex-end', marginTop: 'auto' },
 }));

@@ -65,5 +65,5 @@ export function AutoDebitRow({ finances, link, outlined }: Props) {
 }
 
 const useStyles = themedStyles(colors => ({
-  outline: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.lg },
+  outline: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.card },
 }));

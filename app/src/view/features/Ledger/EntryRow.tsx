@@ -53,9 +53,9 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
-  row: { ...layout.row, padding: space.md },
-  line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: space.sm },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  row: { ...layout.row, padding: space.spoon },
+  line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: space.dash },
   details: { flexWrap: 'wrap' },
 }));

@@ -121,6 +121,6 @@ function FetchedAt({ deviceMs }: { deviceMs: number }) {
 }
 
 const styles = StyleSheet.create({
-  day: { marginBottom: space.sm, marginLeft: space.xs },
-  laterDay: { marginTop: space.xl },
+  day: { marginBottom: space.dash, marginLeft: space.pinch },
+  laterDay: { marginTop: space.cup },
 });

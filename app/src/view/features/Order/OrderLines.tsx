@@ -45,14 +45,14 @@ export function OrderLines({ order, priced, menu }: Props) {
 }
 
 const useStyles = themedStyles(colors => ({
-  lines: { gap: space.sm },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  lines: { gap: space.dash },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.dash },
   quantity: { minWidth: 28 },
   note: {
     flexDirection: 'row',
-    gap: space.sm,
-    padding: space.md,
-    borderRadius: radius.md,
+    gap: space.dash,
+    padding: space.spoon,
+    borderRadius: radius.control,
     backgroundColor: colors.infoTint,
   },
 }));

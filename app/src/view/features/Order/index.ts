@@ -1,6 +1,6 @@
 export { MerchantMoves } from './MerchantMoves';
 export { MoveFailureBanner, type MoveFailure } from './MoveFailureBanner';
-export { OrderCard } from './OrderCard';
+export { OrderSlip } from './OrderSlip';
 export { OrderFlow } from './OrderFlow';
 export { OrderLines } from './OrderLines';
 export { STATUS_LOOKS } from './statusLooks';

@@ -67,4 +67,4 @@ export function PhotoField({ value, onChange, saving, icon }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ preview: { height: 148, borderRadius: radius.md } });
+const styles = StyleSheet.create({ preview: { height: 148, borderRadius: radius.control } });

@@ -1,15 +1,15 @@
 import { layout, radius, size, space, themedStyles, typeScale } from '@/view/assets/styles';
 
 export const useStyles = themedStyles(colors => ({
-  day: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  day: { gap: space.dash, paddingHorizontal: space.ladle, paddingVertical: space.dash },
   summary: { ...layout.row, flex: 1, minHeight: size.touch },
-  editor: { gap: space.md, paddingBottom: space.sm },
-  times: { ...layout.wrap, rowGap: space.md },
-  time: { flexGrow: 1, flexBasis: '45%', gap: space.xs },
+  editor: { gap: space.spoon, paddingBottom: space.dash },
+  times: { ...layout.wrap, rowGap: space.spoon },
+  time: { flexGrow: 1, flexBasis: '45%', gap: space.pinch },
   picker: {
     justifyContent: 'center',
     minHeight: size.control,
-    borderRadius: radius.md,
+    borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.input,

@@ -8,7 +8,7 @@ import { useServerNow } from '@/shared/services/serverClock';
 import { formatTime } from '@/shared/utils/time';
 import { layout } from '@/view/assets/styles';
 import { Button, StatusPill, Text } from '@/view/elements';
-import { MerchantMoves, OrderCard, OrderLines, type MoveFailure } from '@/view/features/Order';
+import { MerchantMoves, OrderSlip, OrderLines, type MoveFailure } from '@/view/features/Order';
 import { useStyles } from './styles';
 import { urgencyOf } from './urgency';
 
@@ -48,7 +48,7 @@ function TicketCard({ order, onFailure }: Props) {
   );
   return (
     <View style={styles.ticket}>
-      <OrderCard order={order} strip={strip}>
+      <OrderSlip order={order} strip={strip}>
         <OrderLines order={order} menu={order.status === 'placed' ? menu : undefined} />
         <MerchantMoves order={order} onFailure={onFailure}>
           {order.status !== 'placed' && (
@@ -61,7 +61,7 @@ function TicketCard({ order, onFailure }: Props) {
             />
           )}
         </MerchantMoves>
-      </OrderCard>
+      </OrderSlip>
     </View>
   );
 }

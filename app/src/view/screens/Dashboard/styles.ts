@@ -2,17 +2,17 @@ import { layout, radius, size, space, themedStyles } from '@/view/assets/styles'
 
 export const useStyles = themedStyles(colors => ({
   picker: {
-    paddingBottom: space.md,
+    paddingBottom: space.spoon,
     borderBottomLeftRadius: radius.hero,
     borderBottomRightRadius: radius.hero,
     backgroundColor: colors.navy,
   },
-  tiles: { ...layout.column, flexDirection: 'row', gap: space.sm },
+  tiles: { ...layout.column, flexDirection: 'row', gap: space.dash },
   tile: {
     ...layout.center,
     flex: 1,
     minHeight: size.controlLarge,
-    borderRadius: radius.lg,
+    borderRadius: radius.card,
     borderWidth: 2,
     borderColor: 'transparent',
     backgroundColor: colors.navyGlass,
@@ -20,14 +20,14 @@ export const useStyles = themedStyles(colors => ({
   selectedTile: { backgroundColor: colors.brandFill },
   callingTile: { borderColor: colors.gold },
 
-  standing: { ...layout.stack, paddingBottom: space.md },
-  standingWide: { ...layout.row, gap: space.lg, padding: space.lg },
+  standing: { ...layout.stack, paddingBottom: space.spoon },
+  standingWide: { ...layout.row, gap: space.ladle, padding: space.ladle },
 
-  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: space.sm },
-  gutter: { paddingHorizontal: space.sm },
+  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: space.dash },
+  gutter: { paddingHorizontal: space.dash },
 
-  tickets: { flexGrow: 1, paddingTop: space.md },
+  tickets: { flexGrow: 1, paddingTop: space.spoon },
   untouchable: { pointerEvents: 'none' },
-  ticket: { paddingBottom: space.md },
-  headline: { ...layout.row, gap: space.sm },
+  ticket: { paddingBottom: space.spoon },
+  headline: { ...layout.row, gap: space.dash },
 }));

@@ -1,12 +1,12 @@
 import { layout, radius, size, space, themedStyles } from '@/view/assets/styles';
 
 export const useStyles = themedStyles(colors => ({
-  searchBand: { paddingVertical: space.md, backgroundColor: colors.card },
+  searchBand: { paddingVertical: space.spoon, backgroundColor: colors.card },
   searchPill: {
     ...layout.row,
-    gap: space.sm,
-    paddingLeft: space.lg,
-    borderRadius: radius.pill,
+    gap: space.dash,
+    paddingLeft: space.ladle,
+    borderRadius: radius.round,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.input,
@@ -16,25 +16,25 @@ export const useStyles = themedStyles(colors => ({
   clear: { ...layout.center, width: size.touch, height: size.touch },
 
   areaBand: {
-    paddingBottom: space.md,
+    paddingBottom: space.spoon,
     borderBottomWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  area: { ...layout.column, gap: space.sm },
+  area: { ...layout.column, gap: space.dash },
   spread: { ...layout.row, justifyContent: 'space-between' },
   reach: { flexShrink: 0 },
   slider: { flex: 1, height: size.touch },
 
   photo: { width: '100%', aspectRatio: 2.3 },
-  onPhoto: { position: 'absolute', top: space.md, right: space.md },
-  cardWords: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
+  onPhoto: { position: 'absolute', top: space.spoon, right: space.spoon },
+  cardWords: { gap: 2, paddingHorizontal: space.ladle, paddingVertical: space.spoon },
   match: {
     alignSelf: 'flex-start',
-    marginTop: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.sm,
+    marginTop: space.dash,
+    paddingHorizontal: space.spoon,
+    paddingVertical: space.pinch,
+    borderRadius: radius.tag,
     backgroundColor: colors.brandTint,
   },
 }));

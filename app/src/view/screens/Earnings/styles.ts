@@ -6,9 +6,9 @@ export const useStyles = themedStyles(colors => ({
   line: { flexDirection: 'row' },
   lineLabel: { flex: 2 },
   cell: { flex: 3, textAlign: 'right' },
-  day: { flex: 1, gap: space.xs, paddingTop: space.sm },
+  day: { flex: 1, gap: space.pinch, paddingTop: space.dash },
   track: { height: CHART_HEIGHT_DP, alignItems: 'center', justifyContent: 'flex-end' },
-  bar: { width: '70%', minHeight: 3, borderRadius: space.xs, backgroundColor: colors.violet },
+  bar: { width: '70%', minHeight: 3, borderRadius: space.pinch, backgroundColor: colors.violet },
   emptyBar: { backgroundColor: colors.border },
   chosenBar: { backgroundColor: colors.accent },
 }));

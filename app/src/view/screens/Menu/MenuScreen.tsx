@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { useStall } from '@/shared/queries/merchant';
 import { useOnline } from '@/shared/services/connectivity';
 import { AwaitingData, Button, LongList, Notice, Screen, Text } from '@/view/elements';
-import { MenuRow } from './MenuRow';
+import { OwnDishRow } from './OwnDishRow';
 
-const renderDish = (item: MenuItem) => <MenuRow item={item} />;
+const renderDish = (item: MenuItem) => <OwnDishRow item={item} />;
 
 export function MenuScreen() {
   const navigation = useNavigation();

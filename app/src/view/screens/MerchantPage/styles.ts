@@ -3,8 +3,8 @@ import { layout, size, space } from '@/view/assets/styles';
 
 export const styles = StyleSheet.create({
   banner: { width: '100%', aspectRatio: 2, maxHeight: 320 },
-  overBanner: { ...layout.column, gap: space.lg, marginTop: -space.xl },
+  overBanner: { ...layout.column, gap: space.ladle, marginTop: -space.cup },
   today: { ...layout.row, minHeight: size.touch },
-  week: { gap: space.sm },
-  day: { flexDirection: 'row', gap: space.sm },
+  week: { gap: space.dash },
+  day: { flexDirection: 'row', gap: space.dash },
 });

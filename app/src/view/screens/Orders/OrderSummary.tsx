@@ -8,7 +8,7 @@ import { formatDayAndTime } from '@/shared/utils/time';
 import { layout } from '@/view/assets/styles';
 import { Button, StatusPill, Text } from '@/view/elements';
 import { OrderAgain } from '@/view/features/Cart';
-import { OrderCard, STATUS_LOOKS, summariseLines } from '@/view/features/Order';
+import { OrderSlip, STATUS_LOOKS, summariseLines } from '@/view/features/Order';
 
 export function OrderSummary({ order }: { order: Order }) {
   const money = useMoney();
@@ -22,7 +22,7 @@ export function OrderSummary({ order }: { order: Order }) {
     </>
   );
   return (
-    <OrderCard order={order} strip={strip}>
+    <OrderSlip order={order} strip={strip}>
       <View style={layout.row}>
         <View style={layout.fill}>
           <Text variant="strong" numberOfLines={2}>
@@ -40,7 +40,7 @@ export function OrderSummary({ order }: { order: Order }) {
         <Text variant="heading">{money.format(order.totalMinor)}</Text>
       </View>
       <Actions order={order} />
-    </OrderCard>
+    </OrderSlip>
   );
 }
 

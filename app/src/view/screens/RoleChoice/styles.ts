@@ -4,8 +4,8 @@ export const useStyles = themedStyles(colors => ({
   option: {
     ...layout.row,
     minHeight: 96,
-    padding: space.lg,
-    borderRadius: radius.lg,
+    padding: space.ladle,
+    borderRadius: radius.card,
     borderWidth: 1.5,
     borderColor: colors.border,
     backgroundColor: colors.card,

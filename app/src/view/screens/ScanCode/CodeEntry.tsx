@@ -8,7 +8,7 @@ import { formatCountdown } from '@/shared/utils/time';
 import { counted } from '@/shared/utils/words';
 import { layout } from '@/view/assets/styles';
 import { Banner, CodeBoxes, Text } from '@/view/elements';
-import { OrderCard } from '@/view/features/Order';
+import { OrderSlip } from '@/view/features/Order';
 import type { Pickup } from './usePickup';
 import { whyNotCollectable } from './whyNotCollectable';
 
@@ -43,7 +43,7 @@ export function CodeEntry({ order, pickup, isOnlyWay }: Props) {
   );
 
   return (
-    <OrderCard order={order} strip={strip}>
+    <OrderSlip order={order} strip={strip}>
       <Text variant="overline" color="muted" aria-live="polite">
         {isChecking ? 'Checking…' : 'Six-digit code'}
       </Text>
@@ -60,7 +60,7 @@ export function CodeEntry({ order, pickup, isOnlyWay }: Props) {
         attemptsLeft={refusal?.attemptsLeft ?? order.attemptsLeft}
         lockedUntil={refusal?.lockedUntil ?? order.lockedUntil}
       />
-    </OrderCard>
+    </OrderSlip>
   );
 }
 

@@ -4,17 +4,17 @@ export const useStyles = themedStyles(colors => ({
   viewfinder: {
     alignItems: 'center',
     overflow: 'hidden',
-    borderRadius: radius.xl,
+    borderRadius: radius.panel,
     backgroundColor: colors.tabBar,
   },
   target: {
-    margin: space.xl,
+    margin: space.cup,
     width: 170,
     height: 170,
-    borderRadius: radius.xl,
+    borderRadius: radius.panel,
     borderWidth: 3,
     borderColor: colors.onNavy,
   },
-  hint: { alignSelf: 'stretch', padding: space.sm, backgroundColor: colors.navy },
-  verdict: { alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
+  hint: { alignSelf: 'stretch', padding: space.dash, backgroundColor: colors.navy },
+  verdict: { alignItems: 'center', gap: space.pinch, paddingVertical: space.dash },
 }));

@@ -1,16 +1,16 @@
 import { layout, radius, size, space, themedStyles } from '@/view/assets/styles';
 
 export const useStyles = themedStyles(colors => ({
-  identity: { ...layout.row, gap: space.lg },
+  identity: { ...layout.row, gap: space.ladle },
   avatar: {
     ...layout.center,
     width: 72,
     height: 72,
-    borderRadius: radius.pill,
+    borderRadius: radius.round,
     backgroundColor: colors.brandFill,
     boxShadow: `0 0 0 4px ${colors.navyGlass}`,
   },
-  names: { flex: 1, gap: space.xs },
+  names: { flex: 1, gap: space.pinch },
   credit: { justifyContent: 'center', minHeight: size.touch },
-  links: { ...layout.row, justifyContent: 'center', gap: space.xxl },
+  links: { ...layout.row, justifyContent: 'center', gap: space.bowl },
 }));

@@ -2,13 +2,17 @@ import { StyleSheet } from 'react-native';
 import { layout, palettes, radius, space } from '@/view/assets/styles';
 
 export const styles = StyleSheet.create({
-  halo: { padding: space.md, borderRadius: radius.pill, backgroundColor: palettes.dark.brandTint },
+  halo: {
+    padding: space.spoon,
+    borderRadius: radius.round,
+    backgroundColor: palettes.dark.brandTint,
+  },
   emblem: {
     ...layout.center,
     width: 80,
     height: 80,
-    borderRadius: radius.pill,
+    borderRadius: radius.round,
     backgroundColor: palettes.dark.brandFill,
   },
-  promises: { alignSelf: 'center', maxWidth: '100%', gap: space.md },
+  promises: { alignSelf: 'center', maxWidth: '100%', gap: space.spoon },
 });

@@ -14,7 +14,7 @@ import { PayFooter } from './PayFooter';
 import { noteFault } from './review';
 import { useCartReview } from './useCartReview';
 
-export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
+export function CartReviewScreen({ navigation }: ScreenProps<'CartReview'>) {
   const merchant = useAppSelector(({ cart }) => (cart.lines.length > 0 ? cart.merchant : null));
   const isFocused = useIsFocused();
   if (merchant) {

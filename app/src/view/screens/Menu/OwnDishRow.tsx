@@ -9,7 +9,7 @@ import { layout } from '@/view/assets/styles';
 import { ErrorBanner, IconButton, Toggle } from '@/view/elements';
 import { DishRow } from '@/view/features/Dish';
 
-export function MenuRow({ item }: { item: MenuItem }) {
+export function OwnDishRow({ item }: { item: MenuItem }) {
   const navigation = useNavigation();
   const online = useOnline();
   const switching = useMutation({

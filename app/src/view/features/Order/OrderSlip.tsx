@@ -11,7 +11,7 @@ interface Props extends PropsWithChildren {
 }
 
 /** The frame of an order in a list. */
-export function OrderCard({ order, strip, children }: Props) {
+export function OrderSlip({ order, strip, children }: Props) {
   const styles = useStyles();
   return (
     <Card flush role="group" aria-label={`Order ${order.number}`} style={styles.card}>
@@ -22,14 +22,14 @@ export function OrderCard({ order, strip, children }: Props) {
 }
 
 const useStyles = themedStyles(colors => ({
-  card: { borderRadius: radius.xl },
+  card: { borderRadius: radius.panel },
   strip: {
     ...layout.wrap,
-    columnGap: space.md,
-    paddingHorizontal: space.lg,
+    columnGap: space.spoon,
+    paddingHorizontal: space.ladle,
     paddingVertical: 10,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  body: { gap: space.md, padding: space.lg, paddingTop: space.md },
+  body: { gap: space.spoon, padding: space.ladle, paddingTop: space.spoon },
 }));

@@ -1,0 +1,1 @@
+export { CartReviewScreen } from './CartReviewScreen';
