@@ -20,7 +20,7 @@ jest.mock(
 
 const PATIENCE = { timeout: 60_000 };
 const LIBRARY_NOISE = /scrollable node handle/;
-const STALL = `Stall on ${Platform.OS}`;
+const MERCHANT_NAME = `Stall on ${Platform.OS}`;
 
 const see = text => screen.findAllByText(text, {}, PATIENCE);
 
@@ -54,8 +54,8 @@ async function signOut() {
   await tap('Sign out');
 }
 
-async function openStall() {
-  await type('Business name', STALL);
+async function setUpAndOpen() {
+  await type('Business name', MERCHANT_NAME);
   await type('Address', 'By the fountain');
   await tap('Use current location');
   await see('Pinned where you are standing');
@@ -84,7 +84,7 @@ async function orderTacos() {
   await tap('Done');
   await see('+$20.00');
   await tap('Discover', 'tab');
-  await tap(new RegExp(STALL));
+  await tap(new RegExp(MERCHANT_NAME));
   await tap('Add Tacos');
   await tap(/View cart/);
   await tap('Pay from wallet');
@@ -124,10 +124,10 @@ if (Platform.OS === 'android') {
   });
 }
 
-test('a vendor sets up, a customer orders, and the order reaches the scanner', async () => {
+test('a merchant sets up, a customer orders, and the order reaches the scanner', async () => {
   render(<App />);
   await signUp('Merchant');
-  await openStall();
+  await setUpAndOpen();
   await signOut();
 
   await signUp('Consumer');

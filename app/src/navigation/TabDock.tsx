@@ -3,7 +3,7 @@ import ChartIcon from 'lucide-static/icons/chart-column.svg';
 import CompassIcon from 'lucide-static/icons/compass.svg';
 import ReceiptIcon from 'lucide-static/icons/receipt-text.svg';
 import SettingsIcon from 'lucide-static/icons/settings.svg';
-import StallIcon from 'lucide-static/icons/store.svg';
+import MerchantIcon from 'lucide-static/icons/store.svg';
 import DishIcon from 'lucide-static/icons/utensils.svg';
 import WalletIcon from 'lucide-static/icons/wallet.svg';
 import { View } from 'react-native';
@@ -17,7 +17,7 @@ const ICONS: Record<TabName, Glyph> = {
   Discover: CompassIcon,
   Orders: ReceiptIcon,
   Wallet: WalletIcon,
-  Dashboard: StallIcon,
+  Dashboard: MerchantIcon,
   Menu: DishIcon,
   Earnings: ChartIcon,
   Settings: SettingsIcon,

@@ -17,7 +17,7 @@ async function fetchMe({ signal }: { signal: AbortSignal }) {
   return user;
 }
 
-/** Only its form ends set-up. A read that found the business half saved would drop that form. */
+/** Only its form ends set-up. A read that found the profile half saved would drop that form. */
 function staleTime() {
   const { user } = store.getState().session;
   return user?.role === 'merchant' && !user.merchantId ? 'static' : 0;

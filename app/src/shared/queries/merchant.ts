@@ -14,16 +14,16 @@ export const merchantQuery = withMenu('merchant');
 export const useMerchant = (id: string) => useQuery(merchantQuery(id));
 
 /** For a merchant's screens after set-up. */
-export function useStallId(): string {
+export function useOwnMerchantId(): string {
   const { merchantId } = useMe();
-  if (!merchantId) throw new Error('useStallId was called for someone with no business.');
+  if (!merchantId) throw new Error('useOwnMerchantId was called for someone who has not set up.');
   return merchantId;
 }
 
-/** The signed-in merchant's own business, which live hints keep fresh. */
-export const stallQuery = withMenu('stall');
-export const useStall = () => useQuery(stallQuery(useStallId()));
+/** The signed-in merchant's own profile and menu, which live hints keep fresh. */
+export const ownMerchantQuery = withMenu('stall');
+export const useOwnMerchant = () => useQuery(ownMerchantQuery(useOwnMerchantId()));
 
 /** For a row of a list, which should cause no fetch of its own. */
-export const useStallMenu = () =>
-  useQuery({ ...stallQuery(useStallId()), refetchOnMount: false }).data?.menu;
+export const useOwnMenu = () =>
+  useQuery({ ...ownMerchantQuery(useOwnMerchantId()), refetchOnMount: false }).data?.menu;

@@ -33,6 +33,6 @@ export const useNearbyMerchants = ({ center, radiusKm: radius }: SearchArea, q: 
           api(routes.searchMerchants, { query: { ...center, radius, q, page }, signal })
       : skipToken,
     placeholderData: lastResults,
-    // Stalls open and close all day, so coming back to the list fetches it again.
+    // Merchants open and close all day, so coming back to the list fetches it again.
     subscribed: useIsFocused(),
   });

@@ -1,4 +1,4 @@
-/** Opening hours are the stall's own clock times, so no zone converts them. */
+/** Opening hours are the merchant's own clock times, so no zone converts them. */
 import { spansOf, WEEKDAYS, type Hours, type Weekday } from '@vendor-wallet/contract';
 import { formatTime } from './time';
 
@@ -24,7 +24,7 @@ export function formatDayHours(times: string[] | undefined) {
   return spans.join(', ') || 'Closed';
 }
 
-/** The day of the week where a stall stands. */
+/** The day of the week where a merchant stands. */
 export function weekdayAt(nowMs: number, timeZone: string): Weekday {
   const name = new Intl.DateTimeFormat('en-US', { weekday: 'long', timeZone }).format(nowMs);
   return WEEKDAYS.find(day => DAY_NAMES[day] === name) ?? 'mon';

@@ -15,7 +15,7 @@ export function createAlarmBell(): AlarmBell {
   return {
     async ring(buzzMs) {
       Vibration.vibrate(buzzMs);
-      // A vendor's phone is often on silent, or playing the stall's music.
+      // A merchant's phone is often on silent, or playing music.
       await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
       await player.seekTo(0);
       if (!isReleased) {

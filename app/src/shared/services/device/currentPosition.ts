@@ -11,7 +11,7 @@ const ROUGH_FIX_MAX_AGE_MS = 5 * 60_000;
 
 /**
  * Where the device is, asking for permission if need be. `rough` is quick and suits a search;
- * `exact` waits for a fresh satellite fix and suits a stall's pin.
+ * `exact` waits for a fresh satellite fix and suits a merchant's pin.
  */
 export async function currentPosition(
   accuracy: 'rough' | 'exact' = 'rough',

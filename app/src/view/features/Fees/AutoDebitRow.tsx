@@ -3,7 +3,7 @@ import { routes } from '@vendor-wallet/contract';
 import RepeatIcon from 'lucide-static/icons/repeat.svg';
 import { View } from 'react-native';
 import { refreshTopics } from '@/shared/queries/client';
-import { useStallId } from '@/shared/queries/merchant';
+import { useOwnMerchantId } from '@/shared/queries/merchant';
 import { api } from '@/shared/services/api';
 import { useOnline } from '@/shared/services/connectivity';
 import { radius, themedStyles } from '@/view/assets/styles';
@@ -22,7 +22,7 @@ interface Props {
 export function AutoDebitRow({ finances, link, outlined }: Props) {
   const { account, autoDebit, debitsBlocked, feeStatus } = finances;
   const styles = useStyles();
-  const id = useStallId();
+  const id = useOwnMerchantId();
   const online = useOnline();
   const change = useMutation({
     mutationFn: (on: boolean) =>

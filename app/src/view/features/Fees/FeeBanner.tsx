@@ -15,7 +15,7 @@ export function FeeBanner({ onlyIfOwing, onPay }: Props) {
   const { data: finances, error, isFetching, refetch } = useFinances();
   const nowMs = useServerNow(60_000);
 
-  // An older answer could say "covered" of a stall that is hidden by now.
+  // An older answer could say "covered" of a merchant that is hidden by now.
   if (error) {
     const action = { label: 'Reload', onPress: refetch, busy: isFetching };
     return <Banner tone="warning" title="Your balance and fees didn’t load" action={action} />;

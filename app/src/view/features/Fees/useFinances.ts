@@ -1,6 +1,6 @@
 import { useConfig, useMoney } from '@/shared/queries/config';
 import { useFees } from '@/shared/queries/fees';
-import { useStall } from '@/shared/queries/merchant';
+import { useOwnMerchant } from '@/shared/queries/merchant';
 import { usePayoutSetup } from '@/shared/queries/payouts';
 import { useWallet } from '@/shared/queries/wallet';
 
@@ -8,9 +8,9 @@ import { useWallet } from '@/shared/queries/wallet';
 export function useFinances() {
   const { dailyFeeMinor, tradeInArrears } = useConfig();
   const { currency } = useMoney();
-  const parts = [useFees(), useWallet(), useStall(), usePayoutSetup()] as const;
-  const [{ data: fees }, { data: wallet }, { data: stall }, { data: payoutSetup }] = parts;
-  const loaded = fees && wallet && stall && payoutSetup;
+  const parts = [useFees(), useWallet(), useOwnMerchant(), usePayoutSetup()] as const;
+  const [{ data: fees }, { data: wallet }, { data: merchant }, { data: payoutSetup }] = parts;
+  const loaded = fees && wallet && merchant && payoutSetup;
   return {
     data: loaded && {
       ...payoutSetup,
@@ -24,8 +24,8 @@ export function useFinances() {
       balanceMinor: wallet.balanceMinor,
       heldMinor: wallet.heldMinor,
       cardPending: wallet.pendingTopUps.length > 0,
-      autoDebit: !!stall.autoDebit,
-      timeZone: stall.timeZone,
+      autoDebit: !!merchant.autoDebit,
+      timeZone: merchant.timeZone,
     },
     error: parts.find(part => part.error)?.error ?? null,
     isFetching: parts.some(part => part.isFetching),

@@ -2,7 +2,7 @@ import { cardOffers } from './cardOffers';
 import { describeFees } from './wording';
 
 const NOON = Date.parse('2026-06-10T17:00:00Z');
-const NEW_STALL = {
+const NEW_MERCHANT = {
   currency: { code: 'USD', symbol: '$', minorDigits: 2 },
   dailyFeeMinor: 100,
   balanceMinor: 0,
@@ -22,7 +22,7 @@ test.each([
   [{ ...BEHIND, feeStatus: 'suspended', tradeInArrears: true }, 'danger', /can’t find you/],
   [{ ...BEHIND, cardPending: true }, 'danger', /waiting to be confirmed/],
 ])('the banner for %j', (finances, tone, words) => {
-  const news = describeFees({ ...NEW_STALL, ...finances }, NOON);
+  const news = describeFees({ ...NEW_MERCHANT, ...finances }, NOON);
   expect(news.tone).toBe(tone);
   expect(`${news.title} ${news.message}`).toMatch(words);
 });
@@ -34,7 +34,7 @@ test.each([
   [{ dailyFeeMinor: 25 }, [500, 750]],
   [{ dailyFeeMinor: 5000 }, [5000, 50_000]],
 ])('card amounts for %j clear the debt and stay within the top-up range', (finances, amounts) => {
-  expect(cardOffers({ ...NEW_STALL, ...finances }).map(offer => offer.amountMinor)).toEqual(
+  expect(cardOffers({ ...NEW_MERCHANT, ...finances }).map(offer => offer.amountMinor)).toEqual(
     amounts,
   );
 });

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useMe } from '@/shared/queries/me';
-import { useStall } from '@/shared/queries/merchant';
+import { useOwnMerchant } from '@/shared/queries/merchant';
 import { useUnfinishedOrders } from '@/shared/queries/orders';
 import { useOnline } from '@/shared/services/connectivity';
 import { useOrderAlarm } from '@/shared/services/device/useOrderAlarm';
@@ -40,7 +40,7 @@ function ConsumerAlerts() {
 
 function MerchantAlerts() {
   const orders = useFreshOrders();
-  const isOpen = useStall().data?.isOpen ?? false;
+  const isOpen = useOwnMerchant().data?.isOpen ?? false;
   const online = useOnline();
   useOrderNews(orders, isOpen);
   useScreenAwake(isOpen);

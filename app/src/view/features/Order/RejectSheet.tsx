@@ -44,7 +44,7 @@ export function RejectSheet({ order, open, onClose }: Props) {
     const others = soldOutItemIds.filter(id => id !== itemId);
     const ids = soldOutItemIds.includes(itemId) ? others : [...others, itemId];
     setValue('soldOutItemIds', ids);
-    // The reason follows the ticks, until the vendor words it differently.
+    // The reason follows the ticks, until the merchant words it differently.
     if (reason === soldOutReason(order, soldOutItemIds))
       setValue('reason', soldOutReason(order, ids));
   }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { NOTE_MAX_LENGTH } from '@vendor-wallet/contract';
 import BagIcon from 'lucide-static/icons/shopping-bag.svg';
-import StallIcon from 'lucide-static/icons/store.svg';
+import MerchantIcon from 'lucide-static/icons/store.svg';
 import WalletIcon from 'lucide-static/icons/wallet.svg';
 import type { ScreenProps } from '@/navigation/types';
 import { useMoney } from '@/shared/queries/config';
@@ -48,7 +48,7 @@ function FilledCart({ merchant, onOpenMenu }: { merchant: CartMerchant; onOpenMe
     <Screen title="Cart" footer={<PayFooter review={review} />}>
       <RowGroup>
         <IconRow
-          icon={StallIcon}
+          icon={MerchantIcon}
           title={merchant.name}
           detail="Add more from the menu"
           disabled={isPaying}

@@ -16,7 +16,7 @@ const fine = {
   note: '',
   online: true,
   merchant: undefined,
-  hasVendorLeft: false,
+  hasMerchantLeft: false,
   shortfallMinor: 0,
   isTopUpPending: false,
   currency: USD,

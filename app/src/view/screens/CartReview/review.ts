@@ -49,7 +49,7 @@ interface Circumstances {
   note: string;
   online: boolean;
   merchant: Pick<Merchant, 'isOpen' | 'acceptingOrders'> | undefined;
-  hasVendorLeft: boolean;
+  hasMerchantLeft: boolean;
   shortfallMinor: number;
   isTopUpPending: boolean;
   currency: Currency;
@@ -62,7 +62,7 @@ export function obstacleToPaying(now: Circumstances): Obstacle | null {
   if (!now.online) {
     return { message: 'You can pay as soon as the signal is back.' };
   }
-  if (now.hasVendorLeft) {
+  if (now.hasMerchantLeft) {
     return { message: 'This vendor has left the market.' };
   }
   if (merchant && !merchant.acceptingOrders) {

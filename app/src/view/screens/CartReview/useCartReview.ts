@@ -36,7 +36,7 @@ export function useCartReview(merchantId: string) {
     note,
     online,
     merchant,
-    hasVendorLeft: isRefusal(error, 'not_found'),
+    hasMerchantLeft: isRefusal(error, 'not_found'),
     shortfallMinor,
     isTopUpPending: !!wallet.data?.pendingTopUps.length,
     currency,

@@ -3,7 +3,7 @@ import ScanIcon from 'lucide-static/icons/scan-line.svg';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useFormFactor } from '@/shared/context/FormFactor';
-import { useStall } from '@/shared/queries/merchant';
+import { useOwnMerchant } from '@/shared/queries/merchant';
 import { useUnfinishedOrders } from '@/shared/queries/orders';
 import { useOnline } from '@/shared/services/connectivity';
 import { counted } from '@/shared/utils/words';
@@ -30,8 +30,8 @@ export function DashboardScreen() {
   const [payingFees, setPayingFees] = useState(false);
   const payFees = () => setPayingFees(true);
   const awaiting = query.data ? undefined : <AwaitingData query={query} />;
-  const stall = useStall().data;
-  const showsStanding = shown === 'placed' || (stall && isInterrupted(stall));
+  const merchant = useOwnMerchant().data;
+  const showsStanding = shown === 'placed' || (merchant && isInterrupted(merchant));
 
   const oneStage = stages.map(
     stage =>

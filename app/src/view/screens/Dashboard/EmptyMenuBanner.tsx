@@ -3,7 +3,7 @@ import type { MenuItem } from '@vendor-wallet/contract';
 import DishIcon from 'lucide-static/icons/utensils.svg';
 import { Banner } from '@/view/elements';
 
-/** A stall with nothing for sale would wait for orders in vain. */
+/** A merchant with nothing for sale would wait for orders in vain. */
 export function EmptyMenuBanner({ menu }: { menu: MenuItem[] }) {
   const navigation = useNavigation();
   if (menu.some(item => item.available)) return null;

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { routes, type MerchantWithMenu } from '@vendor-wallet/contract';
 import { View } from 'react-native';
 import { queryClient, refreshTopics } from '@/shared/queries/client';
-import { stallQuery } from '@/shared/queries/merchant';
+import { ownMerchantQuery } from '@/shared/queries/merchant';
 import { useOrderCount } from '@/shared/queries/orders';
 import { api } from '@/shared/services/api';
 import { useOnline } from '@/shared/services/connectivity';
@@ -20,16 +20,19 @@ const askToClose = (unfinished: number) =>
     cancelLabel: 'Stay open',
   });
 
-export function OpenSwitch({ stall }: { stall: MerchantWithMenu }) {
+export function OpenSwitch({ merchant }: { merchant: MerchantWithMenu }) {
   const online = useOnline();
   const unfinished = useOrderCount();
-  const { tone, title, detail } = describeTrading(stall, online);
+  const { tone, title, detail } = describeTrading(merchant, online);
 
   const change = useMutation({
     mutationFn: (isOpen: boolean) =>
-      api(routes.updateMerchant, { params: { id: stall.id }, body: { isOpen } }),
+      api(routes.updateMerchant, { params: { id: merchant.id }, body: { isOpen } }),
     onSuccess(changed) {
-      queryClient.setQueryData(stallQuery(stall.id).queryKey, old => old && { ...old, ...changed });
+      queryClient.setQueryData(
+        ownMerchantQuery(merchant.id).queryKey,
+        old => old && { ...old, ...changed },
+      );
       refreshTopics('stall');
     },
   });
@@ -51,12 +54,12 @@ export function OpenSwitch({ stall }: { stall: MerchantWithMenu }) {
         </View>
         <Toggle
           label="Open for orders"
-          value={stall.isOpen}
+          value={merchant.isOpen}
           disabled={!online || change.isPending}
           onChange={setOpen}
         />
       </View>
-      {change.variables !== stall.isOpen && <ErrorBanner error={change.error} />}
+      {change.variables !== merchant.isOpen && <ErrorBanner error={change.error} />}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useStall } from '@/shared/queries/merchant';
+import { useOwnMerchant } from '@/shared/queries/merchant';
 import { layout } from '@/view/assets/styles';
 import { ErrorBanner } from '@/view/elements';
 import { FeeBanner } from '@/view/features/Fees';
@@ -13,17 +13,17 @@ interface Props {
   onPayFees: () => void;
 }
 
-/** Whether the stall is trading, and what its fees have to do with that. */
+/** Whether the merchant is trading, and what its fees have to do with that. */
 export function Standing({ wide, isBusy, onPayFees }: Props) {
   const styles = useStyles();
-  const { data: stall, error, refetch } = useStall();
+  const { data: merchant, error, refetch } = useOwnMerchant();
   return (
     <View style={[styles.standing, wide && styles.standingWide]}>
       <View style={wide && layout.fill}>
-        {stall ? (
+        {merchant ? (
           <View style={layout.stack}>
-            <OpenSwitch stall={stall} />
-            <EmptyMenuBanner menu={stall.menu} />
+            <OpenSwitch merchant={merchant} />
+            <EmptyMenuBanner menu={merchant.menu} />
           </View>
         ) : (
           <ErrorBanner error={error} action={{ label: 'Try again', onPress: refetch }} />

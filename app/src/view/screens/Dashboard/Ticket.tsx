@@ -3,7 +3,7 @@ import type { Order } from '@vendor-wallet/contract';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
-import { useStallMenu } from '@/shared/queries/merchant';
+import { useOwnMenu } from '@/shared/queries/merchant';
 import { useServerNow } from '@/shared/services/serverClock';
 import { formatTime } from '@/shared/utils/time';
 import { layout } from '@/view/assets/styles';
@@ -26,7 +26,7 @@ function TicketCard({ order, onFailure }: Props) {
   const styles = useStyles();
   const money = useMoney();
   const navigation = useNavigation();
-  const menu = useStallMenu();
+  const menu = useOwnMenu();
   const strip = (
     <View style={layout.fill}>
       <View style={styles.headline}>

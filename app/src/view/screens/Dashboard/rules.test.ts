@@ -18,7 +18,7 @@ test.each([
   expect(urgencyOf(order, minutesPastNoon(minutes))).toEqual({ label, tone });
 });
 
-test('the switch promises orders only to a stall that takes them and can hear them', () => {
+test('the switch promises orders only to a merchant that takes them and can hear them', () => {
   const promises = (isOpen: boolean, acceptingOrders: boolean, online: boolean, available = true) =>
     describeTrading({ isOpen, acceptingOrders, menu: [{ available }] }, online).detail.includes(
       'Customers can order',

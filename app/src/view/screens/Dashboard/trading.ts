@@ -1,7 +1,7 @@
 import { EXPIRIES_TO_CLOSE, type MerchantWithMenu } from '@vendor-wallet/contract';
 import type { Tone } from '@/view/assets/styles';
 
-type Stall = Pick<MerchantWithMenu, 'isOpen' | 'acceptingOrders' | 'closedReason' | 'menu'>;
+type TradingFacts = Pick<MerchantWithMenu, 'isOpen' | 'acceptingOrders' | 'closedReason' | 'menu'>;
 
 interface Trading {
   tone: Tone;
@@ -9,7 +9,7 @@ interface Trading {
   detail: string;
 }
 
-function whileOnline({ isOpen, acceptingOrders, closedReason, menu }: Stall): Trading {
+function whileOnline({ isOpen, acceptingOrders, closedReason, menu }: TradingFacts): Trading {
   if (acceptingOrders && !menu.some(item => item.available)) {
     return {
       tone: 'warning',
@@ -42,14 +42,14 @@ function whileOnline({ isOpen, acceptingOrders, closedReason, menu }: Stall): Tr
 }
 
 /** Orders have stopped, and not because the merchant closed. */
-export const isInterrupted = ({ isOpen, acceptingOrders, closedReason }: Stall) =>
+export const isInterrupted = ({ isOpen, acceptingOrders, closedReason }: TradingFacts) =>
   isOpen ? !acceptingOrders : closedReason === 'missed_orders';
 
-/** What the Open switch says of a stall. */
-export function describeTrading(stall: Stall, online: boolean): Trading {
-  const trading = whileOnline(stall);
+/** What the Open switch says of a merchant. */
+export function describeTrading(merchant: TradingFacts, online: boolean): Trading {
+  const trading = whileOnline(merchant);
   if (online) return trading;
-  const detail = stall.acceptingOrders
+  const detail = merchant.acceptingOrders
     ? 'With no signal you can’t close, and new orders can’t ring.'
     : 'With no signal you can’t open or close.';
   return { ...trading, tone: 'warning', detail };

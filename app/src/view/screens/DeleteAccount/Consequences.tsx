@@ -1,12 +1,12 @@
 import EraseIcon from 'lucide-static/icons/eraser.svg';
 import BankIcon from 'lucide-static/icons/landmark.svg';
 import RecordIcon from 'lucide-static/icons/scroll-text.svg';
-import StoreIcon from 'lucide-static/icons/store.svg';
+import MerchantIcon from 'lucide-static/icons/store.svg';
 import { useMe } from '@/shared/queries/me';
 import { IconRow, RowGroup, SectionTitle } from '@/view/elements';
 
 export function Consequences() {
-  const hasStall = useMe().merchantId !== null;
+  const hasProfile = useMe().merchantId !== null;
   return (
     <>
       <SectionTitle title="What happens" />
@@ -17,15 +17,15 @@ export function Consequences() {
           title="Your details are erased"
           detail="Your name, email, phone number and order notes."
         />
-        {hasStall && (
+        {hasProfile && (
           <IconRow
-            icon={StoreIcon}
+            icon={MerchantIcon}
             tone="danger"
             title="Your business is taken down"
             detail="Nobody can find it, and its daily fees stop."
           />
         )}
-        {hasStall && (
+        {hasProfile && (
           <IconRow icon={BankIcon} tone="danger" title="Your payout account is erased" />
         )}
         <IconRow

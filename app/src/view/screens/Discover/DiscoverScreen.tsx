@@ -7,13 +7,13 @@ import { useThrottled } from '@/shared/utils/useThrottled';
 import { AwaitingData, PagedList, Placeholders, Screen } from '@/view/elements';
 import { CartBar } from '@/view/features/Cart';
 import { AreaControls } from './AreaControls';
-import { NoVendors } from './NoVendors';
+import { MerchantCard } from './MerchantCard';
+import { NoMerchants } from './NoMerchants';
 import { ResultsHeading } from './ResultsHeading';
 import { SearchField } from './SearchField';
 import { TownNeeded } from './TownNeeded';
-import { VendorCard } from './VendorCard';
 
-const renderVendor = (vendor: NearbyMerchant) => <VendorCard vendor={vendor} />;
+const renderMerchant = (merchant: NearbyMerchant) => <MerchantCard merchant={merchant} />;
 const placeholder = <Placeholders shape="photo" count={3} />;
 
 export function DiscoverScreen() {
@@ -22,7 +22,7 @@ export function DiscoverScreen() {
   const position = usePosition({ follow });
   const [typed, setTyped] = useState('');
   const text = useThrottled(typed.trim());
-  const vendors = useNearbyMerchants(area, text);
+  const merchants = useNearbyMerchants(area, text);
 
   if (!area.center && position.fault) {
     return (
@@ -39,17 +39,17 @@ export function DiscoverScreen() {
       footer={<CartBar />}
     >
       <PagedList
-        query={vendors}
+        query={merchants}
         subject={text}
-        renderItem={renderVendor}
+        renderItem={renderMerchant}
         placeholder={placeholder}
         hero={<AreaControls positionFault={follow ? position.fault : null} />}
-        header={<ResultsHeading vendors={vendors} />}
+        header={<ResultsHeading merchants={merchants} />}
         empty={
-          vendors.isPlaceholderData ? (
-            <AwaitingData query={vendors} placeholder={placeholder} />
+          merchants.isPlaceholderData ? (
+            <AwaitingData query={merchants} placeholder={placeholder} />
           ) : (
-            <NoVendors text={text} onText={setTyped} />
+            <NoMerchants text={text} onText={setTyped} />
           )
         }
         onRefresh={follow ? position.refetch : undefined}

@@ -3,17 +3,21 @@ import { useOnline } from '@/shared/services/connectivity';
 import { counted } from '@/shared/utils/words';
 import { Banner, ErrorBanner, SectionTitle, Text } from '@/view/elements';
 
-/** Counts the vendors below, or says that they are not yet the answer to what was asked. */
-export function ResultsHeading({ vendors }: { vendors: ReturnType<typeof useNearbyMerchants> }) {
+/** Counts the merchants below, or says that they are not yet the answer to what was asked. */
+export function ResultsHeading({
+  merchants,
+}: {
+  merchants: ReturnType<typeof useNearbyMerchants>;
+}) {
   const online = useOnline();
-  const count = vendors.data?.pages.reduce((sum, page) => sum + page.items.length, 0);
+  const count = merchants.data?.pages.reduce((sum, page) => sum + page.items.length, 0);
 
-  if (vendors.isRefetchError) {
-    const retry = { label: 'Try again', onPress: vendors.refetch, busy: vendors.isFetching };
-    return <ErrorBanner error={vendors.error} action={retry} />;
+  if (merchants.isRefetchError) {
+    const retry = { label: 'Try again', onPress: merchants.refetch, busy: merchants.isFetching };
+    return <ErrorBanner error={merchants.error} action={retry} />;
   }
   if (!count) return null;
-  if (vendors.isPlaceholderData && !online) {
+  if (merchants.isPlaceholderData && !online) {
     return (
       <Banner
         tone="neutral"
@@ -22,10 +26,10 @@ export function ResultsHeading({ vendors }: { vendors: ReturnType<typeof useNear
       />
     );
   }
-  const found = vendors.hasNextPage ? `${count}+ vendors` : counted(count, 'vendor');
+  const found = merchants.hasNextPage ? `${count}+ vendors` : counted(count, 'vendor');
   return (
     <SectionTitle
-      title={vendors.isPlaceholderData ? 'Searching…' : `${found} open`}
+      title={merchants.isPlaceholderData ? 'Searching…' : `${found} open`}
       trailing={
         <Text variant="caption" color="muted">
           Nearest first

@@ -3,7 +3,7 @@ import type { MenuItem } from '@vendor-wallet/contract';
 import PlusIcon from 'lucide-static/icons/plus.svg';
 import DishIcon from 'lucide-static/icons/utensils.svg';
 import { View } from 'react-native';
-import { useStall } from '@/shared/queries/merchant';
+import { useOwnMerchant } from '@/shared/queries/merchant';
 import { useOnline } from '@/shared/services/connectivity';
 import { AwaitingData, Button, LongList, Notice, Screen, Text } from '@/view/elements';
 import { OwnDishRow } from './OwnDishRow';
@@ -12,8 +12,8 @@ const renderDish = (item: MenuItem) => <OwnDishRow item={item} />;
 
 export function MenuScreen() {
   const navigation = useNavigation();
-  const stall = useStall();
-  const menu = stall.data?.menu ?? [];
+  const merchant = useOwnMerchant();
+  const menu = merchant.data?.menu ?? [];
   const add = () => navigation.navigate('MenuItemForm');
 
   return (
@@ -31,7 +31,7 @@ export function MenuScreen() {
         renderItem={renderDish}
         header={menu.length > 0 && <Summary menu={menu} />}
         empty={
-          stall.data ? (
+          merchant.data ? (
             <Notice
               icon={DishIcon}
               title="Your menu is empty"
@@ -39,10 +39,10 @@ export function MenuScreen() {
               action={{ label: 'Add a dish', onPress: add }}
             />
           ) : (
-            <AwaitingData query={stall} />
+            <AwaitingData query={merchant} />
           )
         }
-        onRefresh={stall.refetch}
+        onRefresh={merchant.refetch}
       />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { MenuItem } from '@vendor-wallet/contract';
 import EditIcon from 'lucide-static/icons/pencil.svg';
 import { View } from 'react-native';
-import { setDishAvailable } from '@/shared/queries/stallEdits';
+import { setDishAvailable } from '@/shared/queries/merchantEdits';
 import { useOnline } from '@/shared/services/connectivity';
 import { layout } from '@/view/assets/styles';
 import { ErrorBanner, IconButton, Toggle } from '@/view/elements';

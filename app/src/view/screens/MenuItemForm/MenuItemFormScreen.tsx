@@ -4,8 +4,8 @@ import BinIcon from 'lucide-static/icons/trash-2.svg';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { ScreenProps } from '@/navigation/types';
-import { useStall, useStallId } from '@/shared/queries/merchant';
-import { deleteDish, saveDish, type DishDraft } from '@/shared/queries/stallEdits';
+import { useOwnMerchant, useOwnMerchantId } from '@/shared/queries/merchant';
+import { deleteDish, saveDish, type DishDraft } from '@/shared/queries/merchantEdits';
 import { useOnline } from '@/shared/services/connectivity';
 import {
   askToConfirm,
@@ -21,8 +21,8 @@ import { useDishForm } from './useDishForm';
 
 export function MenuItemFormScreen({ route }: ScreenProps<'MenuItemForm'>) {
   const online = useOnline();
-  const merchantId = useStallId();
-  const menu = useStall().data?.menu;
+  const merchantId = useOwnMerchantId();
+  const menu = useOwnMerchant().data?.menu;
   // The dish as it was on opening, so that the form outlasts its deletion.
   const [dish] = useState(menu?.find(({ id }) => id === route.params?.itemId));
   const [id] = useState(() => dish?.id ?? uuid());

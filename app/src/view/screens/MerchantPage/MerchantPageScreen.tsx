@@ -1,4 +1,4 @@
-import StallIcon from 'lucide-static/icons/store.svg';
+import MerchantIcon from 'lucide-static/icons/store.svg';
 import type { ScreenProps } from '@/navigation/types';
 import { useMerchant } from '@/shared/queries/merchant';
 import { isRefusal } from '@/shared/services/api';
@@ -17,12 +17,12 @@ export function MerchantPageScreen({ route, navigation }: ScreenProps<'MerchantP
   const query = useMerchant(route.params.merchantId);
   const merchant = query.data;
 
-  // This comes first, as a saved copy of the page may outlive the vendor.
+  // This comes first, as a saved copy of the page may outlive the merchant.
   if (isRefusal(query.error, 'not_found')) {
     return (
       <Screen title="Vendor">
         <Notice
-          icon={StallIcon}
+          icon={MerchantIcon}
           tone="neutral"
           title="This vendor has left"
           action={{

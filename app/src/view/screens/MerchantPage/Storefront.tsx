@@ -1,6 +1,6 @@
 import type { Merchant } from '@vendor-wallet/contract';
 import PinIcon from 'lucide-static/icons/map-pin.svg';
-import StallIcon from 'lucide-static/icons/store.svg';
+import MerchantIcon from 'lucide-static/icons/store.svg';
 import { View } from 'react-native';
 import { layout } from '@/view/assets/styles';
 import {
@@ -24,7 +24,7 @@ export function Storefront({ merchant }: { merchant: Merchant }) {
       <Photo
         url={merchant.photoUrl}
         name={name}
-        icon={StallIcon}
+        icon={MerchantIcon}
         iconSize={56}
         style={styles.banner}
       />

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Merchant } from '@vendor-wallet/contract';
-import { useStall } from '@/shared/queries/merchant';
-import { saveStall, type StallDraft } from '@/shared/queries/stallEdits';
+import { useOwnMerchant } from '@/shared/queries/merchant';
+import { saveProfile, type ProfileDraft } from '@/shared/queries/merchantEdits';
 import { useWallet } from '@/shared/queries/wallet';
 import {
   askToConfirm,
@@ -11,7 +11,7 @@ import {
   showToast,
   useFormExit,
 } from '@/view/elements';
-import { StallFields, useStallForm } from '@/view/features/StallForm';
+import { ProfileFields, useProfileForm } from '@/view/features/ProfileForm';
 
 const TITLE = 'Business profile';
 const PLACE_FIELDS = ['lat', 'lng', 'addressText'] as const;
@@ -24,8 +24,8 @@ const MOVE_QUESTION = {
 };
 
 export function MerchantProfileScreen() {
-  const query = useStall();
-  if (query.data) return <ProfileForm stall={query.data} />;
+  const query = useOwnMerchant();
+  if (query.data) return <ProfileForm merchant={query.data} />;
   return (
     <Screen title={TITLE}>
       <AwaitingData query={query} />
@@ -33,17 +33,17 @@ export function MerchantProfileScreen() {
   );
 }
 
-function ProfileForm({ stall }: { stall: Merchant }) {
-  const { control, handleSubmit, fault, unsaved } = useStallForm(stall);
+function ProfileForm({ merchant }: { merchant: Merchant }) {
+  const { control, handleSubmit, fault, unsaved } = useProfileForm(merchant);
   const hasUnfinishedOrders = !!useWallet().data?.heldMinor;
   const saving = useMutation({
-    mutationFn: (draft: StallDraft) => saveStall(stall.id, draft),
+    mutationFn: (draft: ProfileDraft) => saveProfile(merchant.id, draft),
     onSuccess: () => showToast('Profile saved'),
   });
   useFormExit({ unsaved, done: saving.isSuccess });
 
   const submit = handleSubmit(async draft => {
-    const moved = PLACE_FIELDS.some(field => draft[field] !== stall[field]);
+    const moved = PLACE_FIELDS.some(field => draft[field] !== merchant[field]);
     if (moved && hasUnfinishedOrders && !(await askToConfirm(MOVE_QUESTION))) return;
     saving.mutate(draft);
   });
@@ -53,7 +53,7 @@ function ProfileForm({ stall }: { stall: Merchant }) {
       title={TITLE}
       footer={<SaveFooter label="Save changes" onPress={submit} saving={saving} fault={fault} />}
     >
-      <StallFields control={control} saving={saving} />
+      <ProfileFields control={control} saving={saving} />
     </Screen>
   );
 }

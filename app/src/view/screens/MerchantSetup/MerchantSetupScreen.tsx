@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { setMe, useMe } from '@/shared/queries/me';
-import { saveStall, type StallDraft } from '@/shared/queries/stallEdits';
+import { saveProfile, type ProfileDraft } from '@/shared/queries/merchantEdits';
 import { Hero, SaveFooter, Screen, SectionTitle, Text } from '@/view/elements';
 import { AccountExits } from '@/view/features/AccountExits';
-import { StallFields, useStallForm } from '@/view/features/StallForm';
+import { ProfileFields, useProfileForm } from '@/view/features/ProfileForm';
 
 export function MerchantSetupScreen() {
   const me = useMe();
-  const { control, handleSubmit, fault } = useStallForm();
+  const { control, handleSubmit, fault } = useProfileForm();
   const saving = useMutation({
-    mutationFn: (draft: StallDraft) => saveStall(undefined, draft),
+    mutationFn: (draft: ProfileDraft) => saveProfile(undefined, draft),
   });
   // Given to `mutate`, this does not run if the person has signed out meanwhile.
   const onSuccess = (merchantId: string) => setMe({ ...me, merchantId });
@@ -27,7 +27,7 @@ export function MerchantSetupScreen() {
       }
       footer={<SaveFooter label="Save business" onPress={submit} saving={saving} fault={fault} />}
     >
-      <StallFields control={control} saving={saving} />
+      <ProfileFields control={control} saving={saving} />
       <SectionTitle title="Not setting up now?" />
       <AccountExits consequence="What you have typed here will not be kept." />
     </Screen>

@@ -1,7 +1,7 @@
 import type { Role } from '@vendor-wallet/contract';
 import ChosenIcon from 'lucide-static/icons/circle-check.svg';
 import RingIcon from 'lucide-static/icons/circle.svg';
-import StallIcon from 'lucide-static/icons/store.svg';
+import MerchantIcon from 'lucide-static/icons/store.svg';
 import DishIcon from 'lucide-static/icons/utensils.svg';
 import { View } from 'react-native';
 import { layout } from '@/view/assets/styles';
@@ -18,7 +18,7 @@ const ROLES = [
   },
   {
     role: 'merchant',
-    icon: StallIcon,
+    icon: MerchantIcon,
     tone: 'info',
     title: 'Merchant',
     detail: 'I want to sell food, for a small daily fee',

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import FeedbackIcon from 'lucide-static/icons/message-square-text.svg';
-import StoreIcon from 'lucide-static/icons/store.svg';
+import MerchantIcon from 'lucide-static/icons/store.svg';
 import PersonIcon from 'lucide-static/icons/user-round.svg';
 import { useIsSandbox } from '@/shared/queries/config';
 import { useMe } from '@/shared/queries/me';
-import { useStall } from '@/shared/queries/merchant';
+import { useOwnMerchant } from '@/shared/queries/merchant';
 import { IconRow, RowGroup, Screen, SectionTitle } from '@/view/elements';
 import { AccountExits } from '@/view/features/AccountExits';
 import { AccountHero } from './AccountHero';
@@ -34,7 +34,7 @@ export function SettingsScreen() {
         />
         {isMerchant && (
           <IconRow
-            icon={StoreIcon}
+            icon={MerchantIcon}
             title="Business profile"
             detail="Location, hours and photo"
             onPress={() => navigation.navigate('MerchantProfile')}
@@ -56,6 +56,6 @@ export function SettingsScreen() {
 }
 
 function MerchantExits() {
-  const isOpen = useStall().data?.isOpen;
+  const isOpen = useOwnMerchant().data?.isOpen;
   return <AccountExits consequence={isOpen ? STILL_OPEN : NOTHING_IS_LOST} />;
 }

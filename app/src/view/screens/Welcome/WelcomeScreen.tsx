@@ -1,6 +1,6 @@
 import PinIcon from 'lucide-static/icons/map-pin.svg';
 import CodeIcon from 'lucide-static/icons/qr-code.svg';
-import StallIcon from 'lucide-static/icons/store.svg';
+import MerchantIcon from 'lucide-static/icons/store.svg';
 import WalletIcon from 'lucide-static/icons/wallet.svg';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -23,7 +23,7 @@ export function WelcomeScreen() {
       emblem={
         <View style={styles.halo}>
           <View style={styles.emblem}>
-            <Icon icon={StallIcon} size={38} color="onFill" />
+            <Icon icon={MerchantIcon} size={38} color="onFill" />
           </View>
         </View>
       }

@@ -4,9 +4,9 @@ import { pickPhoto } from '@/shared/services/device/pickPhoto';
 const PhoneFormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 
 test("an iPhone's photo becomes a JPEG file in React Native's FormData", async () => {
-  const uri = 'file:///tmp/stall.jpg';
+  const uri = 'file:///tmp/truck.jpg';
   launchImageLibrary.mockResolvedValueOnce({
-    assets: [{ uri, type: 'image/jpg', fileName: 'stall.jpg', fileSize: 52_000 }],
+    assets: [{ uri, type: 'image/jpg', fileName: 'truck.jpg', fileSize: 52_000 }],
   });
 
   const { photo } = await pickPhoto();
@@ -20,7 +20,7 @@ test("an iPhone's photo becomes a JPEG file in React Native's FormData", async (
       uri,
       headers: {
         'content-type': 'image/jpeg',
-        'content-disposition': expect.stringContaining('name="photo"; filename="stall.jpg"'),
+        'content-disposition': expect.stringContaining('name="photo"; filename="truck.jpg"'),
       },
     },
   ]);

@@ -6,7 +6,7 @@ import { useController } from 'react-hook-form';
 import { currentPosition } from '@/shared/services/device/currentPosition';
 import { Banner, Button, Card, FieldError, Text, TextField } from '@/view/elements';
 import { TownChoices, townLabel } from '@/view/features/Town';
-import type { Pin, StallControl } from './values';
+import type { Pin, ProfileControl } from './values';
 
 const POSITION_FAULTS = {
   found: undefined,
@@ -16,7 +16,7 @@ const POSITION_FAULTS = {
 };
 
 /** The address that customers read, and the pin that search measures from. */
-export function LocationFields({ control }: { control: StallControl }) {
+export function LocationFields({ control }: { control: ProfileControl }) {
   const address = useController({ control, name: 'addressText' });
   const { field, fieldState } = useController({ control, name: 'pin' });
   const pin = field.value;

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Merchant } from '@vendor-wallet/contract';
 import { useForm } from 'react-hook-form';
-import { StallValues, valuesOf } from './values';
+import { ProfileValues, valuesOf } from './values';
 
 const FIELD_NAMES = {
   name: 'business name',
@@ -12,11 +12,11 @@ const FIELD_NAMES = {
   hours: 'opening hours',
 };
 
-/** The form of a new business, or of `stall`. It is long, so `fault` names what needs another look. */
-export function useStallForm(stall?: Merchant) {
+/** The form of a new merchant, or of `merchant`. It is long, so `fault` names what needs another look. */
+export function useProfileForm(merchant?: Merchant) {
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(StallValues),
-    defaultValues: valuesOf(stall),
+    resolver: zodResolver(ProfileValues),
+    defaultValues: valuesOf(merchant),
   });
   const faulty = Object.entries(FIELD_NAMES)
     .filter(([field]) => field in formState.errors)

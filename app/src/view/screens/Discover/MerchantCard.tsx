@@ -1,30 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NearbyMerchant } from '@vendor-wallet/contract';
-import StallIcon from 'lucide-static/icons/store.svg';
+import MerchantIcon from 'lucide-static/icons/store.svg';
 import { View } from 'react-native';
 import { Card, Photo, StatusPill, Text } from '@/view/elements';
 import { formatDistance } from './formatDistance';
 import { useStyles } from './styles';
 
-/** Search lists only vendors who are taking orders, so each is open. */
-export function VendorCard({ vendor }: { vendor: NearbyMerchant }) {
+/** Search lists only merchants who are taking orders, so each is open. */
+export function MerchantCard({ merchant }: { merchant: NearbyMerchant }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { id: merchantId, name, matchedItem } = vendor;
+  const { id: merchantId, name, matchedItem } = merchant;
   return (
     <Card flush onPress={() => navigation.navigate('MerchantPage', { merchantId })}>
       <Photo
         thumb
-        url={vendor.photoUrl}
+        url={merchant.photoUrl}
         name={name}
-        icon={StallIcon}
+        icon={MerchantIcon}
         iconSize={40}
         style={styles.photo}
       />
       <View style={styles.cardWords}>
         <Text variant="strong">{name}</Text>
         <Text variant="detail" color="muted" numberOfLines={1}>
-          {[formatDistance(vendor.distanceMeters), ...vendor.cuisineTags].join(' · ')}
+          {[formatDistance(merchant.distanceMeters), ...merchant.cuisineTags].join(' · ')}
         </Text>
         {!!matchedItem && (
           <Text variant="label" color="brand" style={styles.match}>

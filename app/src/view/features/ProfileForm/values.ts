@@ -2,7 +2,7 @@
 import { MerchantProfile, type Merchant } from '@vendor-wallet/contract';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-import type { PhotoDraft, StallDraft } from '@/shared/queries/stallEdits';
+import type { PhotoDraft, ProfileDraft } from '@/shared/queries/merchantEdits';
 
 export type Pin = { lat: number; lng: number } & (
   { source: 'saved' | 'device' } | { source: 'town'; town: string }
@@ -24,7 +24,7 @@ const TypedTags = z.string().transform((typed, context) => {
   return data ?? z.NEVER;
 });
 
-export const StallValues = MerchantProfile.omit({ lat: true, lng: true })
+export const ProfileValues = MerchantProfile.omit({ lat: true, lng: true })
   .extend({
     cuisineTags: TypedTags,
     photo: z.custom<PhotoDraft>(),
@@ -35,17 +35,17 @@ export const StallValues = MerchantProfile.omit({ lat: true, lng: true })
         'Use your current location, or choose the town of your address.',
       ),
   })
-  .transform(({ pin: { lat, lng }, ...rest }): StallDraft => ({ ...rest, lat, lng }));
-export type StallValues = z.input<typeof StallValues>;
+  .transform(({ pin: { lat, lng }, ...rest }): ProfileDraft => ({ ...rest, lat, lng }));
+export type ProfileValues = z.input<typeof ProfileValues>;
 
-export type StallControl = Control<StallValues, unknown, StallDraft>;
+export type ProfileControl = Control<ProfileValues, unknown, ProfileDraft>;
 
-export const valuesOf = (stall?: Merchant): StallValues => ({
-  name: stall?.name ?? '',
-  description: stall?.description ?? '',
-  cuisineTags: stall?.cuisineTags.join(', ') ?? '',
-  addressText: stall?.addressText ?? '',
-  pin: stall ? { source: 'saved', lat: stall.lat, lng: stall.lng } : null,
-  hours: stall?.hours ?? {},
-  photo: { url: stall?.photoUrl ?? null },
+export const valuesOf = (merchant?: Merchant): ProfileValues => ({
+  name: merchant?.name ?? '',
+  description: merchant?.description ?? '',
+  cuisineTags: merchant?.cuisineTags.join(', ') ?? '',
+  addressText: merchant?.addressText ?? '',
+  pin: merchant ? { source: 'saved', lat: merchant.lat, lng: merchant.lng } : null,
+  hours: merchant?.hours ?? {},
+  photo: { url: merchant?.photoUrl ?? null },
 });

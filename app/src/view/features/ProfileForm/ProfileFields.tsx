@@ -1,18 +1,18 @@
 import { DESCRIPTION_MAX_LENGTH } from '@vendor-wallet/contract';
-import StoreIcon from 'lucide-static/icons/store.svg';
+import MerchantIcon from 'lucide-static/icons/store.svg';
 import type { ComponentProps } from 'react';
 import { useController } from 'react-hook-form';
 import { Card, FormField, SectionTitle } from '@/view/elements';
 import { PhotoField } from '@/view/features/PhotoField';
 import { HoursField } from './HoursField';
 import { LocationFields } from './LocationFields';
-import type { StallControl } from './values';
+import type { ProfileControl } from './values';
 
 interface Props extends Pick<ComponentProps<typeof PhotoField>, 'saving'> {
-  control: StallControl;
+  control: ProfileControl;
 }
 
-export function StallFields({ control, saving }: Props) {
+export function ProfileFields({ control, saving }: Props) {
   const hours = useController({ control, name: 'hours' }).field;
   const photo = useController({ control, name: 'photo' }).field;
   return (
@@ -45,7 +45,12 @@ export function StallFields({ control, saving }: Props) {
       <HoursField value={hours.value} onChange={hours.onChange} />
 
       <SectionTitle title="Photo" />
-      <PhotoField value={photo.value} onChange={photo.onChange} saving={saving} icon={StoreIcon} />
+      <PhotoField
+        value={photo.value}
+        onChange={photo.onChange}
+        saving={saving}
+        icon={MerchantIcon}
+      />
     </>
   );
 }

@@ -1,12 +1,12 @@
 import { RADIUS_KM } from '@vendor-wallet/contract';
 import NoMatchIcon from 'lucide-static/icons/search-x.svg';
-import StallIcon from 'lucide-static/icons/store.svg';
+import MerchantIcon from 'lucide-static/icons/store.svg';
 import { useConfig } from '@/shared/queries/config';
 import { isSameSpot, radiusSet, townChosen } from '@/shared/redux/searchArea';
 import { useAppDispatch, useAppSelector } from '@/shared/redux/store';
 import { Button, Notice, type Action } from '@/view/elements';
 
-export function NoVendors({ text, onText }: { text: string; onText: (text: string) => void }) {
+export function NoMerchants({ text, onText }: { text: string; onText: (text: string) => void }) {
   const dispatch = useAppDispatch();
   const { center, radiusKm } = useAppSelector(state => state.searchArea);
   const { demoPlace } = useConfig();
@@ -33,7 +33,7 @@ export function NoVendors({ text, onText }: { text: string; onText: (text: strin
 
   return (
     <Notice
-      icon={text ? NoMatchIcon : StallIcon}
+      icon={text ? NoMatchIcon : MerchantIcon}
       title="No vendors open in this area — widen the radius."
       message={advice.filter(Boolean).join(' ')}
       action={main}

@@ -8,7 +8,7 @@ import {
 } from '@vendor-wallet/contract';
 import { api, isRefusal } from '@/shared/services/api';
 import { queryClient, refreshTopics } from './client';
-import { stallQuery } from './merchant';
+import { ownMerchantQuery } from './merchant';
 
 /** A form's photo. It has a `file` if it was just picked. */
 export interface PhotoDraft {
@@ -16,13 +16,16 @@ export interface PhotoDraft {
   file?: Blob;
 }
 
-export type StallDraft = MerchantProfile & { photo: PhotoDraft };
+export type ProfileDraft = MerchantProfile & { photo: PhotoDraft };
 export type DishDraft = MenuItemDraft & { photo: PhotoDraft };
 
 /** Shows a confirmed change at once. The refresh overtakes any read that began before it. */
-function show(stallId: string, change: (stall: MerchantWithMenu) => Partial<MerchantWithMenu>) {
-  const { queryKey } = stallQuery(stallId);
-  queryClient.setQueryData(queryKey, stall => stall && { ...stall, ...change(stall) });
+function show(
+  merchantId: string,
+  change: (merchant: MerchantWithMenu) => Partial<MerchantWithMenu>,
+) {
+  const { queryKey } = ownMerchantQuery(merchantId);
+  queryClient.setQueryData(queryKey, merchant => merchant && { ...merchant, ...change(merchant) });
   refreshTopics('stall');
 }
 
@@ -42,21 +45,22 @@ async function createProfile(body: MerchantProfile) {
   try {
     return await api(routes.createMerchant, { body });
   } catch (error) {
-    // An earlier try made the business, and the form may have changed since.
+    // An earlier try made the merchant, and the form may have changed since.
     const id = isRefusal(error, 'invalid_state') && (await api(routes.getMe)).merchantId;
     if (!id) throw error;
     return updateProfile(id, body);
   }
 }
 
-/** With no `id`, sets the business up. Resolves to its id. */
-export async function saveStall(id: string | undefined, { photo, ...profile }: StallDraft) {
-  let stall = await (id ? updateProfile(id, profile) : createProfile(profile));
-  const params = { id: stall.id };
-  if (photo.file) stall = await api(routes.setMerchantPhoto, { params, photo: photo.file });
-  else if (!photo.url && stall.photoUrl) stall = await api(routes.removeMerchantPhoto, { params });
-  show(stall.id, () => stall);
-  return stall.id;
+/** With no `id`, sets the merchant up. Resolves to its id. */
+export async function saveProfile(id: string | undefined, { photo, ...profile }: ProfileDraft) {
+  let merchant = await (id ? updateProfile(id, profile) : createProfile(profile));
+  const params = { id: merchant.id };
+  if (photo.file) merchant = await api(routes.setMerchantPhoto, { params, photo: photo.file });
+  else if (!photo.url && merchant.photoUrl)
+    merchant = await api(routes.removeMerchantPhoto, { params });
+  show(merchant.id, () => merchant);
+  return merchant.id;
 }
 
 type DishAddress = Pick<MenuItem, 'id' | 'merchantId'>;

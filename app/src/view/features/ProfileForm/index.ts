@@ -1,0 +1,2 @@
+export { ProfileFields } from './ProfileFields';
+export { useProfileForm } from './useProfileForm';

@@ -1,2 +1,0 @@
-export { StallFields } from './StallFields';
-export { useStallForm } from './useStallForm';
