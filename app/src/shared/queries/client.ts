@@ -6,6 +6,9 @@ export const CACHE_LIFE_MS = 7 * 24 * 60 * 60 * 1000;
 /** The one query that is the same for everybody. */
 export const CONFIG_KEY = 'config';
 
+/** The topic of a merchant's own profile, menu and fees, under its name on the wire. */
+export const OWN_MERCHANT = 'stall' satisfies HintTopic;
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {

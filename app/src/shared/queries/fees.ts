@@ -1,18 +1,40 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
-import { byPage } from './client';
+import { byPage, OWN_MERCHANT, refreshTopics } from './client';
+import { refreshOwnMerchant, useOwnMerchantId } from './ownMerchant';
+import { useKeyedRequest } from './useKeyedRequest';
 
 /** The merchant's standing: status, debt and `nextChargeAt`. */
 export const useFees = () =>
   useQuery({
-    queryKey: ['stall', 'fees'],
+    queryKey: [OWN_MERCHANT, 'fees'],
     queryFn: ({ signal }) => api(routes.listFees, { signal }),
   });
 
 export const useFeeHistory = () =>
   useInfiniteQuery({
     ...byPage,
-    queryKey: ['stall', 'feeHistory'],
+    queryKey: [OWN_MERCHANT, 'feeHistory'],
     queryFn: ({ pageParam: page, signal }) => api(routes.listFees, { query: { page }, signal }),
   });
+
+/** Pays what is owed by a debit of the payout account. */
+export const usePayFees = (onPaid: () => void) =>
+  useKeyedRequest({
+    route: routes.payFees,
+    lookUp: routes.listFeeDebits,
+    onDone() {
+      refreshTopics(OWN_MERCHANT, 'wallet');
+      onPaid();
+    },
+  });
+
+/** Stays pending until the new setting has been fetched, so that its switch never flicks back. */
+export function useSetAutoDebit() {
+  const params = { id: useOwnMerchantId() };
+  return useMutation({
+    mutationFn: (autoDebit: boolean) => api(routes.updateMerchant, { params, body: { autoDebit } }),
+    onSuccess: refreshOwnMerchant,
+  });
+}

@@ -1,9 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { routes, type User } from '@vendor-wallet/contract';
 import { userChanged } from '@/shared/redux/session';
 import { store, useAppSelector } from '@/shared/redux/store';
-import { api, isRefusal } from '@/shared/services/api';
-import { queryClient } from './client';
+import { api, isRefusal, type BodyOf } from '@/shared/services/api';
+import { forgetSignIn } from '@/shared/services/signIn';
+import { queryClient, refreshTopics } from './client';
 
 const queryKey = ['me'];
 
@@ -17,7 +18,7 @@ async function fetchMe({ signal }: { signal: AbortSignal }) {
   return user;
 }
 
-/** Only its form ends set-up. A read that found the profile half saved would drop that form. */
+/** No refetch during set-up: one that found the profile half saved would close the set-up form. */
 function staleTime() {
   const { user } = store.getState().session;
   return user?.role === 'merchant' && !user.merchantId ? 'static' : 0;
@@ -34,9 +35,51 @@ export function useMe(): User {
   return user;
 }
 
-/** Takes in a change that the server has confirmed. The navigator follows role and `merchantId`. */
+/** Stores a change that the server has confirmed. The navigator follows role and `merchantId`. */
 export function setMe(user: User) {
   // A read that began before the change must not undo it.
   queryClient.cancelQueries({ queryKey });
   store.dispatch(userChanged(user));
 }
+
+export const RoleChoice = routes.chooseRole.body;
+
+async function chooseRole(body: BodyOf<typeof routes.chooseRole>) {
+  try {
+    return await api(routes.chooseRole, { body });
+  } catch (error) {
+    // An earlier try went through, though its answer was lost.
+    if (isRefusal(error, 'invalid_state')) return api(routes.getMe);
+    throw error;
+  }
+}
+
+export const useChooseRole = () => useMutation({ mutationFn: chooseRole, onSuccess: setMe });
+
+export const useUpdateMe = (onSaved: () => void) =>
+  useMutation({
+    mutationFn: (body: BodyOf<typeof routes.updateMe>) => api(routes.updateMe, { body }),
+    onSuccess(user) {
+      setMe(user);
+      onSaved();
+    },
+  });
+
+export const useSetNotifications = () =>
+  useMutation({
+    mutationFn: (notificationsEnabled: boolean) =>
+      api(routes.updateMe, { body: { notificationsEnabled } }),
+    // Quick taps reach the server in their order.
+    scope: { id: 'notifications' },
+    onSuccess: setMe,
+  });
+
+export const useDeleteAccount = (onDeleted: () => void) =>
+  useMutation({
+    mutationFn: () => api(routes.deleteMe).then(forgetSignIn),
+    onSuccess: onDeleted,
+    // Money may have arrived since the wallet was read.
+    onError: () => void refreshTopics('wallet'),
+  });
+
+export const useAskForClosure = () => useMutation({ mutationFn: () => api(routes.askForClosure) });

@@ -6,10 +6,17 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import { isUnfinished, routes, type Order, type OrderStatus } from '@vendor-wallet/contract';
+import {
+  isUnfinished,
+  routes,
+  type Order,
+  type OrderStatus,
+  type PickupPass,
+} from '@vendor-wallet/contract';
 import { useMemo } from 'react';
-import { api } from '@/shared/services/api';
+import { api, type BodyOf } from '@/shared/services/api';
 import { byPage, queryClient, refreshTopics } from './client';
+import { useKeyedRequest } from './useKeyedRequest';
 
 /** Keyed by id, so that an unchanged order stays the same object when those before it leave. */
 export type OrdersById = Record<string, Order>;
@@ -53,11 +60,17 @@ const pastQuery = infiniteQueryOptions({
 
 export const usePastOrders = () => useInfiniteQuery(pastQuery);
 
+const fetchOrder = (id: string, signal?: AbortSignal) =>
+  api(routes.getOrder, { params: { id }, signal });
+
+/** Fetches an order on demand, without the cache. */
+export const useLookUpOrder = () => useMutation({ mutationFn: (id: string) => fetchOrder(id) });
+
 // Not saved: the lists are, and a merchant opens hundreds of orders in a day.
 const orderQuery = (id: string | undefined) =>
   queryOptions({
     queryKey: ['orders', 'one', id],
-    queryFn: id ? ({ signal }) => api(routes.getOrder, { params: { id }, signal }) : skipToken,
+    queryFn: id ? ({ signal }) => fetchOrder(id, signal) : skipToken,
     gcTime: 60_000,
     meta: { saved: false },
   });
@@ -78,7 +91,7 @@ export function useOrder(id: string | undefined) {
 }
 
 /** Shows an order as the server has just answered it, without waiting for another fetch. */
-export function takeInOrder(order: Order) {
+function cacheOrder(order: Order) {
   queryClient.setQueryData(orderQuery(order.id).queryKey, known => known && order);
   queryClient.setQueryData(unfinishedQuery.queryKey, (orders = {}) => {
     const { [order.id]: _before, ...others } = orders;
@@ -86,10 +99,54 @@ export function takeInOrder(order: Order) {
   });
 }
 
+export const refreshOrders = () => refreshTopics('orders');
+
+export const usePlaceOrder = (onPlaced: (order: Order) => void) =>
+  useKeyedRequest({
+    route: routes.placeOrder,
+    lookUp: routes.listOrders,
+    onDone(order) {
+      cacheOrder(order);
+      refreshTopics('orders', 'wallet');
+      onPlaced(order);
+    },
+  });
+
 /** Sends a change to an order. A refusal refetches too, as it means that our copy was behind. */
-export const useOrderChange = <Input = void>(send: (input: Input) => Promise<Order>) =>
+const useOrderChange = <Input = void>(send: (input: Input) => Promise<Order>) =>
   useMutation({
     mutationFn: send,
-    onSuccess: takeInOrder,
+    onSuccess: cacheOrder,
     onSettled: () => void refreshTopics('orders', 'wallet'),
   });
+
+export type KitchenMove = { move: 'accept'; readyInMinutes?: number } | { move: 'ready' };
+
+export const useAdvanceOrder = (id: string) =>
+  useOrderChange(({ move, ...body }: KitchenMove) =>
+    move === 'accept'
+      ? api(routes.acceptOrder, { params: { id }, body })
+      : api(routes.readyOrder, { params: { id } }),
+  );
+
+export const Rejection = routes.rejectOrder.body;
+
+export const useRejectOrder = (id: string) =>
+  useOrderChange((body: BodyOf<typeof routes.rejectOrder>) =>
+    api(routes.rejectOrder, { params: { id }, body }),
+  );
+
+export const useCancelOrder = (id: string) =>
+  useOrderChange(() => api(routes.cancelOrder, { params: { id } }));
+
+export const useCollectOrder = (handOverId: string) =>
+  useOrderChange(({ orderId: id, code }: PickupPass) =>
+    api(routes.collectOrder, { params: { id }, body: { code, handOverId } }),
+  );
+
+export const ProblemReport = routes.reportProblem.body;
+
+export const useReportProblem = (id: string) =>
+  useOrderChange((body: BodyOf<typeof routes.reportProblem>) =>
+    api(routes.reportProblem, { params: { id }, body }),
+  );

@@ -1,6 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
-import { routes } from '@vendor-wallet/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { routes, type Payout } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
+import { OWN_MERCHANT, refreshTopics } from './client';
+import { useKeyedRequest } from './useKeyedRequest';
 
 export const useEarnings = () =>
   useQuery({
@@ -10,6 +12,23 @@ export const useEarnings = () =>
 
 export const usePayoutSetup = () =>
   useQuery({
-    queryKey: ['stall', 'payoutSetup'],
+    queryKey: [OWN_MERCHANT, 'payoutSetup'],
     queryFn: ({ signal }) => api(routes.getPayoutSetup, { signal }),
+  });
+
+/** Asks for the single-use address of the page that links a payout account. */
+export const useRequestLinkingPage = (onReady: (url: string) => void) =>
+  useMutation({
+    mutationFn: () => api(routes.linkPayoutAccount),
+    onSuccess: ({ url }) => onReady(url),
+  });
+
+export const useRequestPayout = (onRequested: (payout: Payout) => void) =>
+  useKeyedRequest({
+    route: routes.requestPayout,
+    lookUp: routes.listPayouts,
+    onDone(payout) {
+      refreshTopics('wallet');
+      onRequested(payout);
+    },
   });

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { deviceLocated } from '@/shared/redux/searchArea';
 import { store } from '@/shared/redux/store';
 import { currentPosition } from '@/shared/services/device/currentPosition';
@@ -29,3 +29,12 @@ export function usePosition({ follow }: { follow: boolean }) {
   const fault = data && data.status !== 'found' ? FAULTS[data.status] : null;
   return { fault, refetch, isFetching };
 }
+
+/** Waits for an exact position on each `mutate`, for a merchant's pin. */
+export const useExactPosition = (onFound: (point: { lat: number; lng: number }) => void) =>
+  useMutation({
+    mutationFn: () => currentPosition('exact'),
+    onSuccess(position) {
+      if (position.status === 'found') onFound({ lat: position.lat, lng: position.lng });
+    },
+  });

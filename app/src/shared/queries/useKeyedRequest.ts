@@ -3,7 +3,7 @@ import type { Page, Route, RouteOutput } from '@vendor-wallet/contract';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { z } from 'zod';
-import { callRoute, isRefusal } from '@/shared/services/api';
+import { callRoute, isRefusal, type BodyOf } from '@/shared/services/api';
 import { deviceStore } from '@/shared/services/device/deviceStore';
 
 const LOOK_UP_EVERY_MS = 3000;
@@ -15,10 +15,10 @@ interface Attempt {
   sentAtMs: number;
 }
 
-const slotOf = (route: Route) => `attempt:${route.path}`;
+const storageKeyOf = (route: Route) => `attempt:${route.path}`;
 
 async function storedAttempt(route: Route): Promise<Attempt | null> {
-  return JSON.parse((await deviceStore.getItem(slotOf(route))) ?? 'null');
+  return JSON.parse((await deviceStore.getItem(storageKeyOf(route))) ?? 'null');
 }
 
 type ItemOf<List extends Route> = RouteOutput<List> extends Page<infer Item> ? Item : never;
@@ -52,21 +52,21 @@ export function useKeyedRequest<
   }, [route]);
 
   const sending = useMutation({
-    async mutationFn(body: z.input<Send['body']>) {
+    async mutationFn(body: BodyOf<Send>) {
       const earlier = await storedAttempt(route);
       const attempt = { key: earlier?.key ?? uuid(), sentAtMs: Date.now() };
-      await deviceStore.setItem(slotOf(route), JSON.stringify(attempt));
+      await deviceStore.setItem(storageKeyOf(route), JSON.stringify(attempt));
       setInDoubt(null);
       try {
         const result = await callRoute(route, { body, key: attempt.key });
-        await deviceStore.removeItem(slotOf(route));
+        await deviceStore.removeItem(storageKeyOf(route));
         return { result };
       } catch (error) {
         // A mismatch means that an earlier request under this key did arrive.
         const refused = isRefusal(error) && error.problem.code !== 'idempotency_mismatch';
         // A refusal says nothing of an earlier request, and a failing server may have got halfway.
         if (refused && !earlier && error.problem.status < 500)
-          await deviceStore.removeItem(slotOf(route));
+          await deviceStore.removeItem(storageKeyOf(route));
         else setInDoubt(attempt);
         if (refused) throw error;
         return null;
@@ -101,7 +101,7 @@ export function useKeyedRequest<
     if (underWay.current) return;
     setInDoubt(null);
     if (!stillOpen) return;
-    deviceStore.removeItem(slotOf(route));
+    deviceStore.removeItem(storageKeyOf(route));
     if (!record) return;
     sending.reset();
     onDone(record);
@@ -117,7 +117,7 @@ export function useKeyedRequest<
     return finding && !finding.record ? 'unsent' : 'checking';
   }
 
-  function send(body: z.input<Send['body']>) {
+  function send(body: BodyOf<Send>) {
     if (underWay.current) return;
     underWay.current = true;
     sending.mutate(body);

@@ -7,7 +7,8 @@ import {
 } from '@tanstack/react-query';
 import { routes, TOP_UP_POLL_MS, type EntryType, type TopUp } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
-import { byPage, queryClient, refreshTopics } from './client';
+import { byPage, OWN_MERCHANT, queryClient, refreshTopics } from './client';
+import { useKeyedRequest } from './useKeyedRequest';
 
 const ONE_TOP_UP = 'topUp';
 
@@ -16,12 +17,15 @@ const walletQuery = queryOptions({
   queryFn: ({ signal }) => api(routes.getWallet, { signal }),
 });
 
+/** Refetches the balance and its history and, for a merchant, the fees that depend on them. */
+export const refreshMoney = () => refreshTopics('wallet', OWN_MERCHANT);
+
 /** An outcome is given only once the figures have caught up, so it never shows beside old ones. */
 async function fetchTopUp(id: string, signal: AbortSignal) {
   const topUp = await api(routes.getTopUp, { params: { id }, signal });
   if (topUp.status !== 'pending') {
     await Promise.all([
-      refreshTopics('stall'),
+      refreshTopics(OWN_MERCHANT),
       queryClient.invalidateQueries({
         queryKey: ['wallet'],
         predicate: ({ queryKey }) => queryKey[1] !== ONE_TOP_UP,
@@ -52,14 +56,24 @@ export function useWallet() {
 }
 
 /** Puts a new top-up in the saved wallet at once, as the signal may not last for a refetch. */
-export function noteTopUp(topUp: TopUp) {
+function cacheTopUp(topUp: TopUp) {
   queryClient.setQueryData(walletQuery.queryKey, wallet => {
     if (!wallet || topUp.status !== 'pending') return undefined;
     const others = wallet.pendingTopUps.filter(({ id }) => id !== topUp.id);
     return { ...wallet, pendingTopUps: [topUp, ...others] };
   });
-  refreshTopics('wallet', 'stall');
+  refreshMoney();
 }
+
+export const useStartTopUp = (onStarted: (topUp: TopUp) => void) =>
+  useKeyedRequest({
+    route: routes.startTopUp,
+    lookUp: routes.listTopUps,
+    onDone(topUp) {
+      cacheTopUp(topUp);
+      onStarted(topUp);
+    },
+  });
 
 export const useLatestTopUps = () =>
   useQuery({

@@ -1,10 +1,13 @@
 import type { Route, RouteInput, RouteOutput } from '@vendor-wallet/contract';
+import type { z } from 'zod';
 import { watchSignIn } from '@/shared/services/signIn';
 import { isRefusal } from './errors';
 import { exchange, type RequestParts } from './exchange';
 import { currentSessionToken, renewSessionToken } from './sessionToken';
 
 export { fieldFaultOf, isRefusal, messageOf } from './errors';
+
+export type BodyOf<R extends Route> = z.input<R['body']>;
 
 type Input<R extends Route> = RouteInput<R> &
   (R extends { upload: true } ? { photo: Blob } : unknown) & { signal?: AbortSignal };

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import LeaveIcon from 'lucide-static/icons/log-out.svg';
 import BinIcon from 'lucide-static/icons/trash-2.svg';
-import { signOut } from '@/shared/services/signOut';
+import { useSignOut } from '@/shared/queries/session';
 import { askToConfirm, IconRow, RowGroup } from '@/view/elements';
 
 /** The two ways out of an account. `consequence` says what signing out means just now. */
 export function AccountExits({ consequence }: { consequence: string }) {
   const navigation = useNavigation();
-  const leaving = useMutation({ mutationFn: signOut });
+  const leaving = useSignOut();
 
   async function askToLeave() {
     const question = { title: 'Sign out?', message: consequence, confirmLabel: 'Sign out' };

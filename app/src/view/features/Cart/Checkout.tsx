@@ -1,25 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { routes } from '@vendor-wallet/contract';
 import { createContext, useContext, type PropsWithChildren } from 'react';
-import { refreshTopics } from '@/shared/queries/client';
-import { takeInOrder } from '@/shared/queries/orders';
-import { useKeyedRequest } from '@/shared/queries/useKeyedRequest';
+import { usePlaceOrder } from '@/shared/queries/orders';
 import { cartPaid } from '@/shared/redux/cart';
 import { useAppDispatch } from '@/shared/redux/store';
 
 function usePayment() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  return useKeyedRequest({
-    route: routes.placeOrder,
-    lookUp: routes.listOrders,
-    onDone(order) {
-      takeInOrder(order);
-      refreshTopics('orders', 'wallet');
-      navigation.dispatch(StackActions.popTo('ConsumerTabs', { screen: 'Orders' }));
-      navigation.navigate('OrderTracking', { orderId: order.id });
-      dispatch(cartPaid(order));
-    },
+  return usePlaceOrder(order => {
+    navigation.dispatch(StackActions.popTo('ConsumerTabs', { screen: 'Orders' }));
+    navigation.navigate('OrderTracking', { orderId: order.id });
+    dispatch(cartPaid(order));
   });
 }
 

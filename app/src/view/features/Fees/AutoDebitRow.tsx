@@ -1,10 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-import { routes } from '@vendor-wallet/contract';
 import RepeatIcon from 'lucide-static/icons/repeat.svg';
 import { View } from 'react-native';
-import { refreshTopics } from '@/shared/queries/client';
-import { useOwnMerchantId } from '@/shared/queries/merchant';
-import { api } from '@/shared/services/api';
+import { useSetAutoDebit } from '@/shared/queries/fees';
 import { useOnline } from '@/shared/services/connectivity';
 import { radius, themedStyles } from '@/view/assets/styles';
 import { ErrorBanner, IconRow, Toggle } from '@/view/elements';
@@ -22,13 +18,8 @@ interface Props {
 export function AutoDebitRow({ finances, link, outlined }: Props) {
   const { account, autoDebit, debitsBlocked, feeStatus } = finances;
   const styles = useStyles();
-  const id = useOwnMerchantId();
   const online = useOnline();
-  const change = useMutation({
-    mutationFn: (on: boolean) =>
-      api(routes.updateMerchant, { params: { id }, body: { autoDebit: on } }),
-    onSuccess: () => refreshTopics('stall'),
-  });
+  const change = useSetAutoDebit();
 
   function offer() {
     if (debitsBlocked)

@@ -1,7 +1,5 @@
-import { routes } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { refreshTopics } from '@/shared/queries/client';
-import { useKeyedRequest } from '@/shared/queries/useKeyedRequest';
+import { usePayFees } from '@/shared/queries/fees';
 import { ErrorBanner, FilterPills, showToast } from '@/view/elements';
 import { CardPaymentSheet, type SheetControl } from '@/view/features/TopUp';
 import { AutoDebitRow } from './AutoDebitRow';
@@ -25,14 +23,9 @@ function WaysToPay({ finances, ...sheet }: SheetControl & { finances: Finances }
   const { owedMinor, account, debitsBlocked } = finances;
   const [method, setMethod] = useState<'debit' | 'card'>('debit');
   const link = useAccountLink();
-  const debit = useKeyedRequest({
-    route: routes.payFees,
-    lookUp: routes.listFeeDebits,
-    onDone() {
-      refreshTopics('stall', 'wallet');
-      showToast('Fees paid. Your stall is active again.');
-      sheet.onClose();
-    },
+  const debit = usePayFees(() => {
+    showToast('Fees paid. Your stall is active again.');
+    sheet.onClose();
   });
   const canDebit = owedMinor > 0 && !!account && !debitsBlocked;
 

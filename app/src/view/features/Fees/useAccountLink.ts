@@ -1,10 +1,7 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { routes } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { refreshTopics } from '@/shared/queries/client';
-import { usePayoutSetup } from '@/shared/queries/payouts';
-import { api } from '@/shared/services/api';
+import { refreshOwnMerchant } from '@/shared/queries/ownMerchant';
+import { usePayoutSetup, useRequestLinkingPage } from '@/shared/queries/payouts';
 import { useOnline } from '@/shared/services/connectivity';
 import { showToast } from '@/view/elements';
 import { useWhen } from '@/view/features/TopUp';
@@ -16,12 +13,9 @@ export function useAccountLink() {
   const accountId = usePayoutSetup().data?.account?.id;
   const [visit, setVisit] = useState<{ replaces?: string }>();
 
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => api(routes.linkPayoutAccount),
-    onSuccess({ url }) {
-      setVisit({ replaces: accountId });
-      navigation.navigate('WebPage', { url, title: 'Payout account' });
-    },
+  const { mutate, isPending, error } = useRequestLinkingPage(url => {
+    setVisit({ replaces: accountId });
+    navigation.navigate('WebPage', { url, title: 'Payout account' });
   });
 
   useWhen(!focused && !!visit && !!accountId && accountId !== visit.replaces, () => {
@@ -30,7 +24,7 @@ export function useAccountLink() {
   });
   useWhen(focused, () => {
     // The hint that tells of the new account may have been lost.
-    if (visit) refreshTopics('stall');
+    if (visit) refreshOwnMerchant();
     setVisit(undefined);
   });
 

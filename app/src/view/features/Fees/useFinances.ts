@@ -1,6 +1,6 @@
 import { useConfig, useMoney } from '@/shared/queries/config';
 import { useFees } from '@/shared/queries/fees';
-import { useOwnMerchant } from '@/shared/queries/merchant';
+import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { usePayoutSetup } from '@/shared/queries/payouts';
 import { useWallet } from '@/shared/queries/wallet';
 

@@ -3,9 +3,8 @@ import type { EntryType, LedgerEntry } from '@vendor-wallet/contract';
 import ReceiptIcon from 'lucide-static/icons/receipt-text.svg';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { refreshTopics } from '@/shared/queries/client';
 import { useMe } from '@/shared/queries/me';
-import { useLedger } from '@/shared/queries/wallet';
+import { refreshMoney, useLedger } from '@/shared/queries/wallet';
 import { useOnline } from '@/shared/services/connectivity';
 import { serverNow, useServerNow } from '@/shared/services/serverClock';
 import { formatDay, formatDayAndTime } from '@/shared/utils/time';
@@ -65,7 +64,7 @@ export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: Rea
         hero={hero}
         gap={0}
         recycles
-        onRefresh={() => refreshTopics('wallet', 'stall')}
+        onRefresh={refreshMoney}
         header={
           <>
             {header}

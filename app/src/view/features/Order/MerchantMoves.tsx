@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { movesFor, routes, type Order } from '@vendor-wallet/contract';
+import { movesFor, type Order } from '@vendor-wallet/contract';
 import ScanIcon from 'lucide-static/icons/scan-line.svg';
 import TimerIcon from 'lucide-static/icons/timer.svg';
 import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOrderChange } from '@/shared/queries/orders';
-import { api } from '@/shared/services/api';
+import { useAdvanceOrder, type KitchenMove } from '@/shared/queries/orders';
 import { useOnline } from '@/shared/services/connectivity';
 import { layout } from '@/view/assets/styles';
 import { Button, IconButton } from '@/view/elements';
 import { EstimateSheet } from './EstimateSheet';
 import type { MoveFailure } from './MoveFailureBanner';
 import { RejectSheet } from './RejectSheet';
-
-type Step = { move: 'accept'; readyInMinutes?: number } | { move: 'ready' };
 
 interface Props extends PropsWithChildren {
   order: Order;
@@ -27,14 +24,9 @@ export function MerchantMoves({ order, onFailure, children }: Props) {
   // Undefined until one is first opened, so that a long list pays nothing for its sheets.
   const [sheet, setSheet] = useState<'reject' | 'estimate' | 'closed'>();
   const closeSheet = () => setSheet('closed');
-  const params = { id: order.id };
-  const change = useOrderChange(({ move, ...body }: Step) =>
-    move === 'accept'
-      ? api(routes.acceptOrder, { params, body })
-      : api(routes.readyOrder, { params, body: {} }),
-  );
+  const change = useAdvanceOrder(order.id);
 
-  function take(step: Step) {
+  function advance(step: KitchenMove) {
     if (sheet) closeSheet();
     change
       .mutateAsync(step)
@@ -65,7 +57,7 @@ export function MerchantMoves({ order, onFailure, children }: Props) {
             disabled={disabled}
             onPress={() => setSheet('estimate')}
           />
-          <Button {...named('Accept')} {...main} onPress={() => take({ move: 'accept' })} />
+          <Button {...named('Accept')} {...main} onPress={() => advance({ move: 'accept' })} />
         </>
       )}
       {moves.includes('ready') && (
@@ -73,7 +65,7 @@ export function MerchantMoves({ order, onFailure, children }: Props) {
           {...named('Ready')}
           {...main}
           variant="success"
-          onPress={() => take({ move: 'ready' })}
+          onPress={() => advance({ move: 'ready' })}
         />
       )}
       {moves.includes('collect') && (
@@ -91,7 +83,7 @@ export function MerchantMoves({ order, onFailure, children }: Props) {
             order={order}
             open={sheet === 'estimate'}
             onClose={closeSheet}
-            onChoose={readyInMinutes => take({ move: 'accept', readyInMinutes })}
+            onChoose={readyInMinutes => advance({ move: 'accept', readyInMinutes })}
           />
         </>
       )}

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useMe } from '@/shared/queries/me';
-import { useOwnMerchant } from '@/shared/queries/merchant';
 import { useUnfinishedOrders } from '@/shared/queries/orders';
+import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { useOnline } from '@/shared/services/connectivity';
 import { useOrderAlarm } from '@/shared/services/device/useOrderAlarm';
 import { useScreenAwake } from '@/shared/services/device/useScreenAwake';

@@ -1,12 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { REASON_MAX_LENGTH, routes, type Order } from '@vendor-wallet/contract';
+import { REASON_MAX_LENGTH, type Order } from '@vendor-wallet/contract';
 import TickIcon from 'lucide-static/icons/check.svg';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import type { z } from 'zod';
 import { useMoney } from '@/shared/queries/config';
-import { useOrderChange } from '@/shared/queries/orders';
-import { api } from '@/shared/services/api';
+import { Rejection, useRejectOrder } from '@/shared/queries/orders';
 import { useOnline } from '@/shared/services/connectivity';
 import { layout } from '@/view/assets/styles';
 import { Button, Chip, ErrorBanner, FormField, Sheet, Text } from '@/view/elements';
@@ -14,8 +12,6 @@ import { summariseLines } from './wording';
 
 const SOLD_OUT = 'Sold out';
 const USUAL_REASONS = [SOLD_OUT, 'Too busy', 'Closing soon'];
-
-const Rejection = routes.rejectOrder.body;
 
 function soldOutReason({ lines }: Order, itemIds: string[]) {
   const names = lines
@@ -36,9 +32,7 @@ export function RejectSheet({ order, open, onClose }: Props) {
   const online = useOnline();
   const { control, handleSubmit, setValue } = useForm({ resolver: zodResolver(Rejection) });
   const { reason, soldOutItemIds = [] } = useWatch({ control });
-  const reject = useOrderChange((body: z.output<typeof Rejection>) =>
-    api(routes.rejectOrder, { params: { id: order.id }, body }),
-  );
+  const reject = useRejectOrder(order.id);
 
   function toggleSoldOut(itemId: string) {
     const others = soldOutItemIds.filter(id => id !== itemId);

@@ -1,27 +1,27 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { routes, type Order } from '@vendor-wallet/contract';
+import type { Order } from '@vendor-wallet/contract';
 import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useMoney } from '@/shared/queries/config';
 import { useMe } from '@/shared/queries/me';
-import type { OrdersById } from '@/shared/queries/orders';
-import { api } from '@/shared/services/api';
+import { useLookUpOrder, type OrdersById } from '@/shared/queries/orders';
 import { notifications } from '@/shared/services/device/notifications';
 import { showToast } from '@/view/elements';
 import { changesBetween, newsOf } from './news';
 
 /**
- * Tells the member of each change that the other side makes. `isExpected` is the moment at which
- * a prompt for permission explains itself.
+ * Tells the member of each change that the other side makes. It asks for permission to notify only
+ * once `expectsNews`, so that the person can see why.
  */
-export function useOrderNews(unfinished: OrdersById | undefined, isExpected: boolean) {
+export function useOrderNews(unfinished: OrdersById | undefined, expectsNews: boolean) {
   const { role, notificationsEnabled } = useMe();
   const { currency } = useMoney();
   const screens = useContext(NavigationContainerRefContext);
+  const { mutateAsync: lookUp } = useLookUpOrder();
   const known = useRef(unfinished);
 
   useEffect(() => {
-    if (isExpected && notificationsEnabled) notifications.requestPermission();
-  }, [isExpected, notificationsEnabled]);
+    if (expectsNews && notificationsEnabled) notifications.requestPermission();
+  }, [expectsNews, notificationsEnabled]);
 
   function isInSight({ id, status }: Order) {
     const { name, params = {} } = screens?.getCurrentRoute() ?? {};
@@ -44,10 +44,10 @@ export function useOrderNews(unfinished: OrdersById | undefined, isExpected: boo
     moved.forEach(order => announce(order));
     // If this read fails only the notice is lost: the lists still show how the order ended.
     for (const id of endedIds) {
-      api(routes.getOrder, { params: { id } }).then(
+      lookUp(id).then(
         order => announce(order),
         () => {},
       );
     }
-  }, [unfinished]);
+  }, [unfinished, lookUp]);
 }

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { Place } from '@vendor-wallet/contract';
 import LocateIcon from 'lucide-static/icons/locate-fixed.svg';
 import PinIcon from 'lucide-static/icons/map-pin.svg';
 import { useController } from 'react-hook-form';
-import { currentPosition } from '@/shared/services/device/currentPosition';
+import { useExactPosition } from '@/shared/queries/position';
 import { Banner, Button, Card, FieldError, Text, TextField } from '@/view/elements';
 import { TownChoices, townLabel } from '@/view/features/Town';
 import type { Pin, ProfileControl } from './values';
@@ -23,12 +22,7 @@ export function LocationFields({ control }: { control: ProfileControl }) {
   const setPin: (pin: Pin | null) => void = field.onChange;
   const mayHaveMoved = pin?.source === 'saved' && address.fieldState.isDirty;
 
-  const locating = useMutation({
-    mutationFn: () => currentPosition('exact'),
-    onSuccess(result) {
-      if (result.status === 'found') setPin({ source: 'device', lat: result.lat, lng: result.lng });
-    },
-  });
+  const locating = useExactPosition(point => setPin({ source: 'device', ...point }));
 
   function changeAddress(text: string) {
     address.field.onChange(text);

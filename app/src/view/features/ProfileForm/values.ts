@@ -1,8 +1,8 @@
-/** The profile as the form holds it, and the way there and back. */
+/** The form's values: how they are made from a merchant, and checked into a draft to save. */
 import { MerchantProfile, type Merchant } from '@vendor-wallet/contract';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-import type { PhotoDraft, ProfileDraft } from '@/shared/queries/merchantEdits';
+import type { PhotoDraft, ProfileDraft } from '@/shared/queries/ownMerchant';
 
 export type Pin = { lat: number; lng: number } & (
   { source: 'saved' | 'device' } | { source: 'town'; town: string }

@@ -1,8 +1,7 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { routes, type TopUp } from '@vendor-wallet/contract';
+import type { TopUp } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { useKeyedRequest } from '@/shared/queries/useKeyedRequest';
-import { noteTopUp, useTopUp, useWallet } from '@/shared/queries/wallet';
+import { useStartTopUp, useTopUp, useWallet } from '@/shared/queries/wallet';
 import { useWhen } from './useWhen';
 
 /**
@@ -27,14 +26,9 @@ export function useCardPayment(open: boolean, openOn?: TopUp) {
     navigation.navigate('WebPage', { url: checkoutUrl, title: 'Card payment' });
   }
 
-  const { phase, error, send, clearError } = useKeyedRequest({
-    route: routes.startTopUp,
-    lookUp: routes.listTopUps,
-    onDone(started) {
-      noteTopUp(started);
-      follow(started);
-      if (showing) openCheckout(started);
-    },
+  const { phase, error, send, clearError } = useStartTopUp(started => {
+    follow(started);
+    if (showing) openCheckout(started);
   });
 
   useWhen(open, () => {

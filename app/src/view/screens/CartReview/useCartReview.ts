@@ -1,15 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useMoney } from '@/shared/queries/config';
-import { merchantQuery } from '@/shared/queries/merchant';
+import { useMerchant } from '@/shared/queries/merchant';
 import { useWallet } from '@/shared/queries/wallet';
 import { useAppSelector } from '@/shared/redux/store';
 import { isRefusal } from '@/shared/services/api';
 import { useOnline } from '@/shared/services/connectivity';
 import { useCheckout } from '@/view/features/Cart';
 import { obstacleToPaying, payableTotal, reviewLines } from './review';
-
-const REOPENING_POLL_MS = 5000;
 
 /** The cart as it stands today, and the request that would pay for it. */
 export function useCartReview(merchantId: string) {
@@ -18,14 +15,7 @@ export function useCartReview(merchantId: string) {
   const online = useOnline();
   const checkout = useCheckout();
   const wallet = useWallet();
-  const {
-    data: merchant,
-    error,
-    refetch,
-  } = useQuery({
-    ...merchantQuery(merchantId),
-    refetchInterval: ({ state }) => state.data?.acceptingOrders === false && REOPENING_POLL_MS,
-  });
+  const { data: merchant, error, refetch } = useMerchant(merchantId, { pollWhileClosed: true });
 
   const { note } = cart;
   const lines = reviewLines(cart.lines, merchant?.menu);

@@ -1,9 +1,10 @@
 import WarningIcon from 'lucide-static/icons/triangle-alert.svg';
 import type { FallbackProps } from 'react-error-boundary';
-import { signOut } from '@/shared/services/signOut';
+import { useSignOut } from '@/shared/queries/session';
 import { Button, NightGround, Notice } from '@/view/elements';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+  const leaving = useSignOut();
   return (
     <NightGround>
       <Notice
@@ -17,7 +18,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
       <Button
         label="Sign out and start afresh"
         variant="text"
-        onPress={() => signOut().finally(resetErrorBoundary)}
+        onPress={() => leaving.mutateAsync().finally(resetErrorBoundary)}
       />
     </NightGround>
   );

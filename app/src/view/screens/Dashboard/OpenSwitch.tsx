@@ -1,10 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-import { routes, type MerchantWithMenu } from '@vendor-wallet/contract';
+import type { MerchantWithMenu } from '@vendor-wallet/contract';
 import { View } from 'react-native';
-import { queryClient, refreshTopics } from '@/shared/queries/client';
-import { ownMerchantQuery } from '@/shared/queries/merchant';
 import { useOrderCount } from '@/shared/queries/orders';
-import { api } from '@/shared/services/api';
+import { useSetOpen } from '@/shared/queries/ownMerchant';
 import { useOnline } from '@/shared/services/connectivity';
 import { counted } from '@/shared/utils/words';
 import { layout } from '@/view/assets/styles';
@@ -24,18 +21,7 @@ export function OpenSwitch({ merchant }: { merchant: MerchantWithMenu }) {
   const online = useOnline();
   const unfinished = useOrderCount();
   const { tone, title, detail } = describeTrading(merchant, online);
-
-  const change = useMutation({
-    mutationFn: (isOpen: boolean) =>
-      api(routes.updateMerchant, { params: { id: merchant.id }, body: { isOpen } }),
-    onSuccess(changed) {
-      queryClient.setQueryData(
-        ownMerchantQuery(merchant.id).queryKey,
-        old => old && { ...old, ...changed },
-      );
-      refreshTopics('stall');
-    },
-  });
+  const change = useSetOpen();
 
   async function setOpen(isOpen: boolean) {
     if (isOpen || unfinished === 0 || (await askToClose(unfinished))) change.mutate(isOpen);

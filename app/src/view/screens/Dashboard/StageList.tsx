@@ -1,7 +1,8 @@
 import type { Order } from '@vendor-wallet/contract';
 import { useCallback, type ReactElement } from 'react';
 import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
-import { refreshTopics } from '@/shared/queries/client';
+import { refreshOrders } from '@/shared/queries/orders';
+import { refreshOwnMerchant } from '@/shared/queries/ownMerchant';
 import { Notice, usePullToRefresh } from '@/view/elements';
 import type { MoveFailure } from '@/view/features/Order';
 import type { Stage } from './stages';
@@ -21,7 +22,9 @@ interface Props {
 export function StageList({ stage, onFailure, header, awaiting, contentStyle }: Props) {
   const styles = useStyles();
   const isSettling = useIsSettling(stage.orders);
-  const refreshControl = usePullToRefresh(() => refreshTopics('orders', 'stall'));
+  const refreshControl = usePullToRefresh(() =>
+    Promise.all([refreshOrders(), refreshOwnMerchant()]),
+  );
   const renderTicket = useCallback(
     ({ item }: { item: Order }) => <Ticket order={item} onFailure={onFailure} />,
     [onFailure],

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useOwnMerchant } from '@/shared/queries/merchant';
+import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { layout } from '@/view/assets/styles';
 import { ErrorBanner } from '@/view/elements';
 import { FeeBanner } from '@/view/features/Fees';

@@ -3,7 +3,7 @@ import type { Order } from '@vendor-wallet/contract';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
-import { useOwnMenu } from '@/shared/queries/merchant';
+import { useOwnMenu } from '@/shared/queries/menu';
 import { useServerNow } from '@/shared/services/serverClock';
 import { formatTime } from '@/shared/utils/time';
 import { layout } from '@/view/assets/styles';

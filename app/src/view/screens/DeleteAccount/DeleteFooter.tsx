@@ -1,17 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
-import { routes } from '@vendor-wallet/contract';
-import { refreshTopics } from '@/shared/queries/client';
-import { api } from '@/shared/services/api';
-import { forgetSignIn } from '@/shared/services/signIn';
+import { useDeleteAccount } from '@/shared/queries/me';
 import { askToConfirm, SaveFooter, showToast } from '@/view/elements';
 
 export function DeleteFooter() {
-  const deleting = useMutation({
-    mutationFn: () => api(routes.deleteMe).then(forgetSignIn),
-    onSuccess: () => showToast('Your account was deleted.'),
-    // Money may have arrived since the wallet was read.
-    onError: () => void refreshTopics('wallet'),
-  });
+  const deleting = useDeleteAccount(() => showToast('Your account was deleted.'));
 
   async function askToDelete() {
     const agreed = await askToConfirm({

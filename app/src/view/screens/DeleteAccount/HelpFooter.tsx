@@ -1,12 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
-import { routes } from '@vendor-wallet/contract';
-import { useMe } from '@/shared/queries/me';
-import { api } from '@/shared/services/api';
+import { useAskForClosure, useMe } from '@/shared/queries/me';
 import { Banner, SaveFooter, StickyFooter } from '@/view/elements';
 
 export function HelpFooter() {
   const { email } = useMe();
-  const asking = useMutation({ mutationFn: () => api(routes.askForClosure) });
+  const asking = useAskForClosure();
   if (!asking.isSuccess) {
     return (
       <SaveFooter label="Ask for help closing my account" onPress={asking.mutate} saving={asking} />

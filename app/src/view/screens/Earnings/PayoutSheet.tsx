@@ -1,7 +1,5 @@
-import { routes } from '@vendor-wallet/contract';
-import { refreshTopics } from '@/shared/queries/client';
 import { useMoney } from '@/shared/queries/config';
-import { useKeyedRequest } from '@/shared/queries/useKeyedRequest';
+import { useRequestPayout } from '@/shared/queries/payouts';
 import { serverNow } from '@/shared/services/serverClock';
 import { Banner, Facts, Sheet, showToast } from '@/view/elements';
 import {
@@ -19,14 +17,9 @@ interface Props {
 
 export function PayoutSheet({ finances, open, onClose }: Props) {
   const { format } = useMoney();
-  const request = useKeyedRequest({
-    route: routes.requestPayout,
-    lookUp: routes.listPayouts,
-    onDone({ amountMinor }) {
-      refreshTopics('wallet');
-      showToast(`Payout of ${format(amountMinor)} requested`);
-      onClose();
-    },
+  const request = useRequestPayout(({ amountMinor }) => {
+    showToast(`Payout of ${format(amountMinor)} requested`);
+    onClose();
   });
   const amount = format(finances.balanceMinor);
   const afterwards = describeFees(

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
-import { FEEDBACK_MAX_LENGTH, routes, type RouteInput } from '@vendor-wallet/contract';
+import { FEEDBACK_MAX_LENGTH } from '@vendor-wallet/contract';
 import HiddenIcon from 'lucide-static/icons/eye-off.svg';
 import { useForm } from 'react-hook-form';
-import { api } from '@/shared/services/api';
+import { Feedback, useSendFeedback } from '@/shared/queries/feedback';
 import {
   Banner,
   Card,
@@ -16,15 +15,12 @@ import {
 
 export function FeedbackScreen() {
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(routes.sendFeedback.body),
+    resolver: zodResolver(Feedback),
     defaultValues: { text: '', contact: '' },
   });
-  const sending = useMutation({
-    mutationFn: (input: RouteInput<typeof routes.sendFeedback>) => api(routes.sendFeedback, input),
-    onSuccess: () => showToast('Thank you. Your feedback was sent.'),
-  });
+  const sending = useSendFeedback(() => showToast('Thank you. Your feedback was sent.'));
   useFormExit({ unsaved: formState.isDirty, done: sending.isSuccess });
-  const submit = handleSubmit(body => sending.mutate({ body }));
+  const submit = handleSubmit(body => sending.mutate(body));
 
   return (
     <Screen title="Feedback" footer={<SaveFooter label="Send" onPress={submit} saving={sending} />}>

@@ -3,7 +3,7 @@ import type { MenuItem } from '@vendor-wallet/contract';
 import PlusIcon from 'lucide-static/icons/plus.svg';
 import DishIcon from 'lucide-static/icons/utensils.svg';
 import { View } from 'react-native';
-import { useOwnMerchant } from '@/shared/queries/merchant';
+import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { useOnline } from '@/shared/services/connectivity';
 import { AwaitingData, Button, LongList, Notice, Screen, Text } from '@/view/elements';
 import { OwnDishRow } from './OwnDishRow';

@@ -1,22 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import type { MenuItem } from '@vendor-wallet/contract';
 import EditIcon from 'lucide-static/icons/pencil.svg';
 import { View } from 'react-native';
-import { setDishAvailable } from '@/shared/queries/merchantEdits';
+import { useSetDishAvailable } from '@/shared/queries/menu';
 import { useOnline } from '@/shared/services/connectivity';
 import { layout } from '@/view/assets/styles';
 import { ErrorBanner, IconButton, Toggle } from '@/view/elements';
 import { DishRow } from '@/view/features/Dish';
 
+/** A dish as its merchant sees it, with Edit and the switch that sells it out. */
 export function OwnDishRow({ item }: { item: MenuItem }) {
   const navigation = useNavigation();
   const online = useOnline();
-  const switching = useMutation({
-    mutationFn: (available: boolean) => setDishAvailable(item, available),
-    // Quick taps reach the server in their order.
-    scope: { id: item.id },
-  });
+  const switching = useSetDishAvailable(item.id);
   const available = switching.isPending ? switching.variables : item.available;
 
   return (

@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import type { MenuItem } from '@vendor-wallet/contract';
 import BinIcon from 'lucide-static/icons/trash-2.svg';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { ScreenProps } from '@/navigation/types';
-import { useOwnMerchant, useOwnMerchantId } from '@/shared/queries/merchant';
-import { deleteDish, saveDish, type DishDraft } from '@/shared/queries/merchantEdits';
+import { useDeleteDish, useSaveDish } from '@/shared/queries/menu';
+import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { useOnline } from '@/shared/services/connectivity';
 import {
   askToConfirm,
@@ -21,21 +20,14 @@ import { useDishForm } from './useDishForm';
 
 export function MenuItemFormScreen({ route }: ScreenProps<'MenuItemForm'>) {
   const online = useOnline();
-  const merchantId = useOwnMerchantId();
   const menu = useOwnMerchant().data?.menu;
   // The dish as it was on opening, so that the form outlasts its deletion.
   const [dish] = useState(menu?.find(({ id }) => id === route.params?.itemId));
   const [id] = useState(() => dish?.id ?? uuid());
   const { control, handleSubmit, formState } = useDishForm(dish);
 
-  const saving = useMutation({
-    mutationFn: (draft: DishDraft) => saveDish({ id, merchantId }, draft),
-    onSuccess: () => showToast(dish ? 'Dish saved' : 'Added to your menu'),
-  });
-  const deleting = useMutation({
-    mutationFn: deleteDish,
-    onSuccess: () => showToast('Dish deleted'),
-  });
+  const saving = useSaveDish(id, () => showToast(dish ? 'Dish saved' : 'Added to your menu'));
+  const deleting = useDeleteDish(id, () => showToast('Dish deleted'));
   useFormExit({ unsaved: formState.isDirty, done: saving.isSuccess || deleting.isSuccess });
   const submit = handleSubmit(draft => saving.mutate(draft));
 
@@ -47,7 +39,7 @@ export function MenuItemFormScreen({ route }: ScreenProps<'MenuItemForm'>) {
       cancelLabel: 'Keep it',
       destructive: true,
     });
-    if (agreed) deleting.mutate(item);
+    if (agreed) deleting.mutate();
   }
 
   return (

@@ -9,7 +9,7 @@ import {
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useMoney } from '@/shared/queries/config';
-import type { PhotoDraft } from '@/shared/queries/merchantEdits';
+import type { PhotoDraft } from '@/shared/queries/ownMerchant';
 
 /** The form of a new dish, or of `dish`. It holds the price as typed and gives minor units. */
 export function useDishForm(dish?: MenuItem) {

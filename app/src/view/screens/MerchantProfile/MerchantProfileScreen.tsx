@@ -1,7 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import type { Merchant } from '@vendor-wallet/contract';
-import { useOwnMerchant } from '@/shared/queries/merchant';
-import { saveProfile, type ProfileDraft } from '@/shared/queries/merchantEdits';
+import { useOwnMerchant, useSaveProfile } from '@/shared/queries/ownMerchant';
 import { useWallet } from '@/shared/queries/wallet';
 import {
   askToConfirm,
@@ -36,10 +34,7 @@ export function MerchantProfileScreen() {
 function ProfileForm({ merchant }: { merchant: Merchant }) {
   const { control, handleSubmit, fault, unsaved } = useProfileForm(merchant);
   const hasUnfinishedOrders = !!useWallet().data?.heldMinor;
-  const saving = useMutation({
-    mutationFn: (draft: ProfileDraft) => saveProfile(merchant.id, draft),
-    onSuccess: () => showToast('Profile saved'),
-  });
+  const saving = useSaveProfile(() => showToast('Profile saved'));
   useFormExit({ unsaved, done: saving.isSuccess });
 
   const submit = handleSubmit(async draft => {

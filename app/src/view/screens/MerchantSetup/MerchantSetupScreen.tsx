@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
+import type { Merchant } from '@vendor-wallet/contract';
 import { setMe, useMe } from '@/shared/queries/me';
-import { saveProfile, type ProfileDraft } from '@/shared/queries/merchantEdits';
+import { useSaveProfile } from '@/shared/queries/ownMerchant';
 import { Hero, SaveFooter, Screen, SectionTitle, Text } from '@/view/elements';
 import { AccountExits } from '@/view/features/AccountExits';
 import { ProfileFields, useProfileForm } from '@/view/features/ProfileForm';
@@ -8,11 +8,9 @@ import { ProfileFields, useProfileForm } from '@/view/features/ProfileForm';
 export function MerchantSetupScreen() {
   const me = useMe();
   const { control, handleSubmit, fault } = useProfileForm();
-  const saving = useMutation({
-    mutationFn: (draft: ProfileDraft) => saveProfile(undefined, draft),
-  });
+  const saving = useSaveProfile();
   // Given to `mutate`, this does not run if the person has signed out meanwhile.
-  const onSuccess = (merchantId: string) => setMe({ ...me, merchantId });
+  const onSuccess = ({ id }: Merchant) => setMe({ ...me, merchantId: id });
   const submit = handleSubmit(draft => saving.mutate(draft, { onSuccess }));
 
   return (

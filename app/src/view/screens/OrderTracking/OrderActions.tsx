@@ -1,8 +1,7 @@
-import { isUnfinished, movesFor, routes, type Order, type Role } from '@vendor-wallet/contract';
+import { isUnfinished, movesFor, type Order, type Role } from '@vendor-wallet/contract';
 import { useState } from 'react';
 import { useMoney } from '@/shared/queries/config';
-import { useOrderChange } from '@/shared/queries/orders';
-import { api } from '@/shared/services/api';
+import { useCancelOrder } from '@/shared/queries/orders';
 import { useOnline } from '@/shared/services/connectivity';
 import { askToConfirm, Button, StickyFooter, Text } from '@/view/elements';
 import { OrderAgain } from '@/view/features/Cart';
@@ -41,9 +40,7 @@ export function OrderActions({ order, role }: { order: Order; role: Role }) {
 function Cancel({ order, onFailure }: Props) {
   const money = useMoney();
   const online = useOnline();
-  const cancel = useOrderChange(() =>
-    api(routes.cancelOrder, { params: { id: order.id }, body: {} }),
-  );
+  const cancel = useCancelOrder(order.id);
 
   async function confirm() {
     const agreed = await askToConfirm({

@@ -1,22 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { PROBLEM_MAX_LENGTH, routes, type Order } from '@vendor-wallet/contract';
+import { PROBLEM_MAX_LENGTH, type Order } from '@vendor-wallet/contract';
 import FlagIcon from 'lucide-static/icons/flag.svg';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useOrderChange } from '@/shared/queries/orders';
-import { api } from '@/shared/services/api';
+import { ProblemReport, useReportProblem } from '@/shared/queries/orders';
 import { useOnline } from '@/shared/services/connectivity';
 import { Banner, Button, ErrorBanner, FormField, Sheet } from '@/view/elements';
 
 export function ReportProblem({ order }: { order: Order }) {
   const online = useOnline();
   const [open, setOpen] = useState(false);
-  const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(routes.reportProblem.body),
-  });
-  const report = useOrderChange((body: { text: string }) =>
-    api(routes.reportProblem, { params: { id: order.id }, body }),
-  );
+  const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(ProblemReport) });
+  const report = useReportProblem(order.id);
 
   function finish() {
     setOpen(false);

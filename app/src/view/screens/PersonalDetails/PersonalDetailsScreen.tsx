@@ -1,10 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
-import { DisplayName, Phone, routes } from '@vendor-wallet/contract';
+import { DisplayName, Phone } from '@vendor-wallet/contract';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { setMe, useMe } from '@/shared/queries/me';
-import { api } from '@/shared/services/api';
+import { useMe, useUpdateMe } from '@/shared/queries/me';
 import { Card, FormField, SaveFooter, Screen, showToast, useFormExit } from '@/view/elements';
 
 const Details = z.object({ displayName: DisplayName, phone: Phone });
@@ -20,13 +18,7 @@ export function PersonalDetailsScreen() {
     resolver: zodResolver(Details),
     defaultValues: { displayName: me.displayName, phone: me.phone ?? '' },
   });
-  const saving = useMutation({
-    mutationFn: (body: z.output<typeof Details>) => api(routes.updateMe, { body }),
-    onSuccess(user) {
-      setMe(user);
-      showToast('Details saved');
-    },
-  });
+  const saving = useUpdateMe(() => showToast('Details saved'));
   useFormExit({ unsaved: formState.isDirty, done: saving.isSuccess });
   const submit = handleSubmit(body => saving.mutate(body));
 

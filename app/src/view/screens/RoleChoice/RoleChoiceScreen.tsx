@@ -1,32 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
-import { routes, type RouteInput } from '@vendor-wallet/contract';
 import { useController, useForm } from 'react-hook-form';
-import { setMe } from '@/shared/queries/me';
-import { api, isRefusal } from '@/shared/services/api';
-import { signOut } from '@/shared/services/signOut';
+import { RoleChoice, useChooseRole } from '@/shared/queries/me';
+import { useSignOut } from '@/shared/queries/session';
 import { Button, ErrorBanner, FormField, NightScreen } from '@/view/elements';
 import { RolePicker } from './RolePicker';
 
-async function chooseRole(input: RouteInput<typeof routes.chooseRole>) {
-  try {
-    return await api(routes.chooseRole, input);
-  } catch (error) {
-    // An earlier try went through, though its answer was lost.
-    if (isRefusal(error, 'invalid_state')) return api(routes.getMe);
-    throw error;
-  }
-}
-
 export function RoleChoiceScreen() {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(routes.chooseRole.body),
+    resolver: zodResolver(RoleChoice),
     defaultValues: { displayName: '' },
   });
   const role = useController({ control, name: 'role' });
-  const choice = useMutation({ mutationFn: chooseRole, onSuccess: setMe });
-  const leaving = useMutation({ mutationFn: signOut });
-  const submit = handleSubmit(body => choice.mutate({ body }));
+  const choice = useChooseRole();
+  const leaving = useSignOut();
+  const submit = handleSubmit(body => choice.mutate(body));
 
   return (
     <NightScreen

@@ -1,19 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
-import { readPickupQr, routes, type Order, type PickupPass } from '@vendor-wallet/contract';
+import { readPickupQr, type Order, type PickupPass } from '@vendor-wallet/contract';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { useOrder, useOrderChange } from '@/shared/queries/orders';
-import { api, isRefusal, messageOf } from '@/shared/services/api';
+import { useCollectOrder, useLookUpOrder, useOrder } from '@/shared/queries/orders';
+import { isRefusal, messageOf } from '@/shared/services/api';
 import { serverNow } from '@/shared/services/serverClock';
 import { whyNotCollectable } from './whyNotCollectable';
-
-/** Why a QR's order is not among the ready ones, or null if it has only just joined them. */
-const explainAbsence = (id: string) =>
-  api(routes.getOrder, { params: { id } }).then(
-    order => whyNotCollectable(order, serverNow()),
-    (error: unknown) =>
-      isRefusal(error, 'not_found') ? 'That code is for another vendor’s order.' : messageOf(error),
-  );
 
 /** Checks scanned and typed codes. Only a code for one of the `ready` orders costs an attempt. */
 export function usePickup(ready: Order[], openedForId: string | undefined) {
@@ -22,38 +13,46 @@ export function usePickup(ready: Order[], openedForId: string | undefined) {
   );
   const [handOverId] = useState(() => uuid());
   const { order: fetched } = useOrder(orderId);
-  const collect = useOrderChange(({ orderId: id, code }: PickupPass) =>
-    api(routes.collectOrder, { params: { id }, body: { code, handOverId } }),
-  );
+  const collect = useCollectOrder(handOverId);
   const order = collect.data ?? fetched;
 
-  const reading = useMutation({
-    async mutationFn(text: string) {
-      const pass = readPickupQr(text);
-      if (!pass) return 'That QR isn’t a pickup code.';
-      const isReady = ready.some(({ id }) => id === pass.orderId);
-      const fault = isReady ? null : await explainAbsence(pass.orderId);
-      if (!fault) {
-        setOrderId(pass.orderId);
-        collect.mutate(pass);
-      }
-      return fault;
-    },
-  });
+  const lookUp = useLookUpOrder();
+  const [qrFault, setQrFault] = useState<string | null>(null);
+  const isChecking = collect.isPending || lookUp.isPending;
 
-  const isChecking = collect.isPending || reading.isPending;
+  /** An order that is not among the ready ones may have only just joined them. */
+  async function whyNotReady(id: string) {
+    if (ready.some(listed => listed.id === id)) return null;
+    try {
+      return whyNotCollectable(await lookUp.mutateAsync(id), serverNow());
+    } catch (error) {
+      return isRefusal(error, 'not_found')
+        ? 'That code is for another vendor’s order.'
+        : messageOf(error);
+    }
+  }
+
+  async function scan(text: string) {
+    if (isChecking) return;
+    const pass = readPickupQr(text);
+    if (!pass) return setQrFault('That QR isn’t a pickup code.');
+    setQrFault(null);
+    const fault = await whyNotReady(pass.orderId);
+    if (fault) return setQrFault(fault);
+    setOrderId(pass.orderId);
+    collect.mutate(pass);
+  }
+
   return {
     order,
     isChecking,
     /** Set if it was collected here, even if the answer was lost, and not if another phone did it. */
     collected: order?.handOverId === handOverId ? order : undefined,
-    qrFault: reading.data,
+    qrFault,
     error: collect.error,
-    scan(text: string) {
-      if (!isChecking) reading.mutate(text);
-    },
+    scan,
     enter(pass: PickupPass) {
-      reading.reset();
+      setQrFault(null);
       return collect.mutateAsync(pass);
     },
     choose(id: string) {

@@ -1,13 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { routes } from '@vendor-wallet/contract';
 import BellIcon from 'lucide-static/icons/bell.svg';
 import MutedIcon from 'lucide-static/icons/bell-off.svg';
 import { Linking, Platform } from 'react-native';
-import { setMe, useMe } from '@/shared/queries/me';
-import { api } from '@/shared/services/api';
+import { useMe, useSetNotifications } from '@/shared/queries/me';
+import { useNotificationPermission } from '@/shared/queries/notificationPermission';
 import { useOnline } from '@/shared/services/connectivity';
-import { notifications } from '@/shared/services/device/notifications';
 import { Banner, ErrorBanner, IconRow, RowGroup, Toggle } from '@/view/elements';
 
 const TOPICS = {
@@ -25,31 +21,14 @@ const OPEN_SETTINGS =
 export function NotificationSetting() {
   const me = useMe();
   const online = useOnline();
-  const permitted = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: notifications.hasPermission,
-    // Another screen may have asked since this one was last in view.
-    enabled: useIsFocused(),
-    networkMode: 'always',
-    meta: { saved: false },
-  });
-  const asking = useMutation({
-    mutationFn: notifications.requestPermission,
-    onSuccess: () => permitted.refetch(),
-  });
-  const switching = useMutation({
-    mutationFn: (notificationsEnabled: boolean) =>
-      api(routes.updateMe, { body: { notificationsEnabled } }),
-    scope: { id: 'notifications' },
-    onSuccess: setMe,
-  });
+  const permission = useNotificationPermission();
+  const switching = useSetNotifications();
   const enabled = switching.isPending ? switching.variables : me.notificationsEnabled;
-  const silenced = enabled && permitted.data === false;
-  const denied = asking.data === 'denied';
+  const silenced = enabled && permission.isMissing;
 
   function change(on: boolean) {
     switching.mutate(on);
-    if (on) asking.mutate();
+    if (on) permission.ask();
   }
 
   return (
@@ -63,17 +42,17 @@ export function NotificationSetting() {
             <Toggle label="Notifications" value={enabled} disabled={!online} onChange={change} />
           }
         />
-        {silenced && !denied && (
+        {silenced && !permission.wasDenied && (
           <IconRow
             icon={MutedIcon}
             tone="warning"
             title="Allow on this device"
             detail="Needed before notifications can show"
-            onPress={asking.mutate}
+            onPress={permission.ask}
           />
         )}
       </RowGroup>
-      {silenced && denied && (
+      {silenced && permission.wasDenied && (
         <Banner
           tone="warning"
           icon={MutedIcon}

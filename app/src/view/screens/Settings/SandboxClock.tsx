@@ -1,10 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-import { routes, type RouteInput } from '@vendor-wallet/contract';
 import SkipIcon from 'lucide-static/icons/fast-forward.svg';
 import NightIcon from 'lucide-static/icons/moon.svg';
-import { queryClient } from '@/shared/queries/client';
 import { useMe } from '@/shared/queries/me';
-import { api } from '@/shared/services/api';
+import { useMoveClock } from '@/shared/queries/sandboxClock';
 import { useOnline } from '@/shared/services/connectivity';
 import { useServerNow } from '@/shared/services/serverClock';
 import { formatDate, formatTime } from '@/shared/utils/time';
@@ -19,14 +16,7 @@ const formatMoment = (moment: string | number) => `${formatDate(moment)}, ${form
 export function SandboxClock() {
   const { role } = useMe();
   const online = useOnline();
-  const moving = useMutation({
-    mutationFn: (input: RouteInput<typeof routes.moveClock>) => api(routes.moveClock, input),
-    async onSuccess({ now }) {
-      // The rows stay disabled until they know the time of the fee after.
-      await queryClient.invalidateQueries();
-      showToast(`Clock moved to ${formatMoment(now)}`);
-    },
-  });
+  const moving = useMoveClock(now => showToast(`Clock moved to ${formatMoment(now)}`));
   const disabled = !online || moving.isPending;
 
   return (
@@ -39,10 +29,10 @@ export function SandboxClock() {
           title={`Skip ${STEP_MINUTES} minutes`}
           detail="Unanswered orders expire"
           disabled={disabled}
-          onPress={() => moving.mutate({ body: { advanceSeconds: STEP_MINUTES * 60 } })}
+          onPress={() => moving.mutate({ advanceSeconds: STEP_MINUTES * 60 })}
         />
         {role === 'merchant' && (
-          <NextFeeRow disabled={disabled} onSkip={now => moving.mutate({ body: { now } })} />
+          <NextFeeRow disabled={disabled} onSkip={now => moving.mutate({ now })} />
         )}
       </RowGroup>
       <ErrorBanner error={moving.error} />

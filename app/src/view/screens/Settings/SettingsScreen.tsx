@@ -4,7 +4,7 @@ import MerchantIcon from 'lucide-static/icons/store.svg';
 import PersonIcon from 'lucide-static/icons/user-round.svg';
 import { useIsSandbox } from '@/shared/queries/config';
 import { useMe } from '@/shared/queries/me';
-import { useOwnMerchant } from '@/shared/queries/merchant';
+import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { IconRow, RowGroup, Screen, SectionTitle } from '@/view/elements';
 import { AccountExits } from '@/view/features/AccountExits';
 import { AccountHero } from './AccountHero';

@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import BrowserIcon from 'lucide-static/icons/external-link.svg';
+import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { ScreenProps } from '@/navigation/types';
@@ -28,16 +28,17 @@ export function WebPageScreen({ route }: ScreenProps<'WebPage'>) {
 }
 
 function OpenOutside({ open }: { open: () => Promise<void> }) {
-  const opening = useMutation({ mutationFn: open });
+  const [error, setError] = useState<unknown>(null);
+  const tryToOpen = () => open().then(() => setError(null), setError);
   return (
     <Notice
       icon={BrowserIcon}
       tone="info"
       title="Continue in your browser"
       message="This page can’t be shown inside the app. Finish there, then come back to see the result."
-      action={{ label: 'Open in browser', onPress: opening.mutate }}
+      action={{ label: 'Open in browser', onPress: tryToOpen }}
     >
-      <ErrorBanner error={opening.error} />
+      <ErrorBanner error={error} />
     </Notice>
   );
 }

@@ -1,18 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { routes } from '@vendor-wallet/contract';
 import MailIcon from 'lucide-static/icons/mail.svg';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { CodeRequest, useRequestCode, type SentCode } from '@/shared/queries/session';
 import { Button, ErrorBanner, FormField, Sheet } from '@/view/elements';
 import { CodeStep } from './CodeStep';
-import { useCodeRequest, type SentCode } from './useCodeRequest';
 
 /** The email and the step are kept out here, so that closing the sheet by accident loses neither. */
 export function SignInSheet(sheet: { open: boolean; onClose: () => void }) {
   const [sent, setSent] = useState<SentCode | null>(null);
-  const request = useCodeRequest(setSent);
+  const request = useRequestCode(setSent);
   const form = useForm({
-    resolver: zodResolver(routes.requestCode.body),
+    resolver: zodResolver(CodeRequest),
     defaultValues: { email: '' },
   });
   const submit = form.handleSubmit(({ email }) => {

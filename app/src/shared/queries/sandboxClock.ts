@@ -1,0 +1,14 @@
+import { useMutation } from '@tanstack/react-query';
+import { routes } from '@vendor-wallet/contract';
+import { api, type BodyOf } from '@/shared/services/api';
+import { queryClient } from './client';
+
+/** Stays pending until every query has been fetched again at the new time. */
+export const useMoveClock = (onMoved: (now: string) => void) =>
+  useMutation({
+    mutationFn: (body: BodyOf<typeof routes.moveClock>) => api(routes.moveClock, { body }),
+    async onSuccess({ now }) {
+      await queryClient.invalidateQueries();
+      onMoved(now);
+    },
+  });
