@@ -1,12 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { MAX_ORDER_LINES, MAX_QUANTITY, type MenuItem, type Order } from '@vendor-wallet/contract';
+import {
+  lineKeyOf,
+  MAX_ORDER_LINES,
+  MAX_QUANTITY,
+  priceCart,
+  type MenuItem,
+  type Order,
+  type WantedLine,
+} from '@vendor-wallet/contract';
 
-export interface CartLine {
-  menuItemId: string;
+export interface CartLine extends WantedLine {
   name: string;
-  /** The price that the person last agreed to, which the menu may since have left behind. */
+  /** The price that the person last agreed to. The menu's may have changed since. */
   unitPriceMinor: number;
-  quantity: number;
 }
 
 export interface CartMerchant {
@@ -22,12 +28,16 @@ interface Cart {
 
 const empty: Cart = { merchant: null, lines: [], note: '' };
 
-const oneOf = (item: MenuItem): CartLine => ({
-  menuItemId: item.id,
-  name: item.name,
-  unitPriceMinor: item.priceMinor,
-  quantity: 1,
+/** What a line asks for, without its name and price. */
+export const wantedOf = ({ menuItemId, quantity }: WantedLine): WantedLine => ({
+  menuItemId,
+  quantity,
 });
+
+export const oneOf = (item: MenuItem): WantedLine => ({ menuItemId: item.id, quantity: 1 });
+
+export const findLine = (lines: CartLine[], wanted: WantedLine) =>
+  lines.find(line => lineKeyOf(line) === lineKeyOf(wanted));
 
 export const cartSlice = createSlice({
   name: 'cart',
@@ -37,20 +47,21 @@ export const cartSlice = createSlice({
     itemAdded(cart, { payload }: PayloadAction<{ merchant: CartMerchant; item: MenuItem }>): Cart {
       const { merchant, item } = payload;
       const { lines, note } = cart.merchant?.id === merchant.id ? cart : empty;
+      const [added] = priceCart([oneOf(item)], [item]).lines;
       const hasRoom = lines.length < MAX_ORDER_LINES;
-      if (!hasRoom || lines.some(line => line.menuItemId === item.id)) return cart;
-      return { merchant, lines: [...lines, oneOf(item)], note };
+      if (!hasRoom || !added?.available || findLine(lines, added.line)) return cart;
+      const line = { ...added.line, name: item.name, unitPriceMinor: added.unitPriceMinor };
+      return { merchant, lines: [...lines, line], note };
     },
     /** Zero removes the line. */
-    quantitySet(cart, { payload }: PayloadAction<Pick<CartLine, 'menuItemId' | 'quantity'>>) {
-      const line = cart.lines.find(({ menuItemId }) => menuItemId === payload.menuItemId);
+    quantitySet(cart, { payload }: PayloadAction<WantedLine>) {
+      const line = findLine(cart.lines, payload);
       if (line) line.quantity = Math.min(payload.quantity, MAX_QUANTITY);
       cart.lines = cart.lines.filter(({ quantity }) => quantity > 0);
     },
     pricesAgreed(cart, { payload: menu }: PayloadAction<MenuItem[]>) {
-      for (const line of cart.lines) {
-        const item = menu.find(({ id }) => id === line.menuItemId);
-        if (item?.available) line.unitPriceMinor = item.priceMinor;
+      for (const { line, available, unitPriceMinor } of priceCart(cart.lines, menu).lines) {
+        if (available) line.unitPriceMinor = unitPriceMinor;
       }
     },
     noteTyped(cart, { payload: note }: PayloadAction<string>) {
@@ -59,11 +70,10 @@ export const cartSlice = createSlice({
     /** The old prices go in, so that the cart can point out those that have changed since. */
     orderRepeated: (_, { payload: order }: PayloadAction<Order>): Cart => ({
       merchant: { id: order.merchantId, name: order.merchantName },
-      lines: order.lines.map(({ menuItemId, nameSnapshot: name, unitPriceMinor, quantity }) => ({
-        menuItemId,
-        name,
-        unitPriceMinor,
-        quantity,
+      lines: order.lines.map(line => ({
+        ...wantedOf(line),
+        name: line.nameSnapshot,
+        unitPriceMinor: line.unitPriceMinor,
       })),
       note: order.note ?? '',
     }),

@@ -1,6 +1,6 @@
 import { MAX_ORDER_LINES, MAX_QUANTITY, type MenuItem } from '@vendor-wallet/contract';
 import PlusIcon from 'lucide-static/icons/plus.svg';
-import { itemAdded, quantitySet, type CartMerchant } from '@/shared/redux/cart';
+import { findLine, itemAdded, oneOf, quantitySet, type CartMerchant } from '@/shared/redux/cart';
 import { useAppDispatch, useAppSelector } from '@/shared/redux/store';
 import { Button, QuantityControl, StatusPill } from '@/view/elements';
 import { askToReplaceCart } from './askToReplaceCart';
@@ -10,7 +10,7 @@ export function AddToCart({ merchant, item }: { merchant: CartMerchant; item: Me
   const dispatch = useAppDispatch();
   const isSameMerchant = useAppSelector(({ cart }) => cart.merchant?.id === merchant.id);
   const isFull = useAppSelector(({ cart }) => cart.lines.length >= MAX_ORDER_LINES);
-  const inCart = useAppSelector(({ cart }) => cart.lines.find(line => line.menuItemId === item.id));
+  const inCart = useAppSelector(({ cart }) => findLine(cart.lines, oneOf(item)));
 
   async function add() {
     if (isSameMerchant || (await askToReplaceCart())) {
@@ -25,7 +25,7 @@ export function AddToCart({ merchant, item }: { merchant: CartMerchant; item: Me
         name={item.name}
         value={inCart.quantity}
         max={MAX_QUANTITY}
-        onChange={quantity => dispatch(quantitySet({ menuItemId: item.id, quantity }))}
+        onChange={quantity => dispatch(quantitySet({ ...inCart, quantity }))}
       />
     );
   }

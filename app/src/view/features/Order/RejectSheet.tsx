@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { REASON_MAX_LENGTH, type Order } from '@vendor-wallet/contract';
+import { heldMinorOf, REASON_MAX_LENGTH, type Order } from '@vendor-wallet/contract';
 import TickIcon from 'lucide-static/icons/check.svg';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -72,9 +72,9 @@ export function RejectSheet({ order, open, onClose }: Props) {
             Also mark as sold out
           </Text>
           <View style={layout.wrap}>
-            {order.lines.map(({ menuItemId, nameSnapshot }) => (
+            {order.lines.map(({ id, menuItemId, nameSnapshot }) => (
               <Chip
-                key={menuItemId}
+                key={id}
                 label={nameSnapshot}
                 icon={soldOutItemIds.includes(menuItemId) ? TickIcon : undefined}
                 selected={soldOutItemIds.includes(menuItemId)}
@@ -87,7 +87,7 @@ export function RejectSheet({ order, open, onClose }: Props) {
       <ErrorBanner error={reject.error} />
       <Button
         label={
-          online ? `Reject and refund ${money.format(order.totalMinor)}` : 'Waiting for a signal'
+          online ? `Reject and refund ${money.format(heldMinorOf(order))}` : 'Waiting for a signal'
         }
         variant="danger"
         size="large"

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { NOTE_MAX_LENGTH } from '@vendor-wallet/contract';
+import { lineKeyOf, NOTE_MAX_LENGTH } from '@vendor-wallet/contract';
 import BagIcon from 'lucide-static/icons/shopping-bag.svg';
 import MerchantIcon from 'lucide-static/icons/store.svg';
 import WalletIcon from 'lucide-static/icons/wallet.svg';
@@ -55,7 +55,7 @@ function FilledCart({ merchant, onOpenMenu }: { merchant: CartMerchant; onOpenMe
           onPress={onOpenMenu}
         />
         {lines.map(line => (
-          <LineRow key={line.menuItemId} line={line} locked={isPaying} />
+          <LineRow key={lineKeyOf(line)} line={line} locked={isPaying} />
         ))}
       </RowGroup>
       <TextField

@@ -13,8 +13,8 @@ export function LineRow({ line, locked }: { line: ReviewedLine; locked: boolean 
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const money = useMoney();
-  const { menuItemId, name, isSoldOut } = line;
-  const setQuantity = (quantity: number) => dispatch(quantitySet({ menuItemId, quantity }));
+  const { name, isSoldOut } = line;
+  const setQuantity = (quantity: number) => dispatch(quantitySet({ ...line, quantity }));
 
   return (
     <View role="group" aria-label={name} style={styles.line}>

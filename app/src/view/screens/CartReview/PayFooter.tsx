@@ -50,8 +50,8 @@ function Explanation({ review, onTopUp }: { review: CartReview; onTopUp: () => v
   const { obstacle, lines, menu = [] } = review;
 
   function removeSoldOut() {
-    for (const { menuItemId, isSoldOut } of lines) {
-      if (isSoldOut) dispatch(quantitySet({ menuItemId, quantity: 0 }));
+    for (const line of lines) {
+      if (line.isSoldOut) dispatch(quantitySet({ ...line, quantity: 0 }));
     }
   }
 

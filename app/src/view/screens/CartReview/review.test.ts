@@ -1,9 +1,9 @@
 import type { MenuItem } from '@vendor-wallet/contract';
 import { dish, USD } from '@/view/features/Order/test/samples';
-import { obstacleToPaying, payableTotal, reviewLines } from './review';
+import { obstacleToPaying, reviewCart } from './review';
 
 const against = (menu?: MenuItem[]) =>
-  reviewLines(
+  reviewCart(
     [
       { menuItemId: 'Tacos', name: 'Tacos', unitPriceMinor: 450, quantity: 2 },
       { menuItemId: 'Elote', name: 'Elote', unitPriceMinor: 300, quantity: 1 },
@@ -12,7 +12,7 @@ const against = (menu?: MenuItem[]) =>
   );
 
 const fine = {
-  lines: against(),
+  ...against(),
   note: '',
   online: true,
   merchant: undefined,
@@ -23,9 +23,9 @@ const fine = {
 };
 
 test('the total is at today’s prices, without what is sold out or deleted', () => {
-  expect(payableTotal(against())).toBe(1200);
-  expect(payableTotal(against([dish('Tacos', 500), dish('Elote', 300, false)]))).toBe(1000);
-  expect(payableTotal(against([dish('Elote', 300)]))).toBe(300);
+  expect(against().totalMinor).toBe(1200);
+  expect(against([dish('Tacos', 500), dish('Elote', 300, false)]).totalMinor).toBe(1000);
+  expect(against([dish('Elote', 300)]).totalMinor).toBe(300);
 });
 
 test('a menu that has not loaded leaves the decision to the server', () => {
@@ -39,10 +39,10 @@ test.each([
     'This vendor is not taking orders at the moment.',
     { merchant: { isOpen: true, acceptingOrders: false } },
   ],
-  ['No longer available: Tacos and 1 more.', { lines: against([]) }],
+  ['No longer available: Tacos and 1 more.', against([])],
   [
     'Prices have changed. The total is now $11.00.',
-    { lines: against([dish('Tacos', 400), dish('Elote', 300)]) },
+    against([dish('Tacos', 400), dish('Elote', 300)]),
   ],
   ['Check your note. Use at most 200 characters.', { note: 'x'.repeat(201) }],
   ['Your wallet is $1.50 short.', {}],

@@ -1,12 +1,14 @@
-/** Holds the cart against today's menu and the wallet. The server checks all of it again. */
+/** Checks the cart against today's menu and the wallet. The server checks all of it again. */
 import {
   formatMoney,
   OrderRequest,
+  priceCart,
   REFUSALS,
   totalOf,
   type Currency,
   type MenuItem,
   type Merchant,
+  type PricedLine,
 } from '@vendor-wallet/contract';
 import type { CartLine } from '@/shared/redux/cart';
 
@@ -17,22 +19,30 @@ export interface ReviewedLine extends CartLine {
   isSoldOut: boolean;
 }
 
-/** Until the menu is known, every line is taken to stand as it was added. */
-export const reviewLines = (lines: CartLine[], menu: MenuItem[] | undefined) =>
-  lines.map((line): ReviewedLine => {
-    const item = menu?.find(({ id }) => id === line.menuItemId);
-    return {
-      ...line,
-      name: item?.name ?? line.name,
-      unitPriceMinor: item?.priceMinor ?? line.unitPriceMinor,
-      agreedPriceMinor: line.unitPriceMinor,
-      photoUrl: item?.photoUrl ?? null,
-      isSoldOut: menu !== undefined && !item?.available,
-    };
-  });
+const asAdded = (line: CartLine): ReviewedLine => ({
+  ...line,
+  agreedPriceMinor: line.unitPriceMinor,
+  photoUrl: null,
+  isSoldOut: false,
+});
 
-export const payableTotal = (lines: ReviewedLine[]) =>
-  totalOf(lines.filter(line => !line.isSoldOut));
+const asOnMenu = ({
+  line,
+  item,
+  available,
+  unitPriceMinor,
+}: PricedLine<CartLine, MenuItem>): ReviewedLine => ({
+  ...asAdded(line),
+  ...(item && { name: item.name, photoUrl: item.photoUrl, unitPriceMinor }),
+  isSoldOut: !available,
+});
+
+/** The lines and the total at today's prices or, until the menu is known, as they were added. */
+export function reviewCart(lines: CartLine[], menu: MenuItem[] | undefined) {
+  if (!menu) return { lines: lines.map(asAdded), totalMinor: totalOf(lines) };
+  const priced = priceCart(lines, menu);
+  return { lines: priced.lines.map(asOnMenu), totalMinor: priced.totalMinor };
+}
 
 export const isRepriced = (line: ReviewedLine) => line.unitPriceMinor !== line.agreedPriceMinor;
 
@@ -46,6 +56,7 @@ interface Obstacle {
 
 interface Circumstances {
   lines: ReviewedLine[];
+  totalMinor: number;
   note: string;
   online: boolean;
   merchant: Pick<Merchant, 'isOpen' | 'acceptingOrders'> | undefined;
@@ -76,7 +87,7 @@ export function obstacleToPaying(now: Circumstances): Obstacle | null {
     };
   }
   if (lines.some(isRepriced)) {
-    const total = formatMoney(payableTotal(lines), currency);
+    const total = formatMoney(now.totalMinor, currency);
     return { message: `Prices have changed. The total is now ${total}.`, remedy: 'agreePrices' };
   }
   const fault = noteFault(now.note);

@@ -2,11 +2,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { useMoney } from '@/shared/queries/config';
 import { useMerchant } from '@/shared/queries/merchant';
 import { useWallet } from '@/shared/queries/wallet';
+import { wantedOf } from '@/shared/redux/cart';
 import { useAppSelector } from '@/shared/redux/store';
 import { isRefusal } from '@/shared/services/api';
 import { useOnline } from '@/shared/services/connectivity';
 import { useCheckout } from '@/view/features/Cart';
-import { obstacleToPaying, payableTotal, reviewLines } from './review';
+import { obstacleToPaying, reviewCart } from './review';
 
 /** The cart as it stands today, and the request that would pay for it. */
 export function useCartReview(merchantId: string) {
@@ -18,11 +19,11 @@ export function useCartReview(merchantId: string) {
   const { data: merchant, error, refetch } = useMerchant(merchantId, { pollWhileClosed: true });
 
   const { note } = cart;
-  const lines = reviewLines(cart.lines, merchant?.menu);
-  const totalMinor = payableTotal(lines);
+  const { lines, totalMinor } = reviewCart(cart.lines, merchant?.menu);
   const shortfallMinor = wallet.data ? Math.max(0, totalMinor - wallet.data.balanceMinor) : 0;
   const obstacle = obstacleToPaying({
     lines,
+    totalMinor,
     note,
     online,
     merchant,
@@ -32,10 +33,10 @@ export function useCartReview(merchantId: string) {
     currency,
   });
 
-  // A refusal means that the menu or the balance has moved on. Fetched again, they show what to mend.
-  const catchUp = useEffectEvent(() => Promise.all([refetch(), wallet.refetch()]));
+  // A refusal means that the menu or the balance has changed. Fetched again, they show what to fix.
+  const refetchBoth = useEffectEvent(() => Promise.all([refetch(), wallet.refetch()]));
   useEffect(() => {
-    if (checkout.error) catchUp();
+    if (checkout.error) refetchBoth();
   }, [checkout.error]);
 
   const forgetRefusal = useEffectEvent(checkout.clearError);
@@ -44,7 +45,7 @@ export function useCartReview(merchantId: string) {
   const pay = () =>
     checkout.send({
       merchantId,
-      lines: lines.map(({ menuItemId, quantity }) => ({ menuItemId, quantity })),
+      lines: lines.map(wantedOf),
       note,
       expectedTotalMinor: totalMinor,
     });

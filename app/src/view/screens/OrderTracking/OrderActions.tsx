@@ -1,4 +1,10 @@
-import { isUnfinished, movesFor, type Order, type Role } from '@vendor-wallet/contract';
+import {
+  heldMinorOf,
+  isUnfinished,
+  movesFor,
+  type Order,
+  type Role,
+} from '@vendor-wallet/contract';
 import { useState } from 'react';
 import { useMoney } from '@/shared/queries/config';
 import { useCancelOrder } from '@/shared/queries/orders';
@@ -45,7 +51,7 @@ function Cancel({ order, onFailure }: Props) {
   async function confirm() {
     const agreed = await askToConfirm({
       title: 'Cancel this order?',
-      message: `${money.format(order.totalMinor)} goes straight back to your wallet.`,
+      message: `${money.format(heldMinorOf(order))} goes straight back to your wallet.`,
       confirmLabel: 'Cancel and refund',
       cancelLabel: 'Keep order',
       destructive: true,
