@@ -1,6 +1,6 @@
 /** Opening hours are the merchant's own clock times, so no zone converts them. */
 import { spansOf, WEEKDAYS, type Hours, type Weekday } from '@vendor-wallet/contract';
-import { formatTime } from './time';
+import { calendarDateOf, formatTime } from './time';
 
 export const DAY_NAMES: Record<Weekday, string> = {
   mon: 'Monday',
@@ -17,17 +17,17 @@ export const formatClockTime = (time: string) =>
   formatTime(`2024-01-15T${time}:00Z`, 'UTC').replace(/\s/g, '\u00a0');
 
 /** `11:00 AM–1:00 PM, 6:00 PM–2:00 AM`, `24 hours` or `Closed`, for `hours[day]`. */
-export function formatDayHours(times: string[] | undefined) {
+export function formatDayHours(times: string[] | undefined, separator = ', ') {
   const spans = spansOf(times).map(({ open, close }) =>
     open === close ? '24 hours' : `${formatClockTime(open)}–${formatClockTime(close)}`,
   );
-  return spans.join(', ') || 'Closed';
+  return spans.join(separator) || 'Closed';
 }
 
 /** The day of the week where a merchant stands. */
 export function weekdayAt(nowMs: number, timeZone: string): Weekday {
-  const name = new Intl.DateTimeFormat('en-US', { weekday: 'long', timeZone }).format(nowMs);
-  return WEEKDAYS.find(day => DAY_NAMES[day] === name) ?? 'mon';
+  const daysSinceMonday = (calendarDateOf(nowMs, timeZone).getUTCDay() + 6) % 7;
+  return WEEKDAYS[daysSinceMonday] ?? 'mon';
 }
 
 const LUNCH_HOURS = ['11:00', '15:00'];

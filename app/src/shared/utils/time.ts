@@ -7,11 +7,11 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Making a formatter is slow on Android, so each is kept. With no zone it uses the device's. */
-function formatter(options: Intl.DateTimeFormatOptions) {
+function formatter(options: Intl.DateTimeFormatOptions, locale?: string) {
   const byZone = new Map<string | undefined, Intl.DateTimeFormat>();
   return (moment: Moment, timeZone?: string) => {
     const format =
-      byZone.get(timeZone) ?? new Intl.DateTimeFormat(undefined, { ...options, timeZone });
+      byZone.get(timeZone) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone });
     byZone.set(timeZone, format);
     return format.format(new Date(moment));
   };
@@ -31,18 +31,26 @@ const formatWeekdayDate = formatter({ weekday: 'short', month: 'short', day: 'nu
 /** `Wed, Jan 6` for `2027-01-06`, a date that belongs to no zone. */
 export const formatLocalDate = (date: string) => formatWeekdayDate(date, 'UTC');
 
-const NEAR_DAYS = [
-  ['Today', 0],
-  ['Yesterday', -DAY_MS],
-  ['Tomorrow', DAY_MS],
-] as const;
+// Never shown. Hermes lacks `formatToParts`, so a fixed locale is the way to a zone's date.
+const monthDayYear = formatter({ year: 'numeric', month: 'numeric', day: 'numeric' }, 'en-US');
+
+/** The date that a zone's calendar shows at a moment, as midnight UTC of that date. */
+export function calendarDateOf(moment: Moment, timeZone?: string) {
+  const [month, day, year] = monthDayYear(moment, timeZone).match(/\d+/g) ?? [];
+  return new Date(Date.UTC(Number(year), Number(month) - 1, Number(day)));
+}
+
+/** 0 for a moment today, 1 for tomorrow and -1 for yesterday. */
+export const daysFromToday = (moment: Moment, nowMs: number, timeZone?: string) =>
+  (calendarDateOf(moment, timeZone).getTime() - calendarDateOf(nowMs, timeZone).getTime()) / DAY_MS;
+
+const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** `Today`, `Yesterday`, `Tomorrow`, `Wed, Jan 6` or, half a year away, `Jan 6, 2026`. */
 export function formatDay(moment: Moment, nowMs: number, timeZone?: string) {
-  const date = formatDate(moment, timeZone);
-  if (Math.abs(new Date(moment).getTime() - nowMs) > 180 * DAY_MS) return date;
-  const near = NEAR_DAYS.find(([, shiftMs]) => formatDate(nowMs + shiftMs, timeZone) === date);
-  return near?.[0] ?? formatWeekdayDate(moment, timeZone);
+  const isFar = Math.abs(new Date(moment).getTime() - nowMs) > 180 * DAY_MS;
+  if (isFar) return formatDate(moment, timeZone);
+  return NEAR_DAYS[daysFromToday(moment, nowMs, timeZone)] ?? formatWeekdayDate(moment, timeZone);
 }
 
 /** `Today, 1:05 PM` */

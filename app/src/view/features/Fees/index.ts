@@ -1,6 +1,7 @@
 export { AutoDebitRow } from './AutoDebitRow';
 export { BankTransferButton } from './BankTransferButton';
 export { FeeBanner } from './FeeBanner';
+export { isNextFeeCovered } from './isNextFeeCovered';
 export { PayFeesSheet } from './PayFeesSheet';
 export { useAccountLink } from './useAccountLink';
 export { useFinances, type Finances } from './useFinances';

@@ -1,7 +1,8 @@
 import { daysCovered, formatMoney, UNPAID_FEES_TO_SUSPEND } from '@vendor-wallet/contract';
-import { formatDayAndTime } from '@/shared/utils/time';
+import { daysFromToday, formatDay, formatDayAndTime, formatTime } from '@/shared/utils/time';
 import { counted } from '@/shared/utils/words';
 import type { Tone } from '@/view/assets/styles';
+import { isNextFeeCovered } from './isNextFeeCovered';
 import type { Finances } from './useFinances';
 
 interface FeeNews {
@@ -22,6 +23,12 @@ export const daysInWords = (days: number) =>
 /** `Tomorrow, 12:05 AM`, by the clocks where the merchant stands. */
 export const nextChargeOf = ({ nextChargeAt, timeZone }: Finances, nowMs: number) =>
   formatDayAndTime(nextChargeAt, nowMs, timeZone);
+
+/** `tomorrow, 12:05 AM`, for the middle of a sentence. */
+function dueOf({ nextChargeAt: at, timeZone }: Finances, nowMs: number) {
+  const nearDay = ['today', 'tomorrow'][daysFromToday(at, nowMs, timeZone)];
+  return `${nearDay ?? formatDay(at, nowMs, timeZone)}, ${formatTime(at, timeZone)}`;
+}
 
 /** What an unpaid fee means for trading. */
 export const ifUnpaid = ({ tradeInArrears }: Finances) =>
@@ -47,11 +54,11 @@ function describeDebt(finances: Finances): FeeNews {
 }
 
 function describeCover(finances: Finances, nowMs: number): FeeNews {
-  const { balanceMinor, dailyFeeMinor, autoDebit, tradeInArrears } = finances;
+  const { balanceMinor, dailyFeeMinor, tradeInArrears } = finances;
   const fee = formatMoney(dailyFeeMinor, finances.currency);
   const days = daysCovered(balanceMinor, dailyFeeMinor);
-  const due = nextChargeOf(finances, nowMs).replace(/^(Today|Tomorrow)/, day => day.toLowerCase());
-  if (days === 0 && !autoDebit) {
+  const due = dueOf(finances, nowMs);
+  if (!isNextFeeCovered(finances)) {
     const outcome = tradeInArrears ? 'you’ll fall into arrears' : 'your stall will be hidden';
     return {
       tone: 'warning',

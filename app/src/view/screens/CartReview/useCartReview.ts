@@ -39,8 +39,9 @@ export function useCartReview(merchantId: string) {
     if (checkout.error) refetchBoth();
   }, [checkout.error]);
 
+  const isBlocked = obstacle !== null;
   const forgetRefusal = useEffectEvent(checkout.clearError);
-  useEffect(() => () => forgetRefusal(), [cart.lines, obstacle?.message]);
+  useEffect(() => () => forgetRefusal(), [cart.lines, isBlocked]);
 
   const pay = () =>
     checkout.send({

@@ -18,6 +18,7 @@ import {
 import {
   describeFees,
   ifUnpaid,
+  isNextFeeCovered,
   nextChargeOf,
   PayFeesSheet,
   useFinances,
@@ -28,15 +29,14 @@ export function FeeIntroScreen({ navigation }: ScreenProps<'FeeIntro'>) {
   const query = useFinances();
   const nowMs = useServerNow(60_000);
   const [paying, setPaying] = useState(false);
-  const news = query.data && describeFees(query.data, nowMs);
-  const covered = news?.tone === 'success';
+  const covered = query.data && isNextFeeCovered(query.data);
   const leave = () => navigation.replace('MerchantTabs');
 
   const footer = covered ? (
     <Button label="Go to Dashboard" size="large" onPress={leave} />
   ) : (
     <>
-      {news && <Button label="Pay ahead" size="large" onPress={() => setPaying(true)} />}
+      {query.data && <Button label="Pay ahead" size="large" onPress={() => setPaying(true)} />}
       <Button label="Not now" variant="text" onPress={leave} />
     </>
   );
@@ -62,7 +62,7 @@ export function FeeIntroScreen({ navigation }: ScreenProps<'FeeIntro'>) {
                 <IconRow
                   icon={TickIcon}
                   tone="success"
-                  title={news.title}
+                  title={describeFees(finances, nowMs).title}
                   detail="Your Dashboard warns you before a fee would go unpaid."
                 />
               ) : (

@@ -10,7 +10,7 @@ import { layout } from '@/view/assets/styles';
 import { Icon, Tappable, Text } from '@/view/elements';
 import { styles } from './styles';
 
-const spanPerLine = (times?: string[]) => formatDayHours(times).replace(', ', ',\n');
+const spanPerLine = (times?: string[]) => formatDayHours(times, ',\n');
 
 /** Today's hours, which unfold into the week's. They are "usual" since the Open switch decides. */
 export function OpeningHours({ hours, timeZone }: Pick<Merchant, 'hours' | 'timeZone'>) {
