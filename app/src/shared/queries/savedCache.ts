@@ -5,8 +5,7 @@ import type {
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import { HINT_TOPICS } from '@vendor-wallet/contract';
-import { appVersion } from '@/config';
-import { deviceStore } from '@/shared/services/device/deviceStore';
+import { storage } from '@/shared/services/storage';
 import { CACHE_LIFE_MS, CONFIG_KEY } from './client';
 
 /** Android cannot read back a stored value over 2 MB, and a character takes up to three bytes. */
@@ -49,16 +48,18 @@ function serialize(client: PersistedClient) {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-/** Keeps answers for reading offline. A query opts out with `meta: { saved: false }`. */
+/**
+ * Keeps answers for reading offline. A query opts out with `meta: { saved: false }`. Saved answers
+ * outlive an upgrade, so a change to their shape needs a step in services/storage/migrations.ts.
+ */
 export const savedCache: PersistQueryClientProviderProps['persistOptions'] = {
   persister: createAsyncStoragePersister({
-    storage: deviceStore,
+    storage: storage,
     key: 'queries',
     throttleTime: 500,
     serialize,
   }),
   maxAge: CACHE_LIFE_MS,
-  buster: appVersion,
   dehydrateOptions: {
     shouldDehydrateMutation: () => false,
     serializeData: withFirstPages,

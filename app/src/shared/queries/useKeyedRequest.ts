@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { z } from 'zod';
 import { callRoute, isRefusal, type BodyOf } from '@/shared/services/api';
-import { deviceStore } from '@/shared/services/device/deviceStore';
+import { storage } from '@/shared/services/storage';
 
 const LOOK_UP_EVERY_MS = 3000;
 /** A request that has not reached the server after this long never will. */
@@ -18,7 +18,7 @@ interface Attempt {
 const storageKeyOf = (route: Route) => `attempt:${route.path}`;
 
 async function storedAttempt(route: Route): Promise<Attempt | null> {
-  return JSON.parse((await deviceStore.getItem(storageKeyOf(route))) ?? 'null');
+  return JSON.parse((await storage.getItem(storageKeyOf(route))) ?? 'null');
 }
 
 type ItemOf<List extends Route> = RouteOutput<List> extends Page<infer Item> ? Item : never;
@@ -55,18 +55,18 @@ export function useKeyedRequest<
     async mutationFn(body: BodyOf<Send>) {
       const earlier = await storedAttempt(route);
       const attempt = { key: earlier?.key ?? uuid(), sentAtMs: Date.now() };
-      await deviceStore.setItem(storageKeyOf(route), JSON.stringify(attempt));
+      await storage.setItem(storageKeyOf(route), JSON.stringify(attempt));
       setInDoubt(null);
       try {
         const result = await callRoute(route, { body, key: attempt.key });
-        await deviceStore.removeItem(storageKeyOf(route));
+        await storage.removeItem(storageKeyOf(route));
         return { result };
       } catch (error) {
         // A mismatch means that an earlier request under this key did arrive.
         const refused = isRefusal(error) && error.problem.code !== 'idempotency_mismatch';
         // A refusal says nothing of an earlier request, and a failing server may have got halfway.
         if (refused && !earlier && error.problem.status < 500)
-          await deviceStore.removeItem(storageKeyOf(route));
+          await storage.removeItem(storageKeyOf(route));
         else setInDoubt(attempt);
         if (refused) throw error;
         return null;
@@ -101,7 +101,7 @@ export function useKeyedRequest<
     if (underWay.current) return;
     setInDoubt(null);
     if (!stillOpen) return;
-    deviceStore.removeItem(storageKeyOf(route));
+    storage.removeItem(storageKeyOf(route));
     if (!record) return;
     sending.reset();
     onDone(record);

@@ -1,7 +1,7 @@
 import { combineReducers, configureStore, type UnknownAction } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
-import { deviceStore } from '@/shared/services/device/deviceStore';
+import { storage } from '@/shared/services/storage';
 import { cartSlice } from './cart';
 import { clockSlice } from './clock';
 import { searchAreaSlice } from './searchArea';
@@ -30,9 +30,7 @@ function reducer(state: RootState | undefined, action: UnknownAction): RootState
 export const store = configureStore({
   reducer: rememberReducer(reducer),
   enhancers: defaults =>
-    defaults().concat(
-      rememberEnhancer(deviceStore, Object.keys(remembered), { persistThrottle: 0 }),
-    ),
+    defaults().concat(rememberEnhancer(storage, Object.keys(remembered), { persistThrottle: 0 })),
 });
 
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -3,8 +3,8 @@ import type { Tokens, User } from '@vendor-wallet/contract';
 import { forgetPrivateQueries } from '@/shared/queries/client';
 import { signedIn, signedOut, userChanged } from '@/shared/redux/session';
 import { store } from '@/shared/redux/store';
-import { deviceStore } from './device/deviceStore';
 import { tokenVault } from './device/tokenVault';
+import { storage } from './storage';
 
 let held: Tokens | null = null;
 let endedCount = 0;
@@ -44,5 +44,5 @@ export async function forgetSignIn() {
   endedCount += 1;
   store.dispatch(signedOut());
   forgetPrivateQueries();
-  await Promise.all([tokenVault.clear(), deviceStore.clear()]);
+  await Promise.all([tokenVault.clear(), storage.clear()]);
 }

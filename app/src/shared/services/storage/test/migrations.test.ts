@@ -1,0 +1,88 @@
+/** `0.1.0.json` is what that release's app stored, for a consumer and for a merchant. */
+import { consumer as released } from './0.1.0.json';
+
+const mockDisk = jest.requireMock('@react-native-async-storage/async-storage');
+
+/** A new start of the app, on the same disk. */
+function start() {
+  jest.resetModules();
+  jest.doMock('@react-native-async-storage/async-storage', () => mockDisk);
+  return jest.requireActual('@/shared/services/storage').storage;
+}
+
+const { FORMAT } = jest.requireActual('@/shared/services/storage/migrations');
+const format = String(FORMAT);
+const CART = '@@remember-cart';
+
+const onDisk = async () => Object.fromEntries(await mockDisk.multiGet(await mockDisk.getAllKeys()));
+
+async function cachedOrders(storage) {
+  const { queries } = JSON.parse(await storage.getItem('queries')).clientState;
+  const list = name => queries.find(({ queryKey }) => queryKey[1] === name).state.data;
+  return [...Object.values(list('unfinished')), ...list('past').pages[0].items];
+}
+
+const VERSIONED = [
+  { status: 'ready', version: 3, pickupCode: expect.stringMatching(/^\d{6}$/) },
+  { status: 'collected', version: 4 },
+];
+
+beforeEach(async () => {
+  await mockDisk.clear();
+  await mockDisk.multiSet(Object.entries(released));
+});
+
+test('the first read of a released store finds versions on its orders, and the rest as it was', async () => {
+  expect(await cachedOrders(start())).toMatchObject(VERSIONED);
+
+  const { queries, ...others } = await onDisk();
+  expect({ ...others, queries: released.queries }).toEqual({ ...released, format });
+  expect(queries.replace(/"version":\d,/g, '')).toBe(released.queries.replace('"0.1.0"', '""'));
+});
+
+test('it is migrated once, however many read it and however often the app starts', async () => {
+  for (const launch of [start, start]) {
+    await Promise.all(Object.keys(released).map(launch().getItem));
+  }
+  expect(mockDisk.setItem.mock.calls.map(([key]) => key)).toEqual(['queries', 'format']);
+});
+
+test('an app killed between a step and its mark finishes at the next start', async () => {
+  await start().getItem(CART);
+  const whole = await onDisk();
+  await mockDisk.removeItem('format');
+
+  await start().getItem(CART);
+  expect(await onDisk()).toEqual(whole);
+});
+
+test('after a migration that fails, nothing is overwritten and the next start succeeds', async () => {
+  mockDisk.getItem.mockRejectedValueOnce(new Error('The disk is busy.'));
+  const storage = start();
+  await expect(storage.getItem(CART)).rejects.toThrow('busy');
+  await expect(storage.setItem(CART, '{}')).rejects.toThrow('busy');
+  expect(await onDisk()).toEqual(released);
+
+  expect(await cachedOrders(start())).toMatchObject(VERSIONED);
+});
+
+test('a damaged cache is dropped, and the cart and the waiting key are kept', async () => {
+  await mockDisk.setItem('queries', released.queries.slice(0, 100));
+  await start().getItem(CART);
+  expect(await onDisk()).toEqual({ ...released, format, queries: undefined });
+});
+
+test.each([String(FORMAT + 1), 'nonsense'])('a store in the format %s is emptied', async mark => {
+  await mockDisk.setItem('format', mark);
+  expect(await start().getItem(CART)).toBeNull();
+  expect(await onDisk()).toEqual({ format });
+});
+
+test('signing out marks the emptied store before anything more is written to it', async () => {
+  const storage = start();
+  await Promise.all([storage.clear(), storage.setItem(CART, '{}')]);
+  expect(Object.entries(await onDisk())).toEqual([
+    ['format', format],
+    [CART, '{}'],
+  ]);
+});

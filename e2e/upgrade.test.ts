@@ -1,0 +1,123 @@
+/** Today's app, started on what the released app had stored. */
+import { routes } from '@vendor-wallet/contract';
+import { expect, test } from 'vitest';
+import released from '../app/src/shared/services/storage/test/0.1.0.json' with { type: 'json' };
+import { entriesOf, sharedMarket } from '../server/test/support/market.ts';
+import { openApp, openTab, tap } from './support/browser.ts';
+import { cardOf, LUNCHTIME, pair, payButton, stage, viewCart } from './support/ordering.ts';
+
+const market = sharedMarket(LUNCHTIME);
+
+// The consumer has two orders, and a cart of two tacos whose payment got no answer.
+const { 'attempt:/orders': attempt, ...withNoKey } = released.consumer;
+const { key } = JSON.parse(attempt);
+const cart = JSON.parse(released.consumer['@@remember-cart']);
+
+const PAID_ONCE = [
+  ['topup', 2000],
+  ['purchase', -900],
+];
+
+const cachedList = name =>
+  JSON.parse(released.consumer.queries).clientState.queries.find(
+    ({ queryKey }) => queryKey[1] === name,
+  ).state.data;
+const [readyOrder] = Object.values(cachedList('unfinished'));
+const [collectedOrder] = cachedList('past').pages[0].items;
+
+/** The stored text as if it were saved just now, by this person and about this merchant. */
+function adapted(store, person, vendor) {
+  const ageMs = Date.now() - Date.parse(released.savedAt);
+  const { user } = JSON.parse(store['@@remember-session']);
+  return Object.entries(store).map(([name, text]) => [
+    `store:${name}`,
+    text
+      .replace(/(?<=":)\d{13}\b/g, timeMs => Number(timeMs) + ageMs)
+      .replaceAll(user.id, person.user.id)
+      .replaceAll(cart.merchant.id, vendor.stall.id)
+      .replaceAll(cart.lines[0].menuItemId, vendor.menu[0].id),
+  ]);
+}
+
+async function upgrade(store, { as, vendor, offline = false }) {
+  const page = await openApp(market, { as });
+  await page.goto(`${market.url}/health`);
+  await page.evaluate(
+    entries => {
+      const tokens = sessionStorage.getItem('tokens');
+      sessionStorage.clear();
+      [['tokens', tokens], ...entries].forEach(entry => sessionStorage.setItem(...entry));
+    },
+    adapted(store, as, vendor),
+  );
+  if (offline) {
+    const isApi = ({ pathname }) => pathname !== '/' && !pathname.startsWith('/assets');
+    await page.route(isApi, route => route.abort());
+  }
+  await page.goto(market.url);
+  return page;
+}
+
+test('a saved cart opens with its note, and pays', async () => {
+  const { buyer, vendor } = await pair(market);
+  const page = await upgrade(withNoKey, { as: buyer, vendor });
+  await tap(page, 'View cart, 2 items, $9.00');
+  expect(await page.getByLabel('Note for the vendor').inputValue()).toBe('No onions');
+
+  await payButton(page).click();
+  await expect(page).toShow('Waiting for the vendor');
+  expect((await buyer.call(routes.listOrders)).items).toMatchObject([{ note: 'No onions' }]);
+  expect(await entriesOf(buyer)).toEqual(PAID_ONCE);
+});
+
+test('a waiting key whose order did arrive opens that order, and charges once', async () => {
+  const { buyer, vendor } = await pair(market);
+  const lines = [{ menuItemId: vendor.menu[0].id, quantity: 2 }];
+  const body = { merchantId: vendor.stall.id, lines, note: cart.note, expectedTotalMinor: 900 };
+  const order = await buyer.call(routes.placeOrder, { key, body });
+
+  const page = await upgrade(released.consumer, { as: buyer, vendor });
+  await expect(page.getByRole('heading', { name: `Order ${order.number}` })).toBeVisible();
+  await tap(page, 'Back');
+  await openTab(page, 'Discover');
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await expect(page).not.toShow('View cart');
+  expect(await entriesOf(buyer)).toEqual(PAID_ONCE);
+});
+
+test('a waiting key that never arrived is used by the next tap', async () => {
+  const { buyer, vendor } = await pair(market);
+  const page = await upgrade(released.consumer, { as: buyer, vendor });
+  await viewCart(page);
+  await expect(page).toShow('Your order didn’t get through');
+  expect(await entriesOf(buyer)).toEqual([['topup', 2000]]);
+
+  await payButton(page).click();
+  await expect(page).toShow('Waiting for the vendor');
+  expect((await buyer.call(routes.listOrders, { query: { key } })).items).toHaveLength(1);
+  expect(await entriesOf(buyer)).toEqual(PAID_ONCE);
+});
+
+test('with no server, a consumer still has their lists and their pickup code', async () => {
+  const { buyer, vendor } = await pair(market);
+  const page = await upgrade(withNoKey, { as: buyer, vendor, offline: true });
+  await expect(page).toShow('Offline');
+  await expect(page).toShow('Taco Truck');
+  await openTab(page, 'Wallet');
+  await expect(page).toShow('+$50.00');
+
+  await openTab(page, 'Orders');
+  await expect(cardOf(page, collectedOrder)).toShow('Collected');
+  await tap(page, 'Show pickup code');
+  await expect(page).toShow(readyOrder.pickupCode);
+});
+
+test('with no server, a merchant still has their tickets and their menu', async () => {
+  const { vendor } = await pair(market);
+  const page = await upgrade(released.merchant, { as: vendor, vendor, offline: true });
+  await expect(page).toShow('Offline');
+  await stage(page, 'Ready, 1').click();
+  await expect(cardOf(page, readyOrder)).toShow('Tacos');
+  await openTab(page, 'Menu');
+  await expect(page).toShow('1 dish');
+});
