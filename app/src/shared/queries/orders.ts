@@ -75,26 +75,40 @@ const orderQuery = (id: string | undefined) =>
     meta: { saved: false },
   });
 
+/** The copy with the higher version, or the first if they are level. */
+const newerOf = (first: Order | undefined, second: Order | undefined) =>
+  !first || (second && second.version > first.version) ? second : first;
+
 function listedCopy(id: string) {
   const past = queryClient.getQueryData(pastQuery.queryKey)?.pages.flatMap(page => page.items);
-  return (
-    past?.find(order => order.id === id) ?? queryClient.getQueryData(unfinishedQuery.queryKey)?.[id]
+  const unfinished = queryClient.getQueryData(unfinishedQuery.queryKey);
+  return newerOf(
+    past?.find(order => order.id === id),
+    unfinished?.[id],
   );
 }
 
 /** One order. A list's copy serves while it is the newer, so whatever was listed opens offline. */
 export function useOrder(id: string | undefined) {
   const query = useQuery(orderQuery(id));
-  const listed = id ? listedCopy(id) : undefined;
-  const isListedNewer = listed && listed.events.length > (query.data?.events.length ?? 0);
-  return { query, order: isListedNewer ? listed : query.data };
+  return { query, order: id ? newerOf(query.data, listedCopy(id)) : undefined };
 }
 
-/** Shows an order as the server has just answered it, without waiting for another fetch. */
-function cacheOrder(order: Order) {
-  queryClient.setQueryData(orderQuery(order.id).queryKey, known => known && order);
+/**
+ * Shows the answer to a change at once, unless it came late and a newer copy is cached. Refresh the
+ * orders afterwards, which restarts any read that began before the change.
+ */
+function cacheOrder(order: Order, { justPlaced = false } = {}) {
+  const { queryKey } = orderQuery(order.id);
+  const opened = queryClient.getQueryState(queryKey);
+  const cached = newerOf(opened?.data, listedCopy(order.id));
+  if (cached && cached.version > order.version) return;
+
+  if (opened) queryClient.setQueryData(queryKey, order);
   queryClient.setQueryData(unfinishedQuery.queryKey, (orders = {}) => {
-    const { [order.id]: _before, ...others } = orders;
+    const { [order.id]: listed, ...others } = orders;
+    // An order that has left the list has ended, whatever this answer says.
+    if (!listed && !justPlaced) return undefined;
     return isUnfinished(order.status) ? { ...orders, [order.id]: order } : others;
   });
 }
@@ -106,7 +120,7 @@ export const usePlaceOrder = (onPlaced: (order: Order) => void) =>
     route: routes.placeOrder,
     lookUp: routes.listOrders,
     onDone(order) {
-      cacheOrder(order);
+      cacheOrder(order, { justPlaced: true });
       refreshTopics('orders', 'wallet');
       onPlaced(order);
     },
@@ -116,7 +130,7 @@ export const usePlaceOrder = (onPlaced: (order: Order) => void) =>
 const useOrderChange = <Input = void>(send: (input: Input) => Promise<Order>) =>
   useMutation({
     mutationFn: send,
-    onSuccess: cacheOrder,
+    onSuccess: order => cacheOrder(order),
     onSettled: () => void refreshTopics('orders', 'wallet'),
   });
 

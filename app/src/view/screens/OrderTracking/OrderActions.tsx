@@ -22,11 +22,11 @@ interface Props {
 export function OrderActions({ order, role }: { order: Order; role: Role }) {
   const [failure, setFailure] = useState<MoveFailure | null>(null);
   const Moves = role === 'merchant' ? MerchantMoves : Cancel;
-  // One step on is the move that beat ours. After another, the failure is old news.
-  const isNews = failure && order.events.length <= failure.order.events.length + 1;
+  // The next version may be the move that beat ours. After that the failure no longer matters.
+  const showsFailure = failure && order.version <= failure.order.version + 1;
   return (
     <>
-      {isNews && (
+      {showsFailure && (
         <MoveFailureBanner failure={failure} latest={order} onDismiss={() => setFailure(null)} />
       )}
       {movesFor(role, order.status).length > 0 && (

@@ -12,10 +12,8 @@ export function usePickup(ready: Order[], openedForId: string | undefined) {
     openedForId ?? (ready.length === 1 ? ready[0]?.id : undefined),
   );
   const [handOverId] = useState(() => uuid());
-  const { order: fetched } = useOrder(orderId);
+  const { order } = useOrder(orderId);
   const collect = useCollectOrder(handOverId);
-  const order = collect.data ?? fetched;
-
   const lookUp = useLookUpOrder();
   const [qrFault, setQrFault] = useState<string | null>(null);
   const isChecking = collect.isPending || lookUp.isPending;

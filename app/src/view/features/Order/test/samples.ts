@@ -15,6 +15,7 @@ export function orderThrough(later: OrderStatus[], changes: Partial<Order> = {})
   return {
     id: 'order',
     number: 'B42',
+    version: statuses.length,
     consumerName: 'Test Customer',
     merchantName: 'Taco Truck',
     status: statuses.at(-1),
