@@ -20,7 +20,7 @@ const walletQuery = queryOptions({
 /** Refetches the balance and its history and, for a merchant, the fees that depend on them. */
 export const refreshMoney = () => refreshTopics('wallet', OWN_MERCHANT);
 
-/** An outcome is given only once the figures have caught up, so it never shows beside old ones. */
+/** Refetches the balance before it answers that a top-up has ended, so that the two agree. */
 async function fetchTopUp(id: string, signal: AbortSignal) {
   const topUp = await api(routes.getTopUp, { params: { id }, signal });
   if (topUp.status !== 'pending') {

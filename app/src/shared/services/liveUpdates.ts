@@ -77,7 +77,7 @@ function listen() {
   };
 }
 
-/** Keeps a member's orders, wallet and own merchant fresh. The end of an outage reconnects at once. */
+/** Keeps a member's own data fresh. The end of an outage reconnects at once. */
 export function useLiveUpdates() {
   const online = useOnline();
   useEffect(() => (online ? listen() : undefined), [online]);

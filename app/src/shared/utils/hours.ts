@@ -24,7 +24,7 @@ export function formatDayHours(times: string[] | undefined, separator = ', ') {
   return spans.join(separator) || 'Closed';
 }
 
-/** The day of the week where a merchant stands. */
+/** The day of the week in a time zone. */
 export function weekdayAt(nowMs: number, timeZone: string): Weekday {
   const daysSinceMonday = (calendarDateOf(nowMs, timeZone).getUTCDay() + 6) % 7;
   return WEEKDAYS[daysSinceMonday] ?? 'mon';

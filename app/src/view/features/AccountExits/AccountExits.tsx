@@ -4,7 +4,7 @@ import BinIcon from 'lucide-static/icons/trash-2.svg';
 import { useSignOut } from '@/shared/queries/session';
 import { askToConfirm, IconRow, RowGroup } from '@/view/elements';
 
-/** The two ways out of an account. `consequence` says what signing out means just now. */
+/** Sign out and Delete account. `consequence` says what signing out means just now. */
 export function AccountExits({ consequence }: { consequence: string }) {
   const navigation = useNavigation();
   const leaving = useSignOut();

@@ -15,7 +15,7 @@ function obstacleOf(phase: BankRequest['phase'], online: boolean) {
   return phase === 'unsent' ? 'That didn’t reach us, so no money moved. Try again.' : null;
 }
 
-/** Sends a debit or a payout, under whatever stands in its way. */
+/** The button that sends a debit or a payout, with any error or warning above it. */
 export function BankTransferButton({ request, label }: { request: BankRequest; label: string }) {
   const online = useOnline();
   const obstacle = obstacleOf(request.phase, online);

@@ -4,7 +4,7 @@ import { useFinances } from './useFinances';
 import { describeFees } from './wording';
 
 interface Props {
-  /** Gives up its room while nothing is owed. */
+  /** Draws nothing while nothing is owed. */
   onlyIfOwing?: boolean;
   /** Opens the screen's `PayFeesSheet`, which outlasts a banner that paying takes away. */
   onPay: () => void;

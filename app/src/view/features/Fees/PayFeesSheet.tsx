@@ -13,7 +13,7 @@ const METHODS = [
   { value: 'card', label: 'Card' },
 ] as const;
 
-/** The three ways out: a card, a debit of the payout account, and automatic debit. */
+/** The three ways to pay: a card, a debit of the payout account, and automatic debit. */
 export function PayFeesSheet(sheet: SheetControl) {
   const finances = useFinances().data;
   return finances && <WaysToPay {...sheet} finances={finances} />;

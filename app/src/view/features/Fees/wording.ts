@@ -20,7 +20,7 @@ const MOST_DAYS_COUNTED = 99;
 export const daysInWords = (days: number) =>
   days > MOST_DAYS_COUNTED ? `${MOST_DAYS_COUNTED}+ days` : counted(days, 'day');
 
-/** `Tomorrow, 12:05 AM`, by the clocks where the merchant stands. */
+/** `Tomorrow, 12:05 AM`, in the merchant's time zone. */
 export const nextChargeOf = ({ nextChargeAt, timeZone }: Finances, nowMs: number) =>
   formatDayAndTime(nextChargeAt, nowMs, timeZone);
 

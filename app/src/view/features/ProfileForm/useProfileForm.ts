@@ -12,7 +12,7 @@ const FIELD_NAMES = {
   hours: 'opening hours',
 };
 
-/** The form of a new merchant, or of `merchant`. It is long, so `fault` names what needs another look. */
+/** Empty for set-up, or filled from `merchant`. It is long, so `fault` names the fields to fix. */
 export function useProfileForm(merchant?: Merchant) {
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(ProfileValues),

@@ -3,7 +3,7 @@ import { useOnline } from '@/shared/services/connectivity';
 import { Banner, Button, ErrorBanner, type Action } from '@/view/elements';
 import type { CardPayment } from './useCardPayment';
 
-/** The button that ends an amount chooser, under whatever stands in its way. */
+/** The button that ends an amount chooser, with any error or warning above it. */
 export function PayByCardButton({ payment, ...action }: Action & { payment: CardPayment }) {
   const online = useOnline();
   return (

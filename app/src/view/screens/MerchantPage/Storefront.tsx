@@ -16,7 +16,7 @@ import {
 import { OpeningHours } from './OpeningHours';
 import { styles } from './styles';
 
-/** All that stands above the menu. */
+/** The merchant's photo, details and hours, above the menu. */
 export function Storefront({ merchant }: { merchant: Merchant }) {
   const { name, description, cuisineTags, acceptingOrders } = merchant;
   return (
