@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 /** A server module may import only the ones before it, and only through their index. */
 const MODULES = [
   'ledger',
@@ -22,6 +24,7 @@ const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 export default {
   forbidden: [
     forbid('app-never-imports-server', { path: '^app/' }, { path: '^server/' }),
+    forbid('app-alias-resolves', { path: '^app/' }, { path: '^@/', couldNotResolve: true }),
     forbid('server-ships-alone', { path: '^server/src/' }, { path: '^(app|scripts|server/test)/' }),
     forbid('contract-stands-alone', { path: '^contract/' }, { path: '^(app|server)/' }),
     forbid(
@@ -50,6 +53,7 @@ export default {
   ],
   options: {
     tsPreCompilationDeps: true,
+    tsConfig: { fileName: fileURLToPath(new URL('app/tsconfig.json', import.meta.url)) },
     exclude: ['node_modules', '\\.test\\.tsx?$'],
   },
 };

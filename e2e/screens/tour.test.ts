@@ -13,7 +13,7 @@ const SHARP_SCREEN = { deviceScaleFactor: 1.5 };
 
 async function tacoTruckAfterTenDays() {
   await seedDemo(market.ctx);
-  const vendor = await market.signIn(DEMO_EMAILS.vendor);
+  const vendor = await market.signIn(DEMO_EMAILS.merchant);
   vendor.stall = await vendor.call(routes.getMerchant, { params: { id: vendor.user.merchantId } });
   vendor.menu = vendor.stall.menu;
   const regular = await market.consumer({ name: 'Front Desk', balanceMinor: 50_000 });

@@ -40,7 +40,7 @@ describe('a sandbox filled by two starts at once', () => {
 
   test('the customer has an empty wallet, and tacos cost 4.50', async () => {
     expect(await balanceOf(await market.signIn(DEMO_EMAILS.customer))).toBe(0);
-    const { menu } = await stallOf(market, DEMO_EMAILS.vendor);
+    const { menu } = await stallOf(market, DEMO_EMAILS.merchant);
     expect(menu[0]).toMatchObject({ name: 'Tacos', priceMinor: 450, available: true });
   });
 
@@ -56,7 +56,7 @@ describe('a sandbox filled by two starts at once', () => {
   });
 
   test('a demo account that was deleted stays deleted at the next start', async () => {
-    await (await market.signIn(DEMO_EMAILS.vendor)).call(routes.deleteMe);
+    await (await market.signIn(DEMO_EMAILS.merchant)).call(routes.deleteMe);
     await seedDemo(market.ctx);
     expect(await listed(market)).toHaveLength(11);
   });
@@ -84,7 +84,7 @@ test.each([
     const market = await ownMarket({ env: { CURRENCY } });
     const earlier = await market.consumer({ email: DEMO_EMAILS.inArrears });
     await seedDemo(market.ctx);
-    expect((await stallOf(market, DEMO_EMAILS.vendor)).menu[0].priceMinor).toBe(price);
+    expect((await stallOf(market, DEMO_EMAILS.merchant)).menu[0].priceMinor).toBe(price);
     expect(await earlier.call(routes.getMe)).toEqual(earlier.user);
   },
 );
