@@ -73,3 +73,27 @@ test.skipIf(onPostgres)(
     }
   },
 );
+
+const onDisk = kind => ({
+  NODE_OPTIONS: `--import=${new URL('support/imitate-disk.mjs', import.meta.url)}`,
+  IMITATE_DISK: kind,
+});
+
+test.skipIf(onPostgres)(
+  'the embedded database starts and recovers under the rules of Windows, but ends if a disk fails',
+  async () => {
+    const first = await serve({ env: onDisk('windows') });
+    const buyer = await first.consumer({ balanceMinor: 2000 });
+    await first.stop('SIGKILL');
+    const second = await serve({ env: first.env });
+    buyer.url = second.url;
+    expect(await buyer.call(routes.getWallet)).toMatchObject({ balanceMinor: 2000 });
+    expect(await second.stop('SIGKILL')).toMatchObject({ stderr: '' });
+
+    for (const kind of ['broken-folders', 'forbidden-files']) {
+      await expect(serve({ env: { ...first.env, ...onDisk(kind) } })).rejects.toThrow(
+        'Ended with code 1: The embedded database cannot write to DATA_DIR.',
+      );
+    }
+  },
+);
