@@ -1,33 +1,52 @@
+/** Finds the programs that tests need: by a setting, on the PATH, or where installers put them. */
 import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { delimiter, dirname, join } from 'node:path';
 
-const DEBIAN_POSTGRES = '/usr/lib/postgresql';
+/** The path under each of the folders that is set. */
+const under = (dirs: (string | undefined)[], path: string) =>
+  dirs.flatMap(dir => (dir ? [join(dir, path)] : []));
 
-const pathDirs = () => (process.env.PATH ?? '').split(delimiter);
+const onPath = (name: string) => under((process.env.PATH ?? '').split(delimiter), name);
 
-/** The folder of PostgreSQL's server programs. Debian keeps them off the PATH. */
+function inWindowsPrograms(path: string): string[] {
+  const { env } = process;
+  return under([env.ProgramFiles, env['ProgramFiles(x86)'], env.LOCALAPPDATA], path);
+}
+
+function firstProgram(files: (string | undefined)[]): string | undefined {
+  const endings = process.platform === 'win32' ? ['.exe', ''] : [''];
+  return files.flatMap(file => (file ? endings.map(ending => file + ending) : [])).find(existsSync);
+}
+
+function newestFirst(dir: string): string[] {
+  const versions = existsSync(dir) ? readdirSync(dir) : [];
+  return versions
+    .sort((a, b) => b.localeCompare(a, 'en', { numeric: true }))
+    .map(version => join(dir, version));
+}
+
+/** The folder of PostgreSQL's server programs. Debian and Windows keep them off the PATH. */
 export function findPostgresBin(): string | undefined {
-  const debian = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES).reverse() : [];
-  const initdb = [
-    process.env.POSTGRES_BIN ?? '',
-    ...pathDirs(),
-    ...debian.map(major => join(DEBIAN_POSTGRES, major, 'bin')),
-  ]
-    .map(dir => join(dir, 'initdb'))
-    .find(existsSync);
+  const installed = [...inWindowsPrograms('PostgreSQL'), '/usr/lib/postgresql'];
+  const initdb = firstProgram([
+    ...under([process.env.POSTGRES_BIN], 'initdb'),
+    ...onPath('initdb'),
+    ...under(installed.flatMap(newestFirst), 'bin/initdb'),
+  ]);
   return initdb && dirname(realpathSync(initdb));
 }
 
-export function findChromium(): string | undefined {
-  const onPath = ['chromium', 'chromium-browser', 'google-chrome'].flatMap(name =>
-    pathDirs().map(dir => join(dir, name)),
-  );
-  return [
+export const findPgBouncer = (): string | undefined =>
+  firstProgram([process.env.PGBOUNCER_PATH, ...onPath('pgbouncer'), '/usr/sbin/pgbouncer']);
+
+export const findChromium = (): string | undefined =>
+  firstProgram([
     process.env.CHROMIUM_PATH,
-    ...onPath,
+    ...['chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath),
+    ...inWindowsPrograms('Google/Chrome/Application/chrome'),
+    ...inWindowsPrograms('Microsoft/Edge/Application/msedge'),
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
-  ].find(file => file && existsSync(file));
-}
+  ]);
 
 export const chromiumOptions = () => ({
   executablePath: findChromium(),
