@@ -8,8 +8,8 @@ import { startServer, type Server } from '../server.ts';
 
 const SHUTDOWN_MS = 20 * SECOND_MS;
 
-/** The operator's ways in, each loaded only where it is used. Gives what stops them. */
-async function openSideDoors(server: Server) {
+/** Serves metrics and the socket for commands, where each applies. Gives functions that stop them. */
+async function listenForOperator(server: Server) {
   const { engine, settings } = server.ctx;
   const stops = [];
   try {
@@ -34,7 +34,7 @@ export async function serve({ sandbox }: { sandbox?: boolean }): Promise<void> {
   // The gateway module is someone else's code. A promise that it forgets is no reason to stop trade.
   process.on('unhandledRejection', err => log.error({ err }, 'nobody handled a rejected promise'));
   const server = await startServer(settings);
-  const stops = await openSideDoors(server);
+  const stops = await listenForOperator(server);
   closeWithGrace(
     { delay: SHUTDOWN_MS, logger: log, skip: ['unhandledRejection'] },
     async ({ err }) => {

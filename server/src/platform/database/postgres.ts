@@ -7,14 +7,23 @@ import { openRelay } from './relay.ts';
 import { createWatchdog } from './watchdog.ts';
 
 /**
- * A primary hides a commit until its synchronous standby has it, but forgets to after a restart. An
- * app that looks its key up could then be shown a payment that a failover loses. No connection
- * outlives a restart, so each new one first commits an empty message, which waits for all before it.
+ * Waits until the synchronous standby has every commit so far, by committing an empty message.
+ *
+ * A primary that has just restarted shows commits that its standby may lack, so an app could be told
+ * of a payment that a failover then loses. A restart closes every connection, so it is enough to
+ * wait once on each new one.
  */
 export const awaitStandby = (client: pg.ClientBase) =>
   client.query(
     "select pg_logical_emit_message(true, 'vendor-wallet', '') where not pg_is_in_recovery()",
   );
+
+/**
+ * A frozen process must not keep a wallet locked. This is a statement because PgBouncer refuses the
+ * same setting as a start-up parameter.
+ */
+const limitIdleTransactions = (client: pg.ClientBase) =>
+  client.query("set idle_in_transaction_session_timeout = '60s'");
 
 export async function openPostgres(
   url: string,
@@ -31,8 +40,6 @@ export async function openPostgres(
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND_MS,
     connectionTimeoutMillis: 5 * SECOND_MS,
-    // A frozen process must not keep a wallet locked.
-    idle_in_transaction_session_timeout: 60 * SECOND_MS,
   };
   const relayConfig = { ...config, query_timeout: 20 * SECOND_MS };
   const relay = await openRelay(relayConfig, log).catch((error: NodeJS.ErrnoException) => {
@@ -42,20 +49,24 @@ export async function openPostgres(
     ...config,
     max: poolSize,
     idleTimeoutMillis: 300 * SECOND_MS,
-    onConnect,
+    async onConnect(client) {
+      await limitIdleTransactions(client);
+      await onConnect?.(client);
+    },
   });
   // pg reports a lost connection as an event too, which would end the process if nobody listened.
   pool.on('error', err => log.warn({ err }, 'lost an idle database connection'));
   pool.on('connect', client => client.on('error', () => undefined));
   const watching = watchdog.watch(relay.ping);
-  // Having reconnected, the relay may be pinging another host than the one that the pool reached.
-  relay.bus.subscribe(signal => signal.kind === 'signals-missed' && watchdog.retireAll());
+  // After the relay reconnects, its pings may reach a new host while the pool is still on a dead one.
+  relay.bus.subscribe(signal => signal.kind === 'signals-missed' && watchdog.dropWhenQuiet());
   return {
     pool,
     bus: relay.bus,
     embedded: null,
     async close() {
-      watchdog.retireAll();
+      // The pings end with the relay, and a dead host must not hold up the rest.
+      watchdog.dropWhenQuiet();
       await Promise.all([relay.close(), pool.end()]);
       clearInterval(watching);
     },

@@ -6,7 +6,8 @@ import type { Log } from '../log.ts';
 
 const CHANNEL = 'vendor_wallet';
 const RECONNECT_MS = 500;
-// NOTIFY takes a database-wide lock at commit, so signals travel together, apart from the money.
+// NOTIFY takes a database-wide lock at commit. So signals are sent in batches, and never inside a
+// transaction that moves money.
 const GATHER_MS = 10;
 // A payload holds 8,000 bytes, and the longest signal is about 110.
 const SIGNALS_PER_PAYLOAD = 60;

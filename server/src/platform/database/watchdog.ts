@@ -7,8 +7,10 @@ const BEAT_MS = 2 * SECOND_MS;
 const SILENT_BEATS = 5;
 
 /**
- * A database host that dies closes no connection, and TCP would let a query wait on it for a
- * quarter of an hour. A time limit on queries could not tell that from a long audit; a ping can.
+ * Pings the database, and drops every connection if it stops answering.
+ *
+ * A host that dies closes no connection, and TCP would let a query wait on it for a quarter of an
+ * hour. A time limit on queries would also cut off a long audit, which a ping does not.
  */
 export function createWatchdog(log: Log) {
   const sockets = new Set<Socket>();
@@ -18,11 +20,14 @@ export function createWatchdog(log: Log) {
       sockets.add(socket);
       return socket.once('timeout', () => socket.destroy());
     },
-    /** For connections that no ping speaks for: each one now open is dropped once it falls quiet. */
-    retireAll(): void {
+    /**
+     * Drops each connection that is open now, as soon as it carries nothing for ten seconds. Use it
+     * when the ping can no longer show whether their host is alive.
+     */
+    dropWhenQuiet(): void {
       sockets.forEach(socket => socket.setTimeout(SILENT_BEATS * BEAT_MS));
     },
-    /** Drops every connection whenever a ping goes unanswered. Gives the timer to clear. */
+    /** Starts the pings. Clear the timer that it returns to stop them. */
     watch(ping: () => Promise<unknown>): NodeJS.Timeout {
       let beats = 0;
       const heard = () => void (beats = 0);
