@@ -1,4 +1,4 @@
-/** Builds whichever parts of the product are missing or older than their source. */
+/** Builds whichever parts of the product are missing or out of date. Arguments choose among them. */
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import {
@@ -24,6 +24,8 @@ const PARTS = [
     name: 'server',
     output: 'server/dist',
     inputs: ['server/src', 'contract/src', 'scripts/lib/bundle.ts'],
+    // The tests and `npm run dev` also bundle into this folder, perhaps from other source.
+    isOutputShared: true,
     build: buildServer,
   },
   {
@@ -54,13 +56,16 @@ function fingerprint(inputs: string[]): string {
 }
 
 mkdirSync('.cache', { recursive: true });
-for (const { name, output, inputs, build } of PARTS) {
+const names = process.argv.slice(2);
+const chosen = PARTS.filter(({ name }) => names.length === 0 || names.includes(name));
+for (const { name, output, inputs, isOutputShared, build } of chosen) {
   const stamp = join('.cache', `${name}.built`);
-  const current = fingerprint(inputs);
-  if (!existsSync(output) || !existsSync(stamp) || readFileSync(stamp, 'utf8') !== current) {
+  const source = fingerprint(inputs);
+  const current = () => source + (isOutputShared ? fingerprint([output]) : '');
+  if (!existsSync(output) || !existsSync(stamp) || readFileSync(stamp, 'utf8') !== current()) {
     console.error(`Building the ${name}…`);
     [stamp, output].forEach(path => rmSync(path, { recursive: true, force: true }));
     await build();
-    writeFileSync(stamp, current);
+    writeFileSync(stamp, current());
   }
 }
