@@ -1,7 +1,7 @@
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 
-export const bundleServer = (outdir: string) =>
+export const bundleServer = (outdir: string, overrides: BuildOptions = {}) =>
   build({
     entryPoints: {
       cli: 'server/src/cli/main.ts',
@@ -15,4 +15,5 @@ export const bundleServer = (outdir: string) =>
     platform: 'node',
     target: 'node20.19',
     external: Object.keys(manifest.dependencies),
+    ...overrides,
   });

@@ -1,0 +1,66 @@
+/** The sandbox server, which a restart bundles afresh and runs in a new process. */
+import { setTimeout as sleep } from 'node:timers/promises';
+import { bundleServer } from '../lib/bundle.ts';
+import { spareProcess, type ServerProcess } from './process.ts';
+
+export const LOOPBACK = '127.0.0.1';
+
+// An editor or Git may write several times for one change.
+const GATHER_MS = 60;
+
+export interface RestartableServer {
+  url: string;
+  restart(): void;
+  /** Resolves once the latest restart has brought the server up, or has failed. */
+  settled(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+// Without chunks, each bundle overwrites the last. esbuild prints its errors itself.
+const bundles = () =>
+  bundleServer('server/dist', { splitting: false, sourcemap: true }).then(
+    () => true,
+    () => false,
+  );
+
+export function restartableServer(port: number, settings: NodeJS.ProcessEnv): RestartableServer {
+  const env = { ...settings, PORT: String(port), HOST: LOOPBACK, METRICS_HOST: LOOPBACK };
+  let spare = spareProcess(env);
+  let running: ServerProcess | undefined;
+  let restarts = Promise.resolve();
+  let isQueued = false;
+  let isStopped = false;
+
+  async function replace(): Promise<void> {
+    await sleep(GATHER_MS);
+    isQueued = false;
+    const isBundled = await bundles();
+    if (isStopped) {
+      return;
+    }
+    if (isBundled) {
+      await running?.stop();
+      running = spare;
+      running.start();
+      spare = spareProcess(env);
+    } else {
+      console.error('The server does not compile. The next save tries again.');
+    }
+  }
+
+  return {
+    url: `http://${LOOPBACK}:${port}`,
+    restart() {
+      if (!isQueued && !isStopped) {
+        isQueued = true;
+        restarts = restarts.then(replace);
+      }
+    },
+    settled: () => restarts.then(() => running?.settled),
+    async stop() {
+      isStopped = true;
+      await restarts;
+      await Promise.all([running?.stop(), spare.stop()]);
+    },
+  };
+}
