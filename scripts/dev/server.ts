@@ -25,11 +25,17 @@ const bundles = () =>
 
 export function restartableServer(port: number, settings: NodeJS.ProcessEnv): RestartableServer {
   const env = { ...settings, PORT: String(port), HOST: LOOPBACK, METRICS_HOST: LOOPBACK };
-  let spare = spareProcess(env);
+  let spare: ServerProcess | undefined;
   let running: ServerProcess | undefined;
   let restarts = Promise.resolve();
   let isQueued = false;
   let isStopped = false;
+
+  function prepareSpare(): void {
+    if (!isStopped) {
+      spare ??= spareProcess(env);
+    }
+  }
 
   async function replace(): Promise<void> {
     await sleep(GATHER_MS);
@@ -40,9 +46,11 @@ export function restartableServer(port: number, settings: NodeJS.ProcessEnv): Re
     }
     if (isBundled) {
       await running?.stop();
-      running = spare;
+      running = spare ?? spareProcess(env);
+      spare = undefined;
       running.start();
-      spare = spareProcess(env);
+      // Not sooner, or the two would compete for the processor.
+      void running.settled.then(prepareSpare);
     } else {
       console.error('The server does not compile. The next save tries again.');
     }
@@ -60,7 +68,7 @@ export function restartableServer(port: number, settings: NodeJS.ProcessEnv): Re
     async stop() {
       isStopped = true;
       await restarts;
-      await Promise.all([running?.stop(), spare.stop()]);
+      await Promise.all([running?.stop(), spare?.stop()]);
     },
   };
 }
