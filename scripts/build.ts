@@ -37,7 +37,7 @@ const PARTS = [
   {
     name: 'app',
     output: 'app/dist',
-    inputs: ['app/src', 'app/web', 'app/vite.config.mts', 'contract/src'],
+    inputs: ['app/src', 'app/web', 'app/vite.config.mts', 'app/tsconfig.json', 'contract/src'],
     build: () => run('vite build --logLevel error', 'app'),
   },
 ];

@@ -12,7 +12,7 @@ import manifest from '../package.json' with { type: 'json' };
 import { DEMO_PLACE } from '../server/src/demo/place.ts';
 import { audit, operate, type Request } from '../server/src/modules/operator/index.ts';
 import { readSettings } from '../server/src/platform/settings.ts';
-import { startServer, type Server } from '../server/src/server.ts';
+import { startServer } from '../server/src/server.ts';
 import { Client } from './lib/client.ts';
 import { runPostgresTool, startPostgres } from './lib/postgres.ts';
 

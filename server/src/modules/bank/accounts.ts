@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { BankAccount } from '@vendor-wallet/contract';
-import { hint } from '../../platform/bus.ts';
 import type { Context, Tx } from '../../platform/context.ts';
 import { seal, unseal } from '../../platform/crypto.ts';
 import { anyOf } from '../../platform/database/index.ts';

@@ -41,7 +41,7 @@ async function saveToDisk(request: FastifyRequest, path: string): Promise<void> 
 export async function withUpload<T>(
   ctx: Context,
   { actor, params, request }: { actor: Member; params: { id: string }; request: FastifyRequest },
-  use: (path: string) => Promise<T>,
+  store: (path: string) => Promise<T>,
 ): Promise<T> {
   const { id } = refuseUnlessOwner(await findMerchant(ctx, { id: params.id }), actor);
   // The form around the file gets the room of an ordinary body.
@@ -59,7 +59,7 @@ export async function withUpload<T>(
   underWay.push(id);
   try {
     await saveToDisk(request, path);
-    return await use(path);
+    return await store(path);
   } finally {
     underWay.splice(underWay.indexOf(id), 1);
     await rm(path, { force: true });
