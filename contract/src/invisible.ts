@@ -1,8 +1,8 @@
 // Zero-width spaces, direction marks and soft hyphens, which come along when text is pasted.
 const PASTED_ALONG = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
-// Also joiners, fillers, variation selectors and the blank Braille cell.
-const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
+// Also joiners, fillers, variation selectors, and three symbols that are drawn as nothing.
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800\ufffc\u{1d159}]/gu;
 
 /** For words. Joiners stay, since emoji and several scripts are written with them. */
 export const withoutPastedMarks = (text: string): string => text.replace(PASTED_ALONG, '');

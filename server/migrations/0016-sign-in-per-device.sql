@@ -4,7 +4,8 @@ delete from sign_in_codes where tries >= 5;
 alter table sign_in_codes
   drop column tries,
   add column sealed_code bytea,
-  -- The idempotency key of the last request that mailed it.
+  -- The last stranger who had it mailed, and the idempotency key of the last request that did.
+  add column stranger_hash bytea,
   add column sent_key_hash bytea;
 
 -- A device on which someone has signed in. It has limits of its own, which no stranger can use up.

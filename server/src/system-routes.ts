@@ -14,7 +14,7 @@ export function serveSystemRoutes(api: Api, ctx: OpenContext, jobs: JobRunner): 
       await sql`select`.execute(ctx.db);
       return { status: 'ok' as const };
     },
-    { essential: true },
+    { essential: true, takesNoTurn: true },
   );
   api.handle(routes.getConfig, async () => ({
     mode: settings.mode,

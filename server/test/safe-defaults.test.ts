@@ -99,8 +99,8 @@ describe.runIf(onPostgres)('a live backup', () => {
       stderr: expect.stringContaining('ENCRYPTION_KEY does not open this backup'),
     });
 
-    rotated.ENCRYPTION_KEY += `,${LIVE.ENCRYPTION_KEY}`;
-    expect(await operatorAt(target, rotated).json('restore', file)).toMatchObject({ clean: true });
+    const both = { ENCRYPTION_KEY: `${rotated.ENCRYPTION_KEY},${LIVE.ENCRYPTION_KEY}` };
+    expect(await operatorAt(target, both).json('restore', file)).toMatchObject({ clean: true });
     expect(await dataKeyWhenServed({ ...target, ...rotated })).toEqual(dataKey);
   });
 

@@ -3,9 +3,9 @@ import type { DestinationStream } from 'pino';
 import type { Bus, Signal } from './bus.ts';
 import type { Clock } from './clock.ts';
 import {
-  isLockBusy,
-  LOCK_ATTEMPTS,
   openDatabase,
+  retryingLocks,
+  withoutLockLimit,
   type Db,
   type Engine,
   type Tables,
@@ -51,18 +51,7 @@ export async function transactOnce<T>(ctx: Context, work: (tx: Tx) => Promise<T>
  * run again, so `work` must do nothing outside the database.
  */
 export async function transact<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
-  if (isTx(ctx)) {
-    return work(ctx);
-  }
-  for (let attempt = 1; ; attempt++) {
-    try {
-      return await transactOnce(ctx, work);
-    } catch (error) {
-      if (!isLockBusy(error) || attempt === LOCK_ATTEMPTS) {
-        throw error;
-      }
-    }
-  }
+  return isTx(ctx) ? work(ctx) : retryingLocks(ctx.log, () => transactOnce(ctx, work));
 }
 
 /** The outside world, for tests and simulations to replace. */
@@ -106,5 +95,7 @@ export async function contextOn(
 export async function openContext(given: Settings, world: Surroundings = {}): Promise<OpenContext> {
   const log = openLog(given, world.logTo);
   const { db, engine } = await openDatabase(given, log, world.engine);
-  return contextOn({ db, engine, log }, () => claimDeployment(db, given), world);
+  // A server that is starting beside this one may hold the deployment's row for a while.
+  const claim = () => withoutLockLimit(db, patient => claimDeployment(patient, given));
+  return contextOn({ db, engine, log }, claim, world);
 }

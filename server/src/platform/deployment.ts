@@ -55,6 +55,12 @@ async function openDataKey(db: Db, sealed: Buffer | null, keys: Buffer[]): Promi
   return dataKey;
 }
 
+/** After a restore, so that the server starts without the key that the backup was made under. */
+export async function sealWithPresentKey(db: Db, settings: Settings): Promise<void> {
+  const stored = await db.selectFrom('deployment').selectAll().executeTakeFirstOrThrow();
+  await openDataKey(db, stored.sealedDataKey, sealingKeys(stored.sandboxSecret, settings));
+}
+
 /**
  * A database remembers its mode and currency, so that test money never becomes live money and
  * cents never become yen. Gives the settings as completed by what is stored, and the data key.

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { SECOND_MS } from './clock.ts';
 import type { Settings } from './settings.ts';
 
@@ -11,6 +12,9 @@ export interface Mail {
 export type Mailer = (mail: Mail) => Promise<void>;
 
 const SMTP_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Mail servers commonly refuse one client more than 50 connections. */
+const MAX_CONNECTIONS = 40;
 
 const printMail: Mailer = async ({ to, subject, text }) => {
   process.stdout.write(`\nMail to ${to}: ${subject}\n${text.replace(/^/gm, '  ')}\n`);
@@ -28,7 +32,8 @@ export async function openMailer({ smtpUrl, mailFrom }: Settings): Promise<Maile
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
+  const limit = pLimit(MAX_CONNECTIONS);
   return async mail => {
-    await transport.sendMail({ from: mailFrom, ...mail });
+    await limit(() => transport.sendMail({ from: mailFrom, ...mail }));
   };
 }

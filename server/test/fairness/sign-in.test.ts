@@ -99,6 +99,15 @@ describe('a stranger', () => {
     await expect(owner.enter()).resolves.toHaveProperty('sessionToken');
   });
 
+  test('at the owner’s address who guesses at other accounts does not stop the owner’s code', async () => {
+    const address = '192.0.2.7';
+    const owner = visitor(newEmail(), { address, deviceKey: randomUUID() });
+    await owner.ask();
+    const guess = () => visitor(newEmail(), { address }).enter('111111');
+    expect(await tally(52, guess, 4)).toEqual({ unauthorized: 50, rate_limited: 2 });
+    await expect(owner.enter()).resolves.toHaveProperty('sessionToken');
+  });
+
   test('is still a stranger on a device that another account knows', async () => {
     const [own, other, deviceKey] = [newEmail(), newEmail(), randomUUID()];
     const intruder = visitor(own, { deviceKey });
@@ -115,7 +124,10 @@ describe('a stranger', () => {
 test.runIf(onPostgres)(
   '500 people at one address sign in, and it can still mail only 600 who do not',
   async () => {
-    const address = '192.0.2.3';
+    const [address, email] = ['192.0.2.3', newEmail()];
+    const regular = visitor(email, { address, deviceKey: randomUUID() });
+    await regular.ask();
+    await regular.enter();
     async function signIn() {
       const person = visitor(newEmail(), { address });
       await person.ask();
@@ -126,6 +138,11 @@ test.runIf(onPostgres)(
       ok: 600,
       rate_limited: 2,
     });
+
+    // A code that was never counted makes no room by being used.
+    await regular.ask();
+    await visitor(email, { address, deviceKey: randomUUID() }).enter();
+    expect(await outcomesOf([visitor(newEmail(), { address }).ask()])).toEqual(['rate_limited']);
   },
 );
 

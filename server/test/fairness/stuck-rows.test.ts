@@ -3,10 +3,14 @@ import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { freePort } from '../../../scripts/lib/postgres.ts';
 import { serveMetrics } from '../../src/cli/metrics.ts';
+import { lockMerchant } from '../../src/modules/merchants/index.ts';
+import { transact } from '../../src/platform/context.ts';
+import { withoutLockLimit } from '../../src/platform/database/index.ts';
 import { onPostgres } from '../support/databases.ts';
 import { feesOf } from '../support/fees.ts';
 import { holdLock, LIMITS_ON, tally } from '../support/limits.ts';
 import { balanceOf, outcomesOf, sharedMarket } from '../support/market.ts';
+import { operatorAt } from '../support/operator.ts';
 import { holdGateway, newTopUp, sendWebhook, webhookBody } from '../support/topups.ts';
 
 const log = [];
@@ -29,7 +33,7 @@ async function anOrder(until) {
 
 /** Makes every write to one row fail, until the test ends or calls the function that this gives. */
 async function spoil(table, column, value) {
-  const run = statement => sql.raw(statement).execute(market.db);
+  const run = statement => withoutLockLimit(market.db, db => sql.raw(statement).execute(db));
   await run(
     `create function spoil() returns trigger language plpgsql as 'begin raise data_corrupted; end'`,
   );
@@ -78,6 +82,29 @@ describe.runIf(onPostgres)('while a row stays locked', () => {
     await release();
     await market.advance(0);
     expect([await balanceOf(stuck.consumer), await balanceOf(crowd[0])]).toEqual([1800, 900]);
+  });
+
+  test('a crowd that keeps trying for it takes four connections at most', async () => {
+    const { merchantId } = await anOrder();
+    await holdLock(market, 'merchants', merchantId);
+    let [retrying, most] = [0, 0];
+    function tryForIt() {
+      let tries = 0;
+      return transact(market.ctx, tx => {
+        const isRetry = Number(tries++ > 0);
+        most = Math.max(most, (retrying += isRetry));
+        return lockMerchant(tx, { id: merchantId }).finally(() => (retrying -= isRetry));
+      }).catch(refusal => Promise.reject(refusal.problem));
+    }
+    expect([await tally(40, tryForIt), most]).toEqual([{ unavailable: 40 }, 4]);
+  });
+
+  test('an operator’s command that needs it gives up, and says why', async () => {
+    const { id, consumer } = await anOrder('collected');
+    await holdLock(market, 'wallets', await walletIdOf(consumer));
+    expect(await operatorAt(market.env).refusal('refund', id)).toContain(
+      'A record that this needs is busy.',
+    );
   });
 
   test('its wallet’s order is refused, and those that arrive with it are placed', async () => {

@@ -1,4 +1,5 @@
 import { routes } from '@vendor-wallet/contract';
+import { transact } from '../../platform/context.ts';
 import { addressOf } from '../../platform/http/request-rates.ts';
 import type { Module } from '../../platform/module.ts';
 import { enterCode, updateUser } from '../identity/index.ts';
@@ -10,18 +11,22 @@ import { describeWallet } from './wallet.ts';
 
 /** The routes that span several modules. */
 export const accountModule: Module = (api, ctx) => {
-  api.handle(routes.verifyCode, async ({ body: { code, ...visitor }, request }) => {
-    const address = addressOf(request);
-    const { user, tokens } = await enterCode(ctx, { ...visitor, address }, code);
-    return { ...tokens, user: user.role && (await readProfile(ctx, user.id)) };
-  });
+  api.handle(
+    routes.verifyCode,
+    async ({ body: { code, ...visitor }, request }) => {
+      const address = addressOf(request);
+      const { user, tokens } = await enterCode(ctx, { ...visitor, address }, code);
+      return { ...tokens, user: user.role && (await readProfile(ctx, user.id)) };
+    },
+    { essential: true },
+  );
   api.handle(routes.chooseRole, async ({ actor, body }) => {
     await chooseRole(ctx, actor.userId, body);
     return readProfile(ctx, actor.userId);
   });
   api.handle(routes.getMe, ({ actor }) => readProfile(ctx, actor.userId));
   api.handle(routes.updateMe, async ({ actor, body }) => {
-    await updateUser(ctx, actor.userId, body);
+    await transact(ctx, tx => updateUser(tx, actor.userId, body));
     return readProfile(ctx, actor.userId);
   });
   api.handle(routes.deleteMe, ({ actor }) => deleteAccount(ctx, actor.userId));

@@ -1,11 +1,11 @@
 /** The record of every change that an operator made. It is append-only. */
 import { sql, type Insertable } from 'kysely';
 import type { Tx } from '../../platform/context.ts';
-import type { Tables } from '../../platform/database/index.ts';
+import { waitingForLocks, type Tables } from '../../platform/database/index.ts';
 
 /** Makes operators take turns until the transaction ends, so that each sees what the last one did. */
 export async function lockTrail({ db }: Tx): Promise<void> {
-  await sql`lock table operator_actions in exclusive mode`.execute(db);
+  await waitingForLocks(db, () => sql`lock table operator_actions in exclusive mode`.execute(db));
 }
 
 export const findOnTrail = ({ db }: Tx, repeatHash: Buffer) =>

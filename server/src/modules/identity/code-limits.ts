@@ -6,15 +6,9 @@
 import { DAY_MS, MINUTE_MS } from '../../platform/clock.ts';
 import type { Context } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import type { Visitor } from './codes.ts';
 import { isKnownDevice } from './devices.ts';
 import type { Counter, RateLimit } from './rate-counts.ts';
-
-/** Whoever asks for a code, or enters one. */
-export interface Visitor {
-  email: string;
-  address: string;
-  deviceKey?: string;
-}
 
 const quarterHourly = (name: string, max: number) => ({ name, max, windowMs: 15 * MINUTE_MS });
 const daily = (name: string, max: number) => ({ name: `${name}-daily`, max, windowMs: DAY_MS });
@@ -26,7 +20,7 @@ const UNUSED_CODES_PER_ADDRESS = [quarterHourly('unused-codes', 600), daily('unu
 
 const GUESSES_PER_VISITOR = daily('guesses', 25);
 const GUESSES_FROM_STRANGERS = daily('guesses-from-strangers', 100);
-const GUESSES_PER_ADDRESS = quarterHourly('guesses-per-address', 150);
+const UNASKED_GUESSES_PER_ADDRESS = quarterHourly('unasked-guesses', 50);
 
 const TRIES_PER_MAIL: RateLimit = {
   ...quarterHourly('tries', 5),
@@ -39,27 +33,39 @@ const TRIES_PER_MAIL: RateLimit = {
 const counting = (limits: RateLimit[], ...subject: string[]) =>
   limits.map((limit): Counter => [limit, ...subject]);
 
-export async function countersFor(ctx: Context, { email, address, deviceKey }: Visitor) {
-  const tries: Counter = [TRIES_PER_MAIL, email, deviceKey ? `device ${deviceKey}` : address];
-  if (deviceKey && (await isKnownDevice(ctx, email, deviceKey))) {
-    return {
-      codes: counting(CODES_PER_VISITOR, email, 'device', deviceKey),
-      unusedCodes: [],
-      guesses: counting([GUESSES_PER_VISITOR], email, 'device', deviceKey),
-      tries,
-    };
-  }
-  return {
-    codes: [
-      ...counting(CODES_PER_VISITOR, email, address),
-      ...counting([CODES_FROM_STRANGERS], email),
-    ],
-    unusedCodes: counting(UNUSED_CODES_PER_ADDRESS, address),
-    guesses: [
-      [GUESSES_PER_VISITOR, email, address],
-      [GUESSES_FROM_STRANGERS, email],
-      [GUESSES_PER_ADDRESS, address],
-    ] satisfies Counter[],
-    tries,
-  };
+export const triesOf = ({ email, address, deviceKey }: Visitor): Counter => [
+  TRIES_PER_MAIL,
+  email,
+  deviceKey ? `device ${deviceKey}` : address,
+];
+
+export const unusedCodesOf = ({ address }: Visitor) => counting(UNUSED_CODES_PER_ADDRESS, address);
+
+/** Whose counters these are, if the account knows the device. */
+const knownDeviceOf = async (ctx: Context, { email, deviceKey }: Visitor) =>
+  deviceKey && (await isKnownDevice(ctx, email, deviceKey)) && `${email} device ${deviceKey}`;
+
+export async function countersForAsking(ctx: Context, visitor: Visitor) {
+  const device = await knownDeviceOf(ctx, visitor);
+  const counters = device
+    ? counting(CODES_PER_VISITOR, device)
+    : [
+        ...counting(CODES_PER_VISITOR, visitor.email, visitor.address),
+        ...counting([CODES_FROM_STRANGERS], visitor.email),
+        ...unusedCodesOf(visitor),
+      ];
+  return { counters, isStranger: !device };
+}
+
+/** Whoever asked for the code has their tries, whatever others at their address have guessed. */
+export async function countersForGuessing(ctx: Context, visitor: Visitor, hasAsked: boolean) {
+  const device = await knownDeviceOf(ctx, visitor);
+  const guesses = device
+    ? counting([GUESSES_PER_VISITOR], device)
+    : [
+        ...counting([GUESSES_PER_VISITOR], visitor.email, visitor.address),
+        ...counting([GUESSES_FROM_STRANGERS], visitor.email),
+        ...counting(hasAsked ? [] : [UNASKED_GUESSES_PER_ADDRESS], visitor.address),
+      ];
+  return [triesOf(visitor), ...guesses];
 }

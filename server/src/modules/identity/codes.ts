@@ -6,6 +6,13 @@ import { later, MINUTE_MS } from '../../platform/clock.ts';
 import type { Context, Tx } from '../../platform/context.ts';
 import { keyedHash, randomSixDigits, seal, sha256, unseal } from '../../platform/crypto.ts';
 
+/** Whoever asks for a code, or enters one. */
+export interface Visitor {
+  email: string;
+  address: string;
+  deviceKey?: string;
+}
+
 export const CODE_MINUTES = 10;
 
 export const codeExpiry = ({ clock }: Context): Date =>
@@ -24,6 +31,7 @@ export async function liveCodeFor(tx: Tx, email: string): Promise<string> {
   const fresh = {
     ...hashesOf(tx, email, code),
     sealedCode: seal(tx.dataKey, Buffer.from(code)),
+    strangerHash: null,
     sentKeyHash: null,
     expiresAt: codeExpiry(tx),
   };
@@ -51,25 +59,47 @@ export async function liveCodeFor(tx: Tx, email: string): Promise<string> {
   return unseal(tx.dataKey, sealedCode).toString();
 }
 
+const hashVisitor = ({ dataKey }: Context, { address, deviceKey }: Visitor) =>
+  keyedHash(dataKey, 'visitor', `${address} ${deviceKey}`);
+
 /** The mail promised its full ten minutes. */
-export async function markCodeSent(tx: Tx, email: string, code: string, key?: string) {
+export async function markCodeSent(
+  tx: Tx,
+  visitor: Visitor,
+  { code, key, isStranger }: { code: string; key?: string; isStranger: boolean },
+) {
   await tx.db
     .updateTable('signInCodes')
-    .set({ expiresAt: codeExpiry(tx), sentKeyHash: key === undefined ? undefined : sha256(key) })
-    .where(eb => eb.and(hashesOf(tx, email, code)))
+    .set({
+      expiresAt: codeExpiry(tx),
+      strangerHash: isStranger ? hashVisitor(tx, visitor) : undefined,
+      sentKeyHash: key ? sha256(key) : undefined,
+    })
+    .where(eb => eb.and(hashesOf(tx, visitor.email, code)))
     .execute();
 }
 
-/** Whether the live code has been mailed by a request with this idempotency key. */
-export async function wasCodeSent(ctx: Context, email: string, key: string): Promise<boolean> {
-  const sent = await ctx.db
+async function hasLiveCode(
+  ctx: Context,
+  email: string,
+  which: { sentKeyHash: Buffer } | { strangerHash: Buffer },
+) {
+  const code = await ctx.db
     .selectFrom('signInCodes')
     .select('expiresAt')
-    .where(eb => eb.and({ emailHash: hashEmail(ctx, email), sentKeyHash: sha256(key) }))
+    .where(eb => eb.and({ emailHash: hashEmail(ctx, email), ...which }))
     .where('expiresAt', '>', ctx.clock.now())
     .executeTakeFirst();
-  return Boolean(sent);
+  return Boolean(code);
 }
+
+/** Whether the live code has been mailed by a request with this idempotency key. */
+export const wasCodeSent = (ctx: Context, email: string, key: string): Promise<boolean> =>
+  hasLiveCode(ctx, email, { sentKeyHash: sha256(key) });
+
+/** Whether this is the last stranger to have had the live code mailed. */
+export const askedForCode = (ctx: Context, visitor: Visitor): Promise<boolean> =>
+  hasLiveCode(ctx, visitor.email, { strangerHash: hashVisitor(ctx, visitor) });
 
 /** Gives false if that is not the email's live code. */
 export async function spendCode(tx: Tx, email: string, code: string): Promise<boolean> {

@@ -23,30 +23,42 @@ const inForce = ({ settings }: Context, counters: Counter[]) =>
   counters.filter(([limit]) => settings.rateLimits || limit.refusal);
 
 /** Counts an attempt on every counter. If one of them is full, it is refused and counts on none. */
-export const countAttempt = (ctx: Context, ...counters: Counter[]): Promise<void> =>
-  transact(ctx, async tx => {
-    const now = tx.clock.now();
-    const lapsed = sql`rate_counts.expires_at <= ${now} or rate_counts.count = 0`;
-    for (const counter of inForce(tx, counters)) {
+export async function countAttempt(ctx: Context, ...all: Counter[]): Promise<void> {
+  const counters = inForce(ctx, all);
+  if (counters.length === 0) {
+    return;
+  }
+  const now = ctx.clock.now();
+  const firstCounts = counters.map(counter => ({
+    keyHash: keyOf(ctx, counter),
+    count: 1,
+    expiresAt: later(now, counter[0].windowMs),
+  }));
+  const lapsed = sql`rate_counts.expires_at <= ${now} or rate_counts.count = 0`;
+  await transact(ctx, async ({ db }) => {
+    const counts = await db
+      .insertInto('rateCounts')
+      .values(firstCounts)
+      .onConflict(conflict =>
+        conflict.column('keyHash').doUpdateSet({
+          count: sql`case when ${lapsed} then 1 else rate_counts.count + 1 end`,
+          expiresAt: sql`case when ${lapsed} then excluded.expires_at else rate_counts.expires_at end`,
+        }),
+      )
+      .returningAll()
+      .execute();
+    for (const counter of counters) {
       const [limit] = counter;
-      const { count, expiresAt } = await tx.db
-        .insertInto('rateCounts')
-        .values({ keyHash: keyOf(tx, counter), count: 1, expiresAt: later(now, limit.windowMs) })
-        .onConflict(conflict =>
-          conflict.column('keyHash').doUpdateSet({
-            count: sql`case when ${lapsed} then 1 else rate_counts.count + 1 end`,
-            expiresAt: sql`case when ${lapsed} then excluded.expires_at else rate_counts.expires_at end`,
-          }),
-        )
-        .returning(['count', 'expiresAt'])
-        .executeTakeFirstOrThrow();
-      if (count > limit.max) {
-        const waitMs = expiresAt.getTime() - now.getTime();
+      const keyHash = keyOf(ctx, counter);
+      const full = counts.find(row => keyHash.equals(row.keyHash) && row.count > limit.max);
+      if (full) {
+        const waitMs = full.expiresAt.getTime() - now.getTime();
         const detail = `Too many attempts. Try again in ${Math.ceil(waitMs / MINUTE_MS)} min.`;
         throw limit.refusal?.() ?? tooSoon(detail, waitMs);
       }
     }
   });
+}
 
 /** Takes back an attempt that turned out not to count. */
 export async function uncountAttempt(ctx: Context, ...counters: Counter[]): Promise<void> {

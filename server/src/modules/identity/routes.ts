@@ -1,4 +1,5 @@
 import { routes } from '@vendor-wallet/contract';
+import { transact } from '../../platform/context.ts';
 import { addressOf } from '../../platform/http/request-rates.ts';
 import type { Module } from '../../platform/module.ts';
 import { sendCode } from './send-code.ts';
@@ -9,11 +10,14 @@ export const identityModule: Module = (api, ctx) => {
   api.handle(
     routes.requestCode,
     ({ body, key, request }) => sendCode(ctx, { ...body, address: addressOf(request) }, key),
-    { waitsOnOthers: true },
+    { essential: true, takesNoTurn: true },
   );
   api.handle(routes.refreshTokens, ({ body, key }) => refreshTokens(ctx, body.refreshToken, key), {
     essential: true,
+    takesNoTurn: true,
   });
-  api.handle(routes.signOut, ({ actor }) => endSignIns(ctx, { id: actor.signInId }));
+  api.handle(routes.signOut, ({ actor }) =>
+    transact(ctx, tx => endSignIns(tx, { id: actor.signInId })),
+  );
   return { jobs: [sweepExpired, sweepAccountsWithoutRole] };
 };

@@ -1,16 +1,18 @@
 import { SECOND_MS } from '../../platform/clock.ts';
 import { transact, type Context } from '../../platform/context.ts';
-import { DeadlinePassed, within } from '../../platform/deadline.ts';
+import { within } from '../../platform/deadline.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { sharingOutcomes, takingTurns } from '../../platform/turns.ts';
-import { countersFor, type Visitor } from './code-limits.ts';
-import { CODE_MINUTES, liveCodeFor, markCodeSent, wasCodeSent } from './codes.ts';
+import { countersForAsking, triesOf } from './code-limits.ts';
+import { CODE_MINUTES, liveCodeFor, markCodeSent, wasCodeSent, type Visitor } from './codes.ts';
 import { countAttempt, resetCounter, uncountAttempt } from './rate-counts.ts';
 
 /** Shorter than the app's 15 s, so that the app hears a definite answer. */
 const SEND_WITHIN_MS = 10 * SECOND_MS;
 
-const inAddressTurn = takingTurns(1);
+const tooSlow = () => new Refusal('unavailable', 'Email is slow right now. Try again in a moment.');
+
+const inAddressTurn = takingTurns(2);
 const onceForKey = sharingOutcomes<void>();
 
 /** Counts the request, and gives the code to mail. Gives nothing if this key has mailed it already. */
@@ -18,13 +20,12 @@ async function prepare(ctx: Context, visitor: Visitor, key?: string) {
   if (key && (await wasCodeSent(ctx, visitor.email, key))) {
     return undefined;
   }
-  const { codes, unusedCodes, tries } = await countersFor(ctx, visitor);
-  const counted = [...codes, ...unusedCodes];
+  const { counters, isStranger } = await countersForAsking(ctx, visitor);
   return transact(ctx, async tx => {
     // The code is locked before any counter, here and wherever both are.
     const code = await liveCodeFor(tx, visitor.email);
-    await countAttempt(tx, ...counted);
-    return { code, counted, tries };
+    await countAttempt(tx, ...counters);
+    return { code, counters, isStranger };
   });
 }
 
@@ -33,7 +34,7 @@ async function send(ctx: Context, visitor: Visitor, key?: string): Promise<void>
   if (!prepared) {
     return;
   }
-  const { code, counted, tries } = prepared;
+  const { code, counters, isStranger } = prepared;
   try {
     await ctx.sendMail({
       to: visitor.email,
@@ -42,26 +43,24 @@ async function send(ctx: Context, visitor: Visitor, key?: string): Promise<void>
     });
   } catch (err) {
     ctx.log.error({ err }, 'could not send a sign-in code');
-    await uncountAttempt(ctx, ...counted);
+    await uncountAttempt(ctx, ...counters);
     throw new Refusal(
       'unavailable',
       'We could not send the email. Check the address and try again.',
     );
   }
   await transact(ctx, async tx => {
-    await markCodeSent(tx, visitor.email, code, key);
-    await resetCounter(tx, tries);
+    await markCodeSent(tx, visitor, { code, key, isStranger });
+    await resetCounter(tx, triesOf(visitor));
   });
 }
 
 /** Never looks at accounts, so neither its answer nor its timing tells a stranger whether one exists. */
 export async function sendCode(ctx: Context, visitor: Visitor, key?: string): Promise<void> {
   const start = () => send(ctx, visitor, key);
-  try {
-    await within(SEND_WITHIN_MS, key ? onceForKey(`${visitor.email} ${key}`, start) : start());
-  } catch (error) {
-    throw error instanceof DeadlinePassed
-      ? new Refusal('unavailable', 'Email is slow right now. Try again in a moment.')
-      : error;
-  }
+  await within(
+    SEND_WITHIN_MS,
+    key ? onceForKey(`${visitor.email} ${key}`, start) : start(),
+    tooSlow,
+  );
 }

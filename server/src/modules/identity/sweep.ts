@@ -11,6 +11,7 @@ const EXPIRING = [
   'sessionTokens',
   'refreshTokens',
   'signIns',
+  'knownDevices',
   'rateCounts',
 ] as const;
 

@@ -20,6 +20,7 @@ declare module '../../platform/database/index.ts' {
       codeHash: Buffer;
       /** For mailing it again. Null on a code of release 0.1.0. */
       sealedCode: Buffer | null;
+      strangerHash: Buffer | null;
       sentKeyHash: Buffer | null;
       expiresAt: Date;
     };

@@ -63,12 +63,12 @@ export async function assignRole(tx: Tx, userId: string, role: Role, displayName
 }
 
 export async function updateUser(
-  ctx: Context,
+  tx: Tx,
   userId: string,
   changes: Partial<Pick<UserRow, 'displayName' | 'phone' | 'notificationsEnabled'>>,
 ): Promise<void> {
   if (Object.keys(changes).length > 0) {
-    await ctx.db
+    await tx.db
       .updateTable('users')
       .set(changes.phone === '' ? { ...changes, phone: null } : changes)
       .where('id', '=', userId)

@@ -27,7 +27,7 @@ export async function servePhotos(api: Api, ctx: Context): Promise<void> {
   api.handle(
     routes.setMerchantPhoto,
     call => withUpload(ctx, call, path => setMerchantPhoto(ctx, call.actor, call.params.id, path)),
-    { waitsOnOthers: true },
+    { takesNoTurn: true },
   );
   api.handle(routes.removeMerchantPhoto, ({ actor, params }) =>
     setMerchantPhoto(ctx, actor, params.id, null),
@@ -35,7 +35,7 @@ export async function servePhotos(api: Api, ctx: Context): Promise<void> {
   api.handle(
     routes.setMenuItemPhoto,
     call => withUpload(ctx, call, path => setMenuItemPhoto(ctx, call.actor, call.params, path)),
-    { waitsOnOthers: true },
+    { takesNoTurn: true },
   );
   api.handle(routes.removeMenuItemPhoto, ({ actor, params }) =>
     setMenuItemPhoto(ctx, actor, params, null),

@@ -1,5 +1,6 @@
 /** Takes photos in. An upload waits on disk, so a slow one costs no memory. */
 import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -16,15 +17,18 @@ import { badPhoto } from './photo-copies.ts';
 const MAX_UNDER_WAY = 32;
 const MAX_UNDER_WAY_PER_MERCHANT = 3;
 
-/** The merchant of each upload that this process has under way. */
-const underWay: string[] = [];
+/** The merchant of each upload that this process has under way, by its file. */
+const underWay = new Map<string, string>();
+// A shutdown does not wait for a stalled upload.
+process.once('exit', () => underWay.forEach((_, path) => rmSync(path, { force: true })));
 
 const tooLarge = () => badPhoto(`Choose a photo of at most ${MAX_PHOTO_BYTES / 2 ** 20} MB.`, 413);
 
 const notAPhoto = () => badPhoto('Send the photo as the one file of a multipart form.');
 
 async function saveToDisk(request: FastifyRequest, path: string): Promise<void> {
-  const part = await request.file().catch(() => undefined);
+  // `file` would wait for ever on a request that was cut before it began to listen.
+  const part = !request.raw.destroyed && (await request.file().catch(() => undefined));
   if (!part) {
     throw notAPhoto();
   }
@@ -48,20 +52,20 @@ export async function withUpload<T>(
   if (Number(request.headers['content-length']) > MAX_PHOTO_BYTES + MAX_BODY_BYTES) {
     throw tooLarge();
   }
-  const ownCount = underWay.filter(other => other === id).length;
-  if (underWay.length >= MAX_UNDER_WAY || ownCount >= MAX_UNDER_WAY_PER_MERCHANT) {
+  const ownCount = [...underWay.values()].filter(other => other === id).length;
+  if (underWay.size >= MAX_UNDER_WAY || ownCount >= MAX_UNDER_WAY_PER_MERCHANT) {
     throw new Refusal(
       'unavailable',
       'Many photos are being sent right now. Try again in a moment.',
     );
   }
   const path = join(tmpdir(), `vendor-wallet-upload-${randomUUID()}`);
-  underWay.push(id);
+  underWay.set(path, id);
   try {
     await saveToDisk(request, path);
     return await store(path);
   } finally {
-    underWay.splice(underWay.indexOf(id), 1);
+    underWay.delete(path);
     await rm(path, { force: true });
   }
 }

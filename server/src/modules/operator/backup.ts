@@ -4,7 +4,7 @@ import { stat, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import type { OpenContext } from '../../platform/context.ts';
 import { openDatabase, openEngine, type Engine } from '../../platform/database/index.ts';
-import { opensWith } from '../../platform/deployment.ts';
+import { opensWith, sealWithPresentKey } from '../../platform/deployment.ts';
 import { writeNewFile } from '../../platform/files.ts';
 import { openLog, type Log } from '../../platform/log.ts';
 import { SetupError } from '../../platform/refusal.ts';
@@ -87,7 +87,7 @@ async function refuseUnlessKeyOpens(settings: Settings, file: string): Promise<v
   const sandboxSecret = /\t(whsec_\S+)/.exec(row)?.[1] ?? null;
   if (!opensWith(settings, { sandboxSecret, sealedDataKey })) {
     throw new SetupError(
-      'ENCRYPTION_KEY does not open this backup, so nothing was restored. Set it to the present key followed by the one in use when the backup was made.',
+      'ENCRYPTION_KEY does not open this backup, so nothing was restored. Set it to the present key followed by the one in use when the backup was made. If there was none, that is the WEBHOOK_SECRET of the time.',
     );
   }
 }
@@ -107,7 +107,7 @@ async function restorePostgres(settings: Settings, file: string, log: Log): Prom
       '--no-comments',
       file,
     ]);
-    await engine.pool.query('analyze');
+    await engine.pool.query('set lock_timeout = 0; analyze');
     return engine;
   } catch (error) {
     await engine.close();
@@ -126,6 +126,6 @@ export async function restore(settings: Settings, file: string): Promise<void> {
     file,
     log,
   );
-  await openDatabase(settings, log, engine);
-  await engine.close();
+  const { db } = await openDatabase(settings, log, engine);
+  await sealWithPresentKey(db, settings).finally(engine.close);
 }

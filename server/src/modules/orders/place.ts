@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { OrderRequest } from '@vendor-wallet/contract';
 import type { Context } from '../../platform/context.ts';
 import { randomSixDigits } from '../../platform/crypto.ts';
-import { isLockBusy, LOCK_ATTEMPTS, LOCK_WAIT_MS } from '../../platform/database/index.ts';
+import { retryingLocks } from '../../platform/database/index.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { hashRequest, replay } from '../../platform/idempotency.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -11,6 +11,9 @@ import { hintBothSides, HISTORY, type OrderWithHistory } from './history.ts';
 import { insertPaidOrder, type Draft } from './insert.ts';
 import { checkOrderLimits } from './limits.ts';
 import { quote } from './quote.ts';
+
+const MAX_ATTEMPTS = 12;
+const PAUSE_STEP_MS = 25;
 
 interface Checkout {
   consumer: Member;
@@ -59,20 +62,20 @@ async function draftOf(
 /** Retries are rare, so the key is looked up only once a fresh attempt has come to nothing. */
 export async function placeOrder(ctx: Context, checkout: Checkout): Promise<OrderWithHistory> {
   const requestHash = hashRequest(checkout.request);
-  for (let attempt = 0; attempt < LOCK_ATTEMPTS; attempt++) {
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
     let refusal: Refusal | undefined;
     try {
-      const order = await insertPaidOrder(ctx, await draftOf(ctx, checkout, requestHash));
+      const draft = await draftOf(ctx, checkout, requestHash);
+      const order = await retryingLocks(ctx.log, () => insertPaidOrder(ctx, draft));
       if (order) {
         hintBothSides(ctx, order);
         return order;
       }
     } catch (error) {
-      if (error instanceof Refusal) {
-        refusal = error;
-      } else if (!isLockBusy(error)) {
+      if (!(error instanceof Refusal)) {
         throw error;
       }
+      refusal = error;
     }
     const earlier = await ctx.db
       .selectFrom('orders')
@@ -86,11 +89,8 @@ export async function placeOrder(ctx: Context, checkout: Checkout): Promise<Orde
     if (refusal) {
       throw refusal;
     }
-    // A clash with another order is over at once. A lock may take a while.
-    await sleep((attempt / LOCK_ATTEMPTS) * LOCK_WAIT_MS);
+    // A clash with another order is over at once. A locked merchant may take a while.
+    await sleep(attempt * PAUSE_STEP_MS);
   }
-  throw new Refusal(
-    'unavailable',
-    'This vendor is busy, and nothing was charged. Try again in a moment.',
-  );
+  throw new Refusal('unavailable', 'This vendor is busy. Try again in a moment.');
 }

@@ -37,7 +37,7 @@ export const topUpsModule: Module = async (api, ctx) => {
       local?.pay(topUp.gatewayIntentId);
       return topUp;
     },
-    { waitsOnOthers: true },
+    { takesNoTurn: true },
   );
   api.handle(routes.listTopUps, ({ actor, query }) => listTopUps(ctx, actor.walletId, query));
   api.handle(routes.getTopUp, ({ actor, params }) => readTopUp(ctx, actor.walletId, params.id));

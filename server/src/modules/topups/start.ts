@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import { hint } from '../../platform/bus.ts';
 import { later, SECOND_MS } from '../../platform/clock.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
+import { within } from '../../platform/deadline.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { hashRequest, replay } from '../../platform/idempotency.ts';
 import { invalidField, Refusal } from '../../platform/refusal.ts';
@@ -21,6 +22,8 @@ import { CHECK_AFTER_MS, IS_LAPSED_RESERVATION } from './reconcile.ts';
 import type { StartedTopUp, TopUpRow } from './tables.ts';
 
 const RESERVATION_MS = GATEWAY_TIMEOUT_MS + 2 * SECOND_MS;
+/** Inside the app's 15 s, also for a request that first waited for another with its key. */
+const ANSWER_WITHIN_MS = RESERVATION_MS + 2 * SECOND_MS;
 const LOOK_AGAIN_MS = 250;
 
 const onceForRepeats = sharingOutcomes<TopUp>();
@@ -85,12 +88,14 @@ async function attachIntent(
     await ctx.db.deleteFrom('topUps').where('id', '=', id).execute();
     throw gatewayDown();
   });
-  const row = await ctx.db
-    .updateTable('topUps')
-    .set({ gatewayIntentId: intentId, checkoutUrl, reservedUntil: null })
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow(gatewayDown);
+  const row = await transact(ctx, ({ db }) =>
+    db
+      .updateTable('topUps')
+      .set({ gatewayIntentId: intentId, checkoutUrl, reservedUntil: null })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow(gatewayDown),
+  );
   hint(ctx, row.userId, 'wallet');
   return { ...row, gatewayIntentId: intentId };
 }
@@ -130,5 +135,6 @@ export async function startTopUp(
     throw invalidField('amountMinor', fault);
   }
   const sameRequest = `${owner.walletId} ${request.amountMinor} ${request.key}`;
-  return onceForRepeats(sameRequest, () => start(ctx, gateway, owner, request));
+  const started = onceForRepeats(sameRequest, () => start(ctx, gateway, owner, request));
+  return within(ANSWER_WITHIN_MS, started, gatewayDown);
 }

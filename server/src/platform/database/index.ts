@@ -2,7 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import type { Log } from '../log.ts';
 import type { Settings } from '../settings.ts';
 import type { Engine } from './engine.ts';
-import { limitLockWaits, withoutLockLimit } from './lock-waits.ts';
+import { withoutLockLimit } from './lock-waits.ts';
 import { migrate } from './migrate.ts';
 import { awaitStandby, openPostgres } from './postgres.ts';
 import { preparingPool } from './prepared.ts';
@@ -10,7 +10,7 @@ import { preparingPool } from './prepared.ts';
 export { anyOf } from './any-of.ts';
 export type { Engine } from './engine.ts';
 export { isLockBusy, isUnreachable, violates } from './errors.ts';
-export { LOCK_ATTEMPTS, LOCK_WAIT_MS } from './lock-waits.ts';
+export { retryingLocks, waitingForLocks, withoutLockLimit } from './lock-waits.ts';
 export { preparedFor, tableOf } from './prepared.ts';
 
 /** Each module declares its own tables into this interface, in its `tables.ts`. */
@@ -37,12 +37,8 @@ export const queryBuilder = (engine: Engine): Db =>
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 
-/** An operator's command needs neither: it has no other requests to hold up, and no key to look up. */
-const prepareToServe: typeof awaitStandby = client =>
-  limitLockWaits(client).then(() => awaitStandby(client));
-
 export async function openDatabase(settings: Settings, log: Log, given?: Engine) {
-  const engine = given ?? (await openEngine(settings, log, prepareToServe));
+  const engine = given ?? (await openEngine(settings, log, awaitStandby));
   const db = queryBuilder(engine);
   try {
     await withoutLockLimit(db, migrate);

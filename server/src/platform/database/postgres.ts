@@ -3,6 +3,7 @@ import { SECOND_MS } from '../clock.ts';
 import type { Log } from '../log.ts';
 import { SetupError } from '../refusal.ts';
 import { columnTypes, type Engine } from './engine.ts';
+import { limitLockWaits } from './lock-waits.ts';
 import { openRelay } from './relay.ts';
 import { createWatchdog } from './watchdog.ts';
 
@@ -51,6 +52,7 @@ export async function openPostgres(
     idleTimeoutMillis: 300 * SECOND_MS,
     async onConnect(client) {
       await limitIdleTransactions(client);
+      await limitLockWaits(client);
       await onConnect?.(client);
     },
   });

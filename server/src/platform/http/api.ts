@@ -38,8 +38,8 @@ interface Call<R extends Route> {
 }
 
 interface HandlerOptions extends Pick<FastifyContextConfig, 'essential'> {
-  /** It waits for mail, a gateway or an upload. So it takes none of the caller's turns, and bounds itself. */
-  waitsOnOthers?: true;
+  /** For a handler that bounds its own work, such as one that waits for mail, a gateway or an upload. */
+  takesNoTurn?: true;
 }
 
 export interface Api {
@@ -85,10 +85,10 @@ export function createApi(fastify: FastifyInstance, settings: Settings): Api {
     localUrl: () =>
       fastify.listeningOrigin.replace('0.0.0.0', '127.0.0.1').replace('[::]', '[::1]'),
     publicUrl: request => settings.publicUrl ?? `${request.protocol}://${request.host}`,
-    handle(route, handler, { essential, waitsOnOthers } = {}) {
+    handle(route, handler, { essential, takesNoTurn } = {}) {
       const { access } = route;
       const status = statusOf(route);
-      const takesTurns = settings.rateLimits && !essential && !waitsOnOthers;
+      const takesTurns = settings.rateLimits && !takesNoTurn;
       fastify.route({
         method: route.method,
         url: route.path,
