@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { DEMO_EMAILS } from '../server/src/demo/index.ts';
-import { startServe } from '../server/test/support/cli.ts';
+import { newDatabaseEnv, startServe } from '../server/test/support/cli.ts';
 import { openApp, openTab, signIn, signUp, tap } from './support/browser.ts';
 import { payButton, stage, viewCart } from './support/ordering.ts';
 import { addMoney, figure } from './support/wallet.ts';
@@ -12,7 +12,12 @@ async function serve(env) {
 }
 
 test('in two tabs, a newcomer tops up, orders and collects, and a restart loses none of it', async () => {
-  const server = await serve({ DEMO_DATA: 'on', RATE_LIMITS: 'on', WEB_DIR: process.env.WEB_DIR });
+  const server = await serve({
+    ...(await newDatabaseEnv()),
+    DEMO_DATA: 'on',
+    RATE_LIMITS: 'on',
+    WEB_DIR: process.env.WEB_DIR,
+  });
   const customer = await openApp(server, { position: { lat: 48.86, lng: 2.35 } });
   const vendor = await customer.context().newPage();
   await vendor.goto(server.url);

@@ -1,4 +1,4 @@
-import { mkdtempSync } from 'node:fs';
+import { cpSync, mkdtempSync } from 'node:fs';
 import { join } from 'node:path';
 import { inject } from 'vitest';
 import { launchCli, launchServer } from '../../../scripts/lib/cli.ts';
@@ -11,6 +11,14 @@ export const newFolder = () => mkdtempSync(join(inject('cli').scratch, 't'));
 /** The setting that names a new, empty database of this project's kind. */
 export const newDatabaseEnv = async () =>
   onPostgres ? { DATABASE_URL: await newPostgresDatabase() } : { DATA_DIR: newFolder() };
+
+/** A migrated folder spares a new process PGlite's initdb, which takes longer than most tests. */
+function newServeEnv() {
+  if (onPostgres) return newDatabaseEnv();
+  const DATA_DIR = newFolder();
+  cpSync(inject('embedded').migratedFolder, DATA_DIR, { recursive: true });
+  return { DATA_DIR };
+}
 
 const inScratch = ({ env, cwd = inject('cli').scratch } = {}) => ({
   env,
@@ -37,7 +45,7 @@ export async function startServe({ env = {}, mode = 'sandbox', cwd } = {}) {
     PORT: '0',
     DEMO_DATA: 'off',
     RATE_LIMITS: 'off',
-    ...(env.DATABASE_URL || env.DATA_DIR ? {} : await newDatabaseEnv()),
+    ...(env.DATABASE_URL || env.DATA_DIR ? {} : await newServeEnv()),
     ...env,
   };
   const running = await launchServer(mode, inScratch({ env: fullEnv, cwd }));

@@ -19,7 +19,10 @@ export async function newPostgresDatabase() {
   return url.href;
 }
 
-export async function newMemoryEngine() {
-  const image = inject('embeddedImage');
-  return openEmbedded(image ? { loadDataDir: await openAsBlob(image) } : {});
-}
+const openImage = async file => openEmbedded(file ? { loadDataDir: await openAsBlob(file) } : {});
+
+/** A new, empty PGlite in memory. */
+export const newMemoryEngine = () => openImage(inject('embedded')?.emptyImage);
+
+/** A new PGlite in memory that has been through the migrations. */
+export const newMigratedEngine = () => openImage(inject('embedded')?.migratedImage);

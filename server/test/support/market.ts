@@ -5,7 +5,7 @@ import { Client } from '../../../scripts/lib/client.ts';
 import { DEMO_PLACE } from '../../src/demo/place.ts';
 import { readSettings } from '../../src/platform/settings.ts';
 import { startServer } from '../../src/server.ts';
-import { newMemoryEngine, newPostgresDatabase, onPostgres } from './databases.ts';
+import { newMigratedEngine, newPostgresDatabase, onPostgres } from './databases.ts';
 
 export const AUSTIN = { lat: DEMO_PLACE.lat, lng: DEMO_PLACE.lng };
 
@@ -109,7 +109,7 @@ export async function startMarket({ env = {}, mode = 'sandbox', at, ...world } =
   };
   const mails = [];
   const server = await startServer(readSettings(mode, fullEnv), {
-    engine: fullEnv.DATABASE_URL || fullEnv.DATA_DIR ? undefined : await newMemoryEngine(),
+    engine: fullEnv.DATABASE_URL || fullEnv.DATA_DIR ? undefined : await newMigratedEngine(),
     realTimeMs: at && (() => Date.parse(at)),
     sendMail: fullEnv.SMTP_URL ? undefined : async mail => void mails.push(mail),
     ...world,
