@@ -9,7 +9,7 @@ export default async function setUp(project) {
   const root = await mkdtemp(resolve('.cache/cli-'));
   await bundleServer(join(root, 'server/dist'));
   for (const path of ['server/migrations', 'server/data', 'app']) {
-    await symlink(resolve(path), join(root, path));
+    await symlink(resolve(path), join(root, path), 'junction');
   }
   const scratch = await mkdtemp(join(tmpdir(), 'vendor-wallet-'));
   project.provide('cli', { file: join(root, 'server/dist/cli.js'), scratch });
