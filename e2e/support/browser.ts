@@ -1,18 +1,23 @@
 import { chromium } from 'playwright-core';
-import { afterAll, expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { chromiumOptions } from '../../scripts/lib/programs.ts';
+import { findBrowser } from '../../scripts/checks/programs.ts';
 import { AUSTIN } from '../../server/test/support/market.ts';
-import './matchers.ts';
 
 let launched;
-afterAll(async () => (await launched)?.close());
+
+export async function closeBrowser() {
+  const closing = launched;
+  launched = undefined;
+  await (await closing)?.close();
+}
 
 /**
  * Opens the app on a phone of its own, which lasts for one test. `as` is someone from the market,
  * who arrives signed in. `position: null` denies location. An uncaught error fails the test.
  */
 export async function openApp(market, { as, position = AUSTIN, ...device } = {}) {
-  launched ??= chromium.launch(chromiumOptions());
+  launched ??= chromium.launch({ ...chromiumOptions(), executablePath: findBrowser() });
   const browser = await launched;
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },

@@ -25,11 +25,10 @@ export const changeItem = (vendor, item, body) =>
 export const setOpen = (vendor, isOpen) =>
   vendor.call(routes.updateMerchant, { params: { id: vendor.stall.id }, body: { isOpen } });
 
-let stallsMade = 0;
-
 /** A buyer with 20.00, and a vendor whose stall is the only one for miles. */
 export async function pair(market, { buyer, ...stall } = {}) {
-  const lat = AUSTIN.lat + 0.5 * stallsMade++;
+  market.pairsMade ??= 0;
+  const lat = AUSTIN.lat + 0.5 * market.pairsMade++;
   return {
     buyer: await market.consumer({ balanceMinor: 2000, ...buyer }),
     vendor: await market.merchant({ lat, ...stall }),
