@@ -21,7 +21,7 @@ test('in two tabs, a newcomer tops up, orders and collects, and a restart loses 
   const customer = await openApp(server, { position: { lat: 48.86, lng: 2.35 } });
   const vendor = await customer.context().newPage();
   await vendor.goto(server.url);
-  await signIn(vendor, DEMO_EMAILS.vendor);
+  await signIn(vendor, DEMO_EMAILS.merchant);
   await openTab(vendor, 'Earnings');
   await expect(figure(vendor, 'Balance')).toShow('$0.00');
   await openTab(vendor, 'Dashboard');
@@ -53,7 +53,7 @@ test('in two tabs, a newcomer tops up, orders and collects, and a restart loses 
   // New phones, so that nothing can come from a cache.
   const [wallet, earnings] = [
     await openApp(restarted, { as: { email: 'lunch@example.com' } }),
-    await openApp(restarted, { as: { email: DEMO_EMAILS.vendor } }),
+    await openApp(restarted, { as: { email: DEMO_EMAILS.merchant } }),
   ];
   await openTab(wallet, 'Wallet');
   await expect(figure(wallet, 'Balance')).toShow('$11.00');
