@@ -1,4 +1,6 @@
+import { basename } from 'node:path';
 import { defineConfig, type TestUserConfig } from 'vitest/config';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
 import { findPostgresBin } from './scripts/lib/programs.ts';
 
 const EMBEDDED = 'server/test/support/setup-embedded.ts';
@@ -9,18 +11,38 @@ const BROWSER = {
   setupFiles: 'e2e/support/each-file.ts',
 };
 
+/** The server's tests that start many processes, or try thousands of cases. */
+const SLOW_FILES = [
+  'backup',
+  'calendar',
+  'crash',
+  'demo',
+  'durability',
+  'failover',
+  'live-mode',
+  'operator-bank',
+  'operator-cli',
+  'operator-orders',
+  'simulation',
+  'webhook.property',
+].map(name => `${name}.test.ts`);
+
+/** With no timings from an earlier run, vitest goes by size, and would start most of them last. */
+class SlowFirst extends BaseSequencer {
+  override async sort(files: TestSpecification[]) {
+    const rank = (file: TestSpecification) =>
+      SLOW_FILES.includes(basename(file.moduleId)) ? 0 : 1;
+    // A worker is reused only within a project, so each project's files stay together.
+    return (await super.sort(files)).sort(
+      (a, b) => a.project.name.localeCompare(b.project.name) || rank(a) - rank(b),
+    );
+  }
+}
+
 const SERVER = { include: ['server/{src,test}/**/*.test.ts'] };
 const ALL_FILES = { embedded: SERVER, postgres: SERVER, e2e: { include: ['e2e/*.test.ts'] } };
 
-/** Leaves out the files that start many processes, or try thousands of cases. */
-const QUICK_SERVER = {
-  ...SERVER,
-  exclude: [
-    '**/operator-{bank,cli,orders}.test.ts',
-    '**/{backup,calendar,crash,demo,durability,failover,live-mode,simulation}.test.ts',
-    '**/*.property.test.ts',
-  ],
-};
+const QUICK_SERVER = { ...SERVER, exclude: SLOW_FILES.map(name => `**/${name}`) };
 const QUICK_FILES = {
   embedded: findPostgresBin() ? { include: ['server/test/platform.test.ts'] } : QUICK_SERVER,
   postgres: QUICK_SERVER,
@@ -44,6 +66,7 @@ export default defineConfig(({ mode }) => {
     test: {
       globalSetup: 'server/test/support/setup-built-files.ts',
       maxWorkers: '100%',
+      sequence: { sequencer: SlowFirst },
       projects: [
         project('contract', { include: ['contract/src/**/*.test.ts'] }),
         project('embedded', { ...files.embedded, globalSetup: [EMBEDDED, CLI] }),
