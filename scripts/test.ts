@@ -1,15 +1,16 @@
 /** Runs every check, or with `--quick` those that are worth the wait between commits. */
 import { parseArgs } from 'node:util';
-import { CHROMIUM, installMissing, POSTGRES, type Program } from './checks/programs.ts';
+import { CHROMIUM, installMissing, PGBOUNCER, POSTGRES, type Program } from './checks/programs.ts';
 import { runSideBySide } from './checks/side-by-side.ts';
 
 const { quick } = parseArgs({ options: { quick: { type: 'boolean' } } }).values;
 
-/** The projects of vitest.config.ts. */
-const SUITES: { name: string; project: string; needs?: Program }[] = [
+/** A suite with no project of its own in vitest.config.ts is part of another's. */
+const SUITES: { name: string; project?: string; needs?: Program }[] = [
   { name: 'contract', project: 'contract' },
   { name: 'server on PGlite', project: 'embedded' },
   { name: 'server on PostgreSQL', project: 'postgres', needs: POSTGRES },
+  { name: 'server through PgBouncer', needs: PGBOUNCER },
   { name: 'app in Chromium', project: 'e2e', needs: CHROMIUM },
 ];
 
@@ -18,9 +19,9 @@ const LINT_WHAT_CHANGED = [
   'prettier --check --cache --cache-location .cache/prettier .',
 ].join(' && ');
 
-installMissing([POSTGRES, CHROMIUM]);
+installMissing([POSTGRES, PGBOUNCER, CHROMIUM]);
 const suites = SUITES.filter(({ needs }) => !needs || needs.find());
-const projects = suites.map(({ project }) => `--project ${project}`).join(' ');
+const projects = suites.flatMap(({ project }) => (project ? ['--project', project] : [])).join(' ');
 
 const build = { name: 'build', command: 'npm run prepare' };
 const lint = { name: 'lint', command: quick ? LINT_WHAT_CHANGED : 'npm run lint' };
@@ -34,7 +35,7 @@ const jest = {
 };
 // In one run, so that no core idles between one suite's last file and the next one's first.
 const vitest = {
-  name: suites.map(({ name }) => name).join(', '),
+  name: suites.flatMap(({ name, project }) => (project ? name : [])).join(', '),
   command: `vitest run ${projects} ${quick ? '--mode quick' : ''}`,
   after: build,
 };

@@ -1,7 +1,7 @@
 /** The programs that some suites need and npm does not install. */
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { findChromium, findPostgresBin } from '../lib/programs.ts';
+import { findChromium, findPgBouncer, findPostgresBin } from '../lib/programs.ts';
 
 export interface Program {
   debianPackage: string;
@@ -19,6 +19,12 @@ export const POSTGRES: Program = {
   debianPackage: 'postgresql',
   find: findPostgresBin,
   setting: 'POSTGRES_BIN',
+};
+
+export const PGBOUNCER: Program = {
+  debianPackage: 'pgbouncer',
+  find: findPgBouncer,
+  setting: 'PGBOUNCER_PATH',
 };
 
 export const CHROMIUM: Program = {
