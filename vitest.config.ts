@@ -6,9 +6,10 @@ import { findPostgresBin } from './scripts/lib/programs.ts';
 const EMBEDDED = 'server/test/support/setup-embedded.ts';
 const POSTGRES = 'server/test/support/setup-postgres.ts';
 const CLI = 'server/test/support/setup-cli.ts';
+const EACH_FILE = 'server/test/support/each-file.ts';
 const BROWSER = {
   globalSetup: [EMBEDDED, 'e2e/support/global-setup.ts', CLI],
-  setupFiles: 'e2e/support/each-file.ts',
+  setupFiles: [EACH_FILE, 'e2e/support/each-file.ts'],
 };
 
 /** The server's tests that start many processes, or try thousands of cases. */
@@ -23,6 +24,7 @@ const SLOW_FILES = [
   'operator-bank',
   'operator-cli',
   'operator-orders',
+  'pgbouncer',
   'simulation',
   'webhook.property',
 ].map(name => `${name}.test.ts`);
@@ -54,6 +56,7 @@ const project = (name: string, options: TestUserConfig) => ({
     name,
     // A worker keeps its modules and compiled PGlite between files. Each file has its own database.
     isolate: false,
+    setupFiles: EACH_FILE,
     testTimeout: 240_000,
     hookTimeout: 120_000,
     ...options,

@@ -104,7 +104,6 @@ export function sharedMarketWithProvider(options) {
   });
   afterEach(() => void Object.assign(market.provider, { beforeCall: null, afterCreating: null }));
   afterAll(async () => {
-    vi.unstubAllEnvs();
     await market.provider.close();
     await market.close();
   });
