@@ -20,11 +20,13 @@ const SLOW_FILES = [
   'demo',
   'durability',
   'failover',
+  'floods',
   'live-mode',
   'operator-bank',
   'operator-cli',
   'operator-orders',
   'pgbouncer',
+  'sign-in',
   'simulation',
   'webhook.property',
 ].map(name => `${name}.test.ts`);
