@@ -26,8 +26,10 @@ const SLOW_FILES = [
   'operator-cli',
   'operator-orders',
   'pgbouncer',
+  'safe-defaults',
   'sign-in',
   'simulation',
+  'stuck-rows',
   'webhook.property',
 ].map(name => `${name}.test.ts`);
 

@@ -1,7 +1,6 @@
 import { chromium } from 'playwright-core';
 import { expect, onTestFinished } from 'vitest';
 import { chromiumOptions } from '../../scripts/lib/programs.ts';
-import { findBrowser } from '../../scripts/checks/programs.ts';
 import { AUSTIN } from '../../server/test/support/market.ts';
 
 let launched;
@@ -17,7 +16,7 @@ export async function closeBrowser() {
  * who arrives signed in. `position: null` denies location. An uncaught error fails the test.
  */
 export async function openApp(market, { as, position = AUSTIN, ...device } = {}) {
-  launched ??= chromium.launch({ ...chromiumOptions(), executablePath: findBrowser() });
+  launched ??= chromium.launch(chromiumOptions());
   const browser = await launched;
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },

@@ -9,12 +9,6 @@ export interface Program {
   setting: string;
 }
 
-const HEADLESS_SHELL = '/usr/bin/chromium-headless-shell';
-
-/** The full Chromium draws a hidden window for each test, so its headless shell comes first. */
-export const findBrowser = () =>
-  !process.env.CHROMIUM_PATH && existsSync(HEADLESS_SHELL) ? HEADLESS_SHELL : findChromium();
-
 export const POSTGRES: Program = {
   debianPackage: 'postgresql',
   find: findPostgresBin,
@@ -29,7 +23,7 @@ export const PGBOUNCER: Program = {
 
 export const CHROMIUM: Program = {
   debianPackage: 'chromium-headless-shell',
-  find: findBrowser,
+  find: findChromium,
   setting: 'CHROMIUM_PATH',
 };
 

@@ -39,10 +39,11 @@ export function findPostgresBin(): string | undefined {
 export const findPgBouncer = (): string | undefined =>
   firstProgram([process.env.PGBOUNCER_PATH, ...onPath('pgbouncer'), '/usr/sbin/pgbouncer']);
 
+/** The full Chromium draws a hidden window for each page, so its headless shell comes first. */
 export const findChromium = (): string | undefined =>
   firstProgram([
     process.env.CHROMIUM_PATH,
-    ...['chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath),
+    ...['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath),
     ...inWindowsPrograms('Google/Chrome/Application/chrome'),
     ...inWindowsPrograms('Microsoft/Edge/Application/msedge'),
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',

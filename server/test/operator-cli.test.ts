@@ -126,12 +126,19 @@ test.runIf(onPostgres)(
   async () => {
     const provider = await startCardProvider();
     onTestFinished(provider.close);
-    const secret = { WEBHOOK_SECRET: `whsec_${'A'.repeat(32)}` };
+    const secret = { ENCRYPTION_KEY: 'B'.repeat(32) };
     const mail = {
       SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
       MAIL_FROM: 'market@example.com',
     };
-    const env = { ...provider.env, ...secret, ...mail, PUBLIC_URL: 'https://market.example.com' };
+    const env = {
+      ...provider.env,
+      ...secret,
+      ...mail,
+      PUBLIC_URL: 'https://market.example.com',
+      WEBHOOK_SECRET: `whsec_${'A'.repeat(32)}`,
+      TRUSTED_PROXIES: 'none',
+    };
     const live = await startServe({ mode: 'live', env });
     await live.stop();
 

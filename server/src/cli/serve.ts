@@ -35,19 +35,19 @@ export async function serve({ sandbox }: { sandbox?: boolean }): Promise<void> {
   process.on('unhandledRejection', err => log.error({ err }, 'nobody handled a rejected promise'));
   const server = await startServer(settings);
   const stops = await listenForOperator(server);
+  const stop = () => Promise.all(stops.map(stopOne => stopOne())).then(server.close);
   closeWithGrace(
     { delay: SHUTDOWN_MS, logger: log, skip: ['unhandledRejection'] },
     async ({ err }) => {
       if (err) {
         log.fatal({ err }, 'stopping after an unexpected error');
       }
-      await Promise.all(stops.map(stop => stop()));
-      await server.close();
+      await stop();
     },
   );
   const { demoData } = server.ctx.settings;
   if (demoData) {
-    await seedDemo(server.ctx);
+    await seedDemo(server.ctx).catch(error => stop().then(() => Promise.reject(error)));
   }
   server.jobs.start();
   console.log(`Food Vendor Wallet is running at ${server.url}`);

@@ -58,7 +58,9 @@ test.runIf(onPostgres)('hints cross between servers, also after their link was c
 
   await sql`
     select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and query ~ '^(listen|select pg_notify)'`.execute(market.db);
+    where datname = current_database() and query ~ '^(listen|select pg_notify|select$)'`.execute(
+    market.db,
+  );
   expect(await Promise.all(before.map(socket => socket.closed))).toEqual([1013, 1013]);
 
   const after = await listen(vendor, second.url);

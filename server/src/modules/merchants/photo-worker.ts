@@ -69,9 +69,9 @@ async function thumbOf(picture: Sharp, sidePx = THUMB_SIDE_PX): Promise<Buffer> 
  * pixels, so no location or other metadata is left.
  */
 export default async function convert(
-  upload: Buffer | string,
+  upload: Uint8Array | string,
 ): Promise<Record<'large' | 'thumb', Uint8Array> | PhotoFault> {
-  const bytes = typeof upload === 'string' ? await readFile(upload) : upload;
+  const bytes = typeof upload === 'string' ? await readFile(upload) : Buffer.from(upload);
   if (!JPEG_PNG_OR_WEBP.test(bytes.toString('hex', 0, 12))) {
     return 'wrong_kind';
   }

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setImmediate as yieldToRequests, setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context.ts';
 import { SetAside } from './set-aside.ts';
@@ -42,6 +43,7 @@ export const runToEnd = (
 export function jobRunner(ctx: Context, jobs: Job[]): JobRunner {
   const stopping = new AbortController();
   const { signal } = stopping;
+  setMaxListeners(jobs.length, signal);
   const lanes = jobs.map(job => ({
     job,
     setAside: new SetAside(ctx, job.name),
