@@ -77,6 +77,7 @@ test.skipIf(onPostgres)(
 const onDisk = kind => ({
   NODE_OPTIONS: `--import=${new URL('support/imitate-disk.mjs', import.meta.url)}`,
   IMITATE_DISK: kind,
+  LOG_LEVEL: 'error',
 });
 
 test.skipIf(onPostgres)(

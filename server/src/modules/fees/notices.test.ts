@@ -12,6 +12,7 @@ import { sharedMarket } from '../../../test/support/market.ts';
 const mailServer = { down: false, received: [] };
 const market = sharedMarket({
   at: WEDNESDAY_NOON,
+  env: { LOG_LEVEL: 'silent' },
   async sendMail(mail) {
     if (mailServer.down) {
       throw new Error('The mail server is down.');

@@ -20,36 +20,34 @@ interface Parties {
 /** Each time is that of the order which fills a limit, counting back from the newest. */
 interface RecentOrders {
   latestSeq: number | null;
-  fillsMerchantAt: Date | null;
-  fillsUnansweredAt: Date | null;
   fillsWindowAt: Date | null;
+  fillsUnansweredAt: Date | null;
+  fillsMerchantAt: Date | null;
 }
 
-const UNANSWERED = `ended_at is null and status = 'placed'`;
+const nthNewest = (n: number, among = 'true') =>
+  `(array_agg(placed_at order by placed_at desc) filter (where ${among}))[${n}]`;
 
-/** `offset 0` has the few unanswered orders found by their own index, not by walking all the rest. */
-const nthUnanswered = (n: number, where = 'true') => `(
-  select placed_at from (
-    select placed_at from orders
-    where consumer_id = parties.consumer_id and ${UNANSWERED} and ${where} offset 0
-  ) unanswered
-  order by placed_at desc offset ${n - 1} limit 1)`;
-
-const nthLatest = (n: number, column: string) => `(
-  select ${column} from orders where consumer_id = parties.consumer_id
-  order by seq desc offset ${n - 1} limit 1)`;
-
+// A `where` on the status would let the planner read everyone's unanswered orders by their index.
 const RECENT_ORDERS = sql.raw(`
-  ${nthLatest(1, 'seq')} as latest_seq,
-  ${nthUnanswered(MAX_UNANSWERED_AT_MERCHANT, 'merchant_id = parties.merchant_id')} as fills_merchant_at,
-  ${nthUnanswered(MAX_UNANSWERED)} as fills_unanswered_at,
-  ${nthLatest(MAX_IN_WINDOW, 'placed_at')} as fills_window_at`);
+  lateral (
+    select max(seq) as latest_seq, ${nthNewest(MAX_IN_WINDOW)} as fills_window_at
+    from (
+      select seq, placed_at from orders where consumer_id = parties.consumer_id
+      order by seq desc limit ${MAX_IN_WINDOW}
+    ) newest_first
+  ) latest,
+  lateral (
+    select ${nthNewest(MAX_UNANSWERED, "status = 'placed'")} as fills_unanswered_at,
+      ${nthNewest(MAX_UNANSWERED_AT_MERCHANT, "status = 'placed' and merchant_id = parties.merchant_id")} as fills_merchant_at
+    from orders where consumer_id = parties.consumer_id and ended_at is null
+  ) unfinished`);
 
 const readRecentOrders = batched<Parties, RecentOrders>(async (ctx, batch) => {
   const parties = batch.map(one => ({ consumer_id: one.consumerId, merchant_id: one.merchantId }));
   const { rows } = await sql<RecentOrders>`
-    select ${RECENT_ORDERS}
-    from ${tableOf(parties, 'consumer_id uuid, merchant_id uuid')} parties
+    select latest.*, unfinished.*
+    from ${tableOf(parties, 'consumer_id uuid, merchant_id uuid')} parties, ${RECENT_ORDERS}
     order by ordinality ${preparedFor(parties)}`.execute(ctx.db);
   return rows;
 });
