@@ -38,7 +38,7 @@ export function Entrance() {
   const resumed = useResumed();
   const stage = useAppSelector(state => state.session.stage);
   const me = useMeQuery(resumed && stage !== 'signedOut');
-  const config = useConfigQuery();
+  const config = useConfigQuery(resumed);
   const theme = useNavigationTheme();
 
   if (!resumed) return <LaunchScreen />;

@@ -1,5 +1,6 @@
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 import type { HintTopic, Page } from '@vendor-wallet/contract';
+import { onSignInChange } from '@/shared/services/signInScope';
 
 export const CACHE_LIFE_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -26,10 +27,18 @@ export const queryClient = new QueryClient({
 export const refreshTopics = (...topics: HintTopic[]) =>
   Promise.all(topics.map(topic => queryClient.invalidateQueries({ queryKey: [topic] })));
 
-export function forgetPrivateQueries() {
+/** A read that began under the last sign-in will never be answered. */
+async function refetchConfig() {
+  const config = { queryKey: [CONFIG_KEY] };
+  await queryClient.cancelQueries(config);
+  await queryClient.invalidateQueries(config);
+}
+
+onSignInChange(() => {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== CONFIG_KEY });
   queryClient.getMutationCache().clear();
-}
+  refetchConfig();
+});
 
 /** Spread into `useInfiniteQuery` for any list route, and send `pageParam` as `page`. */
 export const byPage = {

@@ -4,8 +4,9 @@ import { createContext, useContext, useMemo } from 'react';
 import { api } from '@/shared/services/api';
 import { CONFIG_KEY } from './client';
 
-export const useConfigQuery = () =>
-  useQuery({ queryKey: [CONFIG_KEY], queryFn: () => api(routes.getConfig) });
+/** Enable it once the tokens have been read, so that it is sent with them. */
+export const useConfigQuery = (enabled: boolean) =>
+  useQuery({ queryKey: [CONFIG_KEY], queryFn: () => api(routes.getConfig), enabled });
 
 /** Fetched once at the root, so that a price in a long list costs no subscription of its own. */
 export const ServerConfig = createContext<Config | undefined>(undefined);

@@ -76,7 +76,7 @@ export const useSetNotifications = () =>
 
 export const useDeleteAccount = (onDeleted: () => void) =>
   useMutation({
-    mutationFn: () => api(routes.deleteMe).then(forgetSignIn),
+    mutationFn: () => api(routes.deleteMe).then(() => forgetSignIn()),
     onSuccess: onDeleted,
     // Money may have arrived since the wallet was read.
     onError: () => void refreshTopics('wallet'),

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { deviceLocated } from '@/shared/redux/searchArea';
 import { store } from '@/shared/redux/store';
 import { currentPosition } from '@/shared/services/device/currentPosition';
+import { withinSignIn } from '@/shared/services/signInScope';
 
 const FAULTS = {
   denied: 'Location is switched off for this app.',
@@ -10,7 +11,7 @@ const FAULTS = {
 };
 
 async function locate() {
-  const position = await currentPosition();
+  const position = await withinSignIn(currentPosition());
   if (position.status === 'found') store.dispatch(deviceLocated(position));
   return position;
 }

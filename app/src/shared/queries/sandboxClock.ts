@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
 import { api, type BodyOf } from '@/shared/services/api';
+import { withinSignIn } from '@/shared/services/signInScope';
 import { queryClient } from './client';
 
 /** Stays pending until every query has been fetched again at the new time. */
@@ -8,7 +9,7 @@ export const useMoveClock = (onMoved: (now: string) => void) =>
   useMutation({
     mutationFn: (body: BodyOf<typeof routes.moveClock>) => api(routes.moveClock, { body }),
     async onSuccess({ now }) {
-      await queryClient.invalidateQueries();
+      await withinSignIn(queryClient.invalidateQueries());
       onMoved(now);
     },
   });

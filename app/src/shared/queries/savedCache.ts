@@ -1,10 +1,11 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, Query } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import { HINT_TOPICS } from '@vendor-wallet/contract';
+import { store } from '@/shared/redux/store';
 import { storage } from '@/shared/services/storage';
 import { CACHE_LIFE_MS, CONFIG_KEY } from './client';
 
@@ -48,6 +49,13 @@ function serialize(client: PersistedClient) {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+function isWorthSaving({ queryKey, state, meta }: Pick<Query, 'queryKey' | 'state' | 'meta'>) {
+  // Signing out removes answers one by one, and each removal saves those that are left.
+  if (store.getState().session.stage === 'signedOut' && queryKey[0] !== CONFIG_KEY) return false;
+  // By default a failed refetch would drop the last good answer.
+  return state.data !== undefined && meta?.saved !== false;
+}
+
 /**
  * Keeps answers for reading offline. A query opts out with `meta: { saved: false }`. Saved answers
  * outlive an upgrade, so a change to their shape needs a step in services/storage/migrations.ts.
@@ -63,7 +71,6 @@ export const savedCache: PersistQueryClientProviderProps['persistOptions'] = {
   dehydrateOptions: {
     shouldDehydrateMutation: () => false,
     serializeData: withFirstPages,
-    // By default a failed refetch would drop the last good answer.
-    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.saved !== false,
+    shouldDehydrateQuery: isWorthSaving,
   },
 };

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
+import { revokeTokens } from '@/shared/services/api/sessionToken';
 import { serverNow } from '@/shared/services/serverClock';
-import { beginSignIn, forgetSignIn } from '@/shared/services/signIn';
+import { beginSignIn, forgetSignIn, heldTokens } from '@/shared/services/signIn';
 
 export interface SentCode {
   email: string;
@@ -23,6 +24,14 @@ export const useSignIn = (email: string) =>
       api(routes.verifyCode, { body: { email, code } }).then(beginSignIn),
   });
 
-/** Ends the sign-in on the server if it can be reached, and on this device in any case. */
-export const useSignOut = () =>
-  useMutation({ mutationFn: () => api(routes.signOut).then(forgetSignIn, forgetSignIn) });
+/** Signs this device out at once, whatever its signal. The server is told if it can be reached. */
+async function signOut() {
+  const tokens = heldTokens();
+  try {
+    await forgetSignIn();
+  } finally {
+    if (tokens) revokeTokens(tokens).catch(() => {});
+  }
+}
+
+export const useSignOut = () => useMutation({ mutationFn: signOut });

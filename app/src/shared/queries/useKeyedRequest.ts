@@ -4,22 +4,11 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { z } from 'zod';
 import { callRoute, isRefusal, type BodyOf } from '@/shared/services/api';
-import { storage } from '@/shared/services/storage';
+import { attempts, type Attempt } from '@/shared/services/storage/attempts';
 
 const LOOK_UP_EVERY_MS = 3000;
 /** A request that has not reached the server after this long never will. */
 const LOST_AFTER_MS = 10 * 60_000;
-
-interface Attempt {
-  key: string;
-  sentAtMs: number;
-}
-
-const storageKeyOf = (route: Route) => `attempt:${route.path}`;
-
-async function storedAttempt(route: Route): Promise<Attempt | null> {
-  return JSON.parse((await storage.getItem(storageKeyOf(route))) ?? 'null');
-}
 
 type ItemOf<List extends Route> = RouteOutput<List> extends Page<infer Item> ? Item : never;
 
@@ -48,25 +37,24 @@ export function useKeyedRequest<
   const underWay = useRef(false);
 
   useEffect(() => {
-    storedAttempt(route).then(setInDoubt);
+    attempts.read(route).then(setInDoubt);
   }, [route]);
 
   const sending = useMutation({
     async mutationFn(body: BodyOf<Send>) {
-      const earlier = await storedAttempt(route);
+      const earlier = await attempts.read(route);
       const attempt = { key: earlier?.key ?? uuid(), sentAtMs: Date.now() };
-      await storage.setItem(storageKeyOf(route), JSON.stringify(attempt));
+      await attempts.keep(route, attempt);
       setInDoubt(null);
       try {
         const result = await callRoute(route, { body, key: attempt.key });
-        await storage.removeItem(storageKeyOf(route));
+        await attempts.forget(route);
         return { result };
       } catch (error) {
         // A mismatch means that an earlier request under this key did arrive.
         const refused = isRefusal(error) && error.problem.code !== 'idempotency_mismatch';
         // A refusal says nothing of an earlier request, and a failing server may have got halfway.
-        if (refused && !earlier && error.problem.status < 500)
-          await storage.removeItem(storageKeyOf(route));
+        if (refused && !earlier && error.problem.status < 500) await attempts.forget(route);
         else setInDoubt(attempt);
         if (refused) throw error;
         return null;
@@ -81,7 +69,7 @@ export function useKeyedRequest<
   });
 
   async function find(key: string) {
-    const { sentAtMs = 0 } = (await storedAttempt(route)) ?? {};
+    const { sentAtMs = 0 } = (await attempts.read(route)) ?? {};
     const overdue = Date.now() - sentAtMs > LOST_AFTER_MS;
     const { items } = (await callRoute(lookUp, { query: { key } })) as Page<ItemOf<List>>;
     return { key, record: items[0], final: overdue || items.length > 0 };
@@ -97,11 +85,11 @@ export function useKeyedRequest<
 
   const settle = useEffectEvent(async (key: string, record?: ItemOf<List>) => {
     // Another screen that watches this route, or a fresh tap, may have taken the attempt over.
-    const stillOpen = (await storedAttempt(route))?.key === key;
+    const stillOpen = (await attempts.read(route))?.key === key;
     if (underWay.current) return;
     setInDoubt(null);
     if (!stillOpen) return;
-    storage.removeItem(storageKeyOf(route));
+    attempts.forget(route);
     if (!record) return;
     sending.reset();
     onDone(record);

@@ -5,6 +5,8 @@ interface Session {
   /** `identifying`: the device holds tokens and has yet to learn whose they are. */
   stage: 'signedOut' | 'identifying' | 'choosingRole' | 'member';
   user: User | null;
+  /** The last sign-in ended because the server refused it, and not because its owner left. */
+  wasRefused?: boolean;
 }
 
 const nobody: Session = { stage: 'signedOut', user: null };
@@ -19,7 +21,10 @@ export const sessionSlice = createSlice({
       if (session.stage === 'signedOut') return session;
       return { stage: user ? 'member' : 'choosingRole', user };
     },
-    signedOut: () => nobody,
+    signedOut: (_, { payload }: PayloadAction<{ wasRefused: boolean }>) => ({
+      ...nobody,
+      ...payload,
+    }),
   },
 });
 

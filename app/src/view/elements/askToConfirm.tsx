@@ -1,5 +1,6 @@
 import { Modal, ScrollView, View } from 'react-native';
 import RootSibling from 'react-native-root-siblings';
+import { onSignInChange } from '@/shared/services/signInScope';
 import { layout, radius, shadow, space, themedStyles } from '@/view/assets/styles';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -13,17 +14,22 @@ interface Question {
   destructive?: boolean;
 }
 
-let isAsking = false;
+let answerOpenQuestion: ((agreed: boolean) => void) | undefined;
+
+/** Closes the dialog, if there is one, as though the person had declined. */
+export const withdrawQuestion = () => answerOpenQuestion?.(false);
+
+onSignInChange(withdrawQuestion);
 
 /** Shows a dialog and resolves to whether the person agreed. */
 export function askToConfirm(question: Question): Promise<boolean> {
   // A double tap asks twice, and iOS cannot present a second modal beside the first.
-  if (isAsking) return Promise.resolve(false);
-  isAsking = true;
+  if (answerOpenQuestion) return Promise.resolve(false);
   return new Promise(resolve => {
     const dialog = new RootSibling(<Dialog {...question} onAnswer={answer} />);
+    answerOpenQuestion = answer;
     function answer(agreed: boolean) {
-      isAsking = false;
+      answerOpenQuestion = undefined;
       dialog.destroy();
       resolve(agreed);
     }

@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast, { type ToastOptions } from 'react-native-root-toast';
+import { onSignInChange } from '@/shared/services/signInScope';
 import { palettes, radius, shadow, size, space, typeScale } from '@/view/assets/styles';
 
 const READING_MS = Toast.durations.LONG;
@@ -25,6 +26,11 @@ const LOOK: ToastOptions = {
 
 let toast: unknown;
 let unread: { message: string; untilMs: number }[] = [];
+
+onSignInChange(() => {
+  unread = [];
+  if (toast) Toast.hide(toast);
+});
 
 /**
  * Tells of a success or of news, beneath any message that has not had its time to be read. A failure

@@ -34,15 +34,20 @@ test('five requests that get 401 together share one refresh, and all succeed', a
   expect((await tokenVault.read()).sessionToken).not.toBe('lapsed');
 });
 
-test('a request that outlives its sign-in is not sent again as the next person', async () => {
+test('a request that outlives its sign-in is neither answered nor sent again', async () => {
   const body = { email: 'next@example.com', code: SANDBOX_SIGN_IN_CODE };
   const nextTokens = await api(routes.verifyCode, { body });
   await signInWithLapsedToken('leaver@example.com');
+  const sent = jest.spyOn(http, 'request');
+  const settled = jest.fn();
 
-  const outcome = api(routes.getMe).catch(error => error);
+  api(routes.getMe).then(settled, settled);
   await Promise.all([forgetSignIn(), keepTokens(nextTokens)]);
+  await sent.mock.results[0].value;
+  await api(routes.getConfig);
 
-  expect((await outcome).problem.code).toBe('unauthorized');
+  expect(settled).not.toHaveBeenCalled();
+  expect(sent.mock.calls.map(([{ url }]) => url)).toEqual(['/me', '/config']);
 });
 
 describe('with a server that never answers', () => {

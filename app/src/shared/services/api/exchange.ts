@@ -9,6 +9,7 @@ import {
 import { isCancel } from 'axios';
 import { reportUnreachable } from '@/shared/services/connectivity';
 import { noteServerTime } from '@/shared/services/serverClock';
+import { withinSignIn } from '@/shared/services/signInScope';
 import { Refusal, UnknownOutcome } from './errors';
 import { http } from './http';
 
@@ -41,30 +42,29 @@ function unreachable(cause: unknown) {
   });
 }
 
-/** One request and its answer, with no second try. */
+/** One request and its answer, with no second try. It never settles once its sign-in is over. */
 export async function exchange<R extends Route>(
   route: R,
   parts: RequestParts,
   sessionToken?: string,
 ): Promise<RouteOutput<R>> {
   const { contentType, ...payload } = payloadOf(route, parts);
-  const { status, headers, data } = await http
-    .request({
-      ...payload,
-      method: route.method,
-      url: pathOf(route, parts.params),
-      params: parts.query,
-      signal: parts.signal,
-      validateStatus: null,
-      headers: {
-        'content-type': contentType,
-        authorization: sessionToken && `Bearer ${sessionToken}`,
-        [IDEMPOTENCY_HEADER]: parts.key,
-      },
-    })
-    .catch((error: unknown) => {
-      throw isCancel(error) ? error : unreachable(error);
-    });
+  const request = http.request({
+    ...payload,
+    method: route.method,
+    url: pathOf(route, parts.params),
+    params: parts.query,
+    signal: parts.signal,
+    validateStatus: null,
+    headers: {
+      'content-type': contentType,
+      authorization: sessionToken && `Bearer ${sessionToken}`,
+      [IDEMPOTENCY_HEADER]: parts.key,
+    },
+  });
+  const { status, headers, data } = await withinSignIn(request).catch((error: unknown) => {
+    throw isCancel(error) ? error : unreachable(error);
+  });
 
   // An answer without our time on it came from a proxy or a Wi-Fi sign-in page.
   const serverTime = headers[SERVER_TIME_HEADER];

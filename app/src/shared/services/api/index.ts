@@ -1,6 +1,5 @@
 import type { Route, RouteInput, RouteOutput } from '@vendor-wallet/contract';
 import type { z } from 'zod';
-import { watchSignIn } from '@/shared/services/signIn';
 import { isRefusal } from './errors';
 import { exchange, type RequestParts } from './exchange';
 import { currentSessionToken, renewSessionToken } from './sessionToken';
@@ -17,7 +16,7 @@ type Arguments<R extends Route> =
 
 /**
  * Calls a route of the contract: `api(routes.getMerchant, { params: { id } })`.
- * Rejects with a `Refusal` or an `UnknownOutcome`.
+ * Rejects with a `Refusal` or an `UnknownOutcome`, and never settles once its sign-in is over.
  */
 export function api<R extends Route>(route: R, ...[input]: Arguments<R>): Promise<RouteOutput<R>> {
   return callRoute(route, (input ?? {}) as RequestParts);
@@ -28,15 +27,14 @@ export async function callRoute<R extends Route>(
   route: R,
   parts: RequestParts,
 ): Promise<RouteOutput<R>> {
-  if (route.access === 'public') return exchange(route, parts);
   const sessionToken = currentSessionToken();
-  const isSameSignIn = watchSignIn();
+  // A public route needs no token, but with one it limits the person and not their address.
+  if (route.access === 'public') return exchange(route, parts, sessionToken);
   try {
     return await exchange(route, parts, sessionToken);
   } catch (error) {
     const renewed = isRefusal(error, 'unauthorized') && (await renewSessionToken(sessionToken));
-    // A slow request must never be sent again as the next person to sign in.
-    if (!renewed || !isSameSignIn()) throw error;
+    if (!renewed) throw error;
     return exchange(route, parts, renewed);
   }
 }

@@ -1,35 +1,44 @@
 import { routes, type Tokens } from '@vendor-wallet/contract';
 import { forgetSignIn, heldTokens, keepTokens } from '@/shared/services/signIn';
+import { onSignInChange, withinSignIn } from '@/shared/services/signInScope';
 import { isRefusal } from './errors';
 import { exchange } from './exchange';
 
 let rotation: Promise<void> | undefined;
 
+onSignInChange(() => (rotation = undefined));
+
 export const currentSessionToken = () => heldTokens()?.sessionToken;
 
-/**
- * The token to use in place of one that the server refused, or undefined if the sign-in has ended.
- * Everyone who asks at the same time shares one refresh.
- */
+/** The token to use in place of one that the server refused. All who ask at once share one refresh. */
 export async function renewSessionToken(refused: string | undefined) {
   const tokens = heldTokens();
   if (tokens && tokens.sessionToken === refused) {
-    rotation ??= rotate(tokens).finally(() => (rotation = undefined));
+    rotation ??= withinSignIn(rotate(tokens)).finally(() => (rotation = undefined));
     await rotation;
   }
   return currentSessionToken();
 }
 
-async function rotate(old: Tokens) {
-  // The person may sign out while the answer is on its way.
-  const stillHeld = () => heldTokens() === old;
+const refresh = ({ refreshToken }: Tokens) =>
+  exchange(routes.refreshTokens, { body: { refreshToken } });
+
+async function rotate(tokens: Tokens) {
   try {
-    const fresh = await exchange(routes.refreshTokens, {
-      body: { refreshToken: old.refreshToken },
-    });
-    if (stillHeld()) await keepTokens(fresh);
+    await keepTokens(await refresh(tokens));
   } catch (error) {
     if (!isRefusal(error, 'unauthorized')) throw error;
-    if (stillHeld()) await forgetSignIn();
+    await forgetSignIn({ wasRefused: true });
+  }
+}
+
+/** Has the server end a sign-in that this device has forgotten already. */
+export async function revokeTokens(tokens: Tokens) {
+  const signOutWith = ({ sessionToken }: Tokens) => exchange(routes.signOut, {}, sessionToken);
+  try {
+    await signOutWith(tokens);
+  } catch (error) {
+    if (!isRefusal(error, 'unauthorized')) throw error;
+    await signOutWith(await refresh(tokens));
   }
 }

@@ -4,6 +4,7 @@ import notifyKit, {
   AuthorizationStatus,
   type NotificationSettings,
 } from 'react-native-notify-kit';
+import { withinSignIn } from '@/shared/services/signInScope';
 
 export interface Notice {
   /** A notice replaces an earlier one with the same id, so an order's id suits. */
@@ -11,6 +12,13 @@ export interface Notice {
   title: string;
   body: string;
 }
+
+const CHANNEL = {
+  id: 'orders',
+  name: 'Orders',
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
 
 // A tap only has to open the app, which needs no code, but the library insists on a handler.
 notifyKit.onBackgroundEvent(async () => {});
@@ -31,15 +39,10 @@ export const notifications = {
   /** Never prompts. */
   async show({ id, title, body }: Notice): Promise<'shown' | 'denied' | 'failed'> {
     try {
-      if (!isAllowed(await notifyKit.getNotificationSettings())) {
+      if (!isAllowed(await withinSignIn(notifyKit.getNotificationSettings()))) {
         return 'denied';
       }
-      const channelId = await notifyKit.createChannel({
-        id: 'orders',
-        name: 'Orders',
-        importance: AndroidImportance.HIGH,
-        sound: 'default',
-      });
+      const channelId = await withinSignIn(notifyKit.createChannel(CHANNEL));
       await notifyKit.displayNotification({
         id,
         title: asPlainText(title),
@@ -52,6 +55,9 @@ export const notifications = {
       return 'failed';
     }
   },
+
+  /** Takes back those that are still on show. */
+  dismissAll: (): Promise<void> => notifyKit.cancelDisplayedNotifications().catch(() => {}),
 };
 
 function isAllowed({ authorizationStatus }: NotificationSettings) {

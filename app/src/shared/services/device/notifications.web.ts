@@ -3,8 +3,12 @@ import type * as Phone from './notifications';
 // Safari on an iPhone has no Notification at all.
 const isSupported = 'Notification' in window;
 
+const isAllowed = () => isSupported && Notification.permission === 'granted';
+
+const onShow = new Set<Notification>();
+
 export const notifications: typeof Phone.notifications = {
-  hasPermission: async () => isSupported && Notification.permission === 'granted',
+  hasPermission: async () => isAllowed(),
 
   async requestPermission() {
     const isGranted = isSupported && (await Notification.requestPermission()) === 'granted';
@@ -12,15 +16,20 @@ export const notifications: typeof Phone.notifications = {
   },
 
   async show({ id, title, body }) {
-    if (!(await notifications.hasPermission())) {
+    if (!isAllowed()) {
       return 'denied';
     }
     try {
-      new Notification(title, { body, tag: id }).addEventListener('click', () => window.focus());
+      const notification = new Notification(title, { body, tag: id });
+      notification.addEventListener('click', () => window.focus());
+      notification.addEventListener('close', () => onShow.delete(notification));
+      onShow.add(notification);
       return 'shown';
     } catch {
       // Chrome on Android lets only a service worker show one.
       return 'failed';
     }
   },
+
+  dismissAll: async () => onShow.forEach(notification => notification.close()),
 };

@@ -16,13 +16,7 @@ export function AccountExits({ consequence }: { consequence: string }) {
 
   return (
     <RowGroup>
-      <IconRow
-        destructive
-        icon={LeaveIcon}
-        title={leaving.isPending ? 'Signing out…' : 'Sign out'}
-        disabled={leaving.isPending}
-        onPress={askToLeave}
-      />
+      <IconRow destructive icon={LeaveIcon} title="Sign out" onPress={askToLeave} />
       <IconRow
         destructive
         icon={BinIcon}

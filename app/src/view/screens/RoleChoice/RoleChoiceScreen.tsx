@@ -24,12 +24,7 @@ export function RoleChoiceScreen() {
         <>
           <ErrorBanner error={choice.error} />
           <Button label="Continue" size="large" busy={choice.isPending} onPress={submit} />
-          <Button
-            label="Use another email"
-            variant="text"
-            busy={leaving.isPending}
-            onPress={leaving.mutate}
-          />
+          <Button label="Use another email" variant="text" onPress={leaving.mutate} />
         </>
       }
     >

@@ -4,8 +4,9 @@ import MerchantIcon from 'lucide-static/icons/store.svg';
 import WalletIcon from 'lucide-static/icons/wallet.svg';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useAppSelector } from '@/shared/redux/store';
 import { layout } from '@/view/assets/styles';
-import { Button, Icon, IconDisc, NightScreen, Text } from '@/view/elements';
+import { Banner, Button, Icon, IconDisc, NightScreen, Text } from '@/view/elements';
 import { SignInSheet } from './SignInSheet';
 import { styles } from './styles';
 
@@ -17,6 +18,7 @@ const PROMISES = [
 
 export function WelcomeScreen() {
   const [signingIn, setSigningIn] = useState(false);
+  const wasRefused = useAppSelector(state => state.session.wasRefused);
   return (
     <NightScreen
       progress={{ step: 1, of: 2 }}
@@ -38,17 +40,31 @@ export function WelcomeScreen() {
         </>
       }
     >
-      <View style={styles.promises}>
-        {PROMISES.map(({ text, ...disc }) => (
-          <View key={text} style={layout.row}>
-            <IconDisc {...disc} />
-            <Text variant="item" style={layout.shrink}>
-              {text}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {wasRefused ? (
+        <Banner
+          tone="warning"
+          title="You were signed out"
+          message="Your sign-in expired or was ended for safety, or the account was deleted. Sign in again to carry on."
+        />
+      ) : (
+        <Promises />
+      )}
       <SignInSheet open={signingIn} onClose={() => setSigningIn(false)} />
     </NightScreen>
+  );
+}
+
+function Promises() {
+  return (
+    <View style={styles.promises}>
+      {PROMISES.map(({ text, ...disc }) => (
+        <View key={text} style={layout.row}>
+          <IconDisc {...disc} />
+          <Text variant="item" style={layout.shrink}>
+            {text}
+          </Text>
+        </View>
+      ))}
+    </View>
   );
 }

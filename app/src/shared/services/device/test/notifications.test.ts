@@ -3,6 +3,7 @@ import notifyKit, { AuthorizationStatus } from 'react-native-notify-kit';
 import validateChannel from 'react-native-notify-kit/dist/validators/validateAndroidChannel.js';
 import validateNotification from 'react-native-notify-kit/dist/validators/validateNotification.js';
 import { notifications } from '@/shared/services/device/notifications';
+import { forgetSignIn } from '@/shared/services/signIn';
 
 const notice = { id: 'order-1', title: 'New order', body: '<b>Fish & chips' };
 
@@ -49,6 +50,14 @@ test.each([
   });
   expect(await notifications.hasPermission()).toBe(answer);
   expect(notifyKit.requestPermission).not.toHaveBeenCalled();
+});
+
+test('signing out takes back what is on show, and stops a notice that is on its way', async () => {
+  notifications.show(notice);
+  await forgetSignIn();
+  await new Promise(setImmediate);
+  expect(notifyKit.cancelDisplayedNotifications).toHaveBeenCalledWith();
+  expect(notifyKit.displayNotification).not.toHaveBeenCalled();
 });
 
 test('a notice that the system rejects has failed', async () => {
