@@ -3,15 +3,15 @@ import type { Tokens, User } from '@vendor-wallet/contract';
 import { signedIn, signedOut, userChanged } from '@/shared/redux/session';
 import { store } from '@/shared/redux/store';
 import { notifications } from './device/notifications';
-import { tokenVault } from './device/tokenVault';
+import { tokenVault, type HeldTokens } from './device/tokenVault';
 import { announceSignInChange, withinSignIn } from './signInScope';
 import { storage } from './storage';
 
-let held: Tokens | null = null;
+let held: HeldTokens | null = null;
 
 export const heldTokens = () => held;
 
-export async function keepTokens(tokens: Tokens) {
+export async function keepTokens(tokens: HeldTokens) {
   held = tokens;
   await withinSignIn(tokenVault.write(tokens));
 }

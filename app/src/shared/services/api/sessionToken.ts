@@ -1,4 +1,6 @@
 import { routes, type Tokens } from '@vendor-wallet/contract';
+import { v4 as uuid } from 'uuid';
+import type { HeldTokens } from '@/shared/services/device/tokenVault';
 import { forgetSignIn, heldTokens, keepTokens } from '@/shared/services/signIn';
 import { onSignInChange, withinSignIn } from '@/shared/services/signInScope';
 import { isRefusal } from './errors';
@@ -20,10 +22,13 @@ export async function renewSessionToken(refused: string | undefined) {
   return currentSessionToken();
 }
 
-const refresh = ({ refreshToken }: Tokens) =>
-  exchange(routes.refreshTokens, { body: { refreshToken } });
+const refresh = ({ refreshToken, refreshKey }: HeldTokens) =>
+  exchange(routes.refreshTokens, { body: { refreshToken }, key: refreshKey });
 
-async function rotate(tokens: Tokens) {
+async function rotate(held: HeldTokens) {
+  // If the reply is lost, only this key lets the token be used again, so it is stored first.
+  const tokens = { ...held, refreshKey: held.refreshKey ?? uuid() };
+  await keepTokens(tokens);
   try {
     await keepTokens(await refresh(tokens));
   } catch (error) {
@@ -33,7 +38,7 @@ async function rotate(tokens: Tokens) {
 }
 
 /** Has the server end a sign-in that this device has forgotten already. */
-export async function revokeTokens(tokens: Tokens) {
+export async function revokeTokens(tokens: HeldTokens) {
   const signOutWith = ({ sessionToken }: Tokens) => exchange(routes.signOut, {}, sessionToken);
   try {
     await signOutWith(tokens);

@@ -1,40 +1,18 @@
-import {
-  ACCESSIBLE,
-  getGenericPassword,
-  resetGenericPassword,
-  setGenericPassword,
-  STORAGE_TYPE,
-} from 'react-native-keychain';
+import type { Tokens } from '@vendor-wallet/contract';
+import { keychainEntry } from './keychainEntry';
 
-export interface Tokens {
-  sessionToken: string;
-  refreshToken: string;
+export interface HeldTokens extends Tokens {
+  /** The idempotency key that this refresh token has been sent with, if it has been sent. */
+  refreshKey?: string;
 }
 
-const service = 'com.vendorwallet.app.tokens';
+// One entry holds them all, so a crash cannot leave half of a rotated pair.
+const entry = keychainEntry('tokens');
 
-/** The sign-in tokens, in the keychain. Every call rejects when the keychain cannot be used. */
+/** The sign-in tokens, in the keychain. */
 export const tokenVault = {
-  async read(): Promise<Tokens | null> {
-    const entry = await getGenericPassword({ service });
-    return entry ? (JSON.parse(entry.password) as Tokens) : null;
-  },
-
-  async write({ sessionToken, refreshToken }: Tokens): Promise<void> {
-    // One entry holds both, so a crash cannot leave half of a rotated pair.
-    const pair = JSON.stringify({ sessionToken, refreshToken });
-    const saved = await setGenericPassword('tokens', pair, {
-      service,
-      // A refresh may finish after the screen locks, and tokens must not follow a backup.
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
-    if (!saved) {
-      throw new Error('The keychain did not save the sign-in.');
-    }
-  },
-
-  async clear(): Promise<void> {
-    await resetGenericPassword({ service });
-  },
+  read: async (): Promise<HeldTokens | null> => JSON.parse((await entry.read()) ?? 'null'),
+  write: ({ sessionToken, refreshToken, refreshKey }: HeldTokens) =>
+    entry.write(JSON.stringify({ sessionToken, refreshToken, refreshKey })),
+  clear: entry.clear,
 };

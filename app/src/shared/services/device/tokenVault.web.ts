@@ -4,13 +4,10 @@ const KEY = 'tokens';
 
 /** Session storage survives a reload and belongs to one tab, so two roles can sit side by side. */
 export const tokenVault: typeof Phone.tokenVault = {
-  async read() {
-    const pair = sessionStorage.getItem(KEY);
-    return pair === null ? null : (JSON.parse(pair) as Phone.Tokens);
-  },
+  read: async () => JSON.parse(sessionStorage.getItem(KEY) ?? 'null'),
 
-  async write({ sessionToken, refreshToken }) {
-    sessionStorage.setItem(KEY, JSON.stringify({ sessionToken, refreshToken }));
+  async write({ sessionToken, refreshToken, refreshKey }) {
+    sessionStorage.setItem(KEY, JSON.stringify({ sessionToken, refreshToken, refreshKey }));
   },
 
   async clear() {
