@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
+import { useEffect, useRef } from 'react';
 import { api } from '@/shared/services/api';
 import { revokeTokens } from '@/shared/services/api/sessionToken';
+import { readDeviceKey } from '@/shared/services/deviceKey';
 import { serverNow } from '@/shared/services/serverClock';
 import { beginSignIn, forgetSignIn, heldTokens } from '@/shared/services/signIn';
 
@@ -10,19 +12,30 @@ export interface SentCode {
   sentAtMs: number;
 }
 
-export const CodeRequest = routes.requestCode.body;
+export const CodeRequest = routes.requestCode.body.pick({ email: true });
 
 export const useRequestCode = (onSent: (sent: SentCode) => void) =>
   useMutation({
-    mutationFn: (email: string) => api(routes.requestCode, { body: { email } }),
+    mutationFn: async (email: string) =>
+      api(routes.requestCode, { body: { email, deviceKey: await readDeviceKey() } }),
     onSuccess: (_, email) => onSent({ email, sentAtMs: serverNow() }),
   });
 
-export const useSignIn = (email: string) =>
-  useMutation({
-    mutationFn: (code: string) =>
-      api(routes.verifyCode, { body: { email, code } }).then(beginSignIn),
+/** Gives up when its screen closes, so that a late reply cannot sign in someone who has left. */
+export function useSignIn(email: string) {
+  const request = useRef<AbortController>(undefined);
+  useEffect(() => {
+    request.current = new AbortController();
+    return () => request.current?.abort();
+  }, []);
+
+  return useMutation({
+    async mutationFn(code: string) {
+      const body = { email, code, deviceKey: await readDeviceKey() };
+      await beginSignIn(await api(routes.verifyCode, { body, signal: request.current?.signal }));
+    },
   });
+}
 
 /** Signs this device out at once, whatever its signal. The server is told if it can be reached. */
 async function signOut() {

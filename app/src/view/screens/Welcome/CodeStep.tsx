@@ -34,8 +34,11 @@ export function CodeStep({ sent: { email, sentAtMs }, onResent, onChangeEmail }:
   const resend = useRequestCode(sent => {
     verify.reset();
     onResent(sent);
-    showToast('A new code is on its way');
+    showToast('Another email is on its way');
   });
+
+  const isOutOfTries = isRefusal(verify.error) && verify.error.problem.attemptsLeft === 0;
+  const resending = { busy: resend.isPending, onPress: () => resend.mutate(email) };
 
   function submit(code: string) {
     verify.mutate(code, {
@@ -66,23 +69,28 @@ export function CodeStep({ sent: { email, sentAtMs }, onResent, onChangeEmail }:
         />
       )}
       <ErrorBanner error={resend.error} />
-      <Button
-        label="Sign in"
-        size="large"
-        disabled={digits.length < CODE_LENGTH}
-        busy={verify.isPending}
-        onPress={() => submit(digits)}
-      />
+      {isOutOfTries ? (
+        <Button label="Resend code" size="large" {...resending} />
+      ) : (
+        <Button
+          label="Sign in"
+          size="large"
+          disabled={digits.length < CODE_LENGTH}
+          busy={verify.isPending}
+          onPress={() => submit(digits)}
+        />
+      )}
       <View style={[layout.wrap, layout.center]}>
         <Button label="Change email" variant="text" size="small" onPress={onChangeEmail} />
-        <Button
-          label={waitMs > 0 ? `Resend in ${formatCountdown(waitMs)}` : 'Resend code'}
-          variant="text"
-          size="small"
-          disabled={waitMs > 0}
-          busy={resend.isPending}
-          onPress={() => resend.mutate(email)}
-        />
+        {!isOutOfTries && (
+          <Button
+            label={waitMs > 0 ? `Resend in ${formatCountdown(waitMs)}` : 'Resend code'}
+            variant="text"
+            size="small"
+            disabled={waitMs > 0}
+            {...resending}
+          />
+        )}
       </View>
     </>
   );
