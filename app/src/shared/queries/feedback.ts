@@ -1,11 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
-import { api, type BodyOf } from '@/shared/services/api';
+import type { BodyOf } from '@/shared/services/api';
+import { sendOnce } from '@/shared/services/api/sendOnce';
+import { useSend } from './useSend';
 
 export const Feedback = routes.sendFeedback.body;
 
 export const useSendFeedback = (onSent: () => void) =>
-  useMutation({
-    mutationFn: (body: BodyOf<typeof routes.sendFeedback>) => api(routes.sendFeedback, { body }),
+  useSend({
+    mutationFn: (body: BodyOf<typeof routes.sendFeedback>) => sendOnce(routes.sendFeedback, body),
     onSuccess: onSent,
   });

@@ -1,10 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { routes, type User } from '@vendor-wallet/contract';
 import { userChanged } from '@/shared/redux/session';
 import { store, useAppSelector } from '@/shared/redux/store';
 import { api, isRefusal, type BodyOf } from '@/shared/services/api';
 import { forgetSignIn } from '@/shared/services/signIn';
 import { queryClient, refreshTopics } from './client';
+import { useSend } from './useSend';
 
 const queryKey = ['me'];
 
@@ -54,10 +55,10 @@ async function chooseRole(body: BodyOf<typeof routes.chooseRole>) {
   }
 }
 
-export const useChooseRole = () => useMutation({ mutationFn: chooseRole, onSuccess: setMe });
+export const useChooseRole = () => useSend({ mutationFn: chooseRole, onSuccess: setMe });
 
 export const useUpdateMe = (onSaved: () => void) =>
-  useMutation({
+  useSend({
     mutationFn: (body: BodyOf<typeof routes.updateMe>) => api(routes.updateMe, { body }),
     onSuccess(user) {
       setMe(user);
@@ -66,7 +67,7 @@ export const useUpdateMe = (onSaved: () => void) =>
   });
 
 export const useSetNotifications = () =>
-  useMutation({
+  useSend({
     mutationFn: (notificationsEnabled: boolean) =>
       api(routes.updateMe, { body: { notificationsEnabled } }),
     // Quick taps reach the server in their order.
@@ -75,11 +76,11 @@ export const useSetNotifications = () =>
   });
 
 export const useDeleteAccount = (onDeleted: () => void) =>
-  useMutation({
+  useSend({
     mutationFn: () => api(routes.deleteMe).then(() => forgetSignIn()),
     onSuccess: onDeleted,
     // Money may have arrived since the wallet was read.
     onError: () => void refreshTopics('wallet'),
   });
 
-export const useAskForClosure = () => useMutation({ mutationFn: () => api(routes.askForClosure) });
+export const useAskForClosure = () => useSend({ mutationFn: () => api(routes.askForClosure) });

@@ -1,5 +1,5 @@
 /** The signed-in merchant's own menu. Each change is safe to send again after a lost reply. */
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { routes, type MenuItem, type MenuItemDraft } from '@vendor-wallet/contract';
 import { api, isRefusal } from '@/shared/services/api';
 import {
@@ -8,6 +8,7 @@ import {
   useOwnMerchantId,
   type PhotoDraft,
 } from './ownMerchant';
+import { useSend } from './useSend';
 
 /** For a row of a list, which should cause no fetch of its own. */
 export const useOwnMenu = () =>
@@ -24,7 +25,7 @@ function cacheDish(dish: MenuItem) {
 /** The form chooses a new dish's id, so that saving twice makes one dish. */
 export function useSaveDish(itemId: string, onSaved: () => void) {
   const params = { id: useOwnMerchantId(), itemId };
-  return useMutation({
+  return useSend({
     async mutationFn({ photo, ...draft }: MenuItemDraft & { photo: PhotoDraft }) {
       const dish = await api(routes.addMenuItem, { params, body: { ...draft, id: itemId } });
       cacheDish(dish);
@@ -40,7 +41,7 @@ export function useSaveDish(itemId: string, onSaved: () => void) {
 
 export function useSetDishAvailable(itemId: string) {
   const params = { id: useOwnMerchantId(), itemId };
-  return useMutation({
+  return useSend({
     mutationFn: (available: boolean) => api(routes.updateMenuItem, { params, body: { available } }),
     // Quick taps reach the server in their order.
     scope: { id: itemId },
@@ -50,7 +51,7 @@ export function useSetDishAvailable(itemId: string) {
 
 export function useDeleteDish(itemId: string, onDeleted: () => void) {
   const params = { id: useOwnMerchantId(), itemId };
-  return useMutation({
+  return useSend({
     mutationFn: () =>
       api(routes.deleteMenuItem, { params }).catch((error: unknown) => {
         if (!isRefusal(error, 'not_found')) throw error;

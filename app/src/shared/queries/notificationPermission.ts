@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { notifications } from '@/shared/services/device/notifications';
+import { useSend } from './useSend';
 
 /** Whether this device lets the app show notifications, and the way to ask it. */
 export function useNotificationPermission() {
@@ -12,7 +13,7 @@ export function useNotificationPermission() {
     networkMode: 'always',
     meta: { saved: false },
   });
-  const asking = useMutation({
+  const asking = useSend({
     mutationFn: notifications.requestPermission,
     onSuccess: () => granted.refetch(),
   });

@@ -17,6 +17,7 @@ import { useMemo } from 'react';
 import { api, type BodyOf } from '@/shared/services/api';
 import { byPage, queryClient, refreshTopics } from './client';
 import { useKeyedRequest } from './useKeyedRequest';
+import { useSend } from './useSend';
 
 /** Keyed by id, so that an unchanged order stays the same object when those before it leave. */
 export type OrdersById = Record<string, Order>;
@@ -128,7 +129,7 @@ export const usePlaceOrder = (onPlaced: (order: Order) => void) =>
 
 /** Sends a change to an order. A refusal refetches too, as it means that our copy was behind. */
 const useOrderChange = <Input = void>(send: (input: Input) => Promise<Order>) =>
-  useMutation({
+  useSend({
     mutationFn: send,
     onSuccess: order => cacheOrder(order),
     onSettled: () => void refreshTopics('orders', 'wallet'),

@@ -1,5 +1,5 @@
 /** The signed-in merchant's own profile. Each change is safe to send again after a lost reply. */
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import {
   routes,
   type Merchant,
@@ -9,6 +9,7 @@ import {
 import { api, isRefusal } from '@/shared/services/api';
 import { OWN_MERCHANT, queryClient, refreshTopics } from './client';
 import { useMe } from './me';
+import { useSend } from './useSend';
 
 /** A form's photo. It has a `file` if it was just picked. */
 export interface PhotoDraft {
@@ -70,7 +71,7 @@ async function savePhoto(merchant: Merchant, photo: PhotoDraft) {
 /** Saves the profile and then its photo. The first save sets the merchant up. */
 export function useSaveProfile(onSaved?: () => void) {
   const { merchantId: id } = useMe();
-  return useMutation({
+  return useSend({
     mutationFn: async ({ photo, ...profile }: ProfileDraft) =>
       savePhoto(await (id ? updateProfile(id, profile) : createProfile(profile)), photo),
     onSuccess(saved) {
@@ -82,7 +83,7 @@ export function useSaveProfile(onSaved?: () => void) {
 
 export function useSetOpen() {
   const id = useOwnMerchantId();
-  return useMutation({
+  return useSend({
     mutationFn: (isOpen: boolean) =>
       api(routes.updateMerchant, { params: { id }, body: { isOpen } }),
     onSuccess: saved => cacheMerchantChange(id, () => saved),

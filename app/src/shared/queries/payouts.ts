@@ -1,8 +1,9 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { routes, type Payout } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
 import { OWN_MERCHANT, refreshTopics } from './client';
 import { useKeyedRequest } from './useKeyedRequest';
+import { useSend } from './useSend';
 
 export const useEarnings = () =>
   useQuery({
@@ -18,7 +19,7 @@ export const usePayoutSetup = () =>
 
 /** Asks for the single-use address of the page that links a payout account. */
 export const useRequestLinkingPage = (onReady: (url: string) => void) =>
-  useMutation({
+  useSend({
     mutationFn: () => api(routes.linkPayoutAccount),
     onSuccess: ({ url }) => onReady(url),
   });

@@ -1,8 +1,9 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { deviceLocated } from '@/shared/redux/searchArea';
 import { store } from '@/shared/redux/store';
 import { currentPosition } from '@/shared/services/device/currentPosition';
 import { withinSignIn } from '@/shared/services/signInScope';
+import { useSend } from './useSend';
 
 const FAULTS = {
   denied: 'Location is switched off for this app.',
@@ -33,7 +34,7 @@ export function usePosition({ follow }: { follow: boolean }) {
 
 /** Waits for an exact position on each `mutate`, for a merchant's pin. */
 export const useExactPosition = (onFound: (point: { lat: number; lng: number }) => void) =>
-  useMutation({
+  useSend({
     mutationFn: () => currentPosition('exact'),
     onSuccess(position) {
       if (position.status === 'found') onFound({ lat: position.lat, lng: position.lng });

@@ -1,11 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
 import { useEffect, useRef } from 'react';
 import { api } from '@/shared/services/api';
+import { sendOnce } from '@/shared/services/api/sendOnce';
 import { revokeTokens } from '@/shared/services/api/sessionToken';
 import { readDeviceKey } from '@/shared/services/deviceKey';
 import { serverNow } from '@/shared/services/serverClock';
 import { beginSignIn, forgetSignIn, heldTokens } from '@/shared/services/signIn';
+import { useSend } from './useSend';
 
 export interface SentCode {
   email: string;
@@ -15,9 +16,9 @@ export interface SentCode {
 export const CodeRequest = routes.requestCode.body.pick({ email: true });
 
 export const useRequestCode = (onSent: (sent: SentCode) => void) =>
-  useMutation({
+  useSend({
     mutationFn: async (email: string) =>
-      api(routes.requestCode, { body: { email, deviceKey: await readDeviceKey() } }),
+      sendOnce(routes.requestCode, { email, deviceKey: await readDeviceKey() }),
     onSuccess: (_, email) => onSent({ email, sentAtMs: serverNow() }),
   });
 
@@ -29,7 +30,7 @@ export function useSignIn(email: string) {
     return () => request.current?.abort();
   }, []);
 
-  return useMutation({
+  return useSend({
     async mutationFn(code: string) {
       const body = { email, code, deviceKey: await readDeviceKey() };
       await beginSignIn(await api(routes.verifyCode, { body, signal: request.current?.signal }));
@@ -47,4 +48,4 @@ async function signOut() {
   }
 }
 
-export const useSignOut = () => useMutation({ mutationFn: signOut });
+export const useSignOut = () => useSend({ mutationFn: signOut });
