@@ -30,7 +30,7 @@ test('merchant set-up', async () => {
   await tap(page, 'Copy to Mon–Fri');
   await choosePhoto(page, Buffer.from('not a picture'));
   await tap(page, 'Save business');
-  await expect(page).toShow('Everything is saved but the photo');
+  await expect(page).toShow('The photo didn’t go through, but your business is set up.');
   await scrollTo(page, 'Photo');
   await photograph(page, 'setup-photo-refused');
 });

@@ -1,12 +1,13 @@
 import { routes } from '@vendor-wallet/contract';
 import type { BodyOf } from '@/shared/services/api';
 import { sendOnce } from '@/shared/services/api/sendOnce';
-import { useSend } from './useSend';
+import { useFormSave } from './useFormSave';
 
 export const Feedback = routes.sendFeedback.body;
 
 export const useSendFeedback = (onSent: () => void) =>
-  useSend({
-    mutationFn: (body: BodyOf<typeof routes.sendFeedback>) => sendOnce(routes.sendFeedback, body),
-    onSuccess: onSent,
+  useFormSave<BodyOf<typeof routes.sendFeedback>>({
+    opened: {},
+    saveFields: (_, feedback) => sendOnce(routes.sendFeedback, feedback),
+    onSaved: onSent,
   });

@@ -5,6 +5,7 @@ import { store, useAppSelector } from '@/shared/redux/store';
 import { api, isRefusal, type BodyOf } from '@/shared/services/api';
 import { forgetSignIn } from '@/shared/services/signIn';
 import { queryClient, refreshTopics } from './client';
+import { useFormSave } from './useFormSave';
 import { useSend } from './useSend';
 
 const queryKey = ['me'];
@@ -57,13 +58,13 @@ async function chooseRole(body: BodyOf<typeof routes.chooseRole>) {
 
 export const useChooseRole = () => useSend({ mutationFn: chooseRole, onSuccess: setMe });
 
-export const useUpdateMe = (onSaved: () => void) =>
-  useSend({
-    mutationFn: (body: BodyOf<typeof routes.updateMe>) => api(routes.updateMe, { body }),
-    onSuccess(user) {
-      setMe(user);
-      onSaved();
-    },
+type Details = Record<'displayName' | 'phone', string>;
+
+export const useSaveDetails = (opened: Details, onSaved: () => void) =>
+  useFormSave<Details>({
+    opened,
+    saveFields: body => api(routes.updateMe, { body }).then(setMe),
+    onSaved,
   });
 
 export const useSetNotifications = () =>

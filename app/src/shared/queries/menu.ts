@@ -1,13 +1,11 @@
 /** The signed-in merchant's own menu. Each change is safe to send again after a lost reply. */
 import { useQuery } from '@tanstack/react-query';
 import { routes, type MenuItem, type MenuItemDraft } from '@vendor-wallet/contract';
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
 import { api, isRefusal } from '@/shared/services/api';
-import {
-  cacheMerchantChange,
-  ownMerchantQuery,
-  useOwnMerchantId,
-  type PhotoDraft,
-} from './ownMerchant';
+import { cacheMerchantChange, ownMerchantQuery, useOwnMerchantId } from './ownMerchant';
+import { useFormSave, type PhotoDraft } from './useFormSave';
 import { useSend } from './useSend';
 
 /** For a row of a list, which should cause no fetch of its own. */
@@ -22,20 +20,40 @@ function cacheDish(dish: MenuItem) {
   }));
 }
 
-/** The form chooses a new dish's id, so that saving twice makes one dish. */
-export function useSaveDish(itemId: string, onSaved: () => void) {
+type DishDraft = MenuItemDraft & { photo: PhotoDraft };
+
+/** What the form of `dish` opens with. A new dish has no price yet. */
+export const draftOfDish = (dish?: MenuItem) => ({
+  name: dish?.name ?? '',
+  priceMinor: dish?.priceMinor,
+  description: dish?.description ?? '',
+  available: dish?.available ?? true,
+  photo: { url: dish?.photoUrl ?? null },
+});
+
+/** Saves the form of `dish`, or of a new one. */
+export function useSaveDish(dish: MenuItem | undefined, onSaved: () => void) {
+  // A new dish gets its id here, so that adding it twice makes one.
+  const [itemId] = useState(() => dish?.id ?? uuid());
+  const [isOnMenu, setIsOnMenu] = useState(!!dish);
   const params = { id: useOwnMerchantId(), itemId };
-  return useSend({
-    async mutationFn({ photo, ...draft }: MenuItemDraft & { photo: PhotoDraft }) {
-      const dish = await api(routes.addMenuItem, { params, body: { ...draft, id: itemId } });
-      cacheDish(dish);
-      if (photo.file) {
-        cacheDish(await api(routes.setMenuItemPhoto, { params, photo: photo.file }));
-      } else if (!photo.url && dish.photoUrl) {
-        cacheDish(await api(routes.removeMenuItemPhoto, { params }));
-      }
+
+  return useFormSave<DishDraft>({
+    opened: draftOfDish(dish),
+    async saveFields(changes, { name, priceMinor }) {
+      const saved = isOnMenu
+        ? api(routes.updateMenuItem, { params, body: changes })
+        : api(routes.addMenuItem, { params, body: { ...changes, id: itemId, name, priceMinor } });
+      cacheDish(await saved);
+      setIsOnMenu(true);
     },
-    onSuccess: onSaved,
+    async savePhoto(photo) {
+      const saved = photo
+        ? api(routes.setMenuItemPhoto, { params, photo })
+        : api(routes.removeMenuItemPhoto, { params });
+      cacheDish(await saved);
+    },
+    onSaved,
   });
 }
 
@@ -49,16 +67,16 @@ export function useSetDishAvailable(itemId: string) {
   });
 }
 
-export function useDeleteDish(itemId: string, onDeleted: () => void) {
-  const params = { id: useOwnMerchantId(), itemId };
+export function useDeleteDish(onDeleted: () => void) {
+  const id = useOwnMerchantId();
   return useSend({
-    mutationFn: () =>
-      api(routes.deleteMenuItem, { params }).catch((error: unknown) => {
+    mutationFn: (itemId: string) =>
+      api(routes.deleteMenuItem, { params: { id, itemId } }).catch((error: unknown) => {
         if (!isRefusal(error, 'not_found')) throw error;
       }),
-    onSuccess() {
-      cacheMerchantChange(params.id, ({ menu }) => ({
-        menu: menu.filter(({ id }) => id !== itemId),
+    onSuccess(_, itemId) {
+      cacheMerchantChange(id, ({ menu }) => ({
+        menu: menu.filter(dish => dish.id !== itemId),
       }));
       onDeleted();
     },

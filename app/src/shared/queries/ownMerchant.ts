@@ -1,23 +1,10 @@
 /** The signed-in merchant's own profile. Each change is safe to send again after a lost reply. */
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import {
-  routes,
-  type Merchant,
-  type MerchantProfile,
-  type MerchantWithMenu,
-} from '@vendor-wallet/contract';
-import { api, isRefusal } from '@/shared/services/api';
+import { routes, type MerchantWithMenu } from '@vendor-wallet/contract';
+import { api } from '@/shared/services/api';
 import { OWN_MERCHANT, queryClient, refreshTopics } from './client';
 import { useMe } from './me';
 import { useSend } from './useSend';
-
-/** A form's photo. It has a `file` if it was just picked. */
-export interface PhotoDraft {
-  url: string | null;
-  file?: Blob;
-}
-
-export type ProfileDraft = MerchantProfile & { photo: PhotoDraft };
 
 /** For a merchant's screens after set-up. */
 export function useOwnMerchantId(): string {
@@ -45,40 +32,6 @@ export function cacheMerchantChange(
   const { queryKey } = ownMerchantQuery(id);
   queryClient.setQueryData(queryKey, merchant => merchant && { ...merchant, ...change(merchant) });
   refreshOwnMerchant();
-}
-
-const updateProfile = (id: string, body: MerchantProfile) =>
-  api(routes.updateMerchant, { params: { id }, body });
-
-async function createProfile(body: MerchantProfile) {
-  try {
-    return await api(routes.createMerchant, { body });
-  } catch (error) {
-    // An earlier try made the merchant, and the form may have changed since.
-    const id = isRefusal(error, 'invalid_state') && (await api(routes.getMe)).merchantId;
-    if (!id) throw error;
-    return updateProfile(id, body);
-  }
-}
-
-async function savePhoto(merchant: Merchant, photo: PhotoDraft) {
-  const params = { id: merchant.id };
-  if (photo.file) return api(routes.setMerchantPhoto, { params, photo: photo.file });
-  if (!photo.url && merchant.photoUrl) return api(routes.removeMerchantPhoto, { params });
-  return merchant;
-}
-
-/** Saves the profile and then its photo. The first save sets the merchant up. */
-export function useSaveProfile(onSaved?: () => void) {
-  const { merchantId: id } = useMe();
-  return useSend({
-    mutationFn: async ({ photo, ...profile }: ProfileDraft) =>
-      savePhoto(await (id ? updateProfile(id, profile) : createProfile(profile)), photo),
-    onSuccess(saved) {
-      cacheMerchantChange(saved.id, () => saved);
-      onSaved?.();
-    },
-  });
 }
 
 export function useSetOpen() {

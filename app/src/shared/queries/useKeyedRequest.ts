@@ -3,7 +3,7 @@ import type { Page, Route, RouteOutput } from '@vendor-wallet/contract';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { z } from 'zod';
-import { callRoute, isRefusal, type BodyOf } from '@/shared/services/api';
+import { callRoute, isRefusal, mayHaveTakenEffect, type BodyOf } from '@/shared/services/api';
 import { attempts, type Attempt } from '@/shared/services/storage/attempts';
 
 const LOOK_UP_EVERY_MS = 3000;
@@ -53,8 +53,8 @@ export function useKeyedRequest<
       } catch (error) {
         // A mismatch means that an earlier request under this key did arrive.
         const refused = isRefusal(error) && error.problem.code !== 'idempotency_mismatch';
-        // A refusal says nothing of an earlier request, and a failing server may have got halfway.
-        if (refused && !earlier && error.problem.status < 500) await attempts.forget(route);
+        // A refusal says nothing of an earlier request.
+        if (refused && !earlier && !mayHaveTakenEffect(error)) await attempts.forget(route);
         else setInDoubt(attempt);
         if (refused) throw error;
         return null;

@@ -40,8 +40,14 @@ export function likelyHours(hours: Hours, day: Weekday) {
   return backwards.map(other => hours[other]).find(times => times?.length) ?? LUNCH_HOURS;
 }
 
-/** The week with these days set to `times`. A closed day is left out. */
-export function withHours(hours: Hours, days: readonly Weekday[], times: string[]): Hours {
-  const week = WEEKDAYS.map(day => [day, days.includes(day) ? times : hours[day]] as const);
-  return Object.fromEntries(week.filter(([, dayTimes]) => dayTimes?.length));
-}
+/** All seven days. A closed one has no times. */
+export const everyDayOf = (hours: Hours): Hours =>
+  Object.fromEntries(WEEKDAYS.map(day => [day, hours[day] ?? []]));
+
+/** The week with its closed days left out. */
+export const openDaysOf = (hours: Hours): Hours =>
+  Object.fromEntries(Object.entries(everyDayOf(hours)).filter(([, times]) => times.length > 0));
+
+/** The week with these days set to `times`. */
+export const withHours = (hours: Hours, days: readonly Weekday[], times: string[]) =>
+  openDaysOf({ ...hours, ...Object.fromEntries(days.map(day => [day, times])) });

@@ -1,4 +1,4 @@
-import { fieldFaultOf, messageOf } from '@/shared/services/api';
+import { messageOf } from '@/shared/services/api';
 import { useOnline } from '@/shared/services/connectivity';
 import { Button } from './Button';
 import { FieldError } from './FieldError';
@@ -9,24 +9,22 @@ interface Props {
   label: string;
   onPress: () => void;
   saving: { isPending: boolean; isSuccess: boolean; error: unknown };
+  /** How far saving has got, from `describeSaved`. */
+  progress?: string;
   /** A fault in the form, for when its field may be out of sight. */
   fault?: string;
   destructive?: boolean;
 }
 
-function failureOf(error: unknown) {
-  if (!error) return undefined;
-  return fieldFaultOf(error, 'photo')
-    ? 'Everything is saved but the photo. Choose another, or remove it.'
-    : messageOf(error);
-}
-
 /** A form's main button, with why it failed or cannot be pressed. */
-export function SaveFooter({ label, onPress, saving, fault, destructive }: Props) {
+export function SaveFooter({ label, onPress, saving, progress, fault, destructive }: Props) {
   const online = useOnline();
+  const failure = saving.error
+    ? [progress, messageOf(saving.error)].filter(Boolean).join(' ')
+    : undefined;
   return (
     <StickyFooter>
-      <FieldError message={fault ?? failureOf(saving.error)} />
+      <FieldError message={fault ?? failure} />
       {!online && (
         <Text variant="caption" color="muted" align="center">
           You can do this when the signal is back.

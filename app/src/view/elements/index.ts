@@ -6,6 +6,7 @@ export { Card, Divider } from './Card';
 export { Chip, FilterPills } from './Chips';
 export { CODE_LENGTH, CodeBoxes } from './CodeBoxes';
 export { CountBadge, labelWithCount } from './CountBadge';
+export { describeSaved } from './describeSaved';
 export { Facts } from './Facts';
 export { FieldError } from './FieldError';
 export { FloatingBar } from './FloatingBar';

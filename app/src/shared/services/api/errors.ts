@@ -17,6 +17,10 @@ export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Ref
   return error instanceof Refusal && (codes.length === 0 || codes.includes(error.problem.code));
 }
 
+/** No answer came, or the server failed and may have got halfway. */
+export const mayHaveTakenEffect = (error: unknown) =>
+  !isRefusal(error) || error.problem.status >= 500;
+
 /** What the server found wrong with one field, if that is why it refused. */
 export const fieldFaultOf = (error: unknown, name: string) =>
   isRefusal(error) ? error.problem.errors?.find(({ field }) => field === name)?.message : undefined;

@@ -3,7 +3,7 @@ import PictureIcon from 'lucide-static/icons/image-plus.svg';
 import BinIcon from 'lucide-static/icons/trash-2.svg';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PhotoDraft } from '@/shared/queries/ownMerchant';
+import type { PhotoDraft } from '@/shared/queries/useFormSave';
 import { fieldFaultOf } from '@/shared/services/api';
 import { pickPhoto } from '@/shared/services/device/pickPhoto';
 import { layout, radius } from '@/view/assets/styles';

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Merchant } from '@vendor-wallet/contract';
 import { useForm } from 'react-hook-form';
-import { ProfileValues, valuesOf } from './values';
+import { useSaveProfile } from '@/shared/queries/profile';
+import { draftOf, ProfileValues, valuesOf } from './values';
 
 const FIELD_NAMES = {
   name: 'business name',
@@ -13,14 +14,16 @@ const FIELD_NAMES = {
 };
 
 /** Empty for set-up, or filled from `merchant`. It is long, so `fault` names the fields to fix. */
-export function useProfileForm(merchant?: Merchant) {
+export function useProfileForm(merchant?: Merchant, onSaved?: () => void) {
+  const defaultValues = valuesOf(merchant);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(ProfileValues),
-    defaultValues: valuesOf(merchant),
+    defaultValues,
   });
+  const saving = useSaveProfile(draftOf(defaultValues), onSaved);
   const faulty = Object.entries(FIELD_NAMES)
     .filter(([field]) => field in formState.errors)
     .map(([, name]) => name);
   const fault = faulty.length > 0 ? `Still to fix: ${faulty.join(', ')}.` : undefined;
-  return { control, handleSubmit, fault, unsaved: formState.isDirty };
+  return { control, handleSubmit, saving, fault, unsaved: formState.isDirty };
 }

@@ -2,7 +2,9 @@
 import { MerchantProfile, type Merchant } from '@vendor-wallet/contract';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-import type { PhotoDraft, ProfileDraft } from '@/shared/queries/ownMerchant';
+import type { ProfileDraft } from '@/shared/queries/profile';
+import type { PhotoDraft } from '@/shared/queries/useFormSave';
+import { everyDayOf } from '@/shared/utils/hours';
 
 export type Pin = { lat: number; lng: number } & (
   { source: 'saved' | 'device' } | { source: 'town'; town: string }
@@ -24,6 +26,8 @@ const TypedTags = z.string().transform((typed, context) => {
   return data ?? z.NEVER;
 });
 
+const pointOf = ({ lat, lng }: Pin) => ({ lat, lng });
+
 export const ProfileValues = MerchantProfile.omit({ lat: true, lng: true })
   .extend({
     cuisineTags: TypedTags,
@@ -35,7 +39,11 @@ export const ProfileValues = MerchantProfile.omit({ lat: true, lng: true })
         'Use your current location, or choose the town of your address.',
       ),
   })
-  .transform(({ pin: { lat, lng }, ...rest }): ProfileDraft => ({ ...rest, lat, lng }));
+  .transform(({ pin, hours, ...rest }): ProfileDraft => ({
+    ...rest,
+    ...everyDayOf(hours),
+    pin: pointOf(pin),
+  }));
 export type ProfileValues = z.input<typeof ProfileValues>;
 
 export type ProfileControl = Control<ProfileValues, unknown, ProfileDraft>;
@@ -48,4 +56,17 @@ export const valuesOf = (merchant?: Merchant): ProfileValues => ({
   pin: merchant ? { source: 'saved', lat: merchant.lat, lng: merchant.lng } : null,
   hours: merchant?.hours ?? {},
   photo: { url: merchant?.photoUrl ?? null },
+});
+
+/** The draft that values would make if they were left alone. They need not be valid. */
+export const draftOf = ({
+  pin,
+  hours,
+  cuisineTags,
+  ...rest
+}: ProfileValues): Partial<ProfileDraft> => ({
+  ...rest,
+  ...everyDayOf(hours),
+  cuisineTags: tagsOf(cuisineTags),
+  pin: pin ? pointOf(pin) : undefined,
 });

@@ -6,6 +6,7 @@ import { Feedback, useSendFeedback } from '@/shared/queries/feedback';
 import {
   Banner,
   Card,
+  describeSaved,
   FormField,
   SaveFooter,
   Screen,
@@ -19,11 +20,15 @@ export function FeedbackScreen() {
     defaultValues: { text: '', contact: '' },
   });
   const sending = useSendFeedback(() => showToast('Thank you. Your feedback was sent.'));
-  useFormExit({ unsaved: formState.isDirty, done: sending.isSuccess });
+  const progress = describeSaved(sending.savedSoFar, 'your feedback reached us');
+  useFormExit({ unsaved: formState.isDirty, progress, done: sending.isSuccess });
   const submit = handleSubmit(body => sending.mutate(body));
 
   return (
-    <Screen title="Feedback" footer={<SaveFooter label="Send" onPress={submit} saving={sending} />}>
+    <Screen
+      title="Feedback"
+      footer={<SaveFooter label="Send" onPress={submit} saving={sending} progress={progress} />}
+    >
       <Banner
         tone="info"
         icon={HiddenIcon}

@@ -1,7 +1,6 @@
 import type { MenuItem } from '@vendor-wallet/contract';
 import BinIcon from 'lucide-static/icons/trash-2.svg';
 import { useState } from 'react';
-import { v4 as uuid } from 'uuid';
 import type { ScreenProps } from '@/navigation/types';
 import { useDeleteDish, useSaveDish } from '@/shared/queries/menu';
 import { useOwnMerchant } from '@/shared/queries/ownMerchant';
@@ -9,6 +8,7 @@ import { useOnline } from '@/shared/services/connectivity';
 import {
   askToConfirm,
   Button,
+  describeSaved,
   ErrorBanner,
   SaveFooter,
   Screen,
@@ -23,12 +23,17 @@ export function MenuItemFormScreen({ route }: ScreenProps<'MenuItemForm'>) {
   const menu = useOwnMerchant().data?.menu;
   // The dish as it was on opening, so that the form outlasts its deletion.
   const [dish] = useState(menu?.find(({ id }) => id === route.params?.itemId));
-  const [id] = useState(() => dish?.id ?? uuid());
   const { control, handleSubmit, formState } = useDishForm(dish);
 
-  const saving = useSaveDish(id, () => showToast(dish ? 'Dish saved' : 'Added to your menu'));
-  const deleting = useDeleteDish(id, () => showToast('Dish deleted'));
-  useFormExit({ unsaved: formState.isDirty, done: saving.isSuccess || deleting.isSuccess });
+  const saving = useSaveDish(dish, () => showToast(dish ? 'Dish saved' : 'Added to your menu'));
+  const deleting = useDeleteDish(() => showToast('Dish deleted'));
+  const goal = dish ? 'the dish is saved' : 'the dish is on your menu';
+  const progress = describeSaved(saving.savedSoFar, goal);
+  useFormExit({
+    unsaved: formState.isDirty,
+    progress,
+    done: saving.isSuccess || deleting.isSuccess,
+  });
   const submit = handleSubmit(draft => saving.mutate(draft));
 
   async function askToDelete(item: MenuItem) {
@@ -39,7 +44,7 @@ export function MenuItemFormScreen({ route }: ScreenProps<'MenuItemForm'>) {
       cancelLabel: 'Keep it',
       destructive: true,
     });
-    if (agreed) deleting.mutate();
+    if (agreed) deleting.mutate(item.id);
   }
 
   return (
@@ -50,6 +55,7 @@ export function MenuItemFormScreen({ route }: ScreenProps<'MenuItemForm'>) {
           label={dish ? 'Save changes' : 'Add to menu'}
           onPress={submit}
           saving={saving}
+          progress={progress}
         />
       }
     >

@@ -9,7 +9,8 @@ import {
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useMoney } from '@/shared/queries/config';
-import type { PhotoDraft } from '@/shared/queries/ownMerchant';
+import { draftOfDish } from '@/shared/queries/menu';
+import type { PhotoDraft } from '@/shared/queries/useFormSave';
 
 /** The form of a new dish, or of `dish`. It holds the price as typed and gives minor units. */
 export function useDishForm(dish?: MenuItem) {
@@ -22,11 +23,8 @@ export function useDishForm(dish?: MenuItem) {
       }),
     ),
     defaultValues: {
-      name: dish?.name ?? '',
+      ...draftOfDish(dish),
       priceMinor: dish ? formatAmount(dish.priceMinor, currency) : '',
-      description: dish?.description ?? '',
-      available: dish?.available ?? true,
-      photo: { url: dish?.photoUrl ?? null },
     },
   });
 }

@@ -1,9 +1,10 @@
 import type { Merchant } from '@vendor-wallet/contract';
-import { useOwnMerchant, useSaveProfile } from '@/shared/queries/ownMerchant';
+import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { useWallet } from '@/shared/queries/wallet';
 import {
   askToConfirm,
   AwaitingData,
+  describeSaved,
   SaveFooter,
   Screen,
   showToast,
@@ -12,7 +13,6 @@ import {
 import { ProfileFields, useProfileForm } from '@/view/features/ProfileForm';
 
 const TITLE = 'Business profile';
-const PLACE_FIELDS = ['lat', 'lng', 'addressText'] as const;
 
 const MOVE_QUESTION = {
   title: 'Move with orders unfinished?',
@@ -32,13 +32,16 @@ export function MerchantProfileScreen() {
 }
 
 function ProfileForm({ merchant }: { merchant: Merchant }) {
-  const { control, handleSubmit, fault, unsaved } = useProfileForm(merchant);
+  const { control, handleSubmit, saving, fault, unsaved } = useProfileForm(merchant, () =>
+    showToast('Profile saved'),
+  );
   const hasUnfinishedOrders = !!useWallet().data?.heldMinor;
-  const saving = useSaveProfile(() => showToast('Profile saved'));
-  useFormExit({ unsaved, done: saving.isSuccess });
+  const progress = describeSaved(saving.savedSoFar, 'your profile is saved');
+  useFormExit({ unsaved, progress, done: saving.isSuccess });
 
   const submit = handleSubmit(async draft => {
-    const moved = PLACE_FIELDS.some(field => draft[field] !== merchant[field]);
+    const changes = saving.changesIn(draft);
+    const moved = 'pin' in changes || 'addressText' in changes;
     if (moved && hasUnfinishedOrders && !(await askToConfirm(MOVE_QUESTION))) return;
     saving.mutate(draft);
   });
@@ -46,7 +49,15 @@ function ProfileForm({ merchant }: { merchant: Merchant }) {
   return (
     <Screen
       title={TITLE}
-      footer={<SaveFooter label="Save changes" onPress={submit} saving={saving} fault={fault} />}
+      footer={
+        <SaveFooter
+          label="Save changes"
+          onPress={submit}
+          saving={saving}
+          progress={progress}
+          fault={fault}
+        />
+      }
     >
       <ProfileFields control={control} saving={saving} />
     </Screen>

@@ -1,17 +1,11 @@
-import type { Merchant } from '@vendor-wallet/contract';
-import { setMe, useMe } from '@/shared/queries/me';
-import { useSaveProfile } from '@/shared/queries/ownMerchant';
-import { Hero, SaveFooter, Screen, SectionTitle, Text } from '@/view/elements';
+import { describeSaved, Hero, SaveFooter, Screen, SectionTitle, Text } from '@/view/elements';
 import { AccountExits } from '@/view/features/AccountExits';
 import { ProfileFields, useProfileForm } from '@/view/features/ProfileForm';
 
 export function MerchantSetupScreen() {
-  const me = useMe();
-  const { control, handleSubmit, fault } = useProfileForm();
-  const saving = useSaveProfile();
-  // Given to `mutate`, this does not run if the person has signed out meanwhile.
-  const onSuccess = ({ id }: Merchant) => setMe({ ...me, merchantId: id });
-  const submit = handleSubmit(draft => saving.mutate(draft, { onSuccess }));
+  const { control, handleSubmit, saving, fault } = useProfileForm();
+  const progress = describeSaved(saving.savedSoFar, 'your business is set up');
+  const submit = handleSubmit(draft => saving.mutate(draft));
 
   return (
     <Screen
@@ -23,11 +17,19 @@ export function MerchantSetupScreen() {
           </Text>
         </Hero>
       }
-      footer={<SaveFooter label="Save business" onPress={submit} saving={saving} fault={fault} />}
+      footer={
+        <SaveFooter
+          label="Save business"
+          onPress={submit}
+          saving={saving}
+          progress={progress}
+          fault={fault}
+        />
+      }
     >
       <ProfileFields control={control} saving={saving} />
       <SectionTitle title="Not setting up now?" />
-      <AccountExits consequence="What you have typed here will not be kept." />
+      <AccountExits consequence={progress ?? 'What you have typed here will not be kept.'} />
     </Screen>
   );
 }

@@ -2,8 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { DisplayName, Phone } from '@vendor-wallet/contract';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useMe, useUpdateMe } from '@/shared/queries/me';
-import { Card, FormField, SaveFooter, Screen, showToast, useFormExit } from '@/view/elements';
+import { useMe, useSaveDetails } from '@/shared/queries/me';
+import {
+  Card,
+  describeSaved,
+  FormField,
+  SaveFooter,
+  Screen,
+  showToast,
+  useFormExit,
+} from '@/view/elements';
 
 const Details = z.object({ displayName: DisplayName, phone: Phone });
 
@@ -14,18 +22,22 @@ const NAME_HINTS = {
 
 export function PersonalDetailsScreen() {
   const me = useMe();
+  const defaultValues = { displayName: me.displayName, phone: me.phone ?? '' };
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(Details),
-    defaultValues: { displayName: me.displayName, phone: me.phone ?? '' },
+    defaultValues,
   });
-  const saving = useUpdateMe(() => showToast('Details saved'));
-  useFormExit({ unsaved: formState.isDirty, done: saving.isSuccess });
+  const saving = useSaveDetails(defaultValues, () => showToast('Details saved'));
+  const progress = describeSaved(saving.savedSoFar, 'your details are saved');
+  useFormExit({ unsaved: formState.isDirty, progress, done: saving.isSuccess });
   const submit = handleSubmit(body => saving.mutate(body));
 
   return (
     <Screen
       title="Name and phone"
-      footer={<SaveFooter label="Save changes" onPress={submit} saving={saving} />}
+      footer={
+        <SaveFooter label="Save changes" onPress={submit} saving={saving} progress={progress} />
+      }
     >
       <Card>
         <FormField
