@@ -1,1 +1,2 @@
 export { AccountExits } from './AccountExits';
+export { useAccountDeletion } from './useAccountDeletion';

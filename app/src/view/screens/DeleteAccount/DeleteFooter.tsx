@@ -1,20 +1,8 @@
-import { useDeleteAccount } from '@/shared/queries/me';
-import { askToConfirm, SaveFooter, showToast } from '@/view/elements';
+import { SaveFooter } from '@/view/elements';
+import { useAccountDeletion } from '@/view/features/AccountExits';
 
 export function DeleteFooter() {
-  const deleting = useDeleteAccount(() => showToast('Your account was deleted.'));
-
-  async function askToDelete() {
-    const agreed = await askToConfirm({
-      title: 'Delete your account?',
-      message: 'This can’t be undone. Signing in again would start a new, empty account.',
-      confirmLabel: 'Delete for good',
-      cancelLabel: 'Keep my account',
-      destructive: true,
-    });
-    if (agreed) deleting.mutate();
-  }
-
+  const { deleting, askToDelete } = useAccountDeletion();
   return (
     <SaveFooter destructive label="Delete my account" onPress={askToDelete} saving={deleting} />
   );

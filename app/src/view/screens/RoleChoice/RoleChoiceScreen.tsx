@@ -1,8 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { RoleChoice, useChooseRole } from '@/shared/queries/me';
 import { useSignOut } from '@/shared/queries/session';
+import { layout } from '@/view/assets/styles';
 import { Button, ErrorBanner, FormField, NightScreen } from '@/view/elements';
+import { useAccountDeletion } from '@/view/features/AccountExits';
 import { RolePicker } from './RolePicker';
 
 export function RoleChoiceScreen() {
@@ -13,6 +16,8 @@ export function RoleChoiceScreen() {
   const role = useController({ control, name: 'role' });
   const choice = useChooseRole();
   const leaving = useSignOut();
+  const { deleting, askToDelete } = useAccountDeletion();
+  const latest = deleting.submittedAt > choice.submittedAt ? deleting : choice;
   const submit = handleSubmit(body => choice.mutate(body));
 
   return (
@@ -22,9 +27,23 @@ export function RoleChoiceScreen() {
       message="An account has one role, and it can’t be changed later."
       footer={
         <>
-          <ErrorBanner error={choice.error} />
+          <ErrorBanner error={latest.error} />
           <Button label="Continue" size="large" busy={choice.isPending} onPress={submit} />
-          <Button label="Use another email" variant="text" onPress={leaving.mutate} />
+          <View style={[layout.wrap, layout.center]}>
+            <Button
+              label="Use another email"
+              variant="text"
+              size="small"
+              onPress={leaving.mutate}
+            />
+            <Button
+              label="Delete account"
+              variant="text"
+              size="small"
+              busy={deleting.isPending}
+              onPress={askToDelete}
+            />
+          </View>
         </>
       }
     >
