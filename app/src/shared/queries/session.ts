@@ -15,12 +15,12 @@ export interface SentCode {
 
 export const CodeRequest = routes.requestCode.body.pick({ email: true });
 
-export const useRequestCode = (onSent: (sent: SentCode) => void) =>
-  useSend({
-    mutationFn: async (email: string) =>
-      sendOnce(routes.requestCode, { email, deviceKey: await readDeviceKey() }),
-    onSuccess: (_, email) => onSent({ email, sentAtMs: serverNow() }),
-  });
+async function requestCode(email: string): Promise<SentCode> {
+  await sendOnce(routes.requestCode, { email, deviceKey: await readDeviceKey() });
+  return { email, sentAtMs: serverNow() };
+}
+
+export const useRequestCode = () => useSend({ mutationFn: requestCode });
 
 /** Gives up when its screen closes, so that a late reply cannot sign in someone who has left. */
 export function useSignIn(email: string) {

@@ -9,13 +9,13 @@ import { CodeStep } from './CodeStep';
 /** The email and the step are kept out here, so that closing the sheet by accident loses neither. */
 export function SignInSheet(sheet: { open: boolean; onClose: () => void }) {
   const [sent, setSent] = useState<SentCode | null>(null);
-  const request = useRequestCode(setSent);
+  const request = useRequestCode();
   const form = useForm({
     resolver: zodResolver(CodeRequest),
     defaultValues: { email: '' },
   });
   const submit = form.handleSubmit(({ email }) => {
-    if (!request.isPending) request.mutate(email);
+    if (!request.isPending) request.mutate(email, { onSuccess: code => setSent(code) });
   });
 
   return (
