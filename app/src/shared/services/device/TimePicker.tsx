@@ -1,4 +1,8 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type AndroidNativeProps,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useRef } from 'react';
 import {
   Platform,
   Text,
@@ -21,8 +25,24 @@ export interface TimePickerProps {
   textStyle?: StyleProp<TextStyle>;
 }
 
+/** Android's dialog belongs to no screen, so it would stay up after its field has gone. */
+function useAndroidDialog() {
+  const wasOpened = useRef(false);
+  useEffect(
+    () => () => {
+      if (wasOpened.current) DateTimePickerAndroid.dismiss('time');
+    },
+    [],
+  );
+  return (picker: AndroidNativeProps) => {
+    wasOpened.current = true;
+    DateTimePickerAndroid.open(picker);
+  };
+}
+
 /** A field that shows a time of day and opens the platform's own picker. */
 export function TimePicker({ label, value, onChange, style, textStyle }: TimePickerProps) {
+  const openDialog = useAndroidDialog();
   const picker = {
     mode: 'time',
     // UTC has no clock changes, so every time of day exists. The date means nothing.
@@ -44,7 +64,7 @@ export function TimePicker({ label, value, onChange, style, textStyle }: TimePic
       aria-label={label}
       aria-valuetext={formatClockTime(value)}
       style={style}
-      onPress={() => DateTimePickerAndroid.open(picker)}
+      onPress={() => openDialog(picker)}
     >
       <Text style={textStyle}>{formatClockTime(value)}</Text>
     </TouchableOpacity>

@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import {
   mockAndroidDialogDateChange,
   mockAndroidDialogDismissal,
@@ -12,6 +13,7 @@ jest.mock('@react-native-community/datetimepicker/src/DateTimePickerAndroid', ()
 );
 
 const onChange = jest.fn();
+const dismiss = jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
 
 function renderOn(os) {
   Platform.OS = os;
@@ -35,6 +37,13 @@ test('Android gives back the time chosen in its dialog', async () => {
   expect(field).toHaveAccessibilityValue({ text: /2.30/ });
   await userEvent.press(field);
   expect(onChange.mock.calls).toEqual([['18:45']]);
+});
+
+test('Android’s dialog closes with its field', async () => {
+  mockAndroidDialogDismissal();
+  await userEvent.press(renderOn('android'));
+  screen.unmount();
+  expect(dismiss.mock.calls).toEqual([['time']]);
 });
 
 test('a dismissed dialog changes nothing', async () => {
