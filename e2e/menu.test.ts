@@ -98,7 +98,10 @@ test('a refused photo leaves the form as it was, and a good one is shown until r
   expect(await field(page, 'Dish name').inputValue()).toBe('Elote');
 
   await choosePhoto(page, await jpeg());
-  const [thumb] = await Promise.all([page.waitForResponse(/\/photos\//), tap(page, 'Add to menu')]);
+  const [thumb] = await Promise.all([
+    page.waitForResponse(/\/photos\//),
+    tap(page, 'Save changes'),
+  ]);
   expect(thumb.headers()['content-type']).toBe('image/webp');
   expect(await menuOf(vendor)).toMatchObject([{ photoUrl: new URL(thumb.url()).pathname }]);
 

@@ -38,7 +38,7 @@ export function useSaveDish(dish: MenuItem | undefined, onSaved: () => void) {
   const [isOnMenu, setIsOnMenu] = useState(!!dish);
   const params = { id: useOwnMerchantId(), itemId };
 
-  return useFormSave<DishDraft>({
+  const saving = useFormSave<DishDraft>({
     opened: draftOfDish(dish),
     async saveFields(changes, { name, priceMinor }) {
       const saved = isOnMenu
@@ -55,6 +55,7 @@ export function useSaveDish(dish: MenuItem | undefined, onSaved: () => void) {
     },
     onSaved,
   });
+  return { ...saving, isOnMenu };
 }
 
 export function useSetDishAvailable(itemId: string) {

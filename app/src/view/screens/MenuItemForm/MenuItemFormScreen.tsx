@@ -52,7 +52,7 @@ export function MenuItemFormScreen({ route }: ScreenProps<'MenuItemForm'>) {
       title={dish ? 'Edit dish' : 'New dish'}
       footer={
         <SaveFooter
-          label={dish ? 'Save changes' : 'Add to menu'}
+          label={saving.isOnMenu ? 'Save changes' : 'Add to menu'}
           onPress={submit}
           saving={saving}
           progress={progress}
