@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { LIMITS_ON } from '../server/test/support/limits.ts';
 import { AUSTIN, sharedMarket } from '../server/test/support/market.ts';
-import { holdReply, recordRequests, refuseWith } from './mishaps.ts';
+import { holdReply, recordRequests, refuseWith } from './support/mishaps.ts';
 import { openApp, openTab, tap } from './support/browser.ts';
 import {
   choosePhoto,

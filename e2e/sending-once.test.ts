@@ -2,7 +2,7 @@ import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
 import { LIMITS_ON } from '../server/test/support/limits.ts';
 import { balanceOf, sharedMarket } from '../server/test/support/market.ts';
-import { doubleTap, recordRequests } from './mishaps.ts';
+import { doubleTap, recordRequests } from './support/mishaps.ts';
 import { openApp, openTab, tap } from './support/browser.ts';
 import { fillIn, loseNextReply, openSetting } from './support/forms.ts';
 import { cardOf, LUNCHTIME, openCart, pair, payButton, soon } from './support/ordering.ts';

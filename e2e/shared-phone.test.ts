@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { Client } from '../scripts/lib/client.ts';
 import { LIMITS_ON } from '../server/test/support/limits.ts';
 import { outcomesOf, sharedMarket } from '../server/test/support/market.ts';
-import { holdReply } from './mishaps.ts';
+import { holdReply } from './support/mishaps.ts';
 import { openApp, openTab, signIn, tap } from './support/browser.ts';
 import { openSetting, toggle } from './support/forms.ts';
 import { pair, recordAlerts, soon } from './support/ordering.ts';

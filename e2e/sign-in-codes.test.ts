@@ -3,7 +3,7 @@ import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
 import { from, LIMITS_ON, tally } from '../server/test/support/limits.ts';
 import { sharedMarket } from '../server/test/support/market.ts';
-import { doubleTap, holdReply, recordRequests } from './mishaps.ts';
+import { doubleTap, holdReply, recordRequests } from './support/mishaps.ts';
 import { button, openApp, signIn, tap } from './support/browser.ts';
 import { field, loseNextReply, openSetting } from './support/forms.ts';
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { LIMITS_ON } from '../server/test/support/limits.ts';
 import { sharedMarket } from '../server/test/support/market.ts';
-import { holdReply, recordRequests, refuseWith } from './mishaps.ts';
+import { holdReply, recordRequests, refuseWith } from './support/mishaps.ts';
 import { openApp, openTab } from './support/browser.ts';
 import { openCart, pair, soon, viewCart } from './support/ordering.ts';
 import { figure } from './support/wallet.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { Agent, request } from 'node:http';
 import { LIVE_PATH, pathOf, routes } from '@vendor-wallet/contract';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -23,7 +23,7 @@ async function useUpRate(send) {
   };
   let remaining = [];
   for (let waves = 0; waves < 100 && !remaining.includes('0'); waves++) {
-    remaining = await Promise.all(Array.from({ length: 50 }, remainingAfter));
+    remaining = await Promise.all(Array.from({ length: 200 }, remainingAfter));
   }
   expect(remaining).toContain('0');
   return send();
@@ -37,26 +37,36 @@ describe.runIf(onPostgres)('requests', () => {
       await market.merchant(),
     ];
     const order = await market.order(consumer, merchant);
-    const stranger = from(market, '192.0.2.1');
-    const phone = from(market, '192.0.2.1', merchant.tokens);
-    expect((await useUpRate(() => stranger.send(routes.getConfig))).status).toBe(429);
+    const { email, tokens } = merchant;
+    const socketRoute = { method: 'GET', path: LIVE_PATH };
+    const flooded = [
+      routes.getConfig,
+      routes.getHealth,
+      routes.verifyCode,
+      routes.refreshTokens,
+      socketRoute,
+    ];
+    // An address for each route, so that the floods run side by side.
+    const atFlooded = (route, signIn) =>
+      from(market, `198.51.100.${flooded.indexOf(route)}`, signIn);
+    const lastAnswers = await Promise.all(
+      flooded.map(route => useUpRate(() => atFlooded(route).send(route))),
+    );
+    expect(lastAnswers.map(({ status }) => status)).toEqual([429, 200, 400, 400, 404]);
 
+    const phone = atFlooded(routes.getConfig, tokens);
     expect(await phone.call(routes.acceptOrder, { params: order })).toMatchObject({
       status: 'accepted',
     });
     expect((await phone.send(routes.getConfig)).status).toBe(200);
-    expect((await useUpRate(() => stranger.send(routes.getHealth))).status).toBe(200);
-    await useUpRate(() => stranger.send(routes.verifyCode, { body: {} }));
-    await stranger.call(routes.verifyCode, { body: { email: merchant.email, code: '000000' } });
-    await useUpRate(() => stranger.send(routes.refreshTokens, { body: {} }));
-    const { sessionToken } = await stranger.call(routes.refreshTokens, { body: merchant.tokens });
+    await atFlooded(routes.verifyCode).call(routes.verifyCode, { body: { email, code: '000000' } });
+    await atFlooded(routes.refreshTokens).call(routes.refreshTokens, { body: tokens });
 
-    await useUpRate(() => stranger.send({ method: 'GET', path: LIVE_PATH }));
-    const headers = { 'x-forwarded-for': '192.0.2.1' };
+    const { headers } = atFlooded(socketRoute);
     const socket = new WebSocket(market.url.replace('http', 'ws') + LIVE_PATH, { headers });
     onTestFinished(() => socket.terminate());
     await once(socket, 'open');
-    socket.send(JSON.stringify({ token: sessionToken }));
+    socket.send(JSON.stringify({ token: tokens.sessionToken }));
     expect(JSON.parse((await once(socket, 'message'))[0])).toEqual({ type: 'ready' });
   });
 
@@ -173,23 +183,26 @@ describe('one consumer’s orders', () => {
 });
 
 describe('a photo', () => {
+  const UPLOAD_BYTES = 8_000_000;
+  const FORM_START =
+    '--b\r\ncontent-disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\nstart';
+
   /** An upload that begins and never ends, so any answer to it came before its body was read. */
   function stalledUpload({ tokens }, params) {
     const upload = request(market.url + pathOf(routes.setMerchantPhoto, params), {
       method: 'PUT',
-      agent: false,
+      agent: new Agent({ keepAlive: true }),
       headers: {
         authorization: `Bearer ${tokens.sessionToken}`,
         'content-type': 'multipart/form-data; boundary=b',
-        'content-length': 10_000_000,
+        'content-length': UPLOAD_BYTES,
       },
     });
-    upload.write(
-      '--b\r\ncontent-disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\nstart',
-    );
+    upload.write(FORM_START);
     const cut = () => void upload.on('error', () => undefined).destroy();
     onTestFinished(cut);
     return {
+      upload,
       cut,
       status: new Promise(resolve => upload.on('response', answer => resolve(answer.statusCode))),
     };
@@ -221,6 +234,13 @@ describe('a photo', () => {
 
     uploads.forEach(({ cut }) => cut());
     await expect.poll(() => uploadWhole(hog), { timeout: 30_000 }).toBe(200);
+  });
+
+  test('that was refused is still taken to its end, for a sender who reads only then', async () => {
+    const [stranger, merchant] = [await market.merchant(), await market.merchant()];
+    const { upload, status } = stalledUpload(stranger, merchant.stall);
+    expect(await status).toBe(403);
+    await once(upload.end(Buffer.alloc(UPLOAD_BYTES - FORM_START.length)), 'finish');
   });
 
   test('that is cut before the server comes to read it frees its place', async () => {

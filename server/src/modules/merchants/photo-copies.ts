@@ -16,6 +16,8 @@ const workers = new Tinypool({
   runtime: 'child_process',
   serialization: 'advanced',
   execArgv: [],
+  // Left alone, glibc keeps large blocks that were freed, and the process doubles in size.
+  env: { MALLOC_MMAP_THRESHOLD_: '65536' },
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: 10 * SECOND_MS,

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { openAsBlob } from 'node:fs';
 import sharp, { type FailOnOptions, type Metadata, type Sharp } from 'sharp';
 
 const LARGE_SIDE_PX = 1280;
@@ -6,8 +6,10 @@ const MAX_THUMB_BYTES = 30_000;
 const THUMB_SIDE_PX = 640;
 
 const MAX_MEGAPIXELS = 120;
-/** For a kind of file that must be unpacked whole before it can be shrunk. A 16 MP photo fits. */
-const MAX_UNPACKED_BYTES = 70e6;
+/** The rows that are in memory at once grow with a picture's sides. Only a JPEG shrinks as it is read. */
+const MAX_SIDE_PX = { jpeg: 20_000, other: 8192 };
+/** For a kind of file that must be unpacked whole before it can be shrunk. A 12 MP photo fits. */
+const MAX_UNPACKED_BYTES = 50e6;
 
 // Told by their first bytes, so that no other kind of file ever reaches a decoder.
 const JPEG_PNG_OR_WEBP = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
@@ -23,7 +25,7 @@ export type PhotoFault = 'wrong_kind' | 'too_many_pixels' | 'damaged';
 const within = (sidePx: number) =>
   ({ width: sidePx, height: sidePx, fit: 'inside', withoutEnlargement: true }) as const;
 
-/** An ordinary JPEG or PNG is shrunk a few rows at a time, and needs next to no memory. */
+/** An ordinary JPEG or PNG is shrunk a few rows at a time. */
 function unpackedBytesPerPixel({
   format,
   isProgressive,
@@ -46,12 +48,17 @@ function unpackedBytesPerPixel({
 function isTooLarge(picture: Metadata) {
   const pixels = picture.width * picture.height;
   return (
-    pixels > MAX_MEGAPIXELS * 1e6 || pixels * unpackedBytesPerPixel(picture) > MAX_UNPACKED_BYTES
+    Math.max(picture.width, picture.height) >
+      MAX_SIDE_PX[picture.format === 'jpeg' ? 'jpeg' : 'other'] ||
+    pixels > MAX_MEGAPIXELS * 1e6 ||
+    pixels * unpackedBytesPerPixel(picture) > MAX_UNPACKED_BYTES
   );
 }
 
-const decode = (bytes: Buffer, failOn: FailOnOptions) =>
-  sharp(bytes, { autoOrient: true, failOn })
+const bytesOf = async (blob: Blob) => Buffer.from(await blob.arrayBuffer());
+
+const decode = (upload: Uint8Array | string, failOn: FailOnOptions) =>
+  sharp(upload, { autoOrient: true, failOn })
     .resize(within(LARGE_SIDE_PX))
     .flatten({ background: 'white' })
     .raw()
@@ -71,11 +78,11 @@ async function thumbOf(picture: Sharp, sidePx = THUMB_SIDE_PX): Promise<Buffer> 
 export default async function convert(
   upload: Uint8Array | string,
 ): Promise<Record<'large' | 'thumb', Uint8Array> | PhotoFault> {
-  const bytes = typeof upload === 'string' ? await readFile(upload) : Buffer.from(upload);
-  if (!JPEG_PNG_OR_WEBP.test(bytes.toString('hex', 0, 12))) {
+  const file = typeof upload === 'string' ? await openAsBlob(upload) : new Blob([upload]);
+  if (!JPEG_PNG_OR_WEBP.test((await bytesOf(file.slice(0, 12))).toString('hex'))) {
     return 'wrong_kind';
   }
-  const header = await sharp(bytes, { failOn: 'error', limitInputPixels: false })
+  const header = await sharp(upload, { failOn: 'error', limitInputPixels: false })
     .metadata()
     .catch(() => null);
   if (!header || isTooLarge(header)) {
@@ -84,14 +91,14 @@ export default async function convert(
   // Some phones' files draw a harmless warning, and some lack their two closing bytes. With those
   // added, only a warning tells a complete picture from one that was cut short.
   const decoded =
-    (await decode(bytes, 'error')) ?? (await decode(Buffer.concat([bytes, JPEG_END]), 'warning'));
+    (await decode(upload, 'error')) ??
+    (await decode(await bytesOf(new Blob([file, JPEG_END])), 'warning'));
   if (!decoded) {
     return 'damaged';
   }
   const pixels = () => sharp(decoded.data, { raw: decoded.info });
-  const [large, thumb] = await Promise.all([
-    pixels().webp({ quality: 78, effort: 2 }).toBuffer(),
-    thumbOf(pixels()),
-  ]);
-  return { large, thumb };
+  return {
+    large: await pixels().webp({ quality: 78, effort: 2 }).toBuffer(),
+    thumb: await thumbOf(pixels()),
+  };
 }

@@ -82,6 +82,11 @@ test('a large photo is taken, unless it would have to be unpacked whole', async 
   );
 });
 
+test('a picture whose rows alone would fill the memory is refused', async () => {
+  const strip = await plain(100_000, 8).png().toBuffer();
+  await expect(upload(await market.merchant(), strip)).rejects.toThrow('too many pixels');
+});
+
 test('a photo of exactly 15 MB is taken', async () => {
   const url = await upload(await market.merchant(), Buffer.concat([JPEG], MAX_PHOTO_BYTES));
   expect(await statusesOf(url)).toEqual([200]);

@@ -6,7 +6,7 @@ import { readMerchantPage } from './profile.ts';
 import { searchMerchants } from './search.ts';
 
 export const merchantsModule: Module = async (api, ctx) => {
-  api.handle(routes.searchMerchants, ({ query }) => searchMerchants(ctx, query));
+  api.handle(routes.searchMerchants, ({ query }) => searchMerchants(ctx, query), { costly: true });
   api.handle(routes.getMerchant, ({ actor, params }) => readMerchantPage(ctx, actor, params.id));
   api.handle(routes.addMenuItem, ({ actor, params, body }) =>
     addMenuItem(ctx, actor, params.id, body),

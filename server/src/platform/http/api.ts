@@ -37,7 +37,7 @@ interface Call<R extends Route> {
   request: FastifyRequest;
 }
 
-interface HandlerOptions extends Pick<FastifyContextConfig, 'essential'> {
+interface HandlerOptions extends Pick<FastifyContextConfig, 'essential' | 'costly'> {
   /** For a handler that bounds its own work, such as one that waits for mail, a gateway or an upload. */
   takesNoTurn?: true;
 }
@@ -85,7 +85,7 @@ export function createApi(fastify: FastifyInstance, settings: Settings): Api {
     localUrl: () =>
       fastify.listeningOrigin.replace('0.0.0.0', '127.0.0.1').replace('[::]', '[::1]'),
     publicUrl: request => settings.publicUrl ?? `${request.protocol}://${request.host}`,
-    handle(route, handler, { essential, takesNoTurn } = {}) {
+    handle(route, handler, { takesNoTurn, ...limits } = {}) {
       const { access } = route;
       const status = statusOf(route);
       const takesTurns = settings.rateLimits && !takesNoTurn;
@@ -93,7 +93,7 @@ export function createApi(fastify: FastifyInstance, settings: Settings): Api {
         method: route.method,
         url: route.path,
         schema: schemaOf(route),
-        config: { route, essential },
+        config: { route, ...limits },
         preParsing(request, _reply, _payload, done) {
           if (access !== 'public') {
             admit(request.bearer, access);

@@ -6,6 +6,7 @@ import { Refusal } from '../refusal.ts';
 import type { Settings } from '../settings.ts';
 import type { Authenticate } from './actor.ts';
 import { limitRequestRates } from './request-rates.ts';
+import { discardUnreadBodiesSlowly } from './unread-bodies.ts';
 
 /** The other headers concern pages, and would outweigh most JSON answers. */
 const JSON_SECURITY_HEADERS = {
@@ -58,5 +59,6 @@ export async function addGuards(
   });
   if (settings.rateLimits) {
     await limitRequestRates(fastify);
+    discardUnreadBodiesSlowly(fastify);
   }
 }

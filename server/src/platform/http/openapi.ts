@@ -38,5 +38,5 @@ export async function serveOpenApi(fastify: FastifyInstance): Promise<void> {
       return jsonSchemaTransform({ ...operation, schema: schema ?? { hide: true } });
     },
   });
-  fastify.get('/openapi.json', async () => fastify.swagger());
+  fastify.get('/openapi.json', { config: { costly: true } }, async () => fastify.swagger());
 }

@@ -4,6 +4,7 @@ import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { MINUTE_MS } from '../clock.ts';
 import { Refusal } from '../refusal.ts';
+import { pacing } from './pacing.ts';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -13,10 +14,14 @@ declare module 'fastify' {
      */
     essential?: true;
     requestsPerMinute?: number;
+    /** It keeps the processor for milliseconds, so one caller's requests for it are spread out. */
+    costly?: true;
   }
 }
 
 const REQUESTS_PER_MINUTE = 1200;
+/** A person's first requests in a minute are not held back at all. */
+const UNPACED_PER_MINUTE = 30;
 const CALLERS_REMEMBERED = 50_000;
 
 /** Answered at once, a flood would come straight back and take the processor with its refusals. */
@@ -41,6 +46,7 @@ export async function limitRequestRates(fastify: FastifyInstance): Promise<void>
     keyGenerator: callerOf,
   });
   const count = fastify.createRateLimit();
+  const pace = pacing();
 
   fastify.addHook('onRequest', async (request, reply) => {
     const rate = await count(request);
@@ -52,15 +58,21 @@ export async function limitRequestRates(fastify: FastifyInstance): Promise<void>
       'x-ratelimit-remaining': rate.remaining,
       'x-ratelimit-reset': rate.ttlInSeconds,
     });
-    if (!rate.isExceeded) {
-      return;
-    }
-    await sleep(SLOWED_BY_MS);
-    const { essential, route } = request.routeOptions.config;
+    const { costly, essential, route } = request.routeOptions.config;
     // A lapsed token must get its 401, which is what makes the app renew it.
-    const willGet401 = route && route.access !== 'public' && !request.bearer;
-    if (!essential && !willGet401) {
-      throw new Refusal('rate_limited', undefined, { retryAfterSeconds: rate.ttlInSeconds });
+    const mayBeRefused = !essential && !(route && route.access !== 'public' && !request.bearer);
+    if (rate.isExceeded) {
+      // By chance, or a flood's requests would all come back in the same moment.
+      await sleep(SLOWED_BY_MS * (1 + Math.random()));
+      if (mayBeRefused) {
+        throw new Refusal('rate_limited', undefined, { retryAfterSeconds: rate.ttlInSeconds });
+      }
+    }
+    const isOrdinary = request.bearer && rate.max - rate.remaining <= UNPACED_PER_MINUTE;
+    if (costly || !isOrdinary) {
+      const sender = request.bearer?.userId ?? addressOf(request);
+      const letIn = pace(sender, callerOf(request), Boolean(costly));
+      await (mayBeRefused ? letIn : letIn.catch(() => undefined));
     }
   });
 }

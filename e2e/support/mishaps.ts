@@ -1,5 +1,5 @@
 /** What poor signal and a hasty thumb do to the app. */
-import { button } from './support/browser.ts';
+import { button } from './browser.ts';
 
 /** Two taps in one frame, before the button can turn busy. */
 export async function doubleTap(scope, name) {
