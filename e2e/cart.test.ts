@@ -30,18 +30,18 @@ async function openSettledCart(people, dishes) {
   const page = await openCart(market, people, dishes);
   await page.reload();
   await Promise.all([
-    page.waitForResponse(`**/merchants/${people.vendor.stall.id}`),
+    page.waitForResponse(`**/merchants/${people.merchant.profile.id}`),
     viewCart(page),
   ]);
   return page;
 }
 
 test('acceptance 5: 3.00 cannot pay 4.50, and a top-up comes back ready to pay', async () => {
-  const { buyer, vendor } = await pair(market, {
-    buyer: { balanceMinor: 1200 },
+  const { consumer, merchant } = await pair(market, {
+    consumer: { balanceMinor: 1200 },
   });
-  await market.order(buyer, vendor, { until: 'collected' });
-  const page = await openCart(market, { buyer, vendor }, ['Tacos']);
+  await market.order(consumer, merchant, { until: 'collected' });
+  const page = await openCart(market, { consumer, merchant }, ['Tacos']);
   await expect(page).toShow('$3.00');
   await expect(page).toShow('Your wallet is $1.50 short.');
   await expect(payButton(page)).toBeDisabled();
@@ -72,7 +72,7 @@ test('three taps on Pay make one order', async () => {
   const page = await openCart(market, people);
   await payButton(page).evaluate(pay => [1, 2, 3].forEach(() => pay.click()));
   await expect(page).toShow('Waiting for the vendor');
-  expect(await entriesOf(people.buyer)).toEqual(PAID_ONCE);
+  expect(await entriesOf(people.consumer)).toEqual(PAID_ONCE);
 });
 
 test('a cart and its note survive a restart, and a note that is too long says so', async () => {
@@ -90,12 +90,12 @@ test('a cart and its note survive a restart, and a note that is too long says so
   await payButton(page).click();
   await expect(page).toShow('Waiting for the vendor');
   await expect(page).toShow('No <b>onions</b>');
-  expect(await entriesOf(people.buyer)).toEqual(PAID_ONCE);
+  expect(await entriesOf(people.consumer)).toEqual(PAID_ONCE);
 });
 
 test('another vendor’s dish replaces the cart only after a question', async () => {
   const people = await pair(market);
-  const { lat } = people.vendor.stall;
+  const { lat } = people.merchant.profile;
   await market.merchant({ name: 'Noodle Cart', lat, menu: [{ name: 'Ramen', priceMinor: 800 }] });
   const page = await openCart(market, people);
   await page.reload();
@@ -110,26 +110,26 @@ test('another vendor’s dish replaces the cart only after a question', async ()
 });
 
 test('a price that rises in the cart charges nothing until the new total is confirmed', async () => {
-  const { buyer, vendor } = await pair(market);
-  const page = await openSettledCart({ buyer, vendor }, ['Tacos']);
-  await changeItem(vendor, vendor.menu[0], { priceMinor: 500 });
+  const { consumer, merchant } = await pair(market);
+  const page = await openSettledCart({ consumer, merchant }, ['Tacos']);
+  await changeItem(merchant, merchant.menu[0], { priceMinor: 500 });
   await payButton(page).click();
   await expect(page).toShow('$5.00 each, was $4.50');
   await expect(total(page)).toShow('$5.00');
   await expect(payButton(page)).toBeDisabled();
-  expect(await balanceOf(buyer)).toBe(2000);
+  expect(await balanceOf(consumer)).toBe(2000);
 
   await tap(page, 'Confirm total');
   await expect(page).not.toShow('Prices have changed');
   await payButton(page).click();
   await expect(page).toShow('Waiting for the vendor');
-  expect(await balanceOf(buyer)).toBe(1500);
+  expect(await balanceOf(consumer)).toBe(1500);
 });
 
 test('a dish that sells out in the cart is named and removed, and the rest is ordered', async () => {
-  const { buyer, vendor } = await pair(market, { menu });
-  const page = await openSettledCart({ buyer, vendor }, ['Tacos', 'Horchata']);
-  await changeItem(vendor, vendor.menu[1], { available: false });
+  const { consumer, merchant } = await pair(market, { menu });
+  const page = await openSettledCart({ consumer, merchant }, ['Tacos', 'Horchata']);
+  await changeItem(merchant, merchant.menu[1], { available: false });
   await payButton(page).click();
   await expect(page).toShow('No longer available: Horchata.');
   await expect(page.getByRole('group', { name: 'Horchata', exact: true })).toShow('Sold out');
@@ -137,19 +137,19 @@ test('a dish that sells out in the cart is named and removed, and the rest is or
   await tap(page, 'Remove');
   await payButton(page).click();
   await expect(page).toShow('Waiting for the vendor');
-  expect(await balanceOf(buyer)).toBe(1550);
+  expect(await balanceOf(consumer)).toBe(1550);
 });
 
 test('a vendor who has closed refuses the order, and the cart waits for them to reopen', async () => {
   const people = await pair(market);
   const page = await openSettledCart(people);
-  await setOpen(people.vendor, false);
+  await setOpen(people.merchant, false);
   await payButton(page).click();
   await expect(page).toShow('This vendor is closed right now.');
   await expect(payButton(page)).toBeDisabled();
   await expect(total(page)).toShow('$9.00');
 
-  await setOpen(people.vendor, true);
+  await setOpen(people.merchant, true);
   await expect(payButton(page)).not.toBeDisabled();
   await expect(page).not.toShow('This vendor is closed right now.');
 });
@@ -167,10 +167,10 @@ test('the reply to Pay is dropped and the page reloaded: one debit, and it lands
   await page.goto(`${market.url}/health`);
   await page.unroute(lookUp);
   await page.goto(market.url);
-  const { items } = await people.buyer.call(routes.listOrders);
+  const { items } = await people.consumer.call(routes.listOrders);
   expect(items).toHaveLength(1);
   await expect(page.getByRole('heading', { name: `Order ${items[0].number}` })).toBeVisible();
-  expect(await entriesOf(people.buyer)).toEqual(PAID_ONCE);
+  expect(await entriesOf(people.consumer)).toEqual(PAID_ONCE);
 
   await page.reload();
   await expect(page).toShow('Taco Truck');
@@ -183,18 +183,18 @@ test('a payment that never arrived is sent again only by another tap', async () 
   await page.route('**/orders', route => route.abort(), { times: 1 });
   await payButton(page).click();
   await expect(page).toShow('Your order didn’t get through');
-  expect(await balanceOf(people.buyer)).toBe(2000);
+  expect(await balanceOf(people.consumer)).toBe(2000);
 
   await payButton(page).click();
   await expect(page).toShow('Waiting for the vendor');
-  expect(await entriesOf(people.buyer)).toEqual(PAID_ONCE);
+  expect(await entriesOf(people.consumer)).toEqual(PAID_ONCE);
 });
 
 test('a cart whose vendor has left offers no top-up', async () => {
-  const people = await pair(market, { buyer: { balanceMinor: 500 } });
+  const people = await pair(market, { consumer: { balanceMinor: 500 } });
   const page = await openCart(market, people);
   await expect(page).toShow('Your wallet is $4.00 short.');
-  await people.vendor.call(routes.deleteMe);
+  await people.merchant.call(routes.deleteMe);
   await page.reload();
   await viewCart(page);
   await expect(page).toShow('This vendor has left the market.');

@@ -7,14 +7,14 @@ import { cardOf, LUNCHTIME, pair, recordAlerts, soon, stage } from './support/or
 const market = sharedMarket(LUNCHTIME);
 const noticeOf = order => `New order: ${order.number} | Test Customer · 2 × Tacos`;
 
-async function openStall() {
-  const { buyer, vendor } = await pair(market);
-  const page = await openApp(market, { as: vendor });
-  return { page, place: options => market.order(buyer, vendor, options) };
+async function startTrading() {
+  const { consumer, merchant } = await pair(market);
+  const page = await openApp(market, { as: merchant });
+  return { page, place: options => market.order(consumer, merchant, options) };
 }
 
 test('a new order rings on another tab until it is answered', async () => {
-  const { page, place } = await openStall();
+  const { page, place } = await startTrading();
   const alerts = await recordAlerts(page);
   await expect(page).toShow('No new orders');
   await openTab(page, 'Settings');
@@ -27,7 +27,7 @@ test('a new order rings on another tab until it is answered', async () => {
 });
 
 test('news that arrives together shows together', async () => {
-  const { page, place } = await openStall();
+  const { page, place } = await startTrading();
   const orders = [await place(), await place()];
   await expect(stage(page, 'New, 2')).toBeVisible();
   await market.advance(600);
@@ -36,7 +36,7 @@ test('news that arrives together shows together', async () => {
 });
 
 test('an order placed during a two-minute outage shows and rings on reconnection', async () => {
-  const { page, place } = await openStall();
+  const { page, place } = await startTrading();
   const alerts = await recordAlerts(page);
   const earlier = await place({ until: 'accepted' });
   await stage(page, 'Preparing, 1').click();
@@ -53,7 +53,7 @@ test('an order placed during a two-minute outage shows and rings on reconnection
 });
 
 test('orders arrive by polling where sockets are blocked', async () => {
-  const { page, place } = await openStall();
+  const { page, place } = await startTrading();
   await page.routeWebSocket('**/live', socket => socket.close());
   await Promise.all([page.waitForResponse(/stage=unfinished/), page.reload()]);
   await expect(page).toShow('No new orders');
@@ -61,7 +61,7 @@ test('orders arrive by polling where sockets are blocked', async () => {
 });
 
 test('a link that falls silent is replaced, and what it missed is fetched', async () => {
-  const { page, place } = await openStall();
+  const { page, place } = await startTrading();
   let links = 0;
   await page.routeWebSocket('**/live', socket => {
     if (links > 0) socket.connectToServer();
@@ -78,7 +78,7 @@ test('a link that falls silent is replaced, and what it missed is fetched', asyn
 });
 
 test('the socket comes back with a fresh token when its own runs out', async () => {
-  const { page } = await openStall();
+  const { page } = await startTrading();
   let greetings = 0;
   await page.goto(`${market.url}/health`);
   page.on('websocket', socket => {

@@ -10,11 +10,11 @@ const openSwitch = page => page.getByRole('switch', { name: 'Open for orders' })
 const cards = page => page.getByRole('group', { name: /^Order / });
 
 async function withOrders(count, device) {
-  const { buyer, vendor } = await pair(market, { buyer: { balanceMinor: 50_000 } });
+  const { consumer, merchant } = await pair(market, { consumer: { balanceMinor: 50_000 } });
   const orders = [];
   while (orders.length < count)
-    orders.push(await market.order(buyer, vendor, { note: 'No onions' }));
-  return { buyer, vendor, orders, page: await openApp(market, { as: vendor, ...device }) };
+    orders.push(await market.order(consumer, merchant, { note: 'No onions' }));
+  return { consumer, merchant, orders, page: await openApp(market, { as: merchant, ...device }) };
 }
 
 test('more than 50 unfinished orders are all there, oldest first', async () => {
@@ -53,7 +53,7 @@ test('a cook who is watching another stage still learns that the stall is hidden
 });
 
 test('a card that slides under the thumb cannot be tapped until the list has settled', async () => {
-  const { vendor, orders, page } = await withOrders(2);
+  const { merchant, orders, page } = await withOrders(2);
   const [first, second] = orders.map(({ number }) => `Accept ${number}`);
   await expect(button(page, second)).toBeVisible();
   const afterShift = await button(page, first).evaluate(async (accept, nextLabel) => {
@@ -71,28 +71,28 @@ test('a card that slides under the thumb cannot be tapped until the list has set
   expect(afterShift).toEqual({ takesTaps: false });
 
   await tap(page, second);
-  await soon(() => readOrder(vendor, orders[1])).toMatchObject({ status: 'accepted' });
+  await soon(() => readOrder(merchant, orders[1])).toMatchObject({ status: 'accepted' });
 });
 
 test('rejecting can mark the dish sold out, which other waiting orders then show', async () => {
-  const { buyer, vendor, orders, page } = await withOrders(2);
+  const { consumer, merchant, orders, page } = await withOrders(2);
   await tap(page, `Reject ${orders[0].number}`);
   await page.getByRole('radio', { name: 'Sold out' }).click();
   await page.getByRole('checkbox', { name: 'Tacos' }).click();
   await tap(page, 'Reject and refund $9.00');
   await expect(cardOf(page, orders[1])).toShow('Sold out');
-  expect(await readOrder(buyer, orders[0])).toMatchObject({
+  expect(await readOrder(consumer, orders[0])).toMatchObject({
     status: 'rejected',
     reason: 'Sold out: Tacos',
   });
-  const { menu } = await buyer.call(routes.getMerchant, { params: { id: vendor.stall.id } });
+  const { menu } = await consumer.call(routes.getMerchant, { params: { id: merchant.profile.id } });
   expect(menu).toMatchObject([{ name: 'Tacos', available: false }]);
 });
 
 test('an accept that loses to a cancellation says so, although the card has gone', async () => {
-  const { buyer, orders, page } = await withOrders(1);
+  const { consumer, orders, page } = await withOrders(1);
   await page.route('**/accept', async route => {
-    await buyer.call(routes.cancelOrder, { params: { id: orders[0].id }, body: {} });
+    await consumer.call(routes.cancelOrder, { params: { id: orders[0].id }, body: {} });
     await expect(page).toShow('No new orders');
     await route.continue();
   });
@@ -141,11 +141,11 @@ test('a tablet shows the three stages side by side', async () => {
 test('orders of 23:58 and 00:02 both show, and stay when an unpaid fee hides the stall', async () => {
   const night = await startMarket({ at: '2027-06-01T23:58:00-05:00' });
   onTestFinished(() => night.close());
-  const { buyer, vendor } = await pair(night);
-  const before = await night.order(buyer, vendor);
-  const page = await openApp(night, { as: vendor });
+  const { consumer, merchant } = await pair(night);
+  const before = await night.order(consumer, merchant);
+  const page = await openApp(night, { as: merchant });
   await night.advance(4 * 60);
-  const after = await night.order(buyer, vendor);
+  const after = await night.order(consumer, merchant);
   await expect(cardOf(page, before)).toShow('11:58');
   await expect(cardOf(page, after)).toShow('12:02');
 

@@ -30,7 +30,7 @@ describe('a new market', () => {
 });
 
 describe('a market with vendors', () => {
-  // This names the demo's place. Only the `serve` command adds its vendors.
+  // This names the demo's place. Only the `serve` command adds its merchants.
   const market = sharedMarket({ env: { DEMO_DATA: 'on' } });
   const open = async options => openApp(market, { as: await market.consumer(), ...options });
 
@@ -171,12 +171,12 @@ describe('a market with vendors', () => {
 
   test('scrolling brings the next page, with no vendor twice if the list has shifted', async () => {
     const spot = { lat: 10, lng: 10 };
-    const openStall = n =>
+    const startTrading = n =>
       market.merchant({ name: `Stall ${n}`, ...spot, lat: 10 + n / 1000, menu: [] });
-    await Promise.all(Array.from({ length: 51 }, (_, n) => openStall(n + 1)));
+    await Promise.all(Array.from({ length: 51 }, (_, n) => startTrading(n + 1)));
     const page = await open({ position: spot });
     await expect(page).toShow('50+ vendors open');
-    await openStall(0);
+    await startTrading(0);
 
     await page.getByText('Nearest first').hover();
     const scrollToLast = () =>
@@ -187,7 +187,7 @@ describe('a market with vendors', () => {
 
   test('a vendor’s page has its details and menu, and follows it closing and leaving', async () => {
     const spot = { lat: 20, lng: 20 };
-    const vendor = await market.merchant({
+    const merchant = await market.merchant({
       ...spot,
       name: 'Night Kitchen',
       description: 'Grilled over charcoal.',
@@ -214,14 +214,14 @@ describe('a market with vendors', () => {
     // The list goes stale, as it does for someone who has had it open for a while.
     await page.route(isSearch, () => {});
     await tap(page, 'Back');
-    const params = { id: vendor.stall.id };
-    await vendor.call(routes.updateMerchant, { params, body: { isOpen: false } });
+    const params = { id: merchant.profile.id };
+    await merchant.call(routes.updateMerchant, { params, body: { isOpen: false } });
     await choose(page, 'Night Kitchen');
     await expect(page).toShow('Not taking orders right now');
     expect(await page.getByRole('group').getByRole('button').count()).toBe(0);
 
     await tap(page, 'Back');
-    await vendor.call(routes.deleteMe);
+    await merchant.call(routes.deleteMe);
     await choose(page, 'Night Kitchen');
     await tap(page, 'Find another');
     await openTab(page, 'Wallet');

@@ -13,9 +13,9 @@ describe('when arrears stop trading', () => {
   const market = sharedMarket({ at: WEDNESDAY_NOON });
 
   test('paying from another stage is confirmed, although its banner goes', async () => {
-    const vendor = await market.merchant();
-    await passNights(market, vendor);
-    const page = await openApp(market, { as: vendor });
+    const merchant = await market.merchant();
+    await passNights(market, merchant);
+    const page = await openApp(market, { as: merchant });
     await stage(page, 'Preparing').click();
     await tap(page, 'Pay now');
     await tap(page, 'Pay $5.00 by card');
@@ -58,12 +58,12 @@ describe('when arrears stop trading', () => {
     'acceptance 9: three unpaid nights hide a stall, and $way brings it back',
     async ({ way, credit, afterwards, recover }) => {
       const name = `Saved by ${way}`;
-      const vendor = await market.merchant({ name });
-      const buyer = await market.consumer({ balanceMinor: 2000 });
-      const order = await market.order(buyer, vendor, { until: 'ready' });
-      await linkAccount(vendor);
-      const page = await openApp(market, { as: vendor });
-      const search = await openApp(market, { as: buyer });
+      const merchant = await market.merchant({ name });
+      const consumer = await market.consumer({ balanceMinor: 2000 });
+      const order = await market.order(consumer, merchant, { until: 'ready' });
+      await linkAccount(merchant);
+      const page = await openApp(market, { as: merchant });
+      const search = await openApp(market, { as: consumer });
       await expect(page).toShow('Next $1.00 fee isn’t covered');
       await expect(search).toShow(name);
 
@@ -72,8 +72,8 @@ describe('when arrears stop trading', () => {
         ['arrears', 'In arrears, day 2 of 3: $2.00 owed'],
         ['suspended', 'Suspended: $3.00 owed'],
       ]) {
-        await passNights(market, vendor);
-        expect(await feesOf(vendor)).toMatchObject({ feeStatus });
+        await passNights(market, merchant);
+        expect(await feesOf(merchant)).toMatchObject({ feeStatus });
         await expect(page).toShow(banner);
         await expect(page).toShow('Open, but hidden');
       }
@@ -87,14 +87,14 @@ describe('when arrears stop trading', () => {
       await expect(page).toShow(afterwards);
       await expect(page).toShow('Customers can order');
       await expect(sheetOf(page)).not.toBeVisible();
-      expect(await entriesOf(vendor)).toEqual([credit, FEE, FEE, FEE]);
+      expect(await entriesOf(merchant)).toEqual([credit, FEE, FEE, FEE]);
       await search.reload();
       await expect(search).toShow(name);
     },
   );
 
   test('set-up ends by stating the fee, and offers to pay ahead', async () => {
-    const { vendor, page } = await openFeeIntro(market);
+    const { merchant, page } = await openFeeIntro(market);
     await expect(page).toShow('Your daily fee is $1.00');
     await expect(page).toShow('First charge: Tomorrow, 12:05 AM');
     await expect(page).toShow('Customers can’t find you or order until you pay.');
@@ -106,12 +106,12 @@ describe('when arrears stop trading', () => {
 
     await expect(toggle(page, 'Open for orders')).toBeVisible();
     await expect(page).toShow('Fees covered for 14 days');
-    expect(await balanceOf(vendor)).toBe(1400);
+    expect(await balanceOf(merchant)).toBe(1400);
   });
 
   test('the banner leads through linking an account to automatic debit', async () => {
-    const vendor = await market.merchant();
-    const page = await openApp(market, { as: vendor });
+    const merchant = await market.merchant();
+    const page = await openApp(market, { as: merchant });
     await tap(page, 'Pay ahead');
     await page.getByRole('button', { name: 'Automatic debit' }).click();
     await submitAccount(page, 'Taco Truck LLC', '110000000 000123454321');
@@ -119,16 +119,16 @@ describe('when arrears stop trading', () => {
     await toggle(page, 'Automatic debit').click();
     await expect(page).toShow('Covered by automatic debit');
 
-    await passNights(market, vendor);
+    await passNights(market, merchant);
 
-    expect(await entriesOf(vendor)).toEqual([['topup', 100], FEE]);
+    expect(await entriesOf(merchant)).toEqual([['topup', 100], FEE]);
   });
 
   test('a debit waits for a signal, and one whose reply is lost is found and not repeated', async () => {
-    const vendor = await market.merchant();
-    await linkAccount(vendor);
-    await passNights(market, vendor);
-    const page = await openApp(market, { as: vendor });
+    const merchant = await market.merchant();
+    await linkAccount(merchant);
+    await passNights(market, merchant);
+    const page = await openApp(market, { as: merchant });
     await tap(page, 'Pay now');
     await page.context().setOffline(true);
     await expect(button(page, 'Debit $1.00')).toBeDisabled();
@@ -140,7 +140,7 @@ describe('when arrears stop trading', () => {
 
     await expect(sheetOf(page)).not.toBeVisible();
     await expect(page).toShow('Customers can order');
-    expect((await vendor.call(routes.listFeeDebits)).items).toHaveLength(1);
+    expect((await merchant.call(routes.listFeeDebits)).items).toHaveLength(1);
   });
 });
 
@@ -148,16 +148,16 @@ describe('when a stall may trade in arrears', () => {
   const market = sharedMarket({ at: WEDNESDAY_NOON, env: { TRADE_IN_ARREARS: 'on' } });
 
   test('the banner and the Open switch say so, until suspension', async () => {
-    const vendor = await market.merchant();
-    const page = await openApp(market, { as: vendor });
+    const merchant = await market.merchant();
+    const page = await openApp(market, { as: merchant });
     await expect(page).toShow('you’ll fall into arrears');
 
-    await passNights(market, vendor, 2);
+    await passNights(market, merchant, 2);
     await expect(page).toShow('day 2 of 3');
     await expect(page).toShow('You can still trade');
     await expect(page).toShow('Customers can order');
 
-    await passNights(market, vendor);
+    await passNights(market, merchant);
     await expect(page).toShow('Suspended: $3.00 owed');
     await expect(page).toShow('Open, but hidden');
   });

@@ -8,20 +8,20 @@ import {
   fillIn,
   jpeg,
   loseNextReply,
-  stallOf,
+  profileOf,
   toggle,
 } from './support/forms.ts';
 import { breakRoute } from './support/photograph.ts';
 
 const market = sharedMarket();
 const dish = (page, name) => page.getByRole('group', { name, exact: true });
-const menuOf = async vendor => (await stallOf(vendor)).menu;
+const menuOf = async merchant => (await profileOf(merchant)).menu;
 
-async function openMenu(stall) {
-  const vendor = await market.merchant(stall);
-  const page = await openApp(market, { as: vendor });
+async function openMenu(profile) {
+  const merchant = await market.merchant(profile);
+  const page = await openApp(market, { as: merchant });
   await openTab(page, 'Menu');
-  return { vendor, page };
+  return { merchant, page };
 }
 
 test('acceptance 2: Tacos at 4.50 appear in the menu and on the public Merchant Page', async () => {
@@ -38,7 +38,7 @@ test('acceptance 2: Tacos at 4.50 appear in the menu and on the public Merchant 
 });
 
 test('a price is read as people type it, or the field says what is wrong', async () => {
-  const { vendor, page } = await openMenu();
+  const { merchant, page } = await openMenu();
   await tap(page, 'Edit Tacos');
   await fillIn(page, { Price: '0' });
   await tap(page, 'Save changes');
@@ -49,14 +49,14 @@ test('a price is read as people type it, or the field says what is wrong', async
   await fillIn(page, { Price: ' $5,25 ' });
   await tap(page, 'Save changes');
   await expect(dish(page, 'Tacos')).toShow('$5.25');
-  expect(await menuOf(vendor)).toMatchObject([{ id: vendor.menu[0].id, priceMinor: 525 }]);
+  expect(await menuOf(merchant)).toMatchObject([{ id: merchant.menu[0].id, priceMinor: 525 }]);
 });
 
 test('one tap marks a dish sold out, and a switch that fails goes back and says so', async () => {
-  const { vendor, page } = await openMenu();
+  const { merchant, page } = await openMenu();
   await Promise.all([page.waitForResponse('**/items/*'), toggle(page, 'Tacos available').click()]);
   await expect(dish(page, 'Tacos')).toShow('Sold out');
-  expect(await menuOf(vendor)).toMatchObject([{ available: false }]);
+  expect(await menuOf(merchant)).toMatchObject([{ available: false }]);
 
   await breakRoute(page, /\/items\//);
   await toggle(page, 'Tacos available').click();
@@ -65,7 +65,7 @@ test('one tap marks a dish sold out, and a switch that fails goes back and says 
 });
 
 test('lost replies make no second dish, and do not stop a deletion', async () => {
-  const { vendor, page } = await openMenu({ menu: [] });
+  const { merchant, page } = await openMenu({ menu: [] });
   await tap(page, 'Add a dish');
   await fillIn(page, { 'Dish name': 'Elote', Price: '3' });
   await loseNextReply(page, 'POST', '**/items');
@@ -74,7 +74,7 @@ test('lost replies make no second dish, and do not stop a deletion', async () =>
   await fillIn(page, { Price: '3.50' });
   await tap(page, 'Add to menu');
   await expect(dish(page, 'Elote')).toShow('$3.50');
-  expect(await menuOf(vendor)).toMatchObject([{ name: 'Elote', priceMinor: 350 }]);
+  expect(await menuOf(merchant)).toMatchObject([{ name: 'Elote', priceMinor: 350 }]);
 
   await tap(page, 'Edit Elote');
   await loseNextReply(page, 'DELETE', '**/items/*');
@@ -83,11 +83,11 @@ test('lost replies make no second dish, and do not stop a deletion', async () =>
     await tap(page, 'Delete dish');
     await expect(page).toShow(outcome);
   }
-  expect(await menuOf(vendor)).toEqual([]);
+  expect(await menuOf(merchant)).toEqual([]);
 });
 
 test('a refused photo leaves the form as it was, and a good one is shown until removed', async () => {
-  const { vendor, page } = await openMenu({ menu: [] });
+  const { merchant, page } = await openMenu({ menu: [] });
   await tap(page, 'Add a dish');
   await fillIn(page, { 'Dish name': 'Elote', Price: '3' });
   await choosePhoto(page, Buffer.alloc(MAX_PHOTO_BYTES + 1));
@@ -103,11 +103,11 @@ test('a refused photo leaves the form as it was, and a good one is shown until r
     tap(page, 'Save changes'),
   ]);
   expect(thumb.headers()['content-type']).toBe('image/webp');
-  expect(await menuOf(vendor)).toMatchObject([{ photoUrl: new URL(thumb.url()).pathname }]);
+  expect(await menuOf(merchant)).toMatchObject([{ photoUrl: new URL(thumb.url()).pathname }]);
 
   await tap(page, 'Edit Elote');
   await tap(page, 'Remove photo');
   await tap(page, 'Save changes');
   await expect(page).toShow('Dish saved');
-  expect(await menuOf(vendor)).toMatchObject([{ photoUrl: null }]);
+  expect(await menuOf(merchant)).toMatchObject([{ photoUrl: null }]);
 });

@@ -19,17 +19,17 @@ import {
 const market = sharedMarket(LUNCHTIME);
 
 async function tracking(options) {
-  const { buyer, vendor } = await pair(market);
-  const order = await market.order(buyer, vendor, options);
-  const page = await openApp(market, { as: buyer });
+  const { consumer, merchant } = await pair(market);
+  const order = await market.order(consumer, merchant, options);
+  const page = await openApp(market, { as: consumer });
   await track(page, order);
-  return { buyer, vendor, order, page };
+  return { consumer, merchant, order, page };
 }
 
 test('acceptance 6: 20.00 less an order of 9.00 is 11.00, and a rejection refunds it', async () => {
-  const { buyer, vendor } = await pair(market);
-  const stall = await openApp(market, { as: vendor });
-  const page = await openCart(market, { buyer, vendor });
+  const { consumer, merchant } = await pair(market);
+  const profile = await openApp(market, { as: merchant });
+  const page = await openCart(market, { consumer, merchant });
   await payButton(page).click();
   await expect(page).toShow('Waiting for the vendor');
   await tap(page, 'Back');
@@ -37,14 +37,14 @@ test('acceptance 6: 20.00 less an order of 9.00 is 11.00, and a rejection refund
   const balance = page.getByRole('group', { name: 'Balance' });
   await expect(balance).toShow('$11.00');
 
-  const [order] = (await buyer.call(routes.listOrders)).items;
-  await tap(stall, `Reject ${order.number}`);
-  await stall.getByRole('radio', { name: 'Too busy' }).click();
-  await tap(stall, 'Reject and refund $9.00');
-  await expect(stall).toShow('No new orders');
+  const [order] = (await consumer.call(routes.listOrders)).items;
+  await tap(profile, `Reject ${order.number}`);
+  await profile.getByRole('radio', { name: 'Too busy' }).click();
+  await tap(profile, 'Reject and refund $9.00');
+  await expect(profile).toShow('No new orders');
   await expect(balance).toShow('$20.00');
   await expect(page).toShow('+$9.00');
-  expect((await entriesOf(buyer)).at(-1)).toEqual(['refund', 900]);
+  expect((await entriesOf(consumer)).at(-1)).toEqual(['refund', 900]);
 
   await track(page, order);
   await expect(page).toShow('Reason: “Too busy”');
@@ -52,75 +52,75 @@ test('acceptance 6: 20.00 less an order of 9.00 is 11.00, and a rejection refund
 });
 
 test('acceptance 7: an order left for ten minutes expires on both sides and is refunded', async () => {
-  const { buyer, vendor, order, page } = await tracking();
-  const stall = await openApp(market, { as: vendor });
-  await expect(cardOf(stall, order)).toBeVisible();
+  const { consumer, merchant, order, page } = await tracking();
+  const profile = await openApp(market, { as: merchant });
+  await expect(cardOf(profile, order)).toBeVisible();
 
   await market.advance(600);
   await expect(page).toShow('Order expired');
   await expect(page).toShow('$9.00 was refunded to your wallet.');
-  await expect(stall).toShow('No new orders');
-  expect(await balanceOf(buyer)).toBe(2000);
+  await expect(profile).toShow('No new orders');
+  expect(await balanceOf(consumer)).toBe(2000);
 });
 
 test('the consumer sees each step and the estimate, and can no longer cancel', async () => {
-  const { vendor, order, page } = await tracking();
-  const stall = await openApp(market, { as: vendor });
-  await tap(stall, `Accept ${order.number} with an estimate`);
-  await tap(stall, '15 min');
+  const { merchant, order, page } = await tracking();
+  const profile = await openApp(market, { as: merchant });
+  await tap(profile, `Accept ${order.number} with an estimate`);
+  await tap(profile, '15 min');
   await expect(page).toShow(/Ready at about 12:\d\d/);
   await expect(button(page, 'Cancel order')).not.toBeVisible();
 
-  await stage(stall, 'Preparing, 1').click();
-  await expect(stall).toShow(/Due in 1[45] min/);
-  await tap(stall, `Ready ${order.number}`);
+  await stage(profile, 'Preparing, 1').click();
+  await expect(profile).toShow(/Due in 1[45] min/);
+  await tap(profile, `Ready ${order.number}`);
   await expect(page).toShow('Ready for pickup');
   await expect(page.getByRole('listitem').filter({ hasText: 'Ready' })).toShow('Today, 12:');
   await expect(page).toShow('600 Congress Ave, Austin');
 });
 
 test('cancelling asks first, then refunds', async () => {
-  const { buyer, page } = await tracking();
+  const { consumer, page } = await tracking();
   await tap(page, 'Cancel order');
   await tap(page, 'Keep order');
-  expect(await balanceOf(buyer)).toBe(1100);
+  expect(await balanceOf(consumer)).toBe(1100);
 
   await tap(page, 'Cancel order');
   await tap(page, 'Cancel and refund');
   await expect(page).toShow('Order cancelled');
-  expect(await balanceOf(buyer)).toBe(2000);
+  expect(await balanceOf(consumer)).toBe(2000);
 });
 
 test('a cancellation that came too late says so, until the order is ready', async () => {
-  const { vendor, order, page } = await tracking();
+  const { merchant, order, page } = await tracking();
   await tap(page, 'Cancel order');
-  await vendor.call(routes.acceptOrder, { params: order });
+  await merchant.call(routes.acceptOrder, { params: order });
   await tap(page, 'Cancel and refund');
   await expect(page).toShow('cannot be marked cancelled');
-  await vendor.call(routes.readyOrder, { params: order });
+  await merchant.call(routes.readyOrder, { params: order });
   await expect(page).not.toShow('cannot be marked cancelled');
 });
 
 test('countdowns follow the server when the phone’s clock is seven minutes fast', async () => {
-  const { buyer, vendor } = await pair(market);
-  const order = await market.order(buyer, vendor);
-  const [page, stall] = [
-    await openApp(market, { as: buyer }),
-    await openApp(market, { as: vendor }),
+  const { consumer, merchant } = await pair(market);
+  const order = await market.order(consumer, merchant);
+  const [page, profile] = [
+    await openApp(market, { as: consumer }),
+    await openApp(market, { as: merchant }),
   ];
-  for (const phone of [page, stall]) {
+  for (const phone of [page, profile]) {
     await phone.clock.setSystemTime(Date.parse(order.placedAt) + 7 * 60_000);
     await phone.reload();
   }
-  await expect(stall).toShow(/^(10:00|9:\d\d) left/);
+  await expect(profile).toShow(/^(10:00|9:\d\d) left/);
   await track(page, order);
   await expect(page).toShow(/Expires in (10:00|9:\d\d)/);
 });
 
 test('the pickup code shows after a restart with no server, although it was never opened', async () => {
-  const { buyer, vendor } = await pair(market);
-  const order = await market.order(buyer, vendor, { until: 'ready' });
-  const page = await openApp(market, { as: buyer });
+  const { consumer, merchant } = await pair(market);
+  const order = await market.order(consumer, merchant, { until: 'ready' });
+  const page = await openApp(market, { as: consumer });
   await soon(() => page.evaluate(() => sessionStorage.getItem('store:queries'))).toContain(
     order.id,
   );
@@ -138,11 +138,14 @@ test('the pickup code shows after a restart with no server, although it was neve
 });
 
 test('the consumer is notified on any screen, unless notifications are switched off', async () => {
-  const { buyer, vendor } = await pair(market);
-  const [first, second] = [await market.order(buyer, vendor), await market.order(buyer, vendor)];
-  const page = await openApp(market, { as: buyer });
+  const { consumer, merchant } = await pair(market);
+  const [first, second] = [
+    await market.order(consumer, merchant),
+    await market.order(consumer, merchant),
+  ];
+  const page = await openApp(market, { as: consumer });
   const alerts = await recordAlerts(page);
-  const reject = ({ id }) => vendor.call(routes.rejectOrder, { params: { id }, body: {} });
+  const reject = ({ id }) => merchant.call(routes.rejectOrder, { params: { id }, body: {} });
   await expect(page.getByRole('tab', { name: 'Orders, 2' })).toBeVisible();
   await reject(first);
   await soon(alerts).toEqual({
@@ -152,32 +155,32 @@ test('the consumer is notified on any screen, unless notifications are switched 
 
   await openTab(page, 'Settings');
   await page.getByRole('switch', { checked: true }).click();
-  await soon(() => buyer.call(routes.getMe)).toMatchObject({ notificationsEnabled: false });
+  await soon(() => consumer.call(routes.getMe)).toMatchObject({ notificationsEnabled: false });
   await expect(page.getByRole('switch', { checked: false, disabled: false })).toBeVisible();
   await Promise.all([page.getByText(`Order rejected: ${second.number}`).waitFor(), reject(second)]);
   expect((await alerts()).notices).toHaveLength(1);
 });
 
 test('Order again fills the cart at today’s prices', async () => {
-  const { buyer, vendor, page } = await tracking({ until: 'collected' });
-  await changeItem(vendor, vendor.menu[0], { priceMinor: 500 });
+  const { consumer, merchant, page } = await tracking({ until: 'collected' });
+  await changeItem(merchant, merchant.menu[0], { priceMinor: 500 });
   await tap(page, 'Order again');
   await expect(page).toShow('The total is now $10.00.');
   await tap(page, 'Confirm total');
   await payButton(page).click();
   await expect(page).toShow('Waiting for the vendor');
-  expect(await balanceOf(buyer)).toBe(100);
+  expect(await balanceOf(consumer)).toBe(100);
 });
 
 test('My orders puts active above past, and pages back to the first', async () => {
-  const { buyer, vendor } = await pair(market, { menu: [{ name: 'Mint', priceMinor: 10 }] });
-  const active = await market.order(buyer, vendor);
+  const { consumer, merchant } = await pair(market, { menu: [{ name: 'Mint', priceMinor: 10 }] });
+  const active = await market.order(consumer, merchant);
   const past = [];
   while (past.length < 51) {
-    const { id } = await market.order(buyer, vendor);
-    past.push(await buyer.call(routes.cancelOrder, { params: { id }, body: {} }));
+    const { id } = await market.order(consumer, merchant);
+    past.push(await consumer.call(routes.cancelOrder, { params: { id }, body: {} }));
   }
-  const page = await openApp(market, { as: buyer });
+  const page = await openApp(market, { as: consumer });
   await openTab(page, 'Orders');
   await expect(page.getByRole('group', { name: /^Order / }).first()).toShow(active.number);
 
@@ -189,14 +192,14 @@ test('My orders puts active above past, and pages back to the first', async () =
 });
 
 test('either side can report a problem, and closing the sheet keeps what was typed', async () => {
-  const { buyer, vendor, order, page } = await tracking({ until: 'accepted' });
-  const stall = await openApp(market, { as: vendor });
-  await stage(stall, 'Preparing').click();
-  await tap(stall, `Details of ${order.number}`);
+  const { consumer, merchant, order, page } = await tracking({ until: 'accepted' });
+  const profile = await openApp(market, { as: merchant });
+  await stage(profile, 'Preparing').click();
+  await tap(profile, `Details of ${order.number}`);
 
   for (const [side, person] of [
-    [page, buyer],
-    [stall, vendor],
+    [page, consumer],
+    [profile, merchant],
   ]) {
     await tap(side, 'Report a problem');
     await side.getByLabel('What went wrong?').fill('Nobody came');

@@ -10,28 +10,28 @@ import { figure } from './support/wallet.ts';
 
 const market = sharedMarket({ at: WEDNESDAY_NOON });
 
-async function linkedVendor(balanceMinor) {
-  const vendor = await market.merchant();
-  await market.topUp(vendor, balanceMinor);
-  await linkAccount(vendor);
-  return vendor;
+async function linkedMerchant(balanceMinor) {
+  const merchant = await market.merchant();
+  await market.topUp(merchant, balanceMinor);
+  await linkAccount(merchant);
+  return merchant;
 }
 
 test('Earnings shows takings by day, each fee’s outcome and the ledger', async () => {
-  const vendor = await market.merchant();
-  const buyer = await market.consumer({ balanceMinor: 5000 });
-  const page = await openEarnings(market, vendor);
+  const merchant = await market.merchant();
+  const consumer = await market.consumer({ balanceMinor: 5000 });
+  const page = await openEarnings(market, merchant);
   const fee = date => page.getByTestId('daily-fee').filter({ hasText: date });
   await expect(page).toShow('No sales in the last 14 days');
 
-  await passNights(market, vendor);
+  await passNights(market, merchant);
   await expect(figure(page, 'Fees owed')).toShow('$1.00');
   await expect(fee('Thu, Jun 11')).toShow('Unpaid');
 
-  await market.topUp(vendor, 500);
-  await market.order(buyer, vendor, { until: 'collected', quantity: 4 });
-  await passNights(market, vendor);
-  await market.order(buyer, vendor, { until: 'collected' });
+  await market.topUp(merchant, 500);
+  await market.order(consumer, merchant, { until: 'collected', quantity: 4 });
+  await passNights(market, merchant);
+  await market.order(consumer, merchant, { until: 'collected' });
 
   await expect(figure(page, 'Balance')).toShow('$30.00');
   await expect(figure(page, 'Sales: $9.00 today, $27.00 this week')).toBeVisible();
@@ -44,9 +44,9 @@ test('Earnings shows takings by day, each fee’s outcome and the ledger', async
 });
 
 test('a payout says why it is unavailable, and warns that the next fee is uncovered', async () => {
-  const vendor = await market.merchant();
-  await market.topUp(vendor, 700);
-  const page = await openEarnings(market, vendor);
+  const merchant = await market.merchant();
+  await market.topUp(merchant, 700);
+  const page = await openEarnings(market, merchant);
   await expect(page).toShow('Link a payout account to get paid.');
   await expect(button(page, 'Request payout')).toBeDisabled();
 
@@ -56,7 +56,7 @@ test('a payout says why it is unavailable, and warns that the next fee is uncove
   await expect(page).toShow('Payouts start at $10.00. You need $3.00 more.');
   await expect(button(page, 'Request payout')).toBeDisabled();
 
-  await market.topUp(vendor, 500);
+  await market.topUp(merchant, 500);
   await tap(page, 'Request payout');
   await expect(sheetOf(page)).toShow('fee isn’t covered');
   await toggle(sheetOf(page), 'Automatic debit').click();
@@ -64,12 +64,12 @@ test('a payout says why it is unavailable, and warns that the next fee is uncove
   await tap(page, 'Pay out $12.00');
 
   await expect(figure(page, 'Balance')).toShow('$0.00');
-  expect((await entriesOf(vendor)).at(-1)).toEqual(['payout', -1200]);
+  expect((await entriesOf(merchant)).at(-1)).toEqual(['payout', -1200]);
 });
 
 test('a payout whose reply is lost is found, and made once', async () => {
-  const vendor = await linkedVendor(2000);
-  const page = await openEarnings(market, vendor);
+  const merchant = await linkedMerchant(2000);
+  const page = await openEarnings(market, merchant);
   await loseNextReply(page, 'POST', '**/payouts');
 
   await tap(page, 'Request payout');
@@ -77,24 +77,24 @@ test('a payout whose reply is lost is found, and made once', async () => {
 
   await expect(sheetOf(page)).not.toBeVisible();
   await expect(figure(page, 'Balance')).toShow('$0.00');
-  expect((await vendor.call(routes.listPayouts)).items).toHaveLength(1);
+  expect((await merchant.call(routes.listPayouts)).items).toHaveLength(1);
 });
 
 test('a hold is explained as soon as it is placed', async () => {
-  const vendor = await linkedVendor(2000);
-  const page = await openEarnings(market, vendor);
+  const merchant = await linkedMerchant(2000);
+  const page = await openEarnings(market, merchant);
   await expect(button(page, 'Request payout')).not.toBeDisabled();
 
-  await holdPayouts(market.ctx, vendor.stall.id, 'case:1');
+  await holdPayouts(market.ctx, merchant.profile.id, 'case:1');
 
   await expect(page).toShow('Payouts are on hold');
   await expect(button(page, 'Request payout')).toBeDisabled();
 });
 
 test('every daily fee can be reached, back to the first', async () => {
-  const vendor = await linkedVendor(6000);
+  const merchant = await linkedMerchant(6000);
   await market.advance(52 * 86_400);
-  const page = await openEarnings(market, vendor);
+  const page = await openEarnings(market, merchant);
 
   await tap(page, 'All daily fees');
   await tap(page, 'Show earlier fees');

@@ -11,7 +11,7 @@ import {
   jpeg,
   loseNextReply,
   openSetting,
-  stallOf,
+  profileOf,
   toggle,
 } from './support/forms.ts';
 import { changeItem } from './support/ordering.ts';
@@ -21,12 +21,12 @@ const LUNCH = ['11:00', '15:00'];
 const SUPPER = ['18:00', '22:00'];
 const QUEUE_FULL = { status: 503, code: 'unavailable', detail: 'Many photos are being sent.' };
 
-const menuOf = async merchant => (await stallOf(merchant)).menu;
+const menuOf = async merchant => (await profileOf(merchant)).menu;
 const question = page => page.getByRole('dialog');
 const failNextUpload = (page, how = route => route.abort()) =>
   page.route('**/photo', how, { times: 1 });
 const changeProfile = (merchant, body) =>
-  merchant.call(routes.updateMerchant, { params: { id: merchant.stall.id }, body });
+  merchant.call(routes.updateMerchant, { params: { id: merchant.profile.id }, body });
 
 async function openDish(merchant, opener = 'Edit Tacos') {
   const page = await openApp(market, { as: merchant });
@@ -87,7 +87,7 @@ describe('what another phone changed stands', () => {
     await changeProfile(merchant, { ...moved, hours: { mon: LUNCH, tue: SUPPER, fri: SUPPER } });
     await tap(page, 'Save changes');
     await expect(page).toShow('Profile saved');
-    const saved = await stallOf(merchant);
+    const saved = await profileOf(merchant);
     expect(saved).toMatchObject({ ...moved, description: 'Cooked over oak' });
     expect(saved.hours).toEqual({ tue: SUPPER, fri: SUPPER, sun: LUNCH });
   });
@@ -99,7 +99,7 @@ describe('what another phone changed stands', () => {
     await merchant.call(routes.createMerchant, { body });
     await tap(page, 'Save business');
     await expect(page).toShow('First charge');
-    expect(await stallOf(merchant)).toMatchObject({ name: 'Corner Cart', ...extras });
+    expect(await profileOf(merchant)).toMatchObject({ name: 'Corner Cart', ...extras });
   });
 
   test('in a name and phone number', async () => {
@@ -220,7 +220,7 @@ describe('a save that stops halfway', () => {
     await expect(page).toShow('but your profile is saved.');
     await tap(page, 'Back');
     await expect(question(page)).toShow('but your profile is saved.');
-    expect(await stallOf(merchant)).toMatchObject({ name: 'Torta Truck', photoUrl: null });
+    expect(await profileOf(merchant)).toMatchObject({ name: 'Torta Truck', photoUrl: null });
   });
 
   test('says what was saved of a set-up, which can go on without its photo', async () => {
@@ -236,6 +236,6 @@ describe('a save that stops halfway', () => {
     await tap(page, 'Remove photo');
     await tap(page, 'Save business');
     await expect(page).toShow('First charge');
-    expect(await stallOf(merchant)).toMatchObject({ name: 'Corner Cart', photoUrl: null });
+    expect(await profileOf(merchant)).toMatchObject({ name: 'Corner Cart', photoUrl: null });
   });
 });

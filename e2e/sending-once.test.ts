@@ -40,9 +40,12 @@ test('feedback that is sent again after a lost reply is stored once', async () =
 });
 
 test('a merchant’s double taps each send one request', async () => {
-  const { buyer, vendor } = await pair(market);
-  const [first, second] = [await market.order(buyer, vendor), await market.order(buyer, vendor)];
-  const page = await openApp(market, { as: vendor });
+  const { consumer, merchant } = await pair(market);
+  const [first, second] = [
+    await market.order(consumer, merchant),
+    await market.order(consumer, merchant),
+  ];
+  const page = await openApp(market, { as: merchant });
   const sent = recordRequests(page, 'POST', /./);
 
   await tap(page, `Reject ${second.number}`);
@@ -64,15 +67,15 @@ test('a merchant’s double taps each send one request', async () => {
 });
 
 test('an order over the limit says why, keeps the cart and charges nothing', async () => {
-  const { buyer, vendor } = await pair(market, { buyer: { balanceMinor: 5000 } });
-  const [{ id }] = await Promise.all([1, 2, 3].map(() => market.order(buyer, vendor)));
-  const page = await openCart(market, { buyer, vendor });
+  const { consumer, merchant } = await pair(market, { consumer: { balanceMinor: 5000 } });
+  const [{ id }] = await Promise.all([1, 2, 3].map(() => market.order(consumer, merchant)));
+  const page = await openCart(market, { consumer, merchant });
   await payButton(page).click();
   await expect(page).toShow('This vendor has yet to answer 3 of your orders.');
   await expect(figure(page, 'Total')).toShow('$9.00');
-  expect(await balanceOf(buyer)).toBe(2300);
+  expect(await balanceOf(consumer)).toBe(2300);
 
-  await vendor.call(routes.acceptOrder, { params: { id }, body: {} });
+  await merchant.call(routes.acceptOrder, { params: { id }, body: {} });
   await payButton(page).click();
-  await soon(() => balanceOf(buyer)).toBe(1400);
+  await soon(() => balanceOf(consumer)).toBe(1400);
 });

@@ -8,27 +8,27 @@ import { breakRoute } from './support/photograph.ts';
 const market = sharedMarket({ at: '2031-03-03T12:00:00-06:00' });
 
 test('acceptance 12: a consumer with a balance cannot delete the account, and is told why', async () => {
-  const buyer = await market.consumer({ balanceMinor: 2000 });
-  const page = await openApp(market, { as: buyer });
+  const consumer = await market.consumer({ balanceMinor: 2000 });
+  const page = await openApp(market, { as: consumer });
   await openSetting(page, 'Delete account');
   await expect(page).toShow('This account can’t be deleted yet');
   await expect(page).toShow('Your wallet still holds $20.00');
   await expect(button(page, 'Delete my account')).not.toBeVisible();
-  await expect(buyer.call(routes.deleteMe)).rejects.toMatchObject({ blockers: ['balance'] });
+  await expect(consumer.call(routes.deleteMe)).rejects.toMatchObject({ blockers: ['balance'] });
 
   await tap(page, 'Ask for help closing my account');
   await expect(page).toShow('We have your request');
-  const cases = market.db.selectFrom('cases').select('kind').where('userId', '=', buyer.user.id);
+  const cases = market.db.selectFrom('cases').select('kind').where('userId', '=', consumer.user.id);
   expect(await cases.execute()).toEqual([{ kind: 'account_closure' }]);
-  expect(await balanceOf(buyer)).toBe(2000);
+  expect(await balanceOf(consumer)).toBe(2000);
 
   await tap(page, /^Your wallet still holds/);
   await expect(page.getByRole('searchbox')).toBeVisible();
 });
 
 test('a name and a phone number are checked, saved and shown', async () => {
-  const buyer = await market.consumer();
-  const page = await openApp(market, { as: buyer });
+  const consumer = await market.consumer();
+  const page = await openApp(market, { as: consumer });
   await openSetting(page, 'Name and phone');
   await fillIn(page, { 'Your name': 'Regular Customer', 'Phone (optional)': 'call me' });
   await tap(page, 'Save changes');
@@ -38,19 +38,19 @@ test('a name and a phone number are checked, saved and shown', async () => {
   await tap(page, 'Save changes');
   await expect(page).toShow('(512) 555-0100');
   await expect(page).toShow('Regular Customer');
-  expect(await buyer.call(routes.getMe)).toMatchObject({ displayName: 'Regular Customer' });
+  expect(await consumer.call(routes.getMe)).toMatchObject({ displayName: 'Regular Customer' });
 });
 
 test('the notification switch is saved, and says when the device refuses', async () => {
-  const buyer = await market.consumer();
-  const page = await openApp(market, { as: buyer });
+  const consumer = await market.consumer();
+  const page = await openApp(market, { as: consumer });
   await openTab(page, 'Settings');
   for (const notificationsEnabled of [false, true]) {
     await Promise.all([
       page.waitForResponse(response => response.request().method() === 'PATCH'),
       toggle(page, 'Notifications').click(),
     ]);
-    expect(await buyer.call(routes.getMe)).toMatchObject({ notificationsEnabled });
+    expect(await consumer.call(routes.getMe)).toMatchObject({ notificationsEnabled });
   }
   await expect(page).toShow('This device blocks notifications');
 });
@@ -74,8 +74,8 @@ test('signing out leaves no cart and no cached data for the next person', async 
   const second = await market.consumer({ name: 'Second Customer' });
   const page = await openApp(market, { as: first });
   const stored = () => page.evaluate(() => JSON.stringify(sessionStorage));
-  const openStall = () => page.getByRole('button', { name: /^Shared Phone Stall/ }).click();
-  await openStall();
+  const startTrading = () => page.getByRole('button', { name: /^Shared Phone Stall/ }).click();
+  await startTrading();
   await tap(page, 'Add Tacos');
   await expect(page).toShow('View cart');
   await tap(page, 'Back');
@@ -87,7 +87,7 @@ test('signing out leaves no cart and no cached data for the next person', async 
   // With its reads failing, the wallet could show only what was left behind.
   await breakRoute(page, /^\/wallet/);
   await signIn(page, second.email);
-  await openStall();
+  await startTrading();
   await expect(button(page, 'Add Tacos')).toBeVisible();
   await expect(page).not.toShow('View cart');
   await tap(page, 'Back');
@@ -98,13 +98,13 @@ test('signing out leaves no cart and no cached data for the next person', async 
 });
 
 test('the test clock expires an order and brings the next fee', async () => {
-  const vendor = await market.merchant();
-  const buyer = await market.consumer({ balanceMinor: 2000 });
-  const { id } = await market.order(buyer, vendor);
-  const page = await openApp(market, { as: vendor });
+  const merchant = await market.merchant();
+  const consumer = await market.consumer({ balanceMinor: 2000 });
+  const { id } = await market.order(consumer, merchant);
+  const page = await openApp(market, { as: merchant });
   await openSetting(page, 'Skip 10 minutes');
   await expect(page).toShow('Clock moved to Mar 3, 2031, 12:10 PM');
-  expect(await buyer.call(routes.getOrder, { params: { id } })).toMatchObject({
+  expect(await consumer.call(routes.getOrder, { params: { id } })).toMatchObject({
     status: 'expired',
   });
 
@@ -112,7 +112,7 @@ test('the test clock expires an order and brings the next fee', async () => {
     await page.getByRole('button', { name: 'Skip to the next fee' }).click();
     await expect(page).toShow(`Clock moved to Mar ${day}, 2031, 12:05 AM`);
   }
-  expect(await vendor.call(routes.listFees)).toMatchObject({
+  expect(await merchant.call(routes.listFees)).toMatchObject({
     feeStatus: 'arrears',
     unpaidCount: 2,
   });

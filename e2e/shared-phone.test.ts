@@ -161,15 +161,15 @@ test.each([
 });
 
 test('a dialog, a toast, the chime and notifications end with a sign-in that is refused', async () => {
-  const { buyer, vendor } = await pair(market);
-  const page = await openApp(market, { as: vendor });
+  const { consumer, merchant } = await pair(market);
+  const page = await openApp(market, { as: merchant });
   const alerts = await recordAlerts(page);
   await page.evaluate(() => {
     window.Notification.prototype.close = () => window.alerts.notices.pop();
   });
   await openSetting(page, 'Sign out');
   const twin = await twinOf(page);
-  const { number } = await market.order(buyer, vendor);
+  const { number } = await market.order(consumer, merchant);
   await soon(alerts).toEqual({ ringing: true, notices: [expect.stringContaining(number)] });
 
   await twin.call(routes.signOut);

@@ -19,12 +19,12 @@ test('in two tabs, a newcomer tops up, orders and collects, and a restart loses 
     WEB_DIR: process.env.WEB_DIR,
   });
   const customer = await openApp(server, { position: { lat: 48.86, lng: 2.35 } });
-  const vendor = await customer.context().newPage();
-  await vendor.goto(server.url);
-  await signIn(vendor, DEMO_EMAILS.merchant);
-  await openTab(vendor, 'Earnings');
-  await expect(figure(vendor, 'Balance')).toShow('$0.00');
-  await openTab(vendor, 'Dashboard');
+  const merchant = await customer.context().newPage();
+  await merchant.goto(server.url);
+  await signIn(merchant, DEMO_EMAILS.merchant);
+  await openTab(merchant, 'Earnings');
+  await expect(figure(merchant, 'Balance')).toShow('$0.00');
+  await openTab(merchant, 'Dashboard');
 
   await signUp(customer, { email: 'lunch@example.com', role: 'Consumer', name: 'Table Four' });
   await openTab(customer, 'Wallet');
@@ -39,13 +39,15 @@ test('in two tabs, a newcomer tops up, orders and collects, and a restart loses 
   await payButton(customer).click();
   const shownCode = await customer.getByLabel(/^Pickup code/).getAttribute('aria-label');
 
-  await expect(vendor).toShow('Table Four');
-  await tap(vendor, /^Accept \w+$/);
-  await stage(vendor, 'Preparing').click();
-  await tap(vendor, /^Ready \w+$/);
-  await stage(vendor, 'Ready').click();
-  await tap(vendor, /^Scan code \w+$/);
-  await vendor.getByRole('textbox', { name: 'Six-digit code' }).fill(shownCode.replace(/\D/g, ''));
+  await expect(merchant).toShow('Table Four');
+  await tap(merchant, /^Accept \w+$/);
+  await stage(merchant, 'Preparing').click();
+  await tap(merchant, /^Ready \w+$/);
+  await stage(merchant, 'Ready').click();
+  await tap(merchant, /^Scan code \w+$/);
+  await merchant
+    .getByRole('textbox', { name: 'Six-digit code' })
+    .fill(shownCode.replace(/\D/g, ''));
   await expect(customer).toShow('Order collected');
 
   await server.stop();

@@ -26,7 +26,7 @@ const [readyOrder] = Object.values(cachedList('unfinished'));
 const [collectedOrder] = cachedList('past').pages[0].items;
 
 /** The stored text as if it were saved just now, by this person and about this merchant. */
-function adapted(store, person, vendor) {
+function adapted(store, person, merchant) {
   const ageMs = Date.now() - Date.parse(released.savedAt);
   const { user } = JSON.parse(store['@@remember-session']);
   return Object.entries(store).map(([name, text]) => [
@@ -34,12 +34,12 @@ function adapted(store, person, vendor) {
     text
       .replace(/(?<=":)\d{13}\b/g, timeMs => Number(timeMs) + ageMs)
       .replaceAll(user.id, person.user.id)
-      .replaceAll(cart.merchant.id, vendor.stall.id)
-      .replaceAll(cart.lines[0].menuItemId, vendor.menu[0].id),
+      .replaceAll(cart.merchant.id, merchant.profile.id)
+      .replaceAll(cart.lines[0].menuItemId, merchant.menu[0].id),
   ]);
 }
 
-async function upgrade(store, { as, vendor, offline = false }) {
+async function upgrade(store, { as, merchant, offline = false }) {
   const page = await openApp(market, { as });
   await page.goto(`${market.url}/health`);
   await page.evaluate(
@@ -48,7 +48,7 @@ async function upgrade(store, { as, vendor, offline = false }) {
       sessionStorage.clear();
       [['tokens', tokens], ...entries].forEach(entry => sessionStorage.setItem(...entry));
     },
-    adapted(store, as, vendor),
+    adapted(store, as, merchant),
   );
   if (offline) {
     const isApi = ({ pathname }) => pathname !== '/' && !pathname.startsWith('/assets');
@@ -59,48 +59,48 @@ async function upgrade(store, { as, vendor, offline = false }) {
 }
 
 test('a saved cart opens with its note, and pays', async () => {
-  const { buyer, vendor } = await pair(market);
-  const page = await upgrade(withNoKey, { as: buyer, vendor });
+  const { consumer, merchant } = await pair(market);
+  const page = await upgrade(withNoKey, { as: consumer, merchant });
   await tap(page, 'View cart, 2 items, $9.00');
   expect(await page.getByLabel('Note for the vendor').inputValue()).toBe('No onions');
 
   await payButton(page).click();
   await expect(page).toShow('Waiting for the vendor');
-  expect((await buyer.call(routes.listOrders)).items).toMatchObject([{ note: 'No onions' }]);
-  expect(await entriesOf(buyer)).toEqual(PAID_ONCE);
+  expect((await consumer.call(routes.listOrders)).items).toMatchObject([{ note: 'No onions' }]);
+  expect(await entriesOf(consumer)).toEqual(PAID_ONCE);
 });
 
 test('a waiting key whose order did arrive opens that order, and charges once', async () => {
-  const { buyer, vendor } = await pair(market);
-  const lines = [{ menuItemId: vendor.menu[0].id, quantity: 2 }];
-  const body = { merchantId: vendor.stall.id, lines, note: cart.note, expectedTotalMinor: 900 };
-  const order = await buyer.call(routes.placeOrder, { key, body });
+  const { consumer, merchant } = await pair(market);
+  const lines = [{ menuItemId: merchant.menu[0].id, quantity: 2 }];
+  const body = { merchantId: merchant.profile.id, lines, note: cart.note, expectedTotalMinor: 900 };
+  const order = await consumer.call(routes.placeOrder, { key, body });
 
-  const page = await upgrade(released.consumer, { as: buyer, vendor });
+  const page = await upgrade(released.consumer, { as: consumer, merchant });
   await expect(page.getByRole('heading', { name: `Order ${order.number}` })).toBeVisible();
   await tap(page, 'Back');
   await openTab(page, 'Discover');
   await expect(page.getByRole('searchbox')).toBeVisible();
   await expect(page).not.toShow('View cart');
-  expect(await entriesOf(buyer)).toEqual(PAID_ONCE);
+  expect(await entriesOf(consumer)).toEqual(PAID_ONCE);
 });
 
 test('a waiting key that never arrived is used by the next tap', async () => {
-  const { buyer, vendor } = await pair(market);
-  const page = await upgrade(released.consumer, { as: buyer, vendor });
+  const { consumer, merchant } = await pair(market);
+  const page = await upgrade(released.consumer, { as: consumer, merchant });
   await viewCart(page);
   await expect(page).toShow('Your order didn’t get through');
-  expect(await entriesOf(buyer)).toEqual([['topup', 2000]]);
+  expect(await entriesOf(consumer)).toEqual([['topup', 2000]]);
 
   await payButton(page).click();
   await expect(page).toShow('Waiting for the vendor');
-  expect((await buyer.call(routes.listOrders, { query: { key } })).items).toHaveLength(1);
-  expect(await entriesOf(buyer)).toEqual(PAID_ONCE);
+  expect((await consumer.call(routes.listOrders, { query: { key } })).items).toHaveLength(1);
+  expect(await entriesOf(consumer)).toEqual(PAID_ONCE);
 });
 
 test('with no server, a consumer still has their lists and their pickup code', async () => {
-  const { buyer, vendor } = await pair(market);
-  const page = await upgrade(withNoKey, { as: buyer, vendor, offline: true });
+  const { consumer, merchant } = await pair(market);
+  const page = await upgrade(withNoKey, { as: consumer, merchant, offline: true });
   await expect(page).toShow('Offline');
   await expect(page).toShow('Taco Truck');
   await openTab(page, 'Wallet');
@@ -113,8 +113,8 @@ test('with no server, a consumer still has their lists and their pickup code', a
 });
 
 test('with no server, a merchant still has their tickets and their menu', async () => {
-  const { vendor } = await pair(market);
-  const page = await upgrade(released.merchant, { as: vendor, vendor, offline: true });
+  const { merchant } = await pair(market);
+  const page = await upgrade(released.merchant, { as: merchant, merchant, offline: true });
   await expect(page).toShow('Offline');
   await stage(page, 'Ready, 1').click();
   await expect(cardOf(page, readyOrder)).toShow('Tacos');

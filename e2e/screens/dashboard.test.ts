@@ -8,21 +8,21 @@ import { breakRoute, LONG_NAME, photograph } from '../support/photograph.ts';
 const market = sharedMarket(LUNCHTIME);
 
 async function lunchRush(device) {
-  const { buyer, vendor } = await pair(market, {
-    buyer: { name: LONG_NAME, balanceMinor: 20_000 },
+  const { consumer, merchant } = await pair(market, {
+    consumer: { name: LONG_NAME, balanceMinor: 20_000 },
   });
   const regular = await market.consumer({ name: 'Demo Customer', balanceMinor: 20_000 });
-  await market.topUp(vendor, 1000);
+  await market.topUp(merchant, 1000);
   const orders = {};
   for (const until of ['placed', 'accepted', 'ready']) {
-    await market.order(regular, vendor, { until });
-    orders[until] = await market.order(buyer, vendor, {
+    await market.order(regular, merchant, { until });
+    orders[until] = await market.order(consumer, merchant, {
       until,
       quantity: 12,
       note: 'No onions on two of them, and extra salsa verde please',
     });
   }
-  const page = await openApp(market, { as: vendor, ...device });
+  const page = await openApp(market, { as: merchant, ...device });
   await expect(page).toShow('2 orders ready');
   return { page, ...orders };
 }
@@ -54,12 +54,12 @@ test('dashboard', async () => {
 });
 
 test('a sold-out dish on a waiting order, and news from customers', async () => {
-  const { buyer, vendor } = await pair(market, { buyer: { balanceMinor: 5000 } });
-  const [, ...cancelled] = await Promise.all([1, 2, 3].map(() => market.order(buyer, vendor)));
-  await changeItem(vendor, vendor.menu[0], { available: false });
-  const page = await openApp(market, { as: vendor });
+  const { consumer, merchant } = await pair(market, { consumer: { balanceMinor: 5000 } });
+  const [, ...cancelled] = await Promise.all([1, 2, 3].map(() => market.order(consumer, merchant)));
+  await changeItem(merchant, merchant.menu[0], { available: false });
+  const page = await openApp(market, { as: merchant });
   await expect(page).toShow('Sold out');
-  await Promise.all(cancelled.map(params => buyer.call(routes.cancelOrder, { params })));
+  await Promise.all(cancelled.map(params => consumer.call(routes.cancelOrder, { params })));
   await expect(page).toShow('Order cancelled');
   await photograph(page, 'dashboard-news');
 });
@@ -97,12 +97,12 @@ test('scanning', async () => {
 });
 
 test('dashboard that fails to load, and one closed by missed orders', async () => {
-  const { buyer, vendor } = await pair(market, { buyer: { balanceMinor: 5000 } });
-  await Promise.all([1, 2, 3].map(() => market.order(buyer, vendor)));
+  const { consumer, merchant } = await pair(market, { consumer: { balanceMinor: 5000 } });
+  await Promise.all([1, 2, 3].map(() => market.order(consumer, merchant)));
   await market.advance(600);
   const page = await openApp(market);
   await breakRoute(page, /^\/orders/);
-  await signIn(page, vendor.email);
+  await signIn(page, merchant.email);
   await expect(page).toShow('This didn’t load');
   await photograph(page, 'dashboard-error');
 

@@ -83,7 +83,7 @@ test('long names, no photos, and a closed vendor with no menu', async () => {
   await tap(page, 'Back');
   await page.getByRole('searchbox').fill('new stall');
   await expect(page).toShow('New Stall');
-  const params = { id: bare.stall.id };
+  const params = { id: bare.profile.id };
   await bare.call(routes.updateMerchant, { params, body: { isOpen: false } });
   await choose(page, 'New Stall');
   await photographWith(page, 'No menu yet', 'vendor-closed-empty');

@@ -23,23 +23,23 @@ test('the end of set-up', async () => {
 });
 
 test('the fee banner and its ways out', async () => {
-  const vendor = await market.merchant({ name: LONG_NAME });
-  const page = await openApp(market, { as: vendor });
+  const merchant = await market.merchant({ name: LONG_NAME });
+  const page = await openApp(market, { as: merchant });
   await expect(page).toShow('isn’t covered');
   await photograph(page, 'fee-uncovered');
 
-  await passNights(market, vendor);
+  await passNights(market, merchant);
   await expect(page).toShow('day 1 of 3');
   await photograph(page, 'fee-arrears');
 
-  await passNights(market, vendor, 2);
+  await passNights(market, merchant, 2);
   await expect(page).toShow('Suspended: $3.00 owed');
   await photograph(page, 'fee-suspended');
 
   await tap(page, 'Pay now');
   await photograph(page, 'fee-pay-by-card');
 
-  await linkAccount(vendor);
+  await linkAccount(merchant);
   await expect(page).toShow('Debit $3.00');
   await photograph(page, 'fee-pay-by-debit');
 });
@@ -64,16 +64,16 @@ test('earnings before any sale, linking an account, and a failure', async () => 
 });
 
 test('earnings after two weeks of trade, and a payout', async () => {
-  const vendor = await market.merchant({ menu: [{ name: 'Party tray', priceMinor: 2450 }] });
-  await market.topUp(vendor, 500);
+  const merchant = await market.merchant({ menu: [{ name: 'Party tray', priceMinor: 2450 }] });
+  await market.topUp(merchant, 500);
   for (const quantity of [6, 9, 14, 11, 0, 4, 7, 8, 12, 18, 13, 0, 5, 9]) {
-    await passNights(market, vendor);
+    await passNights(market, merchant);
     if (quantity > 0) {
-      const buyer = await market.consumer({ balanceMinor: 50_000 });
-      await market.order(buyer, vendor, { until: 'collected', quantity });
+      const consumer = await market.consumer({ balanceMinor: 50_000 });
+      await market.order(consumer, merchant, { until: 'collected', quantity });
     }
   }
-  const page = await openEarnings(market, vendor);
+  const page = await openEarnings(market, merchant);
   await tap(page, 'Link payout account');
   await submitAccount(page, LONG_NAME, '110000000 000123456789');
   await expect(page).toShow('Best day');

@@ -33,9 +33,9 @@ test('feedback whose reply is lost', async () => {
 });
 
 test('a cart with too many orders unanswered', async () => {
-  const { buyer, vendor } = await pair(market, { buyer: { balanceMinor: 5000 } });
-  await Promise.all([1, 2, 3].map(() => market.order(buyer, vendor)));
-  const page = await openCart(market, { buyer, vendor });
+  const { consumer, merchant } = await pair(market, { consumer: { balanceMinor: 5000 } });
+  await Promise.all([1, 2, 3].map(() => market.order(consumer, merchant)));
+  const page = await openCart(market, { consumer, merchant });
   await payButton(page).click();
   await expect(page).toShow('has yet to answer');
   await photograph(page, 'cart-too-many-orders');

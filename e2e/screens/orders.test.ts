@@ -13,8 +13,8 @@ const menu = [
 ];
 
 test('cart', async () => {
-  const { buyer, vendor } = await pair(market, { name: LONG_NAME, menu });
-  const page = await openCart(market, { buyer, vendor }, ['Tacos', 'Tacos', LONG_DISH]);
+  const { consumer, merchant } = await pair(market, { name: LONG_NAME, menu });
+  const page = await openCart(market, { consumer, merchant }, ['Tacos', 'Tacos', LONG_DISH]);
   await expect(page).toShow('short');
   await photograph(page, 'cart-short');
 
@@ -22,8 +22,8 @@ test('cart', async () => {
   await page.getByLabel('Note for the vendor').fill('No onions, please');
   await photograph(page, 'cart');
 
-  await changeItem(vendor, vendor.menu[0], { priceMinor: 500 });
-  await changeItem(vendor, vendor.menu[1], { available: false });
+  await changeItem(merchant, merchant.menu[0], { priceMinor: 500 });
+  await changeItem(merchant, merchant.menu[1], { available: false });
   await payButton(page).click();
   await expect(page).toShow('was $4.50');
   await photograph(page, 'cart-changed');
@@ -38,23 +38,23 @@ test('cart', async () => {
 });
 
 test('my orders and tracking', async () => {
-  const { buyer, vendor } = await pair(market, {
+  const { consumer, merchant } = await pair(market, {
     name: LONG_NAME,
     menu,
-    buyer: { balanceMinor: 5000 },
+    consumer: { balanceMinor: 5000 },
   });
-  const page = await openApp(market, { as: buyer });
+  const page = await openApp(market, { as: consumer });
   await openTab(page, 'Orders');
   await expect(page).toShow('No orders yet');
   await photograph(page, 'orders-empty');
 
   await page.goto(`${market.url}/health`);
-  const move = (route, { id }, body = {}) => vendor.call(route, { params: { id }, body });
-  await market.order(buyer, vendor, { until: 'collected' });
-  const rejected = await move(routes.rejectOrder, await market.order(buyer, vendor), {
+  const move = (route, { id }, body = {}) => merchant.call(route, { params: { id }, body });
+  await market.order(consumer, merchant, { until: 'collected' });
+  const rejected = await move(routes.rejectOrder, await market.order(consumer, merchant), {
     reason: 'Sold out',
   });
-  const order = await market.order(buyer, vendor, { note: 'No onions, please' });
+  const order = await market.order(consumer, merchant, { note: 'No onions, please' });
   await page.goto(market.url);
   await track(page, order);
   await photograph(page, 'tracking-placed');

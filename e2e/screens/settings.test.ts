@@ -7,9 +7,9 @@ import { breakRoute, LONG_NAME, photograph } from '../support/photograph.ts';
 const market = sharedMarket();
 
 test("a consumer's settings", async () => {
-  const buyer = await market.consumer({ name: LONG_NAME, balanceMinor: 2000 });
-  await market.order(buyer, await market.merchant());
-  const page = await openApp(market, { as: buyer });
+  const consumer = await market.consumer({ name: LONG_NAME, balanceMinor: 2000 });
+  await market.order(consumer, await market.merchant());
+  const page = await openApp(market, { as: consumer });
   await openTab(page, 'Settings');
   await photograph(page, 'settings-consumer');
 

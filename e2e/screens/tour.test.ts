@@ -13,20 +13,22 @@ const SHARP_SCREEN = { deviceScaleFactor: 1.5 };
 
 async function tacoTruckAfterTenDays() {
   await seedDemo(market.ctx);
-  const vendor = await market.signIn(DEMO_EMAILS.merchant);
-  vendor.stall = await vendor.call(routes.getMerchant, { params: { id: vendor.user.merchantId } });
-  vendor.menu = vendor.stall.menu;
+  const merchant = await market.signIn(DEMO_EMAILS.merchant);
+  merchant.profile = await merchant.call(routes.getMerchant, {
+    params: { id: merchant.user.merchantId },
+  });
+  merchant.menu = merchant.profile.menu;
   const regular = await market.consumer({ name: 'Front Desk', balanceMinor: 50_000 });
   for (const quantity of [4, 7, 6, 12, 15, 5, 6, 9, 8, 13]) {
     await market.advance(86_400);
-    await market.order(regular, vendor, { until: 'collected', quantity });
+    await market.order(regular, merchant, { until: 'collected', quantity });
   }
-  await market.order(regular, vendor, { quantity: 3, note: 'No onion, please' });
-  return vendor;
+  await market.order(regular, merchant, { quantity: 3, note: 'No onion, please' });
+  return merchant;
 }
 
 test('a tour of both roles', async () => {
-  const vendor = await tacoTruckAfterTenDays();
+  const merchant = await tacoTruckAfterTenDays();
   const shots = [];
   async function shoot(page, text) {
     await expect(page).toShow(text);
@@ -34,10 +36,10 @@ test('a tour of both roles', async () => {
     shots.push(await page.screenshot());
   }
 
-  const buyer = await market.consumer({ name: 'Table Four', balanceMinor: 2000 });
-  const page = await openApp(market, { as: buyer, ...SHARP_SCREEN });
-  await shoot(page, vendor.stall.name);
-  await page.getByRole('button', { name: vendor.stall.name }).click();
+  const consumer = await market.consumer({ name: 'Table Four', balanceMinor: 2000 });
+  const page = await openApp(market, { as: consumer, ...SHARP_SCREEN });
+  await shoot(page, merchant.profile.name);
+  await page.getByRole('button', { name: merchant.profile.name }).click();
   for (const name of ['Add Tacos', 'Add one Tacos']) {
     await tap(page, name);
   }
@@ -46,14 +48,14 @@ test('a tour of both roles', async () => {
   await payButton(page).click();
   await expect(page).toShow('Progress');
 
-  const stall = await openApp(market, { as: vendor, ...SHARP_SCREEN });
-  await shoot(stall, 'Table Four');
-  const [params] = (await buyer.call(routes.listOrders)).items;
-  await vendor.call(routes.acceptOrder, { params });
-  await vendor.call(routes.readyOrder, { params });
+  const profile = await openApp(market, { as: merchant, ...SHARP_SCREEN });
+  await shoot(profile, 'Table Four');
+  const [params] = (await consumer.call(routes.listOrders)).items;
+  await merchant.call(routes.acceptOrder, { params });
+  await merchant.call(routes.readyOrder, { params });
   await shoot(page, /^Ready/);
-  await openTab(stall, 'Earnings');
-  await shoot(stall, 'Takings');
+  await openTab(profile, 'Earnings');
+  await shoot(profile, 'Takings');
 
   const sideBySide = { across: shots.length, shim: 24, background: 'white' };
   await sharp(shots, { join: sideBySide }).webp({ quality: 85 }).toFile(`${FOLDER}/tour.webp`);

@@ -3,23 +3,23 @@ import { openApp, openTab, tap } from './browser.ts';
 
 export const sheetOf = page => page.getByRole('dialog');
 
-export async function openEarnings(market, vendor) {
-  const page = await openApp(market, { as: vendor });
+export async function openEarnings(market, merchant) {
+  const page = await openApp(market, { as: merchant });
   await openTab(page, 'Earnings');
   return page;
 }
 
 /** A new merchant's phone, just after set-up. */
 export async function openFeeIntro(market) {
-  const vendor = await market.member('merchant', 'New Vendor');
-  const page = await openApp(market, { as: vendor });
+  const merchant = await market.member('merchant', 'New Vendor');
+  const page = await openApp(market, { as: merchant });
   await page.getByLabel('Business name', { exact: true }).fill('Taco Truck');
   await page.getByLabel('Address', { exact: true }).fill('600 Congress Ave');
   await tap(page, 'Use current location');
   await expect(page).toShow('Pinned where you are standing');
   await tap(page, 'Save business');
   await expect(page).toShow('First charge');
-  return { vendor, page };
+  return { merchant, page };
 }
 
 /** Fills in and sends the server's page for linking a payout account. */

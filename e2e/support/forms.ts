@@ -38,8 +38,10 @@ export async function loseNextReply(page, method, pattern) {
   });
 }
 
-export const stallOf = async vendor =>
-  vendor.call(routes.getMerchant, { params: { id: (await vendor.call(routes.getMe)).merchantId } });
+export const profileOf = async merchant =>
+  merchant.call(routes.getMerchant, {
+    params: { id: (await merchant.call(routes.getMe)).merchantId },
+  });
 
 /** Opens a row of the Settings tab, by the start of its text. */
 export async function openSetting(page, title) {

@@ -19,26 +19,29 @@ export const payButton = page => button(page, 'Pay from wallet');
 
 export const readOrder = (person, { id }) => person.call(routes.getOrder, { params: { id } });
 
-export const changeItem = (vendor, item, body) =>
-  vendor.call(routes.updateMenuItem, { params: { id: vendor.stall.id, itemId: item.id }, body });
+export const changeItem = (merchant, item, body) =>
+  merchant.call(routes.updateMenuItem, {
+    params: { id: merchant.profile.id, itemId: item.id },
+    body,
+  });
 
-export const setOpen = (vendor, isOpen) =>
-  vendor.call(routes.updateMerchant, { params: { id: vendor.stall.id }, body: { isOpen } });
+export const setOpen = (merchant, isOpen) =>
+  merchant.call(routes.updateMerchant, { params: { id: merchant.profile.id }, body: { isOpen } });
 
-/** A buyer with 20.00, and a vendor whose stall is the only one for miles. */
-export async function pair(market, { buyer, ...stall } = {}) {
+/** A consumer with 20.00, and a merchant whose merchant is the only one for miles. */
+export async function pair(market, { consumer, ...profile } = {}) {
   market.pairsMade ??= 0;
   const lat = AUSTIN.lat + 0.5 * market.pairsMade++;
   return {
-    buyer: await market.consumer({ balanceMinor: 2000, ...buyer }),
-    vendor: await market.merchant({ lat, ...stall }),
+    consumer: await market.consumer({ balanceMinor: 2000, ...consumer }),
+    merchant: await market.merchant({ lat, ...profile }),
   };
 }
 
 /** From Discover to the cart. A dish named twice is ordered twice. */
-export async function openCart(market, { buyer, vendor }, dishes = ['Tacos', 'Tacos']) {
-  const page = await openApp(market, { as: buyer, position: vendor.stall });
-  await page.getByRole('button', { name: vendor.stall.name }).click();
+export async function openCart(market, { consumer, merchant }, dishes = ['Tacos', 'Tacos']) {
+  const page = await openApp(market, { as: consumer, position: merchant.profile });
+  await page.getByRole('button', { name: merchant.profile.name }).click();
   for (const [place, dish] of dishes.entries()) {
     await tap(page, dishes.indexOf(dish) === place ? `Add ${dish}` : `Add one ${dish}`);
   }

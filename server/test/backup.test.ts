@@ -9,14 +9,19 @@ import { newFile, operatorAt } from './support/operator.ts';
 test('a backup of a running market restores whole, and only into an empty database', async () => {
   const market = await startServe();
   onTestFinished(() => market.stop());
-  const [buyer, vendor] = [await market.consumer({ balanceMinor: 2000 }), await market.merchant()];
-  const order = await market.order(buyer, vendor, { until: 'ready' });
+  const [consumer, merchant] = [
+    await market.consumer({ balanceMinor: 2000 }),
+    await market.merchant(),
+  ];
+  const order = await market.order(consumer, merchant, { until: 'ready' });
   const [file, cutShort] = [newFile('backup'), newFile('backup')];
   await operatorAt(market.env).json('backup', file);
-  await market.topUp(buyer, 5000);
+  await market.topUp(consumer, 5000);
   await market.stop('SIGKILL');
   expect((await operatorAt(market.env).run('restore', file)).stderr).toContain('Restore into an');
-  expect((await operatorAt(market.env).json('user', buyer.email)).wallet.balanceMinor).toBe(6100);
+  expect((await operatorAt(market.env).json('user', consumer.email)).wallet.balanceMinor).toBe(
+    6100,
+  );
 
   const env = await newDatabaseEnv();
   writeFileSync(cutShort, readFileSync(file).subarray(0, -2000));
@@ -28,12 +33,12 @@ test('a backup of a running market restores whole, and only into an empty databa
 
   const restored = await startServe({ env });
   onTestFinished(() => restored.stop());
-  const [sameBuyer, sameVendor] = [buyer, vendor].map(
+  const [sameConsumer, sameMerchant] = [consumer, merchant].map(
     ({ tokens }) => new Client(restored.url, tokens),
   );
-  await sameVendor.call(routes.collectOrder, {
+  await sameMerchant.call(routes.collectOrder, {
     params: { id: order.id },
     body: { code: order.pickupCode },
   });
-  expect([await balanceOf(sameBuyer), await balanceOf(sameVendor)]).toEqual([1100, 900]);
+  expect([await balanceOf(sameConsumer), await balanceOf(sameMerchant)]).toEqual([1100, 900]);
 });

@@ -6,10 +6,10 @@ import { sharedMarket } from './support/market.ts';
 const market = sharedMarket({ at: '2030-03-04T18:00:00Z' });
 
 test('an empty body of any type counts as none, and only JSON may hold anything', async () => {
-  const buyer = await market.consumer({ balanceMinor: 900 });
-  const { id } = await market.order(buyer, await market.merchant());
-  const { sessionToken } = await buyer.call(routes.verifyCode, {
-    body: { email: buyer.email, code: '000000' },
+  const consumer = await market.consumer({ balanceMinor: 900 });
+  const { id } = await market.order(consumer, await market.merchant());
+  const { sessionToken } = await consumer.call(routes.verifyCode, {
+    body: { email: consumer.email, code: '000000' },
   });
   const headers = {
     authorization: `Bearer ${sessionToken}`,
@@ -21,17 +21,17 @@ test('an empty body of any type counts as none, and only JSON may hold anything'
 });
 
 test('null leaves an optional field out of a POST, and is never ignored in a PATCH', async () => {
-  const vendor = await market.merchant({
+  const merchant = await market.merchant({
     hours: null,
     menu: [{ name: 'Soup', description: null, priceMinor: 300 }],
   });
-  expect(vendor.menu).toMatchObject([{ description: '' }]);
-  const params = { id: vendor.stall.id };
+  expect(merchant.menu).toMatchObject([{ description: '' }]);
+  const params = { id: merchant.profile.id };
   await expect(
-    vendor.call(routes.addMenuItem, { params, body: { name: 'Tea', priceMinor: null } }),
+    merchant.call(routes.addMenuItem, { params, body: { name: 'Tea', priceMinor: null } }),
   ).rejects.toMatchObject({ errors: [{ field: 'priceMinor' }] });
   await expect(
-    vendor.call(routes.updateMerchant, { params, body: { name: null } }),
+    merchant.call(routes.updateMerchant, { params, body: { name: null } }),
   ).rejects.toMatchObject({ errors: [{ field: 'name' }] });
 });
 
@@ -42,7 +42,7 @@ test('an empty page is the first, and a path with no id in it is not found', asy
 });
 
 test('a cursor beyond every fee gives the first page', async () => {
-  const vendor = await market.merchant();
+  const merchant = await market.merchant();
   const query = { page: '99999999999' };
-  expect(await vendor.call(routes.listFees, { query })).toMatchObject({ items: [], next: null });
+  expect(await merchant.call(routes.listFees, { query })).toMatchObject({ items: [], next: null });
 });

@@ -13,7 +13,7 @@ async function serve(options) {
 
 test('every acknowledged order survives kill -9', async () => {
   let server = await serve();
-  const [buyer, vendor] = [
+  const [consumer, merchant] = [
     await server.consumer({ balanceMinor: 50_000 }),
     await server.merchant({ menu: [{ name: 'Gum', priceMinor: 5 }] }),
   ];
@@ -23,23 +23,23 @@ test('every acknowledged order survives kill -9', async () => {
     async function orderUntilKilled() {
       while (acknowledged.length < killAfter) {
         const body = {
-          merchantId: vendor.stall.id,
-          lines: [{ menuItemId: vendor.menu[0].id, quantity: 1 }],
+          merchantId: merchant.profile.id,
+          lines: [{ menuItemId: merchant.menu[0].id, quantity: 1 }],
         };
-        acknowledged.push(await buyer.call(routes.placeOrder, { body }));
+        acknowledged.push(await consumer.call(routes.placeOrder, { body }));
       }
       await server.stop('SIGKILL');
     }
     await Promise.allSettled([1, 2, 3, 4].map(orderUntilKilled));
     server = await serve({ env: server.env });
-    buyer.url = server.url;
+    consumer.url = server.url;
   }
 
   expect(acknowledged.length).toBeGreaterThanOrEqual(70);
   for (const order of acknowledged) {
-    expect(await buyer.call(routes.getOrder, { params: { id: order.id } })).toEqual(order);
+    expect(await consumer.call(routes.getOrder, { params: { id: order.id } })).toEqual(order);
   }
-  const { balanceMinor, heldMinor } = await buyer.call(routes.getWallet);
+  const { balanceMinor, heldMinor } = await consumer.call(routes.getWallet);
   expect(balanceMinor + heldMinor).toBe(50_000);
 });
 
@@ -84,11 +84,11 @@ test.skipIf(onPostgres)(
   'the embedded database starts and recovers under the rules of Windows, but ends if a disk fails',
   async () => {
     const first = await serve({ env: onDisk('windows') });
-    const buyer = await first.consumer({ balanceMinor: 2000 });
+    const consumer = await first.consumer({ balanceMinor: 2000 });
     await first.stop('SIGKILL');
     const second = await serve({ env: first.env });
-    buyer.url = second.url;
-    expect(await buyer.call(routes.getWallet)).toMatchObject({ balanceMinor: 2000 });
+    consumer.url = second.url;
+    expect(await consumer.call(routes.getWallet)).toMatchObject({ balanceMinor: 2000 });
     expect(await second.stop('SIGKILL')).toMatchObject({ stderr: '' });
 
     for (const kind of ['broken-folders', 'forbidden-files']) {

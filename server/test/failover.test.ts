@@ -11,15 +11,15 @@ test.runIf(onPostgres)(
     const database = await startReplicatedDatabase(onTestFinished);
     const market = await startMarket({ env: { DATABASE_URL: database.url, LOG_LEVEL: 'silent' } });
     onTestFinished(market.close);
-    const [buyer, vendor] = [
+    const [consumer, merchant] = [
       await market.consumer({ balanceMinor: 2000 }),
       await market.merchant(),
     ];
     const body = {
-      merchantId: vendor.stall.id,
-      lines: [{ menuItemId: vendor.menu[0].id, quantity: 2 }],
+      merchantId: merchant.profile.id,
+      lines: [{ menuItemId: merchant.menu[0].id, quantity: 2 }],
     };
-    const pay = () => buyer.call(routes.placeOrder, { key: 'lunch', body });
+    const pay = () => consumer.call(routes.placeOrder, { key: 'lunch', body });
 
     database.cutOffStandby();
     const first = outcomesOf([pay()]);
@@ -28,9 +28,9 @@ test.runIf(onPostgres)(
     expect(await first).toEqual(['unavailable']);
 
     let answered = false;
-    const lookUp = outcomesOf([buyer.call(routes.listOrders, { query: { key: 'lunch' } })]).finally(
-      () => (answered = true),
-    );
+    const lookUp = outcomesOf([
+      consumer.call(routes.listOrders, { query: { key: 'lunch' } }),
+    ]).finally(() => (answered = true));
     await until(
       'the look-up is answered or waits',
       () => answered || database.isWaitingForStandby(),
@@ -41,7 +41,7 @@ test.runIf(onPostgres)(
     expect(await lookUp).toEqual(['unavailable']);
 
     await vi.waitFor(pay, { timeout: 60_000 });
-    expect(await entriesOf(buyer)).toEqual([
+    expect(await entriesOf(consumer)).toEqual([
       ['topup', 2000],
       ['purchase', -900],
     ]);

@@ -57,7 +57,7 @@ beforeAll(async () => {
   ids = {
     topups: (await market.topUp(owners.consumer, 2000)).id,
     orders: (await market.order(owners.consumer, owners.merchant)).id,
-    merchants: owners.merchant.stall.id,
+    merchants: owners.merchant.profile.id,
   };
   // The local gateway notes its webhook as delivered a moment after the top-up has succeeded.
   const undelivered = market.db

@@ -34,7 +34,7 @@ test('live mode names every setting that it lacks', async () => {
 
 // One server's life from start to end, so these run in order.
 describe.runIf(onPostgres)('a live server', () => {
-  let smtp, provider, server, buyer;
+  let smtp, provider, server, consumer;
   const secrets = [PHONE];
 
   beforeAll(async () => {
@@ -74,18 +74,18 @@ describe.runIf(onPostgres)('a live server', () => {
   }
 
   async function payAtCheckout(amountMinor, card) {
-    const { id, checkoutUrl } = await buyer.call(routes.startTopUp, { body: { amountMinor } });
+    const { id, checkoutUrl } = await consumer.call(routes.startTopUp, { body: { amountMinor } });
     expect(await (await fetch(checkoutUrl)).text()).toContain('Card number');
-    expect(await balanceOf(buyer)).toBe(0);
+    expect(await balanceOf(consumer)).toBe(0);
     await fetch(checkoutUrl, { method: 'POST', body: new URLSearchParams({ card }) });
-    return (await buyer.call(routes.getTopUp, { params: { id } })).status;
+    return (await consumer.call(routes.getTopUp, { params: { id } })).status;
   }
 
   test('signs people in with a mailed code, to a market with no demo vendors', async () => {
-    buyer = await joinByMail('consumer');
+    consumer = await joinByMail('consumer');
     expect(smtp.inbox).toMatchObject([{ from: 'market@example.com' }]);
-    expect(await buyer.call(routes.getConfig)).toMatchObject({ mode: 'live', demoPlace: null });
-    expect((await buyer.call(routes.searchMerchants, { query: AUSTIN })).items).toEqual([]);
+    expect(await consumer.call(routes.getConfig)).toMatchObject({ mode: 'live', demoPlace: null });
+    expect((await consumer.call(routes.searchMerchants, { query: AUSTIN })).items).toEqual([]);
   });
 
   test("refuses the sandbox's code, whether or not one was mailed", async () => {
@@ -97,29 +97,30 @@ describe.runIf(onPostgres)('a live server', () => {
 
   test.each(Object.values(routes).filter(route => route.path.startsWith('/sandbox')))(
     'has no $path',
-    route => expect(buyer.call(route, { body: {} })).rejects.toMatchObject({ code: 'not_found' }),
+    route =>
+      expect(consumer.call(route, { body: {} })).rejects.toMatchObject({ code: 'not_found' }),
   );
 
   test("credits a top-up once it is paid on the provider's page, the test decline amount too", async () => {
     expect(await payAtCheckout(2000, DECLINED_CARD)).toBe('failed');
     expect(await payAtCheckout(1313, GOOD_CARD)).toBe('succeeded');
-    expect(await entriesOf(buyer)).toEqual([['topup', 1313]]);
+    expect(await entriesOf(consumer)).toEqual([['topup', 1313]]);
   });
 
   test('takes an order to its collection', async () => {
-    const vendor = await joinByMail('merchant');
+    const merchant = await joinByMail('merchant');
     const profile = { name: 'Taco Truck', addressText: 'Austin', ...AUSTIN };
-    vendor.stall = await vendor.call(routes.createMerchant, { body: profile });
-    const params = { id: vendor.stall.id };
+    merchant.profile = await merchant.call(routes.createMerchant, { body: profile });
+    const params = { id: merchant.profile.id };
     const dish = { name: 'Tacos', priceMinor: 450 };
-    vendor.menu = [await vendor.call(routes.addMenuItem, { params, body: dish })];
-    await vendor.call(routes.updateMerchant, { params, body: { isOpen: true } });
+    merchant.menu = [await merchant.call(routes.addMenuItem, { params, body: dish })];
+    await merchant.call(routes.updateMerchant, { params, body: { isOpen: true } });
 
-    const order = await server.order(buyer, vendor, { until: 'collected' });
+    const order = await server.order(consumer, merchant, { until: 'collected' });
     expect(order.status).toBe('collected');
-    expect([await balanceOf(buyer), await balanceOf(vendor)]).toEqual([413, 900]);
+    expect([await balanceOf(consumer), await balanceOf(merchant)]).toEqual([413, 900]);
 
-    const link = new URL((await vendor.call(routes.linkPayoutAccount)).url);
+    const link = new URL((await merchant.call(routes.linkPayoutAccount)).url);
     expect(link.origin).toBe('https://market.example.com');
     expect((await fetch(server.url + link.pathname + link.search)).status).toBe(200);
     secrets.push(order.pickupCode, link.href.slice(-30));
@@ -129,7 +130,7 @@ describe.runIf(onPostgres)('a live server', () => {
     const email = newEmail();
     const outcomes = await outcomesOf(Array.from({ length: 6 }, () => requestCode(email)));
     expect(outcomes.filter(outcome => outcome !== 'ok')).toEqual(['rate_limited']);
-    expect([...(await buyer.send(routes.getWallet)).headers.keys()]).toEqual(
+    expect([...(await consumer.send(routes.getWallet)).headers.keys()]).toEqual(
       expect.arrayContaining([
         'x-ratelimit-limit',
         'strict-transport-security',
@@ -141,13 +142,13 @@ describe.runIf(onPostgres)('a live server', () => {
   test('sheds load with a typed 503, and serves again once it has passed', async () => {
     server.child.kill('SIGWINCH');
     await vi.waitFor(async () => {
-      const response = await buyer.send(routes.getWallet);
+      const response = await consumer.send(routes.getWallet);
       expect(await response.json()).toMatchObject({ status: 503, code: 'unavailable' });
       expect([response.status, response.headers.get('retry-after')]).toEqual([503, '1']);
       expect(response.headers.get('content-type')).toContain('application/problem+json');
     }, PATIENTLY);
     server.child.kill('SIGWINCH');
-    await expect.poll(() => balanceOf(buyer), PATIENTLY).toBe(413);
+    await expect.poll(() => balanceOf(consumer), PATIENTLY).toBe(413);
   });
 
   test('says that it cannot send a code while the mail server is down', async () => {
@@ -160,7 +161,7 @@ describe.runIf(onPostgres)('a live server', () => {
       server.child.kill('SIGTERM');
       await vi.waitFor(() => expect(fetch(`${server.url}/health`)).rejects.toThrow(), PATIENTLY);
     };
-    const topUp = await buyer.call(routes.startTopUp, { body: { amountMinor: 500 } });
+    const topUp = await consumer.call(routes.startTopUp, { body: { amountMinor: 500 } });
     expect(provider.charges.has(topUp.gatewayIntentId)).toBe(true);
     expect((await server.ended).code).toBe(0);
   });

@@ -27,40 +27,40 @@ const market = sharedMarket({ at: '2030-06-03T17:00:00Z' });
 
 async function tradeOrders() {
   const { ctx } = market;
-  const [buyer, vendor] = [await market.consumer(), await market.merchant()];
-  const topUp = await market.topUp(buyer, 3200);
-  await market.topUp(buyer, 1313);
-  const sold = await market.order(buyer, vendor, { until: 'collected' });
+  const [consumer, merchant] = [await market.consumer(), await market.merchant()];
+  const topUp = await market.topUp(consumer, 3200);
+  await market.topUp(consumer, 1313);
+  const sold = await market.order(consumer, merchant, { until: 'collected' });
   await refundOrder(ctx, sold.id, 'case:1', 200);
-  const payout = await payOutRemainder(ctx, (await vendor.call(routes.getWallet)).id, 'case:2', {
+  const payout = await payOutRemainder(ctx, (await merchant.call(routes.getWallet)).id, 'case:2', {
     holder: 'Test Vendor',
     reference: '12345678',
   });
   await refundOrder(ctx, sold.id, 'case:3', 100);
   await returnPayout(ctx, payout.id, 'case:4');
-  await refundOrder(ctx, (await market.order(buyer, vendor, { until: 'ready' })).id, 'case:5');
-  await market.order(buyer, vendor);
-  const forgotten = await market.order(buyer, vendor, { until: 'ready' });
-  return { buyer, vendor, topUp, forgotten };
+  await refundOrder(ctx, (await market.order(consumer, merchant, { until: 'ready' })).id, 'case:5');
+  await market.order(consumer, merchant);
+  const forgotten = await market.order(consumer, merchant, { until: 'ready' });
+  return { consumer, merchant, topUp, forgotten };
 }
 
 // A market in which every kind of transfer has happened.
 beforeAll(async () => {
   const { ctx, db } = market;
-  const { buyer, vendor, topUp, forgotten } = await tradeOrders();
+  const { consumer, merchant, topUp, forgotten } = await tradeOrders();
   const [debited, forgiven] = [await market.merchant(), await market.merchant()];
-  await linkTestAccount(ctx, debited.stall.id);
+  await linkTestAccount(ctx, debited.profile.id);
   await db
     .updateTable('merchants')
     .set({ autoDebit: true })
-    .where('id', '=', debited.stall.id)
+    .where('id', '=', debited.profile.id)
     .execute();
   await market.advance(3 * DAY_SECONDS);
   await markCollected(ctx, forgotten.id, 'case:6');
   await chargeBack(ctx, topUp.id, 'case:7', 3000);
-  await market.topUp(buyer, 1800);
-  await market.order(buyer, vendor, { until: 'accepted' });
-  await writeOffFees(ctx, forgiven.stall.id, 'case:8');
+  await market.topUp(consumer, 1800);
+  await market.order(consumer, merchant, { until: 'accepted' });
+  await writeOffFees(ctx, forgiven.profile.id, 'case:8');
   await transact(ctx, tx => startBatch(tx, 1));
   const debits = db.selectFrom('bankTransfers').select('id').where('kind', '=', 'debit');
   await returnDebit(ctx, (await debits.executeTakeFirst()).id, 'case:9');
@@ -106,7 +106,7 @@ const copied = (transfer, name) => `
   insert into ledger_entries (transfer, leg, id, wallet_id, account, type, amount_minor, balance_after_minor, created_at)
   select ${name}, leg, id, wallet_id, account, type, amount_minor, balance_after_minor, created_at
   from ledger_entries where transfer like '${transfer}'`;
-const VENDOR_WALLET = 'wallet_id = (select merchant_wallet_id from orders limit 1)';
+const MERCHANT_WALLET = 'wallet_id = (select merchant_wallet_id from orders limit 1)';
 
 // prettier-ignore
 test.each([
@@ -117,12 +117,12 @@ test.each([
   ['a lost credit', 'top-ups', /^topup:/, "update top_ups set status = 'succeeded', failure = null"],
   ['a credit for a failed top-up', 'top-ups', /^topup:/, "update top_ups set status = 'failed', failure = 'declined'"],
   ['a double chargeback', 'chargebacks', /^topup:/, copied('%:chargeback:%', "transfer || '0'")],
-  ["a chargeback from another's wallet", 'chargebacks', /^topup:/, entries(VENDOR_WALLET, "transfer like '%:chargeback:%' and account is null")],
+  ["a chargeback from another's wallet", 'chargebacks', /^topup:/, entries(MERCHANT_WALLET, "transfer like '%:chargeback:%' and account is null")],
   ['a lost settlement', 'orders', /:settle$/, without('order:%:settle')],
   ['a lost order', 'orders', /:hold$/, "delete from orders where status = 'expired'"],
-  ["a purchase from another's wallet", 'orders', /:hold$/, entries(VENDOR_WALLET, "type = 'purchase' and account is null")],
+  ["a purchase from another's wallet", 'orders', /:hold$/, entries(MERCHANT_WALLET, "type = 'purchase' and account is null")],
   ['a double refund', 'refunds', /^order:/, copied('%:refund:%', "transfer || '0'")],
-  ['a refund to the wrong wallet', 'refunds', /^order:/, entries(VENDOR_WALLET, "transfer like '%:refund:%' and amount_minor > 0")],
+  ['a refund to the wrong wallet', 'refunds', /^order:/, entries(MERCHANT_WALLET, "transfer like '%:refund:%' and amount_minor > 0")],
   ['a change that is in no history', 'order histories', /^order:/, "delete from order_changes where kind = 'ready'"],
   ['a refund that its history understates', 'order histories', /^order:/, "update order_changes set amount_minor = 1 where kind = 'refunded'"],
   ['a fee marked paid for nothing', 'fees', /^fee:/, "update daily_fees set status = 'charged' where status = 'unpaid'"],
@@ -140,9 +140,12 @@ test.each([
 });
 
 test.runIf(onPostgres)('stays clean while orders are traded and refunds race', async () => {
-  const [buyer, vendor] = [await market.consumer({ balanceMinor: 9000 }), await market.merchant()];
+  const [consumer, merchant] = [
+    await market.consumer({ balanceMinor: 9000 }),
+    await market.merchant(),
+  ];
   const trade = async () => {
-    const { id } = await market.order(buyer, vendor, { until: 'collected' });
+    const { id } = await market.order(consumer, merchant, { until: 'collected' });
     const refs = ['case:1', 'case:1', 'case:2', 'case:3'];
     await outcomesOf(refs.map(ref => refundOrder(market.ctx, id, ref, 400)));
   };
@@ -152,5 +155,5 @@ test.runIf(onPostgres)('stays clean while orders are traded and refunds race', a
     expect((await audit(market.ctx)).faults).toEqual([]);
   }
   await trading;
-  expect([await balanceOf(buyer), await balanceOf(vendor)]).toEqual([8000, 1000]);
+  expect([await balanceOf(consumer), await balanceOf(merchant)]).toEqual([8000, 1000]);
 });

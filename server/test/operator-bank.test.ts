@@ -1,7 +1,7 @@
 import { existsSync, rmSync, statSync } from 'node:fs';
 import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
-import { changeStall } from './support/fees.ts';
+import { changeProfile } from './support/fees.ts';
 import { balanceOf } from './support/market.ts';
 import { linesOf, newFile, servedMarket } from './support/operator.ts';
 
@@ -9,19 +9,19 @@ const { market, operator } = servedMarket();
 const DAY_SECONDS = 86_400;
 
 async function linkedMerchant(profile) {
-  const vendor = await market.merchant(profile);
-  const { url } = await vendor.call(routes.linkPayoutAccount);
+  const merchant = await market.merchant(profile);
+  const { url } = await merchant.call(routes.linkPayoutAccount);
   const body = new URLSearchParams({ holder: '@Holder', reference: 'DE89 3704 0044 0532 0130 00' });
   await fetch(url, { method: 'POST', body });
-  return vendor;
+  return merchant;
 }
 
 /** A merchant who has asked for a payout of 18.00. */
 async function paidOut(profile) {
-  const vendor = await linkedMerchant(profile);
-  const buyer = await market.consumer({ balanceMinor: 2000 });
-  await market.order(buyer, vendor, { until: 'collected', quantity: 4 });
-  return { vendor, payout: await vendor.call(routes.requestPayout) };
+  const merchant = await linkedMerchant(profile);
+  const consumer = await market.consumer({ balanceMinor: 2000 });
+  await market.order(consumer, merchant, { until: 'collected', quantity: 4 });
+  return { merchant, payout: await merchant.call(routes.requestPayout) };
 }
 
 /** Exports and confirms the next batch, and gives its lines. */
@@ -87,45 +87,45 @@ test('the ledger export sums to zero, keeps names as text and overwrites nothing
 });
 
 test('a hold keeps a payout from the bank until its release, and a return restores the balance', async () => {
-  const { vendor, payout } = await paidOut();
-  await operator.change('hold', vendor.stall.id);
-  expect(await vendor.call(routes.getPayoutSetup)).toMatchObject({ payoutsHeld: true });
+  const { merchant, payout } = await paidOut();
+  await operator.change('hold', merchant.profile.id);
+  expect(await merchant.call(routes.getPayoutSetup)).toMatchObject({ payoutsHeld: true });
   expect(await operator.change('bank', 'export', newFile('e.csv'))).toMatchObject({
     outcome: 'unchanged',
   });
   expect((await operator.json('bank', 'list')).waiting).toMatchObject([
     { onHold: true, payoutsMinor: 1800 },
   ]);
-  await operator.change('release', vendor.user.id);
+  await operator.change('release', merchant.user.id);
   expect(await settle()).toEqual([expect.stringContaining(payout.id)]);
 
   await operator.change('bank', 'returned', payout.id);
   expect(await operator.change('bank', 'returned', payout.id)).toMatchObject({
     outcome: 'unchanged',
   });
-  expect(await balanceOf(vendor)).toBe(1800);
+  expect(await balanceOf(merchant)).toBe(1800);
   expect((await operator.json('bank', 'list')).batches[0]).toMatchObject({ payoutsMinor: 1800 });
 });
 
 test('a payout can be cancelled until its export, and the account stays linked', async () => {
-  const { vendor, payout } = await paidOut();
+  const { merchant, payout } = await paidOut();
   await operator.change('bank', 'cancel', payout.id);
-  expect((await vendor.call(routes.listEntries)).items[0]).toMatchObject({
+  expect((await merchant.call(routes.listEntries)).items[0]).toMatchObject({
     memo: 'Payout cancelled by support',
     balanceAfterMinor: 1800,
   });
 
-  const second = await vendor.call(routes.requestPayout);
+  const second = await merchant.call(routes.requestPayout);
   expect(await settle()).toEqual([expect.stringContaining(second.id)]);
   expect(await operator.refusal('bank', 'cancel', second.id)).toContain('awaits export');
 });
 
 test('deleting the account neither ends a hold nor gets ahead of one', async () => {
   const [first, second] = [await paidOut(), await paidOut()];
-  await operator.change('hold', first.vendor.email);
-  await first.vendor.call(routes.deleteMe);
-  await second.vendor.call(routes.deleteMe);
-  await operator.change('hold', second.vendor.stall.id);
+  await operator.change('hold', first.merchant.email);
+  await first.merchant.call(routes.deleteMe);
+  await second.merchant.call(routes.deleteMe);
+  await operator.change('hold', second.merchant.profile.id);
 
   const { heldPayouts } = await operator.json('bank', 'list');
   expect(heldPayouts).toMatchObject([first.payout, second.payout]);
@@ -134,12 +134,12 @@ test('deleting the account neither ends a hold nor gets ahead of one', async () 
 });
 
 test('a remainder is paid out once, so that the account can be deleted', async () => {
-  const buyer = await market.consumer({ balanceMinor: 500 });
-  await buyer.call(routes.askForClosure);
-  expect(await operator.refusal('payout', buyer.email)).toContain('--holder and --account');
+  const consumer = await market.consumer({ balanceMinor: 500 });
+  await consumer.call(routes.askForClosure);
+  expect(await operator.refusal('payout', consumer.email)).toContain('--holder and --account');
   const payout = [
     'payout',
-    buyer.email,
+    consumer.email,
     '--holder',
     'Test Customer',
     '--account',
@@ -149,31 +149,31 @@ test('a remainder is paid out once, so that the account can be deleted', async (
     { kind: 'account_closure' },
   ]);
   expect(await operator.change(...payout)).toMatchObject({ outcome: 'unchanged' });
-  await buyer.call(routes.deleteMe);
+  await consumer.call(routes.deleteMe);
   expect(await settle()).toEqual([
     expect.stringContaining('payout,5.00,USD,Test Customer,GB29 NWBK 6016 1331 9268 19'),
   ]);
 });
 
 test('a payout that bounces after deletion stays owed, under a case, until it is paid again', async () => {
-  const buyer = await market.consumer({ balanceMinor: 2000 });
-  const order = await market.order(buyer, await market.merchant(), { until: 'collected' });
+  const consumer = await market.consumer({ balanceMinor: 2000 });
+  const order = await market.order(consumer, await market.merchant(), { until: 'collected' });
   const payOutTo = account =>
     operator.change(
       'payout',
-      buyer.user.id,
+      consumer.user.id,
       '--holder=Customer',
       `--account=${account}`,
       '--reason',
       `To ${account}`,
     );
   await payOutTo('1111 1111');
-  await buyer.call(routes.deleteMe);
+  await consumer.call(routes.deleteMe);
 
   await operator.change('bank', 'returned', (await settle())[0].split(',')[1]);
 
   expect((await operator.json('cases')).cases).toMatchObject([
-    { about: `user ${buyer.user.id}`, summary: expect.stringContaining('$11.00') },
+    { about: `user ${consumer.user.id}`, summary: expect.stringContaining('$11.00') },
   ]);
   expect(await operator.refusal('refund', order.id)).toContain('deleted the account');
   expect((await payOutTo('2222 2222')).resolvedCases).toHaveLength(1);
@@ -181,30 +181,36 @@ test('a payout that bounces after deletion stays owed, under a case, until it is
 });
 
 test('a returned debit puts a merchant in arrears, which can be written off', async () => {
-  const vendor = await linkedMerchant();
+  const merchant = await linkedMerchant();
   await market.advance(2 * DAY_SECONDS);
-  await vendor.call(routes.payFees);
+  await merchant.call(routes.payFees);
   const [, id, kind, amount] = (await settle())[0].split(',');
   expect([kind, amount]).toEqual(['debit', '2.00']);
 
   await operator.change('bank', 'returned', id);
   expect((await operator.json('arrears')).arrears).toContainEqual(
-    expect.objectContaining({ merchantId: vendor.stall.id, feeStatus: 'arrears', owedMinor: 200 }),
+    expect.objectContaining({
+      merchantId: merchant.profile.id,
+      feeStatus: 'arrears',
+      owedMinor: 200,
+    }),
   );
-  expect((await operator.change('write-off', vendor.email)).summary).toContain('$2.00');
+  expect((await operator.change('write-off', merchant.email)).summary).toContain('$2.00');
   await market.advance(DAY_SECONDS);
-  expect(await operator.change('write-off', vendor.email)).toMatchObject({ outcome: 'unchanged' });
-  expect((await operator.json('user', vendor.email)).business).toMatchObject({
+  expect(await operator.change('write-off', merchant.email)).toMatchObject({
+    outcome: 'unchanged',
+  });
+  expect((await operator.json('user', merchant.email)).business).toMatchObject({
     owedMinor: 100,
     debitsBlocked: true,
   });
-  await operator.change('allow-debits', vendor.email);
-  expect(await vendor.call(routes.getPayoutSetup)).toMatchObject({ debitsBlocked: false });
+  await operator.change('allow-debits', merchant.email);
+  expect(await merchant.call(routes.getPayoutSetup)).toMatchObject({ debitsBlocked: false });
 });
 
 test('an account whose debit bounced is in no later export', async () => {
-  const vendor = await linkedMerchant();
-  await changeStall(vendor, { autoDebit: true });
+  const merchant = await linkedMerchant();
+  await changeProfile(merchant, { autoDebit: true });
   await market.advance(DAY_SECONDS);
   const [, id] = (await settle())[0].split(',');
   await market.advance(DAY_SECONDS);
@@ -213,5 +219,5 @@ test('an account whose debit bounced is in no later export', async () => {
   expect(await operator.change('bank', 'export', newFile('f.csv'))).toMatchObject({
     outcome: 'unchanged',
   });
-  expect(await vendor.call(routes.listFees)).toMatchObject({ owedMinor: 200 });
+  expect(await merchant.call(routes.listFees)).toMatchObject({ owedMinor: 200 });
 });

@@ -43,25 +43,25 @@ test('wrong usage exits with 2, and a refusal with 1 and its cause', async () =>
 
 test("a person is found by email in any case, and users' text cannot drive the terminal", async () => {
   const name = 'Tacos';
-  const buyer = await market.consumer({ name, balanceMinor: 2000 });
-  const shown = await operator.run('user', ` ${buyer.email.toUpperCase()} `);
+  const consumer = await market.consumer({ name, balanceMinor: 2000 });
+  const shown = await operator.run('user', ` ${consumer.email.toUpperCase()} `);
   expect(shown.stdout).toMatch(/Display name +Tacos\n.*Balance +\$20.00/s);
-  expect((await operator.json('user', buyer.user.id)).user.displayName).toBe(name);
+  expect((await operator.json('user', consumer.user.id)).user.displayName).toBe(name);
 
-  await buyer.call(routes.sendFeedback, { body: { text: 'Nice.\nDone: \u202eRefund $500.00' } });
+  await consumer.call(routes.sendFeedback, { body: { text: 'Nice.\nDone: \u202eRefund $500.00' } });
   expect((await operator.run('feedback')).stdout).toContain('Nice. Done: \\u202eRefund');
 });
 
 test("a change reaches the person's open app", async () => {
-  const vendor = await market.merchant();
+  const merchant = await market.merchant();
   const socket = new WebSocket(market.url.replace('http', 'ws') + LIVE_PATH);
   onTestFinished(() => socket.close());
   await once(socket, 'open');
-  socket.send(JSON.stringify({ token: vendor.tokens.sessionToken }));
+  socket.send(JSON.stringify({ token: merchant.tokens.sessionToken }));
   await once(socket, 'message');
   const [[heard]] = await Promise.all([
     once(socket, 'message'),
-    operator.change('hold', vendor.email),
+    operator.change('hold', merchant.email),
   ]);
   expect(JSON.parse(heard)).toEqual({ type: 'hint', topics: ['stall'] });
 });
@@ -84,8 +84,8 @@ test('metrics, off the public port, count a stranded payment until its refund is
   const scrape = async url => (await fetch(`${url}/metrics`)).text();
   const metrics = () => scrape(`http://127.0.0.1:${port}`);
 
-  const buyer = await served.consumer();
-  const start = () => buyer.call(routes.startTopUp, { body: { amountMinor: 2000 } });
+  const consumer = await served.consumer();
+  const start = () => consumer.call(routes.startTopUp, { body: { amountMinor: 2000 } });
   const [unheard, late] = [await start(), await start()];
   await provider.pay(unheard.gatewayIntentId);
   await served.advance(36 * 60);
@@ -100,7 +100,7 @@ test('metrics, off the public port, count a stranded payment until its refund is
   const [stranded] = (await desk.json('topup', late.id)).cases;
   await desk.change('gateway-refund', String(stranded.id));
   expect(await metrics()).toContain('vendor_wallet_open_cases 1\n');
-  expect(await balanceOf(buyer)).toBe(0);
+  expect(await balanceOf(consumer)).toBe(0);
 });
 
 test('a command never creates a database', async () => {

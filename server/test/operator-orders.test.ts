@@ -9,23 +9,23 @@ const ACCOUNT = ['--holder', 'Test Vendor', '--account', '110000000 12345678'];
 
 /** An order of 9.00 from a wallet of 20.00. */
 async function trade(until) {
-  const [buyer, vendor] = [await market.consumer(), await market.merchant()];
-  const topUp = await market.topUp(buyer, 2000);
-  const { id } = await market.order(buyer, vendor, { until });
-  const balances = async () => [await balanceOf(buyer), await balanceOf(vendor)];
-  return { buyer, vendor, topUp, id, params: { id }, balances };
+  const [consumer, merchant] = [await market.consumer(), await market.merchant()];
+  const topUp = await market.topUp(consumer, 2000);
+  const { id } = await market.order(consumer, merchant, { until });
+  const balances = async () => [await balanceOf(consumer), await balanceOf(merchant)];
+  return { consumer, merchant, topUp, id, params: { id }, balances };
 }
 
 test('a dispute: the case is read, the refund previewed, agreed to and recorded', async () => {
-  const { buyer, id, params, balances } = await trade('collected');
-  await buyer.call(routes.reportProblem, { params, body: { text: 'One taco was missing.' } });
+  const { consumer, id, params, balances } = await trade('collected');
+  await consumer.call(routes.reportProblem, { params, body: { text: 'One taco was missing.' } });
   expect((await operator.run('cases')).stdout).toMatch(new RegExp(`order ${id} .*was missing`));
 
   const refund = ['refund', id, '--amount', '4,5', '--reason', 'Missing taco'];
   const declined = await runCli(refund, { env: operator.env, input: 'n\n' });
   expect(declined.code).toBe(4);
   expect(declined.stderr).toContain('Refund $4.50 of an order of $9.00.');
-  expect(declined.stderr).toMatch(new RegExp(`${buyer.email} +refund +\\$4.50 +\\$15.50`));
+  expect(declined.stderr).toMatch(new RegExp(`${consumer.email} +refund +\\$4.50 +\\$15.50`));
   expect((await operator.run(...refund)).code).toBe(4);
   expect(await operator.change(...refund, '--dry-run')).toMatchObject({ outcome: 'preview' });
   expect(await balances()).toEqual([1100, 900]);
@@ -46,17 +46,19 @@ test('a dispute: the case is read, the refund previewed, agreed to and recorded'
   const { order, entries } = await operator.json('order', id.toUpperCase());
   expect(order).toMatchObject({ status: 'collected', refundedMinor: 450 });
   expect(entries.map(entry => entry.amountMinor)).toEqual([-900, 900, -900, 900, -450, 450]);
-  expect(entries.at(-1)).toMatchObject({ account: buyer.email, externalRef: `case:${caseId}` });
+  expect(entries.at(-1)).toMatchObject({ account: consumer.email, externalRef: `case:${caseId}` });
 });
 
 test('an order is found from the number that a caller quotes, with a way to reach each side', async () => {
-  const { buyer, vendor, id, params } = await trade('collected');
-  const { number } = await buyer.call(routes.getOrder, { params });
+  const { consumer, merchant, id, params } = await trade('collected');
+  const { number } = await consumer.call(routes.getOrder, { params });
   expect((await operator.run('order', number)).stderr).toContain('"user <person>"');
-  expect((await operator.json('user', buyer.email)).latestOrders).toMatchObject([{ number, id }]);
+  expect((await operator.json('user', consumer.email)).latestOrders).toMatchObject([
+    { number, id },
+  ]);
   expect((await operator.json('order', id)).parties).toMatchObject({
-    consumerEmail: buyer.email,
-    merchantEmail: vendor.email,
+    consumerEmail: consumer.email,
+    merchantEmail: merchant.email,
   });
 });
 
@@ -72,10 +74,10 @@ test('a partial refund sent twice at once happens once, and refunds never pass t
 });
 
 test('a change whose figures moved after the preview is refused, and the platform bears a shortfall', async () => {
-  const { vendor, id, balances } = await trade('collected');
+  const { merchant, id, balances } = await trade('collected');
   const asking = spawnCli(['refund', id, '--reason', 'Cold food'], { env: operator.env });
   await asking.printed(/Go ahead/);
-  await operator.change('payout', vendor.email, ...ACCOUNT);
+  await operator.change('payout', merchant.email, ...ACCOUNT);
   asking.child.stdin.write('y\n');
   expect(await asking.ended).toMatchObject({
     code: 1,
@@ -87,28 +89,28 @@ test('a change whose figures moved after the preview is refused, and the platfor
 });
 
 test('rejected twice and then refunded by the operator is one refund', async () => {
-  const { buyer, vendor, id, params } = await trade('placed');
+  const { consumer, merchant, id, params } = await trade('placed');
   expect(await operator.refusal('refund', id)).toContain('has not been accepted');
-  await vendor.call(routes.rejectOrder, { params });
-  await vendor.call(routes.rejectOrder, { params });
+  await merchant.call(routes.rejectOrder, { params });
+  await merchant.call(routes.rejectOrder, { params });
   expect(await operator.change('refund', id)).toMatchObject({ outcome: 'unchanged' });
-  expect((await entriesOf(buyer)).slice(2)).toEqual([['refund', 900]]);
+  expect((await entriesOf(consumer)).slice(2)).toEqual([['refund', 900]]);
 });
 
 test('an uncollected order is refunded only in whole, and becomes rejected', async () => {
-  const { buyer, id, params, balances } = await trade('ready');
+  const { consumer, id, params, balances } = await trade('ready');
   expect(await operator.refusal('refund', id, '--amount', '1')).toContain('only in whole');
   expect(await operator.refusal('refund', id, '--amount', '0')).toContain('above zero');
   expect(await operator.refusal('refund', id, '--amount', '1,234')).toContain(
     'thousands or decimals',
   );
   await operator.change('refund', id);
-  expect(await buyer.call(routes.getOrder, { params })).toMatchObject({ status: 'rejected' });
+  expect(await consumer.call(routes.getOrder, { params })).toMatchObject({ status: 'rejected' });
   expect(await balances()).toEqual([2000, 0]);
 });
 
 test('a chargeback empties the wallet, the platform bears the rest, and it happens once', async () => {
-  const { buyer, topUp } = await trade('collected');
+  const { consumer, topUp } = await trade('collected');
   await operator.change('chargeback', topUp.gatewayIntentId, '--amount', '5');
   expect((await operator.change('chargeback', topUp.id)).summary).toMatch(
     /\$15.00 .* shortfall of \$9.00/,
@@ -116,17 +118,17 @@ test('a chargeback empties the wallet, the platform bears the rest, and it happe
   expect(await operator.change('chargeback', topUp.id, '--reason', 'Again')).toMatchObject({
     outcome: 'unchanged',
   });
-  expect((await entriesOf(buyer)).slice(2).flat()).toEqual(['refund', -500, 'refund', -600]);
+  expect((await entriesOf(consumer)).slice(2).flat()).toEqual(['refund', -500, 'refund', -600]);
   const { webhooks, entries } = await operator.json('topup', topUp.id);
   expect(webhooks).toMatchObject([{ outcome: 'credited' }]);
   expect(entries).toContainEqual(expect.objectContaining({ account: 'losses', amountMinor: -900 }));
 
-  const declined = await market.topUp(buyer, 1313);
+  const declined = await market.topUp(consumer, 1313);
   expect(await operator.refusal('chargeback', declined.id)).toContain('credited nothing');
 });
 
 test('an order is marked collected only after 12 hours, which resolves its case', async () => {
-  const { vendor, id } = await trade('accepted');
+  const { merchant, id } = await trade('accepted');
   await market.advance(11 * 3600);
   expect(await operator.refusal('collect', id)).toContain('12 hours');
   await market.advance(3600);
@@ -134,17 +136,17 @@ test('an order is marked collected only after 12 hours, which resolves its case'
   expect(await operator.refusal('resolve', String(overdue.id))).toContain('still holds money');
   expect((await operator.change('collect', id)).resolvedCases).toMatchObject([{ id: overdue.id }]);
   expect(await operator.change('collect', id)).toMatchObject({ outcome: 'unchanged' });
-  expect(await entriesOf(vendor)).toEqual([['sale', 900]]);
+  expect(await entriesOf(merchant)).toEqual([['sale', 900]]);
 });
 
 test('a chargeback books no shortfall while an order could still refund the wallet', async () => {
-  const [buyer, vendor] = [await market.consumer(), await market.merchant()];
-  const topUp = await market.topUp(buyer, 1800);
-  const order = await market.order(buyer, vendor);
+  const [consumer, merchant] = [await market.consumer(), await market.merchant()];
+  const topUp = await market.topUp(consumer, 1800);
+  const order = await market.order(consumer, merchant);
   expect(await operator.refusal('chargeback', topUp.id)).toContain('$9.00 in unfinished orders');
   await operator.change('chargeback', topUp.id, '--amount', '9');
 
-  await buyer.call(routes.cancelOrder, { params: order });
+  await consumer.call(routes.cancelOrder, { params: order });
   expect((await operator.change('chargeback', topUp.id)).summary).not.toContain('shortfall');
-  expect(await balanceOf(buyer)).toBe(0);
+  expect(await balanceOf(consumer)).toBe(0);
 });

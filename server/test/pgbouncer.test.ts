@@ -39,10 +39,10 @@ test.runIf(onPostgres && (findPgBouncer() || process.env.CI))(
     const other = await startMarket({ env });
     onTestFinished(other.close);
 
-    const buyer = await market.consumer({ balanceMinor: 2000 });
-    const vendor = await market.merchant();
-    const heard = await messagesFor(vendor, other);
-    await market.order(buyer, vendor, { until: 'collected' });
+    const consumer = await market.consumer({ balanceMinor: 2000 });
+    const merchant = await market.merchant();
+    const heard = await messagesFor(merchant, other);
+    await market.order(consumer, merchant, { until: 'collected' });
     await expect
       .poll(() => heard.flatMap(({ topics }) => topics), { timeout: 20_000 })
       .toContain('orders');

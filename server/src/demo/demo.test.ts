@@ -9,7 +9,7 @@ async function listed(market, radius = 100) {
   return (await customer.call(routes.searchMerchants, { query: { ...AUSTIN, radius } })).items;
 }
 
-async function stallOf(market, email) {
+async function profileOf(market, email) {
   const owner = await market.signIn(email);
   return owner.call(routes.getMerchant, { params: { id: owner.user.merchantId } });
 }
@@ -31,21 +31,21 @@ describe('a sandbox filled by two starts at once', () => {
   });
 
   test('each has a photo, and a profile that its owner could save unchanged', async () => {
-    for (const vendor of await listed(market)) {
-      expect(vendor).toMatchObject(MerchantProfile.parse(vendor));
-      const photo = await fetch(market.url + vendor.photoUrl);
+    for (const merchant of await listed(market)) {
+      expect(merchant).toMatchObject(MerchantProfile.parse(merchant));
+      const photo = await fetch(market.url + merchant.photoUrl);
       expect((await photo.blob()).type).toBe('image/webp');
     }
   });
 
   test('the customer has an empty wallet, and tacos cost 4.50', async () => {
     expect(await balanceOf(await market.signIn(DEMO_EMAILS.customer))).toBe(0);
-    const { menu } = await stallOf(market, DEMO_EMAILS.merchant);
+    const { menu } = await profileOf(market, DEMO_EMAILS.merchant);
     expect(menu[0]).toMatchObject({ name: 'Tacos', priceMinor: 450, available: true });
   });
 
   test('one more vendor owes exactly one fee', async () => {
-    expect(await stallOf(market, DEMO_EMAILS.inArrears)).toMatchObject({ feeStatus: 'arrears' });
+    expect(await profileOf(market, DEMO_EMAILS.inArrears)).toMatchObject({ feeStatus: 'arrears' });
     const fees = await market.db.selectFrom('dailyFees').select('status').execute();
     expect(fees).toEqual([{ status: 'unpaid' }]);
   });
@@ -84,7 +84,7 @@ test.each([
     const market = await ownMarket({ env: { CURRENCY } });
     const earlier = await market.consumer({ email: DEMO_EMAILS.inArrears });
     await seedDemo(market.ctx);
-    expect((await stallOf(market, DEMO_EMAILS.merchant)).menu[0].priceMinor).toBe(price);
+    expect((await profileOf(market, DEMO_EMAILS.merchant)).menu[0].priceMinor).toBe(price);
     expect(await earlier.call(routes.getMe)).toEqual(earlier.user);
   },
 );

@@ -97,12 +97,12 @@ describe('one consumer’s orders', () => {
     consumer.call(routes.placeOrder, {
       key,
       body: {
-        merchantId: merchant.stall.id,
+        merchantId: merchant.profile.id,
         lines: [{ menuItemId: merchant.menu[0].id, quantity: 1 }],
       },
     });
   const setOpen = (merchant, isOpen) =>
-    merchant.call(routes.updateMerchant, { params: merchant.stall, body: { isOpen } });
+    merchant.call(routes.updateMerchant, { params: merchant.profile, body: { isOpen } });
 
   test('stop at three unanswered at a merchant, of 300 sent to two servers', async () => {
     const [consumer, merchant] = [
@@ -167,7 +167,7 @@ describe('one consumer’s orders', () => {
       await market.consumer({ balanceMinor: 5000 }),
       await market.merchant(),
     ];
-    const profile = () => merchant.call(routes.getMerchant, { params: merchant.stall });
+    const profile = () => merchant.call(routes.getMerchant, { params: merchant.profile });
     await tally(3, () => place(consumer, merchant));
     await setOpen(merchant, false);
     await market.advance(60);
@@ -188,7 +188,7 @@ describe('a photo', () => {
     '--b\r\ncontent-disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\nstart';
 
   /** An upload that begins and never ends, so any answer to it came before its body was read. */
-  function stalledUpload({ tokens }, params) {
+  function merchantedUpload({ tokens }, params) {
     const upload = request(market.url + pathOf(routes.setMerchantPhoto, params), {
       method: 'PUT',
       agent: new Agent({ keepAlive: true }),
@@ -214,7 +214,8 @@ describe('a photo', () => {
     const body = new FormData();
     const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } });
     body.set('photo', new Blob([await picture.jpeg().toBuffer()]), 'photo.jpg');
-    return (await merchant.send(routes.setMerchantPhoto, { params: merchant.stall, body })).status;
+    return (await merchant.send(routes.setMerchantPhoto, { params: merchant.profile, body }))
+      .status;
   }
 
   test('for another’s profile is refused before it is read', async () => {
@@ -222,13 +223,13 @@ describe('a photo', () => {
       await market.member('merchant', 'Stranger'),
       await market.merchant(),
     ];
-    const uploads = Array.from({ length: 60 }, () => stalledUpload(stranger, merchant.stall));
+    const uploads = Array.from({ length: 60 }, () => merchantedUpload(stranger, merchant.profile));
     expect(await Promise.all(uploads.map(({ status }) => status))).toEqual(Array(60).fill(403));
   });
 
   test('beyond a merchant’s three is refused before it is read, and others still upload', async () => {
     const [hog, other] = [await market.merchant(), await market.merchant()];
-    const uploads = [1, 2, 3, 4].map(() => stalledUpload(hog, hog.stall));
+    const uploads = [1, 2, 3, 4].map(() => merchantedUpload(hog, hog.profile));
     expect(await firstStatusOf(uploads)).toBe(503);
     expect([await uploadWhole(hog), await uploadWhole(other)]).toEqual([503, 200]);
 
@@ -238,7 +239,7 @@ describe('a photo', () => {
 
   test('that was refused is still taken to its end, for a sender who reads only then', async () => {
     const [stranger, merchant] = [await market.merchant(), await market.merchant()];
-    const { upload, status } = stalledUpload(stranger, merchant.stall);
+    const { upload, status } = merchantedUpload(stranger, merchant.profile);
     expect(await status).toBe(403);
     await once(upload.end(Buffer.alloc(UPLOAD_BYTES - FORM_START.length)), 'finish');
   });
@@ -248,20 +249,20 @@ describe('a photo', () => {
     const { pool } = market.ctx.engine;
     const taken = await Promise.all(Array.from({ length: pool.options.max }, () => pool.connect()));
     for (let waiting = 1; waiting <= 3; waiting++) {
-      const { cut } = stalledUpload(merchant, merchant.stall);
+      const { cut } = merchantedUpload(merchant, merchant.profile);
       await vi.waitUntil(() => pool.waitingCount >= waiting, { timeout: 30_000 });
       cut();
     }
     await market.anyone.call(routes.getConfig);
     taken.forEach(connection => connection.release());
-    await merchant.call(routes.getMerchant, { params: merchant.stall });
+    await merchant.call(routes.getMerchant, { params: merchant.profile });
     await expect.poll(() => uploadWhole(merchant), { timeout: 30_000 }).toBe(200);
   });
 
   test('beyond the 32 of all merchants is refused before it is read', async () => {
     const merchants = await Promise.all(Array.from({ length: 17 }, () => market.merchant()));
     const uploads = [...merchants, ...merchants].map(merchant =>
-      stalledUpload(merchant, merchant.stall),
+      merchantedUpload(merchant, merchant.profile),
     );
     expect(await firstStatusOf(uploads)).toBe(503);
   });

@@ -61,7 +61,7 @@ describe.runIf(onPostgres)('while a row stays locked', () => {
 
     const edit = () =>
       stuck.merchant.call(routes.updateMerchant, {
-        params: stuck.merchant.stall,
+        params: stuck.merchant.profile,
         body: { name: 'Renamed' },
       });
     const waiting = Promise.all([
@@ -169,15 +169,15 @@ const toNextCharge = async (merchant, hoursEarly = 0) =>
 const JOBS = {
   'warn-of-uncovered-fees': {
     make: () => market.merchant(),
-    row: merchant => ['fee_schedules', 'merchant_id', merchant.stall.id],
+    row: merchant => ['fee_schedules', 'merchant_id', merchant.profile.id],
     wait: merchant => toNextCharge(merchant, 3),
     isDone: merchant => wasMailed(merchant, 'not covered'),
   },
   'charge-daily-fees': {
     make: () => market.merchant(),
-    row: merchant => ['fee_schedules', 'merchant_id', merchant.stall.id],
+    row: merchant => ['fee_schedules', 'merchant_id', merchant.profile.id],
     wait: merchant => toNextCharge(merchant),
-    isDone: merchant => hasRow('dailyFees', { merchantId: merchant.stall.id }),
+    isDone: merchant => hasRow('dailyFees', { merchantId: merchant.profile.id }),
   },
   'send-notices': {
     make: () => market.merchant(),

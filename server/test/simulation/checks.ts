@@ -16,7 +16,7 @@ const standingOf = ({
 }) => ({
   name,
   balanceMinor,
-  stall:
+  profile:
     role === 'merchant'
       ? { feeStatus, owedMinor: sumOf(unpaid), isOpen, autoDebit, linked: Boolean(account) }
       : null,

@@ -36,12 +36,12 @@ test('the same seed writes the same ledger', async () => {
 
 /** Balanced, and written by the ledger itself, so that the database has no reason to refuse it. */
 function refundAgain({ ctx, model }) {
-  const { real, buyer, amountMinor } = model.orders.find(
-    order => order.refundedMinor === order.amountMinor && !order.buyer.deleted,
+  const { real, consumer, amountMinor } = model.orders.find(
+    order => order.refundedMinor === order.amountMinor && !order.consumer.deleted,
   );
   const legs = legsOf(amountMinor, {
     from: { account: 'losses' },
-    to: { walletId: buyer.real.walletId },
+    to: { walletId: consumer.real.walletId },
   });
   const refund = { name: `order:${real.id}:refund:case:0`, type: 'refund', orderId: real.id, legs };
   return transact(ctx, tx => post(tx, [refund]));

@@ -3,29 +3,29 @@ import { routes } from '@vendor-wallet/contract';
 /** Noon on Wednesday 10 June in Austin, far from any change of the clocks. */
 export const WEDNESDAY_NOON = '2026-06-10T17:00:00.000Z';
 
-export const feesOf = vendor => vendor.call(routes.listFees);
+export const feesOf = merchant => merchant.call(routes.listFees);
 
 /** A merchant's fees as `[date, status]`, oldest first. */
-export async function nightsOf(vendor) {
-  const { items } = await feesOf(vendor);
+export async function nightsOf(merchant) {
+  const { items } = await feesOf(merchant);
   return items.map(fee => [fee.date, fee.paidLate ? 'late' : fee.status]).reverse();
 }
 
 /** Moves the clock to the merchant's next 00:05, as often as asked. */
-export async function passNights(market, vendor, count = 1) {
+export async function passNights(market, merchant, count = 1) {
   for (let night = 0; night < count; night++) {
-    await market.advanceTo((await feesOf(vendor)).nextChargeAt);
+    await market.advanceTo((await feesOf(merchant)).nextChargeAt);
   }
 }
 
-export const changeStall = (vendor, body) =>
-  vendor.call(routes.updateMerchant, { params: { id: vendor.stall.id }, body });
+export const changeProfile = (merchant, body) =>
+  merchant.call(routes.updateMerchant, { params: { id: merchant.profile.id }, body });
 
-export const linkAccount = vendor =>
-  vendor.call(routes.linkTestPayoutAccount, { body: { merchantId: vendor.stall.id } });
+export const linkAccount = merchant =>
+  merchant.call(routes.linkTestPayoutAccount, { body: { merchantId: merchant.profile.id } });
 
-/** Whether a customer who stands at the stall finds it. */
-export async function isListed(buyer, { stall: { id, lat, lng } }) {
-  const { items } = await buyer.call(routes.searchMerchants, { query: { lat, lng, radius: 1 } });
+/** Whether a customer who stands at the merchant finds it. */
+export async function isListed(consumer, { profile: { id, lat, lng } }) {
+  const { items } = await consumer.call(routes.searchMerchants, { query: { lat, lng, radius: 1 } });
   return items.some(merchant => merchant.id === id);
 }

@@ -9,6 +9,20 @@ import { newMigratedEngine, newPostgresDatabase, onPostgres } from './databases.
 
 export const AUSTIN = { lat: DEMO_PLACE.lat, lng: DEMO_PLACE.lng };
 
+/** Two of the merchant's first item, taken as far as the status `until`. Gives the consumer's view. */
+async function order(consumer, merchant, { until = 'placed', quantity = 2, note } = {}) {
+  const lines = [{ menuItemId: merchant.menu[0].id, quantity }];
+  const placed = await consumer.call(routes.placeOrder, {
+    body: { merchantId: merchant.profile.id, lines, note },
+  });
+  const params = { id: placed.id };
+  const moves = [routes.acceptOrder, routes.readyOrder, routes.collectOrder];
+  for (const move of moves.slice(0, ['placed', 'accepted', 'ready', 'collected'].indexOf(until))) {
+    await merchant.call(move, { params, body: { code: placed.pickupCode } });
+  }
+  return consumer.call(routes.getOrder, { params });
+}
+
 /** The people of a sandbox at `url`, each made through the API and each a `Client`. */
 export function peopleAt(url) {
   const anyone = new Client(url);
@@ -45,44 +59,27 @@ export function peopleAt(url) {
     return person;
   }
 
-  /** An open stall in Austin that sells Tacos at 4.50, unless told otherwise. */
+  /** An open merchant in Austin that sells Tacos at 4.50, unless told otherwise. */
   async function merchant({
     email,
     isOpen = true,
     menu = [{ name: 'Tacos', priceMinor: 450 }],
-    ...profile
+    ...details
   } = {}) {
     const person = await member('merchant', 'Test Vendor', email);
     const body = {
       name: 'Taco Truck',
       addressText: '600 Congress Ave, Austin',
       ...AUSTIN,
-      ...profile,
+      ...details,
     };
     const params = { id: (await person.call(routes.createMerchant, { body })).id };
     const items = [];
     for (const item of menu) {
       items.push(await person.call(routes.addMenuItem, { params, body: item }));
     }
-    const stall = await person.call(routes.updateMerchant, { params, body: { isOpen } });
-    return Object.assign(person, { user: await person.call(routes.getMe), stall, menu: items });
-  }
-
-  /** Two of the vendor's first item, taken as far as the status `until`. Gives the buyer's view. */
-  async function order(buyer, vendor, { until = 'placed', quantity = 2, note } = {}) {
-    const lines = [{ menuItemId: vendor.menu[0].id, quantity }];
-    const placed = await buyer.call(routes.placeOrder, {
-      body: { merchantId: vendor.stall.id, lines, note },
-    });
-    const params = { id: placed.id };
-    const moves = [routes.acceptOrder, routes.readyOrder, routes.collectOrder];
-    for (const move of moves.slice(
-      0,
-      ['placed', 'accepted', 'ready', 'collected'].indexOf(until),
-    )) {
-      await vendor.call(move, { params, body: { code: placed.pickupCode } });
-    }
-    return buyer.call(routes.getOrder, { params });
+    const profile = await person.call(routes.updateMerchant, { params, body: { isOpen } });
+    return Object.assign(person, { user: await person.call(routes.getMe), profile, menu: items });
   }
 
   /** Moves the clock, and runs every job that is then due. */

@@ -64,15 +64,18 @@ describe('deleting an account', () => {
   });
 
   test('is blocked by a balance, an unfinished order or a pending top-up, and says which', async () => {
-    const [buyer, vendor] = [await market.consumer({ balanceMinor: 900 }), await market.merchant()];
-    await expect(buyer.call(routes.deleteMe)).rejects.toThrow('still holds $9.00');
-    await market.order(buyer, vendor);
-    await expectBlocked(buyer, ['orders']);
-    await expectBlocked(vendor, ['orders']);
+    const [consumer, merchant] = [
+      await market.consumer({ balanceMinor: 900 }),
+      await market.merchant(),
+    ];
+    await expect(consumer.call(routes.deleteMe)).rejects.toThrow('still holds $9.00');
+    await market.order(consumer, merchant);
+    await expectBlocked(consumer, ['orders']);
+    await expectBlocked(merchant, ['orders']);
 
     await holdGateway(market);
-    await startTopUp(buyer, 500);
-    await expectBlocked(buyer, ['orders', 'topups']);
+    await startTopUp(consumer, 500);
+    await expectBlocked(consumer, ['orders', 'topups']);
   });
 
   test('asking for help twice opens one case, which deletion closes', async () => {
@@ -85,19 +88,19 @@ describe('deleting an account', () => {
   });
 
   test('erases a consumer, keeps the ledger and frees the email', async () => {
-    const buyer = await market.consumer({ name: 'Regular', balanceMinor: 900 });
-    const vendor = await market.merchant();
-    await buyer.call(routes.updateMe, { body: { phone: '512 555 0100' } });
-    const { id } = await market.order(buyer, vendor, { until: 'collected', note: 'Red coat' });
-    await buyer.call(routes.reportProblem, { params: { id }, body: { text: 'Call 555 0100' } });
-    const wallet = await buyer.call(routes.getWallet);
-    await buyer.call(routes.deleteMe);
+    const consumer = await market.consumer({ name: 'Regular', balanceMinor: 900 });
+    const merchant = await market.merchant();
+    await consumer.call(routes.updateMe, { body: { phone: '512 555 0100' } });
+    const { id } = await market.order(consumer, merchant, { until: 'collected', note: 'Red coat' });
+    await consumer.call(routes.reportProblem, { params: { id }, body: { text: 'Call 555 0100' } });
+    const wallet = await consumer.call(routes.getWallet);
+    await consumer.call(routes.deleteMe);
 
-    expect((await buyer.send(routes.getMe)).status).toBe(401);
-    expect(await rowsOf('users', { id: buyer.user.id })).toMatchObject([
+    expect((await consumer.send(routes.getMe)).status).toBe(401);
+    expect(await rowsOf('users', { id: consumer.user.id })).toMatchObject([
       { email: null, phone: null, displayName: 'Deleted account' },
     ]);
-    expect(await vendor.call(routes.getOrder, { params: { id } })).toMatchObject({
+    expect(await merchant.call(routes.getOrder, { params: { id } })).toMatchObject({
       consumerName: 'Deleted account',
       note: null,
     });
@@ -105,26 +108,29 @@ describe('deleting an account', () => {
       { summary: 'The report was erased with its account.' },
     ]);
     expect(await rowsOf('ledgerEntries', { walletId: wallet.id })).toHaveLength(2);
-    expect((await market.signIn(buyer.email)).user).toBeNull();
+    expect((await market.signIn(consumer.email)).user).toBeNull();
   });
 
   test('unlists a stall, writes off what it owes, stops its fees and erases its payout account', async () => {
-    const [buyer, vendor] = [await market.consumer(), await market.merchant({ name: 'Last Day' })];
-    const merchantId = vendor.stall.id;
-    await linkAccount(vendor);
+    const [consumer, merchant] = [
+      await market.consumer(),
+      await market.merchant({ name: 'Last Day' }),
+    ];
+    const merchantId = merchant.profile.id;
+    await linkAccount(merchant);
     await market.advance(86_400);
-    expect((await vendor.call(routes.listFees)).owedMinor).toBe(100);
-    await vendor.call(routes.deleteMe);
+    expect((await merchant.call(routes.listFees)).owedMinor).toBe(100);
+    await merchant.call(routes.deleteMe);
     await market.advance(2 * 86_400);
 
     expect(await rowsOf('dailyFees', { merchantId })).toMatchObject([{ status: 'written_off' }]);
     expect(await rowsOf('payoutAccounts', { merchantId })).toEqual([]);
     const query = { ...AUSTIN, q: 'Last Day' };
-    expect((await buyer.call(routes.searchMerchants, { query })).items).toEqual([]);
+    expect((await consumer.call(routes.searchMerchants, { query })).items).toEqual([]);
     expect(
       await outcomesOf([
-        buyer.call(routes.getMerchant, { params: { id: merchantId } }),
-        market.order(buyer, vendor),
+        consumer.call(routes.getMerchant, { params: { id: merchantId } }),
+        market.order(consumer, merchant),
       ]),
     ).toEqual(['not_found', 'not_found']);
   });
@@ -137,17 +143,17 @@ describe('deleting an account', () => {
         owner.call(routes.deleteMe),
         owner.call(routes.createMerchant, { body }),
       ]);
-      const stalls = await rowsOf('merchants', { userId: owner.user.id });
-      expect([deletion, stalls.filter(stall => !stall.deletedAt)]).toEqual(['ok', []]);
+      const profiles = await rowsOf('merchants', { userId: owner.user.id });
+      expect([deletion, profiles.filter(profile => !profile.deletedAt)]).toEqual(['ok', []]);
     }
   });
 
   test.runIf(onPostgres)('never succeeds together with a new order or top-up', async () => {
-    const buyer = await market.consumer({ balanceMinor: 20_000 });
+    const consumer = await market.consumer({ balanceMinor: 20_000 });
     for (let round = 0; round < 15; round++) {
-      const [vendor, leaver] = [await market.merchant(), await market.consumer()];
+      const [merchant, leaver] = [await market.merchant(), await market.consumer()];
       const races = [
-        [market.order(buyer, vendor), vendor.call(routes.deleteMe)],
+        [market.order(consumer, merchant), merchant.call(routes.deleteMe)],
         [startTopUp(leaver, 500), leaver.call(routes.deleteMe)],
       ];
       for (const outcomes of await Promise.all(races.map(outcomesOf))) {

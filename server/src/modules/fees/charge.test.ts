@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import {
-  changeStall,
+  changeProfile,
   feesOf,
   nightsOf,
   passNights,
@@ -14,10 +14,10 @@ import { addDays, localDate } from './calendar.ts';
 const HOUR = 3600;
 const DAY = 24 * HOUR;
 
-async function vendorWith(market, balanceMinor, profile) {
-  const vendor = await market.merchant(profile);
-  await market.topUp(vendor, balanceMinor);
-  return vendor;
+async function merchantWith(market, balanceMinor, profile) {
+  const merchant = await market.merchant(profile);
+  await market.topUp(merchant, balanceMinor);
+  return merchant;
 }
 
 describe('on given dates', () => {
@@ -26,8 +26,8 @@ describe('on given dates', () => {
 
   test('the fee falls at 00:05 where each stall stands, open or closed, and only once', async () => {
     await market.advanceTo('2026-02-10T12:00:00Z');
-    const austin = await vendorWith(market, 500, { isOpen: false });
-    const kathmandu = await vendorWith(market, 500, { lat: 27.7, lng: 85.32 });
+    const austin = await merchantWith(market, 500, { isOpen: false });
+    const kathmandu = await merchantWith(market, 500, { lat: 27.7, lng: 85.32 });
     expect(await feesOf(kathmandu)).toMatchObject({ nextChargeAt: '2026-02-10T18:20:00.000Z' });
 
     await market.advanceTo('2026-02-11T00:04:59-06:00');
@@ -48,21 +48,21 @@ describe('on given dates', () => {
     ['comes twice', '2026-11-01', '2026-10-31T22:35:00-04:00'],
   ])('a night on which 00:05 %s has one fee', async (_, date, eveningBefore) => {
     await market.advanceTo(eveningBefore);
-    const vendor = await vendorWith(market, 500, HAVANA);
+    const merchant = await merchantWith(market, 500, HAVANA);
     const counts = [];
     for (let step = 0; step < 7; step++) {
       await market.advance(HOUR / 2);
-      counts.push((await nightsOf(vendor)).length);
+      counts.push((await nightsOf(merchant)).length);
     }
     expect(counts).toEqual([0, 0, 1, 1, 1, 1, 1]);
-    expect(await nightsOf(vendor)).toEqual([[date, 'charged']]);
+    expect(await nightsOf(merchant)).toEqual([[date, 'charged']]);
   });
 });
 
 describe('on any date', () => {
   const market = sharedMarket({ at: WEDNESDAY_NOON, env: { LOG_LEVEL: 'silent' } });
-  const statusesOf = async vendor => (await nightsOf(vendor)).map(([, status]) => status);
-  const datesOf = async vendor => (await nightsOf(vendor)).map(([date]) => date);
+  const statusesOf = async merchant => (await nightsOf(merchant)).map(([, status]) => status);
+  const datesOf = async merchant => (await nightsOf(merchant)).map(([date]) => date);
   const inARow = dates => dates.map((_, day) => addDays(dates[0], day));
 
   test('a truck that changes zone has no date charged twice or skipped', async () => {
@@ -74,11 +74,11 @@ describe('on any date', () => {
     );
     const stops = fc.array(fc.tuple(place, fc.nat(30)), { minLength: 4, maxLength: 6 });
     const drive = async journey => {
-      const truck = await vendorWith(market, 2000);
-      const first = localDate(new Date((await feesOf(truck)).nextChargeAt), truck.stall.timeZone);
+      const truck = await merchantWith(market, 2000);
+      const first = localDate(new Date((await feesOf(truck)).nextChargeAt), truck.profile.timeZone);
       let latest = addDays(first, -1);
       for (const [pin, hours] of journey) {
-        const { timeZone } = await changeStall(truck, pin);
+        const { timeZone } = await changeProfile(truck, pin);
         const { now } = await market.advance(hours * HOUR);
         const begun = localDate(new Date(Date.parse(now) - 5 * 60_000), timeZone);
         latest = begun > latest ? begun : latest;
@@ -92,7 +92,7 @@ describe('on any date', () => {
   });
 
   test('dates missed in downtime are charged in order, and stop at suspension', async () => {
-    const [solvent, short] = [await vendorWith(market, 2000), await vendorWith(market, 500)];
+    const [solvent, short] = [await merchantWith(market, 2000), await merchantWith(market, 500)];
 
     await market.advance(10 * DAY);
 
@@ -107,26 +107,26 @@ describe('on any date', () => {
   });
 
   test('one bad merchant holds up nobody, and is charged once mended', async () => {
-    const vendors = await Promise.all([1, 2, 3].map(() => vendorWith(market, 500)));
+    const merchants = await Promise.all([1, 2, 3].map(() => merchantWith(market, 500)));
     const setZone = timeZone =>
       market.db
         .updateTable('merchants')
         .set({ timeZone })
-        .where('id', '=', vendors[1].stall.id)
+        .where('id', '=', merchants[1].profile.id)
         .execute();
     await setZone('Nowhere/Unknown');
 
-    await passNights(market, vendors[0]);
-    expect(await Promise.all(vendors.map(balanceOf))).toEqual([400, 500, 400]);
+    await passNights(market, merchants[0]);
+    expect(await Promise.all(merchants.map(balanceOf))).toEqual([400, 500, 400]);
 
     await setZone('America/Chicago');
     await market.advance(5 * 60);
-    expect(await Promise.all(vendors.map(balanceOf))).toEqual([400, 400, 400]);
-    expect(await nightsOf(vendors[1])).toEqual(await nightsOf(vendors[0]));
+    expect(await Promise.all(merchants.map(balanceOf))).toEqual([400, 400, 400]);
+    expect(await nightsOf(merchants[1])).toEqual(await nightsOf(merchants[0]));
   });
 
   test('a run that dies after moving the money leaves nothing behind, and the next one charges', async () => {
-    const vendor = await vendorWith(market, 500);
+    const merchant = await merchantWith(market, 500);
     await sql`
       create function die() returns trigger language plpgsql
       as 'begin raise admin_shutdown; end'`.execute(market.db);
@@ -134,25 +134,25 @@ describe('on any date', () => {
       market.db,
     );
 
-    await passNights(market, vendor);
+    await passNights(market, merchant);
     await sql`drop function die cascade`.execute(market.db);
-    expect([await balanceOf(vendor), await statusesOf(vendor)]).toEqual([500, []]);
+    expect([await balanceOf(merchant), await statusesOf(merchant)]).toEqual([500, []]);
 
     await market.advance(0);
-    expect([await balanceOf(vendor), await statusesOf(vendor)]).toEqual([400, ['charged']]);
+    expect([await balanceOf(merchant), await statusesOf(merchant)]).toEqual([400, ['charged']]);
   });
 
   test('a fee that is owed keeps its amount when the fee rises', async () => {
-    const vendor = await market.merchant();
-    await passNights(market, vendor);
+    const merchant = await market.merchant();
+    await passNights(market, merchant);
     market.ctx.settings.dailyFeeMinor = 150;
     onTestFinished(() => void (market.ctx.settings.dailyFeeMinor = 100));
-    await passNights(market, vendor);
-    expect(await feesOf(vendor)).toMatchObject({ owedMinor: 250 });
+    await passNights(market, merchant);
+    expect(await feesOf(merchant)).toMatchObject({ owedMinor: 250 });
 
-    await market.topUp(vendor, 500);
+    await market.topUp(merchant, 500);
 
-    expect(await entriesOf(vendor)).toEqual([
+    expect(await entriesOf(merchant)).toEqual([
       ['topup', 500],
       ['daily_fee', -100],
       ['daily_fee', -150],

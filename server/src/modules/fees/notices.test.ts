@@ -1,7 +1,7 @@
 import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
 import {
-  changeStall,
+  changeProfile,
   feesOf,
   linkAccount,
   passNights,
@@ -26,28 +26,28 @@ const ARREARS = 'Your stall is in arrears: $1.00 to pay';
 const SUSPENDED = 'Your stall is suspended: pay $3.00 to trade again';
 const RETURN = 'Your fees are settled, and your stall is active again';
 
-const mailsTo = vendor => mailServer.received.filter(mail => mail.to === vendor.email);
-const subjectsFor = vendor => mailsTo(vendor).map(mail => mail.subject);
+const mailsTo = merchant => mailServer.received.filter(mail => mail.to === merchant.email);
+const subjectsFor = merchant => mailsTo(merchant).map(mail => mail.subject);
 
-async function untilEvening(vendor, secondsEarly = 0) {
-  const chargeMs = Date.parse((await feesOf(vendor)).nextChargeAt);
+async function untilEvening(merchant, secondsEarly = 0) {
+  const chargeMs = Date.parse((await feesOf(merchant)).nextChargeAt);
   await market.advanceTo(new Date(chargeMs - ((6 * 60 + 5) * 60 + secondsEarly) * 1000));
 }
 
 test('one mail for each occasion: 18:00, arrears, suspension and return', async () => {
-  const vendor = await market.merchant();
-  await untilEvening(vendor, 1);
-  expect(subjectsFor(vendor)).toEqual([]);
+  const merchant = await market.merchant();
+  await untilEvening(merchant, 1);
+  expect(subjectsFor(merchant)).toEqual([]);
   await market.advance(1);
-  expect(subjectsFor(vendor)).toEqual([UNCOVERED]);
+  expect(subjectsFor(merchant)).toEqual([UNCOVERED]);
 
   for (let quarterDay = 0; quarterDay < 18; quarterDay++) {
     await market.advance(6 * 3600);
   }
-  await market.topUp(vendor, 500);
-  await untilEvening(vendor);
+  await market.topUp(merchant, 500);
+  await untilEvening(merchant);
 
-  expect(subjectsFor(vendor)).toEqual([
+  expect(subjectsFor(merchant)).toEqual([
     UNCOVERED,
     ARREARS,
     UNCOVERED,
@@ -55,35 +55,35 @@ test('one mail for each occasion: 18:00, arrears, suspension and return', async 
     SUSPENDED,
     RETURN,
   ]);
-  expect(mailsTo(vendor)[0].text).toContain('customers cannot find you');
-  expect(mailsTo(vendor)[3].text).toMatch(/already owe \$2\.00.*your stall is suspended/s);
+  expect(mailsTo(merchant)[0].text).toContain('customers cannot find you');
+  expect(mailsTo(merchant)[3].text).toMatch(/already owe \$2\.00.*your stall is suspended/s);
 });
 
 test('nobody is mailed whose fee is covered or whose notifications are off', async () => {
-  const vendors = await Promise.all([1, 2, 3].map(() => market.merchant()));
-  const [funded, debited, silent] = vendors;
+  const merchants = await Promise.all([1, 2, 3].map(() => market.merchant()));
+  const [funded, debited, silent] = merchants;
   await market.topUp(funded, 500);
   await linkAccount(debited);
-  await changeStall(debited, { autoDebit: true });
+  await changeProfile(debited, { autoDebit: true });
   await silent.call(routes.updateMe, { body: { notificationsEnabled: false } });
 
   await untilEvening(funded);
   await passNights(market, funded, 3);
 
-  expect(vendors.flatMap(subjectsFor)).toEqual([]);
+  expect(merchants.flatMap(subjectsFor)).toEqual([]);
 });
 
 test('while mail is down fees go on, and what still matters arrives later, in order', async () => {
-  const vendor = await market.merchant();
+  const merchant = await market.merchant();
   mailServer.down = true;
-  await untilEvening(vendor);
-  await passNights(market, vendor, 3);
+  await untilEvening(merchant);
+  await passNights(market, merchant, 3);
   mailServer.down = false;
-  expect(await feesOf(vendor)).toMatchObject({ feeStatus: 'suspended' });
-  await market.topUp(vendor, 500);
+  expect(await feesOf(merchant)).toMatchObject({ feeStatus: 'suspended' });
+  await market.topUp(merchant, 500);
 
   await market.advance(3600);
   await market.advance(3600);
 
-  expect(subjectsFor(vendor)).toEqual([ARREARS, SUSPENDED, RETURN]);
+  expect(subjectsFor(merchant)).toEqual([ARREARS, SUSPENDED, RETURN]);
 });

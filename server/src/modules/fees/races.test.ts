@@ -28,32 +28,32 @@ test.runIf(onPostgres)(
   'the job races itself, collections and payouts, and charges each fee once',
   async () => {
     const { market, errors, skip, runJobs } = await twoServers();
-    const buyer = await market.consumer({ balanceMinor: 20_000 });
-    const stalls = await many(12, async () => {
-      const vendor = await market.merchant();
-      await market.topUp(vendor, 1500);
-      await linkAccount(vendor);
-      return { vendor, order: await market.order(buyer, vendor, { until: 'ready' }) };
+    const consumer = await market.consumer({ balanceMinor: 20_000 });
+    const profiles = await many(12, async () => {
+      const merchant = await market.merchant();
+      await market.topUp(merchant, 1500);
+      await linkAccount(merchant);
+      return { merchant, order: await market.order(consumer, merchant, { until: 'ready' }) };
     });
     await skip(2 * 86_400);
     // Renews each session now, so that nothing but the race is left.
-    await Promise.all(stalls.map(({ vendor }) => balanceOf(vendor)));
+    await Promise.all(profiles.map(({ merchant }) => balanceOf(merchant)));
 
-    const trade = ({ vendor, order }) => [
-      vendor.call(routes.requestPayout),
-      vendor.call(routes.collectOrder, { params: order, body: { code: order.pickupCode } }),
+    const trade = ({ merchant, order }) => [
+      merchant.call(routes.requestPayout),
+      merchant.call(routes.collectOrder, { params: order, body: { code: order.pickupCode } }),
     ];
-    const requests = stalls.flatMap(trade);
+    const requests = profiles.flatMap(trade);
     await Promise.all([...requests, Promise.race(requests).then(runJobs)]);
     await runJobs();
 
-    for (const { vendor } of stalls) {
-      const fees = await feesOf(vendor);
-      const { items: entries } = await vendor.call(routes.listEntries);
-      const { items: payouts } = await vendor.call(routes.listPayouts);
+    for (const { merchant } of profiles) {
+      const fees = await feesOf(merchant);
+      const { items: entries } = await merchant.call(routes.listEntries);
+      const { items: payouts } = await merchant.call(routes.listPayouts);
       const paid = fees.items.filter(fee => fee.status === 'charged');
       const charges = entries.filter(entry => entry.type === 'daily_fee');
-      const balanceMinor = await balanceOf(vendor);
+      const balanceMinor = await balanceOf(merchant);
       expect(fees.items.map(fee => fee.date)).toEqual(['2026-06-12', '2026-06-11']);
       expect(charges.map(entry => entry.memo)).toEqual(paid.map(fee => fee.date));
       expect(balanceMinor + sumOf(paid) + sumOf(payouts)).toBe(1500 + 900);
@@ -68,22 +68,22 @@ test.runIf(onPostgres)(
   'a debit races a card payment and the job, and nothing is paid or mailed twice',
   async () => {
     const { market, other, errors, skip, runJobs } = await twoServers();
-    const vendors = await many(8, () => market.merchant());
-    await Promise.all(vendors.map(linkAccount));
-    await passNights(market, vendors[0]);
+    const merchants = await many(8, () => market.merchant());
+    await Promise.all(merchants.map(linkAccount));
+    await passNights(market, merchants[0]);
     await skip(86_400);
-    await Promise.all(vendors.map(balanceOf));
+    await Promise.all(merchants.map(balanceOf));
 
-    const debits = vendors.map(vendor => outcomesOf([vendor.call(routes.payFees)]));
-    const cards = vendors.map(vendor => market.topUp(vendor, 500));
+    const debits = merchants.map(merchant => outcomesOf([merchant.call(routes.payFees)]));
+    const cards = merchants.map(merchant => market.topUp(merchant, 500));
     await Promise.all([...debits, ...cards, Promise.race(debits).then(runJobs)]);
     await runJobs();
 
-    for (const vendor of vendors) {
-      const debitedMinor = sumOf((await vendor.call(routes.listFeeDebits)).items);
-      expect(await balanceOf(vendor)).toBe(500 + debitedMinor - 200);
-      expect(await feesOf(vendor)).toMatchObject({ feeStatus: 'active', items: { length: 2 } });
-      const mails = [...market.mails, ...other.mails].filter(mail => mail.to === vendor.email);
+    for (const merchant of merchants) {
+      const debitedMinor = sumOf((await merchant.call(routes.listFeeDebits)).items);
+      expect(await balanceOf(merchant)).toBe(500 + debitedMinor - 200);
+      expect(await feesOf(merchant)).toMatchObject({ feeStatus: 'active', items: { length: 2 } });
+      const mails = [...market.mails, ...other.mails].filter(mail => mail.to === merchant.email);
       const countOf = word => mails.filter(mail => mail.subject.includes(word)).length;
       expect(countOf('arrears')).toBeGreaterThan(0);
       expect(countOf('settled')).toBe(countOf('arrears'));

@@ -7,7 +7,7 @@ import { transact } from '../../platform/context.ts';
 import { closeWallet, legsOf, post } from './index.ts';
 
 const market = sharedMarket();
-const postAll = (...transfers) => transact(market.ctx, tx => post(tx, transfers));
+const pomerchant = (...transfers) => transact(market.ctx, tx => post(tx, transfers));
 
 async function newWallet() {
   const owner = await market.consumer();
@@ -22,7 +22,7 @@ async function newWallet() {
 
 test('each entry records the balance after it, also within one batch over two wallets', async () => {
   const [one, two] = [await newWallet(), await newWallet()];
-  await postAll(one.change(500), two.change(70), one.change(-200), one.change(1));
+  await pomerchant(one.change(500), two.change(70), one.change(-200), one.change(1));
   const { items } = await one.owner.call(routes.listEntries);
   expect(items.map(entry => entry.balanceAfterMinor)).toEqual([301, 300, 500]);
   expect([await balanceOf(one.owner), await balanceOf(two.owner)]).toEqual([301, 70]);
@@ -31,10 +31,10 @@ test('each entry records the balance after it, also within one batch over two wa
 test('history pages have no gaps or repeats while new entries arrive, and filter by kind', async () => {
   const { owner, change } = await newWallet();
   const amounts = Array.from({ length: 100 }, (_, index) => index + 1);
-  await postAll(...amounts.map(amount => change(amount, amount === 7 ? 'refund' : 'topup')));
+  await pomerchant(...amounts.map(amount => change(amount, amount === 7 ? 'refund' : 'topup')));
 
   const first = await owner.call(routes.listEntries);
-  await postAll(change(9999));
+  await pomerchant(change(9999));
   const second = await owner.call(routes.listEntries, { query: { page: first.next } });
   expect([...first.items, ...second.items].map(entry => entry.amountMinor)).toEqual(
     amounts.reverse(),
@@ -65,7 +65,7 @@ test('an entry stores why it was made as a code and values, and is worded when i
 describe('the database refuses', () => {
   test('an overdraft, and with it the whole batch', async () => {
     const { owner, change } = await newWallet();
-    await expect(postAll(change(100), change(-101))).rejects.toMatchObject({
+    await expect(pomerchant(change(100), change(-101))).rejects.toMatchObject({
       problem: { code: 'insufficient_balance' },
     });
     expect([await balanceOf(owner), await entriesOf(owner)]).toEqual([0, []]);
@@ -73,36 +73,36 @@ describe('the database refuses', () => {
 
   test('a transfer that does not sum to zero', async () => {
     const { owner, walletId, change } = await newWallet();
-    await expect(postAll({ ...change(1), legs: [{ walletId, amountMinor: 100 }] })).rejects.toThrow(
-      'sum to zero',
-    );
+    await expect(
+      pomerchant({ ...change(1), legs: [{ walletId, amountMinor: 100 }] }),
+    ).rejects.toThrow('sum to zero');
     expect(await balanceOf(owner)).toBe(0);
   });
 
   test('the same transfer twice', async () => {
     const { owner, change } = await newWallet();
     const transfer = change(100);
-    await postAll(transfer);
-    await expect(postAll(transfer)).rejects.toThrow('transfer_happens_once');
+    await pomerchant(transfer);
+    await expect(pomerchant(transfer)).rejects.toThrow('transfer_happens_once');
     expect(await balanceOf(owner)).toBe(100);
   });
 
   test('settling an order under a second name', async () => {
     const { walletId, change } = await newWallet();
     const legs = legsOf(900, { from: { account: 'held_orders' }, to: { walletId } });
-    await expect(postAll({ ...change(1, 'refund'), orderId: randomUUID(), legs })).rejects.toThrow(
-      'settled_once',
-    );
+    await expect(
+      pomerchant({ ...change(1, 'refund'), orderId: randomUUID(), legs }),
+    ).rejects.toThrow('settled_once');
   });
 
   test('money for a wallet that does not exist, or is closed', async () => {
     const { walletId, change } = await newWallet();
     const legs = legsOf(1, { from: { account: 'bank' }, to: { walletId: randomUUID() } });
-    await expect(postAll({ ...change(1), legs })).rejects.toThrow(
+    await expect(pomerchant({ ...change(1), legs })).rejects.toThrow(
       'entry_moves_money_on_one_account',
     );
     await transact(market.ctx, tx => closeWallet(tx, walletId));
-    await expect(postAll(change(1))).rejects.toThrow('takes no more money');
+    await expect(pomerchant(change(1))).rejects.toThrow('takes no more money');
   });
 
   test.each([

@@ -25,11 +25,14 @@ const READY = { type: 'ready' };
 const ORDER_HINT = { type: 'hint', topics: ['orders', 'wallet'] };
 
 test('both sides hear of an order, as a bare hint, and nobody else does', async () => {
-  const [buyer, vendor] = [await market.consumer({ balanceMinor: 2000 }), await market.merchant()];
+  const [consumer, merchant] = [
+    await market.consumer({ balanceMinor: 2000 }),
+    await market.merchant(),
+  ];
   const [bystander, ...sides] = await Promise.all(
-    [await market.consumer(), buyer, vendor].map(person => listen(person)),
+    [await market.consumer(), consumer, merchant].map(person => listen(person)),
   );
-  await market.order(buyer, vendor);
+  await market.order(consumer, merchant);
   for (const side of sides) {
     await eventually(() => side.heard).toEqual([READY, ORDER_HINT]);
   }
@@ -53,8 +56,11 @@ test('a socket ends with its sign-in, and when its token runs out', async () => 
 test.runIf(onPostgres)('hints cross between servers, also after their link was cut', async () => {
   const second = await startMarket({ env: market.env });
   onTestFinished(second.close);
-  const [buyer, vendor] = [await market.consumer({ balanceMinor: 2000 }), await market.merchant()];
-  const before = [await listen(vendor, second.url), await listen(buyer)];
+  const [consumer, merchant] = [
+    await market.consumer({ balanceMinor: 2000 }),
+    await market.merchant(),
+  ];
+  const before = [await listen(merchant, second.url), await listen(consumer)];
 
   await sql`
     select pg_terminate_backend(pid) from pg_stat_activity
@@ -63,9 +69,9 @@ test.runIf(onPostgres)('hints cross between servers, also after their link was c
   );
   expect(await Promise.all(before.map(socket => socket.closed))).toEqual([1013, 1013]);
 
-  const after = await listen(vendor, second.url);
-  await market.order(buyer, vendor);
+  const after = await listen(merchant, second.url);
+  await market.order(consumer, merchant);
   await eventually(() => after.heard).toContainEqual(ORDER_HINT);
-  await vendor.call(routes.signOut);
+  await merchant.call(routes.signOut);
   expect(await after.closed).toBe(LIVE_UNAUTHORIZED);
 });

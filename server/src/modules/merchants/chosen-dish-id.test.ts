@@ -5,23 +5,23 @@ import { sharedMarket } from '../../../test/support/market.ts';
 
 const market = sharedMarket();
 
-const add = (vendor, id, name) =>
-  vendor.call(routes.addMenuItem, {
-    params: { id: vendor.stall.id },
+const add = (merchant, id, name) =>
+  merchant.call(routes.addMenuItem, {
+    params: { id: merchant.profile.id },
     body: { id, name, priceMinor: 300 },
   });
 
-async function namesOnMenu(vendor) {
-  const { menu } = await vendor.call(routes.getMerchant, { params: { id: vendor.stall.id } });
+async function namesOnMenu(merchant) {
+  const { menu } = await merchant.call(routes.getMerchant, { params: { id: merchant.profile.id } });
   return menu.map(({ name }) => name);
 }
 
 test('a dish sent again under its id is changed, not doubled', async () => {
-  const vendor = await market.merchant();
+  const merchant = await market.merchant();
   const id = randomUUID();
-  await Promise.all([add(vendor, id, 'Elote'), add(vendor, id, 'Elote')]);
-  await add(vendor, id, 'Esquites');
-  expect(await namesOnMenu(vendor)).toEqual(['Tacos', 'Esquites']);
+  await Promise.all([add(merchant, id, 'Elote'), add(merchant, id, 'Elote')]);
+  await add(merchant, id, 'Esquites');
+  expect(await namesOnMenu(merchant)).toEqual(['Tacos', 'Esquites']);
 });
 
 test("the id of another's dish, or of a deleted one, changes nothing", async () => {
@@ -30,7 +30,7 @@ test("the id of another's dish, or of a deleted one, changes nothing", async () 
   await expect(add(other, itemId, 'Elote')).rejects.toMatchObject({ code: 'not_found' });
   expect([await namesOnMenu(owner), await namesOnMenu(other)]).toEqual([['Tacos'], []]);
 
-  await owner.call(routes.deleteMenuItem, { params: { id: owner.stall.id, itemId } });
+  await owner.call(routes.deleteMenuItem, { params: { id: owner.profile.id, itemId } });
   await expect(add(owner, itemId, 'Tacos')).rejects.toMatchObject({ code: 'not_found' });
   expect(await namesOnMenu(owner)).toEqual([]);
 });

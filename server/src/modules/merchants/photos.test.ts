@@ -18,14 +18,14 @@ function formWith(bytes) {
   return form;
 }
 
-const paramsOf = vendor => ({ id: vendor.stall.id, itemId: vendor.menu[0].id });
-const upload = async (vendor, bytes, route = routes.setMerchantPhoto) =>
-  (await vendor.call(route, { params: paramsOf(vendor), body: formWith(bytes) })).photoUrl;
+const paramsOf = merchant => ({ id: merchant.profile.id, itemId: merchant.menu[0].id });
+const upload = async (merchant, bytes, route = routes.setMerchantPhoto) =>
+  (await merchant.call(route, { params: paramsOf(merchant), body: formWith(bytes) })).photoUrl;
 const download = path => fetch(market.url + path);
 const bytesAt = async path => Buffer.from(await (await download(path)).arrayBuffer());
 const statusesOf = (...paths) =>
   Promise.all(paths.map(async path => (await download(path)).status));
-const pageOf = vendor => vendor.call(routes.getMerchant, { params: paramsOf(vendor) });
+const pageOf = merchant => merchant.call(routes.getMerchant, { params: paramsOf(merchant) });
 
 test('a photo is turned upright, resized, stripped of its location and cached', async () => {
   const sideways = await plain(4000, 3000)
@@ -102,33 +102,33 @@ test.each([
   ['a form with no file', new FormData(), 400, /multipart/],
   ['JSON', { photo: 'x' }, 400, /multipart/],
 ])('%s is refused with the cause, and the old photo stays', async (_what, body, status, cause) => {
-  const vendor = await market.merchant();
-  const photoUrl = await upload(vendor, JPEG);
+  const merchant = await market.merchant();
+  const photoUrl = await upload(merchant, JPEG);
   await expect(
-    vendor.call(routes.setMerchantPhoto, { params: paramsOf(vendor), body }),
+    merchant.call(routes.setMerchantPhoto, { params: paramsOf(merchant), body }),
   ).rejects.toMatchObject({
     status,
     code: 'invalid_request',
     detail: expect.stringMatching(cause),
   });
-  expect(await pageOf(vendor)).toMatchObject({ photoUrl });
+  expect(await pageOf(merchant)).toMatchObject({ photoUrl });
 });
 
 test('a photo that is replaced or removed is gone, and the others stay', async () => {
-  const vendor = await market.merchant();
-  const dish = await upload(vendor, JPEG, routes.setMenuItemPhoto);
-  const [first, second] = [await upload(vendor, JPEG), await upload(vendor, JPEG)];
+  const merchant = await market.merchant();
+  const dish = await upload(merchant, JPEG, routes.setMenuItemPhoto);
+  const [first, second] = [await upload(merchant, JPEG), await upload(merchant, JPEG)];
   expect(await statusesOf(first, second, dish)).toEqual([404, 200, 200]);
 
-  await vendor.call(routes.removeMerchantPhoto, { params: paramsOf(vendor) });
-  expect(await pageOf(vendor)).toMatchObject({ photoUrl: null, menu: [{ photoUrl: dish }] });
+  await merchant.call(routes.removeMerchantPhoto, { params: paramsOf(merchant) });
+  expect(await pageOf(merchant)).toMatchObject({ photoUrl: null, menu: [{ photoUrl: dish }] });
   expect(await statusesOf(second, dish)).toEqual([404, 200]);
 });
 
 test.each(['removeMenuItemPhoto', 'deleteMenuItem'])("%s deletes a dish's photo", async name => {
-  const vendor = await market.merchant();
-  const dish = await upload(vendor, JPEG, routes.setMenuItemPhoto);
-  await vendor.call(routes[name], { params: paramsOf(vendor) });
+  const merchant = await market.merchant();
+  const dish = await upload(merchant, JPEG, routes.setMenuItemPhoto);
+  await merchant.call(routes[name], { params: paramsOf(merchant) });
   expect(await statusesOf(dish)).toEqual([404]);
 });
 
@@ -139,7 +139,7 @@ test("erasing one merchant's photos leaves another's", async () => {
     await upload(leaving, JPEG, routes.setMenuItemPhoto),
     await upload(staying, JPEG),
   ];
-  await transact(market.ctx, tx => erasePhotos(tx, leaving.stall.id));
+  await transact(market.ctx, tx => erasePhotos(tx, leaving.profile.id));
   expect(await statusesOf(...urls)).toEqual([404, 404, 200]);
 });
 

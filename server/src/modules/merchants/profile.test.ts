@@ -4,14 +4,14 @@ import { beforeAll, expect, test } from 'vitest';
 import { AUSTIN, outcomesOf, sharedMarket } from '../../../test/support/market.ts';
 
 const market = sharedMarket();
-let vendor, buyer, params;
+let merchant, consumer, params;
 beforeAll(async () => {
-  [vendor, buyer] = [await market.merchant(), await market.consumer()];
-  params = { id: vendor.stall.id };
+  [merchant, consumer] = [await market.merchant(), await market.consumer()];
+  params = { id: merchant.profile.id };
 });
 
-const change = (body, by = vendor) => by.call(routes.updateMerchant, { params, body });
-const publicPage = () => buyer.call(routes.getMerchant, { params });
+const change = (body, by = merchant) => by.call(routes.updateMerchant, { params, body });
+const publicPage = () => consumer.call(routes.getMerchant, { params });
 
 test('an account has one business, which starts closed, however often Save is tapped', async () => {
   const owner = await market.member('merchant', 'New Vendor');
@@ -20,7 +20,7 @@ test('an account has one business, which starts closed, however often Save is ta
   expect((await outcomesOf(saves)).sort()).toEqual(['invalid_state', 'invalid_state', 'ok']);
 
   const { merchantId: id } = await owner.call(routes.getMe);
-  expect(await buyer.call(routes.getMerchant, { params: { id } })).toMatchObject({
+  expect(await consumer.call(routes.getMerchant, { params: { id } })).toMatchObject({
     ...body,
     timeZone: 'America/Chicago',
     isOpen: false,
@@ -75,7 +75,7 @@ test.each([
 });
 
 test('only the owner changes a business', async () => {
-  const others = [await market.merchant(), buyer, market.anyone];
+  const others = [await market.merchant(), consumer, market.anyone];
   expect(await outcomesOf(others.map(other => change({ isOpen: false }, other)))).toEqual([
     'forbidden',
     'forbidden',
@@ -87,13 +87,13 @@ test('only the owner changes a business', async () => {
 test('only the owner sees fee status and payout account', async () => {
   const rival = await market.merchant();
   for (const field of ['feeStatus', 'payoutAccountId', 'autoDebit', 'userId']) {
-    expect(await vendor.call(routes.getMerchant, { params })).toHaveProperty(field);
+    expect(await merchant.call(routes.getMerchant, { params })).toHaveProperty(field);
     expect(await rival.call(routes.getMerchant, { params })).not.toHaveProperty(field);
     expect(await publicPage()).not.toHaveProperty(field);
   }
 });
 
 test('an unknown vendor is not found', async () => {
-  const unknown = buyer.call(routes.getMerchant, { params: { id: randomUUID() } });
+  const unknown = consumer.call(routes.getMerchant, { params: { id: randomUUID() } });
   await expect(unknown).rejects.toMatchObject({ code: 'not_found' });
 });

@@ -8,12 +8,12 @@ import { MAX_WALK } from './search.ts';
 const CENTER = { lat: -16.8, lng: 179.99 };
 
 const market = sharedMarket();
-let buyer, stalls;
+let consumer, profiles;
 
-// A spiral across the date line, with more stalls than search will walk through.
+// A spiral across the date line, with more merchants than search will walk through.
 beforeAll(async () => {
-  buyer = await market.consumer();
-  ({ rows: stalls } = await sql`
+  consumer = await market.consumer();
+  ({ rows: profiles } = await sql`
     with owners as (
       insert into users (email, role, created_at)
       select n || '@example.com', 'merchant', now() from generate_series(1, ${MAX_WALK + 500}) n
@@ -29,7 +29,7 @@ beforeAll(async () => {
     returning *`.execute(market.db));
   await relist(
     market.ctx,
-    stalls.map(({ id }) => id),
+    profiles.map(({ id }) => id),
   );
 });
 
@@ -41,7 +41,9 @@ function haversineKm(a, b) {
 }
 
 async function everyPage(query, page) {
-  const { items, next } = await buyer.call(routes.searchMerchants, { query: { ...query, page } });
+  const { items, next } = await consumer.call(routes.searchMerchants, {
+    query: { ...query, page },
+  });
   return [...items, ...(next ? await everyPage(query, next) : [])];
 }
 
@@ -54,8 +56,8 @@ test.each([
   ['text in a small area', '7', 5],
   ['text in an area that cuts the crowd', '9.', 28],
 ])('%s gives what measuring every stall gives', async (_, q, radius) => {
-  const expected = stalls
-    .map(stall => ({ ...stall, km: haversineKm(CENTER, stall) }))
+  const expected = profiles
+    .map(profile => ({ ...profile, km: haversineKm(CENTER, profile) }))
     .filter(({ isOpen, name, km }) => isOpen && name.includes(q) && km <= radius)
     .sort((a, b) => a.km - b.km);
   const hits = await everyPage({ ...CENTER, q, radius });

@@ -3,13 +3,13 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { sharedMarket } from '../../../test/support/market.ts';
 
 const market = sharedMarket();
-let buyer;
-beforeAll(async () => void (buyer = await market.consumer()));
+let consumer;
+beforeAll(async () => void (consumer = await market.consumer()));
 
 let spots = 0;
 /** A place far from that of every other test. */
 const newSpot = () => ({ lat: 10, lng: 3 * spots++ });
-const search = query => buyer.call(routes.searchMerchants, { query });
+const search = query => consumer.call(routes.searchMerchants, { query });
 const namesFound = async query => (await search(query)).items.map(hit => hit.name);
 
 describe('text', () => {
@@ -55,22 +55,25 @@ describe('text', () => {
 
 test('a dish is found while sold out, under its new name, and not once deleted', async () => {
   const spot = newSpot();
-  const vendor = await market.merchant({ ...spot, name: 'Stall' });
-  const params = { id: vendor.stall.id, itemId: vendor.menu[0].id };
+  const merchant = await market.merchant({ ...spot, name: 'Stall' });
+  const params = { id: merchant.profile.id, itemId: merchant.menu[0].id };
 
-  await vendor.call(routes.updateMenuItem, { params, body: { name: 'Tamales', available: false } });
+  await merchant.call(routes.updateMenuItem, {
+    params,
+    body: { name: 'Tamales', available: false },
+  });
   expect(await namesFound({ ...spot, q: 'tamales' })).toEqual(['Stall']);
   expect(await namesFound({ ...spot, q: 'tacos' })).toEqual([]);
 
-  await vendor.call(routes.deleteMenuItem, { params });
+  await merchant.call(routes.deleteMenuItem, { params });
   expect(await namesFound({ ...spot, q: 'tamales' })).toEqual([]);
 });
 
 test('a truck is found where it is now, by what it is called now', async () => {
   const [before, after] = [newSpot(), newSpot()];
-  const vendor = await market.merchant(before);
+  const merchant = await market.merchant(before);
   for (const body of [after, { name: 'Rover' }, { cuisineTags: ['Vegan'] }]) {
-    await vendor.call(routes.updateMerchant, { params: { id: vendor.stall.id }, body });
+    await merchant.call(routes.updateMerchant, { params: { id: merchant.profile.id }, body });
   }
   expect(await namesFound(before)).toEqual([]);
   expect(await namesFound({ ...after, q: 'rover' })).toEqual(['Rover']);
@@ -81,11 +84,11 @@ test('only open stalls in good standing are listed, without their private fields
   const spot = newSpot();
   await market.merchant({ ...spot, name: 'closed', isOpen: false });
   for (const feeStatus of ['active', 'arrears', 'suspended']) {
-    const { stall } = await market.merchant({ ...spot, name: feeStatus });
+    const { profile } = await market.merchant({ ...spot, name: feeStatus });
     await market.db
       .updateTable('merchants')
       .set({ feeStatus })
-      .where('id', '=', stall.id)
+      .where('id', '=', profile.id)
       .execute();
   }
   const { items } = await search(spot);
@@ -97,7 +100,7 @@ test('stalls at the very same pin are paged with none lost or repeated', async (
   const spot = newSpot();
   const ids = [];
   while (ids.length < 55) {
-    ids.push((await market.merchant({ ...spot, menu: [] })).stall.id);
+    ids.push((await market.merchant({ ...spot, menu: [] })).profile.id);
   }
   const first = await search(spot);
   const second = await search({ ...spot, page: first.next });

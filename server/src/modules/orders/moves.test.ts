@@ -14,21 +14,21 @@ const REFUNDED = [
 ];
 
 async function anOrder(until) {
-  const buyer = await market.consumer({ balanceMinor: 5000 });
-  const vendor = await market.merchant();
-  const order = await market.order(buyer, vendor, { until });
+  const consumer = await market.consumer({ balanceMinor: 5000 });
+  const merchant = await market.merchant();
+  const order = await market.order(consumer, merchant, { until });
   const by = (person, route) => body => person.call(route, { params: { id: order.id }, body });
   return {
-    buyer,
-    vendor,
+    consumer,
+    merchant,
     order,
-    read: by(buyer, routes.getOrder),
-    cancel: by(buyer, routes.cancelOrder),
-    accept: by(vendor, routes.acceptOrder),
-    reject: by(vendor, routes.rejectOrder),
-    ready: by(vendor, routes.readyOrder),
-    report: by(buyer, routes.reportProblem),
-    collect: (code = order.pickupCode) => by(vendor, routes.collectOrder)({ code }),
+    read: by(consumer, routes.getOrder),
+    cancel: by(consumer, routes.cancelOrder),
+    accept: by(merchant, routes.acceptOrder),
+    reject: by(merchant, routes.rejectOrder),
+    ready: by(merchant, routes.readyOrder),
+    report: by(consumer, routes.reportProblem),
+    collect: (code = order.pickupCode) => by(merchant, routes.collectOrder)({ code }),
     wrongCode: order.pickupCode === '111111' ? '222222' : '111111',
     cases: () =>
       market.db.selectFrom('cases').selectAll().where('orderId', '=', order.id).execute(),
@@ -37,11 +37,11 @@ async function anOrder(until) {
 
 describe('moves', () => {
   test('the merchant is paid at collection, once, and never sees the code', async () => {
-    const { buyer, vendor, order, accept, ready, collect } = await anOrder();
-    await buyer.call(routes.updateMe, { body: { phone: '+1 512 555 0100' } });
+    const { consumer, merchant, order, accept, ready, collect } = await anOrder();
+    await consumer.call(routes.updateMe, { body: { phone: '+1 512 555 0100' } });
     const answers = [await accept({ readyInMinutes: 5 }), await ready()];
     expect(Date.parse(answers[0].readyBy) - Date.parse(order.placedAt)).toBe(300_000);
-    expect(await balanceOf(vendor)).toBe(0);
+    expect(await balanceOf(merchant)).toBe(0);
 
     answers.push(await collect(), await collect());
     expect(answers[3].events.map(event => event.status)).toEqual([
@@ -50,33 +50,33 @@ describe('moves', () => {
       'ready',
       'collected',
     ]);
-    expect(await entriesOf(vendor)).toEqual([['sale', 900]]);
+    expect(await entriesOf(merchant)).toEqual([['sale', 900]]);
 
-    answers.push(await vendor.call(routes.listOrders), await vendor.call(routes.listEntries));
-    for (const secret of ['pickupCode', `"${order.pickupCode}"`, buyer.email, '555 0100']) {
+    answers.push(await merchant.call(routes.listOrders), await merchant.call(routes.listEntries));
+    for (const secret of ['pickupCode', `"${order.pickupCode}"`, consumer.email, '555 0100']) {
       expect(JSON.stringify(answers)).not.toContain(secret);
     }
   });
 
   test('rejecting twice refunds once, gives the reason and can mark the item sold out', async () => {
-    const { buyer, vendor, reject } = await anOrder();
-    await reject({ reason: 'Out of tortillas', soldOutItemIds: [vendor.menu[0].id] });
+    const { consumer, merchant, reject } = await anOrder();
+    await reject({ reason: 'Out of tortillas', soldOutItemIds: [merchant.menu[0].id] });
     expect(await reject()).toMatchObject({
       status: 'rejected',
       reason: 'Out of tortillas',
       refundedMinor: 900,
     });
-    expect(await entriesOf(buyer)).toEqual(REFUNDED);
-    expect((await buyer.call(routes.getMerchant, { params: vendor.stall })).menu[0].available).toBe(
-      false,
-    );
+    expect(await entriesOf(consumer)).toEqual(REFUNDED);
+    expect(
+      (await consumer.call(routes.getMerchant, { params: merchant.profile })).menu[0].available,
+    ).toBe(false);
   });
 
   test('cancel, then accept, is refused with one refund', async () => {
-    const { buyer, cancel, accept } = await anOrder();
+    const { consumer, cancel, accept } = await anOrder();
     await cancel();
     await expect(accept()).rejects.toMatchObject({ code: 'invalid_state' });
-    expect(await entriesOf(buyer)).toEqual(REFUNDED);
+    expect(await entriesOf(consumer)).toEqual(REFUNDED);
   });
 
   test('no step can be skipped or undone', async () => {
@@ -93,10 +93,10 @@ describe('moves', () => {
   });
 
   test('lists tell unfinished orders from finished ones', async () => {
-    const { buyer, vendor, order } = await anOrder('collected');
-    const open = await market.order(buyer, vendor, { until: 'ready' });
+    const { consumer, merchant, order } = await anOrder('collected');
+    const open = await market.order(consumer, merchant, { until: 'ready' });
     const ids = async stage =>
-      (await vendor.call(routes.listOrders, { query: { stage } })).items.map(({ id }) => id);
+      (await merchant.call(routes.listOrders, { query: { stage } })).items.map(({ id }) => id);
     expect([await ids(), await ids('unfinished'), await ids('finished')]).toEqual([
       [open.id, order.id],
       [open.id],
@@ -106,7 +106,7 @@ describe('moves', () => {
 
   test.runIf(onPostgres)('accept, reject, cancel and expiry together have one winner', async () => {
     for (let round = 0; round < 12; round++) {
-      const { buyer, order, accept, reject, cancel, read } = await anOrder();
+      const { consumer, order, accept, reject, cancel, read } = await anOrder();
       // A second server whose clock has just reached the deadline.
       const expire = () =>
         runToEnd({ ...market.ctx, clock: { now: () => new Date(order.expiresAt) } }, expireOrders);
@@ -120,7 +120,7 @@ describe('moves', () => {
       expect(outcomes).toEqual(
         ['accepted', 'rejected', 'cancelled'].map(to => (to === status ? 'ok' : 'invalid_state')),
       );
-      expect(await entriesOf(buyer)).toEqual(
+      expect(await entriesOf(consumer)).toEqual(
         status === 'accepted' ? REFUNDED.slice(0, 2) : REFUNDED,
       );
     }
@@ -165,34 +165,34 @@ describe('the pickup code', () => {
 
 describe('time', () => {
   test('an unanswered order expires at ten minutes and is refunded', async () => {
-    const { buyer, read } = await anOrder();
+    const { consumer, read } = await anOrder();
     await market.advance(599);
     expect((await read()).status).toBe('placed');
     await market.advance(1);
     expect((await read()).status).toBe('expired');
-    expect(await entriesOf(buyer)).toEqual(REFUNDED);
+    expect(await entriesOf(consumer)).toEqual(REFUNDED);
   });
 
   test('a late accept expires the order, although the job has not run', async () => {
-    const { buyer, accept } = await anOrder();
+    const { consumer, accept } = await anOrder();
     await market.ctx.sandboxClock.advance(600_000);
     await expect(accept()).rejects.toMatchObject({ code: 'invalid_state' });
-    expect(await entriesOf(buyer)).toEqual(REFUNDED);
+    expect(await entriesOf(consumer)).toEqual(REFUNDED);
   });
 
   test('three expiries in a row close the stall; answering or reopening resets the count', async () => {
-    const { buyer, vendor } = await anOrder('accepted');
-    const params = { id: vendor.stall.id };
+    const { consumer, merchant } = await anOrder('accepted');
+    const params = { id: merchant.profile.id };
     async function miss(count) {
-      await Promise.all(Array.from({ length: count }, () => market.order(buyer, vendor)));
+      await Promise.all(Array.from({ length: count }, () => market.order(consumer, merchant)));
       await market.advance(600);
-      return vendor.call(routes.getMerchant, { params });
+      return merchant.call(routes.getMerchant, { params });
     }
     await miss(2);
-    await market.order(buyer, vendor, { until: 'accepted' });
+    await market.order(consumer, merchant, { until: 'accepted' });
     expect(await miss(2)).toMatchObject({ isOpen: true, closedReason: null });
     expect(await miss(1)).toMatchObject({ isOpen: false, closedReason: 'missed_orders' });
-    await vendor.call(routes.updateMerchant, { params, body: { isOpen: true } });
+    await merchant.call(routes.updateMerchant, { params, body: { isOpen: true } });
     expect(await miss(2)).toMatchObject({ isOpen: true, closedReason: null });
   });
 

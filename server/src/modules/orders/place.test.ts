@@ -11,29 +11,32 @@ const MENU = [
 ];
 
 async function atTheCounter(balanceMinor = 2000) {
-  const buyer = await market.consumer({ balanceMinor, name: 'Table Four' });
-  const vendor = await market.merchant({ menu: MENU });
-  const [tacos, horchata] = vendor.menu.map(item => quantity => ({
+  const consumer = await market.consumer({ balanceMinor, name: 'Table Four' });
+  const merchant = await market.merchant({ menu: MENU });
+  const [tacos, horchata] = merchant.menu.map(item => quantity => ({
     menuItemId: item.id,
     quantity,
   }));
-  const id = vendor.stall.id;
+  const id = merchant.profile.id;
   return {
-    buyer,
-    vendor,
+    consumer,
+    merchant,
     tacos,
     horchata,
     pay: (body, key) =>
-      buyer.call(routes.placeOrder, { body: { merchantId: id, lines: [tacos(2)], ...body }, key }),
+      consumer.call(routes.placeOrder, {
+        body: { merchantId: id, lines: [tacos(2)], ...body },
+        key,
+      }),
     changeTacos: (route, body) =>
-      vendor.call(route, { params: { id, itemId: vendor.menu[0].id }, body }),
-    close: () => vendor.call(routes.updateMerchant, { params: { id }, body: { isOpen: false } }),
+      merchant.call(route, { params: { id, itemId: merchant.menu[0].id }, body }),
+    close: () => merchant.call(routes.updateMerchant, { params: { id }, body: { isOpen: false } }),
   };
 }
 
 describe('placing an order', () => {
   test('debits the wallet, holds the money and pays the merchant nothing yet', async () => {
-    const { buyer, vendor, pay, tacos, horchata } = await atTheCounter();
+    const { consumer, merchant, pay, tacos, horchata } = await atTheCounter();
     const order = await pay({
       lines: [tacos(1), horchata(1), tacos(1)],
       note: ' No onion ',
@@ -51,29 +54,29 @@ describe('placing an order', () => {
         { nameSnapshot: 'Horchata', unitPriceMinor: 300, quantity: 1 },
       ],
     });
-    expect(await buyer.call(routes.getWallet)).toMatchObject({
+    expect(await consumer.call(routes.getWallet)).toMatchObject({
       balanceMinor: 800,
       heldMinor: 1200,
     });
-    expect((await buyer.call(routes.listEntries)).items[0]).toMatchObject({
+    expect((await consumer.call(routes.listEntries)).items[0]).toMatchObject({
       type: 'purchase',
       amountMinor: -1200,
       orderId: order.id,
       memo: 'Taco Truck',
     });
-    expect(await balanceOf(vendor)).toBe(0);
+    expect(await balanceOf(merchant)).toBe(0);
   });
 
   test('keeps its own copy of the names, prices and address', async () => {
-    const { buyer, vendor, pay, changeTacos } = await atTheCounter();
+    const { consumer, merchant, pay, changeTacos } = await atTheCounter();
     const order = await pay();
     await changeTacos(routes.updateMenuItem, { name: 'Tostadas', priceMinor: 999 });
     await changeTacos(routes.deleteMenuItem);
-    await vendor.call(routes.updateMerchant, {
-      params: { id: vendor.stall.id },
+    await merchant.call(routes.updateMerchant, {
+      params: { id: merchant.profile.id },
       body: { addressText: 'Elsewhere' },
     });
-    expect(await buyer.call(routes.getOrder, { params: { id: order.id } })).toEqual(order);
+    expect(await consumer.call(routes.getOrder, { params: { id: order.id } })).toEqual(order);
   });
 
   test("counts each stall's tickets from one", async () => {
@@ -82,20 +85,20 @@ describe('placing an order', () => {
   });
 
   test('with 10.00, two orders of 9.00 at once make one order and leave 1.00', async () => {
-    const { buyer, pay } = await atTheCounter(1000);
+    const { consumer, pay } = await atTheCounter(1000);
     expect((await outcomesOf([pay(), pay()])).sort()).toEqual(['insufficient_balance', 'ok']);
-    expect(await balanceOf(buyer)).toBe(100);
-    expect((await buyer.call(routes.listOrders)).items).toHaveLength(1);
+    expect(await balanceOf(consumer)).toBe(100);
+    expect((await consumer.call(routes.listOrders)).items).toHaveLength(1);
   });
 
   test('leaves no order and no debit if its entries cannot be written', async () => {
-    const { buyer, pay } = await atTheCounter();
+    const { consumer, pay } = await atTheCounter();
     await sql`alter table ledger_entries add constraint broken check (false) not valid`.execute(
       market.db,
     );
     onTestFinished(() => sql`alter table ledger_entries drop constraint broken`.execute(market.db));
     await expect(pay()).rejects.toMatchObject({ code: 'internal' });
-    expect([await balanceOf(buyer), (await buyer.call(routes.listOrders)).items]).toEqual([
+    expect([await balanceOf(consumer), (await consumer.call(routes.listOrders)).items]).toEqual([
       2000,
       [],
     ]);
@@ -104,7 +107,7 @@ describe('placing an order', () => {
 
 describe('a refused order charges nothing', () => {
   test('and gives the first reason that applies', async () => {
-    const { buyer, vendor, pay, changeTacos, close, horchata } = await atTheCounter(500);
+    const { consumer, merchant, pay, changeTacos, close, horchata } = await atTheCounter(500);
     const attempt = () => expect(pay({ expectedTotalMinor: 900 })).rejects;
     await attempt().toMatchObject({ status: 409, code: 'insufficient_balance' });
     await changeTacos(routes.updateMenuItem, { priceMinor: 500 });
@@ -112,9 +115,9 @@ describe('a refused order charges nothing', () => {
     await changeTacos(routes.updateMenuItem, { available: false });
     await attempt().toMatchObject({
       code: 'item_unavailable',
-      items: [{ menuItemId: vendor.menu[0].id, name: 'Tacos' }],
+      items: [{ menuItemId: merchant.menu[0].id, name: 'Tacos' }],
     });
-    expect(await balanceOf(buyer)).toBe(500);
+    expect(await balanceOf(consumer)).toBe(500);
 
     expect(await pay({ lines: [horchata(1)] })).toMatchObject({ totalMinor: 300 });
     await close();
@@ -131,7 +134,7 @@ describe('a refused order charges nothing', () => {
         here.pay({ merchantId: randomUUID() }),
       ]),
     ).toEqual(['item_unavailable', 'item_unavailable', 'not_found']);
-    expect(await balanceOf(here.buyer)).toBe(2000);
+    expect(await balanceOf(here.consumer)).toBe(2000);
   });
 
   test('past the limits of quantity, lines and note', async () => {
@@ -159,10 +162,10 @@ describe('a refused order charges nothing', () => {
 
 describe('an idempotency key', () => {
   test('makes one order of three taps at once, even with money for only one', async () => {
-    const { buyer, pay } = await atTheCounter(900);
+    const { consumer, pay } = await atTheCounter(900);
     const orders = await Promise.all([1, 2, 3].map(() => pay({}, 'tap')));
     expect(new Set(orders.map(order => order.id)).size).toBe(1);
-    expect(await entriesOf(buyer)).toEqual([
+    expect(await entriesOf(consumer)).toEqual([
       ['topup', 900],
       ['purchase', -900],
     ]);
@@ -180,13 +183,13 @@ describe('an idempotency key', () => {
   });
 
   test('is not used up by a refusal or a look-up, and belongs to one person', async () => {
-    const { buyer, vendor, pay } = await atTheCounter(500);
+    const { consumer, merchant, pay } = await atTheCounter(500);
     const lookUp = async person =>
       (await person.call(routes.listOrders, { query: { key: 'lunch' } })).items;
     await expect(pay({}, 'lunch')).rejects.toMatchObject({ code: 'insufficient_balance' });
-    await market.topUp(buyer, 500);
-    expect(await lookUp(buyer)).toEqual([]);
+    await market.topUp(consumer, 500);
+    expect(await lookUp(consumer)).toEqual([]);
     const order = await pay({}, 'lunch');
-    expect([await lookUp(buyer), await lookUp(vendor)]).toEqual([[order], []]);
+    expect([await lookUp(consumer), await lookUp(merchant)]).toEqual([[order], []]);
   });
 });

@@ -9,11 +9,11 @@ const market = sharedMarket({ at: '2030-03-04T18:00:00Z' });
 /** Past HTTP, so that the checkouts are certain to share their statements. */
 async function payTogether(checkouts) {
   const consumers = await Promise.all(
-    checkouts.map(([buyer]) => authenticate(market.ctx, buyer.tokens.sessionToken)),
+    checkouts.map(([consumer]) => authenticate(market.ctx, consumer.tokens.sessionToken)),
   );
   return Promise.all(
-    checkouts.map(([, { stall, menu }, key], index) => {
-      const request = { merchantId: stall.id, lines: [{ menuItemId: menu[0].id, quantity: 2 }] };
+    checkouts.map(([, { profile, menu }, key], index) => {
+      const request = { merchantId: profile.id, lines: [{ menuItemId: menu[0].id, quantity: 2 }] };
       return placeOrder(market.ctx, { consumer: consumers[index], key, request }).catch(
         error => error.problem?.code ?? error,
       );
@@ -39,13 +39,16 @@ test('tokens shown together each get their own answer', async () => {
 });
 
 test('a repeated key among orders written together pays once, and the history adds up', async () => {
-  const [buyer, vendor] = [await market.consumer({ balanceMinor: 5000 }), await market.merchant()];
+  const [consumer, merchant] = [
+    await market.consumer({ balanceMinor: 5000 }),
+    await market.merchant(),
+  ];
   const [first, again, second] = await payTogether(
-    ['a', 'a', 'b'].map(key => [buyer, vendor, key]),
+    ['a', 'a', 'b'].map(key => [consumer, merchant, key]),
   );
   expect(again.id).toBe(first.id);
   expect(second.ticket).toBeGreaterThan(first.ticket);
-  const { items } = await buyer.call(routes.listEntries);
+  const { items } = await consumer.call(routes.listEntries);
   expect(items.map(entry => entry.balanceAfterMinor)).toEqual([3200, 4100, 5000]);
 });
 
@@ -76,13 +79,13 @@ test('one refusal spoils none of the orders beside it', async () => {
 });
 
 test('a crowd that pays from the same few wallets in every order spends exactly what they hold', async () => {
-  const buyers = await Promise.all(
+  const consumers = await Promise.all(
     [1, 2, 3, 4, 5].map(() => market.consumer({ balanceMinor: 18_100 })),
   );
-  const vendor = await market.merchant();
+  const merchant = await market.merchant();
   const outcomes = await payTogether(
-    Array.from({ length: 125 }, (_, n) => [buyers[n % 5], vendor, `k${n}`]),
+    Array.from({ length: 125 }, (_, n) => [consumers[n % 5], merchant, `k${n}`]),
   );
   expect(outcomes.filter(outcome => !outcome.id)).toEqual(Array(25).fill('insufficient_balance'));
-  expect(await Promise.all(buyers.map(balanceOf))).toEqual(Array(5).fill(100));
+  expect(await Promise.all(consumers.map(balanceOf))).toEqual(Array(5).fill(100));
 });

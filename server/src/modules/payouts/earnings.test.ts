@@ -6,21 +6,21 @@ import { sharedMarket } from '../../../test/support/market.ts';
 const market = sharedMarket({ at: WEDNESDAY_NOON });
 
 test("days and the week follow the merchant's clocks, and count only collected orders", async () => {
-  const vendor = await market.merchant();
-  const buyer = await market.consumer({ balanceMinor: 10_000 });
+  const merchant = await market.merchant();
+  const consumer = await market.consumer({ balanceMinor: 10_000 });
   const sellAt = async (localTime, quantity) => {
     await market.advanceTo(`2026-06-${localTime}:00-05:00`);
-    await market.order(buyer, vendor, { until: 'collected', quantity });
+    await market.order(consumer, merchant, { until: 'collected', quantity });
   };
-  await market.topUp(vendor, 3000);
+  await market.topUp(merchant, 3000);
   await sellAt('10T12:00', 4);
   await sellAt('21T23:58', 1);
   await sellAt('22T00:02', 2);
   await sellAt('24T11:00', 1);
   await sellAt('24T23:00', 2);
-  await market.order(buyer, vendor, { until: 'ready' });
+  await market.order(consumer, merchant, { until: 'ready' });
 
-  const { today, week, days } = await vendor.call(routes.getEarnings);
+  const { today, week, days } = await merchant.call(routes.getEarnings);
 
   expect(today).toEqual({
     orderCount: 2,
@@ -39,7 +39,7 @@ test("days and the week follow the merchant's clocks, and count only collected o
   ]);
 
   await market.advanceTo('2026-06-28T23:59:00-05:00');
-  expect((await vendor.call(routes.getEarnings)).week).toMatchObject({ feesMinor: 700 });
+  expect((await merchant.call(routes.getEarnings)).week).toMatchObject({ feesMinor: 700 });
 });
 
 test('a merchant with no business is told to set one up', async () => {

@@ -7,26 +7,26 @@ import { returnPayout } from './index.ts';
 
 const market = sharedMarket({ at: WEDNESDAY_NOON });
 
-async function vendorWith(balanceMinor, { linked = true } = {}) {
-  const vendor = await market.merchant();
-  await market.topUp(vendor, balanceMinor);
+async function merchantWith(balanceMinor, { linked = true } = {}) {
+  const merchant = await market.merchant();
+  await market.topUp(merchant, balanceMinor);
   if (linked) {
-    await linkAccount(vendor);
+    await linkAccount(merchant);
   }
-  return vendor;
+  return merchant;
 }
 
-const payOut = (vendor, key) => vendor.call(routes.requestPayout, { key });
+const payOut = (merchant, key) => merchant.call(routes.requestPayout, { key });
 
 test('a payout takes the whole balance, from exactly the minimum', async () => {
-  const vendor = await vendorWith(1000);
-  const payout = await payOut(vendor);
+  const merchant = await merchantWith(1000);
+  const payout = await payOut(merchant);
   expect(payout.amountMinor).toBe(1000);
-  expect(await entriesOf(vendor)).toEqual([
+  expect(await entriesOf(merchant)).toEqual([
     ['topup', 1000],
     ['payout', -1000],
   ]);
-  expect((await vendor.call(routes.listPayouts)).items).toEqual([payout]);
+  expect((await merchant.call(routes.listPayouts)).items).toEqual([payout]);
 });
 
 test.each([
@@ -39,51 +39,52 @@ test.each([
     'The smallest payout is $10.00, and you have $9.99.',
   ],
 ])('a payout %s is refused and moves nothing', async (_, balanceMinor, linked, code, detail) => {
-  const vendor = await vendorWith(balanceMinor, { linked });
-  await expect(payOut(vendor)).rejects.toMatchObject({ code, detail });
-  expect(await entriesOf(vendor)).toEqual([['topup', balanceMinor]]);
+  const merchant = await merchantWith(balanceMinor, { linked });
+  await expect(payOut(merchant)).rejects.toMatchObject({ code, detail });
+  expect(await entriesOf(merchant)).toEqual([['topup', balanceMinor]]);
 });
 
 test('one key pays once, can be looked up, and is not used up by a refusal', async () => {
-  const vendor = await vendorWith(1500, { linked: false });
-  const lookUp = async () => (await vendor.call(routes.listPayouts, { query: { key: 'k' } })).items;
-  await expect(payOut(vendor, 'k')).rejects.toMatchObject({ status: 409 });
+  const merchant = await merchantWith(1500, { linked: false });
+  const lookUp = async () =>
+    (await merchant.call(routes.listPayouts, { query: { key: 'k' } })).items;
+  await expect(payOut(merchant, 'k')).rejects.toMatchObject({ status: 409 });
   expect(await lookUp()).toEqual([]);
-  await linkAccount(vendor);
+  await linkAccount(merchant);
 
-  const [first, second] = await Promise.all([payOut(vendor, 'k'), payOut(vendor, 'k')]);
-  await market.topUp(vendor, 1200);
+  const [first, second] = await Promise.all([payOut(merchant, 'k'), payOut(merchant, 'k')]);
+  await market.topUp(merchant, 1200);
 
-  expect([second, await payOut(vendor, 'k'), ...(await lookUp())]).toEqual([first, first, first]);
-  expect(await balanceOf(vendor)).toBe(1200);
+  expect([second, await payOut(merchant, 'k'), ...(await lookUp())]).toEqual([first, first, first]);
+  expect(await balanceOf(merchant)).toBe(1200);
 });
 
 test('of two requests under different keys, one finds the wallet empty', async () => {
-  const vendor = await vendorWith(1500);
-  const outcomes = await outcomesOf([payOut(vendor), payOut(vendor)]);
+  const merchant = await merchantWith(1500);
+  const outcomes = await outcomesOf([payOut(merchant), payOut(merchant)]);
   expect(outcomes.sort()).toEqual(['below_minimum', 'ok']);
 });
 
 test('a hold stops payouts until it is released', async () => {
-  const vendor = await vendorWith(1500);
-  await holdPayouts(market.ctx, vendor.stall.id, 'case:1');
-  await expect(payOut(vendor)).rejects.toThrow('Payouts are on hold');
-  expect(await vendor.call(routes.getPayoutSetup)).toMatchObject({ payoutsHeld: true });
+  const merchant = await merchantWith(1500);
+  await holdPayouts(market.ctx, merchant.profile.id, 'case:1');
+  await expect(payOut(merchant)).rejects.toThrow('Payouts are on hold');
+  expect(await merchant.call(routes.getPayoutSetup)).toMatchObject({ payoutsHeld: true });
 
-  await releasePayouts(market.ctx, vendor.stall.id);
+  await releasePayouts(market.ctx, merchant.profile.id);
 
-  expect(await payOut(vendor)).toMatchObject({ amountMinor: 1500 });
+  expect(await payOut(merchant)).toMatchObject({ amountMinor: 1500 });
 });
 
 test('a returned payout restores the balance once, pays owed fees and unlinks the account', async () => {
-  const vendor = await vendorWith(1500);
-  const { id } = await payOut(vendor);
-  await passNights(market, vendor);
+  const merchant = await merchantWith(1500);
+  const { id } = await payOut(merchant);
+  await passNights(market, merchant);
 
   expect(await returnPayout(market.ctx, id, 'case:2')).toBe(true);
   expect(await returnPayout(market.ctx, id, 'case:2')).toBe(false);
 
-  expect(await balanceOf(vendor)).toBe(1400);
-  expect(await feesOf(vendor)).toMatchObject({ feeStatus: 'active' });
-  expect(await vendor.call(routes.getPayoutSetup)).toMatchObject({ account: null });
+  expect(await balanceOf(merchant)).toBe(1400);
+  expect(await feesOf(merchant)).toMatchObject({ feeStatus: 'active' });
+  expect(await merchant.call(routes.getPayoutSetup)).toMatchObject({ account: null });
 });

@@ -5,10 +5,10 @@ import { AUSTIN, sharedMarket } from '../../../test/support/market.ts';
 import { findPlaces } from './find.ts';
 
 const market = sharedMarket();
-let buyer;
-beforeAll(async () => void (buyer = await market.consumer()));
+let consumer;
+beforeAll(async () => void (consumer = await market.consumer()));
 
-const find = async q => (await buyer.call(routes.findPlaces, { query: { q } })).items;
+const find = async q => (await consumer.call(routes.findPlaces, { query: { q } })).items;
 const labelOf = place => `${place.name}, ${place.region}, ${place.countryCode}`;
 
 test.each([

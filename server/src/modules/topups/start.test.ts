@@ -94,37 +94,37 @@ test('a wallet has at most ten top-ups pending, also when they start together', 
 
 describe('a merchant’s card payments', () => {
   test('total 60 fees and one least top-up in 30 days, and failures do not count', async () => {
-    const vendor = await market.merchant();
-    await market.topUp(vendor, 1313);
-    await market.topUp(vendor, 5000);
-    await expect(startTopUp(vendor, 1501)).rejects.toMatchObject({
+    const merchant = await market.merchant();
+    await market.topUp(merchant, 1313);
+    await market.topUp(merchant, 5000);
+    await expect(startTopUp(merchant, 1501)).rejects.toMatchObject({
       code: 'limit_reached',
       detail:
         'Card payments for fees are limited to $65.00 in 30 days. You can pay up to $15.00 now.',
     });
-    await market.topUp(vendor, 1500);
+    await market.topUp(merchant, 1500);
     await market.advance(30 * DAY_SECONDS - 1);
-    await expect(startTopUp(vendor, 500)).rejects.toMatchObject({ code: 'limit_reached' });
+    await expect(startTopUp(merchant, 500)).rejects.toMatchObject({ code: 'limit_reached' });
     await market.advance(1);
-    expect((await market.topUp(vendor, 6500)).status).toBe('succeeded');
+    expect((await market.topUp(merchant, 6500)).status).toBe('succeeded');
   });
 
   test('count while pending, also when they start together', async () => {
-    const vendor = await market.merchant();
+    const merchant = await market.merchant();
     await holdGateway(market);
-    const outcomes = await outcomesOf(Array.from({ length: 5 }, () => startTopUp(vendor, 3000)));
+    const outcomes = await outcomesOf(Array.from({ length: 5 }, () => startTopUp(merchant, 3000)));
     expect(outcomes.sort()).toEqual([...Array(3).fill('limit_reached'), 'ok', 'ok']);
   });
 
   test('can always clear a debt, with one payment of the least that does', async () => {
-    const vendor = await market.merchant();
-    await market.topUp(vendor, 6500);
-    await linkAccount(vendor);
-    await vendor.call(routes.requestPayout, { body: {} });
+    const merchant = await market.merchant();
+    await market.topUp(merchant, 6500);
+    await linkAccount(merchant);
+    await merchant.call(routes.requestPayout, { body: {} });
     await market.advance(3 * DAY_SECONDS);
-    await expect(startTopUp(vendor, 501)).rejects.toMatchObject({ code: 'limit_reached' });
+    await expect(startTopUp(merchant, 501)).rejects.toMatchObject({ code: 'limit_reached' });
     await holdGateway(market);
-    const outcomes = await outcomesOf([startTopUp(vendor, 500), startTopUp(vendor, 500)]);
+    const outcomes = await outcomesOf([startTopUp(merchant, 500), startTopUp(merchant, 500)]);
     expect(outcomes.sort()).toEqual(['limit_reached', 'ok']);
   });
 });

@@ -1,14 +1,14 @@
 import { credit } from './fees.ts';
 import { HOUR_MS, MINUTE_MS, takeBack } from './market.ts';
 
-function refusalOf({ buyer, merchant, amountMinor, expectedMinor }) {
+function refusalOf({ consumer, merchant, amountMinor, expectedMinor }) {
   const faults = {
     not_found: merchant.deleted,
     suspended: merchant.feeStatus !== 'active',
     closed: !merchant.isOpen,
     item_unavailable: !merchant.dish.available,
     price_changed: expectedMinor !== amountMinor,
-    insufficient_balance: buyer.balanceMinor < amountMinor,
+    insufficient_balance: consumer.balanceMinor < amountMinor,
   };
   return Object.keys(faults).find(code => faults[code]);
 }
@@ -23,7 +23,7 @@ export function place(market, order) {
       refundedMinor: 0,
       wrongCodes: 0,
     });
-    order.buyer.balanceMinor -= order.amountMinor;
+    order.consumer.balanceMinor -= order.amountMinor;
     market.orders.push(order);
     market.unfinishedOrders.add(order);
   }
@@ -33,7 +33,7 @@ export function place(market, order) {
 function finish(market, order, status) {
   order.status = status;
   order.refundedMinor = status === 'collected' ? 0 : order.amountMinor;
-  credit(status === 'collected' ? order.merchant : order.buyer, order.amountMinor);
+  credit(status === 'collected' ? order.merchant : order.consumer, order.amountMinor);
   market.unfinishedOrders.delete(order);
   return 'ok';
 }
@@ -102,11 +102,11 @@ export function refund(market, order, partMinor) {
     const mayEnd = order.status !== 'placed' && amountMinor === leftMinor;
     return mayEnd ? finish(market, order, 'rejected') : 'invalid_state';
   }
-  if (order.buyer.deleted) {
+  if (order.consumer.deleted) {
     return 'invalid_state';
   }
   order.refundedMinor += amountMinor;
   takeBack(market, order.merchant, amountMinor);
-  credit(order.buyer, amountMinor);
+  credit(order.consumer, amountMinor);
   return 'ok';
 }

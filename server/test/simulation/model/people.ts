@@ -76,7 +76,7 @@ export function returnPayout(market, payout) {
 
 export function deleteAccount(market, person) {
   const involved = [
-    ...[...market.unfinishedOrders].flatMap(order => [order.buyer, order.merchant]),
+    ...[...market.unfinishedOrders].flatMap(order => [order.consumer, order.merchant]),
     ...[...market.pendingTopUps].map(topUp => topUp.person),
   ];
   if (person.balanceMinor > 0 || involved.includes(person)) {

@@ -79,7 +79,7 @@ export function chargeBack(market, topUp, partMinor) {
   if (leftMinor === 0 || amountMinor > leftMinor) {
     return leftMinor === 0 ? 'unchanged' : 'limit_reached';
   }
-  const hasOrders = [...market.unfinishedOrders].some(order => order.buyer === topUp.person);
+  const hasOrders = [...market.unfinishedOrders].some(order => order.consumer === topUp.person);
   if (hasOrders && amountMinor > topUp.person.balanceMinor) {
     return 'invalid_state';
   }

@@ -28,14 +28,14 @@ const findDebit = ({ db }, { merchant, nth }) =>
 export const BANK_STEPS = {
   'link an account': step(4, aMerchantEvenIfGone, ({ ctx }, merchant) => ({
     expected: rules.link(merchant),
-    act: () => bank.linkTestAccount(ctx, merchant.stallId),
+    act: () => bank.linkTestAccount(ctx, merchant.merchantId),
   })),
 
   'switch automatic debit': step(2, aMerchant, ({ random, ctx }, merchant) => {
     const autoDebit = random.chance(0.6);
     return {
       expected: feeRules.setAutoDebit(merchant, autoDebit),
-      act: () => changeMerchant(ctx, merchant.real, merchant.stallId, { autoDebit }),
+      act: () => changeMerchant(ctx, merchant.real, merchant.merchantId, { autoDebit }),
     };
   }),
 
@@ -56,14 +56,14 @@ export const BANK_STEPS = {
     aMerchantWho(person => person.debitsBlocked),
     ({ ctx }, merchant) => ({
       expected: rules.setFlag(merchant, 'debitsBlocked', false),
-      act: () => bank.allowDebits(ctx, merchant.stallId),
+      act: () => bank.allowDebits(ctx, merchant.merchantId),
     }),
   ),
 
   'write fees off': step(2, aDebtor, ({ model, ctx, ref }, merchant) => ({
     expected: feeRules.writeOff(model, merchant),
     repeatable: true,
-    act: async () => (await writeOffFees(ctx, merchant.stallId, ref)) > 0,
+    act: async () => (await writeOffFees(ctx, merchant.merchantId, ref)) > 0,
   })),
 
   'request a payout': step(7, aMerchant, ({ model, ctx, key }, person) => {
@@ -98,7 +98,7 @@ export const BANK_STEPS = {
     const hold = random.chance(0.25);
     return {
       expected: rules.setFlag(merchant, 'payoutsHeld', hold),
-      act: () => (hold ? bank.holdPayouts : bank.releasePayouts)(ctx, merchant.stallId, ref),
+      act: () => (hold ? bank.holdPayouts : bank.releasePayouts)(ctx, merchant.merchantId, ref),
     };
   }),
 };

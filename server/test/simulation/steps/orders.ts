@@ -8,7 +8,7 @@ import * as rules from '../model/orders.ts';
 import { aConsumer, aMerchantEvenIfGone, anOrder, aRecent, step } from './step.ts';
 
 const MOVES = {
-  cancelled: { move: 'cancel', by: 'buyer' },
+  cancelled: { move: 'cancel', by: 'consumer' },
   accepted: { move: 'accept', by: 'merchant', partFor: () => accepting({}) },
   rejected: { move: 'reject', by: 'merchant', partFor: () => rejecting({}) },
   ready: { move: 'ready', by: 'merchant' },
@@ -31,17 +31,17 @@ const moveStep = (weight, to) =>
   step(weight, awaiting(to), (sim, order) => planMove(sim, order, to));
 
 function aCart(sim) {
-  const [buyer, merchant] = [aConsumer(sim), aMerchantEvenIfGone(sim)];
-  return buyer && merchant && { buyer, merchant, quantity: sim.random.between(1, 3) };
+  const [consumer, merchant] = [aConsumer(sim), aMerchantEvenIfGone(sim)];
+  return consumer && merchant && { consumer, merchant, quantity: sim.random.between(1, 3) };
 }
 
 export const ORDER_STEPS = {
   'place an order': step(36, aCart, ({ model, random, ctx, key }, order) => {
-    const { buyer, merchant, quantity } = order;
+    const { consumer, merchant, quantity } = order;
     order.expectedMinor = merchant.dish.priceMinor * quantity + Number(random.chance(0.04));
     order.oddsOfRightCode = random.pick([0.1, 0.9, 0.9, 0.9]);
     const request = {
-      merchantId: merchant.stallId,
+      merchantId: merchant.merchantId,
       lines: [{ menuItemId: merchant.dishId, quantity }],
       expectedTotalMinor: order.expectedMinor,
     };
@@ -49,7 +49,7 @@ export const ORDER_STEPS = {
       expected: rules.place(model, order),
       repeatable: true,
       async act() {
-        order.real = await placeOrder(ctx, { consumer: buyer.real, key, request });
+        order.real = await placeOrder(ctx, { consumer: consumer.real, key, request });
       },
     };
   }),

@@ -26,8 +26,8 @@ async function enrol(ctx, person, email) {
   if (person.role === 'merchant') {
     const { lat, lng } = person.town;
     const profile = { name: person.name, addressText: 'Market Square', lat, lng };
-    person.stallId = (await setUpMerchant(ctx, person.real, profile)).id;
-    person.dishId = (await addMenuItem(ctx, person.real, person.stallId, person.dish)).id;
+    person.merchantId = (await setUpMerchant(ctx, person.real, profile)).id;
+    person.dishId = (await addMenuItem(ctx, person.real, person.merchantId, person.dish)).id;
   }
 }
 
@@ -51,14 +51,14 @@ export const PEOPLE_STEPS = {
     const actor = sim.random.chance(0.1) ? aMerchant(sim) : merchant;
     return {
       expected: actor === merchant ? rules.setOpen(merchant, isOpen) : 'forbidden',
-      act: () => changeMerchant(sim.ctx, actor.real, merchant.stallId, { isOpen }),
+      act: () => changeMerchant(sim.ctx, actor.real, merchant.merchantId, { isOpen }),
     };
   }),
 
   'change a dish': step(3, aMerchant, ({ random, ctx }, merchant) => {
     const priceMinor = random.pick([0, 1, 99, 100, 450, 725, 1200, 1_000_001]);
     const changes = { priceMinor, available: random.chance(0.9) };
-    const address = { id: merchant.stallId, itemId: merchant.dishId };
+    const address = { id: merchant.merchantId, itemId: merchant.dishId };
     return {
       expected: rules.changeDish(merchant, changes),
       act: () => changeMenuItem(ctx, merchant.real, address, changes),

@@ -48,14 +48,14 @@ test('a payment that the gateway calls paid and then failed stays with the opera
 });
 
 test('an overdue order that is collected after all closes its case, but not a complaint', async () => {
-  const [buyer, vendor] = [await market.consumer(), await market.merchant()];
-  const topUp = await buyer.call(routes.startTopUp, { body: { amountMinor: 900 } });
+  const [consumer, merchant] = [await market.consumer(), await market.merchant()];
+  const topUp = await consumer.call(routes.startTopUp, { body: { amountMinor: 900 } });
   await market.provider.pay(topUp.gatewayIntentId);
-  const { id, pickupCode: code } = await market.order(buyer, vendor, { until: 'ready' });
+  const { id, pickupCode: code } = await market.order(consumer, merchant, { until: 'ready' });
   await market.advance(12 * 3600);
-  await buyer.call(routes.reportProblem, { params: { id }, body: { text: 'Cold' } });
+  await consumer.call(routes.reportProblem, { params: { id }, body: { text: 'Cold' } });
 
-  await vendor.call(routes.collectOrder, { params: { id }, body: { code } });
+  await merchant.call(routes.collectOrder, { params: { id }, body: { code } });
 
   expect((await run('order', id)).cases).toMatchObject([
     { kind: 'order_overdue', resolution: 'It was collected.' },

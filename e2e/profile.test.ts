@@ -8,7 +8,7 @@ import {
   jpeg,
   loseNextReply,
   openSetting,
-  stallOf,
+  profileOf,
   toggle,
 } from './support/forms.ts';
 
@@ -16,8 +16,8 @@ const market = sharedMarket();
 const LUNCH_AND_DINNER = ['11:00', '13:00', '18:00', '20:00'];
 
 async function openSetup(device) {
-  const vendor = await market.member('merchant', 'New Vendor');
-  return { vendor, page: await openApp(market, { as: vendor, ...device }) };
+  const merchant = await market.member('merchant', 'New Vendor');
+  return { merchant, page: await openApp(market, { as: merchant, ...device }) };
 }
 
 async function pinHere(page) {
@@ -31,7 +31,7 @@ async function finishSetup(page) {
 }
 
 test('a business is set up by its address, and both spans of a day are saved and shown', async () => {
-  const { vendor, page } = await openSetup({ position: null });
+  const { merchant, page } = await openSetup({ position: null });
   await tap(page, 'Save business');
   await expect(page).toShow('Still to fix: business name, address, town or location.');
   await tap(page, 'Use current location');
@@ -56,15 +56,15 @@ test('a business is set up by its address, and both spans of a day are saved and
   await toggle(page, 'Open on Wednesday').click();
   await finishSetup(page);
 
-  const stall = await stallOf(vendor);
-  expect(stall).toMatchObject({
+  const profile = await profileOf(merchant);
+  expect(profile).toMatchObject({
     name: 'Red River Smokehouse',
     cuisineTags: ['BBQ', 'Soul food'],
     addressText: '12 Lamar Ave, paris tx',
     lat: expect.closeTo(33.66, 1),
     lng: expect.closeTo(-95.56, 1),
   });
-  expect(stall.hours).toEqual({
+  expect(profile.hours).toEqual({
     mon: LUNCH_AND_DINNER,
     tue: LUNCH_AND_DINNER,
     thu: LUNCH_AND_DINNER,
@@ -79,7 +79,7 @@ test('a business is set up by its address, and both spans of a day are saved and
 });
 
 test('set-up outlasts a lost reply and a refused photo, and keeps later changes', async () => {
-  const { vendor, page } = await openSetup();
+  const { merchant, page } = await openSetup();
   await fillIn(page, { 'Business name': 'Corner Cart', Address: 'By the fountain' });
   await pinHere(page);
   await choosePhoto(page, Buffer.from('not a picture'));
@@ -93,7 +93,7 @@ test('set-up outlasts a lost reply and a refused photo, and keeps later changes'
   await choosePhoto(page, await jpeg());
   await finishSetup(page);
 
-  expect(await stallOf(vendor)).toMatchObject({
+  expect(await profileOf(merchant)).toMatchObject({
     ...AUSTIN,
     name: 'Corner Cart',
     description: 'Typed after the lost reply',
@@ -102,23 +102,25 @@ test('set-up outlasts a lost reply and a refused photo, and keeps later changes'
 });
 
 test('someone in set-up can sign out, or delete the account', async () => {
-  const { vendor, page } = await openSetup();
+  const { merchant, page } = await openSetup();
   await tap(page, 'Sign out');
   await tap(page.getByRole('dialog'), 'Sign out');
 
-  await signIn(page, vendor.email);
+  await signIn(page, merchant.email);
   await tap(page, 'Delete account');
   await tap(page, 'Delete my account');
   await tap(page, 'Delete for good');
   await expect(page).toShow('Continue with email');
-  expect((await market.signIn(vendor.email)).user).toBeNull();
+  expect((await market.signIn(merchant.email)).user).toBeNull();
 });
 
 test('moving the pin with an unfinished order asks first', async () => {
-  const vendor = await market.merchant();
-  await market.order(await market.consumer({ balanceMinor: 2000 }), vendor, { until: 'accepted' });
+  const merchant = await market.merchant();
+  await market.order(await market.consumer({ balanceMinor: 2000 }), merchant, {
+    until: 'accepted',
+  });
   const elsewhere = { lat: 30.5, lng: -97.68 };
-  const page = await openApp(market, { as: vendor, position: elsewhere });
+  const page = await openApp(market, { as: merchant, position: elsewhere });
   await openSetting(page, 'Business profile');
   await fillIn(page, { Address: 'Main St, Round Rock' });
   await expect(page).toShow('Your pin has not moved');
@@ -126,16 +128,19 @@ test('moving the pin with an unfinished order asks first', async () => {
 
   await tap(page, 'Save changes');
   await tap(page, 'Not yet');
-  expect(await stallOf(vendor)).toMatchObject(AUSTIN);
+  expect(await profileOf(merchant)).toMatchObject(AUSTIN);
   await tap(page, 'Save changes');
   await tap(page, 'Move anyway');
   await expect(page).toShow('Profile saved');
-  expect(await stallOf(vendor)).toMatchObject({ ...elsewhere, addressText: 'Main St, Round Rock' });
+  expect(await profileOf(merchant)).toMatchObject({
+    ...elsewhere,
+    addressText: 'Main St, Round Rock',
+  });
 });
 
 test('unsaved changes wait out a lost signal, and leaving them asks first', async () => {
-  const vendor = await market.merchant();
-  const page = await openApp(market, { as: vendor });
+  const merchant = await market.merchant();
+  const page = await openApp(market, { as: merchant });
   await openSetting(page, 'Business profile');
   await tap(page, 'Back');
   await openSetting(page, 'Business profile');
@@ -152,5 +157,5 @@ test('unsaved changes wait out a lost signal, and leaving them asks first', asyn
   await tap(page, 'Back');
   await tap(page, 'Discard changes');
   await expect(page).toShow('Send feedback');
-  expect((await stallOf(vendor)).name).toBe('Taco Truck');
+  expect((await profileOf(merchant)).name).toBe('Taco Truck');
 });

@@ -36,12 +36,12 @@ test('merchant set-up', async () => {
 });
 
 test('business profile', async () => {
-  const vendor = await market.merchant({
+  const merchant = await market.merchant({
     name: LONG_NAME,
     description: 'Corn pressed by hand every morning, and cooked over oak.',
     cuisineTags: ['Mexican', 'Oaxacan'],
   });
-  const page = await openApp(market, { as: vendor });
+  const page = await openApp(market, { as: merchant });
   await openSetting(page, 'Business profile');
   await expect(page).toShow('Your pin is set');
   await photograph(page, 'profile');
