@@ -72,7 +72,8 @@ export default defineConfig(({ mode }) => {
   return {
     test: {
       globalSetup: 'server/test/support/setup-built-files.ts',
-      maxWorkers: '100%',
+      // Many tests spend their time waiting, for a time-out or for the browser.
+      maxWorkers: '150%',
       sequence: { sequencer: SlowFirst },
       projects: [
         project('contract', { include: ['contract/src/**/*.test.ts'] }),

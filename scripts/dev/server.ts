@@ -1,6 +1,6 @@
 /** The sandbox server, which a restart bundles afresh and runs in a new process. */
 import { setTimeout as sleep } from 'node:timers/promises';
-import { bundleServer } from '../lib/bundle.ts';
+import { bundleServer, LIBRARIES } from '../lib/bundle.ts';
 import { spareProcess, type ServerProcess } from './process.ts';
 
 export const LOOPBACK = '127.0.0.1';
@@ -16,9 +16,10 @@ export interface RestartableServer {
   stop(): Promise<void>;
 }
 
-// Without chunks, each bundle overwrites the last. esbuild prints its errors itself.
+// Without chunks, each bundle overwrites the last. The spare has every library loaded.
+// esbuild prints its errors itself.
 const bundles = () =>
-  bundleServer('server/dist', { splitting: false, sourcemap: true }).then(
+  bundleServer('server/dist', { splitting: false, sourcemap: true, external: LIBRARIES }).then(
     () => true,
     () => false,
   );

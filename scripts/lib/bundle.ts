@@ -1,6 +1,8 @@
 import { build, type BuildOptions } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 
+export const LIBRARIES = Object.keys(manifest.dependencies);
+
 export const bundleServer = (outdir: string, overrides: BuildOptions = {}) =>
   build({
     entryPoints: {
@@ -14,6 +16,7 @@ export const bundleServer = (outdir: string, overrides: BuildOptions = {}) =>
     format: 'esm',
     platform: 'node',
     target: 'node20.19',
-    external: Object.keys(manifest.dependencies),
+    // Kysely is hundreds of small files, which would be loaded one by one for every command.
+    external: LIBRARIES.filter(name => name !== 'kysely'),
     ...overrides,
   });

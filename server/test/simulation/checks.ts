@@ -35,7 +35,7 @@ export async function checkPeople({ db }, people) {
           where merchant_id = merchants.id and status = 'unpaid'
         )
       ) from merchants where wallet_id = person.wallet_id
-    ) as stall
+    ) as profile
     from ${tableOf(wallets, 'wallet_id uuid')} person
     order by ordinality ${preparedFor(wallets)}`.execute(db);
   people.forEach((person, place) =>
