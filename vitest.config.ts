@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { basename } from 'node:path';
 import { defineConfig, type TestUserConfig } from 'vitest/config';
 import { BaseSequencer, type TestSpecification } from 'vitest/node';
@@ -73,7 +74,7 @@ export default defineConfig(({ mode }) => {
     test: {
       globalSetup: 'server/test/support/setup-built-files.ts',
       // Many tests spend their time waiting, for a time-out or for the browser.
-      maxWorkers: '150%',
+      maxWorkers: Math.ceil(1.5 * availableParallelism()),
       sequence: { sequencer: SlowFirst },
       projects: [
         project('contract', { include: ['contract/src/**/*.test.ts'] }),
