@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { basename } from 'node:path';
 import { defineConfig, type TestUserConfig } from 'vitest/config';
 import { BaseSequencer, type TestSpecification } from 'vitest/node';
@@ -73,8 +72,7 @@ export default defineConfig(({ mode }) => {
   return {
     test: {
       globalSetup: 'server/test/support/setup-built-files.ts',
-      // Many tests spend their time waiting, for a time-out or for the browser.
-      maxWorkers: Math.ceil(1.5 * availableParallelism()),
+      maxWorkers: '100%',
       sequence: { sequencer: SlowFirst },
       projects: [
         project('contract', { include: ['contract/src/**/*.test.ts'] }),
