@@ -16,5 +16,6 @@ export * from './route.ts';
 export * from './routes.ts';
 export * from './search.ts';
 export * from './system.ts';
+export * from './topups.ts';
 export * from './typed-amount.ts';
 export * from './wallet.ts';

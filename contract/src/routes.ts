@@ -5,6 +5,7 @@ import { orderRoutes } from './orders.ts';
 import { payoutRoutes } from './payouts.ts';
 import { searchRoutes } from './search.ts';
 import { systemRoutes } from './system.ts';
+import { topUpRoutes } from './topups.ts';
 import { walletRoutes } from './wallet.ts';
 
 /** The whole JSON API, by operation name. */
@@ -14,6 +15,7 @@ export const routes = {
   ...searchRoutes,
   ...merchantRoutes,
   ...walletRoutes,
+  ...topUpRoutes,
   ...orderRoutes,
   ...feeRoutes,
   ...payoutRoutes,

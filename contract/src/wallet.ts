@@ -1,27 +1,7 @@
 import { z } from 'zod';
-import { ById, Id, KeyedPageQuery, Minor, pageOf, PageQuery, Timestamp } from './fields.ts';
-import { unitsToMinor, type AmountRange, type Currency } from './money.ts';
+import { Id, Minor, NoFields, pageOf, PageQuery, Timestamp } from './fields.ts';
 import { defineRoutes } from './route.ts';
-
-export const TOP_UP_PRESET_UNITS = [10, 20, 50] as const;
-export const TOP_UP_POLL_MS = 3000;
-
-export const topUpRange = (currency: Currency): AmountRange => ({
-  minMinor: unitsToMinor(5, currency),
-  maxMinor: unitsToMinor(500, currency),
-});
-
-/** The smallest top-up that covers a shortfall, as far as one can. With none, the middle preset. */
-export function suggestedTopUpMinor(shortfallMinor: number, currency: Currency): number {
-  const { minMinor, maxMinor } = topUpRange(currency);
-  return shortfallMinor > 0
-    ? Math.min(Math.max(shortfallMinor, minMinor), maxMinor)
-    : unitsToMinor(TOP_UP_PRESET_UNITS[1], currency);
-}
-
-/** The amount that the local gateway declines. */
-export const testDeclineMinor = (currency: Currency): number =>
-  currency.minorDigits === 2 ? 1313 : unitsToMinor(13, currency);
+import { TopUp } from './topups.ts';
 
 export const EntryType = z.enum(['topup', 'purchase', 'sale', 'refund', 'daily_fee', 'payout']);
 export type EntryType = z.output<typeof EntryType>;
@@ -40,20 +20,18 @@ export const LedgerEntry = z.object({
 });
 export type LedgerEntry = z.output<typeof LedgerEntry>;
 
-const TopUpStatus = z.enum(['pending', 'succeeded', 'failed']);
-
-export const TopUp = z.object({
-  id: Id,
-  walletId: Id,
-  amountMinor: Minor,
-  status: TopUpStatus,
-  gatewayIntentId: z.string(),
-  /** The gateway's page for entering the card, while the top-up is pending. */
-  checkoutUrl: z.string().nullable(),
-  failure: z.enum(['declined', 'abandoned', 'mismatch']).nullable(),
-  createdAt: Timestamp,
+/** A consumer's request for their unspent balance. The balance stays spendable until it is granted. */
+export const RefundRequest = z.object({
+  /** `requested` while any of it waits for the operator, and `declined` if it ended with nothing sent. */
+  status: z.enum(['requested', 'sending', 'sent', 'declined']),
+  /** Has left the wallet for a card, and the provider has yet to confirm it. */
+  sendingMinor: Minor,
+  sentToCardsMinor: Minor,
+  /** What no card could take, and the operator paid out. */
+  sentToBankMinor: Minor,
+  requestedAt: Timestamp,
 });
-export type TopUp = z.output<typeof TopUp>;
+export type RefundRequest = z.output<typeof RefundRequest>;
 
 export const Wallet = z.object({
   id: Id,
@@ -63,6 +41,8 @@ export const Wallet = z.object({
   /** Paid for the owner's unfinished orders, and in nobody's balance until they end. */
   heldMinor: Minor,
   pendingTopUps: z.array(TopUp),
+  /** The latest, until 14 days after it has ended. */
+  refundRequest: RefundRequest.nullable(),
   updatedAt: Timestamp,
 });
 export type Wallet = z.output<typeof Wallet>;
@@ -83,30 +63,19 @@ export const walletRoutes = defineRoutes({
     query: PageQuery.extend({ type: EntryType.optional() }),
     response: pageOf(LedgerEntry),
   },
-  startTopUp: {
+  requestRefund: {
     method: 'POST',
-    path: '/topups',
-    summary: "Starts a card top-up, which the gateway's webhook settles",
-    access: 'member',
-    keyed: true,
-    creates: true,
-    body: z.object({ amountMinor: Minor }),
-    response: TopUp,
+    path: '/wallet/refund-request',
+    summary: 'Asks for the unspent balance back; asking again meanwhile changes nothing',
+    access: 'consumer',
+    body: NoFields,
+    response: Wallet,
   },
-  listTopUps: {
-    method: 'GET',
-    path: '/topups',
-    summary: "The caller's top-ups, newest first",
-    access: 'member',
-    query: KeyedPageQuery.extend({ status: TopUpStatus.optional() }),
-    response: pageOf(TopUp),
-  },
-  getTopUp: {
-    method: 'GET',
-    path: '/topups/:id',
-    summary: 'One top-up; reading it never credits',
-    access: 'member',
-    params: ById,
-    response: TopUp,
+  withdrawRefundRequest: {
+    method: 'DELETE',
+    path: '/wallet/refund-request',
+    summary: 'Withdraws that request, for whatever has not left the wallet yet',
+    access: 'consumer',
+    response: Wallet,
   },
 });

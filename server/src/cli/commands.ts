@@ -55,7 +55,15 @@ export const COMMANDS: Record<Request['command'], CommandHelp> = {
   refund: change(['order'], 'refund an order', PART),
   collect: change(['order'], 'mark an order collected, 12 hours after acceptance'),
   chargeback: change(['topup'], 'record that a credited card payment was taken back', PART),
-  'gateway-refund': change(['case'], 'record the refund of a charge that credited nothing'),
+  'dispute-won': change(['topup'], 'record that the provider returned a disputed payment', PART),
+  'allow-topups': change(
+    ['person'],
+    'forgive a chargeback’s shortfall, so that top-ups work again',
+  ),
+  'end-topup': change(['topup'], 'fail a top-up that the gateway does not answer for'),
+  'gateway-refund': change(['case'], 'record that a case’s money went back to its card'),
+  'refund-failed': change(['case'], 'record that an unconfirmed refund never reached its card'),
+  'refund-balance': change(['person'], 'send a customer’s balance back to their cards'),
   payout: change(['person'], 'pay out all that is in a wallet', {
     '--holder <name>': "the account holder's name",
     '--account <number>': 'an IBAN, or routing and account number (default: the linked account)',

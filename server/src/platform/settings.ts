@@ -49,6 +49,7 @@ const Environment = z.object({
     .transform(Number)
     .default(100),
   TRADE_IN_ARREARS: onOff.default(false),
+  GRANT_REFUND_REQUESTS: onOff.default(false),
   WEBHOOK_SECRET: listOf(
     z
       .string()
@@ -131,6 +132,7 @@ export function readSettings(mode: Mode, environment: NodeJS.ProcessEnv) {
     currency: currencyFor(env.CURRENCY),
     dailyFeeMinor: env.DAILY_FEE_MINOR,
     tradeInArrears: env.TRADE_IN_ARREARS,
+    grantRefundRequests: env.GRANT_REFUND_REQUESTS,
     webhookSecrets: env.WEBHOOK_SECRET,
     encryptionKeys: env.ENCRYPTION_KEY,
     smtpUrl: env.SMTP_URL,

@@ -56,7 +56,11 @@ export const deleteAccount = (ctx: Context, userId: string): Promise<void> =>
       await eraseTrade(tx, { userId, role, displayName, walletId });
     }
     await eraseUser(tx, userId);
-    await resolveCases(tx, { userId, kind: 'account_closure' }, 'It was deleted.');
+    await resolveCases(
+      tx,
+      { userId, kinds: ['account_closure', 'balance_refund'] },
+      'It was deleted.',
+    );
   });
 
 /** Asking again opens a new case only once the earlier one is resolved. */

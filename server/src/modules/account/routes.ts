@@ -2,6 +2,7 @@ import { routes } from '@vendor-wallet/contract';
 import { transact } from '../../platform/context.ts';
 import { addressOf } from '../../platform/http/request-rates.ts';
 import type { Module } from '../../platform/module.ts';
+import { requestBalanceRefund, withdrawBalanceRequest } from '../disputes/index.ts';
 import { enterCode, updateUser } from '../identity/index.ts';
 import { askForClosure, deleteAccount } from './deletion.ts';
 import { storeFeedback } from './feedback.ts';
@@ -35,6 +36,14 @@ export const accountModule: Module = (api, ctx) => {
     storeFeedback(ctx, actor.userId, body, key),
   );
   api.handle(routes.getWallet, ({ actor }) => describeWallet(ctx, actor));
+  api.handle(routes.requestRefund, async ({ actor }) => {
+    await requestBalanceRefund(ctx, actor.walletId);
+    return describeWallet(ctx, actor);
+  });
+  api.handle(routes.withdrawRefundRequest, async ({ actor }) => {
+    await withdrawBalanceRequest(ctx, actor.walletId);
+    return describeWallet(ctx, actor);
+  });
   api.handle(routes.createMerchant, ({ actor, body }) => setUpMerchant(ctx, actor, body));
   api.handle(routes.updateMerchant, ({ actor, params, body }) =>
     changeMerchant(ctx, actor, params.id, body),

@@ -1,6 +1,7 @@
 import type { Wallet } from '@vendor-wallet/contract';
 import type { Context } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
+import { readRefundRequest } from '../disputes/index.ts';
 import { readWallet } from '../ledger/index.ts';
 import { heldFor } from '../orders/index.ts';
 import { isStarted, pendingTopUps, presentTopUp } from '../topups/index.ts';
@@ -14,6 +15,7 @@ async function readHoldings(ctx: Context, owner: Member): Promise<Wallet> {
     balanceMinor,
     heldMinor: await heldFor(ctx, owner),
     pendingTopUps: (await pendingTopUps(ctx, id)).filter(isStarted).map(presentTopUp),
+    refundRequest: owner.role === 'consumer' ? await readRefundRequest(ctx, userId) : null,
     updatedAt: updatedAt.toISOString(),
   };
 }

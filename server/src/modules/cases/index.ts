@@ -1,3 +1,3 @@
 export { eraseReportsBy, resolveByHand, resolveCases, type WhichCases } from './close.ts';
-export { openCase, openCorrection, readCase, type CaseSubject } from './queue.ts';
+export { findOpenCase, openCase, openCorrection, readCase, type CaseSubject } from './queue.ts';
 export { addToTrail, findOnTrail, lockTrail } from './trail.ts';

@@ -38,5 +38,13 @@ export async function openCorrection(ctx: Context, subject: CaseSubject, summary
   return id;
 }
 
+export const findOpenCase = ({ db }: Context, which: Partial<Omit<NewCase, 'summary'>>) =>
+  db
+    .selectFrom('cases')
+    .select('id')
+    .where(eb => eb.and(which))
+    .where('resolvedAt', 'is', null)
+    .executeTakeFirst();
+
 export const readCase = async ({ db }: Context, id: number) =>
   found(await db.selectFrom('cases').selectAll().where('id', '=', id).executeTakeFirst(), 'case');

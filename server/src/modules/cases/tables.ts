@@ -5,6 +5,14 @@ export type CaseKind =
   | 'stranded_payment'
   /** The gateway says that a top-up succeeded, but its webhook never came. */
   | 'missing_webhook'
+  /** The gateway does not say what became of a top-up. */
+  | 'stuck_top_up'
+  /** The provider took money back from a credited top-up. */
+  | 'reversal'
+  /** A consumer wants their unspent balance. */
+  | 'balance_refund'
+  /** Money has left a wallet for a card, and the gateway does not say whether it got there. */
+  | 'stuck_refund'
   | 'order_problem'
   | 'order_overdue'
   | 'account_closure'

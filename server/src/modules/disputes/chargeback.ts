@@ -1,53 +1,83 @@
-/** A card payment that its bank has taken back. The money has moved at the gateway already. */
+/** The operator's word on a card payment that its provider has taken back. */
 import { formatMoney } from '@vendor-wallet/contract';
-import { hint } from '../../platform/bus.ts';
-import { transact, type Context } from '../../platform/context.ts';
+import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { entriesUnder, lockWallet, post } from '../ledger/index.ts';
+import { entriesUnder, lockWallet, type Reversal } from '../ledger/index.ts';
 import { heldFor } from '../orders/index.ts';
-import { lockTopUp } from '../topups/index.ts';
-import { clawBack, NO_REVERSAL, refuseMoreThan, type Reversal } from './claw-back.ts';
+import {
+  bookReversal,
+  bookWin,
+  forgiveShortfalls,
+  lockTopUp,
+  lockTotals,
+  shortfallOf,
+} from '../topups/index.ts';
+import { refuseMoreThan } from './amounts.ts';
 
-/** The consumer could cancel those orders afterwards, and be repaid by both us and the card's bank. */
-async function refuseIfMoneyIsHeld(ctx: Context, userId: string) {
-  const heldMinor = await heldFor(ctx, { userId, role: 'consumer' });
-  if (heldMinor > 0) {
-    throw new Refusal(
-      'invalid_state',
-      `The wallet is short, and ${formatMoney(heldMinor, ctx.settings.currency)} in unfinished orders may yet return to it. Take its balance now with --amount, and the rest when those orders have ended.`,
-    );
+/** Gives nothing if `externalRef` has moved this top-up's money before. */
+async function lockCredited(tx: Tx, topUpId: string, externalRef: string) {
+  const topUp = await lockTopUp(tx, topUpId);
+  if (topUp.status !== 'succeeded') {
+    throw new Refusal('invalid_state', `This top-up is ${topUp.status}, so it credited nothing.`);
   }
+  const earlier = entriesUnder(tx, `topup:${topUpId}`).where('externalRef', '=', externalRef);
+  return (await earlier.select('id').executeTakeFirst()) ? undefined : lockTotals(tx, topUp);
 }
 
-/** Takes back an amount, or all that is left. A repeat with the same `externalRef` moves nothing. */
+/**
+ * Records that an amount was taken back, or all that is left. That takes from the wallet only what
+ * the provider's webhooks have not. Gives nothing if there was nothing to record.
+ */
 export const chargeBack = (
   ctx: Context,
   topUpId: string,
   externalRef: string,
   partMinor?: number,
-): Promise<Reversal> =>
+): Promise<Reversal | undefined> =>
   transact(ctx, async tx => {
-    const topUp = await lockTopUp(tx, topUpId);
-    if (topUp.status !== 'succeeded') {
-      throw new Refusal('invalid_state', `This top-up is ${topUp.status}, so it credited nothing.`);
+    const totals = await lockCredited(tx, topUpId, externalRef);
+    const allMinor = totals ? totals.topUp.amountMinor - totals.refundedMinor + totals.wonMinor : 0;
+    if (!totals || totals.bookedMinor >= allMinor) {
+      return undefined;
     }
-    const name = `topup:${topUp.id}:chargeback:${externalRef}`;
-    const cardEntries = await entriesUnder(tx, `topup:${topUp.id}`)
-      .select(['transfer', 'amountMinor'])
-      .where('account', '=', 'card_clearing')
-      .execute();
-    const leftMinor = cardEntries.reduce((left, entry) => left - entry.amountMinor, 0);
-    if (leftMinor === 0 || cardEntries.some(entry => entry.transfer === name)) {
-      return NO_REVERSAL;
+    const leftMinor = allMinor - totals.recordedMinor;
+    const amountMinor = partMinor ?? leftMinor;
+    refuseMoreThan(leftMinor, amountMinor, tx.settings.currency);
+    const recordedMinor = totals.recordedMinor + amountMinor;
+    return bookReversal(tx, { ...totals, recordedMinor }, externalRef);
+  });
+
+/** Records that the provider has returned an amount, or all that it took. Gives nothing for a repeat. */
+export const winDispute = (
+  ctx: Context,
+  topUpId: string,
+  externalRef: string,
+  partMinor?: number,
+) =>
+  transact(ctx, async tx => {
+    const totals = await lockCredited(tx, topUpId, externalRef);
+    const leftMinor = totals ? totals.bookedMinor - totals.wonMinor : 0;
+    if (!totals || leftMinor === 0) {
+      return undefined;
     }
     const amountMinor = partMinor ?? leftMinor;
     refuseMoreThan(leftMinor, amountMinor, tx.settings.currency);
-    const { legs, shortfallMinor } = clawBack(await lockWallet(tx, topUp.walletId), amountMinor);
-    if (shortfallMinor > 0) {
-      await refuseIfMoneyIsHeld(tx, topUp.userId);
+    return { amountMinor, toWalletMinor: await bookWin(tx, totals, amountMinor, externalRef) };
+  });
+
+/** Gives up the shortfall that stops a wallet's top-ups, and gives its amount. */
+export const allowTopUps = (ctx: Context, walletId: string): Promise<number> =>
+  transact(ctx, async tx => {
+    const { userId } = await lockWallet(tx, walletId);
+    const shortfallMinor = await shortfallOf(tx, walletId);
+    // They could cancel those orders afterwards, and be repaid by both us and the card's bank.
+    const heldMinor = await heldFor(tx, { userId, role: 'consumer' });
+    if (shortfallMinor > 0 && heldMinor > 0) {
+      throw new Refusal(
+        'invalid_state',
+        `Unfinished orders hold ${formatMoney(heldMinor, tx.settings.currency)}, which goes towards the shortfall if they are refunded. Try again when they have ended.`,
+      );
     }
-    legs.push({ account: 'card_clearing', amountMinor });
-    await post(tx, [{ name, type: 'refund', reason: { code: 'chargeback' }, legs, externalRef }]);
-    hint(tx, topUp.userId, 'wallet');
-    return { amountMinor, shortfallMinor };
+    await forgiveShortfalls(tx, walletId);
+    return shortfallMinor;
   });

@@ -1,2 +1,10 @@
-export { chargeBack } from './chargeback.ts';
+export { readRefundRequest } from './balance-progress.ts';
+export {
+  answerWithPayout,
+  refundBalance,
+  requestBalanceRefund,
+  withdrawBalanceRequest,
+} from './balance.ts';
+export { recordFailedRefund, recordGatewayRefund } from './card-cases.ts';
+export { allowTopUps, chargeBack, winDispute } from './chargeback.ts';
 export { refundOrder } from './refund.ts';

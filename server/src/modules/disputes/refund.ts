@@ -3,9 +3,17 @@ import { canMove, heldMinorOf } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { readUser } from '../identity/index.ts';
-import { entriesUnder, lockWallets, post, readWallet } from '../ledger/index.ts';
+import {
+  clawBack,
+  entriesUnder,
+  lockWallets,
+  NO_REVERSAL,
+  post,
+  readWallet,
+  type Reversal,
+} from '../ledger/index.ts';
 import { lockOrder, markRejected, numberOf, recordRefund, type OrderRow } from '../orders/index.ts';
-import { clawBack, NO_REVERSAL, refuseMoreThan, type Reversal } from './claw-back.ts';
+import { refuseMoreThan } from './amounts.ts';
 
 async function refundUnfinished(tx: Tx, order: OrderRow, externalRef: string, amountMinor: number) {
   if (!canMove('forceRefund', order.status)) {

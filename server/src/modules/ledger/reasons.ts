@@ -7,7 +7,8 @@ export type Reason =
   | { code: 'sale'; orderNumber: string }
   | { code: 'sale_refunded'; orderNumber: string; merchantName: string }
   | { code: 'fee_paid' | 'fee_owed_again' | 'fee_written_off'; date: string }
-  | { code: 'card_payment' | 'chargeback' }
+  | { code: 'card_payment' | 'card_refund' | 'card_refund_refused' }
+  | { code: 'chargeback' | 'chargeback_rest' | 'dispute_won' }
   | { code: 'debit' | 'debit_returned' }
   | { code: 'payout' | 'payout_returned' | 'payout_cancelled' };
 
@@ -26,6 +27,14 @@ function wordsFor(reason: Reason): string | null {
       return `Fee for ${reason.date} owed again`;
     case 'chargeback':
       return 'Card payment reversed';
+    case 'chargeback_rest':
+      return 'Rest of a reversed card payment';
+    case 'dispute_won':
+      return 'Card payment restored';
+    case 'card_refund':
+      return 'Sent back to your card';
+    case 'card_refund_refused':
+      return 'Your card could not take this refund';
     case 'debit':
       return 'From your payout account';
     case 'debit_returned':

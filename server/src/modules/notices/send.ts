@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import { SECOND_MS } from '../../platform/clock.ts';
 import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/index.ts';
-import { rowJob } from '../../platform/jobs/index.ts';
+import { nextAttempt, rowJob } from '../../platform/jobs/index.ts';
 import type { Module } from '../../platform/module.ts';
 import { readUser } from '../identity/index.ts';
+import { cardMail, isCardNotice } from './card-mail.ts';
 import { feeMail } from './fee-mail.ts';
 import type { NoticeRow } from './tables.ts';
 
@@ -16,8 +17,12 @@ const IS_FIRST_IN_LINE = sql<boolean>`not exists (
 
 async function send(ctx: Context, { id, userId, content, expiresAt }: NoticeRow) {
   const { email, notificationsEnabled } = await readUser(ctx, { id: userId });
-  if (email && notificationsEnabled && expiresAt > ctx.clock.now()) {
-    await ctx.sendMail({ to: email, ...feeMail(content, ctx.settings) });
+  // Money that moved at a card is mailed whatever the switch says.
+  const mail = isCardNotice(content)
+    ? cardMail(content, ctx.settings)
+    : notificationsEnabled && feeMail(content, ctx.settings);
+  if (email && mail && expiresAt > ctx.clock.now()) {
+    await ctx.sendMail({ to: email, ...mail });
   }
   await ctx.db.deleteFrom('notices').where('id', '=', id).execute();
 }
@@ -34,14 +39,10 @@ const sendNotices = rowJob({
       .where(IS_FIRST_IN_LINE)
       .orderBy('sendAt')
       .limit(SENT_AT_ONCE),
-  /** Books the next attempt, 1 to 32 minutes on. */
   async handle({ db, clock }, due) {
     const notices = await db
       .updateTable('notices')
-      .set({
-        attempts: sql`attempts + 1`,
-        sendAt: sql`${clock.now()}::timestamptz + interval '1 minute' * 2 ^ least(attempts, 5)`,
-      })
+      .set(nextAttempt(clock))
       .where('id', '=', anyOf(due.map(({ id }) => id)))
       .returningAll()
       .execute();

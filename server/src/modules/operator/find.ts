@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { found, invalidField } from '../../platform/refusal.ts';
 import { readUser, type UserRow } from '../identity/index.ts';
+import { findWalletOf, type WalletRow } from '../ledger/index.ts';
 import { findMerchantEvenIfDeleted, type MerchantRow } from '../merchants/index.ts';
 import { readOrder } from '../orders/index.ts';
 import { parsed } from './input.ts';
@@ -25,6 +26,11 @@ export async function findUser(ctx: Context, typed: string): Promise<UserRow> {
     .unionAll(ctx.db.selectFrom('wallets').select('userId').where('id', '=', id))
     .executeTakeFirst();
   return readUser(ctx, { id: owner?.userId ?? id });
+}
+
+export async function findWallet(ctx: Context, typed: string): Promise<WalletRow> {
+  const user = await findUser(ctx, typed);
+  return found(await findWalletOf(ctx, user.id), "person's wallet");
 }
 
 export async function findMerchantOf(ctx: Context, typed: string): Promise<MerchantRow> {

@@ -3,9 +3,18 @@ import { inSnapshot } from '../../platform/snapshot.ts';
 import { audit } from './audit/audit.ts';
 import { backUp } from './backup.ts';
 import { bankConfirm, bankExport, bankReprint } from './changes/batches.ts';
-import { gatewayRefund, resolve } from './changes/cases.ts';
+import {
+  balanceRefund,
+  chargeback,
+  disputeWon,
+  endTopUp,
+  gatewayRefund,
+  refundFailed,
+  unblockTopUps,
+} from './changes/cards.ts';
+import { resolve } from './changes/cases.ts';
 import { hold, release, unblockDebits, writeOff } from './changes/merchants.ts';
-import { chargeback, collect, refund } from './changes/payments.ts';
+import { collect, refund } from './changes/orders.ts';
 import { payout } from './changes/payout.ts';
 import { perform } from './changes/perform.ts';
 import type { Change } from './changes/plan.ts';
@@ -48,6 +57,11 @@ const OPERATIONS = {
   collect: changing(collect),
   chargeback: changing(chargeback),
   'gateway-refund': changing(gatewayRefund),
+  'dispute-won': changing(disputeWon),
+  'end-topup': changing(endTopUp),
+  'refund-balance': changing(balanceRefund),
+  'refund-failed': changing(refundFailed),
+  'allow-topups': changing(unblockTopUps),
   payout: changing(payout),
   hold: changing(hold),
   release: changing(release),

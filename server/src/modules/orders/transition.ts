@@ -4,6 +4,7 @@ import { Refusal } from '../../platform/refusal.ts';
 import { credit } from '../fees/index.ts';
 import { legsOf, post, type Transfer } from '../ledger/index.ts';
 import { countMissedOrder } from '../merchants/index.ts';
+import { recoverShortfalls } from '../topups/index.ts';
 import { expiresAt } from './deadlines.ts';
 import { changeOrder, type OrderWithHistory } from './history.ts';
 import { numberOf } from './present.ts';
@@ -11,20 +12,25 @@ import { lockOrder, readOrder, type Party } from './queries.ts';
 import type { OrderRow } from './tables.ts';
 
 /** Releases what the order holds. A refund and a sale share one name, so only one can ever happen. */
-function settle(tx: Tx, order: OrderRow, type: 'refund' | 'sale', externalRef?: string) {
+async function settle(tx: Tx, order: OrderRow, type: 'refund' | 'sale', externalRef?: string) {
   const isSale = type === 'sale';
   const walletId = isSale ? order.merchantWalletId : order.consumerWalletId;
+  const heldMinor = heldMinorOf(order);
   const transfer: Transfer = {
     name: `order:${order.id}:settle`,
     type,
     reason: isSale
       ? { code: 'sale', orderNumber: numberOf(order) }
       : { code: 'order_refunded', merchantName: order.merchantName },
-    legs: legsOf(heldMinorOf(order), { from: { account: 'held_orders' }, to: { walletId } }),
+    legs: legsOf(heldMinor, { from: { account: 'held_orders' }, to: { walletId } }),
     orderId: order.id,
     externalRef,
   };
-  return isSale ? credit(tx, walletId, transfer) : post(tx, [transfer]);
+  if (isSale) {
+    return credit(tx, walletId, transfer);
+  }
+  await post(tx, [transfer]);
+  await recoverShortfalls(tx, walletId, heldMinor, transfer.name);
 }
 
 /** What a move records beside its status. `externalRef` goes on its ledger entries. */

@@ -6,28 +6,39 @@ import { Refusal, tooSoon } from '../../platform/refusal.ts';
 import { owedMinorOf } from '../fees/index.ts';
 import { findMerchant } from '../merchants/index.ts';
 import { pendingTopUps } from './queries.ts';
+import { shortfallOf } from './reversals/shortfalls.ts';
 
-const MAX_FAILURES_A_DAY = 10;
+const MAX_DECLINES_A_DAY = 10;
 const MAX_PENDING = 10;
 const MERCHANT_WINDOW_DAYS = 30;
 const MERCHANT_FEES_AHEAD = 60;
 
+async function checkShortfall(tx: Tx, walletId: string): Promise<void> {
+  const shortfallMinor = await shortfallOf(tx, walletId);
+  if (shortfallMinor > 0) {
+    throw new Refusal(
+      'invalid_state',
+      `Card payments are paused for this wallet, because one was reversed and left it ${formatMoney(shortfallMinor, tx.settings.currency)} short. Contact support to pay by card again.`,
+    );
+  }
+}
+
 /** Stops a wallet from being used to try one stolen card after another. */
-async function checkFailures(tx: Tx, walletId: string): Promise<void> {
+async function checkDeclines(tx: Tx, walletId: string): Promise<void> {
   const since = earlier(tx.clock.now(), DAY_MS);
   const oldestThatCounts = await tx.db
     .selectFrom('topUps')
     .select('endedAt')
-    .where(eb => eb.and({ walletId, status: 'failed' }))
+    .where(eb => eb.and({ walletId, status: 'failed', failure: 'declined' }))
     .where('endedAt', '>', since)
     .orderBy('endedAt', 'desc')
-    .offset(MAX_FAILURES_A_DAY - 1)
+    .offset(MAX_DECLINES_A_DAY - 1)
     .limit(1)
     .executeTakeFirst();
   if (oldestThatCounts?.endedAt) {
     const waitMs = oldestThatCounts.endedAt.getTime() - since.getTime();
     throw tooSoon(
-      `${MAX_FAILURES_A_DAY} top-ups have failed within a day, so this wallet takes no more for now. Try again tomorrow.`,
+      `${MAX_DECLINES_A_DAY} top-ups were declined within a day, so this wallet takes no more for now. Try again tomorrow.`,
       waitMs,
     );
   }
@@ -82,7 +93,8 @@ async function checkMerchantLimit(tx: Tx, walletId: string, amountMinor: number)
 
 /** The caller holds the wallet's lock, so top-ups that start together are counted in turn. */
 export async function checkLimits(tx: Tx, owner: Member, amountMinor: number): Promise<void> {
-  await checkFailures(tx, owner.walletId);
+  await checkShortfall(tx, owner.walletId);
+  await checkDeclines(tx, owner.walletId);
   if (owner.role === 'merchant') {
     await checkMerchantLimit(tx, owner.walletId, amountMinor);
   }

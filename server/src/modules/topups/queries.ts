@@ -1,7 +1,6 @@
 import type { Page, routes, TopUp } from '@vendor-wallet/contract';
-import type { NotNull } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { z } from 'zod';
-import { hint } from '../../platform/bus.ts';
 import type { Context, Tx } from '../../platform/context.ts';
 import { historyPage } from '../../platform/paging.ts';
 import { found } from '../../platform/refusal.ts';
@@ -9,14 +8,32 @@ import type { StartedTopUp, TopUpRow } from './tables.ts';
 
 export const isStarted = (row: TopUpRow): row is StartedTopUp => row.gatewayIntentId !== null;
 
-export const presentTopUp = (row: StartedTopUp): TopUp => ({
+function waitingFor({ status, givenUp, checkoutUrl }: TopUpRow): TopUp['waitingFor'] {
+  if (status !== 'pending') {
+    return null;
+  }
+  if (givenUp) {
+    return 'expiry';
+  }
+  return checkoutUrl ? 'payer' : 'provider';
+}
+
+const CARD_REFUND = sql<TopUp['cardRefund']>`case when status = 'failed' then (
+  select case refund.status when 'sent' then 'sent' else 'pending' end
+  from card_refunds refund where top_up_id = top_ups.id and request_id is null
+) end`.as('cardRefund');
+
+/** A failed top-up must have been read with its `cardRefund`. */
+export const presentTopUp = (row: StartedTopUp & Partial<Pick<TopUp, 'cardRefund'>>): TopUp => ({
   id: row.id,
   walletId: row.walletId,
   amountMinor: row.amountMinor,
   status: row.status,
   gatewayIntentId: row.gatewayIntentId,
   checkoutUrl: row.checkoutUrl,
+  waitingFor: waitingFor(row),
   failure: row.failure,
+  cardRefund: row.cardRefund ?? null,
   createdAt: row.createdAt.toISOString(),
 });
 
@@ -29,7 +46,7 @@ const started = ({ db }: Context) =>
 
 export async function readTopUp(ctx: Context, walletId: string, id: string): Promise<TopUp> {
   const own = started(ctx).where(eb => eb.and({ id, walletId }));
-  return presentTopUp(found(await own.executeTakeFirst(), 'top-up'));
+  return presentTopUp(found(await own.select(CARD_REFUND).executeTakeFirst(), 'top-up'));
 }
 
 export function listTopUps(
@@ -38,7 +55,7 @@ export function listTopUps(
   { page, key, status }: z.output<typeof routes.listTopUps.query>,
 ): Promise<Page<TopUp>> {
   const own = started(ctx).where(eb => eb.and({ walletId, status, idempotencyKey: key }));
-  return historyPage(own, page, presentTopUp);
+  return historyPage(own.select(CARD_REFUND), page, presentTopUp);
 }
 
 /** Newest first. Reservations count, because a card may be being charged for one right now. */
@@ -50,21 +67,10 @@ export const pendingTopUps = ({ db }: Context, walletId: string): Promise<TopUpR
     .orderBy('seq', 'desc')
     .execute();
 
-export async function lockTopUp({ db }: Tx, id: string): Promise<TopUpRow> {
-  const locked = db.selectFrom('topUps').selectAll().where('id', '=', id).forNoKeyUpdate();
+export async function lockTopUp(tx: Tx, id: string): Promise<StartedTopUp> {
+  const locked = started(tx).where('id', '=', id).forNoKeyUpdate();
   return found(await locked.executeTakeFirst(), 'top-up');
 }
 
 export const lockByIntent = (tx: Tx, intentId: string): Promise<StartedTopUp | undefined> =>
   started(tx).where('gatewayIntentId', '=', intentId).forNoKeyUpdate().executeTakeFirst();
-
-/** Ends a pending top-up that the caller has locked. With no `failure`, it succeeded. */
-export async function endTopUp(tx: Tx, topUp: TopUpRow, failure: TopUp['failure']): Promise<void> {
-  const status = failure ? 'failed' : 'succeeded';
-  await tx.db
-    .updateTable('topUps')
-    .set({ status, failure, endedAt: tx.clock.now(), checkAt: null, checkoutUrl: null })
-    .where('id', '=', topUp.id)
-    .execute();
-  hint(tx, topUp.userId, 'wallet');
-}

@@ -1,12 +1,16 @@
-import { routes } from '@vendor-wallet/contract';
+import { checkoutReturnPath, routes } from '@vendor-wallet/contract';
 import type { Context } from '../../platform/context.ts';
 import type { Api } from '../../platform/http/api.ts';
 import type { Module } from '../../platform/module.ts';
 import { loadGateway, refuseUnconfirmedDigits } from './gateway/load.ts';
 import { openLocalGateway } from './gateway/local.ts';
 import { WEBHOOK_PATH } from './gateway/standard-webhooks.ts';
+import { cancelTopUp, checkTopUp } from './inquire.ts';
+import { resolveOverdueTopUps } from './overdue.ts';
 import { listTopUps, readTopUp } from './queries.ts';
-import { deleteLapsedReservations, resolveAbandonedTopUps } from './reconcile.ts';
+import { noteAbilities } from './refunds/balance.ts';
+import { sendCardRefunds } from './refunds/send.ts';
+import { deleteLapsedReservations } from './reservations.ts';
 import { startTopUp } from './start.ts';
 import { sweepRepeatedWebhooks } from './sweep.ts';
 import { flagUnmatchedPayments } from './unmatched.ts';
@@ -30,10 +34,16 @@ async function mountGateway(api: Api, ctx: Context) {
 
 export const topUpsModule: Module = async (api, ctx) => {
   const { gateway, local } = await mountGateway(api, ctx);
+  await noteAbilities(ctx, gateway);
   api.handle(
     routes.startTopUp,
-    async ({ actor, body, key }) => {
-      const topUp = await startTopUp(ctx, gateway, actor, { ...body, key });
+    async ({ actor, body: { amountMinor, returnTo }, key, request }) => {
+      const origin = api.publicUrl(request);
+      const urlsFor = (id: string) => ({
+        returnUrl: origin + checkoutReturnPath(id, returnTo),
+        webhookUrl: origin + WEBHOOK_PATH,
+      });
+      const topUp = await startTopUp(ctx, gateway, actor, { amountMinor, key, urlsFor });
       local?.pay(topUp.gatewayIntentId);
       return topUp;
     },
@@ -41,11 +51,22 @@ export const topUpsModule: Module = async (api, ctx) => {
   );
   api.handle(routes.listTopUps, ({ actor, query }) => listTopUps(ctx, actor.walletId, query));
   api.handle(routes.getTopUp, ({ actor, params }) => readTopUp(ctx, actor.walletId, params.id));
+  api.handle(
+    routes.checkTopUp,
+    ({ actor, params }) => checkTopUp(ctx, gateway, actor.walletId, params.id),
+    { takesNoTurn: true },
+  );
+  api.handle(
+    routes.cancelTopUp,
+    ({ actor, params }) => cancelTopUp(ctx, gateway, actor.walletId, params.id),
+    { takesNoTurn: true },
+  );
   await api.fastify.register(webhookRoute(ctx, gateway));
 
   const jobs = [
     deleteLapsedReservations,
-    resolveAbandonedTopUps(gateway),
+    resolveOverdueTopUps(gateway),
+    sendCardRefunds(gateway),
     flagUnmatchedPayments,
     sweepRepeatedWebhooks,
   ];

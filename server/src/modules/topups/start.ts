@@ -11,15 +11,18 @@ import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { within } from '../../platform/deadline.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { hashRequest, replay } from '../../platform/idempotency.ts';
-import { invalidField, Refusal } from '../../platform/refusal.ts';
+import { found, invalidField, Refusal } from '../../platform/refusal.ts';
 import { sharingOutcomes, takingTurns } from '../../platform/turns.ts';
+import { readUser } from '../identity/index.ts';
 import { lockWallet } from '../ledger/index.ts';
-import { createIntent, GATEWAY_TIMEOUT_MS } from './gateway/calls.ts';
-import type { PaymentGateway } from './gateway/types.ts';
+import { PAY_WITHIN_MS } from './end.ts';
+import { applyKeptEvents, lockIntent } from './events.ts';
+import { createIntent, GATEWAY_TIMEOUT_MS, gatewayDown } from './gateway/calls.ts';
+import type { PaymentGateway, TopUpDetails } from './gateway/types.ts';
 import { checkLimits } from './limits.ts';
-import { isStarted, presentTopUp } from './queries.ts';
-import { CHECK_AFTER_MS, IS_LAPSED_RESERVATION } from './reconcile.ts';
-import type { StartedTopUp, TopUpRow } from './tables.ts';
+import { isStarted, readTopUp } from './queries.ts';
+import { IS_LAPSED_RESERVATION } from './reservations.ts';
+import type { TopUpRow } from './tables.ts';
 
 const RESERVATION_MS = GATEWAY_TIMEOUT_MS + 2 * SECOND_MS;
 /** Inside the app's 15 s, also for a request that first waited for another with its key. */
@@ -33,10 +36,8 @@ const inWalletTurn = takingTurns(1);
 interface TopUpRequest {
   amountMinor: number;
   key: string;
+  urlsFor(topUpId: string): Pick<TopUpDetails, 'returnUrl' | 'webhookUrl'>;
 }
-
-const gatewayDown = () =>
-  new Refusal('unavailable', 'Card payments are not available right now. Try again in a moment.');
 
 async function reserve(tx: Tx, owner: Member, { amountMinor, key }: TopUpRequest) {
   const wallet = await lockWallet(tx, owner.walletId);
@@ -70,7 +71,7 @@ async function reserve(tx: Tx, owner: Member, { amountMinor, key }: TopUpRequest
       requestHash,
       amountMinor,
       createdAt,
-      checkAt: later(createdAt, CHECK_AFTER_MS),
+      checkAt: later(createdAt, PAY_WITHIN_MS),
       reservedUntil: sql`clock_timestamp() + ${RESERVATION_MS} * interval '1 millisecond'`,
     })
     .returningAll()
@@ -81,23 +82,34 @@ async function reserve(tx: Tx, owner: Member, { amountMinor, key }: TopUpRequest
 async function attachIntent(
   ctx: Context,
   gateway: PaymentGateway,
-  { id, amountMinor }: TopUpRow,
-): Promise<StartedTopUp> {
-  const { intentId, checkoutUrl } = await createIntent(gateway, amountMinor).catch(async err => {
+  { id, userId, amountMinor, createdAt }: TopUpRow,
+  { urlsFor }: TopUpRequest,
+): Promise<void> {
+  const details = {
+    topUpId: id,
+    payerId: userId,
+    // The reservation keeps the account from being deleted.
+    email: found((await readUser(ctx, { id: userId })).email, 'email'),
+    expiresAt: later(createdAt, PAY_WITHIN_MS),
+    ...urlsFor(id),
+  };
+  const intent = await createIntent(gateway, amountMinor, details).catch(async err => {
     ctx.log.error({ err, topUpId: id }, 'the gateway did not start a top-up');
     await ctx.db.deleteFrom('topUps').where('id', '=', id).execute();
     throw gatewayDown();
   });
-  const row = await transact(ctx, ({ db }) =>
-    db
+  const { intentId: gatewayIntentId, checkoutUrl } = intent;
+  await transact(ctx, async tx => {
+    await lockIntent(tx, gatewayIntentId);
+    await tx.db
       .updateTable('topUps')
-      .set({ gatewayIntentId: intentId, checkoutUrl, reservedUntil: null })
+      .set({ gatewayIntentId, checkoutUrl, reservedUntil: null })
       .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow(gatewayDown),
-  );
-  hint(ctx, row.userId, 'wallet');
-  return { ...row, gatewayIntentId: intentId };
+      .returning('id')
+      .executeTakeFirstOrThrow(gatewayDown);
+    await applyKeptEvents(tx, gatewayIntentId, id);
+    hint(tx, userId, 'wallet');
+  });
 }
 
 async function start(
@@ -112,10 +124,10 @@ async function start(
       transact(ctx, tx => reserve(tx, owner, request)),
     );
     if (isNew) {
-      return presentTopUp(await attachIntent(ctx, gateway, row));
+      await attachIntent(ctx, gateway, row, request);
     }
-    if (isStarted(row)) {
-      return presentTopUp(row);
+    if (isNew || isStarted(row)) {
+      return readTopUp(ctx, owner.walletId, row.id);
     }
     // Another process is at the gateway with this key.
     await sleep(LOOK_AGAIN_MS);

@@ -3,7 +3,7 @@ import type { Generated, Selectable } from 'kysely';
 import type { Tables } from '../../platform/database/index.ts';
 import type { PaymentEvent } from './gateway/types.ts';
 
-/** What came of a verified webhook. Only `credited` moves money. */
+/** What came of a verified webhook. Only `credited` and `reversal` move a wallet's money. */
 export type EventOutcome =
   | 'credited'
   | 'declined'
@@ -11,8 +11,11 @@ export type EventOutcome =
   | 'failure_after_success'
   | 'success_after_failure'
   | 'mismatch'
+  /** It raised the total that the provider has taken back. */
+  | 'reversal'
+  /** Kept, and given another outcome if its intent turns up. */
   | 'unknown_intent'
-  /** About something other than the end of a payment. */
+  /** No `PaymentEvent`. */
   | 'irrelevant'
   | 'unreadable';
 
@@ -31,7 +34,9 @@ declare module '../../platform/database/index.ts' {
       gatewayIntentId: string | null;
       checkoutUrl: string | null;
       reservedUntil: Date | null;
+      givenUp: Generated<boolean>;
       checkAt: Date | null;
+      answeredAt: Date | null;
       createdAt: Date;
       endedAt: Date | null;
     };
@@ -46,18 +51,35 @@ declare module '../../platform/database/index.ts' {
       receivedAt: Date;
       checkAt: Date | null;
     };
-    localGateway: { onlyRow: Generated<true>; hold: boolean };
-    localIntents: {
+    gatewayAbilities: { onlyRow: Generated<true>; canRefund: Generated<boolean> };
+    cardRefunds: {
       id: string;
+      topUpId: string;
+      requestId: number | null;
       amountMinor: number;
-      held: boolean;
-      retries: Generated<number>;
-      retryAt: Date | null;
+      currency: string;
+      status: 'sending' | 'with_operator' | 'sent' | 'refused';
+      attempts: Generated<number>;
+      sendAt: Date | null;
+      createdAt: Date;
+      endedAt: Date | null;
+    };
+    cardReversals: {
+      topUpId: string;
+      seq: Generated<number>;
+      walletId: string;
+      reportedMinor: Generated<number>;
+      recordedMinor: Generated<number>;
+      bookedMinor: Generated<number>;
+      wonMinor: Generated<number>;
+      lostMinor: Generated<number>;
+      owedMinor: Generated<number>;
     };
   }
 }
 
 export type TopUpRow = Selectable<Tables['topUps']>;
+export type CardRefund = Selectable<Tables['cardRefunds']>;
 
 /** A top-up that the gateway has answered for. Until then it is a reservation, which no client sees. */
 export type StartedTopUp = TopUpRow & { gatewayIntentId: string };

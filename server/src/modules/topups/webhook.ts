@@ -2,10 +2,10 @@ import type { FastifyPluginAsync } from 'fastify';
 import type { Context } from '../../platform/context.ts';
 import { DeadlinePassed } from '../../platform/deadline.ts';
 import { invalidFields, Refusal } from '../../platform/refusal.ts';
+import { receiveEvent } from './events.ts';
 import { readMessage, ReportedEvent } from './gateway/calls.ts';
 import { WEBHOOK_PATH } from './gateway/standard-webhooks.ts';
 import type { PaymentGateway, WebhookRequest } from './gateway/types.ts';
-import { receiveEvent } from './settle.ts';
 import type { EventOutcome } from './tables.ts';
 
 async function verified(ctx: Context, gateway: PaymentGateway, request: WebhookRequest) {
@@ -35,9 +35,7 @@ async function receiveWebhook(ctx: Context, gateway: PaymentGateway, request: We
       error.issues.map(issue => ({ field: issue.path.join('.'), message: issue.message })),
     );
   }
-  if ((await receiveEvent(ctx, event)) === 'unknown_intent') {
-    throw new Refusal('not_found', 'No top-up has that intent yet. Send the webhook again later.');
-  }
+  await receiveEvent(ctx, event);
 }
 
 /** A plug-in of its own, because a signature covers the raw bytes, whatever their content type. */
@@ -54,11 +52,11 @@ export const webhookRoute =
         operationId: 'receivePaymentWebhook',
         summary: "The gateway's signed word on a top-up, which alone credits it",
         description:
-          'Takes `{type: "topup.succeeded" | "topup.failed", data: {intentId, amountMinor, currency}}`, signed per Standard Webhooks, unless the gateway module reads a format of its own. Answers 204 once recorded, 401 for a bad signature and 404 for an unknown intent.',
+          'Takes `{type: "topup.succeeded" | "topup.failed" | "topup.reversed", data: {intentId, amountMinor, currency}}`, signed per Standard Webhooks, unless the gateway module reads a format of its own. Answers 200 once recorded, also for an unknown intent, and 401 for a bad signature.',
       },
       async handler({ headers, body = Buffer.alloc(0) }, reply) {
         await receiveWebhook(ctx, gateway, { headers, body });
-        return reply.status(204).send();
+        return reply.status(200).send();
       },
     });
   };

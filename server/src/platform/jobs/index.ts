@@ -1,2 +1,3 @@
+export { nextAttempt } from './next-attempt.ts';
 export { rowJob } from './row-job.ts';
 export { jobRunner, runToEnd, type Job, type JobRunner } from './runner.ts';

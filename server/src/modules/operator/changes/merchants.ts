@@ -3,7 +3,7 @@ import { allowDebits, holdPayouts, releasePayouts } from '../../bank/index.ts';
 import { writeOffFees } from '../../fees/index.ts';
 import type { MerchantRow } from '../../merchants/index.ts';
 import { findMerchantOf } from '../find.ts';
-import { money, nothingToDoUnless, type Change, type Plan } from './plan.ts';
+import { aboutUser, money, nothingToDoUnless, type Change, type Plan } from './plan.ts';
 
 const changeToMerchant =
   (
@@ -13,8 +13,7 @@ const changeToMerchant =
   async (tx, { subject }) => {
     const merchant = await findMerchantOf(tx, subject);
     return {
-      subject: `user ${merchant.userId}`,
-      about: { userId: merchant.userId },
+      ...aboutUser(merchant.userId),
       apply: externalRef => apply(tx, merchant, externalRef),
       ...more,
     };

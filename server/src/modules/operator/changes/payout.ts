@@ -1,13 +1,13 @@
 import { BankAccount } from '@vendor-wallet/contract';
 import { requireDataKey } from '../../../platform/attach.ts';
 import type { Context } from '../../../platform/context.ts';
-import { found, Refusal } from '../../../platform/refusal.ts';
+import { Refusal } from '../../../platform/refusal.ts';
 import { maskReference } from '../../bank/index.ts';
-import { findWalletOf } from '../../ledger/index.ts';
+import { answerWithPayout } from '../../disputes/index.ts';
 import { findMerchant } from '../../merchants/index.ts';
 import { payOutRemainder } from '../../payouts/index.ts';
-import { money, nothingToDoUnless, type Change } from '../changes/plan.ts';
-import { findUser } from '../find.ts';
+import { aboutUser, money, nothingToDoUnless, type Change } from '../changes/plan.ts';
+import { findWallet } from '../find.ts';
 import { parsed, type Input } from '../input.ts';
 
 function givenAccount(ctx: Context, { holder, account }: Input): BankAccount | undefined {
@@ -23,11 +23,10 @@ function givenAccount(ctx: Context, { holder, account }: Input): BankAccount | u
 
 export const payout: Change = async (tx, input) => {
   const account = givenAccount(tx, input);
-  const { id: userId } = await findUser(tx, input.subject);
-  const wallet = found(await findWalletOf(tx, userId), "person's wallet");
+  const wallet = await findWallet(tx, input.subject);
+  const { userId } = wallet;
   return {
-    subject: `user ${userId}`,
-    about: { userId },
+    ...aboutUser(userId),
     repeatKey: [],
     resolves: { userId, kind: 'account_closure' },
     async apply(externalRef) {
@@ -39,6 +38,7 @@ export const payout: Change = async (tx, input) => {
         );
       }
       const { amountMinor } = await payOutRemainder(tx, wallet.id, externalRef, account);
+      await answerWithPayout(tx, wallet.id, amountMinor);
       const destination = account
         ? `the account ${maskReference(account.reference)}`
         : 'the linked account';

@@ -23,6 +23,8 @@ export interface Plan {
 /** A command reads what was typed, calls the module that has the rules, and words the result. */
 export type Change = (tx: Tx, input: Input & { reason: string }) => Promise<Plan>;
 
+export const aboutUser = (userId: string) => ({ subject: `user ${userId}`, about: { userId } });
+
 /** Things are as the operator wants them already. It is no failure, and nothing is recorded. */
 export class NothingToDo extends Error {}
 
@@ -34,3 +36,6 @@ export function nothingToDoUnless(changed: unknown, otherwise: string): asserts 
 
 export const money = ({ settings }: Context, amountMinor: number): string =>
   formatMoney(amountMinor, settings.currency);
+
+export const shortfall = (ctx: Context, shortfallMinor: number): string =>
+  shortfallMinor > 0 ? ` The platform bears a shortfall of ${money(ctx, shortfallMinor)}.` : '';

@@ -1,10 +1,21 @@
 /** What the wallet takes for granted of a gateway, as checks that any test runner can run. */
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { topUpRange } from '@vendor-wallet/contract';
-import { askStatus, createIntent, readMessage, ReportedEvent } from './calls.ts';
-import type { GatewayRig, PaymentEvent, PaymentGateway, WebhookRequest } from './types.ts';
+import { askStatus, createIntent as create, readMessage, ReportedEvent } from './calls.ts';
+import type { GatewayRig, PaymentGateway, WebhookRequest } from './types.ts';
 
 type Check = (gateway: PaymentGateway, rig: GatewayRig) => Promise<void>;
+
+const createIntent = (gateway: PaymentGateway, amountMinor: number) =>
+  create(gateway, amountMinor, {
+    topUpId: randomUUID(),
+    payerId: randomUUID(),
+    email: 'payer@example.com',
+    returnUrl: 'https://example.com/checkout/return',
+    webhookUrl: 'https://example.com/webhooks/payments',
+    expiresAt: new Date(Date.now() + 30 * 60_000),
+  });
 
 const rangeOf = ({ currency }: GatewayRig) => topUpRange({ ...currency, symbol: currency.code });
 
@@ -14,7 +25,7 @@ const read = (gateway: PaymentGateway, rig: GatewayRig, webhook: WebhookRequest)
 async function endPayment(
   gateway: PaymentGateway,
   rig: GatewayRig,
-  status: PaymentEvent['status'],
+  status: 'succeeded' | 'failed',
 ) {
   // An odd amount, so that a mix-up of units and minor units, or rounding, shows.
   const amountMinor = (status === 'failed' && rig.declineMinor) || rangeOf(rig).minMinor + 1;
@@ -25,7 +36,7 @@ async function endPayment(
 }
 
 const reports =
-  (status: PaymentEvent['status']): Check =>
+  (status: 'succeeded' | 'failed'): Check =>
   async (gateway, rig) => {
     const { webhook, event } = await endPayment(gateway, rig, status);
     const { eventId, ...reported } = ReportedEvent.parse(await read(gateway, rig, webhook));

@@ -43,7 +43,7 @@ export function readStandardWebhook(secrets: string[], request: WebhookRequest):
   verify(secrets, request);
   try {
     const { type, data } = Envelope.parse(JSON.parse(request.body.toString()));
-    const status = /^topup\.(succeeded|failed)$/.exec(type)?.[1];
+    const status = /^topup\.(succeeded|failed|reversed)$/.exec(type)?.[1];
     return status ? { ...data, status, eventId: request.headers['webhook-id'] } : null;
   } catch {
     // Throwing would call it forged. It is genuine, and has none of an event's fields.

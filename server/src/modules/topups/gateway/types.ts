@@ -1,11 +1,26 @@
 import type { IncomingHttpHeaders } from 'node:http';
 
+/** `failed` is final: the provider can no longer charge it. A card that was declined ends nothing. */
 export type IntentStatus = 'pending' | 'succeeded' | 'failed';
+
+/** What a provider may need to start a payment, beside its amount. */
+export interface TopUpDetails {
+  /** Our reference for this payment. */
+  topUpId: string;
+  /** The same for all of a person's top-ups, so that the provider's page can offer a saved card. */
+  payerId: string;
+  email: string;
+  /** Where to send the payer afterwards, whatever the outcome. It leads back into the app. */
+  returnUrl: string;
+  webhookUrl: string;
+  /** When we will ask to `cancel` it, if it is still unpaid. */
+  expiresAt: Date;
+}
 
 export interface Intent {
   /** The provider's id for this payment. Its webhook names the same id. */
   intentId: string;
-  /** The provider's own page for entering the card, which the app opens in a web view. */
+  /** The provider's own page for entering the card, which the app opens. */
   checkoutUrl?: string;
 }
 
@@ -16,12 +31,16 @@ export interface WebhookRequest {
   body: Buffer;
 }
 
-/** The provider's final word on one payment. */
+/** The provider's word that a payment has ended, or that money was taken back from it. */
 export interface PaymentEvent {
   /** The provider's id for the message, kept so that an operator can find it there. */
   eventId?: string;
   intentId: string;
-  status: 'succeeded' | 'failed';
+  status: 'succeeded' | 'failed' | 'reversed';
+  /**
+   * With `reversed`, the total taken back so far, by disputes and by refunds, our own included.
+   * That total never falls: a dispute stays in it after it is won.
+   */
   amountMinor: number;
   /** ISO 4217, in either case. */
   currency: string;
@@ -29,11 +48,20 @@ export interface PaymentEvent {
 
 /** The seam between the wallet and a card provider. No card number crosses it. */
 export interface PaymentGateway {
-  createTopUp(amountMinor: number): Promise<Intent>;
+  createTopUp(amountMinor: number, details: TopUpDetails): Promise<Intent>;
   status(intentId: string): Promise<IntentStatus>;
+  /** Whether a pending payment needs nothing more from its payer, as while a bank confirms it. */
+  isProcessing?(intentId: string): Promise<boolean>;
+  /** Ends the intent if it can, and gives its status afterwards, also if it had ended before. */
+  cancel?(intentId: string): Promise<IntentStatus>;
+  /**
+   * Sends money back to the card. The same `refundId` never sends twice, so after a throw it is
+   * called again. It gives `'refused'` if the provider has sent nothing and never will.
+   */
+  refund?(intentId: string, amountMinor: number, details: { refundId: string }): Promise<unknown>;
   /**
    * For a provider that does not send our Standard Webhooks format. It throws unless the request
-   * is genuine, and gives null for a genuine message that ends no payment.
+   * is genuine, and gives null for a genuine message that is no `PaymentEvent`.
    */
   readWebhook?(request: WebhookRequest): PaymentEvent | null | Promise<PaymentEvent | null>;
 }
@@ -55,7 +83,7 @@ export interface GatewayRig {
   open: OpenGateway;
   currency: GatewayCurrency;
   /** Pays or fails an intent as its payer would, and gives the webhook that the provider sent. */
-  finishCheckout(intent: Intent, outcome: PaymentEvent['status']): Promise<WebhookRequest>;
+  finishCheckout(intent: Intent, outcome: 'succeeded' | 'failed'): Promise<WebhookRequest>;
   /** For a provider whose test mode declines by amount and not by card. */
   declineMinor?: number;
   /** For a gateway with no `readWebhook`. */

@@ -1,0 +1,107 @@
+/** Sends unspent money back to the cards that paid it in. */
+import { formatMoney } from '@vendor-wallet/contract';
+import { sql } from 'kysely';
+import { hint } from '../../../platform/bus.ts';
+import type { Context, Tx } from '../../../platform/context.ts';
+import { findOpenCase, openCase } from '../../cases/index.ts';
+import { giveBack } from '../../fees/index.ts';
+import { readUser } from '../../identity/index.ts';
+import { legsOf, lockWallet, post } from '../../ledger/index.ts';
+import type { PaymentGateway } from '../gateway/types.ts';
+import { bookReported } from '../reversals/reported.ts';
+import { recoverShortfalls } from '../reversals/shortfalls.ts';
+import type { CardRefund, StartedTopUp } from '../tables.ts';
+import { recordRefund, setRefundStatus } from './records.ts';
+
+export async function noteAbilities({ db }: Context, gateway: PaymentGateway): Promise<void> {
+  const canRefund = gateway.refund !== undefined;
+  const noted = db.updateTable('gatewayAbilities').set({ canRefund });
+  await noted.where('canRefund', '<>', canRefund).execute();
+}
+
+/** Shares an amount out among a wallet's top-ups, newest first. One that has refused gets no more. */
+async function shareAmongCards({ db }: Tx, walletId: string, amountMinor: number) {
+  const { rows } = await sql<{ topUpId: string; intentId: string; amountMinor: number }>`
+    select top_up_id, intent_id, least(room, ${amountMinor} - room_in_newer) as amount_minor
+    from (
+      select top_ups.id as top_up_id, gateway_intent_id as intent_id, top_ups.seq, room,
+        sum(room) over (order by top_ups.seq desc) - room as room_in_newer
+      from top_ups
+      left join card_reversals on top_up_id = top_ups.id,
+      lateral (
+        select coalesce(sum(amount_minor), 0) as refunded, bool_or(status = 'refused') as has_refused
+        from card_refunds where top_up_id = top_ups.id
+      ) refunds,
+      lateral (select amount_minor - refunded - coalesce(booked_minor - won_minor, 0)) rest (room)
+      where top_ups.wallet_id = ${walletId} and status = 'succeeded' and room > 0
+        and has_refused is not true and (select can_refund from gateway_abilities)
+    ) cards
+    where room_in_newer < ${amountMinor}
+    order by seq desc`.execute(db);
+  return rows;
+}
+
+const transferOf = ({ topUpId, id }: CardRefund) => `topup:${topUpId}:refund:${id}`;
+
+/** Takes from the wallet as much of `upToMinor` as its cards can take, and gives that sum. */
+export async function refundToCards(
+  tx: Tx,
+  walletId: string,
+  requestId: number,
+  upToMinor = Infinity,
+): Promise<number> {
+  const { balanceMinor, userId } = await lockWallet(tx, walletId);
+  const shares = await shareAmongCards(tx, walletId, Math.min(balanceMinor, upToMinor));
+  const currency = tx.settings.currency.code;
+  for (const { intentId, ...share } of shares) {
+    const refund = await recordRefund(tx, { ...share, requestId, currency });
+    await post(tx, [
+      {
+        name: transferOf(refund),
+        type: 'refund',
+        reason: { code: 'card_refund' },
+        legs: legsOf(share.amountMinor, { from: { walletId }, to: { account: 'card_clearing' } }),
+        externalRef: intentId,
+      },
+    ]);
+  }
+  hint(tx, userId, 'wallet');
+  return shares.reduce((sum, share) => sum + share.amountMinor, 0);
+}
+
+/** Puts a refund that its card will never get back in the wallet, and tries the other cards. */
+export async function undoRefund(
+  tx: Tx,
+  topUp: StartedTopUp,
+  refund: CardRefund,
+  requestId: number,
+): Promise<void> {
+  const { walletId, userId } = topUp;
+  const { amountMinor } = refund;
+  const name = `${transferOf(refund)}:refused`;
+  const money = (minor: number) => formatMoney(minor, tx.settings.currency);
+  const before = await lockWallet(tx, walletId);
+  await setRefundStatus(tx, refund, 'refused');
+  await giveBack(tx, walletId, `A card refund of ${money(amountMinor)}`, {
+    name,
+    type: 'refund',
+    reason: { code: 'card_refund_refused' },
+    legs: legsOf(amountMinor, { from: { account: 'card_clearing' }, to: { walletId } }),
+    externalRef: topUp.gatewayIntentId,
+  });
+  // A reversal that looked like the echo of this refund was not, and may be why it was refused.
+  await bookReported(tx, topUp);
+  await recoverShortfalls(tx, walletId, amountMinor, name);
+
+  // A deleted account's money has a case of its own by now.
+  const backMinor = (await lockWallet(tx, walletId)).balanceMinor - before.balanceMinor;
+  if (backMinor <= 0 || (await readUser(tx, { id: userId })).deletedAt) {
+    return;
+  }
+  const leftMinor = backMinor - (await refundToCards(tx, walletId, requestId, backMinor));
+  const request = { kind: 'balance_refund', userId } as const;
+  if (leftMinor > 0 && !(await findOpenCase(tx, request))) {
+    const summary = `No card could take ${money(leftMinor)} of a refund, so it is back in the wallet. Ask for a bank account, and run "payout".`;
+    await openCase(tx, { ...request, occasion: name, summary });
+  }
+}

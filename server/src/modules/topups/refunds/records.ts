@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import type { Context, Tx } from '../../../platform/context.ts';
+import type { CardRefund } from '../tables.ts';
+
+type NewRefund = Pick<CardRefund, 'topUpId' | 'requestId' | 'amountMinor' | 'currency'>;
+
+/** The gateway is asked only after this has committed, so a crash cannot lose track of a refund. */
+export function recordRefund({ db, clock }: Tx, refund: NewRefund): Promise<CardRefund> {
+  const now = clock.now();
+  return db
+    .insertInto('cardRefunds')
+    .values({ ...refund, id: randomUUID(), status: 'sending', sendAt: now, createdAt: now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** They change only under their top-up's lock. */
+export const refundsOf = ({ db }: Context, topUpId: string) =>
+  db.selectFrom('cardRefunds').selectAll().where('topUpId', '=', topUpId);
+
+export async function setRefundStatus(
+  { db, clock }: Tx,
+  { id }: CardRefund,
+  status: CardRefund['status'],
+): Promise<void> {
+  const now = clock.now();
+  const sendAt = status === 'sending' ? now : null;
+  const endedAt = status === 'sent' || status === 'refused' ? now : null;
+  const changed = db.updateTable('cardRefunds').set({ status, sendAt, endedAt });
+  await changed.where('id', '=', id).execute();
+}

@@ -1,0 +1,81 @@
+/**
+ * A charge that credited nothing goes back to its card. That money never entered the books, so no
+ * entry is written. Everything here takes a locked top-up.
+ */
+import { hint } from '../../../platform/bus.ts';
+import type { Context, Tx } from '../../../platform/context.ts';
+import { openCase, resolveCases } from '../../cases/index.ts';
+import { describeAmount } from '../../notices/index.ts';
+import { endTopUp } from '../end.ts';
+import { readTotals } from '../reversals/totals.ts';
+import type { CardRefund, StartedTopUp } from '../tables.ts';
+import { tellPayer } from '../tell.ts';
+import { recordRefund, refundsOf, setRefundStatus } from './records.ts';
+
+type Charge = Pick<CardRefund, 'amountMinor' | 'currency'>;
+
+const occasionOf = (topUp: StartedTopUp) => `topup:${topUp.id}:stranded`;
+
+const findRefund = (tx: Tx, topUp: StartedTopUp) =>
+  refundsOf(tx, topUp.id).where('requestId', 'is', null).executeTakeFirst();
+
+const record = (tx: Tx, topUp: StartedTopUp, { amountMinor, currency }: Charge) =>
+  recordRefund(tx, { topUpId: topUp.id, requestId: null, amountMinor, currency });
+
+export const describeCharge = ({ settings }: Context, intentId: string, charge: Charge): string =>
+  `The gateway reports a charge of ${describeAmount(charge, settings.currency)} for intent ${intentId}.`;
+
+/** Opens the one case that a charge ever has. */
+export async function flagStrandedCharge(tx: Tx, topUp: StartedTopUp, charge: Charge) {
+  await openCase(tx, {
+    occasion: occasionOf(topUp),
+    kind: 'stranded_payment',
+    summary: `${describeCharge(tx, topUp.gatewayIntentId, charge)} It was not credited, and we could not send it back. Refund it at the gateway, and run "gateway-refund".`,
+    userId: topUp.userId,
+    topUpId: topUp.id,
+  });
+}
+
+export async function markChargeReturned(tx: Tx, topUp: StartedTopUp, refund: CardRefund) {
+  await setRefundStatus(tx, refund, 'sent');
+  await resolveCases(tx, { occasion: occasionOf(topUp) }, 'The charge went back to the card.');
+  await tellPayer(tx, topUp, 'card_charge_returned', refund.amountMinor, refund.currency);
+}
+
+/**
+ * For when the provider has taken back more of the charge. If that is all of it, the card has its
+ * money. Otherwise the gateway is asked afresh, since it will have refused the larger amount.
+ */
+export async function reviewStrandedRefund(tx: Tx, topUp: StartedTopUp): Promise<void> {
+  const refund = await findRefund(tx, topUp);
+  if (!refund || refund.endedAt) {
+    return;
+  }
+  const { reportedMinor } = await readTotals(tx, topUp.id);
+  return reportedMinor >= refund.amountMinor
+    ? markChargeReturned(tx, topUp, refund)
+    : setRefundStatus(tx, refund, 'sending');
+}
+
+/** Starts the refund of a failed top-up's charge, unless it has one. */
+export async function returnCharge(tx: Tx, topUp: StartedTopUp, charge: Charge): Promise<void> {
+  if (await findRefund(tx, topUp)) {
+    return;
+  }
+  if (charge.amountMinor <= 0) {
+    return flagStrandedCharge(tx, topUp, charge);
+  }
+  await record(tx, topUp, charge);
+  await reviewStrandedRefund(tx, topUp);
+  hint(tx, topUp.userId, 'wallet');
+}
+
+/** The operator has refunded an uncredited top-up's charge. A webhook for it now changes nothing. */
+export async function recordRefundByHand(tx: Tx, topUp: StartedTopUp): Promise<void> {
+  if (topUp.status === 'pending') {
+    await endTopUp(tx, topUp, 'abandoned');
+  }
+  const charge = { amountMinor: topUp.amountMinor, currency: tx.settings.currency.code };
+  const refund = (await findRefund(tx, topUp)) ?? (await record(tx, topUp, charge));
+  await markChargeReturned(tx, topUp, refund);
+}
