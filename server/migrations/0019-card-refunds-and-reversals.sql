@@ -70,9 +70,10 @@ create table card_reversals (
   top_up_id uuid primary key references top_ups,
   seq bigint generated always as identity,
   wallet_id uuid not null references wallets,
-  -- The highest total that a webhook has given. It includes our own refunds.
+  -- The highest total that a webhook has given, or all of it if the operator says so. It includes
+  -- our own refunds.
   reported_minor bigint not null default 0,
-  -- The total that the operator has given. It does not.
+  -- The total of the parts that the operator has given. It does not.
   recorded_minor bigint not null default 0,
   -- The total that the ledger has booked, and the part of it that was won back.
   booked_minor bigint not null default 0,

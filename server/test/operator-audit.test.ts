@@ -2,7 +2,7 @@ import { routes } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
 import { linkTestAccount, startBatch } from '../src/modules/bank/index.ts';
-import { chargeBack, refundOrder } from '../src/modules/disputes/index.ts';
+import { allowTopUps, chargeBack, refundOrder } from '../src/modules/disputes/index.ts';
 import { returnDebit, writeOffFees } from '../src/modules/fees/index.ts';
 import { audit } from '../src/modules/operator/index.ts';
 import { markCollected } from '../src/modules/orders/index.ts';
@@ -58,6 +58,7 @@ beforeAll(async () => {
   await market.advance(3 * DAY_SECONDS);
   await markCollected(ctx, forgotten.id, 'case:6');
   await chargeBack(ctx, topUp.id, 'case:7', 3000);
+  await allowTopUps(ctx, topUp.walletId);
   await market.topUp(consumer, 1800);
   await market.order(consumer, merchant, { until: 'accepted' });
   await writeOffFees(ctx, forgiven.profile.id, 'case:8');

@@ -123,6 +123,8 @@ test('a chargeback empties the wallet, the platform bears the rest, and it happe
   expect(webhooks).toMatchObject([{ outcome: 'credited' }]);
   expect(entries).toContainEqual(expect.objectContaining({ account: 'losses', amountMinor: -900 }));
 
+  await expect(market.topUp(consumer, 1313)).rejects.toThrow('left it $9.00 short');
+  expect((await operator.change('allow-topups', consumer.email)).summary).toContain('$9.00');
   const declined = await market.topUp(consumer, 1313);
   expect(await operator.refusal('chargeback', declined.id)).toContain('credited nothing');
 });
@@ -139,14 +141,16 @@ test('an order is marked collected only after 12 hours, which resolves its case'
   expect(await entriesOf(merchant)).toEqual([['sale', 900]]);
 });
 
-test('a chargeback books no shortfall while an order could still refund the wallet', async () => {
+test('what a chargeback cannot take while an order holds it is taken when that is refunded', async () => {
   const [consumer, merchant] = [await market.consumer(), await market.merchant()];
   const topUp = await market.topUp(consumer, 1800);
   const order = await market.order(consumer, merchant);
-  expect(await operator.refusal('chargeback', topUp.id)).toContain('$9.00 in unfinished orders');
-  await operator.change('chargeback', topUp.id, '--amount', '9');
+  expect((await operator.change('chargeback', topUp.id)).summary).toContain('shortfall of $9.00');
+  expect(await operator.refusal('allow-topups', consumer.email)).toContain('orders hold $9.00');
 
   await consumer.call(routes.cancelOrder, { params: order });
-  expect((await operator.change('chargeback', topUp.id)).summary).not.toContain('shortfall');
-  expect(await balanceOf(consumer)).toBe(0);
+  expect((await operator.json('user', consumer.email)).wallet).toMatchObject({
+    balanceMinor: 0,
+    shortfallMinor: 0,
+  });
 });

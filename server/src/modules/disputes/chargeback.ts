@@ -36,14 +36,21 @@ export const chargeBack = (
 ): Promise<Reversal | undefined> =>
   transact(ctx, async tx => {
     const totals = await lockCredited(tx, topUpId, externalRef);
-    const allMinor = totals ? totals.topUp.amountMinor - totals.refundedMinor + totals.wonMinor : 0;
-    if (!totals || totals.bookedMinor >= allMinor) {
+    if (!totals) {
       return undefined;
     }
-    const leftMinor = allMinor - totals.recordedMinor;
-    const amountMinor = partMinor ?? leftMinor;
-    refuseMoreThan(leftMinor, amountMinor, tx.settings.currency);
-    const recordedMinor = totals.recordedMinor + amountMinor;
+    const allMinor = totals.topUp.amountMinor + totals.wonMinor;
+    const mostMinor = allMinor - totals.confirmedMinor;
+    if (totals.bookedMinor >= mostMinor) {
+      return undefined;
+    }
+    if (partMinor === undefined) {
+      // Put as the provider would put it, so that it still holds if a refund of ours is refused.
+      const reportedMinor = Math.max(totals.reportedMinor, allMinor);
+      return bookReversal(tx, { ...totals, reportedMinor }, externalRef);
+    }
+    refuseMoreThan(mostMinor - totals.recordedMinor, partMinor, tx.settings.currency);
+    const recordedMinor = totals.recordedMinor + partMinor;
     return bookReversal(tx, { ...totals, recordedMinor }, externalRef);
   });
 
@@ -62,7 +69,10 @@ export const winDispute = (
     }
     const amountMinor = partMinor ?? leftMinor;
     refuseMoreThan(leftMinor, amountMinor, tx.settings.currency);
-    return { amountMinor, toWalletMinor: await bookWin(tx, totals, amountMinor, externalRef) };
+    const toWalletMinor = await bookWin(tx, totals, amountMinor, externalRef);
+    // A payment that was both refunded and disputed has had only one of the two booked.
+    const retaken = await bookReversal(tx, await lockTotals(tx, totals.topUp), externalRef);
+    return { amountMinor, toWalletMinor, retakenMinor: retaken.amountMinor };
   });
 
 /** Gives up the shortfall that stops a wallet's top-ups, and gives its amount. */

@@ -24,6 +24,7 @@ const market = sharedMarket({
 const UNCOVERED = "Tonight's $1.00 daily fee is not covered";
 const ARREARS = 'Your stall is in arrears: $1.00 to pay';
 const SUSPENDED = 'Your stall is suspended: pay $3.00 to trade again';
+const RECEIPT = 'Receipt: $5.00 added to your wallet';
 const RETURN = 'Your fees are settled, and your stall is active again';
 
 const mailsTo = merchant => mailServer.received.filter(mail => mail.to === merchant.email);
@@ -53,13 +54,14 @@ test('one mail for each occasion: 18:00, arrears, suspension and return', async 
     UNCOVERED,
     UNCOVERED,
     SUSPENDED,
+    RECEIPT,
     RETURN,
   ]);
   expect(mailsTo(merchant)[0].text).toContain('customers cannot find you');
   expect(mailsTo(merchant)[3].text).toMatch(/already owe \$2\.00.*your stall is suspended/s);
 });
 
-test('nobody is mailed whose fee is covered or whose notifications are off', async () => {
+test('nobody is warned whose fee is covered or whose notifications are off', async () => {
   const merchants = await Promise.all([1, 2, 3].map(() => market.merchant()));
   const [funded, debited, silent] = merchants;
   await market.topUp(funded, 500);
@@ -70,7 +72,7 @@ test('nobody is mailed whose fee is covered or whose notifications are off', asy
   await untilEvening(funded);
   await passNights(market, funded, 3);
 
-  expect(merchants.flatMap(subjectsFor)).toEqual([]);
+  expect(merchants.flatMap(subjectsFor)).toEqual([RECEIPT]);
 });
 
 test('while mail is down fees go on, and what still matters arrives later, in order', async () => {
@@ -85,5 +87,5 @@ test('while mail is down fees go on, and what still matters arrives later, in or
   await market.advance(3600);
   await market.advance(3600);
 
-  expect(subjectsFor(merchant)).toEqual([ARREARS, SUSPENDED, RETURN]);
+  expect(subjectsFor(merchant)).toEqual([ARREARS, SUSPENDED, RECEIPT, RETURN]);
 });

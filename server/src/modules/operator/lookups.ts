@@ -9,6 +9,7 @@ import { readUser } from '../identity/index.ts';
 import { entriesUnder, findWalletOf, memoOf } from '../ledger/index.ts';
 import { findMerchantEvenIfDeleted, type MerchantRow } from '../merchants/index.ts';
 import { numberOf, presentOrder } from '../orders/index.ts';
+import { shortfallOf } from '../topups/index.ts';
 import { findOrder, findTopUp, findUser } from './find.ts';
 import { readWindow, type Input } from './input.ts';
 
@@ -70,6 +71,12 @@ export async function showTopUp(ctx: Tx, { subject }: Input) {
       ])
       .where('intentId', '=', topUp.gatewayIntentId)
       .orderBy('seq')
+      .execute(),
+    cardRefunds: await ctx.db
+      .selectFrom('cardRefunds')
+      .select(['id', 'createdAt', 'amountMinor as minorUnits', 'currency', 'status', 'attempts'])
+      .where('topUpId', '=', topUp.id)
+      .orderBy('createdAt')
       .execute(),
     entries: await trailOf(ctx, `topup:${topUp.id}`),
     cases: await casesAbout(ctx, { topUpId: topUp.id }),
@@ -152,7 +159,11 @@ export async function showUser(ctx: Tx, input: Input) {
   const side = role === 'merchant' ? 'merchantUserId' : 'consumerId';
   return {
     user: { id, email, displayName, phone, role, createdAt, deletedAt },
-    wallet: wallet && { id: wallet.id, balanceMinor: wallet.balanceMinor },
+    wallet: wallet && {
+      id: wallet.id,
+      balanceMinor: wallet.balanceMinor,
+      shortfallMinor: await shortfallOf(ctx, wallet.id),
+    },
     business: merchant && (await describeMerchant(ctx, merchant)),
     cases: await casesAbout(ctx, { userId: id }),
     ...(wallet && (await latestRecords(ctx, id, wallet.id, side))),

@@ -2,11 +2,12 @@ import { sql } from 'kysely';
 import type { Context } from '../../../platform/context.ts';
 import { inSnapshot } from '../../../platform/snapshot.ts';
 import type { Progress } from '../progress.ts';
+import { CARD_CHECKS } from './cards.ts';
 import type { Check, Fault } from './check.ts';
 import { RECORD_CHECKS } from './records.ts';
 import { SUM_CHECKS } from './sums.ts';
 
-const CHECKS = [...SUM_CHECKS, ...RECORD_CHECKS];
+const CHECKS = [...SUM_CHECKS, ...CARD_CHECKS, ...RECORD_CHECKS];
 const MAX_FAULTS_NAMED = 50;
 
 async function runCheck({ db }: Context, check: Check) {

@@ -1,57 +1,11 @@
 /** Checks that each record has exactly its entries, and that no entry lacks a record. */
-import { sql, type RawBuilder } from 'kysely';
-import type { Check } from './check.ts';
+import { sql } from 'kysely';
+import { transfersMatch, type Check } from './check.ts';
 
-const IS_CHARGEBACK = sql`transfer like 'topup:%:chargeback:%'`;
 const IS_LATE_REFUND = sql`transfer like 'order:%:refund:%'`;
 const REFUNDED = sql`('rejected', 'cancelled', 'expired')`;
 
-/** Compares the entries in `scope` with `due`: rows of name, type, amount, source and destination. */
-const transfersMatch = (scope: RawBuilder<unknown>, due: RawBuilder<unknown>) => sql`
-  select coalesce(due.transfer, made.transfer),
-    case
-      when made.transfer is null then 'Its entries are missing.'
-      when due.transfer is null then 'No record calls for these entries.'
-      else 'Its entries have the wrong amount, type or account.'
-    end,
-    due.amount, made.amount
-  from (${due}) due (transfer, type, amount, source, destination)
-  full join (
-    select transfer, count(*) = 2 and min(type) = max(type) as paired,
-      min(type)::text as type, max(amount_minor) as amount,
-      min(coalesce(wallet_id::text, account::text)) filter (where amount_minor < 0) as source,
-      min(coalesce(wallet_id::text, account::text)) filter (where amount_minor > 0) as destination
-    from ledger_entries where ${scope} group by transfer
-  ) made on made.transfer = due.transfer
-  where (true, due.type, due.amount, due.source, due.destination)
-    is distinct from (made.paired, made.type, made.amount, made.source, made.destination)`;
-
 export const RECORD_CHECKS: Check[] = [
-  {
-    name: 'top-ups',
-    faults: transfersMatch(
-      sql`transfer like 'topup:%' and not ${IS_CHARGEBACK}`,
-      sql`
-        select 'topup:' || id, 'topup', amount_minor, 'card_clearing', wallet_id::text
-        from top_ups where status = 'succeeded'`,
-    ),
-  },
-  {
-    name: 'chargebacks',
-    faults: sql`
-      select 'topup:' || split_part(transfer, ':', 2),
-        'Its chargebacks exceed what it credited, or took from the wrong account.',
-        min(top_ups.amount_minor), sum(greatest(entries.amount_minor, 0))
-      from ledger_entries entries
-      left join top_ups on top_ups.id::text = split_part(transfer, ':', 2) and status = 'succeeded'
-      where ${IS_CHARGEBACK}
-      group by 1
-      having sum(greatest(entries.amount_minor, 0)) > coalesce(min(top_ups.amount_minor), 0)
-        or bool_or(type <> 'refund' or case
-          when entries.amount_minor > 0 then account = 'card_clearing'
-          else account = 'losses' or entries.wallet_id = top_ups.wallet_id
-        end is not true)`,
-  },
   {
     name: 'orders',
     faults: transfersMatch(

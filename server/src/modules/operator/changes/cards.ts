@@ -46,7 +46,11 @@ export const disputeWon: Change = async (tx, { subject, amount }) => {
     async apply(externalRef) {
       const won = await winDispute(tx, topUp.id, externalRef, partMinor);
       nothingToDoUnless(won, 'Nothing of this top-up stands as taken back.');
-      return `Record that the provider returned ${money(tx, won.amountMinor)}. The wallet gets ${money(tx, won.toWalletMinor)}, and the platform ${money(tx, won.amountMinor - won.toWalletMinor)}.`;
+      const retaken =
+        won.retakenMinor > 0
+          ? ` It had taken back more than was paid, so ${money(tx, won.retakenMinor)} stays taken back.`
+          : '';
+      return `Record that the provider returned ${money(tx, won.amountMinor)}. The wallet gets ${money(tx, won.toWalletMinor)}, and the platform ${money(tx, won.amountMinor - won.toWalletMinor)}.${retaken}`;
     },
   };
 };

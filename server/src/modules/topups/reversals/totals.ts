@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Context, Tx } from '../../../platform/context.ts';
 import type { Tables } from '../../../platform/database/index.ts';
 import { lockWallet, type WalletRow } from '../../ledger/index.ts';
@@ -14,6 +14,8 @@ export interface LockedTotals extends Totals {
   wallet: WalletRow;
   /** Our own refunds of the balance, from the moment that they leave the wallet. */
   refundedMinor: number;
+  /** The part of those that the gateway has confirmed. */
+  confirmedMinor: number;
 }
 
 const NONE: Totals = {
@@ -34,14 +36,19 @@ export async function readTotals({ db }: Context, topUpId: string): Promise<Tota
 export async function lockTotals(tx: Tx, topUp: StartedTopUp): Promise<LockedTotals> {
   await lockMerchant(tx, { walletId: topUp.walletId });
   const wallet = await lockWallet(tx, topUp.walletId);
-  const { refundedMinor } = await tx.db
+  const refunds = await tx.db
     .selectFrom('cardRefunds')
-    .select(({ fn }) => fn.sum<number | null>('amountMinor').as('refundedMinor'))
+    .select([
+      sql<number>`coalesce(sum(amount_minor), 0)`.as('refundedMinor'),
+      sql<number>`coalesce(sum(amount_minor) filter (where status = 'sent'), 0)`.as(
+        'confirmedMinor',
+      ),
+    ])
     .where('topUpId', '=', topUp.id)
     .where('requestId', 'is not', null)
     .where('status', '<>', 'refused')
     .executeTakeFirstOrThrow();
-  return { ...(await readTotals(tx, topUp.id)), topUp, wallet, refundedMinor: refundedMinor ?? 0 };
+  return { ...(await readTotals(tx, topUp.id)), ...refunds, topUp, wallet };
 }
 
 export async function storeTotals(tx: Tx, topUp: StartedTopUp, totals: Partial<Totals>) {
