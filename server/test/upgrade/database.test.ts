@@ -1,25 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
+import { readdirSync } from 'node:fs';
 import { routes } from '@vendor-wallet/contract';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { audit, operate } from '../../src/modules/operator/index.ts';
-import { openPostgres } from '../../src/platform/database/postgres.ts';
-import { newDatabaseEnv } from '../support/cli.ts';
-import { newMemoryEngine, newPostgresDatabase, onPostgres } from '../support/databases.ts';
-import { balanceOf, startMarket } from '../support/market.ts';
+import { balanceOf } from '../support/market.ts';
 import { linesOf, newFile } from '../support/operator.ts';
-
-const RELEASES = new URL('../releases/', import.meta.url);
-
-/** Starts today's server on a database that a release left behind. */
-async function openRelease(name) {
-  const { dump, at, ...recorded } = JSON.parse(gunzipSync(readFileSync(new URL(name, RELEASES))));
-  const engine = onPostgres
-    ? await openPostgres(await newPostgresDatabase(), 4, console)
-    : await newMemoryEngine();
-  await engine.pool.query(`${dump}; reset all`);
-  return { market: await startMarket({ engine, at, env: await newDatabaseEnv() }), ...recorded };
-}
+import { openRelease, RELEASES } from '../support/releases.ts';
 
 test.each(readdirSync(RELEASES))('the stored database %s opens whole', async name => {
   const { market, accounts, people } = await openRelease(name);

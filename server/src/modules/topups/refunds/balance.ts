@@ -2,22 +2,16 @@
 import { formatMoney } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { hint } from '../../../platform/bus.ts';
-import type { Context, Tx } from '../../../platform/context.ts';
+import type { Tx } from '../../../platform/context.ts';
 import { findOpenCase, openCase } from '../../cases/index.ts';
 import { giveBack } from '../../fees/index.ts';
 import { readUser } from '../../identity/index.ts';
 import { legsOf, lockWallet, post } from '../../ledger/index.ts';
-import type { PaymentGateway } from '../gateway/types.ts';
+import { canRefund } from '../gateway/abilities.ts';
 import { bookReported } from '../reversals/reported.ts';
 import { recoverShortfalls } from '../reversals/shortfalls.ts';
 import type { CardRefund, StartedTopUp } from '../tables.ts';
 import { recordRefund, setRefundStatus } from './records.ts';
-
-export async function noteAbilities({ db }: Context, gateway: PaymentGateway): Promise<void> {
-  const canRefund = gateway.refund !== undefined;
-  const noted = db.updateTable('gatewayAbilities').set({ canRefund });
-  await noted.where('canRefund', '<>', canRefund).execute();
-}
 
 /** Shares an amount out among a wallet's top-ups, newest first. One that has refused gets no more. */
 async function shareAmongCards({ db }: Tx, walletId: string, amountMinor: number) {
@@ -34,7 +28,7 @@ async function shareAmongCards({ db }: Tx, walletId: string, amountMinor: number
       ) refunds,
       lateral (select amount_minor - refunded - coalesce(booked_minor - won_minor, 0)) rest (room)
       where top_ups.wallet_id = ${walletId} and status = 'succeeded' and room > 0
-        and has_refused is not true and (select can_refund from gateway_abilities)
+        and has_refused is not true
     ) cards
     where room_in_newer < ${amountMinor}
     order by seq desc`.execute(db);
@@ -50,6 +44,9 @@ export async function refundToCards(
   requestId: number,
   upToMinor = Infinity,
 ): Promise<number> {
+  if (!(await canRefund(tx))) {
+    return 0;
+  }
   const { balanceMinor, userId } = await lockWallet(tx, walletId);
   const shares = await shareAmongCards(tx, walletId, Math.min(balanceMinor, upToMinor));
   const currency = tx.settings.currency.code;

@@ -6,24 +6,16 @@ import type { CardRefund, StartedTopUp } from '../tables.ts';
 import { tellPayer } from '../tell.ts';
 import { undoRefund } from './balance.ts';
 import { refundsOf, setRefundStatus } from './records.ts';
-import { flagStrandedCharge, markChargeReturned } from './stranded.ts';
+import { leaveToOperator, markChargeReturned } from './stranded.ts';
 
 /** With `unknown`, the gateway has kept failing, and the money may or may not have gone. */
 type Outcome = 'sent' | 'refused' | 'unknown';
 
 const occasionOf = ({ id }: CardRefund) => `refund:${id}:stuck`;
 
-async function endStranded(tx: Tx, topUp: StartedTopUp, refund: CardRefund, outcome: Outcome) {
-  if (outcome === 'sent') {
-    return markChargeReturned(tx, topUp, refund);
-  }
-  await setRefundStatus(tx, refund, 'with_operator');
-  await flagStrandedCharge(tx, topUp, refund);
-}
-
 async function end(tx: Tx, topUp: StartedTopUp, refund: CardRefund, outcome: Outcome) {
   if (refund.requestId === null) {
-    return endStranded(tx, topUp, refund, outcome);
+    return (outcome === 'sent' ? markChargeReturned : leaveToOperator)(tx, topUp, refund);
   }
   const occasion = occasionOf(refund);
   switch (outcome) {

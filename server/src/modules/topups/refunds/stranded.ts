@@ -7,6 +7,7 @@ import type { Context, Tx } from '../../../platform/context.ts';
 import { openCase, resolveCases } from '../../cases/index.ts';
 import { describeAmount } from '../../notices/index.ts';
 import { endTopUp } from '../end.ts';
+import { canRefund } from '../gateway/abilities.ts';
 import { readTotals } from '../reversals/totals.ts';
 import type { CardRefund, StartedTopUp } from '../tables.ts';
 import { tellPayer } from '../tell.ts';
@@ -36,6 +37,11 @@ export async function flagStrandedCharge(tx: Tx, topUp: StartedTopUp, charge: Ch
   });
 }
 
+export async function leaveToOperator(tx: Tx, topUp: StartedTopUp, refund: CardRefund) {
+  await setRefundStatus(tx, refund, 'with_operator');
+  await flagStrandedCharge(tx, topUp, refund);
+}
+
 export async function markChargeReturned(tx: Tx, topUp: StartedTopUp, refund: CardRefund) {
   await setRefundStatus(tx, refund, 'sent');
   await resolveCases(tx, { occasion: occasionOf(topUp) }, 'The charge went back to the card.');
@@ -52,9 +58,12 @@ export async function reviewStrandedRefund(tx: Tx, topUp: StartedTopUp): Promise
     return;
   }
   const { reportedMinor } = await readTotals(tx, topUp.id);
-  return reportedMinor >= refund.amountMinor
-    ? markChargeReturned(tx, topUp, refund)
-    : setRefundStatus(tx, refund, 'sending');
+  if (reportedMinor >= refund.amountMinor) {
+    return markChargeReturned(tx, topUp, refund);
+  }
+  return (await canRefund(tx))
+    ? setRefundStatus(tx, refund, 'sending')
+    : leaveToOperator(tx, topUp, refund);
 }
 
 /** Starts the refund of a failed top-up's charge, unless it has one. */
