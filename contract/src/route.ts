@@ -9,6 +9,8 @@ export interface Route {
   path: string;
   summary: string;
   access: Access;
+  /** The name that it was released under, which stays its `operationId` for OpenAPI clients. */
+  releasedAs?: string;
   /** Needs an `Idempotency-Key` header. */
   keyed?: true;
   /** Needs none, but with one it is safe to send again. */

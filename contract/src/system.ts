@@ -26,6 +26,15 @@ export const currencyOf = (config: Config): Currency => ({
 
 export const MAX_CLOCK_STEP_SECONDS = 800 * 86_400;
 
+/** How a sandbox's local gateway treats payments. */
+export const GatewaySwitches = z.object({
+  /** Keeps them pending. Switching it off releases them. */
+  hold: z.boolean(),
+  /** Gives each new top-up a test checkout page, where it waits for its payer. */
+  checkout: z.boolean(),
+});
+export type GatewaySwitches = z.output<typeof GatewaySwitches>;
+
 export const systemRoutes = defineRoutes({
   getHealth: {
     method: 'GET',
@@ -57,13 +66,21 @@ export const systemRoutes = defineRoutes({
       ),
     response: z.object({ now: Timestamp }),
   },
-  holdGateway: {
+  getGateway: {
+    method: 'GET',
+    path: '/sandbox/gateway',
+    summary: 'Sandbox only: whether the local gateway holds top-ups, and has a checkout page',
+    access: 'public',
+    response: GatewaySwitches,
+  },
+  setGateway: {
+    releasedAs: 'holdGateway',
     method: 'POST',
     path: '/sandbox/gateway',
-    summary: 'Sandbox only: keeps new top-ups pending, or releases them',
+    summary: 'Sandbox only: holds or releases top-ups, or switches their checkout page on or off',
     access: 'public',
-    body: z.object({ hold: z.boolean() }),
-    response: z.object({ hold: z.boolean() }),
+    body: GatewaySwitches.partial(),
+    response: GatewaySwitches,
   },
   linkTestPayoutAccount: {
     method: 'POST',

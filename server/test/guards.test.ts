@@ -20,7 +20,7 @@ const ITEM = { name: 'Soup', description: 'Hot', priceMinor: 300 };
 /** A valid body or query for each route that needs one, with every text field filled. */
 const SAMPLES = {
   moveClock: { advanceSeconds: 1 },
-  holdGateway: { hold: true },
+  setGateway: { hold: true, checkout: true },
   linkTestPayoutAccount: { merchantId: ANY_ID },
   requestCode: { email: 'a@example.com' },
   verifyCode: { email: 'a@example.com', code: '000000' },
@@ -60,10 +60,7 @@ beforeAll(async () => {
     merchants: owners.merchant.profile.id,
   };
   // The local gateway notes its webhook as delivered a moment after the top-up has succeeded.
-  const undelivered = market.db
-    .selectFrom('localIntents')
-    .select('id')
-    .where('retryAt', 'is not', null);
+  const undelivered = market.db.selectFrom('localWebhooks').select('id');
   await vi.waitFor(async () => expect(await undelivered.execute()).toEqual([]), 20_000);
   before = await everythingStored();
 });

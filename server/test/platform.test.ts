@@ -54,7 +54,7 @@ describe('every answer', () => {
     const { paths } = await (await fetch(`${market.url}/openapi.json`)).json();
     const described = Object.values(paths).flatMap(Object.values);
     expect(described.map(({ operationId }) => operationId)).toEqual(
-      expect.arrayContaining(Object.keys(routes)),
+      expect.arrayContaining(Object.entries(routes).map(([id, route]) => route.releasedAs ?? id)),
     );
     expect(paths['/orders'].post.requestBody.content['application/json'].schema.required).toEqual([
       'merchantId',

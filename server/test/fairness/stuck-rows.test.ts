@@ -11,7 +11,14 @@ import { feesOf } from '../support/fees.ts';
 import { holdLock, LIMITS_ON, tally } from '../support/limits.ts';
 import { balanceOf, outcomesOf, sharedMarket } from '../support/market.ts';
 import { operatorAt } from '../support/operator.ts';
-import { holdGateway, newTopUp, sendWebhook, webhookBody } from '../support/topups.ts';
+import {
+  chooseAtCheckout,
+  holdGateway,
+  newTopUp,
+  sendWebhook,
+  showCheckout,
+  webhookBody,
+} from '../support/topups.ts';
 
 const log = [];
 const market = sharedMarket({
@@ -198,12 +205,13 @@ const JOBS = {
     isDone: ({ id }) => hasRow('topUps', { id, status: 'failed' }),
   },
   'redeliver-local-webhooks': {
-    make: () => holdGateway(market).then(() => newTopUp(market)),
-    async row({ gatewayIntentId }) {
-      await market.db.updateTable('localIntents').set({ held: false }).execute();
-      return ['local_intents', 'id', gatewayIntentId];
+    async make() {
+      const topUp = await showCheckout(market).then(() => newTopUp(market));
+      await chooseAtCheckout(topUp, 'slow');
+      return topUp;
     },
-    wait: () => market.advance(2),
+    row: topUp => ['local_webhooks', 'intent_id', topUp.gatewayIntentId],
+    wait: () => market.advance(20),
     isDone: ({ id }) => hasRow('topUps', { id, status: 'succeeded' }),
   },
   'flag-unmatched-payments': {

@@ -68,11 +68,17 @@ export async function whileBroken(market, table, work) {
   return work().finally(() => alter('drop constraint broken'));
 }
 
-/** Keeps new top-ups pending until the test ends, or calls the function that this gives. */
-export async function holdGateway(market) {
-  const setHold = hold => market.anyone.call(routes.holdGateway, { body: { hold } });
-  const release = () => setHold(false);
-  await setHold(true);
-  onTestFinished(release);
-  return release;
-}
+/** Switches something on at the local gateway until the test ends, or calls the function that this gives. */
+const switchOn = name => async market => {
+  const set = value => market.anyone.call(routes.setGateway, { body: { [name]: value } });
+  const switchOff = () => set(false);
+  await set(true);
+  onTestFinished(switchOff);
+  return switchOff;
+};
+export const holdGateway = switchOn('hold');
+export const showCheckout = switchOn('checkout');
+
+/** Submits the test checkout page with `pay`, `decline` or `slow`, and gives the page that it leads to. */
+export const chooseAtCheckout = ({ checkoutUrl }, choice) =>
+  fetch(checkoutUrl, { method: 'POST', body: new URLSearchParams({ choice }) });

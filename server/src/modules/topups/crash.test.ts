@@ -16,13 +16,13 @@ async function serve(env) {
 test('the local gateway keeps a pending intent when the server is killed', async () => {
   const first = await serve();
   const person = await first.consumer();
-  await person.call(routes.holdGateway, { body: { hold: true } });
+  await person.call(routes.setGateway, { body: { hold: true } });
   const topUp = await startTopUp(person, 2000);
   await first.stop('SIGKILL');
 
   person.url = (await serve(first.env)).url;
   expect((await person.call(routes.getWallet)).pendingTopUps).toEqual([topUp]);
-  await person.call(routes.holdGateway, { body: { hold: false } });
+  await person.call(routes.setGateway, { body: { hold: false } });
   await expect.poll(() => entriesOf(person), { timeout: 30_000 }).toEqual([['topup', 2000]]);
 });
 

@@ -4,13 +4,15 @@ import type { Api } from '../../platform/http/api.ts';
 import type { Module } from '../../platform/module.ts';
 import { noteAbilities } from './gateway/abilities.ts';
 import { loadGateway, refuseUnconfirmedDigits } from './gateway/load.ts';
-import { openLocalGateway } from './gateway/local.ts';
+import { checkoutPage } from './gateway/local/checkout-page.ts';
+import { openLocalGateway } from './gateway/local/gateway.ts';
 import { WEBHOOK_PATH } from './gateway/standard-webhooks.ts';
 import { cancelTopUp, checkTopUp } from './inquire.ts';
 import { resolveOverdueTopUps } from './overdue.ts';
 import { listTopUps, readTopUp } from './queries.ts';
 import { sendCardRefunds } from './refunds/send.ts';
 import { deleteLapsedReservations } from './reservations.ts';
+import { returnPage } from './return-page.ts';
 import { startTopUp } from './start.ts';
 import { sweepRepeatedWebhooks } from './sweep.ts';
 import { flagUnmatchedPayments } from './unmatched.ts';
@@ -24,16 +26,15 @@ async function mountGateway(api: Api, ctx: Context) {
     return { gateway: await loadGateway(paymentGateway, currency) };
   }
   const local = openLocalGateway(ctx, () => api.localUrl() + WEBHOOK_PATH);
-  api.fastify.addHook('preClose', local.close);
-  api.handle(routes.holdGateway, async ({ body }) => {
-    await local.setHold(body.hold);
-    return body;
-  });
-  return { gateway: local, local };
+  api.fastify.addHook('preClose', local.webhooks.close);
+  api.handle(routes.getGateway, local.readSwitches);
+  api.handle(routes.setGateway, ({ body }) => local.setSwitches(body));
+  await api.fastify.register(checkoutPage(ctx, local.webhooks.sendNow));
+  return { gateway: local.gateway, localWebhooks: local.webhooks };
 }
 
 export const topUpsModule: Module = async (api, ctx) => {
-  const { gateway, local } = await mountGateway(api, ctx);
+  const { gateway, localWebhooks } = await mountGateway(api, ctx);
   await noteAbilities(ctx, gateway);
   api.handle(
     routes.startTopUp,
@@ -44,7 +45,7 @@ export const topUpsModule: Module = async (api, ctx) => {
         webhookUrl: origin + WEBHOOK_PATH,
       });
       const topUp = await startTopUp(ctx, gateway, actor, { amountMinor, key, urlsFor });
-      local?.pay(topUp.gatewayIntentId);
+      void localWebhooks?.sendNow(topUp.gatewayIntentId);
       return topUp;
     },
     { takesNoTurn: true },
@@ -62,6 +63,7 @@ export const topUpsModule: Module = async (api, ctx) => {
     { takesNoTurn: true },
   );
   await api.fastify.register(webhookRoute(ctx, gateway));
+  await api.fastify.register(returnPage(ctx.settings));
 
   const jobs = [
     deleteLapsedReservations,
@@ -70,5 +72,5 @@ export const topUpsModule: Module = async (api, ctx) => {
     flagUnmatchedPayments,
     sweepRepeatedWebhooks,
   ];
-  return { jobs: local ? [local.redeliver, ...jobs] : jobs };
+  return { jobs: localWebhooks ? [localWebhooks.redeliver, ...jobs] : jobs };
 };

@@ -87,7 +87,7 @@ test('a wallet has at most ten top-ups pending, also when they start together', 
   const limited = await startMarket({ env: { RATE_LIMITS: 'on' } });
   onTestFinished(limited.close);
   const person = await limited.consumer();
-  await limited.anyone.call(routes.holdGateway, { body: { hold: true } });
+  await limited.anyone.call(routes.setGateway, { body: { hold: true } });
   const outcomes = await outcomesOf(Array.from({ length: 12 }, () => startTopUp(person, 1313)));
   expect(outcomes.sort()).toEqual([...Array(10).fill('ok'), 'rate_limited', 'rate_limited']);
 });

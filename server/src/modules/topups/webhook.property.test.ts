@@ -61,7 +61,7 @@ async function take({ kind, target, copies }, topUps) {
 }
 
 test('whatever webhooks come, an intent credits at most once, and only on a valid success', async () => {
-  await market.anyone.call(routes.holdGateway, { body: { hold: true } });
+  await market.anyone.call(routes.setGateway, { body: { hold: true } });
   const endsSeen = new Set();
 
   const property = fc.asyncProperty(

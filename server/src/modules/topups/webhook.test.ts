@@ -19,7 +19,7 @@ const [NEW_SECRET, OLD_SECRET] = [newSecret(), newSecret()];
 const market = sharedMarket({
   env: { WEBHOOK_SECRET: `${NEW_SECRET} ${OLD_SECRET}`, LOG_LEVEL: 'silent' },
 });
-beforeAll(() => market.anyone.call(routes.holdGateway, { body: { hold: true } }));
+beforeAll(() => market.anyone.call(routes.setGateway, { body: { hold: true } }));
 
 const report = (...event) => sendWebhook(market, webhookBody(...event));
 

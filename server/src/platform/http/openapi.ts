@@ -12,7 +12,7 @@ const operationIds = new Map<Route, string>(
 const describe = (route: Route, schema: FastifySchema = {}): FastifySchema => ({
   ...schema,
   ...(route.upload && { consumes: ['multipart/form-data'], body: z.object({ photo: z.file() }) }),
-  operationId: operationIds.get(route),
+  operationId: route.releasedAs ?? operationIds.get(route),
   summary: route.summary,
   description: `Access: ${route.access}.`,
   security: route.access === 'public' ? [] : [{ bearer: [] }],

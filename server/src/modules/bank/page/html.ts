@@ -1,8 +1,8 @@
 import type { BankAccount } from '@vendor-wallet/contract';
 import escape from 'escape-html';
+import { page } from '../../../platform/http/page.ts';
 import { maskReference } from '../accounts.ts';
 import { LINK_LASTS_MINUTES } from '../linking.ts';
-import { STYLE } from './style.ts';
 
 type FieldName = keyof BankAccount;
 
@@ -23,15 +23,6 @@ const FIELDS = {
     attributes: 'autocomplete="off" autocapitalize="characters"',
   },
 };
-
-const page = (title: string, content: string, mark = '') => `<!doctype html>
-<html lang="en">
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${title}</title>
-<style>${STYLE}</style>
-<main>${mark}<h1>${title}</h1>${content}</main>
-</html>`;
 
 function field(name: FieldName, { typed, faults }: FormState) {
   const { label, hint, attributes } = FIELDS[name];
@@ -60,7 +51,7 @@ export const linkedPage = ({ holder, reference }: BankAccount): string =>
   page(
     'Account linked',
     `<p>Payouts go to ${escape(holder)}, ${escape(maskReference(reference))}. You can go back to the app.</p>`,
-    '<div class="tick" aria-hidden="true">✓</div>',
+    { mark: '<div class="tick" aria-hidden="true">✓</div>' },
   );
 
 export const spentLinkPage = (): string =>

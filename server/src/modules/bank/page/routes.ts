@@ -1,17 +1,15 @@
 import formBody from '@fastify/formbody';
 import { BankAccount } from '@vendor-wallet/contract';
-import type { FastifyPluginAsync, FastifyReply } from 'fastify';
+import type { FastifyPluginAsync } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../../platform/context.ts';
+import { pageRoute, sendPage } from '../../../platform/http/page.ts';
 import { merchantOfLink, redeemLink } from '../linking.ts';
 import { formPage, linkedPage, spentLinkPage } from './html.ts';
 
 export const linkingPath = (token: string): string => `/payout-account/link/${token}`;
 
 const Typed = z.object({ holder: z.string().catch(''), reference: z.string().catch('') });
-
-const send = (reply: FastifyReply, status: number, html: string) =>
-  reply.status(status).type('text/html; charset=utf-8').send(html);
 
 /** A plug-in of its own, so that only this page takes form posts. Its token stands in for a sign-in. */
 export const linkingPage =
@@ -21,25 +19,24 @@ export const linkingPage =
     scope.route<{ Params: { token: string } }>({
       method: ['GET', 'POST'],
       url: linkingPath(':token'),
-      schema: { hide: true },
-      config: { essential: true },
+      ...pageRoute(),
       async handler({ method, params: { token }, body }, reply) {
         const merchant = await merchantOfLink(ctx, token);
         if (!merchant) {
-          return send(reply, 410, spentLinkPage());
+          return sendPage(reply, 410, spentLinkPage());
         }
         if (method !== 'POST') {
-          return send(reply, 200, formPage(merchant.name));
+          return sendPage(reply, 200, formPage(merchant.name));
         }
         const typed = Typed.parse({ ...Object(body) });
         const { data: account, error } = BankAccount.safeParse(typed);
         if (error) {
           const faults = z.flattenError(error).fieldErrors;
-          return send(reply, 400, formPage(merchant.name, { typed, faults }));
+          return sendPage(reply, 400, formPage(merchant.name, { typed, faults }));
         }
         return (await redeemLink(ctx, merchant.id, token, account))
-          ? send(reply, 200, linkedPage(account))
-          : send(reply, 410, spentLinkPage());
+          ? sendPage(reply, 200, linkedPage(account))
+          : sendPage(reply, 410, spentLinkPage());
       },
     });
   };

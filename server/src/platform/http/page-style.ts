@@ -1,14 +1,16 @@
-/** The app's colours and sizes, so that the page looks at home inside it. */
+/** The app's colours and sizes, so that a page looks at home inside it. */
 export const STYLE = `
 :root {
   color-scheme: light dark;
   --page: #F6F7FB; --card: #FFFFFF; --input: #F7F8FA; --outline: #8B919E;
   --text: #1F2230; --muted: #5F6673; --danger: #B91C1C; --success: #13753A; --success-tint: #E7F6EC;
+  --danger-tint: #FDECEC; --link: #C2185B;
 }
 @media (prefers-color-scheme: dark) {
   :root {
     --page: #0F0E1A; --card: #1A1830; --input: #221F3C; --outline: #716E96;
     --text: #F4F4FA; --muted: #A9A7C4; --danger: #FF9494; --success: #5EDC9A; --success-tint: #14322A;
+    --danger-tint: #3F1A22; --link: #FF8AB3;
   }
 }
 * { box-sizing: border-box; margin: 0; }
@@ -19,11 +21,16 @@ h1 { font-size: 1.25rem; line-height: 1.3; }
 p { color: var(--muted); }
 .field { display: grid; gap: 4px; font-size: 0.875rem; }
 label { font-weight: 600; }
-input, button { width: 100%; min-height: 52px; padding: 0 12px; border-radius: 12px; font: inherit; font-size: 1rem; }
+input, button, .button { width: 100%; min-height: 52px; padding: 0 12px; border-radius: 12px; font: inherit; font-size: 1rem; }
 input { border: 1px solid var(--outline); background: var(--input); color: inherit; }
 input[aria-invalid='true'] { border-color: var(--danger); }
 [role='alert'] { color: var(--danger); }
-button { border: 0; background: #C2185B; color: #FFFFFF; font-weight: 700; cursor: pointer; }
-button:active { opacity: 0.7; }
+a { display: grid; place-content: center; min-height: 44px; color: var(--link); font-weight: 600; text-align: center; }
+button, .button { border: 0; background: #C2185B; color: #FFFFFF; font-weight: 700; text-decoration: none; cursor: pointer; }
+.secondary { border: 1px solid var(--outline); background: none; color: var(--text); }
+button:active, a:active { opacity: 0.7; }
+.amount { font-size: 2rem; line-height: 1.2; }
+.small { font-size: 0.875rem; }
+.alert { padding: 12px; border-radius: 12px; background: var(--danger-tint); }
 .tick { width: 56px; border-radius: 50%; background: var(--success-tint); color: var(--success); font-size: 28px; line-height: 56px; text-align: center; }
 `;
