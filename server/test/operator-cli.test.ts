@@ -6,7 +6,7 @@ import { LIVE_PATH, routes } from '@vendor-wallet/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import WebSocket from 'ws';
 import { freePort } from '../../scripts/lib/postgres.ts';
-import { startCardProvider } from './support/card-provider.ts';
+import { DECLINED_CARD, startCardProvider } from './support/card-provider.ts';
 import { newDatabaseEnv, startServe } from './support/cli.ts';
 import { onPostgres } from './support/databases.ts';
 import { balanceOf, startMarket } from './support/market.ts';
@@ -88,6 +88,9 @@ test('metrics, off the public port, count a stranded payment until its refund is
   const start = () => consumer.call(routes.startTopUp, { body: { amountMinor: 2000 } });
   const [unheard, late] = [await start(), await start()];
   await provider.pay(unheard.gatewayIntentId);
+  await provider.pay(late.gatewayIntentId, DECLINED_CARD);
+  // Its page is left open, which is no sign of trouble.
+  await start();
   await served.advance(36 * 60);
   provider.webhookUrl = `${served.url}/webhooks/payments`;
   await provider.pay(late.gatewayIntentId);

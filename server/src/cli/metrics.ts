@@ -19,9 +19,12 @@ const BACKLOGS = [
   },
   {
     name: 'old_pending_top_ups',
-    help: `Top-ups pending for more than ${OLD_AFTER_MS / MINUTE_MS} minutes`,
-    rows: ({ clock }: Context) =>
-      sql`top_ups where status = 'pending' and created_at < ${earlier(clock.now(), OLD_AFTER_MS)}`,
+    help: `Top-ups pending for more than ${OLD_AFTER_MS / MINUTE_MS} minutes, unless the gateway has lately called them pending`,
+    rows({ clock }: Context) {
+      const old = earlier(clock.now(), OLD_AFTER_MS);
+      return sql`top_ups where status = 'pending' and created_at < ${old}
+        and (check_at is null or coalesce(answered_at, created_at) < ${old})`;
+    },
   },
   {
     name: 'unsettled_bank_transfers',

@@ -4,7 +4,7 @@ import { winDispute } from '../../src/modules/disputes/index.ts';
 import { audit } from '../../src/modules/operator/index.ts';
 import { balanceOf } from '../support/market.ts';
 import { openRelease } from '../support/releases.ts';
-import { sendWebhook, standingOf, webhookBody } from '../support/topups.ts';
+import { sendWebhook, standingOf, startTopUp, webhookBody } from '../support/topups.ts';
 
 describe('in a database of release 0.1.0', () => {
   let market;
@@ -21,7 +21,7 @@ describe('in a database of release 0.1.0', () => {
   test('chargebacks of 15.00, 8.50 short, stop no top-up, are not booked again, and can be won', async () => {
     const disputer = await market.signIn('disputer@example.com');
     const [disputed] = await topUpsOf(disputer);
-    await market.topUp(disputer, 5000);
+    await report('succeeded', await startTopUp(disputer, 5000));
     await report('reversed', disputed, { amountMinor: 1500 });
     expect(await balanceOf(disputer)).toBe(5000);
     await winDispute(market.ctx, disputed.id, 'case:won');
