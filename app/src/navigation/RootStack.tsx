@@ -9,6 +9,7 @@ import { useMe } from '@/shared/queries/me';
 import { useAppSelector } from '@/shared/redux/store';
 import { layout } from '@/view/assets/styles';
 import { OrderFlow } from '@/view/features/Order';
+import { TopUpFlow } from '@/view/features/TopUp';
 import { CartReviewScreen } from '@/view/screens/CartReview';
 import { DeleteAccountScreen } from '@/view/screens/DeleteAccount';
 import { FeedbackScreen } from '@/view/screens/Feedback';
@@ -45,7 +46,9 @@ export function RootStack() {
   if (stage === 'member') {
     return (
       <OrderFlow>
-        <MemberStack />
+        <TopUpFlow>
+          <MemberStack />
+        </TopUpFlow>
       </OrderFlow>
     );
   }

@@ -22,7 +22,8 @@ export type StackParams = {
   MenuItemForm: { itemId?: string } | undefined;
   ScanCode: { orderId?: string } | undefined;
 
-  WebPage: { url: string; title: string };
+  /** It closes on reaching a path that starts with `endsAt`. */
+  WebPage: { url: string; title: string; endsAt?: string };
   PersonalDetails: undefined;
   Feedback: undefined;
   DeleteAccount: undefined;

@@ -8,7 +8,6 @@ import {
 import { routes, TOP_UP_POLL_MS, type EntryType, type TopUp } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
 import { byPage, OWN_MERCHANT, queryClient, refreshTopics } from './client';
-import { useKeyedRequest } from './useKeyedRequest';
 
 const ONE_TOP_UP = 'topUp';
 
@@ -21,7 +20,7 @@ const walletQuery = queryOptions({
 export const refreshMoney = () => refreshTopics('wallet', OWN_MERCHANT);
 
 /** Refetches the balance before it answers that a top-up has ended, so that the two agree. */
-async function fetchTopUp(id: string, signal: AbortSignal) {
+export async function fetchTopUp(id: string, signal?: AbortSignal) {
   const topUp = await api(routes.getTopUp, { params: { id }, signal });
   if (topUp.status !== 'pending') {
     await Promise.all([
@@ -44,42 +43,54 @@ const topUpQuery = (lastSeen: TopUp | undefined) =>
     meta: { saved: false },
   });
 
-/** A top-up as it stands now. It is polled until it ends. */
-export const useTopUp = (lastSeen: TopUp | undefined) =>
-  useQuery(topUpQuery(lastSeen)).data ?? lastSeen;
+const latestTopUpsQuery = queryOptions({
+  queryKey: ['wallet', 'topUps'],
+  queryFn: async ({ signal }) => (await api(routes.listTopUps, { query: {}, signal })).items,
+});
+
+export const useLatestTopUps = () => useQuery(latestTopUpsQuery);
+
+/** The latest top-ups, kept fresh only while one of them can still change. */
+export const useWatchedTopUps = () =>
+  useQuery({
+    ...latestTopUpsQuery,
+    enabled: ({ state }) => state.data?.some(({ status }) => status !== 'succeeded') ?? true,
+  }).data;
+
+/** A top-up as it stands now. It is polled until it ends; the list tells of a refund after that. */
+export function useTopUp(lastSeen: TopUp | undefined) {
+  const polled = useQuery(topUpQuery(lastSeen)).data;
+  const listed = useWatchedTopUps()?.find(({ id }) => id === lastSeen?.id);
+  return listed?.status === 'failed' ? listed : (polled ?? lastSeen);
+}
+
+/** Polls those that are pending, so that no lost hint leaves one so. */
+export function usePolling(topUps: TopUp[] = []) {
+  useQueries({ queries: topUps.filter(({ status }) => status === 'pending').map(topUpQuery) });
+}
 
 /** Polls the wallet's pending top-ups too, so a balance on any screen follows them. */
 export function useWallet() {
   const wallet = useQuery(walletQuery);
-  useQueries({ queries: (wallet.data?.pendingTopUps ?? []).map(topUpQuery) });
+  usePolling(wallet.data?.pendingTopUps);
   return wallet;
 }
 
-/** Puts a new top-up in the saved wallet at once, as the signal may not last for a refetch. */
-function cacheTopUp(topUp: TopUp) {
+/** An answer may come late, so it never replaces a copy that has ended. */
+const including = (topUps: TopUp[], topUp: TopUp) =>
+  topUps.some(({ id }) => id === topUp.id)
+    ? topUps.map(held => (held.id === topUp.id && held.status === 'pending' ? topUp : held))
+    : [topUp, ...topUps];
+
+/** Puts a top-up in the saved lists at once, as the signal may not last for a refetch. */
+export function cacheTopUp(topUp: TopUp) {
+  queryClient.setQueryData(latestTopUpsQuery.queryKey, (latest = []) => including(latest, topUp));
   queryClient.setQueryData(walletQuery.queryKey, wallet => {
-    if (!wallet || topUp.status !== 'pending') return undefined;
-    const others = wallet.pendingTopUps.filter(({ id }) => id !== topUp.id);
-    return { ...wallet, pendingTopUps: [topUp, ...others] };
+    if (!wallet) return undefined;
+    const topUps = including(wallet.pendingTopUps, topUp);
+    return { ...wallet, pendingTopUps: topUps.filter(({ status }) => status === 'pending') };
   });
-  refreshMoney();
 }
-
-export const useStartTopUp = (onStarted: (topUp: TopUp) => void) =>
-  useKeyedRequest({
-    route: routes.startTopUp,
-    lookUp: routes.listTopUps,
-    onDone(topUp) {
-      cacheTopUp(topUp);
-      onStarted(topUp);
-    },
-  });
-
-export const useLatestTopUps = () =>
-  useQuery({
-    queryKey: ['wallet', 'topUps'],
-    queryFn: async ({ signal }) => (await api(routes.listTopUps, { query: {}, signal })).items,
-  });
 
 export const useLedger = (type: EntryType | undefined) =>
   useInfiniteQuery({

@@ -3,16 +3,20 @@ import { useDispatch, useSelector } from 'react-redux';
 import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
 import { storage } from '@/shared/services/storage';
 import { cartSlice } from './cart';
+import { checkoutSlice } from './checkout';
 import { clockSlice } from './clock';
 import { searchAreaSlice } from './searchArea';
 import { sessionSlice, signedOut } from './session';
+import { topUpNewsSlice } from './topUpNews';
 
 /** Each of these survives a restart. Signing out empties all but the clock. */
 const remembered = {
   cart: cartSlice.reducer,
+  checkout: checkoutSlice.reducer,
   clock: clockSlice.reducer,
   searchArea: searchAreaSlice.reducer,
   session: sessionSlice.reducer,
+  topUpNews: topUpNewsSlice.reducer,
 };
 
 const slices = combineReducers({
@@ -29,6 +33,7 @@ function reducer(state: RootState | undefined, action: UnknownAction): RootState
 
 export const store = configureStore({
   reducer: rememberReducer(reducer),
+  // With no throttle, a change is stored before a browser can leave for a checkout page.
   enhancers: defaults =>
     defaults().concat(rememberEnhancer(storage, Object.keys(remembered), { persistThrottle: 0 })),
 });

@@ -15,6 +15,12 @@ const subscribe = (notify: () => void) => onlineManager.subscribe(notify);
 
 export const useOnline = () => useSyncExternalStore(subscribe, () => onlineManager.isOnline());
 
+const subscribeToFocus = (notify: () => void) => focusManager.subscribe(notify);
+
+/** False while another app, or another of the browser's tabs, is in front. */
+export const useIsInFront = () =>
+  useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+
 export const reportUnreachable = () => onlineManager.setOnline(false);
 
 /** Asks the server whether it is there, and goes online or offline by the answer. */

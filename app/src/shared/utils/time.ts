@@ -4,7 +4,7 @@
 type Moment = string | number;
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Making a formatter is slow on Android, so each is kept. With no zone it uses the device's. */
 function formatter(options: Intl.DateTimeFormatOptions, locale?: string) {

@@ -1,14 +1,14 @@
 import { daysCovered } from '@vendor-wallet/contract';
 import { useState } from 'react';
 import { useMoney } from '@/shared/queries/config';
-import { Facts } from '@/view/elements';
+import { Banner, Facts } from '@/view/elements';
 import { AmountTiles, PayByCardButton, type CardPayment } from '@/view/features/TopUp';
 import { cardOffers } from './cardOffers';
 import type { Finances } from './useFinances';
 import { daysInWords } from './wording';
 
 export function ByCard({ finances, payment }: { finances: Finances; payment: CardPayment }) {
-  const { balanceMinor, owedMinor, dailyFeeMinor } = finances;
+  const { balanceMinor, owedMinor, dailyFeeMinor, onItsWayMinor } = finances;
   const { format } = useMoney();
   const [chosenMinor, choose] = useState<number>();
   const offers = cardOffers(finances);
@@ -17,6 +17,9 @@ export function ByCard({ finances, payment }: { finances: Finances; payment: Car
   const days = daysCovered(balanceMinor + amountMinor - owedMinor, dailyFeeMinor);
   return (
     <>
+      {onItsWayMinor > 0 && (
+        <Banner tone="info" message={`${format(onItsWayMinor)} is already on its way by card.`} />
+      )}
       <AmountTiles options={offers} chosenMinor={amountMinor} onChoose={choose} />
       <Facts
         facts={[

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { usePayFees } from '@/shared/queries/fees';
 import { ErrorBanner, FilterPills, showToast } from '@/view/elements';
-import { CardPaymentSheet, type SheetControl } from '@/view/features/TopUp';
+import { CardPaymentSheet, useCardPayment, type SheetControl } from '@/view/features/TopUp';
 import { AutoDebitRow } from './AutoDebitRow';
 import { ByCard } from './ByCard';
 import { ByDebit } from './ByDebit';
@@ -25,37 +25,33 @@ function WaysToPay({ finances, ...sheet }: SheetControl & { finances: Finances }
   const link = useAccountLink();
   const debit = usePayFees(() => {
     showToast('Fees paid. Your stall is active again.');
-    sheet.onClose();
+    payment.close();
+  });
+  const payment = useCardPayment({
+    ...sheet,
+    onClose() {
+      debit.clearError();
+      sheet.onClose();
+    },
   });
   const canDebit = owedMinor > 0 && !!account && !debitsBlocked;
 
-  function close() {
-    debit.clearError();
-    sheet.onClose();
-  }
-
   return (
     <CardPaymentSheet
-      {...sheet}
-      onClose={close}
+      payment={payment}
       title={owedMinor > 0 ? 'Pay your fees' : 'Pay fees ahead'}
       closeOnSuccess
-      successToast={amount => `${amount} paid towards your fees`}
     >
-      {payment => (
-        <>
-          {canDebit && (
-            <FilterPills label="Pay from" options={METHODS} value={method} onChange={setMethod} />
-          )}
-          {canDebit && method === 'debit' ? (
-            <ByDebit finances={finances} account={account} request={debit} />
-          ) : (
-            <ByCard finances={finances} payment={payment} />
-          )}
-          <AutoDebitRow finances={finances} link={link} outlined />
-          <ErrorBanner error={link.error} />
-        </>
+      {canDebit && (
+        <FilterPills label="Pay from" options={METHODS} value={method} onChange={setMethod} />
       )}
+      {canDebit && method === 'debit' ? (
+        <ByDebit finances={finances} account={account} request={debit} />
+      ) : (
+        <ByCard finances={finances} payment={payment} />
+      )}
+      <AutoDebitRow finances={finances} link={link} outlined />
+      <ErrorBanner error={link.error} />
     </CardPaymentSheet>
   );
 }

@@ -3,6 +3,7 @@ import { useFees } from '@/shared/queries/fees';
 import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { usePayoutSetup } from '@/shared/queries/payouts';
 import { useWallet } from '@/shared/queries/wallet';
+import { onItsWayMinorOf, topUpUnderWay } from '@/view/features/TopUp';
 
 /** All that decides what a merchant has, owes and can do about it, read as one query. */
 export function useFinances() {
@@ -23,7 +24,8 @@ export function useFinances() {
       nextChargeAt: fees.nextChargeAt,
       balanceMinor: wallet.balanceMinor,
       heldMinor: wallet.heldMinor,
-      cardPending: wallet.pendingTopUps.length > 0,
+      cardWaitsFor: topUpUnderWay(wallet)?.waitingFor,
+      onItsWayMinor: onItsWayMinorOf(wallet),
       autoDebit: !!merchant.autoDebit,
       timeZone: merchant.timeZone,
     },

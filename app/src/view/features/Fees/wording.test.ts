@@ -20,7 +20,8 @@ test.each([
   [{ ...BEHIND, autoDebit: true }, 'danger', /day 2 of 3: \$2\.00.*can’t find you/],
   [{ ...BEHIND, tradeInArrears: true }, 'warning', /can still trade/],
   [{ ...BEHIND, feeStatus: 'suspended', tradeInArrears: true }, 'danger', /can’t find you/],
-  [{ ...BEHIND, cardPending: true }, 'danger', /waiting to be confirmed/],
+  [{ ...BEHIND, cardWaitsFor: 'provider' }, 'danger', /waiting to be confirmed/],
+  [{ ...BEHIND, cardWaitsFor: 'payer' }, 'danger', /isn’t finished.*can’t find you/],
 ])('the banner for %j', (finances, tone, words) => {
   const news = describeFees({ ...NEW_MERCHANT, ...finances }, NOON);
   expect(news.tone).toBe(tone);

@@ -78,7 +78,20 @@ function describeCover(finances: Finances, nowMs: number): FeeNews {
 /** What the fee banner says. */
 export function describeFees(finances: Finances, nowMs: number): FeeNews {
   const news = finances.owedMinor > 0 ? describeDebt(finances) : describeCover(finances, nowMs);
-  return finances.cardPending
-    ? { ...news, message: 'Your card payment is waiting to be confirmed.', actionLabel: 'View' }
-    : news;
+  switch (finances.cardWaitsFor) {
+    case 'provider':
+      return {
+        ...news,
+        message: 'Your card payment is waiting to be confirmed.',
+        actionLabel: 'View',
+      };
+    case 'payer':
+      return {
+        ...news,
+        message: `Your card payment isn’t finished. ${news.message}`,
+        actionLabel: 'Finish or cancel',
+      };
+    default:
+      return news;
+  }
 }

@@ -1,52 +1,40 @@
-import type { TopUp } from '@vendor-wallet/contract';
-import type { ReactNode } from 'react';
-import { useMoney } from '@/shared/queries/config';
-import { Sheet, showToast } from '@/view/elements';
-import { Checking, Failed, Pending, Succeeded } from './Progress';
-import { useCardPayment, type CardPayment } from './useCardPayment';
+import type { PropsWithChildren } from 'react';
+import { Sheet } from '@/view/elements';
+import { Checking, Confirming, Failed, Succeeded } from './Progress';
+import { Unpaid } from './Unpaid';
+import type { CardPayment } from './useCardPayment';
+import { useShownAsNews } from './useTopUpNews';
 import { useWhen } from './useWhen';
 
-export interface SheetControl {
-  open: boolean;
-  onClose: () => void;
-  /** A pending or failed top-up to show first. */
-  openOn?: TopUp;
-}
-
-interface Props extends SheetControl {
+interface Props extends PropsWithChildren {
+  payment: CardPayment;
   title: string;
-  /** Closes with a toast on success, for someone who was in the middle of something else. */
+  /** Closes on success and leaves that to a toast, for someone in the middle of something else. */
   closeOnSuccess?: boolean;
-  /** The toast for a success, given its amount. */
-  successToast?: (amount: string) => string;
-  /** The amount chooser. It ends in a `PayByCardButton` that calls `payment.start`. */
-  children: (payment: CardPayment) => ReactNode;
 }
 
-const added = (amount: string) => `${amount} added`;
+/**
+ * Takes a card payment into the wallet, and shows it until it has succeeded or failed. Its children
+ * are the amount chooser, which ends in a `PayByCardButton` that calls `payment.start`.
+ */
+export function CardPaymentSheet({ payment, title, closeOnSuccess = false, children }: Props) {
+  const { topUp, showing, close } = payment;
+  const isInSight = showing && !payment.isAway;
+  const isDone = closeOnSuccess && topUp?.status === 'succeeded';
 
-/** Takes a card payment into the wallet, and shows it until it has succeeded or failed. */
-export function CardPaymentSheet(props: Props) {
-  const { open, onClose, openOn, title, closeOnSuccess, successToast = added, children } = props;
-  const { format } = useMoney();
-  const payment = useCardPayment(open, openOn);
-  const { topUp } = payment;
-
-  useWhen(topUp?.status === 'succeeded', () => {
-    if (!topUp || (open && !closeOnSuccess)) return;
-    showToast(successToast(format(topUp.amountMinor)));
-    if (open) onClose();
-  });
+  useWhen(isInSight && isDone, close);
+  useShownAsNews(isInSight && !isDone ? topUp : undefined);
 
   function step() {
-    if (!topUp) return payment.phase === 'checking' ? <Checking /> : children(payment);
-    if (topUp.status === 'pending') return <Pending topUp={topUp} payment={payment} />;
-    if (topUp.status === 'failed') return <Failed topUp={topUp} onRetry={payment.startOver} />;
-    return <Succeeded topUp={topUp} onDone={onClose} />;
+    if (!topUp) return payment.phase === 'checking' ? <Checking /> : children;
+    const props = { topUp, payment };
+    if (topUp.status === 'succeeded') return <Succeeded {...props} />;
+    if (topUp.status === 'failed') return <Failed {...props} />;
+    return topUp.waitingFor === 'provider' ? <Confirming {...props} /> : <Unpaid {...props} />;
   }
 
   return (
-    <Sheet open={payment.showing} onClose={onClose} title={title}>
+    <Sheet open={showing} onClose={close} title={title}>
       {step()}
     </Sheet>
   );

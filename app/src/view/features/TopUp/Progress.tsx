@@ -1,15 +1,17 @@
 import type { TopUp } from '@vendor-wallet/contract';
-import CheckIcon from 'lucide-static/icons/check.svg';
-import CardIcon from 'lucide-static/icons/credit-card.svg';
-import WaitIcon from 'lucide-static/icons/hourglass.svg';
 import SignalIcon from 'lucide-static/icons/radio-tower.svg';
-import CrossIcon from 'lucide-static/icons/x.svg';
 import { useMoney } from '@/shared/queries/config';
 import { useWallet } from '@/shared/queries/wallet';
 import { useOnline } from '@/shared/services/connectivity';
 import { Banner, Button, Facts, Outcome } from '@/view/elements';
+import { stageOf } from './stages';
 import type { CardPayment } from './useCardPayment';
-import { failureOf, waitOf } from './wording';
+import { describeTopUp } from './wording';
+
+export interface StepProps {
+  topUp: TopUp;
+  payment: CardPayment;
+}
 
 export function Checking() {
   return (
@@ -23,66 +25,59 @@ export function Checking() {
   );
 }
 
-export function Pending({ topUp, payment }: { topUp: TopUp; payment: CardPayment }) {
-  const { format } = useMoney();
-  const online = useOnline();
+export function OfflineNote() {
+  if (useOnline()) return null;
+  return <Banner tone="warning" message="You’re offline. We’ll check when the signal is back." />;
+}
+
+function TooLateToCancel() {
+  return <Banner tone="info" message="It was too late to cancel: the payment had been made." />;
+}
+
+export function Confirming({ topUp, payment }: StepProps) {
   return (
     <>
-      <Outcome
-        icon={WaitIcon}
-        tone="warning"
-        busy={online}
-        headline={`${format(topUp.amountMinor)} pending`}
-        status={waitOf(topUp)}
-        message="Your balance updates as soon as the payment is confirmed. It’s safe to close this."
-      />
-      {!online && (
-        <Banner tone="warning" message="You’re offline. We’ll check when the signal is back." />
-      )}
-      {!!topUp.checkoutUrl && (
-        <Button
-          label="Open payment page"
-          icon={CardIcon}
-          size="large"
-          disabled={!online}
-          onPress={() => payment.openCheckout(topUp)}
-        />
-      )}
+      <Outcome {...describeTopUp(topUp, useMoney().format)} busy={useOnline()} />
+      {payment.triedToCancel && <TooLateToCancel />}
+      <OfflineNote />
       <Button label="Start another payment" variant="text" onPress={payment.startOver} />
     </>
   );
 }
 
-export function Failed({ topUp, onRetry }: { topUp: TopUp; onRetry: () => void }) {
-  const { format } = useMoney();
-  const { reason, advice } = failureOf(topUp);
+export function Failed({ topUp, payment }: StepProps) {
+  const look = describeTopUp(topUp, useMoney().format);
+  if (payment.triedToCancel && stageOf(topUp) === 'abandoned') {
+    return (
+      <>
+        <Outcome
+          icon={look.icon}
+          tone={look.tone}
+          headline="Payment cancelled"
+          status="Nothing was charged"
+        />
+        <Button label="Start another payment" size="large" onPress={payment.startOver} />
+        <Button label="Done" variant="text" onPress={payment.close} />
+      </>
+    );
+  }
   return (
     <>
-      <Outcome
-        icon={CrossIcon}
-        tone="danger"
-        headline={`${format(topUp.amountMinor)} not added`}
-        status={reason}
-        message={advice}
-      />
-      <Button label="Try again" size="large" onPress={onRetry} />
+      <Outcome {...look} />
+      <Button label="Try again" size="large" onPress={payment.startOver} />
     </>
   );
 }
 
-export function Succeeded({ topUp, onDone }: { topUp: TopUp; onDone: () => void }) {
+export function Succeeded({ topUp, payment }: StepProps) {
   const { format } = useMoney();
   const wallet = useWallet().data;
   return (
     <>
-      <Outcome
-        icon={CheckIcon}
-        tone="success"
-        headline={`${format(topUp.amountMinor)} added`}
-        status="Payment confirmed"
-      />
+      <Outcome {...describeTopUp(topUp, format)} />
+      {payment.triedToCancel && <TooLateToCancel />}
       {wallet && <Facts facts={[{ label: 'New balance', value: format(wallet.balanceMinor) }]} />}
-      <Button label="Done" size="large" onPress={onDone} />
+      <Button label="Done" size="large" onPress={payment.close} />
     </>
   );
 }

@@ -2,8 +2,9 @@ import { formatAmount, suggestedTopUpMinor } from '@vendor-wallet/contract';
 import { useState } from 'react';
 import { useMoney } from '@/shared/queries/config';
 import { AmountChooser } from './AmountChooser';
-import { CardPaymentSheet, type SheetControl } from './CardPaymentSheet';
+import { CardPaymentSheet } from './CardPaymentSheet';
 import { useAmountForm } from './useAmountForm';
+import { useCardPayment, type SheetControl } from './useCardPayment';
 import { useWhen } from './useWhen';
 
 interface Props extends SheetControl {
@@ -12,22 +13,30 @@ interface Props extends SheetControl {
 }
 
 /** The form is kept out here, so that closing the sheet by accident loses no typed amount. */
-export function TopUpSheet({ shortfallMinor = 0, ...sheet }: Props) {
+export function TopUpSheet({ shortfallMinor, ...sheet }: Props) {
   const { currency } = useMoney();
+  const payment = useCardPayment(sheet);
   const form = useAmountForm();
-  // As it was at opening: the cart's own figure drops to zero when the money arrives.
-  const [neededMinor, setNeededMinor] = useState(0);
+  const neededMinor = shortfallMinor ?? 0;
+  const [suggestedFor, setSuggestedFor] = useState(0);
 
-  useWhen(sheet.open, () => {
-    setNeededMinor(shortfallMinor);
-    if (shortfallMinor !== neededMinor || !form.getValues('amount')) {
-      form.reset({ amount: formatAmount(suggestedTopUpMinor(shortfallMinor, currency), currency) });
-    }
+  useWhen(payment.open, () => {
+    setSuggestedFor(neededMinor);
+    const typed = form.getValues('amount');
+    if (typed && neededMinor === suggestedFor) return;
+    // A browser's app starts afresh after checkout, and trying again should offer the same amount.
+    const triedMinor = sheet.open ? undefined : payment.topUp?.amountMinor;
+    const amountMinor = triedMinor ?? suggestedTopUpMinor(neededMinor, currency);
+    form.reset({ amount: formatAmount(amountMinor, currency) });
   });
 
   return (
-    <CardPaymentSheet {...sheet} title="Top up" closeOnSuccess={neededMinor > 0}>
-      {payment => <AmountChooser form={form} payment={payment} neededMinor={neededMinor} />}
+    <CardPaymentSheet
+      payment={payment}
+      title="Top up"
+      closeOnSuccess={shortfallMinor !== undefined}
+    >
+      <AmountChooser form={form} payment={payment} neededMinor={neededMinor} />
     </CardPaymentSheet>
   );
 }

@@ -1,7 +1,9 @@
 export { AmountTiles } from './AmountTiles';
-export { CardPaymentSheet, type SheetControl } from './CardPaymentSheet';
+export { CardPaymentSheet } from './CardPaymentSheet';
 export { PayByCardButton } from './PayByCardButton';
+export { onItsWayMinorOf, topUpUnderWay } from './stages';
+export { TopUpFlow } from './TopUpFlow';
 export { TopUpSheet } from './TopUpSheet';
 export { UncreditedTopUps } from './UncreditedTopUps';
-export type { CardPayment } from './useCardPayment';
+export { useCardPayment, type CardPayment, type SheetControl } from './useCardPayment';
 export { useWhen } from './useWhen';

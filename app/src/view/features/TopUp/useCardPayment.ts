@@ -1,55 +1,89 @@
-import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { TopUp } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { useStartTopUp, useTopUp, useWallet } from '@/shared/queries/wallet';
+import { useCancelTopUp, useGatewayCheck, useStartTopUp } from '@/shared/queries/topUps';
+import { useTopUp, useWallet } from '@/shared/queries/wallet';
+import { useAppDispatch } from '@/shared/redux/store';
+import { topUpNoted } from '@/shared/redux/topUpNews';
+import { checkoutPage } from '@/shared/services/device/checkoutPage';
+import { topUpUnderWay } from './stages';
+import { useHeldNews } from './TopUpFlow';
+import { useCheckoutVisit } from './useCheckoutVisit';
 import { useWhen } from './useWhen';
 
-/**
- * One card payment, from the request through the gateway's checkout page to its outcome. A sheet
- * opens on a payment that is still pending, so that nobody pays twice by mistake, or on one that
- * failed while it was closed.
- */
-export function useCardPayment(open: boolean, openOn?: TopUp) {
-  const navigation = useNavigation();
-  const focused = useIsFocused();
-  const pending = useWallet().data?.pendingTopUps;
-  const [followed, follow] = useState<TopUp>();
-  const [atCheckout, setAtCheckout] = useState(false);
-  const [leftPending, setLeftPending] = useState(false);
-  const topUp = useTopUp(followed);
-  // A sheet is drawn over every screen, so it steps aside for the checkout page.
-  const showing = open && focused;
+export interface SheetControl {
+  open: boolean;
+  onClose: () => void;
+  /** A pending or failed top-up to show first. */
+  openOn?: TopUp;
+}
 
-  function openCheckout({ checkoutUrl }: TopUp) {
-    if (!checkoutUrl) return;
-    setAtCheckout(true);
-    navigation.navigate('WebPage', { url: checkoutUrl, title: 'Card payment' });
+/**
+ * One card payment, from the request through the gateway's checkout page to its outcome. Its sheet
+ * opens on a payment that is under way, so that nobody pays twice by mistake, and opens by itself
+ * when the payer comes back from checkout.
+ */
+export function useCardPayment(sheet: SheetControl) {
+  const dispatch = useAppDispatch();
+  const underWay = topUpUnderWay(useWallet().data);
+  const [followed, setFollowed] = useState<TopUp>();
+  const [reopened, setReopened] = useState(false);
+  const topUp = useTopUp(followed);
+  const check = useGatewayCheck(topUp);
+  const cancelling = useCancelTopUp();
+  const open = sheet.open || reopened;
+  // A sheet is drawn over every screen, so it steps aside for the checkout page.
+  const showing = useIsFocused() && open;
+
+  function follow(next: TopUp | undefined) {
+    cancelling.reset();
+    setFollowed(next);
   }
 
-  const { phase, error, send, clearError } = useStartTopUp(started => {
-    follow(started);
-    if (showing) openCheckout(started);
+  const visit = useCheckoutVisit(topUp, visited => {
+    follow(visited);
+    setReopened(true);
   });
 
-  useWhen(open, () => {
-    clearError();
-    const unfinished = leftPending && topUp?.status !== 'succeeded' ? topUp : undefined;
-    follow(openOn ?? pending?.[0] ?? unfinished);
+  const { phase, error, send, clearError } = useStartTopUp(started => {
+    dispatch(topUpNoted({ id: started.id }));
+    follow(started);
+    // A late answer takes nobody away who has stopped waiting for it.
+    if (showing && !followed && started.waitingFor === 'payer') visit.begin(started);
   });
-  useWhen(!open, () => setLeftPending(topUp?.status === 'pending'));
-  useWhen(focused, () => setAtCheckout(false));
-  useWhen(atCheckout && !focused && topUp?.status !== 'pending', () =>
-    navigation.dispatch(StackActions.pop()),
-  );
+
+  useWhen(sheet.open, () => {
+    clearError();
+    follow(sheet.openOn ?? underWay);
+  });
+
+  const triedToCancel = !cancelling.isIdle;
+  useWhen(triedToCancel && topUp?.failure === 'abandoned', () => {
+    if (topUp) dispatch(topUpNoted({ id: topUp.id, dismissed: 'abandoned' }));
+  });
+
+  useHeldNews(showing && (!!topUp || phase === 'sending' || phase === 'checking'));
+
+  function close() {
+    visit.end();
+    setReopened(false);
+    sheet.onClose();
+  }
 
   return {
+    open,
     showing,
+    close,
     topUp,
     phase,
     error,
-    start: (amountMinor: number) => send({ amountMinor }),
+    check,
+    cancelling,
+    triedToCancel,
+    isAway: visit.isAway,
+    start: (amountMinor: number) => send({ amountMinor, returnTo: checkoutPage.returnTo }),
     startOver: () => follow(undefined),
-    openCheckout,
+    openCheckout: visit.begin,
   };
 }
 

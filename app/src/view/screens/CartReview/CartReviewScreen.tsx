@@ -9,6 +9,7 @@ import { noteTyped, type CartMerchant } from '@/shared/redux/cart';
 import { useAppDispatch, useAppSelector } from '@/shared/redux/store';
 import { IconRow, Notice, RowGroup, Screen, Text, TextField } from '@/view/elements';
 import { useCheckout } from '@/view/features/Cart';
+import { onItsWayMinorOf } from '@/view/features/TopUp';
 import { LineRow } from './LineRow';
 import { PayFooter } from './PayFooter';
 import { noteFault } from './review';
@@ -74,7 +75,7 @@ function FilledCart({ merchant, onOpenMenu }: { merchant: CartMerchant; onOpenMe
             icon={WalletIcon}
             tone="info"
             title="Wallet balance"
-            detail={wallet.pendingTopUps.length > 0 ? 'A top-up is on its way' : undefined}
+            detail={onItsWayMinorOf(wallet) > 0 ? 'A top-up is on its way' : undefined}
             trailing={<Text variant="strong">{money.format(wallet.balanceMinor)}</Text>}
           />
         </RowGroup>

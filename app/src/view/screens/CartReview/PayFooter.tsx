@@ -59,6 +59,7 @@ function Explanation({ review, onTopUp }: { review: CartReview; onTopUp: () => v
     removeSoldOut: { label: 'Remove', onPress: removeSoldOut },
     agreePrices: { label: 'Confirm total', onPress: () => dispatch(pricesAgreed(menu)) },
     topUp: { label: 'Top up', onPress: onTopUp },
+    finishTopUp: { label: 'Finish paying', onPress: onTopUp },
   };
 
   // The wallet may show this very payment before its answer arrives, and so look short.

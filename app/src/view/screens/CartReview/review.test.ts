@@ -18,7 +18,6 @@ const fine = {
   merchant: undefined,
   hasMerchantLeft: false,
   shortfallMinor: 0,
-  isTopUpPending: false,
   currency: USD,
 };
 
@@ -46,7 +45,8 @@ test.each([
   ],
   ['Check your note. Use at most 200 characters.', { note: 'x'.repeat(201) }],
   ['Your wallet is $1.50 short.', {}],
-  ['Your wallet is $1.50 short. A top-up is pending.', { isTopUpPending: true }],
+  ['Your wallet is $1.50 short. A top-up is pending.', { topUpWaitsFor: 'provider' }],
+  ['Your wallet is $1.50 short. A top-up is not paid yet.', { topUpWaitsFor: 'payer' }],
 ])('a short wallet first hears “%s”', (message, trouble) => {
   expect(obstacleToPaying({ ...fine, shortfallMinor: 150, ...trouble })?.message).toBe(message);
 });

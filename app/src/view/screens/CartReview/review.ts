@@ -9,6 +9,7 @@ import {
   type MenuItem,
   type Merchant,
   type PricedLine,
+  type TopUp,
 } from '@vendor-wallet/contract';
 import type { CartLine } from '@/shared/redux/cart';
 
@@ -51,7 +52,7 @@ export const noteFault = (note: string) =>
 
 interface Obstacle {
   message: string;
-  remedy?: 'removeSoldOut' | 'agreePrices' | 'topUp';
+  remedy?: 'removeSoldOut' | 'agreePrices' | 'topUp' | 'finishTopUp';
 }
 
 interface Circumstances {
@@ -62,7 +63,7 @@ interface Circumstances {
   merchant: Pick<Merchant, 'isOpen' | 'acceptingOrders'> | undefined;
   hasMerchantLeft: boolean;
   shortfallMinor: number;
-  isTopUpPending: boolean;
+  topUpWaitsFor?: TopUp['waitingFor'];
   currency: Currency;
 }
 
@@ -95,9 +96,12 @@ export function obstacleToPaying(now: Circumstances): Obstacle | null {
     return { message: `Check your note. ${fault}` };
   }
   if (shortfallMinor > 0) {
-    const shortfall = formatMoney(shortfallMinor, currency);
-    const pending = now.isTopUpPending ? ' A top-up is pending.' : '';
-    return { message: `Your wallet is ${shortfall} short.${pending}`, remedy: 'topUp' };
+    const short = `Your wallet is ${formatMoney(shortfallMinor, currency)} short.`;
+    if (now.topUpWaitsFor === 'payer') {
+      return { message: `${short} A top-up is not paid yet.`, remedy: 'finishTopUp' };
+    }
+    const pending = now.topUpWaitsFor === 'provider' ? ' A top-up is pending.' : '';
+    return { message: short + pending, remedy: 'topUp' };
   }
   return null;
 }

@@ -7,6 +7,7 @@ import { useAppSelector } from '@/shared/redux/store';
 import { isRefusal } from '@/shared/services/api';
 import { useOnline } from '@/shared/services/connectivity';
 import { useCheckout } from '@/view/features/Cart';
+import { topUpUnderWay } from '@/view/features/TopUp';
 import { obstacleToPaying, reviewCart } from './review';
 
 /** The cart as it stands today, and the request that would pay for it. */
@@ -29,7 +30,7 @@ export function useCartReview(merchantId: string) {
     merchant,
     hasMerchantLeft: isRefusal(error, 'not_found'),
     shortfallMinor,
-    isTopUpPending: !!wallet.data?.pendingTopUps.length,
+    topUpWaitsFor: topUpUnderWay(wallet.data)?.waitingFor,
     currency,
   });
 

@@ -23,7 +23,7 @@ export function PayoutSheet({ finances, open, onClose }: Props) {
   });
   const amount = format(finances.balanceMinor);
   const afterwards = describeFees(
-    { ...finances, balanceMinor: 0, cardPending: false },
+    { ...finances, balanceMinor: 0, cardWaitsFor: null },
     serverNow(),
   );
 

@@ -3,13 +3,13 @@ import PlusIcon from 'lucide-static/icons/plus.svg';
 import { useMoney } from '@/shared/queries/config';
 import { useOnline } from '@/shared/services/connectivity';
 import { Hero, HeroAction } from '@/view/elements';
+import { onItsWayMinorOf } from '@/view/features/TopUp';
 
 /** The person's money that is not in the balance, where there is any. */
-function elsewhere({ heldMinor, pendingTopUps }: Wallet) {
-  const pendingMinor = pendingTopUps.reduce((sum, topUp) => sum + topUp.amountMinor, 0);
+function elsewhere(wallet: Wallet) {
   return [
-    { label: 'Held in orders', amountMinor: heldMinor },
-    { label: 'On its way', amountMinor: pendingMinor },
+    { label: 'Held in orders', amountMinor: wallet.heldMinor },
+    { label: 'On its way', amountMinor: onItsWayMinorOf(wallet) },
   ].filter(({ amountMinor }) => amountMinor > 0);
 }
 

@@ -1,14 +1,14 @@
 import BrowserIcon from 'lucide-static/icons/external-link.svg';
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { ScreenProps } from '@/navigation/types';
 import { WebPage } from '@/shared/services/device/WebPage';
-import { layout } from '@/view/assets/styles';
-import { ErrorBanner, Notice, Screen, useBottomInset } from '@/view/elements';
+import { layout, space } from '@/view/assets/styles';
+import { Banner, ErrorBanner, Notice, Screen, useBottomInset } from '@/view/elements';
 
-export function WebPageScreen({ route }: ScreenProps<'WebPage'>) {
-  const { url, title } = route.params;
+export function WebPageScreen({ route, navigation }: ScreenProps<'WebPage'>) {
+  const [lacksApp, setLacksApp] = useState(false);
   const paddingBottom = useBottomInset();
   return (
     // Drawn edge to edge, an Android window does not shrink for the keyboard, which would cover
@@ -18,9 +18,23 @@ export function WebPageScreen({ route }: ScreenProps<'WebPage'>) {
       enabled={Platform.OS === 'android'}
       style={layout.fill}
     >
-      <Screen title={title} scroll={false}>
+      <Screen title={route.params.title} scroll={false}>
+        {lacksApp && (
+          <View style={styles.notice}>
+            <Banner
+              tone="danger"
+              message="No app on this phone opens that link. Install your bank’s app, or choose another way on this page."
+              action={{ label: 'Dismiss', variant: 'text', onPress: () => setLacksApp(false) }}
+            />
+          </View>
+        )}
         <View style={[layout.fill, { paddingBottom }]}>
-          <WebPage url={url} title={title} renderFallback={open => <OpenOutside open={open} />} />
+          <WebPage
+            {...route.params}
+            onEnd={() => navigation.isFocused() && navigation.goBack()}
+            onHandOver={wasTaken => setLacksApp(!wasTaken)}
+            renderFallback={open => <OpenOutside open={open} />}
+          />
         </View>
       </Screen>
     </KeyboardAvoidingView>
@@ -42,3 +56,7 @@ function OpenOutside({ open }: { open: () => Promise<void> }) {
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { ...layout.column, paddingVertical: space.dash },
+});
