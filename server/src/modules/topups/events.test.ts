@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { onPostgres } from '../../../test/support/databases.ts';
 import { balanceOf } from '../../../test/support/market.ts';
 import { HALF_HOUR_SECONDS, scriptedMarket } from '../../../test/support/scripted-gateway.ts';
@@ -7,6 +7,7 @@ import {
   CREDITED,
   eventsOf,
   newTopUp,
+  sendWebhook,
   standingOf,
   startTopUp,
 } from '../../../test/support/topups.ts';
@@ -77,4 +78,18 @@ test('a success that stays unknown opens one case, and is not refunded', async (
   await market.advance(HALF_HOUR_SECONDS);
   expect(await casesNaming(foreign.gatewayIntentId)).toEqual([{ kind: 'stranded_payment' }]);
   expect(market.refundsOf(foreign)).toEqual([]);
+});
+
+test('one webhook can tell of a payment and of its refund, for a provider that sends only an id', async () => {
+  const topUp = await newTopUp(market);
+  const about = { intentId: topUp.gatewayIntentId, currency: 'USD' };
+  market.gateway.readWebhook = vi.fn(() => [
+    { ...about, status: 'succeeded', amountMinor: 2000 },
+    { ...about, status: 'reversed', amountMinor: 500 },
+  ]);
+  onTestFinished(() => delete market.gateway.readWebhook);
+  const body = `id=${topUp.gatewayIntentId}`;
+  expect([await sendWebhook(market, body), await sendWebhook(market, body)]).toEqual([200, 200]);
+  expect(await eventsOf(market, topUp)).toEqual(['credited', 'reversal', 'duplicate', 'duplicate']);
+  expect(await balanceOf(topUp.owner)).toBe(1500);
 });

@@ -3,7 +3,7 @@ import type { Context } from '../../platform/context.ts';
 import { DeadlinePassed } from '../../platform/deadline.ts';
 import { invalidFields, Refusal } from '../../platform/refusal.ts';
 import { receiveEvent } from './events.ts';
-import { readMessage, ReportedEvent } from './gateway/calls.ts';
+import { readMessage, ReportedEvents } from './gateway/calls.ts';
 import { WEBHOOK_PATH } from './gateway/standard-webhooks.ts';
 import type { PaymentGateway, WebhookRequest } from './gateway/types.ts';
 import type { EventOutcome } from './tables.ts';
@@ -23,19 +23,19 @@ async function receiveWebhook(ctx: Context, gateway: PaymentGateway, request: We
   const record = (outcome: EventOutcome) =>
     ctx.db.insertInto('paymentEvents').values({ outcome, receivedAt: ctx.clock.now() }).execute();
 
-  const message = await verified(ctx, gateway, request);
-  if (message === null) {
-    await record('irrelevant');
-    return;
-  }
-  const { data: event, error } = ReportedEvent.safeParse(message);
+  const { data: events, error } = ReportedEvents.safeParse(await verified(ctx, gateway, request));
   if (error) {
     await record('unreadable');
     throw invalidFields(
-      error.issues.map(issue => ({ field: issue.path.join('.'), message: issue.message })),
+      error.issues.map(issue => ({ field: issue.path.slice(1).join('.'), message: issue.message })),
     );
   }
-  await receiveEvent(ctx, event);
+  if (events.length === 0) {
+    await record('irrelevant');
+  }
+  for (const event of events) {
+    await receiveEvent(ctx, event);
+  }
 }
 
 /** A plug-in of its own, because a signature covers the raw bytes, whatever their content type. */

@@ -38,6 +38,11 @@ export const ReportedEvent: z.ZodType<PaymentEvent> = z.object({
     .regex(/^[A-Z]{3}$/, 'Use an ISO 4217 code.'),
 });
 
+export const ReportedEvents = z.preprocess(
+  reading => (reading === null ? [] : [reading].flat()),
+  z.array(ReportedEvent),
+);
+
 const inTime = <T>(answer: T | Promise<T>) => within(GATEWAY_TIMEOUT_MS, answer);
 
 export const createIntent = async (
@@ -72,7 +77,7 @@ export const askToRefund = async (
 ): Promise<'sent' | 'refused'> =>
   !gateway.refund || (await inTime(gateway.refund(...refund))) === 'refused' ? 'refused' : 'sent';
 
-/** Rejects unless the webhook is genuine. Gives null, or something to check as a `ReportedEvent`. */
+/** Rejects unless the webhook is genuine. Gives something to check as `ReportedEvents`. */
 export const readMessage = async (
   gateway: PaymentGateway,
   secrets: string[],

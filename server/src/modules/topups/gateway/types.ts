@@ -46,6 +46,8 @@ export interface PaymentEvent {
   currency: string;
 }
 
+export type WebhookReading = PaymentEvent | PaymentEvent[] | null;
+
 /** The seam between the wallet and a card provider. No card number crosses it. */
 export interface PaymentGateway {
   createTopUp(amountMinor: number, details: TopUpDetails): Promise<Intent>;
@@ -61,9 +63,10 @@ export interface PaymentGateway {
   refund?(intentId: string, amountMinor: number, details: { refundId: string }): Promise<unknown>;
   /**
    * For a provider that does not send our Standard Webhooks format. It throws unless the request
-   * is genuine, and gives null for a genuine message that is no `PaymentEvent`.
+   * is genuine, and gives null for a genuine message that is no `PaymentEvent`. If the message does
+   * not say what changed, it gives a list of all that is true: a success, and any reversal since.
    */
-  readWebhook?(request: WebhookRequest): PaymentEvent | null | Promise<PaymentEvent | null>;
+  readWebhook?(request: WebhookRequest): WebhookReading | Promise<WebhookReading>;
 }
 
 export interface GatewayCurrency {
