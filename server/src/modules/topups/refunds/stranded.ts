@@ -8,6 +8,7 @@ import { openCase, resolveCases } from '../../cases/index.ts';
 import { describeAmount } from '../../notices/index.ts';
 import { endTopUp } from '../end.ts';
 import { canRefund } from '../gateway/abilities.ts';
+import { flagExcess } from '../reversals/cases.ts';
 import { readTotals } from '../reversals/totals.ts';
 import type { CardRefund, StartedTopUp } from '../tables.ts';
 import { tellPayer } from '../tell.ts';
@@ -54,10 +55,14 @@ export async function markChargeReturned(tx: Tx, topUp: StartedTopUp, refund: Ca
  */
 export async function reviewStrandedRefund(tx: Tx, topUp: StartedTopUp): Promise<void> {
   const refund = await findRefund(tx, topUp);
-  if (!refund || refund.endedAt) {
+  if (!refund) {
     return;
   }
   const { reportedMinor } = await readTotals(tx, topUp.id);
+  await flagExcess(tx, topUp, reportedMinor - refund.amountMinor, refund.currency);
+  if (refund.endedAt) {
+    return;
+  }
   if (reportedMinor >= refund.amountMinor) {
     return markChargeReturned(tx, topUp, refund);
   }

@@ -1,27 +1,20 @@
 /** A provider's reports that it has taken money back: a dispute, or a refund, which may be ours. */
 import { formatMoney } from '@vendor-wallet/contract';
 import type { Tx } from '../../../platform/context.ts';
-import { openCase } from '../../cases/index.ts';
 import { describeAmount } from '../../notices/index.ts';
 import type { PaymentEvent } from '../gateway/types.ts';
 import { reviewStrandedRefund } from '../refunds/stranded.ts';
 import type { EventOutcome, StartedTopUp } from '../tables.ts';
 import { bookReversal } from './book.ts';
+import { flagExcess, flagReversal } from './cases.ts';
 import { lockTotals, readTotals, storeTotals } from './totals.ts';
-
-const flag = (tx: Tx, { id, userId }: StartedTopUp, report: string, summary: string) =>
-  openCase(tx, {
-    occasion: `topup:${id}:reversed:${report}`,
-    kind: 'reversal',
-    summary,
-    userId,
-    topUpId: id,
-  });
 
 /** Books what is reported of a locked and credited top-up, as far as it is news. */
 export async function bookReported(tx: Tx, topUp: StartedTopUp): Promise<void> {
   const totals = await lockTotals(tx, topUp);
   const { amountMinor, shortfallMinor } = await bookReversal(tx, totals, topUp.gatewayIntentId);
+  const bookedMinor = totals.bookedMinor + amountMinor;
+  await flagExcess(tx, topUp, totals.reportedMinor - totals.refundedMinor - bookedMinor);
   if (amountMinor === 0) {
     return;
   }
@@ -30,10 +23,10 @@ export async function bookReported(tx: Tx, topUp: StartedTopUp): Promise<void> {
     shortfallMinor > 0
       ? `The wallet was ${money(shortfallMinor)} short, so its top-ups are stopped.`
       : 'It has left the wallet.';
-  await flag(
+  await flagReversal(
     tx,
     topUp,
-    String(totals.bookedMinor + amountMinor),
+    String(bookedMinor),
     `The provider took back ${money(amountMinor)} of intent ${topUp.gatewayIntentId}. ${effect} If it is a dispute, answer it at the provider.`,
   );
 }
@@ -53,7 +46,7 @@ export async function receiveReversal(
   const { currency } = tx.settings;
   // A failed top-up may have been charged in another currency, and then it goes back in that one.
   if (report.currency !== currency.code && topUp.status !== 'failed') {
-    await flag(
+    await flagReversal(
       tx,
       topUp,
       `${report.amountMinor}:${report.currency}`,

@@ -65,6 +65,21 @@ test('a reversal that comes before its success is booked with it', async () => {
   expect((await entriesOf(topUp.owner)).flat()).toEqual(['topup', 2000, 'refund', -2000]);
 });
 
+test.each([
+  ['credited', ['succeeded']],
+  ['charged too late', ['failed', 'succeeded']],
+])('a dispute of a payment that was %s, and then refunded, opens a case', async (_, reports) => {
+  const topUp = await newTopUp(market);
+  for (const status of reports) await market.report(status, topUp);
+  await market.reverse(topUp, 2000);
+  const before = await market.casesOf(topUp.owner);
+  await market.reverse(topUp, 3500);
+  await market.reverse(topUp, 3500);
+  expect((await market.casesOf(topUp.owner)).slice(before.length)).toMatchObject([
+    { kind: 'reversal', summary: expect.stringMatching(/\$15\.00 of intent \S+ twice/) },
+  ]);
+});
+
 test('a reversal in another currency is left to the operator', async () => {
   const topUp = await market.paid();
   await market.report('reversed', topUp, { currency: 'JPY' });
