@@ -27,7 +27,7 @@ const CreatedIntent = z.object({
 
 const ReportedStatus = z.enum(['pending', 'succeeded', 'failed']);
 
-export const ReportedEvent: z.ZodType<PaymentEvent> = z.object({
+const ReportedEvent: z.ZodType<PaymentEvent> = z.object({
   eventId: ProviderId.optional(),
   intentId: ProviderId,
   status: z.enum(['succeeded', 'failed', 'reversed']),

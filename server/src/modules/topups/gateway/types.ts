@@ -85,10 +85,31 @@ export type OpenGateway = (deployment: {
 export interface GatewayRig {
   open: OpenGateway;
   currency: GatewayCurrency;
-  /** Pays or fails an intent as its payer would, and gives the webhook that the provider sent. */
-  finishCheckout(intent: Intent, outcome: 'succeeded' | 'failed'): Promise<WebhookRequest>;
+  /**
+   * Tries a good card or one that is declined, as a payer would, and gives the webhook that the
+   * provider sent. For a decline there may be none.
+   */
+  finishCheckout(
+    intent: Intent,
+    outcome: 'succeeded' | 'failed',
+  ): Promise<WebhookRequest | undefined>;
   /** For a provider whose test mode declines by amount and not by card. */
   declineMinor?: number;
   /** For a gateway with no `readWebhook`. */
   webhookSecret?: string;
+  /** These two are given to `createTopUp`. By default they are at example.com. */
+  returnUrl?: string;
+  webhookUrl?: string;
+  /**
+   * Tries a good card on an intent that should have ended, and resolves whether or not it is taken.
+   * A gateway with `cancel`, `refund` or `isProcessing` needs it.
+   */
+  tryToPay?(intent: Intent): Promise<unknown>;
+  /** Pays by a method that then stays pending. A gateway with `isProcessing` needs it. */
+  startProcessing?(intent: Intent): Promise<unknown>;
+  /** The total of an intent's refunds in the provider's own records. A gateway with `refund` needs it. */
+  refundedMinor?(intent: Intent): Promise<number>;
+  /** For a gateway that reports `reversed`, these two take a part back and give its webhook. */
+  refundOnDashboard?(intent: Intent, amountMinor: number): Promise<WebhookRequest>;
+  dispute?(intent: Intent, amountMinor: number): Promise<WebhookRequest>;
 }

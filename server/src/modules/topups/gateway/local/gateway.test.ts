@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { routes } from '@vendor-wallet/contract';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { sharedMarket } from '../../../../../test/support/market.ts';
+import { sumOf } from '../../../../../test/support/providers/books.ts';
 import {
   CREDITED,
   eventsOf,
@@ -11,12 +12,15 @@ import {
   newTopUp,
   PENDING,
   sendWebhook,
+  showCheckout,
   standingOf,
   webhookBody,
   whileBroken,
 } from '../../../../../test/support/topups.ts';
 import { conformanceChecks } from '../../../../gateway.ts';
+import { transact } from '../../../../platform/context.ts';
 import { openLocalGateway } from './gateway.ts';
+import { payIntent, payIntentSlowly } from './intents.ts';
 
 const market = sharedMarket({ env: { LOG_LEVEL: 'silent' } });
 
@@ -114,16 +118,27 @@ describe('conformance', () => {
 
   const open = () => openLocalGateway(market.ctx, () => `http://127.0.0.1:${inbox.address().port}`);
 
-  test.each(conformanceChecks)('$name', ({ run }) =>
-    run({
+  const tryToPay = ({ intentId }) => transact(market.ctx, tx => payIntent(tx, intentId));
+
+  test.each(conformanceChecks)('$name', async ({ run }) => {
+    await showCheckout(market);
+    await setHold(false);
+    await run({
       open: () => open().gateway,
       currency: market.ctx.settings.currency,
       declineMinor: 1313,
       webhookSecret: market.ctx.settings.webhookSecrets[0],
       async finishCheckout({ intentId }) {
-        await open().setSwitches({ hold: false });
+        await tryToPay({ intentId });
+        await open().webhooks.sendNow(intentId);
         return webhooks.find(({ body }) => body.includes(intentId));
       },
-    }),
-  );
+      tryToPay,
+      startProcessing: ({ intentId }) => transact(market.ctx, tx => payIntentSlowly(tx, intentId)),
+      async refundedMinor({ intentId }) {
+        const refunds = market.db.selectFrom('localRefunds').where('intentId', '=', intentId);
+        return sumOf(await refunds.select('amountMinor').execute());
+      },
+    });
+  });
 });
