@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 const MODULES = [
   'ledger',
   'identity',
+  'keys',
   'places',
   'notices',
   'live',

@@ -5,6 +5,7 @@ export * from './errors.ts';
 export * from './fees.ts';
 export * from './fields.ts';
 export * from './hours.ts';
+export * from './keys.ts';
 export * from './live.ts';
 export * from './merchants.ts';
 export * from './money.ts';

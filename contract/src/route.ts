@@ -53,6 +53,7 @@ export const IDEMPOTENCY_HEADER = 'idempotency-key';
 /** On every answer, so that countdowns follow the server's clock and not the phone's. */
 export const SERVER_TIME_HEADER = 'server-time';
 
-export const IdempotencyKey = z
-  .string('Send an Idempotency-Key header.')
-  .regex(/^[ -~]{1,200}$/, 'Use 1 to 200 printable ASCII characters.');
+export const idempotencyKey = (ifMissing: string) =>
+  z.string(ifMissing).regex(/^[ -~]{1,200}$/, 'Use 1 to 200 printable ASCII characters.');
+
+export const IdempotencyKey = idempotencyKey('Send an Idempotency-Key header.');

@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts.ts';
 import { feeRoutes } from './fees.ts';
+import { keyRoutes } from './keys.ts';
 import { merchantRoutes } from './merchants.ts';
 import { orderRoutes } from './orders.ts';
 import { payoutRoutes } from './payouts.ts';
@@ -19,4 +20,5 @@ export const routes = {
   ...orderRoutes,
   ...feeRoutes,
   ...payoutRoutes,
+  ...keyRoutes,
 };

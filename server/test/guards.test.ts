@@ -39,6 +39,7 @@ const SAMPLES = {
   rejectOrder: { reason: 'Sold out' },
   collectOrder: { code: '123456' },
   reportProblem: { text: 'Cold' },
+  withdrawKey: { path: '/topups', key: 'first-top-up' },
 };
 
 let owners, strangers, newcomer, ids, before;

@@ -3,6 +3,7 @@ import { accountModule } from './account/index.ts';
 import { bankModule } from './bank/index.ts';
 import { feesModule } from './fees/index.ts';
 import { identityModule } from './identity/index.ts';
+import { keysModule } from './keys/index.ts';
 import { ledgerModule } from './ledger/index.ts';
 import { liveModule } from './live/index.ts';
 import { merchantsModule } from './merchants/index.ts';
@@ -16,6 +17,7 @@ import { topUpsModule } from './topups/index.ts';
 export const MODULES: Module[] = [
   ledgerModule,
   identityModule,
+  keysModule,
   placesModule,
   liveModule,
   merchantsModule,

@@ -6,6 +6,7 @@ import { eraseBankDetails } from '../bank/index.ts';
 import { eraseReportsBy, openCase, resolveCases } from '../cases/index.ts';
 import { endFees } from '../fees/index.ts';
 import { eraseUser, lockAccount } from '../identity/index.ts';
+import { eraseWithdrawnKeys } from '../keys/index.ts';
 import { closeWallet, findWalletOf, lockWallet } from '../ledger/index.ts';
 import { erasePhotos, unlistMerchant } from '../merchants/index.ts';
 import { eraseNoticesTo } from '../notices/index.ts';
@@ -42,6 +43,7 @@ async function eraseTrade(tx: Tx, owner: Member): Promise<void> {
     await erasePhotos(tx, merchant.id);
   }
   await closeWallet(tx, owner.walletId);
+  await eraseWithdrawnKeys(tx, owner.walletId);
   await eraseConsumerFromOrders(tx, owner.userId);
   await eraseReportsBy(tx, owner.userId);
   await eraseNoticesTo(tx, owner.userId);

@@ -4,8 +4,10 @@ import { addressOf } from '../../platform/http/request-rates.ts';
 import type { Module } from '../../platform/module.ts';
 import { requestBalanceRefund, withdrawBalanceRequest } from '../disputes/index.ts';
 import { enterCode, updateUser } from '../identity/index.ts';
+import { withdrawKey } from '../keys/index.ts';
 import { askForClosure, deleteAccount } from './deletion.ts';
 import { storeFeedback } from './feedback.ts';
+import { KEY_USES } from './key-uses.ts';
 import { chooseRole, readProfile } from './profile.ts';
 import { changeMerchant, setUpMerchant } from './merchant.ts';
 import { describeWallet } from './wallet.ts';
@@ -44,6 +46,9 @@ export const accountModule: Module = (api, ctx) => {
     await withdrawBalanceRequest(ctx, actor.walletId);
     return describeWallet(ctx, actor);
   });
+  api.handle(routes.withdrawKey, async ({ actor: { walletId }, body }) => ({
+    outcome: await withdrawKey(ctx, { walletId, ...body }, KEY_USES[body.path]),
+  }));
   api.handle(routes.createMerchant, ({ actor, body }) => setUpMerchant(ctx, actor, body));
   api.handle(routes.updateMerchant, ({ actor, params, body }) =>
     changeMerchant(ctx, actor, params.id, body),

@@ -7,7 +7,8 @@ import {
   recordBankTransfers,
   refuseIfDebitsBlocked,
 } from '../bank/index.ts';
-import { legsOf, post } from '../ledger/index.ts';
+import { refuseIfWithdrawn } from '../keys/index.ts';
+import { legsOf, lockWallet, post } from '../ledger/index.ts';
 import { lockMerchant } from '../merchants/index.ts';
 import { payLate } from './credit.ts';
 import { totalMinorOf, unpaidFees } from './debts.ts';
@@ -72,9 +73,11 @@ export const payOwedByDebit = (
 ): Promise<void> =>
   transact(ctx, async tx => {
     const merchant = await lockMerchant(tx, { walletId });
+    await lockWallet(tx, walletId);
     if (await findBankTransfer(tx, { kind: 'debit', walletId, idempotencyKey })) {
       return;
     }
+    await refuseIfWithdrawn(tx, { walletId, path: '/fees/pay', key: idempotencyKey });
     if (!merchant?.payoutAccountId) {
       throw new Refusal('payout_account_required', 'Link a payout account first, or pay by card.');
     }

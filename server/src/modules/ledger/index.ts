@@ -6,6 +6,7 @@ export { ledgerModule } from './routes.ts';
 export {
   closeWallet,
   findWalletOf,
+  lockOpenWallet,
   lockWallet,
   lockWallets,
   openWallet,

@@ -1,7 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
 import type { Tables } from '../../platform/database/index.ts';
-import { found } from '../../platform/refusal.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
 
 export type WalletRow = Selectable<Tables['wallets']>;
 
@@ -34,6 +34,13 @@ export const lockWallets = (tx: Tx, walletIds: string[]): Promise<WalletRow[]> =
 export async function lockWallet(tx: Tx, walletId: string): Promise<WalletRow> {
   const [wallet] = await lockWallets(tx, [walletId]);
   return found(wallet, 'wallet');
+}
+
+/** Refuses if the account was deleted since its owner's request was let in. */
+export async function lockOpenWallet(tx: Tx, walletId: string): Promise<void> {
+  if ((await lockWallet(tx, walletId)).closedAt) {
+    throw new Refusal('unauthorized', 'This account was deleted.');
+  }
 }
 
 /** The database refuses to close a wallet that holds money, and to credit one that is closed. */

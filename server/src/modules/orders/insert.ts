@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { batched } from '../../platform/batched.ts';
-import { tableOf } from '../../platform/database/index.ts';
+import { tableOf, violates } from '../../platform/database/index.ts';
+import { keyWithdrawn } from '../keys/index.ts';
 import { insertAndPay, legsOf, type Payment } from '../ledger/index.ts';
 import { isTrading } from '../merchants/index.ts';
 import type { OrderWithHistory } from './history.ts';
@@ -82,7 +83,9 @@ export const insertPaidOrder = batched<Draft, OrderWithHistory | undefined>(asyn
     -- A key, pickup code or previous_seq that is taken skips only its own draft.
     on conflict do nothing
     returning id, seq, ticket, merchant_user_id, merchant_wallet_id, pickup_address`;
-  const inserted = await insertAndPay(ctx, insert, drafts.map(paymentFor));
+  const inserted = await insertAndPay(ctx, insert, drafts.map(paymentFor)).catch(error => {
+    throw violates(error, 'order_key_is_not_withdrawn') ? keyWithdrawn() : error;
+  });
   return drafts.map(draft => {
     const assigned = inserted.find(({ id }) => id === draft.id);
     return assigned && Object.assign(draft, assigned);

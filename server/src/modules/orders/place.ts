@@ -7,9 +7,11 @@ import { retryingLocks } from '../../platform/database/index.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { hashRequest, replay } from '../../platform/idempotency.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { hintBothSides, HISTORY, type OrderWithHistory } from './history.ts';
+import { refuseIfWithdrawn } from '../keys/index.ts';
+import { hintBothSides, type OrderWithHistory } from './history.ts';
 import { insertPaidOrder, type Draft } from './insert.ts';
 import { checkOrderLimits } from './limits.ts';
+import { findOrderByKey } from './queries.ts';
 import { quote } from './quote.ts';
 
 const MAX_ATTEMPTS = 12;
@@ -61,7 +63,8 @@ async function draftOf(
 
 /** Retries are rare, so the key is looked up only once a fresh attempt has come to nothing. */
 export async function placeOrder(ctx: Context, checkout: Checkout): Promise<OrderWithHistory> {
-  const requestHash = hashRequest(checkout.request);
+  const { consumer, key, request } = checkout;
+  const requestHash = hashRequest(request);
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
     let refusal: Refusal | undefined;
     try {
@@ -77,15 +80,11 @@ export async function placeOrder(ctx: Context, checkout: Checkout): Promise<Orde
       }
       refusal = error;
     }
-    const earlier = await ctx.db
-      .selectFrom('orders')
-      .selectAll()
-      .select(HISTORY)
-      .where(eb => eb.and({ consumerId: checkout.consumer.userId, idempotencyKey: checkout.key }))
-      .executeTakeFirst();
+    const earlier = await findOrderByKey(ctx, consumer.userId, key);
     if (earlier) {
       return replay(earlier, requestHash);
     }
+    await refuseIfWithdrawn(ctx, { walletId: consumer.walletId, path: '/orders', key });
     if (refusal) {
       throw refusal;
     }

@@ -26,6 +26,18 @@ export async function readOrder(
   return found(await order.executeTakeFirst(), 'order');
 }
 
+export const findOrderByKey = (
+  { db }: Context,
+  consumerId: string,
+  idempotencyKey: string,
+): Promise<OrderWithHistory | undefined> =>
+  db
+    .selectFrom('orders')
+    .selectAll()
+    .select(HISTORY)
+    .where(eb => eb.and({ consumerId, idempotencyKey }))
+    .executeTakeFirst();
+
 /** Without its history, which a statement that had to wait for the lock would read out of date. */
 export async function lockOrder(tx: Tx, viewer: Party | 'operator', id: string): Promise<OrderRow> {
   const order = visibleTo(tx, viewer).selectAll().where('id', '=', id).forNoKeyUpdate();

@@ -20,6 +20,7 @@ import {
   sealAccount,
 } from '../bank/index.ts';
 import { owedMinorOf, settleFromBalance } from '../fees/index.ts';
+import { refuseIfWithdrawn } from '../keys/index.ts';
 import { legsOf, lockWallet, post, readWallet } from '../ledger/index.ts';
 import { lockMerchant, type MerchantRow } from '../merchants/index.ts';
 
@@ -56,6 +57,9 @@ const payOut = (
     const earlier = await findBankTransfer(tx, request);
     if (earlier) {
       return presentBankTransfer(earlier);
+    }
+    if ('idempotencyKey' in occasion) {
+      await refuseIfWithdrawn(tx, { walletId, path: '/payouts', key: occasion.idempotencyKey });
     }
     const destination = await destinationOf(tx, merchant, account);
     if (merchant) {

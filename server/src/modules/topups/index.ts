@@ -7,3 +7,4 @@ export { bookReversal, bookWin } from './reversals/book.ts';
 export { forgiveShortfalls, recoverShortfalls, shortfallOf } from './reversals/shortfalls.ts';
 export { lockTotals } from './reversals/totals.ts';
 export { topUpsModule } from './routes.ts';
+export { findTopUpByKey } from './start.ts';

@@ -11,10 +11,11 @@ import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { within } from '../../platform/deadline.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { hashRequest, replay } from '../../platform/idempotency.ts';
-import { found, invalidField, Refusal } from '../../platform/refusal.ts';
+import { found, invalidField } from '../../platform/refusal.ts';
 import { sharingOutcomes, takingTurns } from '../../platform/turns.ts';
 import { readUser } from '../identity/index.ts';
-import { lockWallet } from '../ledger/index.ts';
+import { refuseIfWithdrawn } from '../keys/index.ts';
+import { lockOpenWallet } from '../ledger/index.ts';
 import { PAY_WITHIN_MS } from './end.ts';
 import { applyKeptEvents, lockIntent } from './events.ts';
 import { createIntent, GATEWAY_TIMEOUT_MS, gatewayDown } from './gateway/calls.ts';
@@ -39,35 +40,37 @@ interface TopUpRequest {
   urlsFor(topUpId: string): Pick<TopUpDetails, 'returnUrl' | 'webhookUrl'>;
 }
 
-async function reserve(tx: Tx, owner: Member, { amountMinor, key }: TopUpRequest) {
-  const wallet = await lockWallet(tx, owner.walletId);
-  if (wallet.closedAt) {
-    throw new Refusal('unauthorized', 'This account was deleted.');
-  }
-  const keyed = { walletId: wallet.id, idempotencyKey: key };
-  const requestHash = hashRequest({ amountMinor });
-  const existing = await tx.db
+/** The top-up or reservation under a key. One that has lapsed is removed, and so can never start. */
+export async function findTopUpByKey(tx: Tx, walletId: string, idempotencyKey: string) {
+  await tx.db
+    .deleteFrom('topUps')
+    .where(eb => eb.and({ walletId, idempotencyKey }))
+    .where(IS_LAPSED_RESERVATION)
+    .execute();
+  return tx.db
     .selectFrom('topUps')
     .selectAll()
-    .where(eb => eb.and(keyed))
+    .where(eb => eb.and({ walletId, idempotencyKey }))
     .executeTakeFirst();
+}
+
+async function reserve(tx: Tx, owner: Member, { amountMinor, key }: TopUpRequest) {
+  const { walletId } = owner;
+  await lockOpenWallet(tx, walletId);
+  const requestHash = hashRequest({ amountMinor });
+  const existing = await findTopUpByKey(tx, walletId, key);
   if (existing) {
-    const lapsed = await tx.db
-      .deleteFrom('topUps')
-      .where(IS_LAPSED_RESERVATION)
-      .where('id', '=', existing.id)
-      .executeTakeFirst();
-    if (lapsed.numDeletedRows === 0n) {
-      return { row: replay(existing, requestHash), isNew: false };
-    }
+    return { row: replay(existing, requestHash), isNew: false };
   }
+  await refuseIfWithdrawn(tx, { walletId, path: '/topups', key });
   await checkLimits(tx, owner, amountMinor);
   const createdAt = tx.clock.now();
   const row = await tx.db
     .insertInto('topUps')
     .values({
-      ...keyed,
+      walletId,
       userId: owner.userId,
+      idempotencyKey: key,
       requestHash,
       amountMinor,
       createdAt,
@@ -89,7 +92,7 @@ async function attachIntent(
     topUpId: id,
     payerId: userId,
     // The reservation keeps the account from being deleted.
-    email: found((await readUser(ctx, { id: userId })).email, 'email'),
+    email: found((await readUser(ctx, { id: userId })).email ?? undefined, 'email'),
     expiresAt: later(createdAt, PAY_WITHIN_MS),
     ...urlsFor(id),
   };
