@@ -3,6 +3,7 @@ import { LIMITS_ON } from '../../server/test/support/limits.ts';
 import { sharedMarket } from '../../server/test/support/market.ts';
 import { openApp, openTab, tap } from '../support/browser.ts';
 import { choosePhoto, fillIn, jpeg, loseNextReply, openSetting } from '../support/forms.ts';
+import { holdPastTimeOut, holdWithdrawals, PAYMENTS } from '../support/late-requests.ts';
 import { openCart, pair, payButton } from '../support/ordering.ts';
 import { photograph } from '../support/photograph.ts';
 
@@ -39,4 +40,19 @@ test('a cart with too many orders unanswered', async () => {
   await payButton(page).click();
   await expect(page).toShow('has yet to answer');
   await photograph(page, 'cart-too-many-orders');
+});
+
+test.each(Object.entries(PAYMENTS))('a late %s', async (name, payment) => {
+  const { page } = await payment.start(market);
+  await payment.reach(page);
+  const letWithdraw = await holdWithdrawals(page);
+  await holdPastTimeOut(page, payment.route, () => tap(page, payment.pay));
+  await expect(page).toShow('Checking');
+  await photograph(page, `late-${name}-checking`);
+  letWithdraw();
+  await expect(page).toShow(payment.unsent);
+  await photograph(page, `late-${name}-withdrawn`);
+  await page.context().setOffline(true);
+  await expect(page).toShow('signal');
+  await photograph(page, `late-${name}-withdrawn-offline`);
 });

@@ -1,14 +1,23 @@
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import type { Page, Route, RouteOutput } from '@vendor-wallet/contract';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import {
+  routes,
+  type KeyedPath,
+  type Page,
+  type Route,
+  type RouteOutput,
+} from '@vendor-wallet/contract';
+import { useEffect, useEffectEvent } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { z } from 'zod';
-import { callRoute, isRefusal, mayHaveTakenEffect, type BodyOf } from '@/shared/services/api';
-import { attempts, type Attempt } from '@/shared/services/storage/attempts';
+import { api, callRoute, isRefusal, mayHaveTakenEffect, type BodyOf } from '@/shared/services/api';
+import { attempts } from '@/shared/services/storage/attempts';
+import { queryClient } from './client';
+import { useSend } from './useSend';
 
-const LOOK_UP_EVERY_MS = 3000;
-/** A request that has not reached the server after this long never will. */
-const LOST_AFTER_MS = 10 * 60_000;
+const ASK_EVERY_MS = 3000;
+const SAY_UNSENT_FOR_MS = 10 * 60_000;
+
+type KeyedRoute = Route & { path: KeyedPath; body: z.ZodType };
 
 type ItemOf<List extends Route> = RouteOutput<List> extends Page<infer Item> ? Item : never;
 
@@ -16,104 +25,119 @@ interface Options<Send extends Route, List extends Route> {
   route: Send;
   /** The list route that finds a record by its key. */
   lookUp: List;
-  /** The request took effect. It may be one from before a restart. */
+  /** The request took effect. It may be one from before a restart, or from another screen. */
   onDone: (result: RouteOutput<Send> | ItemOf<List>) => void;
 }
 
-/**
- * Sends a request that moves money, so that it happens at most once. Its key is stored before
- * sending and reused until the outcome is known. A lost answer is settled by looking the key up,
- * and nothing is sent again without a call to `send`.
- *
- * `phase` is `checking` while the outcome is unknown, and `unsent` once the server has no record of
- * the request. `error` is the refusal of the last `send`.
- */
-export function useKeyedRequest<
-  Send extends Route & { keyed: true; body: z.ZodType },
-  List extends Route,
->({ route, lookUp, onDone }: Options<Send, List>) {
-  const [inDoubt, setInDoubt] = useState<Attempt | null>(null);
-  // State would change too late to stop a second tap in the same frame.
-  const underWay = useRef(false);
+type Progress = { phase: 'idle' | 'sending' | 'unsent' } | { phase: 'checking'; key: string };
 
-  useEffect(() => {
-    attempts.read(route).then(setInDoubt);
-  }, [route]);
-
-  const sending = useMutation({
-    async mutationFn(body: BodyOf<Send>) {
-      const earlier = await attempts.read(route);
-      const attempt = { key: earlier?.key ?? uuid(), sentAtMs: Date.now() };
-      await attempts.keep(route, attempt);
-      setInDoubt(null);
-      try {
-        const result = await callRoute(route, { body, key: attempt.key });
-        await attempts.forget(route);
-        return { result };
-      } catch (error) {
-        // A mismatch means that an earlier request under this key did arrive.
-        const refused = isRefusal(error) && error.problem.code !== 'idempotency_mismatch';
-        // A refusal says nothing of an earlier request.
-        if (refused && !earlier && !mayHaveTakenEffect(error)) await attempts.forget(route);
-        else setInDoubt(attempt);
-        if (refused) throw error;
-        return null;
-      }
+/** How far a route's latest request is. Every screen that can send one shares it. */
+const progressOf = (route: Route) =>
+  queryOptions({
+    queryKey: ['attempt', route.path],
+    async queryFn(): Promise<Progress> {
+      const stored = await attempts.read(route);
+      return stored ? { phase: 'checking', key: stored.key } : { phase: 'idle' };
     },
+    networkMode: 'always',
+    staleTime: 'static',
+    retry: false,
+    meta: { saved: false },
+  });
+
+const setProgress = (route: Route, progress: Progress) =>
+  queryClient.setQueryData(progressOf(route).queryKey, progress);
+
+async function conclude(route: Route, phase: 'idle' | 'unsent') {
+  await attempts.forget(route).finally(() => setProgress(route, { phase }));
+}
+
+/** Gives nothing if no answer came, or if an earlier request is not settled yet. */
+async function sendUnderNewKey<Send extends Route>(route: Send, body: BodyOf<Send>) {
+  await queryClient.query(progressOf(route));
+  // Read after the wait, so that of two calls in one frame the second sees the first.
+  const phase = queryClient.getQueryData(progressOf(route).queryKey)?.phase;
+  if (phase === 'sending' || phase === 'checking') return null;
+  const key = uuid();
+  setProgress(route, { phase: 'sending' });
+  try {
+    await attempts.keep(route, { key });
+    const result = await callRoute(route, { body, key });
+    await conclude(route, 'idle');
+    return { result };
+  } catch (error) {
+    if (mayHaveTakenEffect(error)) setProgress(route, { phase: 'checking', key });
+    else await conclude(route, 'idle');
+    if (isRefusal(error)) throw error;
+    return null;
+  }
+}
+
+/** A look-up alone would not do: the request may arrive just after it has found nothing. */
+async function withdrawOrFind<List extends Route>({ path }: KeyedRoute, lookUp: List, key: string) {
+  const { outcome } = await api(routes.withdrawKey, { body: { path, key } });
+  if (outcome !== 'used') return { isWithdrawn: outcome === 'withdrawn' };
+  const { items } = (await callRoute(lookUp, { query: { key } })) as Page<ItemOf<List>>;
+  return { record: items[0] };
+}
+
+/**
+ * Sends a request that moves money, so that it happens at most once. Each `send` has a key of its
+ * own, which is stored first.
+ *
+ * After a 5xx or no answer, `phase` is `checking` and `send` does nothing. That lasts, also across a
+ * restart, until the server has given the record or withdrawn the key. Only then is it `unsent`: the
+ * request took no effect, and never will. `error` is the refusal of the last `send`.
+ */
+export function useKeyedRequest<Send extends KeyedRoute, List extends Route>({
+  route,
+  lookUp,
+  onDone,
+}: Options<Send, List>) {
+  const progress = useQuery(progressOf(route)).data;
+  const keyInDoubt = progress?.phase === 'checking' ? progress.key : undefined;
+
+  const sending = useSend({
+    mutationFn: (body: BodyOf<Send>) => sendUnderNewKey(route, body),
     onSuccess(answer) {
       if (answer) onDone(answer.result);
     },
-    onSettled() {
-      underWay.current = false;
-    },
   });
-
-  async function find(key: string) {
-    const { sentAtMs = 0 } = (await attempts.read(route)) ?? {};
-    const overdue = Date.now() - sentAtMs > LOST_AFTER_MS;
-    const { items } = (await callRoute(lookUp, { query: { key } })) as Page<ItemOf<List>>;
-    return { key, record: items[0], final: overdue || items.length > 0 };
-  }
+  const phase = sending.isPending ? 'sending' : (progress?.phase ?? 'idle');
 
   const { data: finding } = useQuery({
-    queryKey: ['attempt', inDoubt],
-    queryFn: inDoubt && !sending.isPending ? () => find(inDoubt.key) : skipToken,
-    refetchInterval: LOOK_UP_EVERY_MS,
+    queryKey: ['attempt', route.path, keyInDoubt],
+    queryFn: keyInDoubt ? () => withdrawOrFind(route, lookUp, keyInDoubt) : skipToken,
+    refetchInterval: ASK_EVERY_MS,
     gcTime: 0,
     meta: { saved: false },
   });
 
-  const settle = useEffectEvent(async (key: string, record?: ItemOf<List>) => {
-    // Another screen that watches this route, or a fresh tap, may have taken the attempt over.
-    const stillOpen = (await attempts.read(route))?.key === key;
-    if (underWay.current) return;
-    setInDoubt(null);
-    if (!stillOpen) return;
-    attempts.forget(route);
-    if (!record) return;
+  const takeRecord = useEffectEvent((record: ItemOf<List>) => {
+    conclude(route, 'idle');
     sending.reset();
     onDone(record);
   });
 
   useEffect(() => {
-    if (finding?.final) settle(finding.key, finding.record);
-  }, [finding]);
+    if (finding?.record) takeRecord(finding.record);
+    if (finding?.isWithdrawn) conclude(route, 'unsent');
+  }, [route, finding]);
 
-  function phase(): 'idle' | 'sending' | 'checking' | 'unsent' {
-    if (sending.isPending) return 'sending';
-    if (!inDoubt || sending.error) return 'idle';
-    return finding && !finding.record ? 'unsent' : 'checking';
-  }
-
-  function send(body: BodyOf<Send>) {
-    if (underWay.current) return;
-    underWay.current = true;
-    sending.mutate(body);
-  }
+  useEffect(() => {
+    if (phase !== 'unsent') return;
+    const timer = setTimeout(() => setProgress(route, { phase: 'idle' }), SAY_UNSENT_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [route, phase]);
 
   function clearError() {
     if (sending.error) sending.reset();
   }
 
-  return { phase: phase(), error: sending.error, send, clearError };
+  return {
+    phase,
+    error: keyInDoubt ? null : sending.error,
+    send: (body: BodyOf<Send>) => sending.mutate(body),
+    clearError,
+  };
 }

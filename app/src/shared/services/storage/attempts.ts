@@ -2,9 +2,8 @@ import type { Route } from '@vendor-wallet/contract';
 import { withinSignIn } from '@/shared/services/signInScope';
 import { storage } from '.';
 
-export interface Attempt {
+interface Attempt {
   key: string;
-  sentAtMs: number;
 }
 
 const nameOf = (route: Route) => `attempt:${route.path}`;

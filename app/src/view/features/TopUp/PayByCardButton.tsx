@@ -9,7 +9,7 @@ export function PayByCardButton({ payment, ...action }: Action & { payment: Card
   return (
     <>
       <ErrorBanner error={payment.error} />
-      {payment.phase === 'unsent' && (
+      {payment.phase === 'unsent' && !payment.error && (
         <Banner
           tone="warning"
           message="Your last payment didn’t start, so nothing was charged. Try again."
@@ -23,7 +23,7 @@ export function PayByCardButton({ payment, ...action }: Action & { payment: Card
         icon={CardIcon}
         size="large"
         busy={payment.phase === 'sending'}
-        disabled={action.disabled || !online}
+        disabled={action.disabled || !online || payment.phase === 'checking'}
       />
     </>
   );

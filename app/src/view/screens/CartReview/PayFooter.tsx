@@ -3,12 +3,15 @@ import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
 import { pricesAgreed, quantitySet } from '@/shared/redux/cart';
 import { useAppDispatch } from '@/shared/redux/store';
+import { messageOf } from '@/shared/services/api';
 import { layout } from '@/view/assets/styles';
 import { Banner, Button, ErrorBanner, StickyFooter, Text } from '@/view/elements';
 import { useCheckout } from '@/view/features/Cart';
 import { TopUpSheet } from '@/view/features/TopUp';
 import { useStyles } from './styles';
 import type { CartReview } from './useCartReview';
+
+const NOT_CHARGED = 'Your order didn’t get through and nothing was charged.';
 
 export function PayFooter({ review }: { review: CartReview }) {
   const money = useMoney();
@@ -69,27 +72,27 @@ function Explanation({ review, onTopUp }: { review: CartReview; onTopUp: () => v
       <Banner
         tone="info"
         title="Checking your order"
-        message="The answer got lost, so we’re finding out whether it went through. You won’t pay twice."
+        message="We’ll find out whether it went through as soon as we can. You won’t pay twice."
       />
     );
   }
+  const isUnsent = phase === 'unsent';
   if (obstacle) {
     return (
-      <View role="status" aria-live="polite" style={styles.obstacle}>
-        <Text variant="label" color="warning" style={styles.obstacleText}>
-          {obstacle.message}
-        </Text>
-        {obstacle.remedy && <Button {...remedies[obstacle.remedy]} variant="text" size="small" />}
-      </View>
+      <>
+        {isUnsent && <Banner tone="warning" message={NOT_CHARGED} />}
+        <View role="status" aria-live="polite" style={styles.obstacle}>
+          <Text variant="label" color="warning" style={styles.obstacleText}>
+            {obstacle.message}
+          </Text>
+          {obstacle.remedy && <Button {...remedies[obstacle.remedy]} variant="text" size="small" />}
+        </View>
+      </>
     );
   }
-  if (phase === 'unsent') {
-    return (
-      <Banner
-        tone="warning"
-        message="Your order didn’t get through and nothing was charged. Pay to send it again."
-      />
-    );
+  if (isUnsent) {
+    const advice = error ? messageOf(error) : 'Pay to send it again.';
+    return <Banner tone="warning" message={`${NOT_CHARGED} ${advice}`} />;
   }
   return <ErrorBanner error={error} />;
 }
