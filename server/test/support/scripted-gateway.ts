@@ -9,22 +9,22 @@ import { sendWebhook, startTopUp, webhookBody } from './topups.ts';
 
 const PAYMENT_GATEWAY = fileURLToPath(new URL('scripted-gateway.mjs', import.meta.url));
 
-const USUAL_ANSWERS = {
-  createTopUp: () => ({ intentId: randomUUID(), checkoutUrl: 'https://provider.example/pay' }),
-  status: () => 'pending',
-  cancel: () => 'failed',
-  refund: () => undefined,
-};
-
 export const HALF_HOUR_SECONDS = 30 * 60;
 export const DAY_SECONDS = 86_400;
 
 /** The gateway lacks the members in `without`. The books must be clean after every test. */
 export function scriptedMarket({ without = [], env } = {}) {
+  const failedIntents = new Set();
+  const usualAnswers = {
+    createTopUp: () => ({ intentId: randomUUID(), checkoutUrl: 'https://provider.example/pay' }),
+    status: intentId => (failedIntents.has(intentId) ? 'failed' : 'pending'),
+    cancel: () => 'failed',
+    refund: () => undefined,
+  };
   const gateway = Object.fromEntries(
-    Object.entries(USUAL_ANSWERS)
+    Object.entries(usualAnswers)
       .filter(([name]) => !without.includes(name))
-      .map(([name, answer]) => [name, vi.fn(async () => answer())]),
+      .map(([name, answer]) => [name, vi.fn(async intentId => answer(intentId))]),
   );
   beforeAll(() => {
     vi.stubGlobal('scriptedGateway', gateway);
@@ -41,6 +41,7 @@ export function scriptedMarket({ without = [], env } = {}) {
   });
 
   async function report(status, topUp, changes) {
+    if (status === 'failed') failedIntents.add(topUp.gatewayIntentId);
     expect(await sendWebhook(market, webhookBody(status, topUp, changes))).toBe(200);
   }
 

@@ -6,10 +6,12 @@ import { HALF_HOUR_SECONDS, scriptedMarket } from '../../../test/support/scripte
 import {
   CREDITED,
   eventsOf,
+  failed,
   newTopUp,
   sendWebhook,
   standingOf,
   startTopUp,
+  webhookBody,
 } from '../../../test/support/topups.ts';
 
 const market = scriptedMarket();
@@ -92,4 +94,23 @@ test('one webhook can tell of a payment and of its refund, for a provider that s
   expect([await sendWebhook(market, body), await sendWebhook(market, body)]).toEqual([200, 200]);
   expect(await eventsOf(market, topUp)).toEqual(['credited', 'reversal', 'duplicate', 'duplicate']);
   expect(await balanceOf(topUp.owner)).toBe(1500);
+});
+
+test.each(['pending', 'succeeded'])(
+  'a declined card that is reported as a failure ends nothing while the payment is %s',
+  async status => {
+    const topUp = await newTopUp(market);
+    market.gateway.status.mockResolvedValue(status);
+    await sendWebhook(market, webhookBody('failed', topUp));
+    await market.report('succeeded', topUp);
+    expect(await eventsOf(market, topUp)).toEqual(['attempt_declined', 'credited']);
+    expect(await standingOf(market, topUp)).toEqual(CREDITED);
+  },
+);
+
+test('a failure stands if the gateway gives no answer about it', async () => {
+  const topUp = await newTopUp(market);
+  market.gateway.status.mockRejectedValue(new Error('Down.'));
+  await market.report('failed', topUp);
+  expect(await standingOf(market, topUp)).toEqual(failed('declined'));
 });

@@ -4,9 +4,11 @@ import { later } from '../../platform/clock.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { resolveCases } from '../cases/index.ts';
 import { PAY_WITHIN_MS } from './end.ts';
-import type { PaymentEvent } from './gateway/types.ts';
+import { askStatus } from './gateway/calls.ts';
+import type { PaymentEvent, PaymentGateway } from './gateway/types.ts';
 import { lockByIntent, lockTopUp } from './queries.ts';
 import { settle } from './settle.ts';
+import type { EventOutcome } from './tables.ts';
 import { unmatchedOccasion } from './unmatched.ts';
 
 /** An intent that has no row yet has nothing else to lock, and each side could miss the other. */
@@ -19,20 +21,43 @@ async function lockEvenIfNew(tx: Tx, intentId: string) {
   return lockByIntent(tx, intentId);
 }
 
+export async function recordEvent(ctx: Context, outcome: EventOutcome, event?: PaymentEvent) {
+  const receivedAt = ctx.clock.now();
+  const mayBeStranded = outcome === 'unknown_intent' && event?.status === 'succeeded';
+  const checkAt = mayBeStranded ? later(receivedAt, PAY_WITHIN_MS) : null;
+  await ctx.db
+    .insertInto('paymentEvents')
+    .values({ ...event, outcome, receivedAt, checkAt })
+    .execute();
+}
+
+/**
+ * Providers report each declined card, and a module may pass that on as a failure although the page
+ * takes another card. If the gateway gives no answer about that, the webhook's word stands.
+ */
+async function isOnlyOneAttempt(ctx: Context, gateway: PaymentGateway, intentId: string) {
+  const withOpenPage = ctx.db
+    .selectFrom('topUps')
+    .select('id')
+    .where('gatewayIntentId', '=', intentId)
+    .where('checkoutUrl', 'is not', null);
+  return (
+    (await withOpenPage.executeTakeFirst()) !== undefined &&
+    (await askStatus(gateway, intentId).catch(() => 'failed')) !== 'failed'
+  );
+}
+
 /** The event and its effect commit together. */
-export const receiveEvent = (ctx: Context, event: PaymentEvent): Promise<void> =>
-  transact(ctx, async tx => {
-    const { intentId } = event;
+export async function receiveEvent(ctx: Context, gateway: PaymentGateway, event: PaymentEvent) {
+  const { intentId } = event;
+  if (event.status === 'failed' && (await isOnlyOneAttempt(ctx, gateway, intentId))) {
+    return recordEvent(ctx, 'attempt_declined', event);
+  }
+  await transact(ctx, async tx => {
     const topUp = (await lockByIntent(tx, intentId)) ?? (await lockEvenIfNew(tx, intentId));
-    const outcome = topUp ? await settle(tx, topUp, event) : 'unknown_intent';
-    const receivedAt = tx.clock.now();
-    const mayBeStranded = !topUp && event.status === 'succeeded';
-    const checkAt = mayBeStranded ? later(receivedAt, PAY_WITHIN_MS) : null;
-    await tx.db
-      .insertInto('paymentEvents')
-      .values({ ...event, outcome, receivedAt, checkAt })
-      .execute();
+    await recordEvent(tx, topUp ? await settle(tx, topUp, event) : 'unknown_intent', event);
   });
+}
 
 /** Applies the webhooks that came before this locked intent was given to its top-up. */
 export async function applyKeptEvents(tx: Tx, intentId: string, topUpId: string): Promise<void> {

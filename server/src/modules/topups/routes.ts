@@ -55,12 +55,12 @@ export const topUpsModule: Module = async (api, ctx) => {
   api.handle(
     routes.checkTopUp,
     ({ actor, params }) => checkTopUp(ctx, gateway, actor.walletId, params.id),
-    { takesNoTurn: true },
+    { takesNoTurn: true, costly: true },
   );
   api.handle(
     routes.cancelTopUp,
     ({ actor, params }) => cancelTopUp(ctx, gateway, actor.walletId, params.id),
-    { takesNoTurn: true },
+    { takesNoTurn: true, costly: true },
   );
   await api.fastify.register(webhookRoute(ctx, gateway));
   await api.fastify.register(returnPage(ctx.settings));

@@ -7,6 +7,8 @@ import type { PaymentEvent } from './gateway/types.ts';
 export type EventOutcome =
   | 'credited'
   | 'declined'
+  /** It said `failed`, but the gateway says that the payment has not. */
+  | 'attempt_declined'
   | 'duplicate'
   | 'failure_after_success'
   | 'success_after_failure'

@@ -2,11 +2,10 @@ import type { FastifyPluginAsync } from 'fastify';
 import type { Context } from '../../platform/context.ts';
 import { DeadlinePassed } from '../../platform/deadline.ts';
 import { invalidFields, Refusal } from '../../platform/refusal.ts';
-import { receiveEvent } from './events.ts';
+import { receiveEvent, recordEvent } from './events.ts';
 import { readMessage, ReportedEvents } from './gateway/calls.ts';
 import { WEBHOOK_PATH } from './gateway/standard-webhooks.ts';
 import type { PaymentGateway, WebhookRequest } from './gateway/types.ts';
-import type { EventOutcome } from './tables.ts';
 
 async function verified(ctx: Context, gateway: PaymentGateway, request: WebhookRequest) {
   try {
@@ -20,21 +19,18 @@ async function verified(ctx: Context, gateway: PaymentGateway, request: WebhookR
 }
 
 async function receiveWebhook(ctx: Context, gateway: PaymentGateway, request: WebhookRequest) {
-  const record = (outcome: EventOutcome) =>
-    ctx.db.insertInto('paymentEvents').values({ outcome, receivedAt: ctx.clock.now() }).execute();
-
   const { data: events, error } = ReportedEvents.safeParse(await verified(ctx, gateway, request));
   if (error) {
-    await record('unreadable');
+    await recordEvent(ctx, 'unreadable');
     throw invalidFields(
       error.issues.map(issue => ({ field: issue.path.slice(1).join('.'), message: issue.message })),
     );
   }
   if (events.length === 0) {
-    await record('irrelevant');
+    await recordEvent(ctx, 'irrelevant');
   }
   for (const event of events) {
-    await receiveEvent(ctx, event);
+    await receiveEvent(ctx, gateway, event);
   }
 }
 
