@@ -16,9 +16,13 @@ const CART = '@@remember-cart';
 
 const onDisk = async () => Object.fromEntries(await mockDisk.multiGet(await mockDisk.getAllKeys()));
 
-async function cachedOrders(storage) {
+async function cachedAnswers(storage) {
   const { queries } = JSON.parse(await storage.getItem('queries')).clientState;
-  const list = name => queries.find(({ queryKey }) => queryKey[1] === name).state.data;
+  return name => queries.find(({ queryKey }) => queryKey[1] === name).state.data;
+}
+
+async function cachedOrders(storage) {
+  const list = await cachedAnswers(storage);
   return [...Object.values(list('unfinished')), ...list('past').pages[0].items];
 }
 
@@ -37,14 +41,38 @@ test('the first read of a released store finds versions on its orders, and the r
 
   const { queries, ...others } = await onDisk();
   expect({ ...others, queries: released.queries }).toEqual({ ...released, format });
-  expect(queries.replace(/"version":\d,/g, '')).toBe(released.queries.replace('"0.1.0"', '""'));
+  const added = /"version":\d,|"(waitingFor|cardRefund|refundRequest)":null,/g;
+  expect(queries.replace(added, '')).toBe(released.queries.replace('"0.1.0"', '""'));
+});
+
+test('its wallet and top-ups get the fields that they lack', async () => {
+  const pending = ['https://gateway.example/1', null].map(checkoutUrl => ({
+    status: 'pending',
+    gatewayIntentId: 'intent',
+    checkoutUrl,
+  }));
+  const withPending = `"pendingTopUps":${JSON.stringify(pending)}`;
+  await mockDisk.setItem('queries', released.queries.replace('"pendingTopUps":[]', withPending));
+
+  const answer = await cachedAnswers(start());
+  expect(answer('topUps')).toMatchObject([
+    { status: 'succeeded', waitingFor: null, cardRefund: null },
+  ]);
+  expect(answer('balance')).toMatchObject({
+    refundRequest: null,
+    pendingTopUps: [
+      { waitingFor: 'payer', cardRefund: null },
+      { waitingFor: 'provider', cardRefund: null },
+    ],
+  });
 });
 
 test('it is migrated once, however many read it and however often the app starts', async () => {
   for (const launch of [start, start]) {
     await Promise.all(Object.keys(released).map(launch().getItem));
   }
-  expect(mockDisk.setItem.mock.calls.map(([key]) => key)).toEqual(['queries', 'format']);
+  const written = mockDisk.setItem.mock.calls.map(([key]) => key);
+  expect(written).toEqual(['queries', 'format', 'queries', 'format']);
 });
 
 test('an app killed between a step and its mark finishes at the next start', async () => {
