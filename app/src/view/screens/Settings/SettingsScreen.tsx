@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import FeedbackIcon from 'lucide-static/icons/message-square-text.svg';
 import MerchantIcon from 'lucide-static/icons/store.svg';
 import PersonIcon from 'lucide-static/icons/user-round.svg';
-import { useIsSandbox } from '@/shared/queries/config';
+import { useConfig, useIsSandbox } from '@/shared/queries/config';
 import { useMe } from '@/shared/queries/me';
 import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { IconRow, RowGroup, Screen, SectionTitle } from '@/view/elements';
@@ -11,6 +11,7 @@ import { AccountHero } from './AccountHero';
 import { Credits } from './Credits';
 import { NotificationSetting } from './NotificationSetting';
 import { SandboxClock } from './SandboxClock';
+import { TestCheckoutSetting } from './TestCheckoutSetting';
 
 const NOTHING_IS_LOST = 'Your balance and orders will be here when you sign in again.';
 const STILL_OPEN =
@@ -20,6 +21,7 @@ export function SettingsScreen() {
   const navigation = useNavigation();
   const me = useMe();
   const isSandbox = useIsSandbox();
+  const hasLocalGateway = useConfig().testDeclineMinor !== null;
   const isMerchant = me.role === 'merchant';
 
   return (
@@ -49,6 +51,7 @@ export function SettingsScreen() {
       </RowGroup>
       <NotificationSetting />
       {isSandbox && <SandboxClock />}
+      {hasLocalGateway && <TestCheckoutSetting />}
       {isMerchant ? <MerchantExits /> : <AccountExits consequence={NOTHING_IS_LOST} />}
       <Credits />
     </Screen>
