@@ -35,7 +35,7 @@ const phone = platform => ({
 
 module.exports = {
   // An adapter's own test sets the platform where it matters.
-  projects: [phone('ios'), { ...phone('android'), testMatch: ['**/App.test.tsx'] }],
+  projects: [phone('ios'), { ...phone('android'), testMatch: ['**/{App,WebPage}.test.tsx'] }],
   globalSetup: '<rootDir>/jest/start-server.js',
   globalTeardown: '<rootDir>/jest/stop-server.js',
   // A file's first render compiles much of React Native, which is slow on a cold cache.

@@ -2,9 +2,10 @@
 import Geolocation from '@react-native-community/geolocation';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { SANDBOX_SIGN_IN_CODE } from '@vendor-wallet/contract';
-import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Dimensions, Linking, Platform } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';
 import App from './App';
+import { serverUrl } from './config';
 
 // On Android the picker looks its dialogs up as it loads.
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
@@ -33,15 +34,15 @@ async function tap(name, role = 'button') {
 const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
 
-async function signIn(role) {
+async function signIn(name) {
   await tap('Continue with email');
-  await type('Email', `${role}.${Platform.OS}@example.com`);
+  await type('Email', `${name}.${Platform.OS}@example.com`);
   await tap('Send code');
   await type('Sign-in code', SANDBOX_SIGN_IN_CODE);
 }
 
-async function signUp(role) {
-  await signIn(role);
+async function signUp(role, name = role) {
+  await signIn(name);
   await tap(new RegExp(role), 'radio');
   await type('Your name', `Test ${role}`);
   await tap('Continue');
@@ -76,11 +77,36 @@ async function setUpAndOpen() {
   await tap('Open for orders', 'switch');
 }
 
+const webView = () => screen.findByLabelText('Card payment', {}, PATIENCE);
+
+const goTo = async url => (await webView()).props.onShouldStartLoadWithRequest({ url });
+
+const emit = (module, name, event) =>
+  module.addEventListener.mock.calls.forEach(
+    ([heard, listener]) => heard === name && listener(event),
+  );
+
+// Node would keep the connection for the next file, by when the server has closed it.
+const request = (url, init) =>
+  fetch(url, { ...init, headers: { ...init?.headers, connection: 'close' } });
+
+/** Presses a button of the test checkout page, and gives the address that it leads to. */
+async function chooseOnPage(choice) {
+  const { uri } = (await webView()).props.source;
+  return (await request(uri, { method: 'POST', body: new URLSearchParams({ choice }) })).url;
+}
+
+async function goToCheckout(amount) {
+  await type('Amount', amount);
+  await tap(`Add $${amount}.00`);
+  await webView();
+}
+
 async function orderTacos() {
   await tap('Wallet', 'tab');
   await tap('Top up');
-  await type('Amount', '20');
-  await tap('Add $20.00');
+  await goToCheckout('20');
+  await chooseOnPage('pay');
   await tap('Done');
   await see('+$20.00');
   await tap('Discover', 'tab');
@@ -94,7 +120,12 @@ async function orderTacos() {
   await see('Track order');
 }
 
-beforeAll(() => {
+beforeAll(async () => {
+  await request(`${serverUrl}/sandbox/gateway`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ checkout: true }),
+  });
   // A real server answers when it will, so its updates cannot be wrapped in `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const { warn } = console;
@@ -123,6 +154,37 @@ if (Platform.OS === 'android') {
     await waitFor(() => expect(screen.queryByText('Send code')).not.toBeOnTheScreen(), PATIENCE);
   });
 }
+
+test('the web view is left by Back, by the return page, by its link and from a bank’s app', async () => {
+  render(<App />);
+  await signUp('Consumer', 'payer');
+  await tap('Wallet', 'tab');
+  await tap('Top up');
+  await goToCheckout('10');
+  Linking.openURL.mockRejectedValueOnce(new Error('No app.'));
+  await goTo('upi://pay');
+  await see(/No app on this phone/);
+  await tap('Back');
+  await tap('Continue');
+  await goTo(await chooseOnPage('slow'));
+  await see('$10.00 pending');
+
+  await tap('Start another payment');
+  await goToCheckout('11');
+  const returnPage = await (await request(await chooseOnPage('slow'))).text();
+  emit(Linking, 'url', { url: returnPage.match(/vendorwallet:[^"]+/)[0] });
+  await see('$11.00 pending');
+
+  await tap('Start another payment');
+  await goToCheckout('12');
+  emit(AppState, 'change', 'background');
+  await chooseOnPage('slow');
+  emit(AppState, 'change', 'active');
+  await see('$12.00 pending');
+  expect(screen.queryByLabelText('Card payment')).not.toBeOnTheScreen();
+  await tap('Close');
+  await signOut();
+}, 600_000);
 
 test('a merchant sets up, a customer orders, and the order reaches the scanner', async () => {
   render(<App />);

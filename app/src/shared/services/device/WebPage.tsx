@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { WebView, type WebViewProps } from 'react-native-webview';
-import { appLinksOf, loadsInPage, openInAnotherApp } from './pageLinks';
+import { isForAnApp, loadsInPage, openInAnotherApp } from './pageLinks';
 
 export interface WebPageProps {
   url: string;
@@ -31,8 +31,7 @@ export function WebPage({ url, title, renderFallback, endsAt, onEnd, onHandOver 
   }
 
   function handOver(address: string) {
-    const links = appLinksOf(address);
-    if (links.length > 0) openInAnotherApp(links).then(onHandOver);
+    if (isForAnApp(address)) openInAnotherApp(address).then(onHandOver);
   }
 
   const openWindow: WebViewProps['onOpenWindow'] = event => handOver(event.nativeEvent.targetUrl);

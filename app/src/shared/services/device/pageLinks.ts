@@ -6,11 +6,12 @@ const OF_THE_PAGE = /^(https?|about|blob|data):/i;
 const WEB = /^https?:/i;
 const ANY_SCHEME = /^[a-z][a-z\d+.-]*:/i;
 /** These run code or read the phone's files, and name no app. */
-const UNSAFE =
-  /^(javascript|vbscript|file|filesystem|content|jar|view-source|intent|about|blob|data):/i;
+const UNSAFE = /^(javascript|vbscript|file|filesystem|content|jar|view-source|about|blob|data):/i;
 const INTENT = /^intent:(.*)#Intent;(.*)end;?$/i;
 
 export const loadsInPage = (url: string) => OF_THE_PAGE.test(url);
+
+export const isForAnApp = (url: string) => ANY_SCHEME.test(url) && !UNSAFE.test(url);
 
 /**
  * React Native opens only plain addresses. So Android's `intent://pay#Intent;scheme=upi;end` is
@@ -25,16 +26,12 @@ function unwrapIntent(url: string) {
   return [scheme ? `${scheme}:${target}` : target, ...(WEB.test(fallback) ? [fallback] : [])];
 }
 
-/** The addresses that the system may be given for this one, best first. There may be none. */
-export const appLinksOf = (url: string) =>
-  unwrapIntent(url).filter(link => ANY_SCHEME.test(link) && !UNSAFE.test(link));
-
 /**
- * Gives whether an app took one of them. `canOpenURL` would not do: it denies every scheme that
+ * Gives whether an app took it. `canOpenURL` would not do: it denies every scheme that
  * the app has not declared, and each bank has its own.
  */
-export async function openInAnotherApp(links: string[]) {
-  for (const link of links) {
+export async function openInAnotherApp(url: string) {
+  for (const link of unwrapIntent(url).filter(isForAnApp)) {
     const opened = await Linking.openURL(link).then(
       () => true,
       () => false,

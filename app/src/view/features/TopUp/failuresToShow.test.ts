@@ -20,3 +20,13 @@ test('the three newest failures of the last day show whatever came after', () =>
     failures.slice(0, 3),
   );
 });
+
+test('a charge that goes back to the card shows behind any number of later top-ups', () => {
+  const later = [topUp('succeeded', 1), ...[30, 31, 32].map(hours => topUp('failed', hours))];
+  const [sent, longSent, unsent] = [
+    { ...topUp('failed', 29 * 24), cardRefund: 'sent' },
+    { ...topUp('failed', 31 * 24), cardRefund: 'sent' },
+    { ...topUp('failed', 90 * 24), cardRefund: 'pending' },
+  ];
+  expect(failuresToShow([...later, sent, longSent, unsent], NOW_MS)).toEqual([sent, unsent]);
+});
