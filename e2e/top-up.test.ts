@@ -1,4 +1,3 @@
-import { routes } from '@vendor-wallet/contract';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import {
   DECLINED_CARD,
@@ -8,11 +7,9 @@ import {
 import { entriesOf, sharedMarket, startMarket } from '../server/test/support/market.ts';
 import { holdGateway } from '../server/test/support/topups.ts';
 import { button, openTab, tap } from './support/browser.ts';
-import { addMoney, amountField, figure, openWallet } from './support/wallet.ts';
+import { addMoney, amountField, figure, openWallet, topUpsOf } from './support/wallet.ts';
 
 const market = sharedMarket();
-
-const topUpsOf = async person => (await person.call(routes.listTopUps)).items;
 
 test('acceptance 3: a top-up of 20 is pending, then shows 20.00 and one entry', async () => {
   const person = await market.consumer();

@@ -33,6 +33,11 @@ export async function photograph(page, name, looks = LOOKS) {
   }
 }
 
+export async function photographAt(page, text, name) {
+  await expect(page).toShow(text);
+  await photograph(page, name);
+}
+
 /** Makes the server fail every request whose path matches, for a screen's error state. */
 export const breakRoute = (page, pattern) =>
   page.route(

@@ -50,17 +50,10 @@ const latestTopUpsQuery = queryOptions({
 
 export const useLatestTopUps = () => useQuery(latestTopUpsQuery);
 
-/** The latest top-ups, kept fresh only while one of them can still change. */
-export const useWatchedTopUps = () =>
-  useQuery({
-    ...latestTopUpsQuery,
-    enabled: ({ state }) => state.data?.some(({ status }) => status !== 'succeeded') ?? true,
-  }).data;
-
 /** A top-up as it stands now. It is polled until it ends; the list tells of a refund after that. */
 export function useTopUp(lastSeen: TopUp | undefined) {
   const polled = useQuery(topUpQuery(lastSeen)).data;
-  const listed = useWatchedTopUps()?.find(({ id }) => id === lastSeen?.id);
+  const listed = useLatestTopUps().data?.find(({ id }) => id === lastSeen?.id);
   return listed?.status === 'failed' ? listed : (polled ?? lastSeen);
 }
 

@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
 } from 'react';
 import { useGatewayChecks } from '@/shared/queries/topUps';
-import { usePolling, useWatchedTopUps } from '@/shared/queries/wallet';
+import { useLatestTopUps, usePolling } from '@/shared/queries/wallet';
 import { useAppSelector } from '@/shared/redux/store';
 import { useTopUpNews } from './useTopUpNews';
 import { useWayBack } from './useWayBack';
@@ -15,7 +15,7 @@ const HoldNews = createContext<(isHeld: boolean) => void>(() => {});
 
 /** The parts of paying by card that run whichever of a member's screens is open. */
 export function TopUpFlow({ children }: PropsWithChildren) {
-  const topUps = useWatchedTopUps();
+  const topUps = useLatestTopUps().data;
   const [isInSheet, holdNews] = useState(false);
   const isAtCheckout = useAppSelector(({ checkout }) => checkout.phase !== 'over');
   usePolling(topUps);
