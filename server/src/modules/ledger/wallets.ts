@@ -1,6 +1,6 @@
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
-import type { Tables } from '../../platform/database/index.ts';
+import { anyOf, type Tables } from '../../platform/database/index.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 
 export type WalletRow = Selectable<Tables['wallets']>;
@@ -26,7 +26,7 @@ export const lockWallets = (tx: Tx, walletIds: string[]): Promise<WalletRow[]> =
   tx.db
     .selectFrom('wallets')
     .selectAll()
-    .where('id', '=', sql<string>`any(${walletIds})`)
+    .where('id', '=', anyOf(walletIds))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
