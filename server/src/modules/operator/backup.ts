@@ -2,8 +2,15 @@ import { execFile } from 'node:child_process';
 import { existsSync, openAsBlob } from 'node:fs';
 import { stat, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
+import { sql } from 'kysely';
 import type { OpenContext } from '../../platform/context.ts';
-import { openDatabase, openEngine, type Engine } from '../../platform/database/index.ts';
+import {
+  openDatabase,
+  openEngine,
+  queryBuilder,
+  withoutLockLimit,
+  type Engine,
+} from '../../platform/database/index.ts';
 import { opensWith, sealWithPresentKey } from '../../platform/deployment.ts';
 import { writeNewFile } from '../../platform/files.ts';
 import { openLog, type Log } from '../../platform/log.ts';
@@ -107,7 +114,7 @@ async function restorePostgres(settings: Settings, file: string, log: Log): Prom
       '--no-comments',
       file,
     ]);
-    await engine.pool.query('set lock_timeout = 0; analyze');
+    await withoutLockLimit(queryBuilder(engine), db => sql`analyze`.execute(db));
     return engine;
   } catch (error) {
     await engine.close();
