@@ -108,6 +108,18 @@ describe('a stranger', () => {
     await expect(owner.enter()).resolves.toHaveProperty('sessionToken');
   });
 
+  test('who asks for the same code does not make the owner someone who never asked', async () => {
+    const [address, email] = ['192.0.2.8', newEmail()];
+    const owner = visitor(email, { address, deviceKey: randomUUID() });
+    await owner.ask();
+    await visitor(email).ask();
+    await tally(50, () => visitor(newEmail(), { address }).enter('111111'), 4);
+    await expect(visitor(email, { address }).enter()).rejects.toMatchObject({
+      code: 'rate_limited',
+    });
+    await expect(owner.enter()).resolves.toHaveProperty('sessionToken');
+  });
+
   test('is still a stranger on a device that another account knows', async () => {
     const [own, other, deviceKey] = [newEmail(), newEmail(), randomUUID()];
     const intruder = visitor(own, { deviceKey });
@@ -199,6 +211,20 @@ describe('mail', () => {
     expect(mailsTo(email)).toHaveLength(1);
     await owner.ask(randomUUID());
     expect(mailsTo(email)).toHaveLength(2);
+  });
+
+  test('goes out once for one key whoever asks in between, until the code has expired', async () => {
+    const [email, key] = [newEmail(), randomUUID()];
+    const owner = visitor(email);
+    await owner.ask(key);
+    await visitor(email).ask(randomUUID());
+    await owner.ask(key);
+    expect(mailsTo(email)).toHaveLength(2);
+
+    await market.advance(600);
+    await visitor(email).ask();
+    await owner.ask(key);
+    expect(mailsTo(email)).toHaveLength(4);
   });
 });
 

@@ -2,6 +2,7 @@
  * An email has one live sign-in code. Asking again mails the same one, so neither a stranger nor a
  * failed send can void a code that is on its way.
  */
+import { sql } from 'kysely';
 import { later, MINUTE_MS } from '../../platform/clock.ts';
 import type { Context, Tx } from '../../platform/context.ts';
 import { keyedHash, randomSixDigits, seal, sha256, unseal } from '../../platform/crypto.ts';
@@ -14,6 +15,9 @@ export interface Visitor {
 }
 
 export const CODE_MINUTES = 10;
+
+/** Strangers cannot have one code mailed so often, so they push nobody out. */
+const MAX_REMEMBERED = 200;
 
 export const codeExpiry = ({ clock }: Context): Date =>
   later(clock.now(), CODE_MINUTES * MINUTE_MS);
@@ -31,8 +35,8 @@ export async function liveCodeFor(tx: Tx, email: string): Promise<string> {
   const fresh = {
     ...hashesOf(tx, email, code),
     sealedCode: seal(tx.dataKey, Buffer.from(code)),
-    strangerHash: null,
-    sentKeyHash: null,
+    strangerHashes: [],
+    sentKeyHashes: [],
     expiresAt: codeExpiry(tx),
   };
   await tx.db
@@ -62,6 +66,11 @@ export async function liveCodeFor(tx: Tx, email: string): Promise<string> {
 const hashVisitor = ({ dataKey }: Context, { address, deviceKey }: Visitor) =>
   keyedHash(dataKey, 'visitor', `${address} ${deviceKey}`);
 
+type AskerList = 'strangerHashes' | 'sentKeyHashes';
+
+const withNewest = (list: AskerList, hash: Buffer) =>
+  sql<Buffer[]>`(array_prepend(${hash}, ${sql.ref(list)}))[:${sql.lit(MAX_REMEMBERED)}]`;
+
 /** The mail promised its full ten minutes. */
 export async function markCodeSent(
   tx: Tx,
@@ -72,22 +81,21 @@ export async function markCodeSent(
     .updateTable('signInCodes')
     .set({
       expiresAt: codeExpiry(tx),
-      strangerHash: isStranger ? hashVisitor(tx, visitor) : undefined,
-      sentKeyHash: key ? sha256(key) : undefined,
+      strangerHashes: isStranger
+        ? withNewest('strangerHashes', hashVisitor(tx, visitor))
+        : undefined,
+      sentKeyHashes: key ? withNewest('sentKeyHashes', sha256(key)) : undefined,
     })
     .where(eb => eb.and(hashesOf(tx, visitor.email, code)))
     .execute();
 }
 
-async function hasLiveCode(
-  ctx: Context,
-  email: string,
-  which: { sentKeyHash: Buffer } | { strangerHash: Buffer },
-) {
+async function liveCodeLists(ctx: Context, email: string, list: AskerList, hash: Buffer) {
   const code = await ctx.db
     .selectFrom('signInCodes')
     .select('expiresAt')
-    .where(eb => eb.and({ emailHash: hashEmail(ctx, email), ...which }))
+    .where('emailHash', '=', hashEmail(ctx, email))
+    .where(eb => eb(eb.val(hash), '=', eb.fn.any(list)))
     .where('expiresAt', '>', ctx.clock.now())
     .executeTakeFirst();
   return Boolean(code);
@@ -95,11 +103,11 @@ async function hasLiveCode(
 
 /** Whether the live code has been mailed by a request with this idempotency key. */
 export const wasCodeSent = (ctx: Context, email: string, key: string): Promise<boolean> =>
-  hasLiveCode(ctx, email, { sentKeyHash: sha256(key) });
+  liveCodeLists(ctx, email, 'sentKeyHashes', sha256(key));
 
-/** Whether this is the last stranger to have had the live code mailed. */
+/** Whether this is a stranger who has had the live code mailed. */
 export const askedForCode = (ctx: Context, visitor: Visitor): Promise<boolean> =>
-  hasLiveCode(ctx, visitor.email, { strangerHash: hashVisitor(ctx, visitor) });
+  liveCodeLists(ctx, visitor.email, 'strangerHashes', hashVisitor(ctx, visitor));
 
 /** Gives false if that is not the email's live code. */
 export async function spendCode(tx: Tx, email: string, code: string): Promise<boolean> {

@@ -20,8 +20,8 @@ declare module '../../platform/database/index.ts' {
       codeHash: Buffer;
       /** For mailing it again. Null on a code of release 0.1.0. */
       sealedCode: Buffer | null;
-      strangerHash: Buffer | null;
-      sentKeyHash: Buffer | null;
+      strangerHashes: Buffer[];
+      sentKeyHashes: Buffer[];
       expiresAt: Date;
     };
     knownDevices: { deviceHash: Buffer; userId: string; expiresAt: Date };
