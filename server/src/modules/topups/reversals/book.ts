@@ -4,7 +4,7 @@ import type { Tx } from '../../../platform/context.ts';
 import { giveBack } from '../../fees/index.ts';
 import { clawBack, NO_REVERSAL, post, type Reversal, type Transfer } from '../../ledger/index.ts';
 import { tellPayer } from '../tell.ts';
-import { recoverShortfalls } from './shortfalls.ts';
+import { queueShortfall, recoverShortfalls } from './shortfalls.ts';
 import { storeTotals, type LockedTotals } from './totals.ts';
 
 /**
@@ -35,6 +35,9 @@ export async function bookReversal(
   });
   if (amountMinor === 0) {
     return NO_REVERSAL;
+  }
+  if (shortfallMinor > 0 && totals.owedMinor === 0) {
+    await queueShortfall(tx, topUp.id);
   }
   await post(tx, [
     {

@@ -138,6 +138,26 @@ describe('a dispute of 20.00, of which 9.00 is eaten and 4.50 is on order', () =
   });
 });
 
+test('the oldest shortfall is made good first, whichever top-up was reversed first', async () => {
+  const first = await market.paid(500);
+  const { owner } = first;
+  const second = await market.paid(500, owner);
+  await market.reverse(first, 100);
+  const merchant = await market.merchant();
+  await market.order(owner, merchant, { quantity: 1, until: 'collected' });
+  const order = await market.order(owner, merchant, { quantity: 1 });
+  await market.reverse(second, 500);
+  await market.reverse(first, 500);
+  await owner.call(routes.cancelOrder, { params: order });
+  const shortfalls = market.ctx.db.selectFrom('cardReversals').select(['topUpId', 'owedMinor']);
+  expect(await shortfalls.execute()).toEqual(
+    expect.arrayContaining([
+      { topUpId: second.id, owedMinor: 50 },
+      { topUpId: first.id, owedMinor: 400 },
+    ]),
+  );
+});
+
 test('what is won for a deleted account waits under a case', async () => {
   const topUp = await market.paid();
   await market.reverse(topUp, 2000);

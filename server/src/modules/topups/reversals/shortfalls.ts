@@ -1,4 +1,5 @@
 /** What a wallet lacked when a card payment was reversed, until it is recovered or forgiven. */
+import { sql } from 'kysely';
 import { hint } from '../../../platform/bus.ts';
 import type { Context, Tx } from '../../../platform/context.ts';
 import { legsOf, lockWallet, post } from '../../ledger/index.ts';
@@ -14,6 +15,12 @@ const shortfallsOf = ({ db }: Context, walletId: string) =>
 
 export const shortfallOf = async (ctx: Context, walletId: string): Promise<number> =>
   (await shortfallsOf(ctx, walletId)).reduce((sum, { owedMinor }) => sum + owedMinor, 0);
+
+/** Puts a top-up's new shortfall behind those that its wallet has already. */
+export async function queueShortfall({ db }: Tx, topUpId: string): Promise<void> {
+  const last = db.updateTable('cardReversals').set({ seq: sql`default` });
+  await last.where('topUpId', '=', topUpId).execute();
+}
 
 /**
  * Takes what is owed, up to an amount, from a wallet that the caller has locked or just credited.
