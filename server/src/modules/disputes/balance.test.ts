@@ -122,6 +122,22 @@ describe('a request for the balance', () => {
     });
   });
 
+  test('shows both payouts, if its card refuses after the rest was paid out', async () => {
+    const topUp = await market.paid(1000);
+    const { owner } = topUp;
+    const closed = await market.paid(500, owner);
+    gateway.refund.mockImplementation(async id =>
+      id === closed.gatewayIntentId ? 'refused' : Promise.reject(new Error('No answer')),
+    );
+    await market.run('refund-balance', owner.email);
+    await market.advance(0);
+    await market.run('payout', owner.email, ACCOUNT);
+    gateway.refund.mockResolvedValue('refused');
+    await market.advance(60);
+    await market.run('payout', owner.email, ACCOUNT);
+    expect(await progressOf(owner)).toMatchObject({ status: 'sent', sentToBankMinor: 1500 });
+  });
+
   test.each([
     ['gateway-refund', 0, 'sent'],
     ['refund-failed', 2000, 'requested'],

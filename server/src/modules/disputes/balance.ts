@@ -1,5 +1,6 @@
 /** A consumer's request for their unspent balance. It changes under their wallet's lock. */
 import { formatMoney } from '@vendor-wallet/contract';
+import { sql, type Expression } from 'kysely';
 import { hint } from '../../platform/bus.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -90,7 +91,7 @@ export const requestBalanceRefund = (ctx: Context, walletId: string): Promise<vo
 async function endWaiting(
   tx: Tx,
   walletId: string,
-  ending: { withdrawn: true } | { paidOutMinor: number },
+  ending: { withdrawn: true } | { paidOutMinor: Expression<number> },
   resolution: string,
 ) {
   const { userId } = await lockWallet(tx, walletId);
@@ -106,5 +107,10 @@ export const withdrawBalanceRequest = (ctx: Context, walletId: string): Promise<
   transact(ctx, tx => endWaiting(tx, walletId, { withdrawn: true }, 'It was withdrawn.'));
 
 /** The operator has paid the balance out, which answers a request for it. */
-export const answerWithPayout = (tx: Tx, walletId: string, paidOutMinor: number): Promise<void> =>
-  endWaiting(tx, walletId, { paidOutMinor }, 'The balance was paid out.');
+export const answerWithPayout = (tx: Tx, walletId: string, amountMinor: number): Promise<void> =>
+  endWaiting(
+    tx,
+    walletId,
+    { paidOutMinor: sql`paid_out_minor + ${amountMinor}` },
+    'The balance was paid out.',
+  );
