@@ -23,6 +23,12 @@ export function credit(person, amountMinor) {
   }
 }
 
+/** Money that comes back to a deleted account reopens its wallet, under a case. */
+export function giveBack(person, amountMinor) {
+  Object.assign(person, { walletIsClosed: false, hasClosureCase: Boolean(person.deleted) });
+  credit(person, amountMinor);
+}
+
 function debitBank(market, merchant, fees) {
   market.debits.push({ merchant, fees, account: merchant.account, nth: merchant.debitCount++ });
   market.toBankMinor -= sumOf(fees);

@@ -14,6 +14,11 @@ export const newMarket = nowMs => ({
   departed: [],
   topUps: [],
   pendingTopUps: new Set(),
+  creditedTopUps: [],
+  reversedTopUps: [],
+  refunds: [],
+  unfinishedRefunds: new Set(),
+  refundsWithCase: [],
   orders: [],
   unfinishedOrders: new Set(),
   debits: [],
@@ -25,8 +30,20 @@ export const newMarket = nowMs => ({
 
 export const sumOf = records => records.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
 
-/** Takes an amount back from a wallet. The platform bears what the wallet lacks. */
+/** Takes an amount back from a wallet. Gives what the wallet lacks, which the platform bears. */
 export function takeBack(market, person, amountMinor) {
-  market.lostMinor += Math.max(0, amountMinor - person.balanceMinor);
-  person.balanceMinor = Math.max(0, person.balanceMinor - amountMinor);
+  const lackingMinor = Math.max(0, amountMinor - person.balanceMinor);
+  market.lostMinor += lackingMinor;
+  person.balanceMinor -= amountMinor - lackingMinor;
+  return lackingMinor;
+}
+
+export function queueRefund(market, refund) {
+  const { nowMs } = market;
+  Object.assign(refund, { status: 'sending', startedMs: nowMs, dueMs: nowMs });
+  Object.assign(refund, { tries: 0, reachedCardMinor: 0 });
+  refund.topUp.refunds.push(refund);
+  market.refunds.push(refund);
+  market.unfinishedRefunds.add(refund);
+  return refund;
 }

@@ -1,5 +1,6 @@
 import { credit } from './fees.ts';
 import { HOUR_MS, MINUTE_MS, takeBack } from './market.ts';
+import { makeGood } from './shortfalls.ts';
 
 function refusalOf({ consumer, merchant, amountMinor, expectedMinor }) {
   const faults = {
@@ -34,6 +35,7 @@ function finish(market, order, status) {
   order.status = status;
   order.refundedMinor = status === 'collected' ? 0 : order.amountMinor;
   credit(status === 'collected' ? order.merchant : order.consumer, order.amountMinor);
+  makeGood(market, order.consumer, order.refundedMinor);
   market.unfinishedOrders.delete(order);
   return 'ok';
 }

@@ -1,7 +1,9 @@
-import { credit, feeDay, unlink, writeOff } from './fees.ts';
+import { endRequest } from './balance.ts';
+import { feeDay, giveBack, unlink, writeOff } from './fees.ts';
 
 export function join(market, person) {
-  Object.assign(person, { balanceMinor: 0, topUps: [] });
+  Object.assign(person, { balanceMinor: 0, topUps: [], shortfalls: new Map() });
+  Object.assign(person, { walletIsClosed: false, hasClosureCase: false });
   if (person.role === 'merchant') {
     person.calendar = new Intl.DateTimeFormat('en-US', { timeZone: person.town.timeZone });
     Object.assign(person, { day: feeDay(market, person), unpaid: [], feeStatus: 'active' });
@@ -45,11 +47,12 @@ export function setFlag(merchant, flag, on) {
 export function payOutAll(market, payout) {
   const { person } = payout;
   if (person.balanceMinor === 0) {
-    return 'invalid_state';
+    return 'unchanged';
   }
   market.payouts.push(Object.assign(payout, { amountMinor: person.balanceMinor }));
   market.toBankMinor += person.balanceMinor;
-  person.balanceMinor = 0;
+  endRequest(market, person, { paidOutMinor: person.balanceMinor });
+  Object.assign(person, { balanceMinor: 0, hasClosureCase: false });
   return 'ok';
 }
 
@@ -69,7 +72,7 @@ export function returnPayout(market, payout) {
   }
   payout.returned = true;
   market.toBankMinor -= payout.amountMinor;
-  credit(payout.person, payout.amountMinor);
+  giveBack(payout.person, payout.amountMinor);
   unlink(payout.person, payout.account);
   return 'ok';
 }
@@ -87,7 +90,8 @@ export function deleteAccount(market, person) {
     unlink(person, person.account);
     person.isOpen = false;
   }
-  person.deleted = true;
+  endRequest(market, person);
+  Object.assign(person, { deleted: true, walletIsClosed: true });
   market.departed.push(...market.people.splice(market.people.indexOf(person), 1));
   return 'ok';
 }

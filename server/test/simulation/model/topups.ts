@@ -1,5 +1,7 @@
 import { credit } from './fees.ts';
-import { DAY_MS, MINUTE_MS, sumOf, takeBack } from './market.ts';
+import { DAY_MS, MINUTE_MS, sumOf } from './market.ts';
+import { returnChargeOnce, reviewStrayCharge } from './refunds.ts';
+import { book } from './reversals.ts';
 
 const [MIN_MINOR, MAX_MINOR] = [500, 50_000];
 
@@ -22,69 +24,133 @@ export function startTopUp(market, topUp) {
   if (amountMinor < MIN_MINOR || amountMinor > MAX_MINOR) {
     return 'invalid_request';
   }
-  const failedToday = person.topUps.filter(
-    ({ status, endedMs }) => status === 'failed' && endedMs > market.nowMs - DAY_MS,
+  if (person.shortfalls.size > 0) {
+    return 'invalid_state';
+  }
+  const declinedToday = person.topUps.filter(
+    ({ failure, endedMs }) => failure === 'declined' && endedMs > market.nowMs - DAY_MS,
   );
-  if (failedToday.length >= 10) {
+  if (declinedToday.length >= 10) {
     return 'rate_limited';
   }
   if (person.role === 'merchant' && overMerchantCap(market, person, amountMinor)) {
     return 'limit_reached';
   }
-  Object.assign(topUp, { status: 'pending', startedMs: market.nowMs, chargedBackMinor: 0 });
+  Object.assign(topUp, {
+    status: 'pending',
+    waitingFor: 'payer',
+    failure: null,
+    startedMs: market.nowMs,
+    cancelAtMs: market.nowMs + 30 * MINUTE_MS,
+    refunds: [],
+    reportedMinor: 0,
+    recordedMinor: 0,
+    bookedMinor: 0,
+    wonMinor: 0,
+    lostMinor: 0,
+  });
   person.topUps.push(topUp);
   market.topUps.push(topUp);
   market.pendingTopUps.add(topUp);
   return 'ok';
 }
 
-function end(market, topUp, status) {
-  Object.assign(topUp, { status, endedMs: market.nowMs });
+function end(market, topUp, failure) {
+  Object.assign(topUp, {
+    status: failure ? 'failed' : 'succeeded',
+    failure,
+    endedMs: market.nowMs,
+  });
+  topUp.waitingFor = null;
   market.pendingTopUps.delete(topUp);
 }
 
-/** Only the first genuine word on a top-up counts, and only an exact success credits. */
+/** The end of a payment that we had asked to cancel is no decline. */
+const fail = (market, topUp) =>
+  end(market, topUp, topUp.waitingFor === 'expiry' ? 'abandoned' : 'declined');
+
+/** Only an exact success credits, and only while the top-up is pending. */
+function receiveSuccess(market, topUp, { amountMinor, currency }) {
+  if (topUp.status === 'pending') {
+    const isExact = amountMinor === topUp.amountMinor && currency === 'USD';
+    end(market, topUp, isExact ? null : 'mismatch');
+    if (isExact) {
+      market.fromCardsMinor += amountMinor;
+      market.creditedTopUps.push(topUp);
+      credit(topUp.person, amountMinor);
+      book(market, topUp);
+    }
+  }
+  if (topUp.status === 'failed') {
+    returnChargeOnce(market, topUp, amountMinor);
+  }
+}
+
+/** While its page is open, the provider is asked first, since the page may take another card. */
+function receiveFailure(market, topUp) {
+  const isDenied =
+    topUp.waitingFor !== 'provider' && market.line === 'up' && topUp.atProvider !== 'dead';
+  if (topUp.status === 'pending' && !topUp.webhookIsMissed && !isDenied) {
+    fail(market, topUp);
+  }
+}
+
+/** The highest total counts. That of a pending top-up waits for its success. */
+function receiveReversal(market, topUp, { amountMinor }) {
+  if (amountMinor > topUp.reportedMinor) {
+    topUp.reportedMinor = amountMinor;
+    (topUp.status === 'succeeded' ? book : reviewStrayCharge)(market, topUp);
+  }
+}
+
+const RECEIVERS = { succeeded: receiveSuccess, failed: receiveFailure, reversed: receiveReversal };
+
 export function receiveWebhook(market, topUp, webhook) {
   if (webhook.forged || webhook.stale) {
     return 'unauthorized';
   }
-  if (webhook.unknownIntent) {
-    return 'not_found';
-  }
-  if (topUp.status === 'pending') {
-    const exact = webhook.amountMinor === topUp.amountMinor && webhook.currency === 'USD';
-    end(market, topUp, exact ? webhook.status : 'failed');
-    if (topUp.status === 'succeeded') {
-      market.fromCardsMinor += topUp.amountMinor;
-      credit(topUp.person, topUp.amountMinor);
-    }
+  if (!webhook.unknownIntent) {
+    RECEIVERS[webhook.status](market, topUp, webhook);
   }
   return 'ok';
 }
 
-export function abandonTopUps(market) {
+/** Asking never credits, and fails a top-up only if the provider answers that it is dead. */
+function ask(market, topUp, onDead) {
+  if (market.line !== 'up') {
+    return 'unavailable';
+  }
+  if (topUp.atProvider === 'dead') {
+    onDead();
+  } else if (topUp.atProvider !== 'payable') {
+    topUp.waitingFor = 'provider';
+  }
+  return 'ok';
+}
+
+export const checkTopUp = (market, topUp) =>
+  topUp.status === 'pending' ? ask(market, topUp, () => fail(market, topUp)) : 'ok';
+
+export function cancelTopUp(market, topUp) {
+  if (topUp.status !== 'pending') {
+    return 'ok';
+  }
+  if (topUp.waitingFor === 'payer') {
+    topUp.waitingFor = 'expiry';
+  }
+  if (topUp.atProvider === 'payable' && market.line !== 'down') {
+    topUp.atProvider = 'dead';
+  }
+  return ask(market, topUp, () => end(market, topUp, 'abandoned'));
+}
+
+/** With no answer, it is tried again after a minute. */
+export function cancelOverdueTopUps(market) {
   for (const topUp of market.pendingTopUps) {
-    if (market.nowMs >= topUp.startedMs + 30 * MINUTE_MS && !topUp.paidAtGateway) {
-      end(market, topUp, 'failed');
+    if (market.nowMs >= topUp.cancelAtMs) {
+      topUp.cancelAtMs = market.nowMs + MINUTE_MS;
+      const isAnswered = cancelTopUp(market, topUp) === 'ok';
+      topUp.webhookIsMissed ||= isAnswered && topUp.atProvider === 'paid';
     }
   }
-}
-
-export function chargeBack(market, topUp, partMinor) {
-  if (topUp.status !== 'succeeded') {
-    return 'invalid_state';
-  }
-  const leftMinor = topUp.amountMinor - topUp.chargedBackMinor;
-  const amountMinor = partMinor ?? leftMinor;
-  if (leftMinor === 0 || amountMinor > leftMinor) {
-    return leftMinor === 0 ? 'unchanged' : 'limit_reached';
-  }
-  const hasOrders = [...market.unfinishedOrders].some(order => order.consumer === topUp.person);
-  if (hasOrders && amountMinor > topUp.person.balanceMinor) {
-    return 'invalid_state';
-  }
-  topUp.chargedBackMinor += amountMinor;
-  market.fromCardsMinor -= amountMinor;
-  takeBack(market, topUp.person, amountMinor);
-  return 'ok';
 }

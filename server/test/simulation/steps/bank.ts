@@ -4,26 +4,34 @@ import { payOwedByDebit } from '../../../src/modules/fees/debits.ts';
 import { returnDebit, writeOffFees } from '../../../src/modules/fees/index.ts';
 import * as payouts from '../../../src/modules/payouts/index.ts';
 import { requestPayout } from '../../../src/modules/payouts/pay-out.ts';
+import { checkRequest } from '../checks.ts';
 import * as feeRules from '../model/fees.ts';
 import * as rules from '../model/people.ts';
-import { aMerchant, aMerchantEvenIfGone, anyone, aRecent, step } from './step.ts';
+import {
+  aMerchant,
+  aMerchantEvenIfGone,
+  anyoneEvenIfGone,
+  aRecent,
+  command,
+  mostly,
+  someoneWho,
+  step,
+} from './step.ts';
 
-const OWN_ACCOUNT = { holder: 'Account Holder', reference: '12345678' };
+const OWN_ACCOUNT = { holder: 'Account Holder', account: '110000000 12345678' };
 
-/** Mostly a merchant whom the step fits. */
-const aMerchantWho = fits => sim =>
-  sim.random.chance(0.3) ? aMerchant(sim) : sim.random.pick(sim.model.people.filter(fits));
+const aMerchantWho = fits => mostly(someoneWho(fits), aMerchant);
 const aDebtor = aMerchantWho(person => person.unpaid?.length > 0);
 
-/** The nightly job makes debits too, so the model knows one only by its place in line. */
-const findDebit = ({ db }, { merchant, nth }) =>
+const transfersOf = ({ db }, kind, { real: { walletId } }) =>
   db
     .selectFrom('bankTransfers')
     .select('id')
-    .where(eb => eb.and({ kind: 'debit', walletId: merchant.real.walletId }))
-    .orderBy('seq')
-    .offset(nth)
-    .executeTakeFirstOrThrow();
+    .where(eb => eb.and({ kind, walletId }));
+
+/** The nightly job makes debits too, so the model knows one only by its place in line. */
+const findDebit = (ctx, { merchant, nth }) =>
+  transfersOf(ctx, 'debit', merchant).orderBy('seq').offset(nth).executeTakeFirstOrThrow();
 
 export const BANK_STEPS = {
   'link an account': step(4, aMerchantEvenIfGone, ({ ctx }, merchant) => ({
@@ -77,14 +85,21 @@ export const BANK_STEPS = {
     };
   }),
 
-  'pay out a remainder': step(2, anyone, ({ model, ctx, ref }, person) => {
+  'pay out a remainder': step(2, anyoneEvenIfGone, (sim, person) => {
+    const { model, ctx } = sim;
     const payout = { person, account: OWN_ACCOUNT };
     return {
       expected: rules.payOutAll(model, payout),
       repeatable: true,
       async act() {
-        payout.real = await payouts.payOutRemainder(ctx, person.real.walletId, ref, OWN_ACCOUNT);
+        const isPaid = await command(sim, 'payout', person.real.userId, OWN_ACCOUNT);
+        payout.real = await transfersOf(ctx, 'payout', person)
+          .orderBy('seq', 'desc')
+          .limit(1)
+          .executeTakeFirst();
+        return isPaid;
       },
+      check: () => checkRequest(ctx, model, person),
     };
   }),
 

@@ -1,31 +1,41 @@
 import { chargeFees } from '../model/fees.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../model/market.ts';
 import { expireOrders } from '../model/orders.ts';
-import { abandonTopUps } from '../model/topups.ts';
+import { sendRefunds } from '../model/refunds.ts';
+import { cancelOverdueTopUps } from '../model/topups.ts';
 import { planMove } from './orders.ts';
+import { setLine } from './provider.ts';
 import { always, anOrder, step } from './step.ts';
 
 const idle = () => ({ expected: 'ok', act: async () => undefined });
 
 /** Moves the clock, plans what happens before the jobs notice, and then runs them. */
-function planWait({ model, ctx, jobs }, ms, planMeanwhile = idle) {
+export function planWait({ model, ctx, jobs }, ms, planMeanwhile = idle) {
   const advance = () => ctx.sandboxClock.advance(ms);
   if (ms < 0) {
     return { expected: 'invalid_request', act: advance };
   }
   model.nowMs += ms;
   const { expected, act } = planMeanwhile();
-  [chargeFees, abandonTopUps, expireOrders].forEach(job => job(model));
+  [chargeFees, cancelOverdueTopUps, sendRefunds, expireOrders].forEach(job => job(model));
   return { expected, act: () => advance().then(act).finally(jobs.runAll) };
 }
 
+/** Trouble with the provider tends to last, so that some refunds fail for a whole day. */
+function changeLine({ model, random }) {
+  const isUp = random.chance(model.line === 'up' ? 0.75 : 0.35);
+  setLine(model, isUp ? 'up' : random.pick(['down', 'lossy']));
+}
+
 export const TIME_STEPS = {
-  'let minutes pass': step(4, always, sim =>
-    planWait(sim, sim.random.pick([-1, 1, 2, 5, 5, 10, 10, 30]) * MINUTE_MS),
-  ),
+  'let minutes pass': step(4, always, sim => {
+    changeLine(sim);
+    return planWait(sim, sim.random.pick([-1, 1, 2, 5, 5, 10, 10, 30]) * MINUTE_MS);
+  }),
 
   'let nights pass': step(5, always, sim => {
     const { model, random, ctx } = sim;
+    changeLine(sim);
     if (random.chance(0.1)) {
       model.feeMinor = ctx.settings.dailyFeeMinor = random.pick([100, 150, 400]);
     }
