@@ -45,7 +45,9 @@ export const topUpsModule: Module = async (api, ctx) => {
         webhookUrl: origin + WEBHOOK_PATH,
       });
       const topUp = await startTopUp(ctx, gateway, actor, { amountMinor, key, urlsFor });
-      void localWebhooks?.sendNow(topUp.gatewayIntentId);
+      if (!topUp.checkoutUrl) {
+        void localWebhooks?.sendNow(topUp.gatewayIntentId);
+      }
       return topUp;
     },
     { takesNoTurn: true },

@@ -20,12 +20,12 @@ export const openPage = (amount: string, returnUrl: string, wasDeclined: boolean
     'Test checkout',
     `<strong class="amount">${escape(amount)}</strong>
     <p>This is test money, so no card is needed. Choose what the card would do.</p>
-    ${wasDeclined ? DECLINE : ''}
     <form method="post">
       <button name="choice" value="pay">Pay</button>
       <button name="choice" value="decline" class="secondary">Decline and try again</button>
       <button name="choice" value="slow" class="secondary" aria-describedby="slow">Take a while</button>
     </form>
+    ${wasDeclined ? DECLINE : ''}
     <p id="slow" class="small">A payment that takes a while ends after ${PROCESSING_SECONDS} seconds, and cannot be cancelled.</p>
     ${linkBack(returnUrl)}`,
   );
