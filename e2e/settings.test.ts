@@ -16,10 +16,11 @@ test('acceptance 12: a consumer with a balance cannot delete the account, and is
   await expect(button(page, 'Delete my account')).not.toBeVisible();
   await expect(consumer.call(routes.deleteMe)).rejects.toMatchObject({ blockers: ['balance'] });
 
-  await tap(page, 'Ask for help closing my account');
-  await expect(page).toShow('We have your request');
+  await tap(page, 'Get your balance back');
+  await tap(page, 'Ask for $20.00 back');
+  await expect(page).toShow('$20.00 requested');
   const cases = market.db.selectFrom('cases').select('kind').where('userId', '=', consumer.user.id);
-  expect(await cases.execute()).toEqual([{ kind: 'account_closure' }]);
+  expect(await cases.execute()).toEqual([{ kind: 'balance_refund' }]);
   expect(await balanceOf(consumer)).toBe(2000);
 
   await tap(page, /^Your wallet still holds/);

@@ -11,7 +11,7 @@ import { byPage, OWN_MERCHANT, queryClient, refreshTopics } from './client';
 
 const ONE_TOP_UP = 'topUp';
 
-const walletQuery = queryOptions({
+export const walletQuery = queryOptions({
   queryKey: ['wallet', 'balance'],
   queryFn: ({ signal }) => api(routes.getWallet, { signal }),
 });

@@ -25,7 +25,7 @@ export function EntryRow({ entry, first, last, onPress }: Props) {
         <IconDisc icon={icon} tone={tone} />
         <View style={layout.fill}>
           <View style={styles.line}>
-            <Text variant="item" numberOfLines={2} style={layout.fill}>
+            <Text variant="item" numberOfLines={entry.orderId ? 2 : undefined} style={layout.fill}>
               {subject ?? name}
             </Text>
             <Text variant="action" color={entry.amountMinor > 0 ? 'success' : 'text'}>

@@ -28,13 +28,19 @@ export const filtersFor = (role: User['role']) => [
   ...TYPES_OF[role].map(type => ({ value: type, label: `${KINDS[type].name}s` })),
 ];
 
+/** A refund entry undoes some earlier movement, so it can take money out too. */
+function refundNameOf({ orderId, amountMinor }: LedgerEntry) {
+  if (orderId) return amountMinor < 0 ? 'Correction' : 'Refund';
+  return amountMinor < 0 ? 'Payment returned' : 'Back in wallet';
+}
+
 /** `subject` is what the entry was for, where the ledger says. */
-export function describeEntry({ type, amountMinor, memo }: LedgerEntry) {
+export function describeEntry(entry: LedgerEntry) {
+  const { type, memo } = entry;
   const kind = KINDS[type];
   return {
     ...kind,
-    // The operator's corrections are refund entries too, and some take money out.
-    name: type === 'refund' && amountMinor < 0 ? 'Correction' : kind.name,
+    name: type === 'refund' ? refundNameOf(entry) : kind.name,
     subject: memo && type === 'daily_fee' ? `Fee for ${formatLocalDate(memo)}` : memo,
   };
 }

@@ -8,20 +8,34 @@ import { useMoney } from '@/shared/queries/config';
 import { useMe } from '@/shared/queries/me';
 import { Banner, IconRow, RowGroup, SectionTitle, Text } from '@/view/elements';
 
-/** What to do about a balance and about an order, and the way to where it is done. */
-function useAdvice({ balanceMinor }: Wallet) {
+const TOP_UP_WAITS = {
+  payer: { state: 'is not paid yet', detail: 'Finish paying, or cancel it.' },
+  provider: { state: 'is being confirmed', detail: 'Wait for it to finish.' },
+  expiry: { state: 'can still be paid', detail: 'Wait for its payment page to expire.' },
+};
+
+function wayBack({ refundRequest }: Wallet) {
+  if (refundRequest?.status === 'requested') return 'wait for the answer to your request';
+  return refundRequest?.status === 'sending'
+    ? 'ask for it once the refund below is sent'
+    : 'get it back below';
+}
+
+/** What to do about each blocker, and the way to where it is done. */
+function useAdvice(wallet: Wallet) {
   const { popTo } = useNavigation<ScreenProps<'DeleteAccount'>['navigation']>();
   const { currency } = useMoney();
   if (useMe().role === 'consumer') {
     return {
       balance: {
-        detail: 'Spend it with any vendor.',
+        detail: `Spend it with any vendor, or ${wayBack(wallet)}.`,
         onPress: () => popTo('ConsumerTabs', { screen: 'Discover' }),
       },
       orders: {
         detail: 'Collect it, or cancel it if it is unanswered.',
         onPress: () => popTo('ConsumerTabs', { screen: 'Orders' }),
       },
+      topups: { onPress: () => popTo('ConsumerTabs', { screen: 'Wallet' }) },
     };
   }
   const payOut = {
@@ -30,42 +44,66 @@ function useAdvice({ balanceMinor }: Wallet) {
   };
   const askForHelp = { detail: 'That is too little for a payout, so ask for help below.' };
   return {
-    balance: balanceMinor >= minimumPayoutMinor(currency) ? payOut : askForHelp,
+    balance: wallet.balanceMinor >= minimumPayoutMinor(currency) ? payOut : askForHelp,
     orders: {
       detail: 'Finish it on your Dashboard, or report a problem with it.',
       onPress: () => popTo('MerchantTabs', { screen: 'Dashboard' }),
     },
+    topups: { onPress: payOut.onPress },
   };
 }
 
 export function Blockers({ wallet }: { wallet: Wallet }) {
   const money = useMoney();
   const advice = useAdvice(wallet);
-  const rows = {
-    balance: {
-      icon: WalletIcon,
-      title: `Your wallet still holds ${money.format(wallet.balanceMinor)}`,
-      ...advice.balance,
-    },
-    orders: { icon: OrderIcon, title: 'An order is unfinished', ...advice.orders },
-    topups: { icon: CardIcon, title: 'A top-up is pending', detail: 'Wait for it to finish.' },
-  };
+  const { role } = useMe();
+  const blockers = deletionBlockers(wallet);
   return (
     <>
       <Banner
         tone="warning"
         title="This account can’t be deleted yet"
-        message="Deleting it now would lose money that belongs to you."
+        message="Deleting it now could lose money that belongs to you."
       />
       <SectionTitle title="What’s in the way" />
       <RowGroup>
-        {deletionBlockers(wallet).map(blocker => (
-          <IconRow key={blocker} tone="warning" {...rows[blocker]} />
-        ))}
+        {blockers.includes('balance') && (
+          <IconRow
+            icon={WalletIcon}
+            tone="warning"
+            title={`Your wallet still holds ${money.format(wallet.balanceMinor)}`}
+            {...advice.balance}
+          />
+        )}
+        {blockers.includes('orders') && (
+          <IconRow
+            icon={OrderIcon}
+            tone="warning"
+            title="An order is unfinished"
+            {...advice.orders}
+          />
+        )}
+        {wallet.pendingTopUps.map(({ id, amountMinor, waitingFor }) => {
+          const { state, detail } = TOP_UP_WAITS[waitingFor ?? 'provider'];
+          const title = `Your ${money.format(amountMinor)} top-up ${state}`;
+          return (
+            <IconRow
+              key={id}
+              icon={CardIcon}
+              tone="warning"
+              title={title}
+              detail={detail}
+              {...advice.topups}
+            />
+          );
+        })}
       </RowGroup>
-      <Text variant="detail" color="muted">
-        If you can’t clear this yourself, ask for help. We can pay out what is left, however little.
-      </Text>
+      {role === 'merchant' && (
+        <Text variant="detail" color="muted">
+          If you can’t clear this yourself, ask for help. We can pay out what is left, however
+          little.
+        </Text>
+      )}
     </>
   );
 }
