@@ -96,9 +96,11 @@ describe.runIf(onPostgres)('a live server', () => {
   });
 
   test.each(Object.values(routes).filter(route => route.path.startsWith('/sandbox')))(
-    'has no $path',
+    'has no $method $path',
     route =>
-      expect(consumer.call(route, { body: {} })).rejects.toMatchObject({ code: 'not_found' }),
+      expect(consumer.call(route, { body: route.body && {} })).rejects.toMatchObject({
+        code: 'not_found',
+      }),
   );
 
   test("credits a top-up once it is paid on the provider's page, the test decline amount too", async () => {
