@@ -21,7 +21,8 @@ create table balance_requests (
   id bigint primary key generated always as identity,
   user_id uuid not null references users,
   withdrawn boolean not null default false,
-  paid_out_minor bigint not null default 0,
+  -- The bank transfers that took what no card could.
+  payout_ids uuid[] not null default '{}',
   requested_at timestamptz not null
 );
 create index on balance_requests (user_id, id);

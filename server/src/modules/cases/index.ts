@@ -1,3 +1,10 @@
 export { eraseReportsBy, resolveByHand, resolveCases, type WhichCases } from './close.ts';
-export { findOpenCase, openCase, openCorrection, readCase, type CaseSubject } from './queue.ts';
+export {
+  findOpenCase,
+  openCase,
+  openCaseUnlessOneWaits,
+  openCorrection,
+  readCase,
+  type CaseSubject,
+} from './queue.ts';
 export { addToTrail, findOnTrail, lockTrail } from './trail.ts';

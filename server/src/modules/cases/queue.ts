@@ -46,5 +46,12 @@ export const findOpenCase = ({ db }: Context, which: Partial<Omit<NewCase, 'summ
     .where('resolvedAt', 'is', null)
     .executeTakeFirst();
 
+/** For a kind of which a person has one open case at a time. */
+export async function openCaseUnlessOneWaits(ctx: Context, details: NewCase & { userId: string }) {
+  if (!(await findOpenCase(ctx, { kind: details.kind, userId: details.userId }))) {
+    await openCase(ctx, details);
+  }
+}
+
 export const readCase = async ({ db }: Context, id: number) =>
   found(await db.selectFrom('cases').selectAll().where('id', '=', id).executeTakeFirst(), 'case');

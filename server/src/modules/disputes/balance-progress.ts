@@ -23,6 +23,10 @@ const PROGRESS = [
   sql<number>`(select coalesce(sum(amount_minor), 0) from ${ITS_REFUNDS} and status = 'sent')`.as(
     'sentToCardsMinor',
   ),
+  sql<number>`(
+    select coalesce(sum(amount_minor), 0) from bank_transfers
+    where id = any(payout_ids) and returned_at is null
+  )`.as('sentToBankMinor'),
   sql<boolean>`exists (select from ${ITS_CASES} and resolved_at is null)`.as('isWaiting'),
   sql<Date>`greatest(
     (select max(ended_at) from ${ITS_REFUNDS}), (select max(resolved_at) from ${ITS_CASES})
@@ -34,7 +38,7 @@ export async function readRefundRequest(
   userId: string,
 ): Promise<RefundRequest | null> {
   const request = await latestRequestOf(ctx, userId)
-    .select(['requestedAt', 'withdrawn', 'paidOutMinor as sentToBankMinor', ...PROGRESS])
+    .select(['requestedAt', 'withdrawn', ...PROGRESS])
     .executeTakeFirst();
   if (!request) {
     return null;

@@ -218,4 +218,13 @@ describe('with a gateway that cannot refund', () => {
     await market.run('payout', owner.email, ACCOUNT);
     expect(await progressOf(owner)).toMatchObject({ status: 'sent', sentToBankMinor: 2000 });
   });
+
+  test.each(['bank returned', 'bank cancel'])('a request waits again after %s', async command => {
+    const { owner } = await market.paid();
+    await request(owner);
+    await market.run('payout', owner.email, ACCOUNT);
+    const [payout] = (await market.run('user', owner.email)).latestBankTransfers;
+    await market.run(command, payout.id);
+    expect(await progressOf(owner)).toMatchObject({ status: 'requested', sentToBankMinor: 0 });
+  });
 });

@@ -4,7 +4,13 @@ import { sql, type Expression } from 'kysely';
 import { hint } from '../../platform/bus.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { addToTrail, findOpenCase, openCase, resolveCases } from '../cases/index.ts';
+import {
+  addToTrail,
+  findOpenCase,
+  openCase,
+  openCaseUnlessOneWaits,
+  resolveCases,
+} from '../cases/index.ts';
 import { readUser } from '../identity/index.ts';
 import { lockWallet, readWallet, type WalletRow } from '../ledger/index.ts';
 import { recoverShortfalls, refundToCards, shortfallOf } from '../topups/index.ts';
@@ -91,7 +97,7 @@ export const requestBalanceRefund = (ctx: Context, walletId: string): Promise<vo
 async function endWaiting(
   tx: Tx,
   walletId: string,
-  ending: { withdrawn: true } | { paidOutMinor: Expression<number> },
+  ending: { withdrawn: true } | { payoutIds: Expression<string[]> },
   resolution: string,
 ) {
   const { userId } = await lockWallet(tx, walletId);
@@ -107,10 +113,23 @@ export const withdrawBalanceRequest = (ctx: Context, walletId: string): Promise<
   transact(ctx, tx => endWaiting(tx, walletId, { withdrawn: true }, 'It was withdrawn.'));
 
 /** The operator has paid the balance out, which answers a request for it. */
-export const answerWithPayout = (tx: Tx, walletId: string, amountMinor: number): Promise<void> =>
+export const answerWithPayout = (tx: Tx, walletId: string, payoutId: string): Promise<void> =>
   endWaiting(
     tx,
     walletId,
-    { paidOutMinor: sql`paid_out_minor + ${amountMinor}` },
+    { payoutIds: sql`payout_ids || ${payoutId}::uuid` },
     'The balance was paid out.',
   );
+
+/** A payout has come back. If it answered a request, that waits for the operator again. */
+export async function reopenIfAnsweredBy(tx: Tx, userId: string, payoutId: string): Promise<void> {
+  const request = await latestRequestOf(tx, userId).select('payoutIds').executeTakeFirst();
+  // A deleted account's money has a case of its own by now.
+  if (request?.payoutIds.includes(payoutId) && !(await readUser(tx, { id: userId })).deletedAt) {
+    await openCaseUnlessOneWaits(tx, {
+      ...caseOf(userId),
+      occasion: `payout:${payoutId}:returned`,
+      summary: 'The payout of their balance came back. Ask for another account, and run "payout".',
+    });
+  }
+}

@@ -2,6 +2,7 @@ export { readRefundRequest } from './balance-progress.ts';
 export {
   answerWithPayout,
   refundBalance,
+  reopenIfAnsweredBy,
   requestBalanceRefund,
   withdrawBalanceRequest,
 } from './balance.ts';

@@ -6,7 +6,7 @@ declare module '../../platform/database/index.ts' {
       id: Generated<number>;
       userId: string;
       withdrawn: Generated<boolean>;
-      paidOutMinor: Generated<number>;
+      payoutIds: Generated<string[]>;
       requestedAt: Date;
     };
   }

@@ -37,8 +37,8 @@ export const payout: Change = async (tx, input) => {
           'This person has no linked account. Give --holder and --account.',
         );
       }
-      const { amountMinor } = await payOutRemainder(tx, wallet.id, externalRef, account);
-      await answerWithPayout(tx, wallet.id, amountMinor);
+      const { id, amountMinor } = await payOutRemainder(tx, wallet.id, externalRef, account);
+      await answerWithPayout(tx, wallet.id, id);
       const destination = account
         ? `the account ${maskReference(account.reference)}`
         : 'the linked account';

@@ -1,6 +1,7 @@
 import type { Tx } from '../../../platform/context.ts';
 import { found } from '../../../platform/refusal.ts';
 import { findBankTransfer, unsettledDebitsOf, type BankTransferRow } from '../../bank/index.ts';
+import { reopenIfAnsweredBy } from '../../disputes/index.ts';
 import { returnDebit } from '../../fees/index.ts';
 import { readWallet } from '../../ledger/index.ts';
 import { lockMerchant } from '../../merchants/index.ts';
@@ -12,7 +13,7 @@ async function findTransfer(tx: Tx, typedId: string) {
   const id = parseId('transfer', typedId);
   const transfer = found(await findBankTransfer(tx, { id }), 'payout or debit');
   const { userId } = await readWallet(tx, transfer.walletId);
-  return { ...transfer, plan: { subject: `${transfer.kind} ${id}`, about: { userId } } };
+  return { ...transfer, userId, plan: { subject: `${transfer.kind} ${id}`, about: { userId } } };
 }
 
 /** The debits that returning this one takes with it. The lock keeps new ones out meanwhile. */
@@ -27,7 +28,7 @@ async function describeWithdrawal(tx: Tx, { id, walletId, accountId }: BankTrans
 
 export const bankReturned: Change = async (tx, { subject }) => {
   const transfer = await findTransfer(tx, subject);
-  const { plan, id, kind, amountMinor } = transfer;
+  const { plan, id, userId, kind, amountMinor } = transfer;
   return {
     ...plan,
     async apply(externalRef) {
@@ -37,13 +38,14 @@ export const bankReturned: Change = async (tx, { subject }) => {
         await recordReturn(tx, id, externalRef),
         'This return is on record already.',
       );
+      await reopenIfAnsweredBy(tx, userId, id);
       return `Record that the bank returned a ${kind} of ${money(tx, amountMinor)}, and unlink its account.${withdrawal}`;
     },
   };
 };
 
 export const bankCancel: Change = async (tx, { subject }) => {
-  const { plan, id, amountMinor } = await findTransfer(tx, subject);
+  const { plan, id, userId, amountMinor } = await findTransfer(tx, subject);
   return {
     ...plan,
     async apply(externalRef) {
@@ -51,6 +53,7 @@ export const bankCancel: Change = async (tx, { subject }) => {
         await returnPayout(tx, id, externalRef, 'cancelled'),
         'This payout is back in its wallet already.',
       );
+      await reopenIfAnsweredBy(tx, userId, id);
       return `Cancel a payout of ${money(tx, amountMinor)}, which goes back to its wallet.`;
     },
   };

@@ -3,7 +3,7 @@ import { formatMoney } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { hint } from '../../../platform/bus.ts';
 import type { Tx } from '../../../platform/context.ts';
-import { findOpenCase, openCase } from '../../cases/index.ts';
+import { openCaseUnlessOneWaits } from '../../cases/index.ts';
 import { giveBack } from '../../fees/index.ts';
 import { readUser } from '../../identity/index.ts';
 import { legsOf, lockWallet, post } from '../../ledger/index.ts';
@@ -96,9 +96,12 @@ export async function undoRefund(
     return;
   }
   const leftMinor = backMinor - (await refundToCards(tx, walletId, requestId, backMinor));
-  const request = { kind: 'balance_refund', userId } as const;
-  if (leftMinor > 0 && !(await findOpenCase(tx, request))) {
-    const summary = `No card could take ${money(leftMinor)} of a refund, so it is back in the wallet. Ask for a bank account, and run "payout".`;
-    await openCase(tx, { ...request, occasion: name, summary });
+  if (leftMinor > 0) {
+    await openCaseUnlessOneWaits(tx, {
+      occasion: name,
+      kind: 'balance_refund',
+      summary: `No card could take ${money(leftMinor)} of a refund, so it is back in the wallet. Ask for a bank account, and run "payout".`,
+      userId,
+    });
   }
 }
