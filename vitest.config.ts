@@ -14,6 +14,7 @@ const BROWSER = {
 
 /** The server's tests that start many processes, or try thousands of cases. */
 const SLOW_FILES = [
+  'any-order',
   'backup',
   'calendar',
   'crash',
@@ -30,7 +31,6 @@ const SLOW_FILES = [
   'sign-in',
   'simulation',
   'stuck-rows',
-  'webhook.property',
 ].map(name => `${name}.test.ts`);
 
 /** With no timings from an earlier run, vitest goes by size, and would start most of them last. */

@@ -29,6 +29,7 @@ export const lingering = {
   name: 'lingering',
   payableForMs: 3 * DAY_MS,
   takesAnotherCard: true,
+  cannotCancel: true,
   isTaken: isAnySuccess,
   switchesOffAfterMs: DAY_MS,
   authorization: key => `Basic ${btoa(`${key}:`)}`,
