@@ -6,9 +6,10 @@ import { findPostgresBin } from './scripts/lib/programs.ts';
 const EMBEDDED = 'server/test/support/setup-embedded.ts';
 const POSTGRES = 'server/test/support/setup-postgres.ts';
 const CLI = 'server/test/support/setup-cli.ts';
+const APP = 'e2e/support/global-setup.ts';
 const EACH_FILE = 'server/test/support/each-file.ts';
 const BROWSER = {
-  globalSetup: [EMBEDDED, 'e2e/support/global-setup.ts', CLI],
+  globalSetup: [EMBEDDED, APP, CLI],
   setupFiles: [EACH_FILE, 'e2e/support/each-file.ts'],
 };
 
@@ -46,13 +47,19 @@ class SlowFirst extends BaseSequencer {
 }
 
 const SERVER = { include: ['server/{src,test}/**/*.test.ts'] };
-const ALL_FILES = { embedded: SERVER, postgres: SERVER, e2e: { include: ['e2e/*.test.ts'] } };
+const ALL_FILES = {
+  embedded: SERVER,
+  postgres: SERVER,
+  e2e: { include: ['e2e/*.test.ts'] },
+  live: { include: ['e2e/live/*.test.ts'] },
+};
 
 const QUICK_SERVER = { ...SERVER, exclude: SLOW_FILES.map(name => `**/${name}`) };
 const QUICK_FILES = {
   embedded: findPostgresBin() ? { include: ['server/test/platform.test.ts'] } : QUICK_SERVER,
   postgres: QUICK_SERVER,
   e2e: { include: ['e2e/story.test.ts'] },
+  live: { include: [] },
 };
 
 const project = (name: string, options: TestUserConfig) => ({
@@ -79,6 +86,7 @@ export default defineConfig(({ mode }) => {
         project('embedded', { ...files.embedded, globalSetup: [EMBEDDED, CLI] }),
         project('postgres', { ...files.postgres, globalSetup: [POSTGRES, CLI] }),
         project('e2e', { ...files.e2e, ...BROWSER }),
+        project('live', { ...files.live, ...BROWSER, globalSetup: [POSTGRES, APP, CLI] }),
         project('screens', { include: ['e2e/screens/*.test.ts'], ...BROWSER }),
       ],
     },

@@ -6,12 +6,13 @@ import { runSideBySide } from './checks/side-by-side.ts';
 const { quick } = parseArgs({ options: { quick: { type: 'boolean' } } }).values;
 
 /** A suite with no project of its own in vitest.config.ts is part of another's. */
-const SUITES: { name: string; project?: string; needs?: Program }[] = [
+const SUITES: { name: string; project?: string; needs?: Program[] }[] = [
   { name: 'contract', project: 'contract' },
   { name: 'server on PGlite', project: 'embedded' },
-  { name: 'server on PostgreSQL', project: 'postgres', needs: POSTGRES },
-  { name: 'server through PgBouncer', needs: PGBOUNCER },
-  { name: 'app in Chromium', project: 'e2e', needs: CHROMIUM },
+  { name: 'server on PostgreSQL', project: 'postgres', needs: [POSTGRES] },
+  { name: 'server through PgBouncer', needs: [PGBOUNCER] },
+  { name: 'app in Chromium', project: 'e2e', needs: [CHROMIUM] },
+  { name: 'app in live mode', project: 'live', needs: [CHROMIUM, POSTGRES] },
 ];
 
 const LINT_WHAT_CHANGED = [
@@ -20,7 +21,7 @@ const LINT_WHAT_CHANGED = [
 ].join(' && ');
 
 installMissing([POSTGRES, PGBOUNCER, CHROMIUM]);
-const suites = SUITES.filter(({ needs }) => !needs || needs.find());
+const suites = SUITES.filter(({ needs = [] }) => needs.every(({ find }) => find()));
 const projects = suites.flatMap(({ project }) => (project ? ['--project', project] : [])).join(' ');
 
 const build = { name: 'build', command: 'npm run prepare' };
@@ -47,9 +48,9 @@ console.log();
 for (const check of checks) {
   console.log(`${failed.includes(check) ? 'FAILED' : 'passed'}    ${check.name}`);
 }
-for (const { name, needs } of SUITES) {
-  if (needs && !needs.find()) {
-    const advice = `install ${needs.debianPackage}, or say where it is in ${needs.setting}`;
+for (const { name, needs = [] } of SUITES) {
+  for (const { debianPackage, setting } of needs.filter(({ find }) => !find())) {
+    const advice = `install ${debianPackage}, or say where it is in ${setting}`;
     console.log(`left out  ${name}: ${advice}`);
   }
 }

@@ -51,17 +51,19 @@ export const tap = (scope, name) => button(scope, name).click();
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
-/** From Welcome to whatever follows the code. */
+/** From Welcome to whatever follows the code. For one that is mailed, pass a function that reads it. */
 export async function signIn(page, email, code = '000000') {
   await tap(page, 'Continue with email');
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await tap(page, 'Send code');
-  await page.getByLabel('Sign-in code').fill(code);
+  const field = page.getByLabel('Sign-in code');
+  await field.waitFor();
+  await field.fill(typeof code === 'function' ? code() : code);
 }
 
 /** `role` is `Consumer` or `Merchant`. */
-export async function signUp(page, { email, role, name }) {
-  await signIn(page, email);
+export async function signUp(page, { email, code, role, name }) {
+  await signIn(page, email, code);
   await page.getByRole('radio', { name: role }).click();
   await page.getByLabel('Your name').fill(name);
   await tap(page, 'Continue');

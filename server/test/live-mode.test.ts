@@ -1,10 +1,11 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { routes, SANDBOX_SIGN_IN_CODE } from '@vendor-wallet/contract';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { Client } from '../../scripts/lib/client.ts';
 import { DECLINED_CARD, GOOD_CARD, startCardProvider } from './support/card-provider.ts';
 import { runCli, startServe } from './support/cli.ts';
 import { onPostgres } from './support/databases.ts';
+import { liveEnv } from './support/live.ts';
 import { AUSTIN, balanceOf, entriesOf, outcomesOf } from './support/market.ts';
 import { startSmtp } from './support/smtp.ts';
 
@@ -40,13 +41,7 @@ describe.runIf(onPostgres)('a live server', () => {
   beforeAll(async () => {
     [smtp, provider] = await Promise.all([startSmtp(), startCardProvider()]);
     const env = {
-      ...provider.env,
-      SMTP_URL: smtp.url,
-      MAIL_FROM: 'Market <market@example.com>',
-      PUBLIC_URL: 'https://market.example.com',
-      WEBHOOK_SECRET: `whsec_${randomBytes(24).toString('base64')}`,
-      ENCRYPTION_KEY: randomBytes(32).toString('base64'),
-      TRUSTED_PROXIES: 'none',
+      ...liveEnv({ provider, smtp }),
       RATE_LIMITS: 'off',
       DEMO_DATA: 'on',
       LOG_LEVEL: 'debug',

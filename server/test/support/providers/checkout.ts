@@ -17,7 +17,9 @@ export const chargeCard = (books, { id }, { card }) =>
 export function serveCheckout(http, provider, { path, page, submit = chargeCard }) {
   const { books } = provider;
   const show = (reply, content) =>
-    reply.type('text/html').send(`<!doctype html><title>${provider.habits.name}</title>${content}`);
+    reply
+      .type('text/html; charset=utf-8')
+      .send(`<!doctype html><title>${provider.habits.name}</title>${content}`);
   const showEnd = (reply, { returnUrl }) =>
     show(
       reply.status(410),
