@@ -5,21 +5,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { rangeFault, topUpRange, type TopUp } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
-import { hint } from '../../platform/bus.ts';
 import { later, SECOND_MS } from '../../platform/clock.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { within } from '../../platform/deadline.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { hashRequest, replay } from '../../platform/idempotency.ts';
-import { found, invalidField } from '../../platform/refusal.ts';
+import { invalidField } from '../../platform/refusal.ts';
 import { sharingOutcomes, takingTurns } from '../../platform/turns.ts';
-import { readUser } from '../identity/index.ts';
 import { refuseIfWithdrawn } from '../keys/index.ts';
 import { lockOpenWallet } from '../ledger/index.ts';
 import { PAY_WITHIN_MS } from './end.ts';
-import { applyKeptEvents, lockIntent } from './events.ts';
-import { createIntent, GATEWAY_TIMEOUT_MS, gatewayDown } from './gateway/calls.ts';
-import type { PaymentGateway, TopUpDetails } from './gateway/types.ts';
+import { GATEWAY_TIMEOUT_MS, gatewayDown } from './gateway/calls.ts';
+import type { PaymentGateway } from './gateway/types.ts';
+import { attachIntent, type OurUrls } from './intent.ts';
 import { checkLimits } from './limits.ts';
 import { isStarted, readTopUp } from './queries.ts';
 import { IS_LAPSED_RESERVATION } from './reservations.ts';
@@ -37,7 +35,7 @@ const inWalletTurn = takingTurns(1);
 interface TopUpRequest {
   amountMinor: number;
   key: string;
-  urlsFor(topUpId: string): Pick<TopUpDetails, 'returnUrl' | 'webhookUrl'>;
+  urlsFor(topUpId: string): OurUrls;
 }
 
 /** The top-up or reservation under a key. One that has lapsed is removed, and so can never start. */
@@ -82,39 +80,6 @@ async function reserve(tx: Tx, owner: Member, { amountMinor, key }: TopUpRequest
   return { row, isNew: true };
 }
 
-async function attachIntent(
-  ctx: Context,
-  gateway: PaymentGateway,
-  { id, userId, amountMinor, createdAt }: TopUpRow,
-  { urlsFor }: TopUpRequest,
-): Promise<void> {
-  const details = {
-    topUpId: id,
-    payerId: userId,
-    // The reservation keeps the account from being deleted.
-    email: found((await readUser(ctx, { id: userId })).email ?? undefined, 'email'),
-    expiresAt: later(createdAt, PAY_WITHIN_MS),
-    ...urlsFor(id),
-  };
-  const intent = await createIntent(gateway, amountMinor, details).catch(async err => {
-    ctx.log.error({ err, topUpId: id }, 'the gateway did not start a top-up');
-    await ctx.db.deleteFrom('topUps').where('id', '=', id).execute();
-    throw gatewayDown();
-  });
-  const { intentId: gatewayIntentId, checkoutUrl } = intent;
-  await transact(ctx, async tx => {
-    await lockIntent(tx, gatewayIntentId);
-    await tx.db
-      .updateTable('topUps')
-      .set({ gatewayIntentId, checkoutUrl, reservedUntil: null })
-      .where('id', '=', id)
-      .returning('id')
-      .executeTakeFirstOrThrow(gatewayDown);
-    await applyKeptEvents(tx, gatewayIntentId, id);
-    hint(tx, userId, 'wallet');
-  });
-}
-
 async function start(
   ctx: Context,
   gateway: PaymentGateway,
@@ -127,7 +92,7 @@ async function start(
       transact(ctx, tx => reserve(tx, owner, request)),
     );
     if (isNew) {
-      await attachIntent(ctx, gateway, row, request);
+      await attachIntent(ctx, gateway, row, request.urlsFor(row.id));
     }
     if (isNew || isStarted(row)) {
       return readTopUp(ctx, owner.walletId, row.id);

@@ -45,11 +45,13 @@ export const ReportedEvents = z.preprocess(
 
 const inTime = <T>(answer: T | Promise<T>) => within(GATEWAY_TIMEOUT_MS, answer);
 
-export const createIntent = async (
-  gateway: PaymentGateway,
-  amountMinor: number,
-  details: TopUpDetails,
-): Promise<Intent> => CreatedIntent.parse(await inTime(gateway.createTopUp(amountMinor, details)));
+/** Its caller may still want the intent `eventually`, after it has failed to come in time. */
+export function createIntent(gateway: PaymentGateway, amountMinor: number, details: TopUpDetails) {
+  const create = async (): Promise<Intent> =>
+    CreatedIntent.parse(await gateway.createTopUp(amountMinor, details));
+  const eventually = create();
+  return { inTime: inTime(eventually), eventually };
+}
 
 export const askStatus = async (gateway: PaymentGateway, intentId: string): Promise<IntentStatus> =>
   ReportedStatus.parse(await inTime(gateway.status(intentId)));

@@ -6,6 +6,7 @@ import {
   failed,
   newTopUp,
   standingOf,
+  startTopUp,
   whileBroken,
 } from '../../../../test/support/topups.ts';
 
@@ -63,6 +64,20 @@ describe('with a gateway that can refund', () => {
     await market.advance(0);
     expect(market.refundsOf(topUp)).toEqual([]);
     expect(await standingOf(market, topUp)).toEqual({ ...CREDITED, cases: ['stranded_payment'] });
+  });
+
+  test('a charge whose intent is made too late goes back, and its key can be used again', async () => {
+    const owner = await market.consumer();
+    const late = { gatewayIntentId: 'late', amountMinor: 2000 };
+    let answer;
+    gateway.createTopUp.mockReturnValueOnce(new Promise(resolve => (answer = resolve)));
+    await expect(startTopUp(owner, 2000, 'key')).rejects.toMatchObject({ code: 'unavailable' });
+    await market.report('succeeded', late);
+    answer({ intentId: late.gatewayIntentId });
+
+    await expect.poll(() => market.mailsTo(owner), { timeout: 30_000 }).toEqual([RECEIPT]);
+    expect(market.refundsOf(late)).toMatchObject([{ amountMinor: 2000 }]);
+    expect(await startTopUp(owner, 2000, 'key')).toMatchObject({ status: 'pending' });
   });
 
   test('a refund keeps its id through a lost answer and a crash after the call', async () => {

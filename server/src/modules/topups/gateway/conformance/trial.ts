@@ -32,7 +32,7 @@ export async function openTrial(rig: GatewayRig) {
       returnUrl: rig.returnUrl ?? EXAMPLE_ORIGIN + checkoutReturnPath(topUpId),
       webhookUrl: rig.webhookUrl ?? EXAMPLE_ORIGIN + WEBHOOK_PATH,
       expiresAt: later(new Date(), 30 * MINUTE_MS),
-    });
+    }).inTime;
     return { ...intent, amountMinor };
   }
 
