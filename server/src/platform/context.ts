@@ -39,8 +39,12 @@ const isTx = (ctx: Context): ctx is Tx => ctx.db.isTransaction;
 
 /** One try at a transaction. Its signals go out only after the commit. */
 export async function transactOnce<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
-  const signals: Signal[] = [];
-  const bus: Bus = { ...ctx.bus, publish: signal => void signals.push(signal) };
+  // Each signal goes once, since every hint makes an app fetch again.
+  const signals = new Map<string, Signal>();
+  const bus: Bus = {
+    ...ctx.bus,
+    publish: signal => void signals.set(JSON.stringify(signal), signal),
+  };
   const result = await ctx.db.transaction().execute(db => work({ ...ctx, db, bus }));
   signals.forEach(signal => ctx.bus.publish(signal));
   return result;

@@ -39,6 +39,16 @@ test('both sides hear of an order, as a bare hint, and nobody else does', async 
   expect(bystander.heard).toEqual([READY]);
 });
 
+test('a top-up is one hint when it starts, and one when it is credited', async () => {
+  const [consumer, merchant] = [await market.consumer(), await market.merchant()];
+  const { heard } = await listen(consumer);
+  await market.topUp(consumer, 2000);
+  await market.order(consumer, merchant);
+  await eventually(() => heard.at(-1)).toEqual(ORDER_HINT);
+  const walletHint = { type: 'hint', topics: ['wallet'] };
+  expect(heard).toEqual([READY, walletHint, walletHint, ORDER_HINT]);
+});
+
 test('an unknown token is turned away', async () => {
   const { heard, closed } = await connect(market.url, 'unknown');
   expect([await closed, heard]).toEqual([LIVE_UNAUTHORIZED, []]);
