@@ -6,7 +6,7 @@ import type { Tx } from '../../../platform/context.ts';
 import { openCaseUnlessOneWaits } from '../../cases/index.ts';
 import { giveBack } from '../../fees/index.ts';
 import { readUser } from '../../identity/index.ts';
-import { legsOf, lockWallet, post } from '../../ledger/index.ts';
+import { legsOf, lockWallet, post, type Transfer } from '../../ledger/index.ts';
 import { canRefund } from '../gateway/abilities.ts';
 import { bookReported } from '../reversals/reported.ts';
 import { recoverShortfalls } from '../reversals/shortfalls.ts';
@@ -50,18 +50,18 @@ export async function refundToCards(
   const { balanceMinor, userId } = await lockWallet(tx, walletId);
   const shares = await shareAmongCards(tx, walletId, Math.min(balanceMinor, upToMinor));
   const currency = tx.settings.currency.code;
+  const transfers: Transfer[] = [];
   for (const { intentId, ...share } of shares) {
     const refund = await recordRefund(tx, { ...share, requestId, currency });
-    await post(tx, [
-      {
-        name: transferOf(refund),
-        type: 'refund',
-        reason: { code: 'card_refund' },
-        legs: legsOf(share.amountMinor, { from: { walletId }, to: { account: 'card_clearing' } }),
-        externalRef: intentId,
-      },
-    ]);
+    transfers.push({
+      name: transferOf(refund),
+      type: 'refund',
+      reason: { code: 'card_refund' },
+      legs: legsOf(share.amountMinor, { from: { walletId }, to: { account: 'card_clearing' } }),
+      externalRef: intentId,
+    });
   }
+  await post(tx, transfers);
   hint(tx, userId, 'wallet');
   return shares.reduce((sum, share) => sum + share.amountMinor, 0);
 }
