@@ -1,4 +1,4 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient, type QueryFilters } from '@tanstack/react-query';
 import type { HintTopic, Page } from '@vendor-wallet/contract';
 import { onSignInChange } from '@/shared/services/signInScope';
 
@@ -26,6 +26,10 @@ export const queryClient = new QueryClient({
 /** Refetches every query whose key starts with one of these topics. */
 export const refreshTopics = (...topics: HintTopic[]) =>
   Promise.all(topics.map(topic => queryClient.invalidateQueries({ queryKey: [topic] })));
+
+/** Waits for the fetches that are under way, which a refetch would throw away and start again. */
+export const letFetchesEnd = (which: QueryFilters) =>
+  queryClient.refetchQueries({ ...which, fetchStatus: 'fetching' }, { cancelRefetch: false });
 
 /** A read that began under the last sign-in will never be answered. */
 async function refetchConfig() {

@@ -4,12 +4,17 @@ import {
   useInfiniteQuery,
   useQueries,
   useQuery,
+  type QueryFilters,
 } from '@tanstack/react-query';
 import { routes, TOP_UP_POLL_MS, type EntryType, type TopUp } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
-import { byPage, OWN_MERCHANT, queryClient, refreshTopics } from './client';
+import { byPage, letFetchesEnd, OWN_MERCHANT, queryClient, refreshTopics } from './client';
 
 const ONE_TOP_UP = 'topUp';
+const REST_OF_WALLET: QueryFilters = {
+  queryKey: ['wallet'],
+  predicate: ({ queryKey }) => queryKey[1] !== ONE_TOP_UP,
+};
 
 export const walletQuery = queryOptions({
   queryKey: ['wallet', 'balance'],
@@ -23,13 +28,8 @@ export const refreshMoney = () => refreshTopics('wallet', OWN_MERCHANT);
 export async function fetchTopUp(id: string, signal?: AbortSignal) {
   const topUp = await api(routes.getTopUp, { params: { id }, signal });
   if (topUp.status !== 'pending') {
-    await Promise.all([
-      refreshTopics(OWN_MERCHANT),
-      queryClient.invalidateQueries({
-        queryKey: ['wallet'],
-        predicate: ({ queryKey }) => queryKey[1] !== ONE_TOP_UP,
-      }),
-    ]);
+    await letFetchesEnd(REST_OF_WALLET);
+    await Promise.all([refreshTopics(OWN_MERCHANT), queryClient.invalidateQueries(REST_OF_WALLET)]);
   }
   return topUp;
 }
@@ -59,7 +59,11 @@ export function useTopUp(lastSeen: TopUp | undefined) {
 
 /** Polls those that are pending, so that no lost hint leaves one so. */
 export function usePolling(topUps: TopUp[] = []) {
-  useQueries({ queries: topUps.filter(({ status }) => status === 'pending').map(topUpQuery) });
+  const pending = topUps.filter(({ status }) => status === 'pending');
+  // Nothing reads the answers here, so they need not render the caller again.
+  useQueries({
+    queries: pending.map(topUp => ({ ...topUpQuery(topUp), notifyOnChangeProps: [] })),
+  });
 }
 
 /** Polls the wallet's pending top-ups too, so a balance on any screen follows them. */

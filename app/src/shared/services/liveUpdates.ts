@@ -10,7 +10,7 @@ import {
 import ReconnectingSocket from 'partysocket/ws';
 import { useEffect } from 'react';
 import { serverUrl } from '@/config';
-import { queryClient, refreshTopics } from '@/shared/queries/client';
+import { letFetchesEnd, refreshTopics } from '@/shared/queries/client';
 import { currentSessionToken, renewSessionToken } from './api/sessionToken';
 import { useOnline } from './connectivity';
 
@@ -24,10 +24,7 @@ const waitingTopics = new Set<HintTopic>();
 async function catchUp(topic: HintTopic) {
   if (waitingTopics.has(topic)) return;
   waitingTopics.add(topic);
-  await queryClient.refetchQueries(
-    { queryKey: [topic], fetchStatus: 'fetching' },
-    { cancelRefetch: false },
-  );
+  await letFetchesEnd({ queryKey: [topic] });
   waitingTopics.delete(topic);
   await refreshTopics(topic);
 }
