@@ -7,8 +7,10 @@ import { entriesOf, sharedMarket } from '../server/test/support/market.ts';
 import {
   chooseAtCheckout,
   newTopUp,
+  sendWebhook,
   showCheckout,
   startTopUp,
+  webhookBody,
 } from '../server/test/support/topups.ts';
 import { button, openApp, openTab, tap } from './support/browser.ts';
 import { openFeeIntro, sheetOf } from './support/fees.ts';
@@ -143,6 +145,9 @@ describe('on the local gateway’s page', () => {
       await expect(page).toShow('$5.00 paid towards your fees');
       await expect(page).toShow('Fees covered for 4 days');
       await expect(openTabOf(page)).toShow(tab);
+      await tap(page, 'Manage');
+      await expect(sheetOf(page)).toShow('Balance now');
+      await tap(page, 'Close');
     },
   );
 
@@ -156,6 +161,16 @@ describe('on the local gateway’s page', () => {
     await expect(openTabOf(page)).toShow('Dashboard');
     await tap(page, 'Start another payment');
     await expect(sheetOf(page)).toShow('$5.00 is already on its way');
+  });
+
+  test('a wallet whose card payments are paused is told why', async () => {
+    const topUp = await newTopUp(market);
+    await chooseAtCheckout(topUp, 'pay');
+    await market.order(topUp.owner, await market.merchant(), { until: 'collected' });
+    await sendWebhook(market, webhookBody('reversed', topUp));
+    const page = await openWallet(market, topUp.owner);
+    await addMoney(page, '20');
+    await expect(page.getByRole('alert')).toShow('Card payments are paused');
   });
 
   test('Settings switches the page off and on', async () => {

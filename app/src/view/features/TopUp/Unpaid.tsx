@@ -6,6 +6,12 @@ import { Banner, Button, Outcome } from '@/view/elements';
 import { OfflineNote, type StepProps } from './Progress';
 import { describeTopUp } from './wording';
 
+const UNASKED = {
+  status: 'No payment seen yet',
+  message:
+    'We couldn’t ask the card provider. If you have paid, your balance will update by itself.',
+};
+
 function whyNotCancelled(error: Error) {
   if (isRefusal(error, 'unavailable')) {
     return 'The card provider didn’t answer, so this payment may still be open.';
@@ -16,6 +22,7 @@ function whyNotCancelled(error: Error) {
 /** A top-up whose page can still be paid: one that waits for its payer, or one that was given up. */
 export function Unpaid({ topUp, payment }: StepProps) {
   const { format } = useMoney();
+  const amount = format(topUp.amountMinor);
   const online = useOnline();
   const { check, cancelling, isAway } = payment;
   const isGivenUp = topUp.waitingFor === 'expiry' && !cancelling.isPending && !cancelling.error;
@@ -26,24 +33,21 @@ export function Unpaid({ topUp, payment }: StepProps) {
         icon={CardIcon}
         tone="info"
         busy
-        headline={format(topUp.amountMinor)}
+        headline={amount}
         status={isAway ? 'Opening the payment page' : 'Asking the card provider'}
       />
     );
   }
 
+  // The server calls it given up from the moment that it is asked to cancel.
+  const look = describeTopUp(isGivenUp ? topUp : { ...topUp, waitingFor: 'payer' }, format);
+  const isUnasked = (check.isError || check.isPaused) && !payment.triedToCancel;
+
   return (
     <>
-      {/* The server calls it given up from the moment that it is asked to cancel. */}
-      <Outcome {...describeTopUp(isGivenUp ? topUp : { ...topUp, waitingFor: 'payer' }, format)} />
+      <Outcome {...look} {...(isUnasked && { ...UNASKED, headline: amount })} />
       <OfflineNote />
       {cancelling.error && <Banner tone="danger" message={whyNotCancelled(cancelling.error)} />}
-      {online && check.isError && !payment.triedToCancel && (
-        <Banner
-          tone="warning"
-          message="We couldn’t ask the card provider. If you have paid, your balance will update by itself."
-        />
-      )}
       {isGivenUp && (
         <Button label="Start another payment" size="large" onPress={payment.startOver} />
       )}

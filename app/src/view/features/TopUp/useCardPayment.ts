@@ -28,6 +28,12 @@ export function useCardPayment(sheet: SheetControl) {
   const underWay = topUpUnderWay(useWallet().data);
   const [followed, setFollowed] = useState<TopUp>();
   const [reopened, setReopened] = useState(false);
+  const [wasOpened, setWasOpened] = useState(false);
+  // In an effect, the sheet would first see the last payment, and close again if that succeeded.
+  if (sheet.open !== wasOpened) {
+    setWasOpened(sheet.open);
+    if (sheet.open) setFollowed(sheet.openOn ?? underWay);
+  }
   const topUp = useTopUp(followed);
   const check = useGatewayCheck(topUp);
   const cancelling = useCancelTopUp();
@@ -54,7 +60,7 @@ export function useCardPayment(sheet: SheetControl) {
 
   useWhen(sheet.open, () => {
     clearError();
-    follow(sheet.openOn ?? underWay);
+    cancelling.reset();
   });
 
   const triedToCancel = !cancelling.isIdle;

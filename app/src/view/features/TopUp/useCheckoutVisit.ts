@@ -1,5 +1,6 @@
 import { StackActions, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { checkoutReturnPath, type TopUp } from '@vendor-wallet/contract';
+import { useEffect, useEffectEvent } from 'react';
 import { checkAgain } from '@/shared/queries/topUps';
 import { payerLeft, visitEnded, type PayingScreen } from '@/shared/redux/checkout';
 import { useAppDispatch, useAppSelector } from '@/shared/redux/store';
@@ -32,7 +33,9 @@ export function useCheckoutVisit(topUp: TopUp | undefined, onBack: (topUp: TopUp
     );
   }
 
-  const end = () => void dispatch(visitEnded());
+  function end() {
+    if (isFromHere) dispatch(visitEnded());
+  }
 
   function arrive() {
     if (!isFromHere || phase === 'over') return;
@@ -47,6 +50,9 @@ export function useCheckoutVisit(topUp: TopUp | undefined, onBack: (topUp: TopUp
   useWhen(isAway && !focused && topUp?.checkoutUrl === null, () =>
     navigation.dispatch(StackActions.pop()),
   );
+
+  const endWithScreen = useEffectEvent(end);
+  useEffect(() => () => endWithScreen(), []);
 
   return { isAway, begin, end };
 }
