@@ -1,5 +1,6 @@
 import { routes } from '@vendor-wallet/contract';
 import { describe, expect, test } from 'vitest';
+import { linkAccount, passNights } from '../../../test/support/fees.ts';
 import {
   DAY_SECONDS,
   HALF_HOUR_SECONDS,
@@ -164,6 +165,18 @@ describe('with a gateway that cannot cancel', () => {
     expect(await read(topUp)).toMatchObject(UNFINISHED);
     await market.advance(600);
     expect(await standingOf(market, topUp)).toEqual(failed('abandoned'));
+  });
+
+  test('a merchant at the limit who gives a payment up can still clear the debt', async () => {
+    const owner = await market.merchant();
+    await market.paid(6500, owner);
+    await linkAccount(owner);
+    await owner.call(routes.requestPayout);
+    await passNights(market, owner);
+    const first = await startTopUp(owner, 500);
+    await expect(startTopUp(owner, 500)).rejects.toMatchObject({ code: 'limit_reached' });
+    await cancel({ ...first, owner });
+    expect(await startTopUp(owner, 500)).toMatchObject({ waitingFor: 'payer' });
   });
 
   test('it fails as soon as the provider says so', async () => {

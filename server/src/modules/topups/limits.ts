@@ -61,7 +61,7 @@ async function checkMerchantLimit(tx: Tx, walletId: string, amountMinor: number)
   const limitMinor = MERCHANT_FEES_AHEAD * dailyFeeMinor + minMinor;
   const recent = await tx.db
     .selectFrom('topUps')
-    .select(['amountMinor', 'status'])
+    .select(['amountMinor', 'status', 'givenUp'])
     .where('walletId', '=', walletId)
     .where('status', '<>', 'failed')
     .where('createdAt', '>', earlier(tx.clock.now(), MERCHANT_WINDOW_DAYS * DAY_MS))
@@ -77,7 +77,9 @@ async function checkMerchantLimit(tx: Tx, walletId: string, amountMinor: number)
   const clearingMinor = owedMinor > 0 ? Math.max(owedMinor, minMinor) : 0;
   const beingCleared =
     leftMinor < 0 &&
-    recent.some(topUp => topUp.status === 'pending' && topUp.amountMinor <= clearingMinor);
+    recent.some(
+      topUp => topUp.status === 'pending' && !topUp.givenUp && topUp.amountMinor <= clearingMinor,
+    );
   const allowedMinor = Math.max(leftMinor, beingCleared ? 0 : clearingMinor);
   if (amountMinor > allowedMinor) {
     const advice =
