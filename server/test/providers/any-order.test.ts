@@ -7,9 +7,9 @@ import { WEDNESDAY_NOON } from '../support/fees.ts';
 import { PROVIDERS, sharedProvider, startMarketAt } from '../support/providers/index.ts';
 import { checkEnd, checkStatuses } from './checks.ts';
 import { mustComeUp, noteWhatCameUp } from './reach.ts';
-import { anyStep, passDays, paymentsOf, sendWaiting, take } from './steps.ts';
+import { anyStep, passDays, paymentsOf, sendNewestFirst, sendWaiting, take } from './steps.ts';
 
-const { PROPERTY_RUNS = 12, PROPERTY_SEED = 1313 } = process.env;
+const { PROPERTY_RUNS = 16, PROPERTY_SEED = 1313 } = process.env;
 
 const [seed, numRuns] = [Number(PROPERTY_SEED), Number(PROPERTY_RUNS)];
 /** Shrinking a failure stops after this long, so that it is reported before the test times out. */
@@ -78,13 +78,12 @@ async function begin(setting) {
 
 /** The provider works again, its open payments lapse, and everything on its way arrives. */
 async function letSettle(story) {
-  story.provider.outbox.isOn = true;
   for (const { id, state } of paymentsOf(story)) {
     if (state === 'processing') story.provider.books.pay(id);
   }
   await passDays(story, 5);
   do {
-    await sendWaiting(story);
+    await sendNewestFirst(story);
     const refusals = story.provider.outbox.waiting().map(({ answers }) => answers);
     expect(refusals, 'the answers to webhooks that were never taken').toEqual([]);
     await story.market.advance(60 * 60);

@@ -60,6 +60,10 @@ const payerAsks =
 /** A restart changes the server's port, which a real one would keep. */
 export const sendWaiting = ({ provider: { outbox } }) => outbox.sendWaiting(outbox.endpoint);
 
+export async function sendNewestFirst({ provider: { outbox } }) {
+  for (const message of outbox.waiting().reverse()) await outbox.send(message, outbox.endpoint);
+}
+
 function send({ provider: { outbox } }, messages, choices) {
   const message = oneOf(messages, choices);
   const length = message ? choices.copies : 0;
@@ -116,7 +120,10 @@ const STEPS = {
   pay: [3, atCheckout(isPayable, ({ provider }, { id }) => provider.books.pay(id))],
   payAndSendAll: [
     3,
-    atCheckout(isPayable, (story, { id }) => story.provider.books.pay(id) && sendWaiting(story)),
+    atCheckout(
+      isPayable,
+      (story, { id }) => story.provider.books.pay(id) && sendNewestFirst(story),
+    ),
   ],
   payPart: [
     1,
@@ -146,7 +153,7 @@ const STEPS = {
 
   sendOne: [5, (story, choices) => send(story, story.provider.outbox.waiting(), choices)],
   sendAgain: [2, (story, choices) => send(story, story.provider.outbox.messages, choices)],
-  sendAll: [3, sendWaiting],
+  sendAll: [3, (story, choices) => oneOf([sendWaiting, sendNewestFirst], choices)(story)],
   sendAllWhileJobsRun: [
     1,
     ({ provider: { outbox }, market }) =>

@@ -16,9 +16,11 @@ function serveApi(http, provider, { api, authorization }) {
           refuse(401, 'wrong_key');
         }
         await provider.beforeCall?.(call);
-        const result = answer(request);
-        await provider.afterCall?.(call);
-        return result;
+        try {
+          return answer(request);
+        } finally {
+          await provider.afterCall?.(call);
+        }
       },
     });
   }
