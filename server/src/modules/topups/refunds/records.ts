@@ -26,6 +26,8 @@ export async function setRefundStatus(
   const now = clock.now();
   const sendAt = status === 'sending' ? now : null;
   const endedAt = status === 'sent' || status === 'refused' ? now : null;
-  const changed = db.updateTable('cardRefunds').set({ status, sendAt, endedAt });
+  // What is sent afresh is a new refund at the gateway, and so has a day of tries of its own.
+  const createdAt = sendAt ?? undefined;
+  const changed = db.updateTable('cardRefunds').set({ status, sendAt, endedAt, createdAt });
   await changed.where('id', '=', id).execute();
 }

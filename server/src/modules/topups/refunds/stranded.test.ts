@@ -106,6 +106,17 @@ describe('with a gateway that can refund', () => {
     expect(await standingOf(market, topUp)).toEqual(failed('declined'));
   });
 
+  test('a rest that is learnt of a day later outlasts a call that fails', async () => {
+    const topUp = await chargedAfterFailing(market);
+    gateway.refund.mockResolvedValueOnce('refused').mockRejectedValueOnce(new Error('Down.'));
+    await market.advance(DAY_SECONDS);
+    await market.reverse(topUp, 500);
+    await market.advance(0);
+    await market.advance(120);
+    expect(await standingOf(market, topUp)).toEqual(failed('declined'));
+    expect(await cardRefundOf(topUp)).toBe('sent');
+  });
+
   test('if all has gone back another way, nothing is sent', async () => {
     const topUp = await newTopUp(market);
     await market.report('failed', topUp);
