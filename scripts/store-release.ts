@@ -31,10 +31,11 @@ async function member(url: string, role: Role, name: string = role) {
 }
 
 async function topUp(person: Client, amountMinor: number) {
-  await person.call(routes.startTopUp, { body: { amountMinor } });
+  const started = await person.call(routes.startTopUp, { body: { amountMinor } });
   while ((await person.call(routes.getWallet)).balanceMinor === 0) {
     await sleep(50);
   }
+  return started;
 }
 
 const advance = (person: Client, advanceSeconds: number) =>
@@ -79,6 +80,17 @@ async function tradeBadly(url: string, correct: Operator) {
   await correct({ command: 'collect', subject: forgotten.id });
   await leaver.call(routes.deleteMe);
   return [consumer, merchant];
+}
+
+/** Leaves a top-up that was partly taken back and partly won again, with its rest back on the card. */
+async function returnMoney(url: string, correct: Operator) {
+  const consumer = await member(url, 'consumer', 'refunded-consumer');
+  const { id } = await topUp(consumer, 2000);
+  await correct({ command: 'chargeback', subject: id, amount: '5' });
+  await correct({ command: 'dispute-won', subject: id, amount: '2' });
+  await consumer.call(routes.requestRefund);
+  await correct({ command: 'refund-balance', subject: consumer.email });
+  return [consumer];
 }
 
 /** Leaves held money, a refund, paid and unpaid fees, a case and an unconfirmed bank batch. */
@@ -130,7 +142,11 @@ try {
   });
   const given = { file: join(scratch, 'bank.csv'), reason: 'For the stored release', by: 'script' };
   const correct: Operator = request => operate(server.ctx, { ...request, ...given }, console.log);
-  const traders = [await tradeBadly(server.url, correct), await trade(server.url, correct)];
+  const traders = [
+    await returnMoney(server.url, correct),
+    await tradeBadly(server.url, correct),
+    await trade(server.url, correct),
+  ];
   const people = await Promise.all(traders.flat().map(viewOf));
   const { accounts } = await audit(server.ctx);
   await server.close();
