@@ -3,6 +3,7 @@ import type { TopUp } from '@vendor-wallet/contract';
 import { hint } from '../../platform/bus.ts';
 import { DAY_MS, later, MINUTE_MS } from '../../platform/clock.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
+import { anyOf } from '../../platform/database/index.ts';
 import { within } from '../../platform/deadline.ts';
 import { sharingOutcomes } from '../../platform/turns.ts';
 import { openCase } from '../cases/index.ts';
@@ -74,12 +75,16 @@ async function actOn(tx: Tx, topUp: StartedTopUp, question: Question, answer: An
     : keepPending(tx, topUp, question, answer);
 }
 
-/** The provider's webhook about our own cancellation may beat its answer, and is no decline. */
-async function markGivenUp(tx: Tx, id: string) {
+/** Comes before a `cancel`, because the provider's webhook may beat its answer, and is no decline. */
+export async function markGivenUp(tx: Tx, gateway: PaymentGateway, ids: string[]): Promise<void> {
+  if (!gateway.cancel) {
+    return;
+  }
   const marked = await tx.db
     .updateTable('topUps')
     .set({ givenUp: true })
-    .where(eb => eb.and({ id, status: 'pending', givenUp: false }))
+    .where('id', '=', anyOf(ids))
+    .where(eb => eb.and({ status: 'pending', givenUp: false }))
     .where('checkoutUrl', 'is not', null)
     .returning('userId')
     .execute();
@@ -93,9 +98,6 @@ export async function inquire(
   question: Question,
   { id, gatewayIntentId }: Pick<TopUp, 'id' | 'gatewayIntentId'>,
 ): Promise<void> {
-  if (question === 'cancel' && gateway.cancel) {
-    await transact(ctx, tx => markGivenUp(tx, id));
-  }
   const answer = await within(GATEWAY_TIMEOUT_MS, ask(gateway, question, gatewayIntentId));
   await transact(ctx, async tx => {
     const topUp = await lockTopUp(tx, id);
@@ -113,6 +115,9 @@ const payerAsks =
       const topUp = await readTopUp(ctx, walletId, id);
       if (topUp.status !== 'pending') {
         return topUp;
+      }
+      if (question === 'cancel') {
+        await transact(ctx, tx => markGivenUp(tx, gateway, [id]));
       }
       await inquire(ctx, gateway, question, topUp).catch(err => {
         ctx.log.error({ err, topUpId: id }, 'the gateway did not answer about a top-up');

@@ -8,7 +8,7 @@ import { Refusal } from '../../platform/refusal.ts';
 import { findOpenCase, openCase } from '../cases/index.ts';
 import { ageMsOf, endTopUp, isAwaitingWebhook } from './end.ts';
 import type { PaymentGateway } from './gateway/types.ts';
-import { inquire } from './inquire.ts';
+import { inquire, markGivenUp } from './inquire.ts';
 import { lockTopUp } from './queries.ts';
 import type { StartedTopUp } from './tables.ts';
 
@@ -59,10 +59,11 @@ export const resolveOverdueTopUps = (gateway: PaymentGateway) =>
         .orderBy('checkAt')
         .limit(ASKED_AT_ONCE)
         .$narrowType<{ gatewayIntentId: NotNull }>(),
-    async handle({ db, clock }, due) {
-      const checkAt = later(clock.now(), RETRY_MS);
+    async handle(tx, due) {
+      const checkAt = later(tx.clock.now(), RETRY_MS);
       const ids = due.map(({ id }) => id);
-      await db.updateTable('topUps').set({ checkAt }).where('id', '=', anyOf(ids)).execute();
+      await markGivenUp(tx, gateway, ids);
+      await tx.db.updateTable('topUps').set({ checkAt }).where('id', '=', anyOf(ids)).execute();
       return due.map(topUp => ({
         id: topUp.id,
         bookedFor: checkAt,
