@@ -20,7 +20,7 @@ function end(market, refund, status) {
 /** For when a failed top-up has been charged, or more of that charge has been taken back. */
 export function reviewStrayCharge(market, { refunds: [refund] }) {
   if (market.unfinishedRefunds.has(refund)) {
-    Object.assign(refund, { status: 'sending', dueMs: market.nowMs });
+    Object.assign(refund, { status: 'sending', startedMs: market.nowMs, dueMs: market.nowMs });
     if (askedOfGateway(refund) <= 0) {
       end(market, refund, 'sent');
     }

@@ -14,7 +14,8 @@ function overMerchantCap(market, merchant, amountMinor) {
   // Beyond the cap a debt may still be cleared, by one payment at a time.
   const isForDebt = minor => owedMinor > 0 && minor <= Math.max(MIN_MINOR, owedMinor);
   const underWay = counted.some(
-    other => other.status === 'pending' && isForDebt(other.amountMinor),
+    other =>
+      other.status === 'pending' && other.waitingFor !== 'expiry' && isForDebt(other.amountMinor),
   );
   return amountMinor > roomMinor && (!isForDebt(amountMinor) || (underWay && roomMinor < 0));
 }
