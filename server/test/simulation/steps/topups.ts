@@ -6,7 +6,7 @@ import { cancelTopUp, checkTopUp } from '../../../src/modules/topups/inquire.ts'
 import { startTopUp } from '../../../src/modules/topups/start.ts';
 import { checkTopUpShown } from '../checks.ts';
 import openGateway from '../gateway.mjs';
-import { HOUR_MS } from '../model/market.ts';
+import { DAY_MS, HOUR_MS } from '../model/market.ts';
 import * as rules from '../model/topups.ts';
 import { intentOf } from './provider.ts';
 import { anyone, aRecent, inTurn, mostly, step } from './step.ts';
@@ -70,8 +70,12 @@ const payerAsks =
   });
 const planCancel = payerAsks(rules.cancelTopUp, cancelTopUp);
 
+/** A spree costs as much as 25 other steps, so there is at most one in two weeks. */
+const aCardTester = sim => sim.model.nowMs >= (sim.model.nextSpreeMs ?? 0) && anyone(sim);
+
 /** Single steps would hardly ever add up to a day's ten declines. */
 function planSpree(sim, person) {
+  sim.model.nextSpreeMs = sim.model.nowMs + 14 * DAY_MS;
   const plans = [];
   for (let nth = 0; nth < 13; nth++) {
     const turn = { ...sim, key: `${sim.key}-${nth}` };
@@ -90,7 +94,7 @@ function planSpree(sim, person) {
 }
 
 export const TOP_UP_STEPS = {
-  'start a top-up': step(28, anyone, (sim, person) => {
+  'start a top-up': step(20, anyone, (sim, person) => {
     const { random } = sim;
     const amountMinor = random.chance(0.15)
       ? random.pick([499, 500, 500, 500, 50_000, 50_001])
@@ -99,7 +103,7 @@ export const TOP_UP_STEPS = {
     return planStart(sim, { person, amountMinor, atProvider });
   }),
 
-  'send a webhook': step(28, aTopUp, (sim, topUp) =>
+  'send a webhook': step(20, aTopUp, (sim, topUp) =>
     planWebhook(
       sim,
       topUp,
@@ -118,5 +122,5 @@ export const TOP_UP_STEPS = {
 
   'cancel a top-up': step(3, aTopUp, planCancel),
   'check a top-up': step(2, aTopUp, payerAsks(rules.checkTopUp, checkTopUp)),
-  'try card after card': step(1, anyone, planSpree),
+  'try card after card': step(1, aCardTester, planSpree),
 };
