@@ -2,8 +2,9 @@
 alter table top_ups add column given_up boolean not null default false;
 -- When the gateway last answered a question about it.
 alter table top_ups add column answered_at timestamptz;
--- Those that the gateway calls paid have no page to go back to.
-update top_ups set checkout_url = null where status = 'pending' and check_at is null;
+-- That answer was that it is paid, or being processed.
+alter table top_ups add column with_provider boolean not null default false;
+update top_ups set with_provider = true where status = 'pending' and check_at is null;
 
 -- A webhook that beat its top-up's record used to be refused, and so was sent again.
 update payment_events set check_at = null

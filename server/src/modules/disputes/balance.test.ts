@@ -163,6 +163,16 @@ describe('a request for the balance', () => {
     },
   );
 
+  test('that may have been sent stays out of the wallet if the module can refund no more', async () => {
+    const { owner } = await granted();
+    const { refund } = gateway;
+    refund.mockRejectedValue(new Error('Timed out.'));
+    await market.advance(0);
+    delete gateway.refund;
+    await market.advance(60).finally(() => Object.assign(gateway, { refund }));
+    expect([await balanceOf(owner), await kindsOf(owner)]).toEqual([0, ['stuck_refund']]);
+  });
+
   test('that is refused after the account is deleted is still owed', async () => {
     const { owner, walletId } = await granted();
     await owner.call(routes.deleteMe);
@@ -202,6 +212,8 @@ describe('with standing approval', () => {
     await market.reverse(disputed, 900);
     await market.report('succeeded', later);
     expect(await request(owner)).toMatchObject({ balanceMinor: 2000 });
+    const payout = await market.run('payout', owner.email, { ...ACCOUNT, preview: true });
+    expect(payout.summary).toContain('shortfall of $9.00');
     expect((await market.run('refund-balance', owner.email)).summary).toMatch(
       /Keep \$9\.00 .* Send \$11\.00/,
     );

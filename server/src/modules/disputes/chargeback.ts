@@ -18,7 +18,10 @@ import { refuseMoreThan } from './amounts.ts';
 async function lockCredited(tx: Tx, topUpId: string, externalRef: string) {
   const topUp = await lockTopUp(tx, topUpId);
   if (topUp.status !== 'succeeded') {
-    throw new Refusal('invalid_state', `This top-up is ${topUp.status}, so it credited nothing.`);
+    throw new Refusal(
+      'invalid_state',
+      `This top-up is ${topUp.status}, so it credited nothing. If you hold a charge for it, refund that at the gateway.`,
+    );
   }
   const earlier = entriesUnder(tx, `topup:${topUpId}`).where('externalRef', '=', externalRef);
   return (await earlier.select('id').executeTakeFirst()) ? undefined : lockTotals(tx, topUp);
@@ -46,7 +49,7 @@ export const chargeBack = (
     }
     if (partMinor === undefined) {
       // Put as the provider would put it, so that it still holds if a refund of ours is refused.
-      const reportedMinor = Math.max(totals.reportedMinor, allMinor);
+      const reportedMinor = Math.max(totals.reportedMinor, allMinor + totals.strandedMinor);
       return bookReversal(tx, { ...totals, reportedMinor }, externalRef);
     }
     refuseMoreThan(mostMinor - totals.recordedMinor, partMinor, tx.settings.currency);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { routes } from '@vendor-wallet/contract';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { onPostgres } from '../../../test/support/databases.ts';
 import { balanceOf } from '../../../test/support/market.ts';
@@ -101,6 +102,7 @@ test.each(['pending', 'succeeded'])(
   async status => {
     const topUp = await newTopUp(market);
     market.gateway.status.mockResolvedValue(status);
+    await topUp.owner.call(routes.checkTopUp, { params: topUp });
     await sendWebhook(market, webhookBody('failed', topUp));
     await market.report('succeeded', topUp);
     expect(await eventsOf(market, topUp)).toEqual(['attempt_declined', 'credited']);
@@ -113,4 +115,16 @@ test('a failure stands if the gateway gives no answer about it', async () => {
   market.gateway.status.mockRejectedValue(new Error('Down.'));
   await market.report('failed', topUp);
   expect(await standingOf(market, topUp)).toEqual(failed('declined'));
+});
+
+test('a payment that was being processed, and is then declined, waits for its payer again', async () => {
+  const topUp = await newTopUp(market);
+  const ask = route => topUp.owner.call(route, { params: topUp });
+  market.gateway.isProcessing = vi.fn().mockResolvedValueOnce(true).mockResolvedValue(false);
+  expect(await ask(routes.checkTopUp)).toMatchObject({ waitingFor: 'provider', checkoutUrl: null });
+  await sendWebhook(market, webhookBody('failed', topUp));
+  expect(await ask(routes.getTopUp)).toMatchObject({
+    waitingFor: 'payer',
+    checkoutUrl: topUp.checkoutUrl,
+  });
 });

@@ -6,6 +6,7 @@ import { resolveCases } from '../cases/index.ts';
 import { PAY_WITHIN_MS } from './end.ts';
 import { askStatus } from './gateway/calls.ts';
 import type { PaymentEvent, PaymentGateway } from './gateway/types.ts';
+import { inquire } from './inquire.ts';
 import { lockByIntent, lockTopUp } from './queries.ts';
 import { settle } from './settle.ts';
 import type { EventOutcome } from './tables.ts';
@@ -33,24 +34,30 @@ export async function recordEvent(ctx: Context, outcome: EventOutcome, event?: P
 
 /**
  * Providers report each declined card, and a module may pass that on as a failure although the page
- * takes another card. If the gateway gives no answer about that, the webhook's word stands.
+ * takes another card. Gives false if the failure stands, as it does if the gateway gives no answer.
  */
-async function isOnlyOneAttempt(ctx: Context, gateway: PaymentGateway, intentId: string) {
-  const withOpenPage = ctx.db
+async function takeAsOneAttempt(ctx: Context, gateway: PaymentGateway, intentId: string) {
+  const topUp = await ctx.db
     .selectFrom('topUps')
-    .select('id')
+    .select(['id', 'withProvider'])
     .where('gatewayIntentId', '=', intentId)
-    .where('checkoutUrl', 'is not', null);
-  return (
-    (await withOpenPage.executeTakeFirst()) !== undefined &&
-    (await askStatus(gateway, intentId).catch(() => 'failed')) !== 'failed'
-  );
+    .where('checkoutUrl', 'is not', null)
+    .executeTakeFirst();
+  if (!topUp || (await askStatus(gateway, intentId).catch(() => 'failed')) === 'failed') {
+    return false;
+  }
+  if (topUp.withProvider) {
+    // It may be back with its payer. With no answer now, that shows when it is next asked about.
+    const intent = { id: topUp.id, gatewayIntentId: intentId };
+    await inquire(ctx, gateway, 'status', intent).catch(() => undefined);
+  }
+  return true;
 }
 
 /** The event and its effect commit together. */
 export async function receiveEvent(ctx: Context, gateway: PaymentGateway, event: PaymentEvent) {
   const { intentId } = event;
-  if (event.status === 'failed' && (await isOnlyOneAttempt(ctx, gateway, intentId))) {
+  if (event.status === 'failed' && (await takeAsOneAttempt(ctx, gateway, intentId))) {
     return recordEvent(ctx, 'attempt_declined', event);
   }
   await transact(ctx, async tx => {

@@ -43,15 +43,15 @@ async function keepPending(tx: Tx, topUp: StartedTopUp, question: Question, answ
   const { id, userId, gatewayIntentId } = topUp;
   const now = tx.clock.now();
   const isOverdue = ageMsOf(tx, topUp) >= PAY_WITHIN_MS;
-  const givenUp = answer === 'payable' && (topUp.givenUp || question === 'cancel');
-  const checkoutUrl = answer === 'payable' ? topUp.checkoutUrl : null;
+  const withProvider = answer !== 'payable';
+  const givenUp = !withProvider && (topUp.givenUp || question === 'cancel');
   const nextCheckAt = answer === 'paid' ? null : later(now, ASK_AGAIN_MS);
   await tx.db
     .updateTable('topUps')
-    .set({ givenUp, checkoutUrl, answeredAt: now, checkAt: isOverdue ? nextCheckAt : undefined })
+    .set({ givenUp, withProvider, answeredAt: now, checkAt: isOverdue ? nextCheckAt : undefined })
     .where('id', '=', id)
     .execute();
-  if (givenUp !== topUp.givenUp || checkoutUrl !== topUp.checkoutUrl) {
+  if (givenUp !== topUp.givenUp || withProvider !== topUp.withProvider) {
     hint(tx, userId, 'wallet');
   }
   if (isOverdue && answer === 'paid') {
@@ -84,7 +84,7 @@ export async function markGivenUp(tx: Tx, gateway: PaymentGateway, ids: string[]
     .updateTable('topUps')
     .set({ givenUp: true })
     .where('id', '=', anyOf(ids))
-    .where(eb => eb.and({ status: 'pending', givenUp: false }))
+    .where(eb => eb.and({ status: 'pending', givenUp: false, withProvider: false }))
     .where('checkoutUrl', 'is not', null)
     .returning('userId')
     .execute();

@@ -8,14 +8,14 @@ import type { StartedTopUp, TopUpRow } from './tables.ts';
 
 export const isStarted = (row: TopUpRow): row is StartedTopUp => row.gatewayIntentId !== null;
 
-function waitingFor({ status, givenUp, checkoutUrl }: TopUpRow): TopUp['waitingFor'] {
+function waitingFor({ status, givenUp, withProvider, checkoutUrl }: TopUpRow): TopUp['waitingFor'] {
   if (status !== 'pending') {
     return null;
   }
   if (givenUp) {
     return 'expiry';
   }
-  return checkoutUrl ? 'payer' : 'provider';
+  return checkoutUrl && !withProvider ? 'payer' : 'provider';
 }
 
 const CARD_REFUND = sql<TopUp['cardRefund']>`case when status = 'failed' then (
@@ -30,7 +30,7 @@ export const presentTopUp = (row: StartedTopUp & Partial<Pick<TopUp, 'cardRefund
   amountMinor: row.amountMinor,
   status: row.status,
   gatewayIntentId: row.gatewayIntentId,
-  checkoutUrl: row.checkoutUrl,
+  checkoutUrl: row.withProvider ? null : row.checkoutUrl,
   waitingFor: waitingFor(row),
   failure: row.failure,
   cardRefund: row.cardRefund ?? null,

@@ -4,7 +4,7 @@ import { credit } from '../fees/index.ts';
 import { legsOf } from '../ledger/index.ts';
 import { endTopUp, failureOf, isAwaitingWebhook } from './end.ts';
 import type { PaymentEvent } from './gateway/types.ts';
-import { flagStrandedCharge, returnCharge } from './refunds/stranded.ts';
+import { flagSecondCharge, returnCharge } from './refunds/stranded.ts';
 import { bookEarlyReversal, receiveReversal } from './reversals/reported.ts';
 import type { EventOutcome, StartedTopUp } from './tables.ts';
 import { tellPayer } from './tell.ts';
@@ -43,8 +43,7 @@ async function receiveSuccess(tx: Tx, topUp: StartedTopUp, charge: PaymentEvent)
       if (matches) {
         return 'duplicate';
       }
-      // A refund of this intent might undo the charge that was credited, so a person must look.
-      await flagStrandedCharge(tx, topUp, charge);
+      await flagSecondCharge(tx, topUp, charge);
       return 'mismatch';
   }
 }

@@ -39,6 +39,7 @@ declare module '../../platform/database/index.ts' {
       givenUp: Generated<boolean>;
       checkAt: Date | null;
       answeredAt: Date | null;
+      withProvider: Generated<boolean>;
       createdAt: Date;
       endedAt: Date | null;
     };

@@ -51,7 +51,9 @@ export function payOutAll(market, payout) {
   }
   market.payouts.push(Object.assign(payout, { amountMinor: person.balanceMinor }));
   market.toBankMinor += person.balanceMinor;
-  endRequest(market, person, { paidOutMinor: person.balanceMinor });
+  if (endRequest(market, person, { paidOutMinor: person.balanceMinor }) === 'ok') {
+    payout.answers = person.request;
+  }
   Object.assign(person, { balanceMinor: 0, hasClosureCase: false });
   return 'ok';
 }
@@ -74,6 +76,10 @@ export function returnPayout(market, payout) {
   market.toBankMinor -= payout.amountMinor;
   giveBack(payout.person, payout.amountMinor);
   unlink(payout.person, payout.account);
+  if (payout.answers && payout.answers === payout.person.request) {
+    payout.answers.paidOutMinor -= payout.amountMinor;
+    payout.answers.isWaiting ||= !payout.person.deleted;
+  }
   return 'ok';
 }
 

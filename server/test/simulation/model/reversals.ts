@@ -9,10 +9,14 @@ export const ownRefundsOf = topUp =>
 /** What is booked of a credited top-up only grows. */
 export function book(market, topUp) {
   const { amountMinor, reportedMinor, recordedMinor, bookedMinor, wonMinor } = topUp;
-  const claimedMinor = Math.max(reportedMinor - ownRefundsOf(topUp), recordedMinor);
+  const claimedMinor = Math.max(
+    reportedMinor - ownRefundsOf(topUp) - topUp.secondChargeMinor,
+    recordedMinor,
+  );
   const moreMinor = Math.min(claimedMinor, amountMinor + wonMinor) - bookedMinor;
   if (moreMinor > 0) {
     topUp.bookedMinor += moreMinor;
+    topUp.timesBooked += 1;
     market.fromCardsMinor -= moreMinor;
     market.reversedTopUps.push(topUp);
     takeBackTopUp(market, topUp, moreMinor);
@@ -35,7 +39,7 @@ export function chargeBack(market, topUp, partMinor) {
   if (partMinor) {
     topUp.recordedMinor += partMinor;
   } else {
-    topUp.reportedMinor = Math.max(topUp.reportedMinor, allMinor);
+    topUp.reportedMinor = Math.max(topUp.reportedMinor, allMinor + topUp.secondChargeMinor);
   }
   book(market, topUp);
   return 'ok';
@@ -49,6 +53,9 @@ export function winDispute(market, topUp, partMinor) {
   const amountMinor = partMinor ?? leftMinor;
   if (leftMinor === 0 || amountMinor > leftMinor) {
     return leftMinor === 0 ? 'unchanged' : 'limit_reached';
+  }
+  if (!partMinor && topUp.timesBooked > 1) {
+    return 'invalid_state';
   }
   topUp.wonMinor += amountMinor;
   topUp.recordedMinor = topUp.bookedMinor;

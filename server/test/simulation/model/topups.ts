@@ -46,7 +46,9 @@ export function startTopUp(market, topUp) {
     refunds: [],
     reportedMinor: 0,
     recordedMinor: 0,
+    secondChargeMinor: 0,
     bookedMinor: 0,
+    timesBooked: 0,
     wonMinor: 0,
     lostMinor: 0,
   });
@@ -72,6 +74,9 @@ const fail = (market, topUp) =>
 
 /** Only an exact success credits, and only while the top-up is pending. */
 function receiveSuccess(market, topUp, { amountMinor, currency }) {
+  if (topUp.status === 'succeeded' && currency === 'USD' && amountMinor !== topUp.amountMinor) {
+    topUp.secondChargeMinor ||= amountMinor;
+  }
   if (topUp.status === 'pending') {
     const isExact = amountMinor === topUp.amountMinor && currency === 'USD';
     end(market, topUp, isExact ? null : 'mismatch');
@@ -87,10 +92,9 @@ function receiveSuccess(market, topUp, { amountMinor, currency }) {
   }
 }
 
-/** While its page is open, the provider is asked first, since the page may take another card. */
+/** The provider is asked first, since the page may take another card. */
 function receiveFailure(market, topUp) {
-  const isDenied =
-    topUp.waitingFor !== 'provider' && market.line === 'up' && topUp.atProvider !== 'dead';
+  const isDenied = market.line === 'up' && topUp.atProvider !== 'dead';
   if (topUp.status === 'pending' && !topUp.webhookIsMissed && !isDenied) {
     fail(market, topUp);
   }

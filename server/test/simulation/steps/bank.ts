@@ -2,7 +2,6 @@ import { changeMerchant } from '../../../src/modules/account/index.ts';
 import * as bank from '../../../src/modules/bank/index.ts';
 import { payOwedByDebit } from '../../../src/modules/fees/debits.ts';
 import { returnDebit, writeOffFees } from '../../../src/modules/fees/index.ts';
-import * as payouts from '../../../src/modules/payouts/index.ts';
 import { requestPayout } from '../../../src/modules/payouts/pay-out.ts';
 import { checkRequest } from '../checks.ts';
 import * as feeRules from '../model/fees.ts';
@@ -103,10 +102,11 @@ export const BANK_STEPS = {
     };
   }),
 
-  'return a payout': step(2, aRecent('payouts'), ({ model, ctx, ref }, payout) => ({
-    expected: rules.returnPayout(model, payout),
+  'return a payout': step(2, aRecent('payouts'), (sim, payout) => ({
+    expected: rules.returnPayout(sim.model, payout),
     repeatable: true,
-    act: () => payouts.returnPayout(ctx, payout.real.id, ref),
+    act: () => command(sim, 'bank returned', payout.real.id),
+    check: () => checkRequest(sim.ctx, sim.model, payout.person),
   })),
 
   'hold or release payouts': step(2, aMerchant, ({ random, ctx, ref }, merchant) => {

@@ -69,6 +69,7 @@ export const CARD_CHECKS: Check[] = [
             refund.amount_minor, refund.status, wallet_id::text as wallet
           from card_refunds refund
           join top_ups on top_ups.id = top_up_id and top_ups.status = 'succeeded'
+          where request_id is not null
         )
         select name, 'refund', amount_minor, wallet, 'card_clearing' from refunds
         union all

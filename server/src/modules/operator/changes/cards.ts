@@ -1,3 +1,4 @@
+import type { Tx } from '../../../platform/context.ts';
 import { Refusal } from '../../../platform/refusal.ts';
 import {
   allowTopUps,
@@ -7,6 +8,7 @@ import {
   refundBalance,
   winDispute,
 } from '../../disputes/index.ts';
+import { entriesUnder } from '../../ledger/index.ts';
 import { endStuckTopUp } from '../../topups/index.ts';
 import { findTopUp, findWallet } from '../find.ts';
 import { parseAmount, parseNumber } from '../input.ts';
@@ -36,6 +38,13 @@ export const chargeback: Change = async (tx, { subject, amount }) => {
   };
 };
 
+const reversalsOf = (tx: Tx, topUpId: string) =>
+  entriesUnder(tx, `topup:${topUpId}:chargeback`)
+    .select('amountMinor')
+    .where('account', '=', 'card_clearing')
+    .orderBy('seq')
+    .execute();
+
 export const disputeWon: Change = async (tx, { subject, amount }) => {
   const partMinor = parseAmount(tx, amount);
   const topUp = await findTopUp(tx, subject);
@@ -44,8 +53,17 @@ export const disputeWon: Change = async (tx, { subject, amount }) => {
     repeatKey: [partMinor],
     resolves: { topUpId: topUp.id, kind: 'reversal' },
     async apply(externalRef) {
+      const reversals = await reversalsOf(tx, topUp.id);
       const won = await winDispute(tx, topUp.id, externalRef, partMinor);
       nothingToDoUnless(won, 'Nothing of this top-up stands as taken back.');
+      // Refunds and disputes are booked alike, so only the operator knows which of several was won.
+      if (partMinor === undefined && reversals.length > 1) {
+        const amounts = reversals.map(({ amountMinor }) => money(tx, amountMinor)).join(', ');
+        throw new Refusal(
+          'invalid_state',
+          `Money was taken back from this top-up more than once: ${amounts}. Say how much was won, with --amount.`,
+        );
+      }
       const retaken =
         won.retakenMinor > 0
           ? ` It had taken back more than was paid, so ${money(tx, won.retakenMinor)} stays taken back.`

@@ -6,6 +6,7 @@ import { maskReference } from '../../bank/index.ts';
 import { answerWithPayout } from '../../disputes/index.ts';
 import { findMerchant } from '../../merchants/index.ts';
 import { payOutRemainder } from '../../payouts/index.ts';
+import { shortfallOf } from '../../topups/index.ts';
 import { aboutUser, money, nothingToDoUnless, type Change } from '../changes/plan.ts';
 import { findWallet } from '../find.ts';
 import { parsed, type Input } from '../input.ts';
@@ -42,7 +43,10 @@ export const payout: Change = async (tx, input) => {
       const destination = account
         ? `the account ${maskReference(account.reference)}`
         : 'the linked account';
-      return `Pay out ${money(tx, amountMinor)} to ${destination}, with the next bank export.`;
+      const shortfallMinor = await shortfallOf(tx, wallet.id);
+      const unpaid =
+        shortfallMinor > 0 ? ` Their shortfall of ${money(tx, shortfallMinor)} stays unpaid.` : '';
+      return `Pay out ${money(tx, amountMinor)} to ${destination}, with the next bank export.${unpaid}`;
     },
   };
 };

@@ -24,7 +24,7 @@ async function shareAmongCards({ db }: Tx, walletId: string, amountMinor: number
       left join card_reversals on top_up_id = top_ups.id,
       lateral (
         select coalesce(sum(amount_minor), 0) as refunded, bool_or(status = 'refused') as has_refused
-        from card_refunds where top_up_id = top_ups.id
+        from card_refunds where top_up_id = top_ups.id and request_id is not null
       ) refunds,
       lateral (select amount_minor - refunded - coalesce(booked_minor - won_minor, 0)) rest (room)
       where top_ups.wallet_id = ${walletId} and status = 'succeeded' and room > 0

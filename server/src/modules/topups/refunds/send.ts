@@ -31,6 +31,10 @@ async function callFor({ db }: Context, { id, topUpId, requestId, amountMinor }:
 }
 
 async function send(ctx: Context, gateway: PaymentGateway, refund: CardRefund) {
+  // The module has been changed since a try that may have sent it.
+  if (!gateway.refund && refund.attempts > 1) {
+    return recordOutcome(ctx, refund, 'unknown');
+  }
   const { intentId, amountMinor, refundId } = await callFor(ctx, refund);
   if (amountMinor <= 0) {
     return;

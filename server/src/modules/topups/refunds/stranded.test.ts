@@ -66,6 +66,16 @@ describe('with a gateway that can refund', () => {
     expect(await standingOf(market, topUp)).toEqual({ ...CREDITED, cases: ['stranded_payment'] });
   });
 
+  test('the refund of such a second charge leaves the credited one alone', async () => {
+    const topUp = await market.paid();
+    await market.report('succeeded', topUp, { amountMinor: 700 });
+    await market.reverse(topUp, 700);
+    await market.run('gateway-refund', (await market.casesOf(topUp.owner))[0].id);
+    expect(await standingOf(market, topUp)).toEqual(CREDITED);
+    await market.run('chargeback', topUp.id);
+    expect(await standingOf(market, topUp)).toEqual({ ...CREDITED, balanceMinor: 0 });
+  });
+
   test('a charge whose intent is made too late goes back, and its key can be used again', async () => {
     const owner = await market.consumer();
     const late = { gatewayIntentId: 'late', amountMinor: 2000 };

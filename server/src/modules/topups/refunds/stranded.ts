@@ -28,7 +28,7 @@ export const describeCharge = ({ settings }: Context, intentId: string, charge: 
   `The gateway reports a charge of ${describeAmount(charge, settings.currency)} for intent ${intentId}.`;
 
 /** Opens the one case that a charge ever has. */
-export async function flagStrandedCharge(tx: Tx, topUp: StartedTopUp, charge: Charge) {
+async function flagStrandedCharge(tx: Tx, topUp: StartedTopUp, charge: Charge) {
   await openCase(tx, {
     occasion: occasionOf(topUp),
     kind: 'stranded_payment',
@@ -84,12 +84,22 @@ export async function returnCharge(tx: Tx, topUp: StartedTopUp, charge: Charge):
   hint(tx, topUp.userId, 'wallet');
 }
 
-/** The operator has refunded an uncredited top-up's charge. A webhook for it now changes nothing. */
+/** A second charge on a credited intent. A refund might undo the first, so a person must look. */
+export async function flagSecondCharge(tx: Tx, topUp: StartedTopUp, charge: Charge): Promise<void> {
+  const isCountable = charge.amountMinor > 0 && charge.currency === tx.settings.currency.code;
+  return isCountable && !(await findRefund(tx, topUp))
+    ? leaveToOperator(tx, topUp, await record(tx, topUp, charge))
+    : flagStrandedCharge(tx, topUp, charge);
+}
+
+/** The operator has refunded a charge that was not credited. A webhook for it now changes nothing. */
 export async function recordRefundByHand(tx: Tx, topUp: StartedTopUp): Promise<void> {
   if (topUp.status === 'pending') {
     await endTopUp(tx, topUp, 'abandoned');
   }
   const charge = { amountMinor: topUp.amountMinor, currency: tx.settings.currency.code };
-  const refund = (await findRefund(tx, topUp)) ?? (await record(tx, topUp, charge));
-  await markChargeReturned(tx, topUp, refund);
+  const known = await findRefund(tx, topUp);
+  if (known || topUp.status !== 'succeeded') {
+    await markChargeReturned(tx, topUp, known ?? (await record(tx, topUp, charge)));
+  }
 }

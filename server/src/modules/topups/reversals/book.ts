@@ -5,15 +5,15 @@ import { giveBack } from '../../fees/index.ts';
 import { clawBack, NO_REVERSAL, post, type Reversal, type Transfer } from '../../ledger/index.ts';
 import { tellPayer } from '../tell.ts';
 import { queueShortfall, recoverShortfalls } from './shortfalls.ts';
-import { storeTotals, type LockedTotals } from './totals.ts';
+import { storeTotals, takenByOthers, type LockedTotals } from './totals.ts';
 
 /**
  * The provider and the operator each keep a running total of the same reversals. The books follow
  * the higher one, so it does not matter who is first, or how often either repeats itself.
  */
-function totalDue({ topUp, reportedMinor, refundedMinor, recordedMinor, wonMinor }: LockedTotals) {
-  const highestMinor = Math.max(reportedMinor - refundedMinor, recordedMinor);
-  return Math.min(highestMinor, topUp.amountMinor + wonMinor);
+function totalDue(totals: LockedTotals) {
+  const highestMinor = Math.max(takenByOthers(totals), totals.recordedMinor);
+  return Math.min(highestMinor, totals.topUp.amountMinor + totals.wonMinor);
 }
 
 /** Stores the two running totals as given, and takes from the wallet whatever is newly due. */

@@ -7,14 +7,14 @@ import { reviewStrandedRefund } from '../refunds/stranded.ts';
 import type { EventOutcome, StartedTopUp } from '../tables.ts';
 import { bookReversal } from './book.ts';
 import { flagExcess, flagReversal } from './cases.ts';
-import { lockTotals, readTotals, storeTotals } from './totals.ts';
+import { lockTotals, readTotals, storeTotals, takenByOthers } from './totals.ts';
 
 /** Books what is reported of a locked and credited top-up, as far as it is news. */
 export async function bookReported(tx: Tx, topUp: StartedTopUp): Promise<void> {
   const totals = await lockTotals(tx, topUp);
   const { amountMinor, shortfallMinor } = await bookReversal(tx, totals, topUp.gatewayIntentId);
   const bookedMinor = totals.bookedMinor + amountMinor;
-  await flagExcess(tx, topUp, totals.reportedMinor - totals.refundedMinor - bookedMinor);
+  await flagExcess(tx, topUp, takenByOthers(totals) - bookedMinor);
   if (amountMinor === 0) {
     return;
   }

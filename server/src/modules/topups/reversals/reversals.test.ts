@@ -58,6 +58,14 @@ test.each([
   expect(await balanceOf(topUp.owner)).toBe(5000 + balanceMinor);
 });
 
+test('a win needs its amount if money was taken back more than once', async () => {
+  const topUp = await market.paid();
+  await market.reverse(topUp, 500);
+  await market.reverse(topUp, 2000);
+  await expect(market.run('dispute-won', topUp.id)).rejects.toThrow(/\$5\.00, \$15\.00/);
+  expect(await balanceOf(topUp.owner)).toBe(0);
+});
+
 test('a reversal that comes before its success is booked with it', async () => {
   const topUp = await newTopUp(market);
   await market.reverse(topUp, 2000);

@@ -1,4 +1,4 @@
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Context, Tx } from '../../../platform/context.ts';
 import type { Tables } from '../../../platform/database/index.ts';
 import { lockWallet, type WalletRow } from '../../ledger/index.ts';
@@ -16,6 +16,8 @@ export interface LockedTotals extends Totals {
   refundedMinor: number;
   /** The part of those that the gateway has confirmed. */
   confirmedMinor: number;
+  /** A second charge on its intent, which was not credited, and so goes back first. */
+  strandedMinor: number;
 }
 
 const NONE: Totals = {
@@ -32,6 +34,13 @@ export async function readTotals({ db }: Context, topUpId: string): Promise<Tota
   return (await stored.executeTakeFirst()) ?? NONE;
 }
 
+/** What the provider has reported, beyond the refunds that we know of ourselves. */
+export const takenByOthers = (totals: LockedTotals): number =>
+  totals.reportedMinor - totals.refundedMinor - totals.strandedMinor;
+
+const sumWhere = (condition: RawBuilder<unknown>) =>
+  sql<number>`coalesce(sum(amount_minor) filter (where ${condition}), 0)`;
+
 /** Takes a locked top-up. */
 export async function lockTotals(tx: Tx, topUp: StartedTopUp): Promise<LockedTotals> {
   await lockMerchant(tx, { walletId: topUp.walletId });
@@ -39,13 +48,11 @@ export async function lockTotals(tx: Tx, topUp: StartedTopUp): Promise<LockedTot
   const refunds = await tx.db
     .selectFrom('cardRefunds')
     .select([
-      sql<number>`coalesce(sum(amount_minor), 0)`.as('refundedMinor'),
-      sql<number>`coalesce(sum(amount_minor) filter (where status = 'sent'), 0)`.as(
-        'confirmedMinor',
-      ),
+      sumWhere(sql`request_id is not null`).as('refundedMinor'),
+      sumWhere(sql`request_id is not null and status = 'sent'`).as('confirmedMinor'),
+      sumWhere(sql`request_id is null`).as('strandedMinor'),
     ])
     .where('topUpId', '=', topUp.id)
-    .where('requestId', 'is not', null)
     .where('status', '<>', 'refused')
     .executeTakeFirstOrThrow();
   return { ...(await readTotals(tx, topUp.id)), ...refunds, topUp, wallet };
