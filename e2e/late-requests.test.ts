@@ -104,6 +104,22 @@ describe('with the local gateway', () => {
     await expect(button(page, payout.pay)).not.toBeDisabled();
   });
 
+  test('a 503 is not blamed on the connection, and its reason waits for a closed sheet', async () => {
+    const topUp = PAYMENTS['top-up'];
+    const { page } = await arriveAt(market, topUp);
+    const letWithdraw = await holdWithdrawals(page);
+    await page.route('**/topups', refuseWith(BUSY));
+    await tap(page, topUp.pay);
+    await expectChecking(page, topUp);
+    expect(await sheetOf(page).innerText()).not.toMatch(/connection|no answer/i);
+
+    await tap(page, 'Close');
+    letWithdraw();
+    await tap(page, 'Top up');
+    await expect(sheetOf(page)).toShow(BUSY.detail);
+    await expect(sheetOf(page)).toShow(topUp.unsent);
+  });
+
   test('another screen that can send the same request is checking too, and tells the outcome', async () => {
     const { debit } = PAYMENTS;
     const { page } = await debit.start(market);

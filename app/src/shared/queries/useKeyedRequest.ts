@@ -130,13 +130,16 @@ export function useKeyedRequest<Send extends KeyedRoute, List extends Route>({
     return () => clearTimeout(timer);
   }, [route, phase]);
 
+  // A 5xx is why a request is unsent, so it shows for just as long as that does.
+  const isWhyUnsent = isRefusal(sending.error) && mayHaveTakenEffect(sending.error);
+
   function clearError() {
-    if (sending.error) sending.reset();
+    if (sending.error && !isWhyUnsent) sending.reset();
   }
 
   return {
     phase,
-    error: keyInDoubt ? null : sending.error,
+    error: phase === (isWhyUnsent ? 'unsent' : 'idle') ? sending.error : null,
     send: (body: BodyOf<Send>) => sending.mutate(body),
     clearError,
   };

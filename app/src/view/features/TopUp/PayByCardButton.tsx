@@ -1,4 +1,5 @@
 import CardIcon from 'lucide-static/icons/credit-card.svg';
+import { messageOf } from '@/shared/services/api';
 import { useOnline } from '@/shared/services/connectivity';
 import { Banner, Button, ErrorBanner, type Action } from '@/view/elements';
 import type { CardPayment } from './useCardPayment';
@@ -6,14 +7,16 @@ import type { CardPayment } from './useCardPayment';
 /** The button that ends an amount chooser, with any error or warning above it. */
 export function PayByCardButton({ payment, ...action }: Action & { payment: CardPayment }) {
   const online = useOnline();
+  const advice = payment.error ? messageOf(payment.error) : 'Try again.';
   return (
     <>
-      <ErrorBanner error={payment.error} />
-      {payment.phase === 'unsent' && !payment.error && (
+      {payment.phase === 'unsent' ? (
         <Banner
           tone="warning"
-          message="Your last payment didn’t start, so nothing was charged. Try again."
+          message={`Your last payment didn’t start, so nothing was charged. ${advice}`}
         />
+      ) : (
+        <ErrorBanner error={payment.error} />
       )}
       {!online && (
         <Banner tone="warning" message="You’re offline. Paying by card needs a signal." />

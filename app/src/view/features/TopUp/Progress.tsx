@@ -19,8 +19,8 @@ export function Checking() {
       icon={SignalIcon}
       tone="warning"
       headline="Checking…"
-      status="No answer yet"
-      message="The connection dropped. We’ll find out whether the payment started as soon as we can, and you won’t be charged twice."
+      status="Not known yet"
+      message="We’ll find out whether the payment started as soon as we can, and you won’t be charged twice."
     />
   );
 }
