@@ -68,6 +68,18 @@ describe('with the local gateway', () => {
     });
   });
 
+  test('an amount cannot be changed while it is being sent', async () => {
+    const topUp = PAYMENTS['top-up'];
+    const { page } = await arriveAt(market, topUp);
+    const request = await interceptNext(page, '/topups', () => tap(page, topUp.pay));
+    await expect(page.getByRole('radio', { name: '$50.00' })).toBeDisabled();
+    expect(await amountField(page).isEditable()).toBe(false);
+
+    await request.drop();
+    await expect(page).toShow(topUp.unsent);
+    expect(await amountField(page).isEditable()).toBe(true);
+  });
+
   test('with no signal it stays checking, and a cart changed afterwards is what is sent', async () => {
     const { order } = PAYMENTS;
     const { person, page } = await arriveAt(market, order);

@@ -20,7 +20,12 @@ export function ByCard({ finances, payment }: { finances: Finances; payment: Car
       {onItsWayMinor > 0 && (
         <Banner tone="info" message={`${format(onItsWayMinor)} is already on its way by card.`} />
       )}
-      <AmountTiles options={offers} chosenMinor={amountMinor} onChoose={choose} />
+      <AmountTiles
+        options={offers}
+        chosenMinor={amountMinor}
+        disabled={payment.phase === 'sending'}
+        onChoose={choose}
+      />
       <Facts
         facts={[
           owedMinor > 0

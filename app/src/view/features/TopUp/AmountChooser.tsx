@@ -27,6 +27,7 @@ export function AmountChooser({ form, payment, neededMinor }: Props) {
   const range = topUpRange(currency);
   const typed = useWatch({ control: form.control, name: 'amount' });
   const amountMinor = typedAmount(range, currency).safeParse(typed).data;
+  const isSending = payment.phase === 'sending';
   const submit = form.handleSubmit(({ amount }) => payment.start(amount));
 
   return (
@@ -41,6 +42,7 @@ export function AmountChooser({ form, payment, neededMinor }: Props) {
       <AmountTiles
         options={TOP_UP_PRESET_UNITS.map(units => ({ amountMinor: unitsToMinor(units, currency) }))}
         chosenMinor={amountMinor}
+        disabled={isSending}
         onChoose={presetMinor =>
           form.setValue('amount', formatAmount(presetMinor, currency), { shouldValidate: true })
         }
@@ -53,6 +55,7 @@ export function AmountChooser({ form, payment, neededMinor }: Props) {
         prefix={currency.symbol}
         inputMode="decimal"
         enterKeyHint="done"
+        readOnly={isSending}
         selectTextOnFocus
         prominent
       />

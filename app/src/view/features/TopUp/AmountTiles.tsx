@@ -7,10 +7,11 @@ interface Props {
   /** `caption` says what the amount buys, such as "7 days". */
   options: { amountMinor: number; caption?: string }[];
   chosenMinor: number | undefined;
+  disabled: boolean;
   onChoose: (amountMinor: number) => void;
 }
 
-export function AmountTiles({ options, chosenMinor, onChoose }: Props) {
+export function AmountTiles({ options, chosenMinor, disabled, onChoose }: Props) {
   const styles = useStyles();
   const { format } = useMoney();
   return (
@@ -22,6 +23,7 @@ export function AmountTiles({ options, chosenMinor, onChoose }: Props) {
             key={amountMinor}
             role="radio"
             aria-checked={chosen}
+            disabled={disabled}
             onPress={() => onChoose(amountMinor)}
             style={[styles.tile, chosen && styles.chosen]}
           >
