@@ -121,6 +121,19 @@ describe('on the local gateway’s page', () => {
     ]);
   });
 
+  test('if that cart has been emptied meanwhile, it leads to the Wallet', async () => {
+    const people = await pair(market, { consumer: { balanceMinor: 0 } });
+    const page = await openCart(market, people);
+    await addMoney(page, '9');
+    await backOut(page);
+    await tap(page, 'Close');
+    await tap(page, 'Remove Tacos');
+    await expect(page).toShow('Your cart is empty');
+    await page.goForward();
+    await finishCheckout(page);
+    await expect(figure(page, 'New balance')).toShow('$9.00');
+  });
+
   test.each(['Dashboard', 'Earnings'])(
     'a hidden stall that backs out is on its %s again, and can cancel or finish',
     async tab => {

@@ -23,10 +23,15 @@ export function useWayBack() {
   const { role } = useMe();
   const { mutate: lookUp } = useLookUpTopUp();
 
+  /** An empty cart has no sheet, and `FeeIntro` comes only once, straight after set-up. */
+  function screenFor({ from }: Visit): PayingScreen {
+    if (from === 'CartReview' && store.getState().cart.lines.length === 0) return 'Wallet';
+    const isOpen = navigation.getState()?.routes.some(({ name }) => name === from);
+    return from === 'FeeIntro' && !isOpen ? 'Dashboard' : from;
+  }
+
   function comeBack(visit: Visit) {
-    const isOpen = navigation.getState()?.routes.some(({ name }) => name === visit.from);
-    // That screen comes only once, straight after set-up.
-    const from = visit.from === 'FeeIntro' && !isOpen ? 'Dashboard' : visit.from;
+    const from = screenFor(visit);
     const tabs = TABS_OF[from];
     store.dispatch(payerReturned({ ...visit, from }));
     navigation.dispatch(
