@@ -2,7 +2,7 @@
 import { routes } from '@vendor-wallet/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { sharedMarketWithProvider } from '../server/test/support/card-provider.ts';
-import { passNights } from '../server/test/support/fees.ts';
+import { linkAccount, passNights } from '../server/test/support/fees.ts';
 import { entriesOf, sharedMarket } from '../server/test/support/market.ts';
 import {
   chooseAtCheckout,
@@ -15,6 +15,7 @@ import {
 import { button, openApp, openTab, tap } from './support/browser.ts';
 import { openFeeIntro, sheetOf } from './support/fees.ts';
 import { field, toggle } from './support/forms.ts';
+import { interceptNext } from './support/late-requests.ts';
 import { doubleTap, holdReply, recordRequests } from './support/mishaps.ts';
 import { LUNCHTIME, openCart, pair, payButton, soon } from './support/ordering.ts';
 import {
@@ -163,6 +164,25 @@ describe('on the local gateway’s page', () => {
       await tap(page, 'Close');
     },
   );
+
+  test('a stall’s choice of card and amount outlasts a lost request and a checkout', async () => {
+    const merchant = await market.merchant();
+    await linkAccount(merchant);
+    await passNights(market, merchant);
+    const page = await openApp(market, { as: merchant });
+    await tap(page, 'Pay now');
+    await page.getByRole('radio', { name: 'Card' }).click();
+    await page.getByRole('radio', { name: '30 days' }).click();
+    const pay = 'Pay $31.00 by card';
+    await (await interceptNext(page, '/topups', () => tap(page, pay))).drop();
+    await expect(page).toShow('nothing was charged');
+    await tap(page, pay);
+
+    await backOut(page);
+    await tap(page, 'Cancel payment');
+    await tap(page, 'Start another payment');
+    await expect(button(page, pay)).toBeVisible();
+  });
 
   test('a stall that pays ahead straight after set-up comes back to its Dashboard', async () => {
     const { page } = await openFeeIntro(market);

@@ -46,6 +46,15 @@ test('acceptance 4: the decline amount shows an error, changes no balance and is
   await expect(page).toShow('$13.13 top-up failed');
 });
 
+test('trying again from a failed top-up’s row offers its amount', async () => {
+  const person = await market.consumer();
+  await market.topUp(person, 1313);
+  const page = await openWallet(market, person);
+  await tap(page, /^\$13\.13 top-up failed/);
+  await tap(page, 'Try again');
+  expect(await amountField(page).inputValue()).toBe('13.13');
+});
+
 test('an amount is read as typed, refused with its cause, and kept when the sheet closes', async () => {
   const person = await market.consumer({ balanceMinor: 500 });
   const page = await openWallet(market, person);

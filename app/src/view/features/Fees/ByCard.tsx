@@ -1,5 +1,4 @@
 import { daysCovered } from '@vendor-wallet/contract';
-import { useState } from 'react';
 import { useMoney } from '@/shared/queries/config';
 import { Banner, Facts } from '@/view/elements';
 import { AmountTiles, PayByCardButton, type CardPayment } from '@/view/features/TopUp';
@@ -7,10 +6,16 @@ import { cardOffers } from './cardOffers';
 import type { Finances } from './useFinances';
 import { daysInWords } from './wording';
 
-export function ByCard({ finances, payment }: { finances: Finances; payment: CardPayment }) {
+interface Props {
+  finances: Finances;
+  payment: CardPayment;
+  chosenMinor: number | undefined;
+  onChoose: (amountMinor: number) => void;
+}
+
+export function ByCard({ finances, payment, chosenMinor, onChoose }: Props) {
   const { balanceMinor, owedMinor, dailyFeeMinor, onItsWayMinor } = finances;
   const { format } = useMoney();
-  const [chosenMinor, choose] = useState<number>();
   const offers = cardOffers(finances);
   const { amountMinor = 0 } =
     offers.find(offer => offer.amountMinor === chosenMinor) ?? offers[0] ?? {};
@@ -24,7 +29,7 @@ export function ByCard({ finances, payment }: { finances: Finances; payment: Car
         options={offers}
         chosenMinor={amountMinor}
         disabled={payment.phase === 'sending'}
-        onChoose={choose}
+        onChoose={onChoose}
       />
       <Facts
         facts={[

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { usePayFees } from '@/shared/queries/fees';
 import { ErrorBanner, FilterPills, showToast } from '@/view/elements';
-import { CardPaymentSheet, useCardPayment, type SheetControl } from '@/view/features/TopUp';
+import {
+  CardPaymentSheet,
+  useCardPayment,
+  useWhen,
+  type SheetControl,
+} from '@/view/features/TopUp';
 import { AutoDebitRow } from './AutoDebitRow';
 import { ByCard } from './ByCard';
 import { ByDebit } from './ByDebit';
@@ -22,6 +27,7 @@ export function PayFeesSheet(sheet: SheetControl) {
 function WaysToPay({ finances, ...sheet }: SheetControl & { finances: Finances }) {
   const { owedMinor, account, debitsBlocked } = finances;
   const [method, setMethod] = useState<'debit' | 'card'>('debit');
+  const [chosenMinor, choose] = useState<number>();
   const link = useAccountLink();
   const debit = usePayFees(() => {
     showToast('Fees paid. Your stall is active again.');
@@ -36,6 +42,11 @@ function WaysToPay({ finances, ...sheet }: SheetControl & { finances: Finances }
   });
   const canDebit = owedMinor > 0 && !!account && !debitsBlocked;
 
+  useWhen(payment.open && !!payment.triedMinor, () => {
+    setMethod('card');
+    choose(payment.triedMinor);
+  });
+
   return (
     <CardPaymentSheet
       payment={payment}
@@ -48,7 +59,7 @@ function WaysToPay({ finances, ...sheet }: SheetControl & { finances: Finances }
       {canDebit && method === 'debit' ? (
         <ByDebit finances={finances} account={account} request={debit} />
       ) : (
-        <ByCard finances={finances} payment={payment} />
+        <ByCard finances={finances} payment={payment} chosenMinor={chosenMinor} onChoose={choose} />
       )}
       <AutoDebitRow finances={finances} link={link} outlined />
       <ErrorBanner error={link.error} />

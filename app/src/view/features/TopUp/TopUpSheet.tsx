@@ -23,10 +23,8 @@ export function TopUpSheet({ shortfallMinor, ...sheet }: Props) {
   useWhen(payment.open, () => {
     setSuggestedFor(neededMinor);
     const typed = form.getValues('amount');
-    if (typed && neededMinor === suggestedFor) return;
-    // A browser's app starts afresh after checkout, and trying again should offer the same amount.
-    const triedMinor = sheet.open ? undefined : payment.topUp?.amountMinor;
-    const amountMinor = triedMinor ?? suggestedTopUpMinor(neededMinor, currency);
+    if (typed && neededMinor === suggestedFor && !payment.triedMinor) return;
+    const amountMinor = payment.triedMinor ?? suggestedTopUpMinor(neededMinor, currency);
     form.reset({ amount: formatAmount(amountMinor, currency) });
   });
 

@@ -81,6 +81,8 @@ export function useCardPayment(sheet: SheetControl) {
     showing,
     close,
     topUp,
+    /** The amount of the top-up whose row or checkout opened the sheet, to offer again. */
+    triedMinor: (sheet.open ? sheet.openOn : topUp)?.amountMinor,
     phase,
     error,
     check,
