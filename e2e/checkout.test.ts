@@ -68,7 +68,12 @@ describe('on the local gateway’s page', () => {
     await check.deliver();
     await expect(sheetOf(page)).toShow('$20.00 pending');
     await expect(figure(page, 'On its way')).toShow('$20.00');
+    await tap(page, 'Start another payment');
+    await expect(sheetOf(page)).toShow('$20.00 is already on its way');
+    await tap(page, 'Close');
 
+    await tap(page, 'Top up');
+    await expect(sheetOf(page)).toShow('$20.00 pending');
     await market.advance(60);
     await expect(figure(page, 'New balance')).toShow('$20.00');
   });

@@ -1,6 +1,6 @@
 import { daysCovered } from '@vendor-wallet/contract';
 import { useMoney } from '@/shared/queries/config';
-import { Banner, Facts } from '@/view/elements';
+import { Facts } from '@/view/elements';
 import { AmountTiles, PayByCardButton, type CardPayment } from '@/view/features/TopUp';
 import { cardOffers } from './cardOffers';
 import type { Finances } from './useFinances';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function ByCard({ finances, payment, chosenMinor, onChoose }: Props) {
-  const { balanceMinor, owedMinor, dailyFeeMinor, onItsWayMinor } = finances;
+  const { balanceMinor, owedMinor, dailyFeeMinor } = finances;
   const { format } = useMoney();
   const offers = cardOffers(finances);
   const { amountMinor = 0 } =
@@ -22,9 +22,6 @@ export function ByCard({ finances, payment, chosenMinor, onChoose }: Props) {
   const days = daysCovered(balanceMinor + amountMinor - owedMinor, dailyFeeMinor);
   return (
     <>
-      {onItsWayMinor > 0 && (
-        <Banner tone="info" message={`${format(onItsWayMinor)} is already on its way by card.`} />
-      )}
       <AmountTiles
         options={offers}
         chosenMinor={amountMinor}

@@ -3,7 +3,7 @@ import { useFees } from '@/shared/queries/fees';
 import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { usePayoutSetup } from '@/shared/queries/payouts';
 import { useWallet } from '@/shared/queries/wallet';
-import { onItsWayMinorOf, topUpUnderWay } from '@/view/features/TopUp';
+import { topUpUnderWay } from '@/view/features/TopUp';
 
 /** All that decides what a merchant has, owes and can do about it, read as one query. */
 export function useFinances() {
@@ -25,7 +25,6 @@ export function useFinances() {
       balanceMinor: wallet.balanceMinor,
       heldMinor: wallet.heldMinor,
       cardWaitsFor: topUpUnderWay(wallet)?.waitingFor,
-      onItsWayMinor: onItsWayMinorOf(wallet),
       autoDebit: !!merchant.autoDebit,
       timeZone: merchant.timeZone,
     },

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { Sheet } from '@/view/elements';
-import { Checking, Confirming, Failed, Succeeded } from './Progress';
+import { Checking, Confirming, Failed, OnItsWayNote, Succeeded } from './Progress';
 import { Unpaid } from './Unpaid';
 import type { CardPayment } from './useCardPayment';
 import { useShownAsNews } from './useTopUpNews';
@@ -25,8 +25,15 @@ export function CardPaymentSheet({ payment, title, closeOnSuccess = false, child
   useWhen(isInSight && isDone, close);
   useShownAsNews(isInSight && !isDone ? topUp : undefined);
 
+  const chooser = (
+    <>
+      <OnItsWayNote />
+      {children}
+    </>
+  );
+
   function step() {
-    if (!topUp) return payment.phase === 'checking' ? <Checking /> : children;
+    if (!topUp) return payment.phase === 'checking' ? <Checking /> : chooser;
     const props = { topUp, payment };
     if (topUp.status === 'succeeded') return <Succeeded {...props} />;
     if (topUp.status === 'failed') return <Failed {...props} />;

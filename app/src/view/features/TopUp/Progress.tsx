@@ -4,7 +4,7 @@ import { useMoney } from '@/shared/queries/config';
 import { useWallet } from '@/shared/queries/wallet';
 import { useOnline } from '@/shared/services/connectivity';
 import { Banner, Button, Facts, Outcome } from '@/view/elements';
-import { stageOf } from './stages';
+import { onItsWayMinorOf, stageOf } from './stages';
 import type { CardPayment } from './useCardPayment';
 import { describeTopUp } from './wording';
 
@@ -28,6 +28,14 @@ export function Checking() {
 export function OfflineNote() {
   if (useOnline()) return null;
   return <Banner tone="warning" message="You’re offline. We’ll check when the signal is back." />;
+}
+
+export function OnItsWayNote() {
+  const { format } = useMoney();
+  const wallet = useWallet().data;
+  const amountMinor = wallet ? onItsWayMinorOf(wallet) : 0;
+  if (amountMinor === 0) return null;
+  return <Banner tone="info" message={`${format(amountMinor)} is already on its way by card.`} />;
 }
 
 function TooLateToCancel() {
