@@ -49,6 +49,15 @@ describe('with the operator at the command line', () => {
     await expect(page.getByRole('dialog', { name: 'Receipt' })).toShow('Payment returned');
   });
 
+  test('topping up warns that an open request takes in the new money too', async () => {
+    const { person, page } = await withBalance();
+    await ask(page);
+    await tap(page, 'Top up');
+    await expect(page.getByRole('dialog')).toShow('may be sent back too');
+    await person.call(routes.withdrawRefundRequest);
+    await expect(page).not.toShow('may be sent back too');
+  });
+
   test('a declined request can be made again, and be paid to a bank', async () => {
     const { person, page } = await withBalance();
     await ask(page);

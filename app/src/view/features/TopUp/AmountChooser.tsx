@@ -24,6 +24,7 @@ interface Props {
 export function AmountChooser({ form, payment, neededMinor }: Props) {
   const { currency, format } = useMoney();
   const { testDeclineMinor } = useConfig();
+  const isAskedBack = useWallet().data?.refundRequest?.status === 'requested';
   const range = topUpRange(currency);
   const typed = useWatch({ control: form.control, name: 'amount' });
   const amountMinor = typedAmount(range, currency).safeParse(typed).data;
@@ -37,6 +38,12 @@ export function AmountChooser({ form, payment, neededMinor }: Props) {
           tone="info"
           icon={BagIcon}
           message={`Your cart needs ${format(neededMinor)} more.`}
+        />
+      )}
+      {isAskedBack && (
+        <Banner
+          tone="warning"
+          message="You’ve asked for your balance back, so what you add may be sent back too."
         />
       )}
       <AmountTiles
