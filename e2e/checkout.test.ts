@@ -95,6 +95,15 @@ describe('on the local gateway’s page', () => {
     expect(await topUpsOf(person)).toMatchObject([{ failure: 'abandoned' }]);
   });
 
+  test('one that runs out of time is not called cancelled', async () => {
+    const page = await openWallet(market, (await newTopUp(market)).owner);
+    await expect(page).toShow('Finish paying');
+    await market.advance(3600);
+    await expect(button(page, /^Dismiss/)).toBeVisible();
+    expect(await page.getByText('cancelled').count()).toBe(0);
+    await expect(page).toShow('$20.00 not added');
+  });
+
   test('one that was paid elsewhere meanwhile is too late to cancel', async () => {
     const topUp = await newTopUp(market);
     const page = await openWallet(market, topUp.owner);

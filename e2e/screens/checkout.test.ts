@@ -52,7 +52,7 @@ describe('the local gateway’s checkout', () => {
     await tap(page, /Charge sent back/);
     await photographAt(page, 'your card was charged', 'checkout-refunded');
     await tap(page, 'Close');
-    await tap(page, /Not finished/);
+    await tap(page, /Payment not finished/);
     await photographAt(page, 'ran out of time', 'checkout-abandoned');
     await tap(page, 'Close');
 

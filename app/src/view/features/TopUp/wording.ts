@@ -69,8 +69,8 @@ function looksFor(amount: string): Record<Stage, Look> {
     abandoned: {
       ...failed,
       ...givenUp,
-      title: `${amount} top-up cancelled`,
-      status: 'Not finished',
+      title: `${amount} not added`,
+      status: 'Payment not finished',
       message: 'It was cancelled or ran out of time. Your balance is unchanged.',
     },
     mismatch: {
