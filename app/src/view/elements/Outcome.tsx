@@ -4,7 +4,7 @@ import { IconDisc, type Glyph } from './Icon';
 import { StatusPill } from './StatusPill';
 import { Text } from './Text';
 
-interface Props {
+export interface OutcomeProps {
   icon: Glyph;
   tone: Tone;
   headline: string;
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Where a sum of money stands, large and centred at the top of a sheet. */
-export function Outcome({ icon, tone, headline, status, message, busy }: Props) {
+export function Outcome({ icon, tone, headline, status, message, busy }: OutcomeProps) {
   const colors = useColors();
   return (
     <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.outcome}>

@@ -19,7 +19,7 @@ export { LongList } from './LongList';
 export { NightGround } from './NightGround';
 export { NightScreen } from './NightScreen';
 export { Notice } from './Notice';
-export { Outcome } from './Outcome';
+export { Outcome, type OutcomeProps } from './Outcome';
 export { PagedList } from './PagedList';
 export { Photo } from './Photo';
 export { Placeholders } from './Placeholders';

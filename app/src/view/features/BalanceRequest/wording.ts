@@ -3,22 +3,13 @@ import DeclinedIcon from 'lucide-static/icons/ban.svg';
 import CheckIcon from 'lucide-static/icons/check.svg';
 import CardIcon from 'lucide-static/icons/credit-card.svg';
 import WaitIcon from 'lucide-static/icons/hourglass.svg';
-import type { Tone } from '@/view/assets/styles';
-import type { Glyph } from '@/view/elements';
+import type { OutcomeProps } from '@/view/elements';
 
 export const ASK_LABEL = 'Get your balance back';
 
 /** A wallet shows only its latest request, so a new one would hide one that is under way. */
 export const canAskForBalance = ({ balanceMinor, refundRequest }: Wallet) =>
   balanceMinor > 0 && refundRequest?.status !== 'requested' && refundRequest?.status !== 'sending';
-
-interface Look {
-  icon: Glyph;
-  tone: Tone;
-  headline: string;
-  status: string;
-  message: string;
-}
 
 type Format = (amountMinor: number) => string;
 
@@ -54,7 +45,7 @@ export function describeRequest(
   request: RefundRequest,
   balanceMinor: number,
   format: Format,
-): Look {
+): OutcomeProps {
   switch (request.status) {
     case 'requested':
       return { icon: WaitIcon, tone: 'warning', ...describeWait(request, balanceMinor, format) };

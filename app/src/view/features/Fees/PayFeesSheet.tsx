@@ -1,12 +1,8 @@
 import { useState } from 'react';
 import { usePayFees } from '@/shared/queries/fees';
+import { useWhen } from '@/shared/utils/useWhen';
 import { ErrorBanner, FilterPills, showToast } from '@/view/elements';
-import {
-  CardPaymentSheet,
-  useCardPayment,
-  useWhen,
-  type SheetControl,
-} from '@/view/features/TopUp';
+import { CardPaymentSheet, useCardPayment, type SheetControl } from '@/view/features/TopUp';
 import { AutoDebitRow } from './AutoDebitRow';
 import { ByCard } from './ByCard';
 import { ByDebit } from './ByDebit';

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { refreshOwnMerchant } from '@/shared/queries/ownMerchant';
 import { usePayoutSetup, useRequestLinkingPage } from '@/shared/queries/payouts';
 import { useOnline } from '@/shared/services/connectivity';
+import { useWhen } from '@/shared/utils/useWhen';
 import { showToast } from '@/view/elements';
-import { useWhen } from '@/view/features/TopUp';
 
 /** Opens the server's page for linking a payout account, and leaves it once one is linked. */
 export function useAccountLink() {

@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
+import { useWhen } from '@/shared/utils/useWhen';
 import { Sheet } from '@/view/elements';
 import { Checking, Confirming, Failed, OnItsWayNote, Succeeded } from './Progress';
 import { Unpaid } from './Unpaid';
 import type { CardPayment } from './useCardPayment';
 import { useShownAsNews } from './useTopUpNews';
-import { useWhen } from './useWhen';
 
 interface Props extends PropsWithChildren {
   payment: CardPayment;

@@ -4,8 +4,12 @@ import { useOnline } from '@/shared/services/connectivity';
 import { Banner, Button, ErrorBanner, type Action } from '@/view/elements';
 import type { CardPayment } from './useCardPayment';
 
+interface Props extends Pick<Action, 'label' | 'onPress'> {
+  payment: CardPayment;
+}
+
 /** The button that ends an amount chooser, with any error or warning above it. */
-export function PayByCardButton({ payment, ...action }: Action & { payment: CardPayment }) {
+export function PayByCardButton({ payment, ...action }: Props) {
   const online = useOnline();
   const advice = payment.error ? messageOf(payment.error) : 'Try again.';
   return (
@@ -26,7 +30,7 @@ export function PayByCardButton({ payment, ...action }: Action & { payment: Card
         icon={CardIcon}
         size="large"
         busy={payment.phase === 'sending'}
-        disabled={action.disabled || !online || payment.phase === 'checking'}
+        disabled={!online}
       />
     </>
   );

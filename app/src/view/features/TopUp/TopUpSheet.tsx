@@ -1,11 +1,11 @@
 import { formatAmount, suggestedTopUpMinor } from '@vendor-wallet/contract';
 import { useState } from 'react';
 import { useMoney } from '@/shared/queries/config';
+import { useWhen } from '@/shared/utils/useWhen';
 import { AmountChooser } from './AmountChooser';
 import { CardPaymentSheet } from './CardPaymentSheet';
 import { useAmountForm } from './useAmountForm';
 import { useCardPayment, type SheetControl } from './useCardPayment';
-import { useWhen } from './useWhen';
 
 interface Props extends SheetControl {
   /** What a cart lacks. The sheet suggests enough to cover it, and closes once that is added. */

@@ -6,4 +6,3 @@ export { TopUpFlow } from './TopUpFlow';
 export { TopUpSheet } from './TopUpSheet';
 export { UncreditedTopUps } from './UncreditedTopUps';
 export { useCardPayment, type CardPayment, type SheetControl } from './useCardPayment';
-export { useWhen } from './useWhen';

@@ -6,10 +6,10 @@ import { useTopUp, useWallet } from '@/shared/queries/wallet';
 import { useAppDispatch } from '@/shared/redux/store';
 import { topUpNoted } from '@/shared/redux/topUpNews';
 import { checkoutPage } from '@/shared/services/device/checkoutPage';
+import { useWhen } from '@/shared/utils/useWhen';
 import { topUpUnderWay } from './stages';
 import { useHeldNews } from './TopUpFlow';
 import { useCheckoutVisit } from './useCheckoutVisit';
-import { useWhen } from './useWhen';
 
 export interface SheetControl {
   open: boolean;

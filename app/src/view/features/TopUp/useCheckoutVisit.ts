@@ -5,7 +5,7 @@ import { checkAgain } from '@/shared/queries/topUps';
 import { payerLeft, visitEnded, type PayingScreen } from '@/shared/redux/checkout';
 import { useAppDispatch, useAppSelector } from '@/shared/redux/store';
 import { checkoutPage } from '@/shared/services/device/checkoutPage';
-import { useWhen } from './useWhen';
+import { useWhen } from '@/shared/utils/useWhen';
 
 /**
  * This screen's side of a visit to the provider's page. `onBack` is called however the payer comes

@@ -5,19 +5,12 @@ import CardIcon from 'lucide-static/icons/credit-card.svg';
 import WaitIcon from 'lucide-static/icons/hourglass.svg';
 import RefundIcon from 'lucide-static/icons/undo-2.svg';
 import AlertIcon from 'lucide-static/icons/circle-alert.svg';
-import type { Tone } from '@/view/assets/styles';
-import type { Glyph } from '@/view/elements';
+import type { OutcomeProps } from '@/view/elements';
 import { stageOf, type Stage } from './stages';
 
-interface Look {
-  icon: Glyph;
-  tone: Tone;
-  /** For the sheet. */
-  headline: string;
-  /** For a row or a toast. */
+interface Look extends OutcomeProps {
+  /** Takes the headline's place in a row or a toast. */
   title: string;
-  status: string;
-  message?: string;
 }
 
 function looksFor(amount: string): Record<Stage, Look> {
