@@ -115,6 +115,13 @@ describe('with a gateway that can cancel', () => {
     expect(await standingOf(market, topUp)).toEqual(failed('abandoned'));
   });
 
+  test('a page that the provider itself ends at `expiresAt` is no decline', async () => {
+    const topUp = await newTopUp(market);
+    await market.ctx.sandboxClock.advance(HALF_HOUR_SECONDS * 1000);
+    await market.report('failed', topUp);
+    expect(await standingOf(market, topUp)).toEqual(failed('abandoned'));
+  });
+
   test('it is not locked while the gateway is asked, so a webhook can still win', async () => {
     const topUp = await newTopUp(market);
     gateway.cancel.mockImplementation(() =>

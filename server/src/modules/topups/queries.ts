@@ -8,7 +8,12 @@ import type { StartedTopUp, TopUpRow } from './tables.ts';
 
 export const isStarted = (row: TopUpRow): row is StartedTopUp => row.gatewayIntentId !== null;
 
-function waitingFor({ status, givenUp, withProvider, checkoutUrl }: TopUpRow): TopUp['waitingFor'] {
+export function waitingFor({
+  status,
+  givenUp,
+  withProvider,
+  checkoutUrl,
+}: TopUpRow): TopUp['waitingFor'] {
   if (status !== 'pending') {
     return null;
   }

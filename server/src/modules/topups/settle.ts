@@ -2,8 +2,9 @@
 import type { Tx } from '../../platform/context.ts';
 import { credit } from '../fees/index.ts';
 import { legsOf } from '../ledger/index.ts';
-import { endTopUp, failureOf, isAwaitingWebhook } from './end.ts';
+import { ageMsOf, endTopUp, failureOf, isAwaitingWebhook, PAY_WITHIN_MS } from './end.ts';
 import type { PaymentEvent } from './gateway/types.ts';
+import { waitingFor } from './queries.ts';
 import { flagSecondCharge, returnCharge } from './refunds/stranded.ts';
 import { bookEarlyReversal, receiveReversal } from './reversals/reported.ts';
 import type { EventOutcome, StartedTopUp } from './tables.ts';
@@ -55,7 +56,9 @@ async function receiveFailure(tx: Tx, topUp: StartedTopUp) {
   if (topUp.status === 'succeeded' || isAwaitingWebhook(topUp)) {
     return 'failure_after_success';
   }
-  await endTopUp(tx, topUp, failureOf(topUp));
+  // A provider that was given `expiresAt` may end the page just before we give it up.
+  const hasExpired = waitingFor(topUp) === 'payer' && ageMsOf(tx, topUp) >= PAY_WITHIN_MS;
+  await endTopUp(tx, topUp, hasExpired ? 'abandoned' : failureOf(topUp));
   return 'declined';
 }
 
