@@ -20,18 +20,14 @@ export const PAYING: Checks = {
   },
 
   async 'a decline is either ignored, or reported and final'(trial) {
-    const { rig, gateway, read, eventFor, statusOf } = trial;
+    const { rig, read, eventFor, statusOf } = trial;
     const payment = await trial.start(rig.declineMinor);
     const webhook = await rig.finishCheckout(payment, 'failed');
     const events = webhook ? await read(webhook) : [];
     if (events.length > 0) {
       assert.deepEqual(events, [eventFor(payment, 'failed')]);
       assert.equal(await statusOf(payment), 'failed', 'It was reported failed, and has not ended.');
-      // Only a rig and module of release 0.1.0, which had none of these, are taken at their word.
-      if (rig.tryToPay || gateway.cancel || gateway.refund || gateway.isProcessing) {
-        await trial.assertUnpayable(payment);
-      }
-      return;
+      return trial.assertUnpayable(payment);
     }
     assert.equal(await statusOf(payment), 'pending', 'It has ended, and that was not reported.');
     // No card can pay an amount that is always declined.

@@ -32,11 +32,14 @@ export const WAITING: Checks = {
   },
 
   async 'isProcessing, if present, is true only once the payer has done their part'(trial) {
-    const { gateway } = trial;
+    const { gateway, rig } = trial;
     if (gateway.isProcessing) {
       const payment = await trial.start();
       assert.equal(await askIfProcessing(gateway, payment.intentId), false);
-      await trial.rigWith('startProcessing').startProcessing(payment);
+      if (!rig.startProcessing) {
+        return trial.warnOfNo('startProcessing');
+      }
+      await rig.startProcessing(payment);
       assert.equal(await trial.statusOf(payment), 'pending');
       assert.equal(await askIfProcessing(gateway, payment.intentId), true);
     }
