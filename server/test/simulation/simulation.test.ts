@@ -16,7 +16,7 @@ async function simulate(seed, steps) {
 
 test('the services agree with the model, as every kind of step succeeds and is refused', async () => {
   // This seed reaches every kind early. New steps or weights may call for another.
-  const { oneSided, tally, ctx } = await simulate(1166, 1500);
+  const { oneSided, tally, ctx } = await simulate(1938, 1500);
   expect(oneSided()).toEqual([]);
   expect(Object.keys(tally['enter a code'])).toEqual(
     expect.arrayContaining(['wrong_code', 'locked']),
