@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatAmount, formatMoney, parseMoney } from './money.ts';
 import { typedAmount } from './typed-amount.ts';
-import { suggestedTopUpMinor, topUpRange } from './wallet.ts';
+import { suggestedTopUpMinor, topUpRange } from './topups.ts';
 
 const CURRENCIES = {
   USD: { code: 'USD', symbol: '$', minorDigits: 2 },

@@ -21,7 +21,6 @@ import { attachIntent, type OurUrls } from './intent.ts';
 import { checkLimits } from './limits.ts';
 import { isStarted, readTopUp } from './queries.ts';
 import { IS_LAPSED_RESERVATION } from './reservations.ts';
-import type { TopUpRow } from './tables.ts';
 
 const RESERVATION_MS = GATEWAY_TIMEOUT_MS + 2 * SECOND_MS;
 /** Inside the app's 15 s, also for a request that first waited for another with its key. */
