@@ -28,7 +28,7 @@ type Answer = 'paid' | 'processing' | 'payable' | 'cancelled' | 'failed';
 
 async function ask(gateway: PaymentGateway, question: Question, intentId: string): Promise<Answer> {
   const cancels = question === 'cancel' && gateway.cancel !== undefined;
-  switch (await (cancels ? askToCancel : askStatus)(gateway, intentId)) {
+  switch (await (question === 'cancel' ? askToCancel : askStatus)(gateway, intentId)) {
     case 'succeeded':
       return 'paid';
     case 'failed':
