@@ -30,7 +30,7 @@ export async function recordGatewayRefund(
   }
   if (topUp && kind === 'stuck_refund') {
     await endStuckRefund(tx, topUp, occasion, 'sent');
-  } else if (topUp && topUp.status !== 'succeeded') {
+  } else if (topUp) {
     await recordRefundByHand(tx, topUp);
   }
   return NO_REVERSAL;

@@ -72,6 +72,7 @@ describe('with a gateway that can refund', () => {
     await market.reverse(topUp, 700);
     await market.run('gateway-refund', (await market.casesOf(topUp.owner))[0].id);
     expect(await standingOf(market, topUp)).toEqual(CREDITED);
+    expect(await market.mailsTo(topUp.owner)).toContain('Receipt: $7.00 sent back to your card');
     await market.run('chargeback', topUp.id);
     expect(await standingOf(market, topUp)).toEqual({ ...CREDITED, balanceMinor: 0 });
   });
