@@ -19,6 +19,10 @@ export const resolveCases = (ctx: Context, { kinds, ...which }: WhichCases, reso
     .returning(['id', 'kind', 'summary'])
     .execute();
 
+/** Gives false if it was resolved already. */
+export const resolveCase = async (ctx: Context, id: number, resolution: string) =>
+  (await resolveCases(ctx, { id }, resolution)).length > 0;
+
 /** These cases open only once, and are all that points at their money. */
 const HOLDING_MONEY: Partial<Record<CaseKind, string>> = {
   order_overdue: 'Its order still holds money. Refund it or mark it collected.',
@@ -42,7 +46,7 @@ export async function resolveByHand(ctx: Context, id: number, resolution: string
   if (kind === 'balance_refund' && userId) {
     hint(ctx, userId, 'wallet');
   }
-  return (await resolveCases(ctx, { id }, resolution)).length > 0;
+  return resolveCase(ctx, id, resolution);
 }
 
 /** A report is in the person's own words, which may hold a name or a phone number. */

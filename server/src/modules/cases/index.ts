@@ -1,4 +1,10 @@
-export { eraseReportsBy, resolveByHand, resolveCases, type WhichCases } from './close.ts';
+export {
+  eraseReportsBy,
+  resolveByHand,
+  resolveCase,
+  resolveCases,
+  type WhichCases,
+} from './close.ts';
 export {
   findOpenCase,
   openCase,

@@ -1,13 +1,10 @@
 /** The operator's answers to cases about a card, after looking at the provider's own records. */
 import type { Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { readCase, resolveCases } from '../cases/index.ts';
+import { readCase, resolveCase } from '../cases/index.ts';
 import { NO_REVERSAL, type Reversal } from '../ledger/index.ts';
 import { endStuckRefund, lockTopUp, recordRefundByHand } from '../topups/index.ts';
 import { chargeBack } from './chargeback.ts';
-
-const close = async (tx: Tx, id: number, resolution: string) =>
-  (await resolveCases(tx, { id }, resolution)).length > 0;
 
 /** The money of a case went back to its card. Gives what that takes from a wallet, or nothing for a repeat. */
 export async function recordGatewayRefund(
@@ -25,7 +22,7 @@ export async function recordGatewayRefund(
   if (wasPending && topUp?.status === 'succeeded') {
     return chargeBack(tx, topUp.id, `case:${caseId}`);
   }
-  if (!(await close(tx, caseId, `Refunded at the gateway: ${note}`))) {
+  if (!(await resolveCase(tx, caseId, `Refunded at the gateway: ${note}`))) {
     return undefined;
   }
   if (topUp && kind === 'stuck_refund') {
@@ -43,7 +40,7 @@ export async function recordFailedRefund(tx: Tx, caseId: number, note: string): 
     throw new Refusal('invalid_state', `Case ${caseId} is not about an unconfirmed refund.`);
   }
   const topUp = await lockTopUp(tx, topUpId);
-  const isNews = await close(tx, caseId, `It did not reach the card: ${note}`);
+  const isNews = await resolveCase(tx, caseId, `It did not reach the card: ${note}`);
   if (isNews) {
     await endStuckRefund(tx, topUp, occasion, 'refused');
   }
