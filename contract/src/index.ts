@@ -1,6 +1,7 @@
 export * from './accounts.ts';
 export * from './cart.ts';
 export * from './digits.ts';
+export * from './earnings.ts';
 export * from './errors.ts';
 export * from './fees.ts';
 export * from './fields.ts';

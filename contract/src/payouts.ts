@@ -1,15 +1,6 @@
 import { z } from 'zod';
 import { withAsciiDigits } from './digits.ts';
-import {
-  Id,
-  KeyedPageQuery,
-  line,
-  LocalDate,
-  Minor,
-  NoFields,
-  pageOf,
-  Timestamp,
-} from './fields.ts';
+import { Id, KeyedPageQuery, line, Minor, NoFields, pageOf, Timestamp } from './fields.ts';
 import { unitsToMinor, type Currency } from './money.ts';
 import { defineRoutes } from './route.ts';
 
@@ -80,36 +71,7 @@ export const PayoutSetup = z.object({
 });
 export type PayoutSetup = z.output<typeof PayoutSetup>;
 
-export const Takings = z.object({
-  orderCount: z.int(),
-  salesMinor: Minor,
-  /** Taken back for collected orders that the operator refunded. */
-  refundsMinor: Minor,
-  /** A fee counts on the date that it pays for, whenever it is paid. */
-  feesMinor: Minor,
-  netMinor: Minor,
-});
-export type Takings = z.output<typeof Takings>;
-
-export const EARNINGS_DAYS = 14;
-
-export const Earnings = z.object({
-  today: Takings,
-  /** Since Monday. */
-  week: Takings,
-  /** The last `EARNINGS_DAYS` dates, ending with today. */
-  days: z.array(Takings.extend({ date: LocalDate })),
-});
-export type Earnings = z.output<typeof Earnings>;
-
 export const payoutRoutes = defineRoutes({
-  getEarnings: {
-    method: 'GET',
-    path: '/earnings',
-    summary: "Sales, fees and net by day, in the merchant's time zone",
-    access: 'merchant',
-    response: Earnings,
-  },
   getPayoutSetup: {
     method: 'GET',
     path: '/payout-account',

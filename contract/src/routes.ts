@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts.ts';
+import { earningsRoutes } from './earnings.ts';
 import { feeRoutes } from './fees.ts';
 import { keyRoutes } from './keys.ts';
 import { merchantRoutes } from './merchants.ts';
@@ -19,6 +20,7 @@ export const routes = {
   ...topUpRoutes,
   ...orderRoutes,
   ...feeRoutes,
+  ...earningsRoutes,
   ...payoutRoutes,
   ...keyRoutes,
 };

@@ -5,12 +5,6 @@ import { OWN_MERCHANT, refreshTopics } from './client';
 import { useKeyedRequest } from './useKeyedRequest';
 import { useSend } from './useSend';
 
-export const useEarnings = () =>
-  useQuery({
-    queryKey: ['wallet', 'earnings'],
-    queryFn: ({ signal }) => api(routes.getEarnings, { signal }),
-  });
-
 export const usePayoutSetup = () =>
   useQuery({
     queryKey: [OWN_MERCHANT, 'payoutSetup'],

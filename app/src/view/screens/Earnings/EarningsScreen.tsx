@@ -1,6 +1,6 @@
 import type { TopUp } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { useEarnings } from '@/shared/queries/payouts';
+import { useEarnings } from '@/shared/queries/earnings';
 import { Placeholders, QueryView, Screen, SectionTitle } from '@/view/elements';
 import { FeeBanner, PayFeesSheet, useFinances } from '@/view/features/Fees';
 import { LedgerHistory } from '@/view/features/Ledger';
