@@ -13,6 +13,8 @@ export {
 export { allowDebits, blockDebits, debitsBlocked, refuseIfDebitsBlocked } from './debit-blocks.ts';
 export { holdPayouts, payoutsHeld, releasePayouts } from './holds.ts';
 export { eraseBankDetails, linkTestAccount } from './linking.ts';
+export { isPaused, noticeRestore, refuseIfPaused } from './pause.ts';
+export { bankReferenceOf } from './reference.ts';
 export { bankModule } from './routes.ts';
 export type { BankTransferRow } from './tables.ts';
 export {

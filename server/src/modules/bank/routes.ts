@@ -3,6 +3,7 @@ import type { Module } from '../../platform/module.ts';
 import { readOwnMerchant } from '../merchants/index.ts';
 import { issueLink, linkTestAccount, readPayoutSetup } from './linking.ts';
 import { linkingPage, linkingPath } from './page/routes.ts';
+import { noticeRestore, watchForRestore } from './pause.ts';
 
 export const bankModule: Module = async (api, ctx) => {
   api.handle(routes.getPayoutSetup, async ({ actor }) =>
@@ -18,5 +19,6 @@ export const bankModule: Module = async (api, ctx) => {
     }));
   }
   await api.fastify.register(linkingPage(ctx));
-  return {};
+  await noticeRestore(ctx);
+  return { jobs: [watchForRestore] };
 };

@@ -7,6 +7,7 @@ import { historyPage } from '../../platform/paging.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { lockMerchant } from '../merchants/index.ts';
 import { unlinkAccount } from './accounts.ts';
+import { refuseIfPaused } from './pause.ts';
 import type { BankTransferRow } from './tables.ts';
 
 type NewBankTransfer = Insertable<Tables['bankTransfers']>;
@@ -52,6 +53,7 @@ export const listBankTransfers = (
 
 export async function recordBankTransfers(tx: Tx, transfers: NewBankTransfer[]): Promise<void> {
   if (transfers.length > 0) {
+    await refuseIfPaused(tx);
     await tx.db.insertInto('bankTransfers').values(transfers).execute();
   }
 }
