@@ -55,9 +55,6 @@ const WORDINGS = {
   ],
 } satisfies Record<string, (amount: string) => [subject: string, ...paragraphs: string[]]>;
 
-export const isCardNotice = (notice: { kind: string }): notice is CardNotice =>
-  notice.kind in WORDINGS;
-
 export function cardMail(notice: CardNotice, { currency, mode }: Settings) {
   const amount = describeAmount(notice, currency);
   const [subject, ...paragraphs] = WORDINGS[notice.kind](amount);

@@ -1,6 +1,6 @@
 import { DAY_MS, later } from '../../platform/clock.ts';
 import type { Tx } from '../../platform/context.ts';
-import type { NoticeContent } from './tables.ts';
+import type { NoticeContent } from './kinds.ts';
 
 const GIVE_UP_AFTER_MS = 7 * DAY_MS;
 

@@ -5,8 +5,7 @@ import { anyOf } from '../../platform/database/index.ts';
 import { nextAttempt, rowJob } from '../../platform/jobs/index.ts';
 import type { Module } from '../../platform/module.ts';
 import { readUser } from '../identity/index.ts';
-import { cardMail, isCardNotice } from './card-mail.ts';
-import { feeMail } from './fee-mail.ts';
+import { isAlwaysMailed, mailFor } from './kinds.ts';
 import type { NoticeRow } from './tables.ts';
 
 const SENT_AT_ONCE = 20;
@@ -17,12 +16,9 @@ const IS_FIRST_IN_LINE = sql<boolean>`not exists (
 
 async function send(ctx: Context, { id, userId, content, expiresAt }: NoticeRow) {
   const { email, notificationsEnabled } = await readUser(ctx, { id: userId });
-  // Money that moved at a card is mailed whatever the switch says.
-  const mail = isCardNotice(content)
-    ? cardMail(content, ctx.settings)
-    : notificationsEnabled && feeMail(content, ctx.settings);
-  if (email && mail && expiresAt > ctx.clock.now()) {
-    await ctx.sendMail({ to: email, ...mail });
+  const isWanted = notificationsEnabled || isAlwaysMailed(content);
+  if (email && isWanted && expiresAt > ctx.clock.now()) {
+    await ctx.sendMail({ to: email, ...mailFor(content, ctx.settings) });
   }
   await ctx.db.deleteFrom('notices').where('id', '=', id).execute();
 }
