@@ -3,18 +3,9 @@ import type { Context } from '../../platform/context.ts';
 import { writeCsv } from '../../platform/csv.ts';
 import { inSnapshot, rowsOf } from '../../platform/snapshot.ts';
 import { unsealAccount } from './accounts.ts';
-
-const COLUMNS = [
-  'batch',
-  'id',
-  'kind',
-  'amount',
-  'currency',
-  'holder',
-  'account',
-  'business',
-  'created_at',
-];
+import { readBatch } from './batches.ts';
+import { COLUMNS, controlOf } from './files/csv/columns.ts';
+import { bankReferenceOf } from './reference.ts';
 
 /** A transfer returned since the export is back in its wallet, and so is left out. */
 export const writeBatchFile = (ctx: Context, batchId: number, file: string): Promise<void> =>
@@ -23,9 +14,13 @@ export const writeBatchFile = (ctx: Context, batchId: number, file: string): Pro
       .selectFrom('bankBatchLines as line')
       .innerJoin('bankTransfers as transfer', 'transfer.id', 'transferId')
       .leftJoin('merchants', 'merchants.walletId', 'transfer.walletId')
+      .leftJoin('debitMandates as mandate', 'mandate.id', 'mandateId')
       .select([
+        'transfer.walletId',
+        'mandateId',
+        'agreedAt',
         'transfer.id',
-        'kind',
+        'transfer.kind',
         'amountMinor',
         'line.sealedAccount',
         'name',
@@ -35,15 +30,15 @@ export const writeBatchFile = (ctx: Context, batchId: number, file: string): Pro
       .where('returnedAt', 'is', null)
       .orderBy('seq')
       .$narrowType<{ sealedAccount: NotNull }>();
-    const { code } = ctx.settings.currency;
-    await writeCsv(
-      ctx,
-      file,
-      COLUMNS,
-      rowsOf(snapshot, lines),
-      ({ id, kind, amountMinor, sealedAccount, name, createdAt }) => {
-        const { holder, reference } = unsealAccount(ctx, sealedAccount);
-        return [String(batchId), id, kind, amountMinor, code, holder, reference, name, createdAt];
-      },
-    );
+    const { currency } = ctx.settings;
+    const { transfers, payoutsMinor, debitsMinor } = await readBatch(snapshot, batchId);
+    const control = controlOf(transfers, payoutsMinor + debitsMinor, currency);
+    await writeCsv(ctx, file, [...COLUMNS], rowsOf(snapshot, lines), line => {
+      const { id, kind, amountMinor, name, createdAt, walletId, mandateId, agreedAt } = line;
+      const { holder, reference } = unsealAccount(ctx, line.sealedAccount);
+      return [
+        ...[String(batchId), id, kind, amountMinor, currency.code, holder, reference, name],
+        ...[createdAt, bankReferenceOf(line), walletId, null, mandateId, agreedAt, control],
+      ];
+    });
   });

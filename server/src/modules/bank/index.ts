@@ -11,6 +11,8 @@ export {
   unsettledTotals,
 } from './batches.ts';
 export { allowDebits, blockDebits, debitsBlocked, refuseIfDebitsBlocked } from './debit-blocks.ts';
+export type { BankFile, FiledTransfer } from './files/contents.ts';
+export { readBankFile } from './files/read.ts';
 export { holdPayouts, payoutsHeld, releasePayouts } from './holds.ts';
 export { eraseBankDetails, linkTestAccount } from './linking.ts';
 export { isPaused, noticeRestore, refuseIfPaused } from './pause.ts';

@@ -1,0 +1,56 @@
+/** What a bank file tells of its batch, which is enough to book it on a database that forgot it. */
+import { IdInput, parseMoney, type Currency } from '@vendor-wallet/contract';
+import type { BankTransferRow } from '../tables.ts';
+
+export interface FiledTransfer extends Pick<BankTransferRow, 'id' | 'kind' | 'amountMinor'> {
+  /** The CSV of release 0.1.0 has none. */
+  walletId?: string;
+  createdAt?: Date;
+  business?: string;
+  maskedReference?: string;
+}
+
+export interface BankFile {
+  /** Only a CSV with no rows lacks it. */
+  batchId: number | undefined;
+  /** A batch of SEPA credits and debits is two files. */
+  part: number;
+  parts: number;
+  transfers: FiledTransfer[];
+}
+
+/** A file cannot be trusted. The message is the cause, as a sentence. */
+export class Unreadable extends Error {
+  constructor(
+    cause: string,
+    readonly line?: number,
+  ) {
+    super(cause);
+  }
+}
+
+export function readId(name: string, text: string, line: number): string {
+  const id = IdInput.safeParse(text);
+  if (!id.success) {
+    throw new Unreadable(`“${text}” is not the id of a ${name}.`, line);
+  }
+  return id.data;
+}
+
+export function readAmount(text: string, currency: Currency, line: number): number {
+  const amount = parseMoney(text, currency);
+  if (!amount.ok || amount.amountMinor === 0) {
+    const why = amount.ok ? 'No transfer is for nothing.' : amount.message;
+    throw new Unreadable(`The amount “${text}” cannot be read. ${why}`, line);
+  }
+  return amount.amountMinor;
+}
+
+export function requireCurrency(code: string, currency: Currency, line: number): void {
+  if (code.toUpperCase() !== currency.code) {
+    throw new Unreadable(`The currency is “${code}”, and this market's is ${currency.code}.`, line);
+  }
+}
+
+export const sumOf = (transfers: Pick<FiledTransfer, 'amountMinor'>[]): number =>
+  transfers.reduce((sum, transfer) => sum + transfer.amountMinor, 0);
