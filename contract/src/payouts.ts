@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { withAsciiDigits } from './digits.ts';
-import { Id, KeyedPageQuery, line, Minor, NoFields, pageOf, Timestamp } from './fields.ts';
+import { Id, KeyedPageQuery, Minor, NoFields, pageOf, Timestamp } from './fields.ts';
 import { unitsToMinor, type Currency } from './money.ts';
 import { defineRoutes } from './route.ts';
 
@@ -25,42 +24,6 @@ export function payoutBlockers(
 
 export const Payout = z.object({ id: Id, amountMinor: Minor, createdAt: Timestamp });
 export type Payout = z.output<typeof Payout>;
-
-/** ISO 13616: with its first four characters moved to the end, an IBAN leaves 1 when divided by 97. */
-function isMistypedIban(reference: string) {
-  const [, head, rest] = /^([A-Z]{2}\d\d)([A-Z\d]+)$/.exec(reference.replaceAll(' ', '')) ?? [];
-  if (!head) {
-    return false;
-  }
-  const digits = `${rest}${head}`.replace(/[A-Z]/g, letter => String(parseInt(letter, 36)));
-  return BigInt(digits) % 97n !== 1n;
-}
-
-/** Too few digits to name a bank as well. */
-const BARE_ACCOUNT_NUMBER = /^\d{1,12}$/;
-
-export const BankAccount = z.object({
-  holder: line(2, 70),
-  /** An IBAN, or a routing and an account number. Groups stay apart, since they tell which is which. */
-  reference: z
-    .string('Fill this in.')
-    .overwrite(typed =>
-      withAsciiDigits(typed)
-        .toUpperCase()
-        .replace(/[\s.,/–-]+/g, ' ')
-        .trim(),
-    )
-    .regex(/^(?=.*\d)(?:[A-Z\d] ?){6,40}$/, {
-      error: 'Enter the account number or IBAN: 6 to 40 digits and letters.',
-      abort: true,
-    })
-    .refine(
-      typed => !BARE_ACCOUNT_NUMBER.test(typed),
-      'Put the routing number or bank code first, then a space and the account number.',
-    )
-    .refine(typed => !isMistypedIban(typed), 'This IBAN has a typo. Check each character.'),
-});
-export type BankAccount = z.output<typeof BankAccount>;
 
 export const PayoutSetup = z.object({
   /** Only the last four characters of the reference ever leave the server. */

@@ -11,7 +11,7 @@ const DAY_SECONDS = 86_400;
 async function linkedMerchant(profile) {
   const merchant = await market.merchant(profile);
   const { url } = await merchant.call(routes.linkPayoutAccount);
-  const body = new URLSearchParams({ holder: '@Holder', reference: 'DE89 3704 0044 0532 0130 00' });
+  const body = new URLSearchParams({ holder: '@Holder', reference: '021000021 12345678' });
   await fetch(url, { method: 'POST', body });
   return merchant;
 }
@@ -47,7 +47,7 @@ test('a payout is in one batch, a lost file is written again, and =SUM(A1) stays
   expect(lines).toEqual([
     'batch,id,kind,amount,currency,holder,account,business,created_at,reference,wallet,account_type,mandate,mandate_date,batch_control',
     expect.stringContaining(
-      `1,${payout.id},payout,18.00,USD,'@Holder,DE89 3704 0044 0532 0130 00,'=SUM(A1),${payout.createdAt},P`,
+      `1,${payout.id},payout,18.00,USD,'@Holder,021000021 12345678,'=SUM(A1),${payout.createdAt},P`,
     ),
   ]);
   expect(statSync(file).mode.toString(8)).toMatch(/600$/);
@@ -145,7 +145,7 @@ test('a remainder is paid out once, so that the account can be deleted', async (
     '--holder',
     'Test Customer',
     '--account',
-    'gb29-nwbk-6016-1331-9268-19',
+    '021000021-3192-6819',
   ];
   expect((await operator.change(...payout)).resolvedCases).toMatchObject([
     { kind: 'account_closure' },
@@ -153,7 +153,7 @@ test('a remainder is paid out once, so that the account can be deleted', async (
   expect(await operator.change(...payout)).toMatchObject({ outcome: 'unchanged' });
   await consumer.call(routes.deleteMe);
   expect(await settle()).toEqual([
-    expect.stringContaining('payout,5.00,USD,Test Customer,GB29 NWBK 6016 1331 9268 19'),
+    expect.stringContaining('payout,5.00,USD,Test Customer,021000021 31926819'),
   ]);
 });
 
@@ -169,7 +169,7 @@ test('a payout that bounces after deletion stays owed, under a case, until it is
       '--reason',
       `To ${account}`,
     );
-  await payOutTo('1111 1111');
+  await payOutTo('021000021 1111');
   await consumer.call(routes.deleteMe);
 
   await operator.change('bank', 'returned', (await settle())[0].split(',')[1]);
@@ -178,8 +178,10 @@ test('a payout that bounces after deletion stays owed, under a case, until it is
     { about: `user ${consumer.user.id}`, summary: expect.stringContaining('$11.00') },
   ]);
   expect(await operator.refusal('refund', order.id)).toContain('deleted the account');
-  expect((await payOutTo('2222 2222')).resolvedCases).toHaveLength(1);
-  expect(await settle()).toEqual([expect.stringContaining('payout,11.00,USD,Customer,2222 2222')]);
+  expect((await payOutTo('021000021 2222')).resolvedCases).toHaveLength(1);
+  expect(await settle()).toEqual([
+    expect.stringContaining('payout,11.00,USD,Customer,021000021 2222'),
+  ]);
 });
 
 test('a returned debit puts a merchant in arrears, which can be written off', async () => {

@@ -66,7 +66,9 @@ export const COMMANDS: Record<Request['command'], CommandHelp> = {
   'refund-balance': change(['person'], 'send a customer’s balance back to their cards'),
   payout: change(['person'], 'pay out all that is in a wallet', {
     '--holder <name>': "the account holder's name",
-    '--account <number>': 'an IBAN, or routing and account number (default: the linked account)',
+    '--account <number>':
+      'routing and account number for USD, an IBAN for EUR, elsewhere an IBAN or bank code and account (default: the linked account)',
+    '--account-type <type>': 'checking or savings, for USD (default: checking)',
   }),
   hold: change(['person'], "stop a merchant's payouts"),
   release: change(['person'], "let a merchant's payouts go again"),

@@ -1,18 +1,35 @@
 import { randomUUID } from 'node:crypto';
-import type { BankAccount } from '@vendor-wallet/contract';
 import type { Context, Tx } from '../../platform/context.ts';
 import { seal, unseal } from '../../platform/crypto.ts';
 import { anyOf } from '../../platform/database/index.ts';
 import { setPayoutAccount } from '../merchants/index.ts';
+import { maskedReferenceOf, type BankAccount } from './details/account.ts';
+import { checkOneLine } from './details/one-line.ts';
 
 export const sealAccount = ({ dataKey }: Context, account: BankAccount): Buffer =>
   seal(dataKey, Buffer.from(JSON.stringify(account)));
 
-export const unsealAccount = ({ dataKey }: Context, sealed: Buffer): BankAccount =>
-  JSON.parse(unseal(dataKey, sealed).toString());
+/** As release 0.1.0 sealed it, with hardly a check. */
+interface UncheckedAccount {
+  holder: string;
+  reference: string;
+}
 
-export const maskReference = (reference: string): string =>
-  `•••• ${reference.replaceAll(' ', '').slice(-4)}`;
+function decrypt({ dataKey }: Context, sealed: Buffer): BankAccount | UncheckedAccount | undefined {
+  try {
+    return JSON.parse(unseal(dataKey, sealed).toString());
+  } catch {
+    return undefined;
+  }
+}
+
+/** Gives nothing for one that cannot be decrypted, or is from 0.1.0 and fails today's checks. */
+export function openAccount(ctx: Context, sealed: Buffer): BankAccount | undefined {
+  const stored = decrypt(ctx, sealed);
+  return stored && 'reference' in stored
+    ? checkOneLine(ctx.settings.currency, stored.reference, { holder: stored.holder }).account
+    : stored;
+}
 
 export const linkedAccounts = (ctx: Context, merchantIds: string[]) =>
   ctx.db
@@ -35,7 +52,13 @@ export async function linkAccount(
   await deleteAccountOf(tx, merchantId);
   await tx.db
     .insertInto('payoutAccounts')
-    .values({ id, merchantId, sealed: sealAccount(tx, account), linkedAt: tx.clock.now() })
+    .values({
+      id,
+      merchantId,
+      sealed: sealAccount(tx, account),
+      maskedReference: maskedReferenceOf(account),
+      linkedAt: tx.clock.now(),
+    })
     .execute();
   return id;
 }

@@ -2,8 +2,9 @@ import type { NotNull } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import { writeCsv } from '../../platform/csv.ts';
 import { inSnapshot, rowsOf } from '../../platform/snapshot.ts';
-import { unsealAccount } from './accounts.ts';
+import { openAccount } from './accounts.ts';
 import { readBatch } from './batches.ts';
+import { numbersOf } from './details/account.ts';
 import { COLUMNS, controlOf } from './files/csv/columns.ts';
 import { bankReferenceOf } from './reference.ts';
 
@@ -35,7 +36,11 @@ export const writeBatchFile = (ctx: Context, batchId: number, file: string): Pro
     const control = controlOf(transfers, payoutsMinor + debitsMinor, currency);
     await writeCsv(ctx, file, [...COLUMNS], rowsOf(snapshot, lines), line => {
       const { id, kind, amountMinor, name, createdAt, walletId, mandateId, agreedAt } = line;
-      const { holder, reference } = unsealAccount(ctx, line.sealedAccount);
+      const account = openAccount(ctx, line.sealedAccount);
+      if (!account) {
+        throw new Error(`The account of transfer ${id} cannot be read.`);
+      }
+      const [holder, reference] = [account.holder, numbersOf(account)];
       return [
         ...[String(batchId), id, kind, amountMinor, currency.code, holder, reference, name],
         ...[createdAt, bankReferenceOf(line), walletId, null, mandateId, agreedAt, control],

@@ -1,4 +1,4 @@
-export { linkedAccounts, maskReference, sealAccount } from './accounts.ts';
+export { linkedAccounts, openAccount, sealAccount } from './accounts.ts';
 export { writeBatchFile } from './batch-file.ts';
 export {
   confirmBatch,
@@ -13,6 +13,8 @@ export {
 export { allowDebits, blockDebits, debitsBlocked, refuseIfDebitsBlocked } from './debit-blocks.ts';
 export type { BankFile, FiledTransfer } from './files/contents.ts';
 export { readBankFile } from './files/read.ts';
+export { maskedReferenceOf, numbersOf, type BankAccount } from './details/account.ts';
+export { checkOneLine } from './details/one-line.ts';
 export { holdPayouts, payoutsHeld, releasePayouts } from './holds.ts';
 export { eraseBankDetails, linkTestAccount } from './linking.ts';
 export { isPaused, noticeRestore, refuseIfPaused } from './pause.ts';

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { sharedMarket } from '../../../test/support/market.ts';
 
 const market = sharedMarket();
-const ACCOUNT = { holder: 'Taco Truck LLC', reference: 'de89 3704-0044.0532 0130 00 ' };
+const ACCOUNT = { holder: 'Taco Truck LLC', reference: '021000021 3704-3000 ' };
 
 const linkFor = async merchant => (await merchant.call(routes.linkPayoutAccount)).url;
 const submit = (url, fields = ACCOUNT) =>
@@ -58,7 +58,7 @@ test('a mistake is named, keeps what was typed as text, and leaves the link usab
 
   const html = await answer.text();
   expect(answer.status).toBe(400);
-  expect(html).toContain('6 to 40 digits and letters');
+  expect(html).toContain('Give the routing number');
   expect(html).toContain('value="&quot;&gt;&lt;i&gt;Holder"');
   expect(html).toContain('&lt;b&gt;Tacos');
   expect((await fetch(url, { method: 'POST' })).status).toBe(400);

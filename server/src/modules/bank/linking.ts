@@ -1,22 +1,27 @@
-import type { BankAccount, PayoutSetup } from '@vendor-wallet/contract';
+import type { Currency, PayoutSetup } from '@vendor-wallet/contract';
 import { later, MINUTE_MS } from '../../platform/clock.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { randomToken, sha256 } from '../../platform/crypto.ts';
 import { found } from '../../platform/refusal.ts';
 import { findMerchant, lockMerchant, type MerchantRow } from '../merchants/index.ts';
-import {
-  linkAccount,
-  linkedAccounts,
-  maskReference,
-  unlinkAccount,
-  unsealAccount,
-} from './accounts.ts';
+import { linkAccount, linkedAccounts, openAccount, unlinkAccount } from './accounts.ts';
 import { debitsBlocked, removeDebitBlock } from './debit-blocks.ts';
+import { maskedReferenceOf, schemesOf, type BankAccount } from './details/account.ts';
 import { payoutsHeld } from './holds.ts';
 
 export const LINK_LASTS_MINUTES = 15;
 
-const TEST_ACCOUNT: BankAccount = { holder: 'Test Account', reference: '110000000 000123456789' };
+const testAccountIn = (currency: Currency): BankAccount => ({
+  holder: 'Test Account',
+  ...(schemesOf(currency).includes('ach')
+    ? {
+        scheme: 'ach',
+        routingNumber: '110000000',
+        accountNumber: '000123456789',
+        accountType: 'checking',
+      }
+    : { scheme: 'iban', iban: 'DE89370400440532013000' }),
+});
 
 /** A token for the linking page. It ends any earlier one. */
 export async function issueLink(ctx: Context, merchantId: string): Promise<string> {
@@ -72,7 +77,7 @@ export const redeemLink = (
 export const linkTestAccount = (ctx: Context, merchantId: string): Promise<string> =>
   transact(ctx, async tx => {
     const { id } = found(await lockMerchant(tx, { id: merchantId }), 'merchant');
-    return linkAccount(tx, id, TEST_ACCOUNT);
+    return linkAccount(tx, id, testAccountIn(ctx.settings.currency));
   });
 
 /** For account deletion. A payout or debit that the bank has yet to settle keeps its own copy. */
@@ -83,12 +88,12 @@ export async function eraseBankDetails(tx: Tx, merchantId: string): Promise<void
 }
 
 export async function readPayoutSetup(ctx: Context, merchantId: string): Promise<PayoutSetup> {
-  const [account = null] = (await linkedAccounts(ctx, [merchantId])).map(({ id, sealed }) => {
-    const { holder, reference } = unsealAccount(ctx, sealed);
-    return { id, holder, maskedReference: maskReference(reference) };
-  });
+  const [linked] = await linkedAccounts(ctx, [merchantId]);
+  const account = linked && openAccount(ctx, linked.sealed);
   return {
-    account,
+    account: account
+      ? { id: linked.id, holder: account.holder, maskedReference: maskedReferenceOf(account) }
+      : null,
     debitsBlocked: await debitsBlocked(ctx, merchantId),
     payoutsHeld: await payoutsHeld(ctx, merchantId),
   };

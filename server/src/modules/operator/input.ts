@@ -13,6 +13,7 @@ export interface Input {
   amount?: string;
   holder?: string;
   account?: string;
+  accountType?: string;
   from?: string;
   to?: string;
   all?: boolean;

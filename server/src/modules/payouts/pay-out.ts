@@ -3,7 +3,6 @@ import {
   formatMoney,
   minimumPayoutMinor,
   payoutBlockers,
-  type BankAccount,
   type Currency,
   type Payout,
   type PayoutBlocker,
@@ -18,6 +17,7 @@ import {
   presentBankTransfer,
   recordBankTransfers,
   sealAccount,
+  type BankAccount,
 } from '../bank/index.ts';
 import { owedMinorOf, settleFromBalance } from '../fees/index.ts';
 import { refuseIfWithdrawn } from '../keys/index.ts';

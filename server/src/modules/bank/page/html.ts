@@ -1,10 +1,9 @@
-import type { BankAccount } from '@vendor-wallet/contract';
 import escape from 'escape-html';
 import { page } from '../../../platform/http/page.ts';
-import { maskReference } from '../accounts.ts';
+import { maskedReferenceOf, type BankAccount } from '../details/account.ts';
 import { LINK_LASTS_MINUTES } from '../linking.ts';
 
-type FieldName = keyof BankAccount;
+type FieldName = 'holder' | 'reference';
 
 interface FormState {
   typed?: Partial<Record<FieldName, string>>;
@@ -47,10 +46,10 @@ export const formPage = (merchantName: string, state: FormState = {}): string =>
     <p>Stored encrypted. The app shows only the last four characters.</p>`,
   );
 
-export const linkedPage = ({ holder, reference }: BankAccount): string =>
+export const linkedPage = (account: BankAccount): string =>
   page(
     'Account linked',
-    `<p>Payouts go to ${escape(holder)}, ${escape(maskReference(reference))}. You can go back to the app.</p>`,
+    `<p>Payouts go to ${escape(account.holder)}, ${maskedReferenceOf(account)}. You can go back to the app.</p>`,
     { mark: '<div class="tick" aria-hidden="true">✓</div>' },
   );
 

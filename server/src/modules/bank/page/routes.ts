@@ -1,9 +1,9 @@
 import formBody from '@fastify/formbody';
-import { BankAccount } from '@vendor-wallet/contract';
 import type { FastifyPluginAsync } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../../platform/context.ts';
 import { pageRoute, sendPage } from '../../../platform/http/page.ts';
+import { checkOneLine } from '../details/one-line.ts';
 import { merchantOfLink, redeemLink } from '../linking.ts';
 import { formPage, linkedPage, spentLinkPage } from './html.ts';
 
@@ -29,9 +29,14 @@ export const linkingPage =
           return sendPage(reply, 200, formPage(merchant.name));
         }
         const typed = Typed.parse({ ...Object(body) });
-        const { data: account, error } = BankAccount.safeParse(typed);
-        if (error) {
-          const faults = z.flattenError(error).fieldErrors;
+        const { account, faults: found } = checkOneLine(
+          ctx.settings.currency,
+          typed.reference,
+          typed,
+        );
+        if (!account) {
+          const { holder, ...numbers } = found;
+          const faults = { holder: holder ? [holder] : [], reference: Object.values(numbers) };
           return sendPage(reply, 400, formPage(merchant.name, { typed, faults }));
         }
         return (await redeemLink(ctx, merchant.id, token, account))

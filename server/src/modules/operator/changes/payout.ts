@@ -1,25 +1,32 @@
-import { BankAccount } from '@vendor-wallet/contract';
 import { requireDataKey } from '../../../platform/attach.ts';
 import type { Context } from '../../../platform/context.ts';
-import { Refusal } from '../../../platform/refusal.ts';
-import { maskReference } from '../../bank/index.ts';
+import { invalidField, Refusal } from '../../../platform/refusal.ts';
+import { checkOneLine, maskedReferenceOf, type BankAccount } from '../../bank/index.ts';
 import { answerWithPayout } from '../../disputes/index.ts';
 import { findMerchant } from '../../merchants/index.ts';
 import { payOutRemainder } from '../../payouts/index.ts';
 import { shortfallOf } from '../../topups/index.ts';
 import { aboutUser, money, nothingToDoUnless, type Change } from '../changes/plan.ts';
 import { findWallet } from '../find.ts';
-import { parsed, type Input } from '../input.ts';
+import type { Input } from '../input.ts';
 
-function givenAccount(ctx: Context, { holder, account }: Input): BankAccount | undefined {
-  if (holder === undefined && account === undefined) {
+const OPTION_OF: Record<string, string> = { holder: 'holder', accountType: 'account-type' };
+
+function givenAccount(ctx: Context, input: Input): BankAccount | undefined {
+  const { holder, account: numbers, accountType } = input;
+  if ((holder ?? numbers ?? accountType) === undefined) {
     return undefined;
   }
   requireDataKey(ctx);
-  return {
-    holder: parsed(BankAccount.shape.holder, 'holder', holder),
-    reference: parsed(BankAccount.shape.reference, 'account', account),
-  };
+  const { account, faults } = checkOneLine(ctx.settings.currency, numbers ?? '', {
+    holder,
+    accountType,
+  });
+  if (faults) {
+    const [field, fault] = Object.entries(faults)[0]!;
+    throw invalidField(OPTION_OF[field] ?? 'account', fault);
+  }
+  return account;
 }
 
 export const payout: Change = async (tx, input) => {
@@ -41,7 +48,7 @@ export const payout: Change = async (tx, input) => {
       const { id, amountMinor } = await payOutRemainder(tx, wallet.id, externalRef, account);
       await answerWithPayout(tx, wallet.id, id);
       const destination = account
-        ? `the account ${maskReference(account.reference)}`
+        ? `the account ${maskedReferenceOf(account)}`
         : 'the linked account';
       const shortfallMinor = await shortfallOf(tx, wallet.id);
       const unpaid =

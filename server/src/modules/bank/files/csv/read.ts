@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Currency } from '@vendor-wallet/contract';
 import { CsvError, parse, type Info } from 'csv-parse';
 import { z } from 'zod';
-import { maskReference } from '../../accounts.ts';
+import { maskReference } from '../../details/account.ts';
 import {
   readAmount,
   readId,
