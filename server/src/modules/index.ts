@@ -1,7 +1,7 @@
 import type { Module } from '../platform/module.ts';
 import { accountModule } from './account/index.ts';
 import { bankModule } from './bank/index.ts';
-import { feesModule } from './fees/index.ts';
+import { feesModule, reviewWarning } from './fees/index.ts';
 import { identityModule } from './identity/index.ts';
 import { keysModule } from './keys/index.ts';
 import { ledgerModule } from './ledger/index.ts';
@@ -27,5 +27,5 @@ export const MODULES: Module[] = [
   ordersModule,
   payoutsModule,
   accountModule,
-  noticesModule,
+  noticesModule(reviewWarning),
 ];

@@ -29,3 +29,9 @@ export async function isListed(consumer, { profile: { id, lat, lng } }) {
   const { items } = await consumer.call(routes.searchMerchants, { query: { lat, lng, radius: 1 } });
   return items.some(merchant => merchant.id === id);
 }
+
+/** Moves the clock to 18:00 before the merchant's next fee. */
+export async function untilEvening(market, merchant, secondsEarly = 0) {
+  const chargeMs = Date.parse((await feesOf(merchant)).nextChargeAt);
+  await market.advanceTo(new Date(chargeMs - ((6 * 60 + 5) * 60 + secondsEarly) * 1000));
+}

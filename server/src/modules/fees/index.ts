@@ -6,4 +6,5 @@ export { returnDebit } from './returns.ts';
 export { giveBack } from './give-back.ts';
 export { feesModule } from './routes.ts';
 export { rezoneFees, startFees } from './schedule.ts';
+export { reviewWarning } from './warn.ts';
 export { endFees, writeOffFees } from './write-offs.ts';

@@ -5,6 +5,7 @@ import {
   feesOf,
   linkAccount,
   passNights,
+  untilEvening,
   WEDNESDAY_NOON,
 } from '../../../test/support/fees.ts';
 import { sharedMarket } from '../../../test/support/market.ts';
@@ -30,14 +31,9 @@ const RETURN = 'Your fees are settled, and your stall is active again';
 const mailsTo = merchant => mailServer.received.filter(mail => mail.to === merchant.email);
 const subjectsFor = merchant => mailsTo(merchant).map(mail => mail.subject);
 
-async function untilEvening(merchant, secondsEarly = 0) {
-  const chargeMs = Date.parse((await feesOf(merchant)).nextChargeAt);
-  await market.advanceTo(new Date(chargeMs - ((6 * 60 + 5) * 60 + secondsEarly) * 1000));
-}
-
 test('one mail for each occasion: 18:00, arrears, suspension and return', async () => {
   const merchant = await market.merchant();
-  await untilEvening(merchant, 1);
+  await untilEvening(market, merchant, 1);
   expect(subjectsFor(merchant)).toEqual([]);
   await market.advance(1);
   expect(subjectsFor(merchant)).toEqual([UNCOVERED]);
@@ -46,7 +42,7 @@ test('one mail for each occasion: 18:00, arrears, suspension and return', async 
     await market.advance(6 * 3600);
   }
   await market.topUp(merchant, 500);
-  await untilEvening(merchant);
+  await untilEvening(market, merchant);
 
   expect(subjectsFor(merchant)).toEqual([
     UNCOVERED,
@@ -69,7 +65,7 @@ test('nobody is warned whose fee is covered or whose notifications are off', asy
   await changeProfile(debited, { autoDebit: true });
   await silent.call(routes.updateMe, { body: { notificationsEnabled: false } });
 
-  await untilEvening(funded);
+  await untilEvening(market, funded);
   await passNights(market, funded, 3);
 
   expect(merchants.flatMap(subjectsFor)).toEqual([RECEIPT]);
@@ -78,7 +74,7 @@ test('nobody is warned whose fee is covered or whose notifications are off', asy
 test('while mail is down fees go on, and what still matters arrives later, in order', async () => {
   const merchant = await market.merchant();
   mailServer.down = true;
-  await untilEvening(merchant);
+  await untilEvening(market, merchant);
   await passNights(market, merchant, 3);
   mailServer.down = false;
   expect(await feesOf(merchant)).toMatchObject({ feeStatus: 'suspended' });

@@ -4,7 +4,7 @@ import { listBankTransfers } from '../bank/index.ts';
 import { chargeDailyFees } from './charge.ts';
 import { payOwedByDebit } from './debits.ts';
 import { readStatement } from './statement.ts';
-import { warnOfUncoveredFees } from './warn.ts';
+import { warnOfUncoveredFees, watchCoveredFees } from './warn.ts';
 
 export const feesModule: Module = (api, ctx) => {
   api.handle(routes.listFees, ({ actor, query }) => readStatement(ctx, actor, query.page));
@@ -15,5 +15,5 @@ export const feesModule: Module = (api, ctx) => {
   api.handle(routes.listFeeDebits, ({ actor, query }) =>
     listBankTransfers(ctx, { kind: 'debit', walletId: actor.walletId }, query),
   );
-  return { jobs: [chargeDailyFees, warnOfUncoveredFees] };
+  return { jobs: [chargeDailyFees, warnOfUncoveredFees, watchCoveredFees] };
 };

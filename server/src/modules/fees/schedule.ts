@@ -1,5 +1,5 @@
 /** A schedule counts dates, and the zone only says when each falls due. So none repeats or is skipped. */
-import { sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
 import { anyOf, tableOf } from '../../platform/database/index.ts';
 import { addDays, firstFeeDateAfter, scheduleFor } from './calendar.ts';
@@ -8,17 +8,21 @@ import { BILLING_COLUMNS, type BilledMerchant } from './tables.ts';
 /** Small enough that a request which needs one of a batch's merchants hardly notices the wait. */
 const BATCH_SIZE = 250;
 
-export type DueMerchant = BilledMerchant & { nextDate: string };
+export type DueMerchant = BilledMerchant & { nextDate: string; chargeAt: Date };
+
+/** A batch of the merchants who have a fee coming. */
+export const selectSchedules = ({ db }: Context) =>
+  db
+    .selectFrom('merchants')
+    .innerJoin('feeSchedules', 'merchantId', 'id')
+    .select([...BILLING_COLUMNS, 'nextDate', 'chargeAt'])
+    .where('chargeAt', 'is not', null)
+    .$narrowType<{ chargeAt: NotNull }>()
+    .limit(BATCH_SIZE);
 
 /** The next batch of merchants whose time to be charged, or warned, has come. */
 export const selectDue = (ctx: Context, time: 'chargeAt' | 'warnAt') =>
-  ctx.db
-    .selectFrom('merchants')
-    .innerJoin('feeSchedules', 'merchantId', 'id')
-    .select([...BILLING_COLUMNS, 'nextDate'])
-    .where(time, '<=', ctx.clock.now())
-    .orderBy(time)
-    .limit(BATCH_SIZE);
+  selectSchedules(ctx).where(time, '<=', ctx.clock.now()).orderBy(time);
 
 export const updateSchedules = ({ db }: Context, merchants: BilledMerchant[]) =>
   db.updateTable('feeSchedules').where('merchantId', '=', anyOf(merchants.map(({ id }) => id)));
@@ -37,10 +41,10 @@ export async function startFees(tx: Tx, { id, timeZone }: BilledMerchant): Promi
 /** After the pin has moved: the same date is next, by the clocks of the new place. */
 export async function rezoneFees(tx: Tx, merchant: BilledMerchant): Promise<void> {
   const before = await readSchedule(tx, merchant);
-  const { chargeAt, warnAt } = scheduleFor(before.nextDate, merchant.timeZone);
-  await updateSchedules(tx, [merchant])
-    .set({ chargeAt: before.chargeAt && chargeAt, warnAt: before.warnAt && warnAt })
-    .execute();
+  if (before.chargeAt) {
+    const schedule = scheduleFor(before.nextDate, merchant.timeZone);
+    await updateSchedules(tx, [merchant]).set(schedule).execute();
+  }
 }
 
 /** Dates that began under suspension are passed over for good. */

@@ -12,6 +12,8 @@ declare module '../../platform/database/index.ts' {
       chargeAt: Date | null;
       /** Null once the evening's check for `nextDate` is done. */
       warnAt: Date | null;
+      /** The latest date whose fee the merchant was warned of. */
+      warnedOf: string | null;
     };
     dailyFees: {
       id: Generated<string>;

@@ -1,21 +1,75 @@
+/** From 18:00 until the charge, a merchant whose fee is uncovered is warned, once. */
+import { sql } from 'kysely';
 import { MINUTE_MS } from '../../platform/clock.ts';
+import type { Context, Tx } from '../../platform/context.ts';
 import { rowJob } from '../../platform/jobs/index.ts';
-import { queueNotices } from '../notices/index.ts';
-import { withFunds } from './debts.ts';
+import { queueNotices, type Review } from '../notices/index.ts';
+import { unpaidFees, withFunds } from './debts.ts';
 import { feeNotice } from './notices.ts';
-import { selectDue, updateSchedules } from './schedule.ts';
+import { selectDue, selectSchedules, updateSchedules, type DueMerchant } from './schedule.ts';
 
-/** The 18:00 check. Its warning is worthless once the fee has fallen due, so it expires then. */
+const isUncovered = ({ clock, settings }: Context) => sql<boolean>`(
+  charge_at > ${clock.now()} and not auto_debit and exists (
+    select from wallets where wallets.id = wallet_id and balance_minor < ${settings.dailyFeeMinor}))`;
+
+const NOT_WARNED = sql<boolean>`warned_of is distinct from next_date`;
+
+/** A warning is worthless once the fee has fallen due, so it expires then. */
+async function warn(tx: Tx, merchants: DueMerchant[]) {
+  const warnings = (await withFunds(tx, merchants)).map(merchant => ({
+    ...feeNotice('fee_uncovered', merchant),
+    expiresAt: merchant.chargeAt,
+  }));
+  await queueNotices(tx, warnings);
+  await updateSchedules(tx, merchants)
+    .set(eb => ({ warnAt: null, warnedOf: eb.ref('nextDate') }))
+    .execute();
+}
+
+/** The 18:00 check, which takes everybody in turn. */
 export const warnOfUncoveredFees = rowJob({
   name: 'warn-of-uncovered-fees',
   everyMs: MINUTE_MS,
   batchesAtOnce: 1,
-  due: ctx => selectDue(ctx, 'warnAt').select(eb => eb.ref('chargeAt').$notNull().as('chargeAt')),
+  due: ctx =>
+    selectDue(ctx, 'warnAt').select(
+      sql<boolean>`${isUncovered(ctx)} and ${NOT_WARNED}`.as('needsWarning'),
+    ),
   async handle(tx, due) {
-    const warnings = (await withFunds(tx, due))
-      .filter(merchant => !merchant.autoDebit && merchant.balanceMinor < tx.settings.dailyFeeMinor)
-      .map(merchant => ({ ...feeNotice('fee_uncovered', merchant), expiresAt: merchant.chargeAt }));
-    await queueNotices(tx, warnings);
-    await updateSchedules(tx, due).set({ warnAt: null }).execute();
+    const [toWarn, others] = [due.filter(m => m.needsWarning), due.filter(m => !m.needsWarning)];
+    await warn(tx, toWarn);
+    await updateSchedules(tx, others).set({ warnAt: null }).execute();
   },
 });
+
+/**
+ * Keeps an eye on those who passed that check. It looks at the outcome, so nothing that empties a
+ * wallet or ends automatic debit has to remember to warn.
+ */
+export const watchCoveredFees = rowJob({
+  name: 'watch-covered-fees',
+  everyMs: MINUTE_MS,
+  batchesAtOnce: 1,
+  due: ctx =>
+    selectSchedules(ctx).where('warnAt', 'is', null).where(NOT_WARNED).where(isUncovered(ctx)),
+  handle: warn,
+});
+
+/** A warning goes out with the figures of that moment. One that is no longer true does not count. */
+export const reviewWarning: Review = async (ctx, { userId, content }) => {
+  if (content.kind !== 'fee_uncovered') {
+    return content;
+  }
+  const merchant = await selectSchedules(ctx)
+    .select(sql<boolean>`${isUncovered(ctx)} and not ${NOT_WARNED}`.as('isTrue'))
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (merchant?.isTrue) {
+    const unpaid = await unpaidFees(ctx, merchant.id);
+    return feeNotice('fee_uncovered', { ...merchant, unpaid }).content;
+  }
+  if (merchant) {
+    await updateSchedules(ctx, [merchant]).set({ warnedOf: null }).execute();
+  }
+  return undefined;
+};

@@ -1,4 +1,4 @@
 export { describeAmount, type CardNotice } from './card-mail.ts';
 export type { FeeNotice } from './fee-mail.ts';
 export { eraseNoticesTo, queueNotices, type NewNotice } from './outbox.ts';
-export { noticesModule } from './send.ts';
+export { noticesModule, type Review } from './send.ts';

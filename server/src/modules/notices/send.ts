@@ -5,7 +5,7 @@ import { anyOf } from '../../platform/database/index.ts';
 import { nextAttempt, rowJob } from '../../platform/jobs/index.ts';
 import type { Module } from '../../platform/module.ts';
 import { readUser } from '../identity/index.ts';
-import { isAlwaysMailed, mailFor } from './kinds.ts';
+import { isAlwaysMailed, mailFor, type NoticeContent } from './kinds.ts';
 import type { NoticeRow } from './tables.ts';
 
 const SENT_AT_ONCE = 20;
@@ -14,40 +14,52 @@ const SENT_AT_ONCE = 20;
 const IS_FIRST_IN_LINE = sql<boolean>`not exists (
   select from notices earlier where earlier.user_id = notices.user_id and earlier.id < notices.id)`;
 
-async function send(ctx: Context, { id, userId, content, expiresAt }: NoticeRow) {
+/** A last look at a notice by the module that knows its subject. Gives what to say, if anything. */
+export type Review = (ctx: Context, notice: NoticeRow) => Promise<NoticeContent | undefined>;
+
+async function deliver(ctx: Context, userId: string, content: NoticeContent) {
   const { email, notificationsEnabled } = await readUser(ctx, { id: userId });
-  const isWanted = notificationsEnabled || isAlwaysMailed(content);
-  if (email && isWanted && expiresAt > ctx.clock.now()) {
+  if (email && (notificationsEnabled || isAlwaysMailed(content))) {
     await ctx.sendMail({ to: email, ...mailFor(content, ctx.settings) });
   }
-  await ctx.db.deleteFrom('notices').where('id', '=', id).execute();
 }
 
-const sendNotices = rowJob({
-  name: 'send-notices',
-  everyMs: 5 * SECOND_MS,
-  batchesAtOnce: 1,
-  due: ({ db, clock }) =>
-    db
-      .selectFrom('notices')
-      .select('id')
-      .where('sendAt', '<=', clock.now())
-      .where(IS_FIRST_IN_LINE)
-      .orderBy('sendAt')
-      .limit(SENT_AT_ONCE),
-  async handle({ db, clock }, due) {
-    const notices = await db
-      .updateTable('notices')
-      .set(nextAttempt(clock))
-      .where('id', '=', anyOf(due.map(({ id }) => id)))
-      .returningAll()
-      .execute();
-    return notices.map(notice => ({
-      id: notice.id,
-      bookedFor: notice.sendAt,
-      run: ctx => send(ctx, notice),
-    }));
-  },
-});
+async function send(ctx: Context, notice: NoticeRow, review: Review) {
+  const content = notice.expiresAt > ctx.clock.now() && (await review(ctx, notice));
+  if (content) {
+    await deliver(ctx, notice.userId, content);
+  }
+  await ctx.db.deleteFrom('notices').where('id', '=', notice.id).execute();
+}
 
-export const noticesModule: Module = () => ({ jobs: [sendNotices] });
+const sendNotices = (review: Review) =>
+  rowJob({
+    name: 'send-notices',
+    everyMs: 5 * SECOND_MS,
+    batchesAtOnce: 1,
+    due: ({ db, clock }) =>
+      db
+        .selectFrom('notices')
+        .select('id')
+        .where('sendAt', '<=', clock.now())
+        .where(IS_FIRST_IN_LINE)
+        .orderBy('sendAt')
+        .limit(SENT_AT_ONCE),
+    async handle({ db, clock }, due) {
+      const notices = await db
+        .updateTable('notices')
+        .set(nextAttempt(clock))
+        .where('id', '=', anyOf(due.map(({ id }) => id)))
+        .returningAll()
+        .execute();
+      return notices.map(notice => ({
+        id: notice.id,
+        bookedFor: notice.sendAt,
+        run: ctx => send(ctx, notice, review),
+      }));
+    },
+  });
+
+export const noticesModule =
+  (review: Review): Module =>
+  () => ({ jobs: [sendNotices(review)] });
