@@ -25,12 +25,26 @@ export function payoutBlockers(
 export const Payout = z.object({ id: Id, amountMinor: Minor, createdAt: Timestamp });
 export type Payout = z.output<typeof Payout>;
 
+/** Why there is no account, where the merchant did not remove it. */
+export const UnlinkedAccount = z.object({
+  cause: z.enum(['payout_returned', 'debit_returned', 'details_invalid']),
+  maskedReference: z.string().nullable(),
+  /** Automatic debit was on until then. */
+  endedAutoDebit: z.boolean(),
+  unlinkedAt: Timestamp,
+});
+export type UnlinkedAccount = z.output<typeof UnlinkedAccount>;
+
 export const PayoutSetup = z.object({
   /** Only the last four characters of the reference ever leave the server. */
   account: z.object({ id: Id, holder: z.string(), maskedReference: z.string() }).nullable(),
   /** A debit came back unpaid, so fees are paid by card until the operator says otherwise. */
   debitsBlocked: z.boolean(),
   payoutsHeld: z.boolean(),
+  /** No payout or debit can be made, by anyone, until the operator has checked a restored database. */
+  paused: z.boolean(),
+  /** Until another account is linked. */
+  unlinked: UnlinkedAccount.nullable(),
 });
 export type PayoutSetup = z.output<typeof PayoutSetup>;
 

@@ -5,6 +5,7 @@ import { anyOf } from '../../platform/database/index.ts';
 import { setPayoutAccount } from '../merchants/index.ts';
 import { maskedReferenceOf, type BankAccount } from './details/account.ts';
 import { checkOneLine } from './details/one-line.ts';
+import { forgetUnlinking, recordUnlinking, type UnlinkCause } from './unlinked.ts';
 
 export const sealAccount = ({ dataKey }: Context, account: BankAccount): Buffer =>
   seal(dataKey, Buffer.from(JSON.stringify(account)));
@@ -48,6 +49,7 @@ export async function linkAccount(
   account: BankAccount,
 ): Promise<string> {
   const id = randomUUID();
+  await forgetUnlinking(tx, merchantId);
   await setPayoutAccount(tx, merchantId, id);
   await deleteAccountOf(tx, merchantId);
   await tx.db
@@ -63,7 +65,8 @@ export async function linkAccount(
   return id;
 }
 
-export async function unlinkAccount(tx: Tx, merchantId: string): Promise<void> {
+export async function unlinkAccount(tx: Tx, merchantId: string, cause: UnlinkCause): Promise<void> {
+  await recordUnlinking(tx, merchantId, cause);
   await setPayoutAccount(tx, merchantId, null);
   await deleteAccountOf(tx, merchantId);
 }

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/index.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import { markSettled, selectUnsettled } from './transfers.ts';
+import { markSent, markSettled, selectUnsettled } from './transfers.ts';
 
 const TOTALS = [
   sql<number>`count(*)`.as('transfers'),
@@ -116,5 +116,6 @@ export async function confirmBatch(tx: Tx, id: number): Promise<boolean> {
     .set({ sealedAccount: null })
     .where('batchId', '=', id)
     .execute();
+  await markSent(tx, id);
   return true;
 }

@@ -8,6 +8,8 @@ import { linkAccount, linkedAccounts, openAccount, unlinkAccount } from './accou
 import { debitsBlocked, removeDebitBlock } from './debit-blocks.ts';
 import { maskedReferenceOf, schemesOf, type BankAccount } from './details/account.ts';
 import { payoutsHeld } from './holds.ts';
+import { isPaused } from './pause.ts';
+import { readUnlinking } from './unlinked.ts';
 
 export const LINK_LASTS_MINUTES = 15;
 
@@ -82,7 +84,7 @@ export const linkTestAccount = (ctx: Context, merchantId: string): Promise<strin
 
 /** For account deletion. A payout or debit that the bank has yet to settle keeps its own copy. */
 export async function eraseBankDetails(tx: Tx, merchantId: string): Promise<void> {
-  await unlinkAccount(tx, merchantId);
+  await unlinkAccount(tx, merchantId, 'removed');
   await removeDebitBlock(tx, merchantId);
   await tx.db.deleteFrom('payoutLinks').where('merchantId', '=', merchantId).execute();
 }
@@ -96,5 +98,7 @@ export async function readPayoutSetup(ctx: Context, merchantId: string): Promise
       : null,
     debitsBlocked: await debitsBlocked(ctx, merchantId),
     payoutsHeld: await payoutsHeld(ctx, merchantId),
+    paused: await isPaused(ctx),
+    unlinked: await readUnlinking(ctx, merchantId),
   };
 }

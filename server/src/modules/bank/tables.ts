@@ -11,6 +11,13 @@ declare module '../../platform/database/index.ts' {
       maskedReference: string | null;
       linkedAt: Date;
     };
+    unlinkedAccounts: {
+      merchantId: string;
+      cause: 'payout_returned' | 'debit_returned' | 'details_invalid';
+      maskedReference: string | null;
+      endedAutoDebit: boolean;
+      unlinkedAt: Date;
+    };
     debitMandates: {
       id: Generated<string>;
       merchantId: string;

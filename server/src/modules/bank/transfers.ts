@@ -9,6 +9,7 @@ import { lockMerchant } from '../merchants/index.ts';
 import { unlinkAccount } from './accounts.ts';
 import { refuseIfPaused } from './pause.ts';
 import type { BankTransferRow } from './tables.ts';
+import { tellOfTransfers } from './tell.ts';
 
 type NewBankTransfer = Insertable<Tables['bankTransfers']>;
 
@@ -66,6 +67,24 @@ export async function markSettled(ctx: Context, ids: string[]): Promise<void> {
     .execute();
 }
 
+/** The bank has a batch. What came back before that was left out of its file, or is old news. */
+export async function markSent(tx: Tx, batchId: number): Promise<void> {
+  const sent = await tx.db
+    .updateTable('bankTransfers')
+    .from('bankBatchLines')
+    .set({ sentAt: tx.clock.now() })
+    .whereRef('transferId', '=', 'id')
+    .where('batchId', '=', batchId)
+    .where('returnedAt', 'is', null)
+    .returning('id')
+    .execute();
+  await tellOfTransfers(
+    tx,
+    sent.map(({ id }) => id),
+    'sent',
+  );
+}
+
 /** The bank bounces a transfer, or the operator stops it from going there. */
 export type ReturnCause = 'bounced' | 'cancelled';
 
@@ -97,7 +116,7 @@ export async function markReturned(
     .where('id', '=', id)
     .execute();
   if (cause === 'bounced' && merchant && merchant.payoutAccountId === transfer.accountId) {
-    await unlinkAccount(tx, merchant.id);
+    await unlinkAccount(tx, merchant.id, `${kind}_returned`);
   }
   return { ...transfer, merchant };
 }

@@ -1,4 +1,5 @@
+export type { Aftermath, BankNotice } from './bank-mail.ts';
 export { describeAmount, type CardNotice } from './card-mail.ts';
 export type { FeeNotice } from './fee-mail.ts';
-export { eraseNoticesTo, queueNotices, type NewNotice } from './outbox.ts';
+export { eraseNoticesTo, queueNotices, queueNoticesFrom, type NewNotice } from './outbox.ts';
 export { noticesModule, type Review } from './send.ts';

@@ -1,10 +1,12 @@
 import type { Mail } from '../../platform/mail.ts';
 import type { Settings } from '../../platform/settings.ts';
+import { bankMail } from './bank-mail.ts';
 import { cardMail } from './card-mail.ts';
 import { feeMail } from './fee-mail.ts';
 
 /** Who words a notice, by the first word of its kind. */
 const WRITERS = {
+  bank: bankMail,
   card: cardMail,
   fee: feeMail,
 };

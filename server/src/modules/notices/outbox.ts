@@ -1,3 +1,4 @@
+import { sql, type Expression } from 'kysely';
 import { DAY_MS, later } from '../../platform/clock.ts';
 import type { Tx } from '../../platform/context.ts';
 import type { NoticeContent } from './kinds.ts';
@@ -22,6 +23,19 @@ export async function queueNotices(tx: Tx, notices: NewNotice[]): Promise<void> 
   if (rows.length > 0) {
     await tx.db.insertInto('notices').values(rows).execute();
   }
+}
+
+/** The same for a query's rows, which never leave the database. Gives whom they are for. */
+export async function queueNoticesFrom(
+  tx: Tx,
+  notices: Expression<Omit<NewNotice, 'expiresAt'>>,
+): Promise<Set<string>> {
+  const sendAt = tx.clock.now();
+  const { rows } = await sql<{ userId: string }>`
+    insert into notices (user_id, content, send_at, expires_at)
+    select user_id, content, ${sendAt}, ${later(sendAt, GIVE_UP_AFTER_MS)} from ${notices} queued
+    returning user_id`.execute(tx.db);
+  return new Set(rows.map(({ userId }) => userId));
 }
 
 export async function eraseNoticesTo(tx: Tx, userId: string): Promise<void> {
