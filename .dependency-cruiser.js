@@ -15,6 +15,7 @@ const MODULES = [
   'topups',
   'orders',
   'payouts',
+  'earnings',
   'disputes',
   'account',
   'operator',

@@ -100,7 +100,11 @@ describe.each(Object.entries(routes))('%s', (name, route) => {
   const role = route.access === 'merchant' ? 'merchant' : 'consumer';
   const send = (person, changes) =>
     person.send(route, {
-      params: { id: ids[route.path.split('/')[1]], itemId: owners.merchant.menu[0].id },
+      params: {
+        id: ids[route.path.split('/')[1]],
+        itemId: owners.merchant.menu[0].id,
+        month: '2030-03',
+      },
       query: route.query && sample,
       body: route.upload ? photoForm() : route.body && sample,
       ...changes,
@@ -124,18 +128,21 @@ describe.each(Object.entries(routes))('%s', (name, route) => {
     }
   });
 
-  testIf(route.params && route !== routes.getMerchant)('refuses another person’s id', async () => {
-    const code = route.path.startsWith('/merchants') ? 'forbidden' : 'not_found';
-    for (const stranger of route.access === 'member'
-      ? Object.values(strangers)
-      : [strangers[role]]) {
-      await expectRefusal(send(stranger), code);
-    }
-  });
+  testIf(route.params?.shape.id && route !== routes.getMerchant)(
+    'refuses another person’s id',
+    async () => {
+      const code = route.path.startsWith('/merchants') ? 'forbidden' : 'not_found';
+      for (const stranger of route.access === 'member'
+        ? Object.values(strangers)
+        : [strangers[role]]) {
+        await expectRefusal(send(stranger), code);
+      }
+    },
+  );
 
   testIf(route.params)('refuses what is not an id', async () => {
     for (const id of ['1', "' or 1=1 --", 'a\0b', 'x'.repeat(5000)]) {
-      const sent = send(owners[role], { params: { id, itemId: id } });
+      const sent = send(owners[role], { params: { id, itemId: id, month: id } });
       await expectRefusal(sent, 'invalid_request', 'not_found');
     }
   });

@@ -1,6 +1,7 @@
 import type { Module } from '../platform/module.ts';
 import { accountModule } from './account/index.ts';
 import { bankModule } from './bank/index.ts';
+import { earningsModule, writeStatementMail } from './earnings/index.ts';
 import { feesModule, reviewWarning } from './fees/index.ts';
 import { identityModule } from './identity/index.ts';
 import { keysModule } from './keys/index.ts';
@@ -26,6 +27,7 @@ export const MODULES: Module[] = [
   topUpsModule,
   ordersModule,
   payoutsModule,
+  earningsModule,
   accountModule,
-  noticesModule(reviewWarning),
+  noticesModule({ review: reviewWarning, writeStatement: writeStatementMail }),
 ];

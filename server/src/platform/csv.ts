@@ -1,7 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { formatAmount } from '@vendor-wallet/contract';
-import { stringify, type Options } from 'csv-stringify/sync';
+import { stringify } from 'csv-stringify/sync';
 import type { Context } from './context.ts';
 import { writeNewFile } from './files.ts';
 
@@ -9,14 +9,8 @@ import { writeNewFile } from './files.ts';
 export type Cell = string | number | Date | null;
 
 /** Text that a spreadsheet would run as a formula gets an apostrophe. Amounts stay numbers. */
-export function writeCsv<Row>(
-  { settings }: Context,
-  file: string,
-  columns: string[],
-  pages: AsyncIterable<Row[]>,
-  cellsOf: (row: Row) => Cell[],
-): Promise<void> {
-  const options: Options = {
+export const csvLines = ({ settings }: Context, rows: Cell[][]): string =>
+  stringify(rows, {
     escape_formulas: true,
     // Spreadsheets in many countries split at semicolons.
     quoted_match: ';',
@@ -24,11 +18,19 @@ export function writeCsv<Row>(
       number: amountMinor => formatAmount(amountMinor, settings.currency),
       date: time => time.toISOString(),
     },
-  };
+  });
+
+export function writeCsv<Row>(
+  ctx: Context,
+  file: string,
+  columns: string[],
+  pages: AsyncIterable<Row[]>,
+  cellsOf: (row: Row) => Cell[],
+): Promise<void> {
   async function* text() {
-    yield stringify([columns]);
+    yield csvLines(ctx, [columns]);
     for await (const rows of pages) {
-      yield stringify(rows.map(cellsOf), options);
+      yield csvLines(ctx, rows.map(cellsOf));
     }
   }
   return writeNewFile(file, draft => pipeline(text, createWriteStream(draft)));

@@ -6,6 +6,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** Text files. The type follows from the name. */
+  attachments?: { filename: string; content: string }[];
 }
 
 /** Resolves once the mail server has taken the message. */
@@ -16,8 +18,10 @@ const SMTP_TIMEOUT_MS = 10 * SECOND_MS;
 /** Mail servers commonly refuse one client more than 50 connections. */
 const MAX_CONNECTIONS = 40;
 
-const printMail: Mailer = async ({ to, subject, text }) => {
-  process.stdout.write(`\nMail to ${to}: ${subject}\n${text.replace(/^/gm, '  ')}\n`);
+const printMail: Mailer = async ({ to, subject, text, attachments = [] }) => {
+  const files = attachments.map(({ filename, content }) => `Attached, ${filename}:\n${content}`);
+  const body = [text, ...files].join('\n\n');
+  process.stdout.write(`\nMail to ${to}: ${subject}\n${body.replace(/^/gm, '  ')}\n`);
 };
 
 /** Sends over SMTP. A sandbox without an SMTP server prints its mail. */

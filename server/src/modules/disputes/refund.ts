@@ -2,6 +2,7 @@
 import { canMove, heldMinorOf } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { recordCoveredRefund } from '../earnings/index.ts';
 import { readUser } from '../identity/index.ts';
 import {
   clawBack,
@@ -42,9 +43,10 @@ async function refundCollected(tx: Tx, order: OrderRow, externalRef: string, amo
   }
   const merchantWallet = await readWallet(tx, order.merchantWalletId);
   const { legs, shortfallMinor } = clawBack(merchantWallet, amountMinor);
+  const name = refundName(order.id, externalRef);
   await post(tx, [
     {
-      name: refundName(order.id, externalRef),
+      name,
       type: 'refund',
       reason: {
         code: 'sale_refunded',
@@ -56,6 +58,15 @@ async function refundCollected(tx: Tx, order: OrderRow, externalRef: string, amo
       externalRef,
     },
   ]);
+  if (shortfallMinor > 0) {
+    const { id: orderId, merchantId } = order;
+    await recordCoveredRefund(tx, {
+      transfer: name,
+      merchantId,
+      orderId,
+      amountMinor: shortfallMinor,
+    });
+  }
   await recordRefund(tx, order, amountMinor);
   return { amountMinor, shortfallMinor };
 }

@@ -1,5 +1,12 @@
 export type { Aftermath, BankNotice } from './bank-mail.ts';
 export { describeAmount, type CardNotice } from './card-mail.ts';
 export type { FeeNotice } from './fee-mail.ts';
-export { eraseNoticesTo, queueNotices, queueNoticesFrom, type NewNotice } from './outbox.ts';
+export type { StatementWriter } from './kinds.ts';
+export {
+  eraseNoticesTo,
+  isQueued,
+  queueNotices,
+  queueNoticesFrom,
+  type NewNotice,
+} from './outbox.ts';
 export { noticesModule, type Review } from './send.ts';

@@ -1,3 +1,4 @@
+import type { Context } from '../../platform/context.ts';
 import type { Mail } from '../../platform/mail.ts';
 import type { Settings } from '../../platform/settings.ts';
 import { bankMail } from './bank-mail.ts';
@@ -11,8 +12,22 @@ const WRITERS = {
   fee: feeMail,
 };
 
+type WordedNotice = Parameters<(typeof WRITERS)[keyof typeof WRITERS]>[0];
+
+interface StatementNotice {
+  kind: 'statement';
+  month: string;
+}
+
+/** Reads a statement as its mail is sent, which keeps the file out of the outbox. */
+export type StatementWriter = (
+  ctx: Context,
+  userId: string,
+  notice: StatementNotice,
+) => Promise<Omit<Mail, 'to'>>;
+
 /** What a mail is to say: a kind and its values. */
-export type NoticeContent = Parameters<(typeof WRITERS)[keyof typeof WRITERS]>[0];
+export type NoticeContent = WordedNotice | StatementNotice;
 
 /** The switch in Settings governs these. Every other kind is always mailed. */
 const OPTIONAL_KINDS: NoticeContent['kind'][] = [
@@ -24,9 +39,9 @@ const OPTIONAL_KINDS: NoticeContent['kind'][] = [
 
 export const isAlwaysMailed = ({ kind }: NoticeContent): boolean => !OPTIONAL_KINDS.includes(kind);
 
-type Writer = (content: NoticeContent, settings: Settings) => Omit<Mail, 'to'>;
+type Writer = (content: WordedNotice, settings: Settings) => Omit<Mail, 'to'>;
 
-export function mailFor(content: NoticeContent, settings: Settings) {
+export function mailFor(content: WordedNotice, settings: Settings) {
   const [family] = content.kind.split('_');
   return (WRITERS[family as keyof typeof WRITERS] as Writer)(content, settings);
 }

@@ -38,6 +38,12 @@ export async function queueNoticesFrom(
   return new Set(rows.map(({ userId }) => userId));
 }
 
+/** Whether the very same notice is still waiting to go. */
+export async function isQueued({ db }: Tx, { userId, content }: NewNotice): Promise<boolean> {
+  const same = db.selectFrom('notices').where(eb => eb.and({ userId, content }));
+  return (await same.select('id').executeTakeFirst()) !== undefined;
+}
+
 export async function eraseNoticesTo(tx: Tx, userId: string): Promise<void> {
   await tx.db.deleteFrom('notices').where('userId', '=', userId).execute();
 }

@@ -5,7 +5,7 @@ import { anyOf } from '../../platform/database/index.ts';
 import { nextAttempt, rowJob } from '../../platform/jobs/index.ts';
 import type { Module } from '../../platform/module.ts';
 import { readUser } from '../identity/index.ts';
-import { isAlwaysMailed, mailFor, type NoticeContent } from './kinds.ts';
+import { isAlwaysMailed, mailFor, type NoticeContent, type StatementWriter } from './kinds.ts';
 import type { NoticeRow } from './tables.ts';
 
 const SENT_AT_ONCE = 20;
@@ -17,22 +17,32 @@ const IS_FIRST_IN_LINE = sql<boolean>`not exists (
 /** A last look at a notice by the module that knows its subject. Gives what to say, if anything. */
 export type Review = (ctx: Context, notice: NoticeRow) => Promise<NoticeContent | undefined>;
 
-async function deliver(ctx: Context, userId: string, content: NoticeContent) {
+/** What later modules know, and this one may not import. */
+interface Experts {
+  review: Review;
+  writeStatement: StatementWriter;
+}
+
+async function deliver(ctx: Context, userId: string, content: NoticeContent, experts: Experts) {
   const { email, notificationsEnabled } = await readUser(ctx, { id: userId });
   if (email && (notificationsEnabled || isAlwaysMailed(content))) {
-    await ctx.sendMail({ to: email, ...mailFor(content, ctx.settings) });
+    const mail =
+      content.kind === 'statement'
+        ? await experts.writeStatement(ctx, userId, content)
+        : mailFor(content, ctx.settings);
+    await ctx.sendMail({ to: email, ...mail });
   }
 }
 
-async function send(ctx: Context, notice: NoticeRow, review: Review) {
-  const content = notice.expiresAt > ctx.clock.now() && (await review(ctx, notice));
+async function send(ctx: Context, notice: NoticeRow, experts: Experts) {
+  const content = notice.expiresAt > ctx.clock.now() && (await experts.review(ctx, notice));
   if (content) {
-    await deliver(ctx, notice.userId, content);
+    await deliver(ctx, notice.userId, content, experts);
   }
   await ctx.db.deleteFrom('notices').where('id', '=', notice.id).execute();
 }
 
-const sendNotices = (review: Review) =>
+const sendNotices = (experts: Experts) =>
   rowJob({
     name: 'send-notices',
     everyMs: 5 * SECOND_MS,
@@ -55,11 +65,11 @@ const sendNotices = (review: Review) =>
       return notices.map(notice => ({
         id: notice.id,
         bookedFor: notice.sendAt,
-        run: ctx => send(ctx, notice, review),
+        run: ctx => send(ctx, notice, experts),
       }));
     },
   });
 
 export const noticesModule =
-  (review: Review): Module =>
-  () => ({ jobs: [sendNotices(review)] });
+  (experts: Experts): Module =>
+  () => ({ jobs: [sendNotices(experts)] });

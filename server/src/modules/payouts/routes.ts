@@ -1,14 +1,9 @@
 import { routes } from '@vendor-wallet/contract';
 import type { Module } from '../../platform/module.ts';
 import { listBankTransfers } from '../bank/index.ts';
-import { readOwnMerchant } from '../merchants/index.ts';
-import { readEarnings } from './earnings.ts';
 import { requestPayout } from './pay-out.ts';
 
 export const payoutsModule: Module = (api, ctx) => {
-  api.handle(routes.getEarnings, async ({ actor }) =>
-    readEarnings(ctx, await readOwnMerchant(ctx, actor)),
-  );
   api.handle(routes.requestPayout, ({ actor, key }) => requestPayout(ctx, actor.walletId, key));
   api.handle(routes.listPayouts, ({ actor, query }) =>
     listBankTransfers(ctx, { kind: 'payout', walletId: actor.walletId }, query),

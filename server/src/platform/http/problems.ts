@@ -8,7 +8,8 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) {
     return error;
   }
-  if (error.validationContext === 'params') {
+  // What is not an id names no record.
+  if (error.validationContext === 'params' && 'id' in (request.params as object)) {
     return new Refusal('not_found');
   }
   if (error.validation) {

@@ -4,7 +4,7 @@ import { useMoney } from '@/shared/queries/config';
 import { Card, Divider, Text } from '@/view/elements';
 import { useStyles } from './styles';
 
-export function TakingsTable({ today, week }: Omit<Earnings, 'days'>) {
+export function TakingsTable({ today, week }: Pick<Earnings, 'today' | 'week'>) {
   const styles = useStyles();
   const { format } = useMoney();
 

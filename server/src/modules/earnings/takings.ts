@@ -4,6 +4,7 @@ import { earlier, HOUR_MS } from '../../platform/clock.ts';
 import type { Context } from '../../platform/context.ts';
 import { addDays, instantOf, localDate } from '../fees/index.ts';
 import type { MerchantRow } from '../merchants/index.ts';
+import { coveredMinorOf, coveredRefundsOf } from './covered-refunds.ts';
 
 type Trade = Pick<Takings, 'orderCount' | 'salesMinor' | 'refundsMinor'>;
 
@@ -49,19 +50,31 @@ function totalOf(days: Omit<Takings, 'netMinor'>[]): Takings {
     refundsMinor: sum('refundsMinor'),
     feesMinor: sum('feesMinor'),
     netMinor: sum('salesMinor') - sum('refundsMinor') - sum('feesMinor'),
+    coveredMinor: sum('coveredMinor'),
   };
 }
 
 export async function readEarnings(ctx: Context, merchant: MerchantRow): Promise<Earnings> {
-  const today = localDate(ctx.clock.now(), merchant.timeZone);
+  const dateOf = (moment: Date | string) => localDate(new Date(moment), merchant.timeZone);
+  const startOf = (date: string) => instantOf(date, '00:00', merchant.timeZone);
+  const today = dateOf(ctx.clock.now());
   const firstDate = addDays(today, 1 - EARNINGS_DAYS);
   const trade = await tradeByDay(ctx, merchant, firstDate);
   const fees = await feesByDate(ctx, merchant.id, firstDate);
+  const [from, until] = [startOf(firstDate), startOf(addDays(today, 1))];
+  const coveredRefunds = await coveredRefundsOf(ctx, merchant.id, from, until);
   const days = Array.from({ length: EARNINGS_DAYS }, (_, day) => {
     const date = addDays(firstDate, day);
-    const figures = { ...(trade.get(day) ?? NO_TRADE), feesMinor: fees.get(date) ?? 0 };
+    const figures = {
+      ...(trade.get(day) ?? NO_TRADE),
+      feesMinor: fees.get(date) ?? 0,
+      coveredMinor: coveredMinorOf(
+        coveredRefunds.filter(({ createdAt }) => dateOf(createdAt) === date),
+      ),
+    };
     return { date, ...totalOf([figures]) };
   });
   const dayOfWeek = new Date(today).getUTCDay() || 7;
-  return { today: totalOf(days.slice(-1)), week: totalOf(days.slice(-dayOfWeek)), days };
+  const week = totalOf(days.slice(-dayOfWeek));
+  return { today: totalOf(days.slice(-1)), week, days, coveredRefunds };
 }

@@ -28,6 +28,7 @@ test("days and the week follow the merchant's clocks, and count only collected o
     refundsMinor: 0,
     feesMinor: 100,
     netMinor: 1250,
+    coveredMinor: 0,
   });
   expect(week).toMatchObject({ orderCount: 3, salesMinor: 2250, feesMinor: 300, netMinor: 1950 });
   expect(days).toHaveLength(14);

@@ -1,0 +1,3 @@
+export { recordCoveredRefund } from './covered-refunds.ts';
+export { earningsModule } from './routes.ts';
+export { writeStatementMail } from './statement-mail.ts';
