@@ -21,6 +21,17 @@ export const ownMerchantQuery = (id: string) =>
 
 export const useOwnMerchant = () => useQuery(ownMerchantQuery(useOwnMerchantId()));
 
+/** The zone that dates a merchant's money. A consumer has none, which stands for the phone's. */
+export function useMerchantZone() {
+  const { merchantId } = useMe();
+  return useQuery({
+    ...ownMerchantQuery(merchantId ?? ''),
+    enabled: merchantId !== null,
+    refetchOnMount: false,
+    select: ({ timeZone }) => timeZone,
+  }).data;
+}
+
 /** Refetches the profile, the menu, the fees and the payout account. */
 export const refreshOwnMerchant = () => refreshTopics(OWN_MERCHANT);
 

@@ -40,6 +40,10 @@ export function calendarDateOf(moment: Moment, timeZone?: string) {
   return new Date(Date.UTC(Number(year), Number(month) - 1, Number(day)));
 }
 
+/** The same as `2027-01-06`. */
+export const localDateOf = (moment: Moment, timeZone?: string) =>
+  calendarDateOf(moment, timeZone).toISOString().slice(0, 'YYYY-MM-DD'.length);
+
 /** 0 for a moment today, 1 for tomorrow and -1 for yesterday. */
 export const daysFromToday = (moment: Moment, nowMs: number, timeZone?: string) =>
   (calendarDateOf(moment, timeZone).getTime() - calendarDateOf(nowMs, timeZone).getTime()) / DAY_MS;

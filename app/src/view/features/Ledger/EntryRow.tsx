@@ -8,17 +8,18 @@ import { describeEntry } from './kinds';
 
 interface Props {
   entry: LedgerEntry;
+  timeZone: string | undefined;
   /** A day's rows are separate items of a long list, drawn to look like one card. */
   first: boolean;
   last: boolean;
   onPress: () => void;
 }
 
-export function EntryRow({ entry, first, last, onPress }: Props) {
+export function EntryRow({ entry, timeZone, first, last, onPress }: Props) {
   const styles = useStyles();
   const { format } = useMoney();
   const { name, subject, icon, tone } = describeEntry(entry);
-  const time = formatTime(entry.createdAt);
+  const time = formatTime(entry.createdAt, timeZone);
   return (
     <View style={[styles.slice, first && styles.first, last && styles.last]}>
       <Tappable testID="ledger-entry" onPress={onPress} style={styles.row}>

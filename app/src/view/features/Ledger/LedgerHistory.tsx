@@ -4,12 +4,14 @@ import ReceiptIcon from 'lucide-static/icons/receipt-text.svg';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMe } from '@/shared/queries/me';
+import { useMerchantZone } from '@/shared/queries/ownMerchant';
 import { refreshMoney, useLedger } from '@/shared/queries/wallet';
 import { useOnline } from '@/shared/services/connectivity';
 import { serverNow, useServerNow } from '@/shared/services/serverClock';
-import { formatDay, formatDayAndTime } from '@/shared/utils/time';
+import { formatDay, formatDayAndTime, localDateOf } from '@/shared/utils/time';
 import { space } from '@/view/assets/styles';
 import { FilterPills, Notice, PagedList, SectionTitle, Sheet, Text } from '@/view/elements';
+import { MerchantZoneNote } from '@/view/features/MerchantZone';
 import { EntryRow } from './EntryRow';
 import { filtersFor, KINDS } from './kinds';
 import { Receipt } from './Receipt';
@@ -19,10 +21,6 @@ const FIRST_STEP = {
   merchant: 'Sales, daily fees and payouts will show here.',
 };
 
-const dayOf = (entry: LedgerEntry) => new Date(entry.createdAt).toDateString();
-const sameDay = (entry: LedgerEntry, other?: LedgerEntry) =>
-  !!other && dayOf(entry) === dayOf(other);
-
 /**
  * The signed-in person's ledger, as the whole body of a `Screen` with `scroll={false}`. `hero` and
  * `header` scroll above it, and a pull refreshes them too.
@@ -30,6 +28,7 @@ const sameDay = (entry: LedgerEntry, other?: LedgerEntry) =>
 export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: ReactNode }) {
   const navigation = useNavigation();
   const { role } = useMe();
+  const timeZone = useMerchantZone();
   const [type, setType] = useState<EntryType>();
   const [receipt, setReceipt] = useState<{ entry?: LedgerEntry; open: boolean }>({ open: false });
   const query = useLedger(type);
@@ -42,7 +41,9 @@ export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: Rea
   );
   const renderEntry = useCallback(
     (entry: LedgerEntry, previous?: LedgerEntry, next?: LedgerEntry) => {
-      const startsDay = !sameDay(entry, previous);
+      const dayOf = (row?: LedgerEntry) => row && localDateOf(row.createdAt, timeZone);
+      const day = dayOf(entry);
+      const startsDay = day !== dayOf(previous);
       function open() {
         if (entry.orderId) navigation.navigate('OrderTracking', { orderId: entry.orderId });
         else setReceipt({ entry, open: true });
@@ -50,11 +51,17 @@ export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: Rea
       return (
         <>
           {startsDay && <DayHeading day={entry.createdAt} first={!previous} />}
-          <EntryRow entry={entry} first={startsDay} last={!sameDay(entry, next)} onPress={open} />
+          <EntryRow
+            entry={entry}
+            first={startsDay}
+            timeZone={timeZone}
+            last={day !== dayOf(next)}
+            onPress={open}
+          />
         </>
       );
     },
-    [navigation],
+    [navigation, timeZone],
   );
 
   return (
@@ -72,6 +79,7 @@ export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: Rea
               title="History"
               trailing={outOfDate && <FetchedAt deviceMs={query.dataUpdatedAt} />}
             />
+            <MerchantZoneNote />
             {filters}
           </>
         }
@@ -90,6 +98,7 @@ export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: Rea
         onClose={() => setReceipt({ ...receipt, open: false })}
       >
         {receipt.entry && <Receipt entry={receipt.entry} />}
+        <MerchantZoneNote at={receipt.entry?.createdAt} />
       </Sheet>
     </>
   );
@@ -104,7 +113,7 @@ function DayHeading({ day, first }: { day: string; first: boolean }) {
       color="muted"
       style={[styles.day, !first && styles.laterDay]}
     >
-      {formatDay(day, useServerNow(60_000))}
+      {formatDay(day, useServerNow(60_000), useMerchantZone())}
     </Text>
   );
 }
@@ -114,7 +123,7 @@ function FetchedAt({ deviceMs }: { deviceMs: number }) {
   const nowMs = serverNow();
   return (
     <Text variant="caption" color="warning">
-      Updated {formatDayAndTime(deviceMs + nowMs - Date.now(), nowMs)}
+      Updated {formatDayAndTime(deviceMs + nowMs - Date.now(), nowMs, useMerchantZone())}
     </Text>
   );
 }

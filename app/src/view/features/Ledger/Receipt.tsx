@@ -1,11 +1,13 @@
 import type { LedgerEntry } from '@vendor-wallet/contract';
 import { useMoney } from '@/shared/queries/config';
+import { useMerchantZone } from '@/shared/queries/ownMerchant';
 import { formatDate, formatTime } from '@/shared/utils/time';
 import { Facts, Outcome } from '@/view/elements';
 import { describeEntry } from './kinds';
 
 export function Receipt({ entry }: { entry: LedgerEntry }) {
   const { format } = useMoney();
+  const timeZone = useMerchantZone();
   const { name, subject, icon, tone } = describeEntry(entry);
   const { amountMinor, balanceAfterMinor, createdAt } = entry;
   return (
@@ -19,7 +21,10 @@ export function Receipt({ entry }: { entry: LedgerEntry }) {
       />
       <Facts
         facts={[
-          { label: 'Date', value: `${formatDate(createdAt)}, ${formatTime(createdAt)}` },
+          {
+            label: 'Date',
+            value: `${formatDate(createdAt, timeZone)}, ${formatTime(createdAt, timeZone)}`,
+          },
           { label: 'Balance before', value: format(balanceAfterMinor - amountMinor) },
           { label: 'Balance after', value: format(balanceAfterMinor) },
           { label: 'Reference', value: entry.externalRef ?? entry.id, small: true },

@@ -2,6 +2,7 @@ import type { TopUp } from '@vendor-wallet/contract';
 import CrossIcon from 'lucide-static/icons/x.svg';
 import { StyleSheet, View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
+import { useMerchantZone } from '@/shared/queries/ownMerchant';
 import { useLatestTopUps, useWallet } from '@/shared/queries/wallet';
 import { useAppDispatch, useAppSelector } from '@/shared/redux/store';
 import { noteOn, topUpNoted } from '@/shared/redux/topUpNews';
@@ -42,7 +43,7 @@ export function UncreditedTopUps({ onOpen }: Props) {
 function Row({ topUp, onOpen }: Props & { topUp: TopUp }) {
   const dispatch = useAppDispatch();
   const { icon, tone, title, status } = describeTopUp(topUp, useMoney().format);
-  const detail = `${status}\n${formatDayAndTime(topUp.createdAt, serverNow())}`;
+  const detail = `${status}\n${formatDayAndTime(topUp.createdAt, serverNow(), useMerchantZone())}`;
   const row = { icon, tone, title, detail, onPress: () => onOpen(topUp) };
   const stage = stageOf(topUp);
   if (stage === 'payer' || stage === 'provider') return <IconRow {...row} />;

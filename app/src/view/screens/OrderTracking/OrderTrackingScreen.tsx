@@ -18,6 +18,7 @@ import {
   SectionTitle,
   Text,
 } from '@/view/elements';
+import { MerchantZoneNote } from '@/view/features/MerchantZone';
 import { describeOrder, OrderLines } from '@/view/features/Order';
 import { OrderActions } from './OrderActions';
 import { PickupCode } from './PickupCode';
@@ -61,6 +62,7 @@ export function OrderTrackingScreen({ route }: ScreenProps<'OrderTracking'>) {
         )}
       </RowGroup>
       <SectionTitle title="Progress" />
+      <MerchantZoneNote at={order.placedAt} />
       <Timeline order={order} />
       <SectionTitle title="Items" />
       <Receipt order={order} />

@@ -1,5 +1,6 @@
 import type { Order } from '@vendor-wallet/contract';
 import { View } from 'react-native';
+import { useMerchantZone } from '@/shared/queries/ownMerchant';
 import { serverNow } from '@/shared/services/serverClock';
 import { formatDayAndTime } from '@/shared/utils/time';
 import { layout } from '@/view/assets/styles';
@@ -10,6 +11,7 @@ import { useStyles } from './styles';
 
 export function Timeline({ order }: { order: Order }) {
   const styles = useStyles();
+  const timeZone = useMerchantZone();
   const steps = stepsOf(order);
   return (
     <Card role="list" aria-label="Progress" style={styles.timeline}>
@@ -32,7 +34,7 @@ export function Timeline({ order }: { order: Order }) {
                 {STATUS_LOOKS[status].label}
               </Text>
               <Text variant="detail" color="muted">
-                {at ? formatDayAndTime(at, serverNow()) : 'Not yet'}
+                {at ? formatDayAndTime(at, serverNow(), timeZone) : 'Not yet'}
               </Text>
             </View>
           </View>

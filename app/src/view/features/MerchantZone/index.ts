@@ -1,0 +1,1 @@
+export { MerchantZoneNote } from './MerchantZoneNote';
