@@ -13,6 +13,8 @@ import { defineRoutes } from './route.ts';
 
 export const UNPAID_FEES_TO_SUSPEND = 3;
 
+export const FEE_RISE_NOTICE_DAYS = 7;
+
 export const FeeStatus = z.enum(['active', 'arrears', 'suspended']);
 export type FeeStatus = z.output<typeof FeeStatus>;
 
@@ -41,15 +43,41 @@ export const DailyFee = z.object({
   paidLate: z.boolean(),
   /** Never paid, and no longer owed. */
   writtenOff: z.boolean(),
+  /** Unpaid because the bank returned the debit that had paid it. */
+  owedAgain: z.boolean(),
 });
 export type DailyFee = z.output<typeof DailyFee>;
+
+export const FeeRise = z.object({
+  amountMinor: Minor,
+  /** Fees that fall due after this cost the new amount. */
+  startsAt: Timestamp,
+  /** The first of their dates, in the stall's zone. */
+  firstDate: LocalDate,
+});
+export type FeeRise = z.output<typeof FeeRise>;
+
+const CardAllowance = z.object({
+  /** The largest top-up that would be taken now, or zero. */
+  maxMinor: Minor,
+  /** A sentence that says why, if that is less than the top of the usual range. */
+  reason: z.string().nullable(),
+});
+export type CardAllowance = z.output<typeof CardAllowance>;
 
 export const FeeStatement = pageOf(DailyFee).extend({
   feeStatus: FeeStatus,
   owedMinor: Minor,
   unpaidCount: z.int(),
-  /** While suspended, when fees would start again if the debt were paid now. */
+  /** Whether any unpaid fee is `owedAgain`. */
+  owedAgain: z.boolean(),
+  /** Of the first date that is not waived. While suspended, as if the debt were paid now. */
   nextChargeAt: Timestamp,
+  dailyFeeMinor: Minor,
+  feeRise: FeeRise.nullable(),
+  /** The last date that is free, until it has ended. */
+  waivedUntil: LocalDate.nullable(),
+  card: CardAllowance,
 });
 export type FeeStatement = z.output<typeof FeeStatement>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FeeRise } from './fees.ts';
 import { IdInput, Minor, Timestamp } from './fields.ts';
 import type { Currency } from './money.ts';
 import { defineRoutes } from './route.ts';
@@ -8,7 +9,9 @@ export const Config = z.object({
   currency: z.string(),
   currencySymbol: z.string(),
   minorDigits: z.int(),
+  /** The fee in force. */
   dailyFeeMinor: Minor,
+  feeRise: FeeRise.omit({ firstDate: true }).nullable(),
   tradeInArrears: z.boolean(),
   /** The top-up amount that is always declined, if this server uses the local gateway. */
   testDeclineMinor: Minor.nullable(),

@@ -5,6 +5,7 @@ export interface CommandHelp {
   summary: string;
   /** `file` is a path, and any other is the command's subject. */
   args?: (keyof typeof ARGUMENTS)[];
+  argsAreOptional?: true;
   options?: Record<string, string>;
   /** It needs a reason, and asks before it acts. */
   changes?: true;
@@ -72,6 +73,13 @@ export const COMMANDS: Record<Request['command'], CommandHelp> = {
   }),
   hold: change(['person'], "stop a merchant's payouts"),
   release: change(['person'], "let a merchant's payouts go again"),
+  waive: {
+    ...change(['person'], 'charge no daily fee up to and including a date', {
+      '--until <date>': 'the last free day in the stall’s zone, such as 2030-01-31 (required)',
+      '--all': 'for every merchant, and those who join meanwhile, in place of a person',
+    }),
+    argsAreOptional: true,
+  },
   'write-off': change(['person'], 'forgive the fees that a merchant owes'),
   'allow-debits': change(['person'], 'let a merchant pay by debit after a returned one'),
 

@@ -11,13 +11,13 @@ const { SUDO_USER, USER, USERNAME } = process.env;
 function addCommand(
   parent: Command,
   name: string,
-  { summary, args = [], options = {}, changes }: CommandHelp,
+  { summary, args = [], argsAreOptional, options = {}, changes }: CommandHelp,
 ) {
   const command = parent
     .command(name.replace('bank ', ''))
     .description(summary)
     .helpGroup(changes ? 'Changing (each needs --reason, and asks first):' : 'Reading:');
-  args.forEach(arg => command.argument(`<${arg}>`, ARGUMENTS[arg]));
+  args.forEach(arg => command.argument(argsAreOptional ? `[${arg}]` : `<${arg}>`, ARGUMENTS[arg]));
   Object.entries(options).forEach(([flags, help]) => command.option(flags, help));
   if (changes) {
     command

@@ -1,4 +1,5 @@
 import { routes } from '@vendor-wallet/contract';
+import { operate } from '../../src/modules/operator/index.ts';
 
 /** Noon on Wednesday 10 June in Austin, far from any change of the clocks. */
 export const WEDNESDAY_NOON = '2026-06-10T17:00:00.000Z';
@@ -34,4 +35,10 @@ export async function isListed(consumer, { profile: { id, lat, lng } }) {
 export async function untilEvening(market, merchant, secondsEarly = 0) {
   const chargeMs = Date.parse((await feesOf(merchant)).nextChargeAt);
   await market.advanceTo(new Date(chargeMs - ((6 * 60 + 5) * 60 + secondsEarly) * 1000));
+}
+
+/** An operator's command, run inside the market's own process and so by its clock. */
+export async function runCommand({ ctx }, command, input = {}) {
+  const request = { command, reason: 'Agreed by phone', by: 'back-office', ...input };
+  return (await operate(ctx, request, () => {})).report;
 }

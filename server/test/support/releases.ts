@@ -8,11 +8,14 @@ import { startMarket } from './market.ts';
 export const RELEASES = new URL('../releases/', import.meta.url);
 
 /** Starts today's server on a database that a release left behind, with `moreRows` in its schema. */
-export async function openRelease(name, moreRows = '') {
+export async function openRelease(name, moreRows = '', settings = {}) {
   const { dump, at, ...recorded } = JSON.parse(gunzipSync(readFileSync(new URL(name, RELEASES))));
   const engine = onPostgres
     ? await openPostgres(await newPostgresDatabase(), 4, console)
     : await newMemoryEngine();
   await engine.pool.query(`${dump}; reset all; ${moreRows}`);
-  return { market: await startMarket({ engine, at, env: await newDatabaseEnv() }), ...recorded };
+  return {
+    market: await startMarket({ engine, at, env: { ...(await newDatabaseEnv()), ...settings } }),
+    ...recorded,
+  };
 }

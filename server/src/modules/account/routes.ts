@@ -3,10 +3,12 @@ import { transact } from '../../platform/context.ts';
 import { addressOf } from '../../platform/http/request-rates.ts';
 import type { Module } from '../../platform/module.ts';
 import { requestBalanceRefund, withdrawBalanceRequest } from '../disputes/index.ts';
+import { payOwedByDebit } from '../fees/index.ts';
 import { enterCode, updateUser } from '../identity/index.ts';
 import { withdrawKey } from '../keys/index.ts';
 import { askForClosure, deleteAccount } from './deletion.ts';
 import { storeFeedback } from './feedback.ts';
+import { describeFees } from './fees.ts';
 import { KEY_USES } from './key-uses.ts';
 import { chooseRole, readProfile } from './profile.ts';
 import { changeMerchant, setUpMerchant } from './merchant.ts';
@@ -38,6 +40,11 @@ export const accountModule: Module = (api, ctx) => {
     storeFeedback(ctx, actor.userId, body, key),
   );
   api.handle(routes.getWallet, ({ actor }) => describeWallet(ctx, actor));
+  api.handle(routes.listFees, ({ actor, query }) => describeFees(ctx, actor, query.page));
+  api.handle(routes.payFees, async ({ actor, key }) => {
+    await payOwedByDebit(ctx, actor.walletId, key);
+    return describeFees(ctx, actor);
+  });
   api.handle(routes.requestRefund, async ({ actor }) => {
     await requestBalanceRefund(ctx, actor.walletId);
     return describeWallet(ctx, actor);

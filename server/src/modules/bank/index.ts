@@ -17,7 +17,7 @@ export { maskedReferenceOf, numbersOf, type BankAccount } from './details/accoun
 export { checkOneLine } from './details/one-line.ts';
 export { holdPayouts, payoutsHeld, releasePayouts } from './holds.ts';
 export { eraseBankDetails, linkTestAccount } from './linking.ts';
-export { isPaused, noticeRestore, refuseIfPaused } from './pause.ts';
+export { IS_PAUSED, isPaused, noticeRestore, refuseIfPaused } from './pause.ts';
 export { bankReferenceOf } from './reference.ts';
 export { bankModule } from './routes.ts';
 export type { BankTransferRow } from './tables.ts';

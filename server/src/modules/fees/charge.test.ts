@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   changeProfile,
   feesOf,
@@ -10,6 +10,7 @@ import {
 } from '../../../test/support/fees.ts';
 import { balanceOf, entriesOf, sharedMarket } from '../../../test/support/market.ts';
 import { addDays, localDate } from './calendar.ts';
+import { adoptFee } from './rate-changes.ts';
 
 const HOUR = 3600;
 const DAY = 24 * HOUR;
@@ -142,20 +143,19 @@ describe('on any date', () => {
     expect([await balanceOf(merchant), await statusesOf(merchant)]).toEqual([400, ['charged']]);
   });
 
-  test('a fee that is owed keeps its amount when the fee rises', async () => {
+  test('a fee that is owed keeps its amount when the fee changes', async () => {
     const merchant = await market.merchant();
     await passNights(market, merchant);
-    market.ctx.settings.dailyFeeMinor = 150;
-    onTestFinished(() => void (market.ctx.settings.dailyFeeMinor = 100));
+    await adoptFee(market.ctx, 50);
     await passNights(market, merchant);
-    expect(await feesOf(merchant)).toMatchObject({ owedMinor: 250 });
+    expect(await feesOf(merchant)).toMatchObject({ owedMinor: 150 });
 
     await market.topUp(merchant, 500);
 
     expect(await entriesOf(merchant)).toEqual([
       ['topup', 500],
       ['daily_fee', -100],
-      ['daily_fee', -150],
+      ['daily_fee', -50],
     ]);
   });
 });

@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { SECOND_MS } from '../../platform/clock.ts';
-import type { Tx } from '../../platform/context.ts';
+import type { Context, Tx } from '../../platform/context.ts';
 import { rowJob } from '../../platform/jobs/index.ts';
+import { IS_PAUSED } from '../bank/index.ts';
 import { post } from '../ledger/index.ts';
 import { payLate } from './credit.ts';
 import { debitAccounts } from './debits.ts';
@@ -9,24 +11,29 @@ import { feePayment } from './entries.ts';
 import { advanceSchedules, selectDue, type DueMerchant } from './schedule.ts';
 import { updateStandings } from './standing.ts';
 
-/** Charges each locked merchant for one date. One who is further behind comes up again. */
+/** While no debit may be made, a fee that could need one waits, so that no stall is hidden for it. */
+const selectToCharge = (ctx: Context) =>
+  selectDue(ctx, 'chargeAt').where(sql<boolean>`not (auto_debit and ${IS_PAUSED})`);
+
 async function charge(tx: Tx, due: DueMerchant[]) {
-  const amountMinor = tx.settings.dailyFeeMinor;
   const merchants = await withFunds(tx, due);
   // The debit takes older debt too. Otherwise a merchant would pay every night and stay hidden.
   const debitIds = await debitAccounts(
     tx,
     merchants
-      .filter(merchant => merchant.autoDebit && merchant.balanceMinor < amountMinor)
-      .map(merchant => ({ merchant, amountMinor: totalMinorOf(merchant.unpaid) + amountMinor })),
+      .filter(merchant => merchant.autoDebit && merchant.balanceMinor < merchant.feeMinor)
+      .map(merchant => ({
+        merchant,
+        amountMinor: totalMinorOf(merchant.unpaid) + merchant.feeMinor,
+      })),
   );
   const nights = merchants.map(merchant => {
     const debitId = debitIds.get(merchant.id) ?? null;
-    const status = debitId || merchant.balanceMinor >= amountMinor ? 'charged' : 'unpaid';
+    const status = debitId || merchant.balanceMinor >= merchant.feeMinor ? 'charged' : 'unpaid';
     const fee = {
       merchantId: merchant.id,
       date: merchant.nextDate,
-      amountMinor,
+      amountMinor: merchant.feeMinor,
       reversals: 0,
       status,
       debitId,
@@ -50,11 +57,19 @@ async function charge(tx: Tx, due: DueMerchant[]) {
       .filter(({ fee }) => fee.status === 'charged')
       .map(({ merchant, fee }) => feePayment(fee, merchant.walletId)),
   );
-  await advanceSchedules(tx, due);
   await updateStandings(
     tx,
     nights.map(({ merchant, unpaid }) => ({ ...merchant, unpaid })),
   );
+}
+
+/** Takes each locked merchant through one date. One who is further behind comes up again. */
+async function passNight(tx: Tx, due: DueMerchant[]) {
+  await advanceSchedules(tx, due);
+  const notWaived = due.filter(merchant => merchant.feeMinor > 0);
+  if (notWaived.length > 0) {
+    await charge(tx, notWaived);
+  }
 }
 
 export const chargeDailyFees = rowJob({
@@ -62,14 +77,14 @@ export const chargeDailyFees = rowJob({
   everyMs: 5 * SECOND_MS,
   // While the database writes one batch, this process works out the next.
   batchesAtOnce: 2,
-  due: ctx => selectDue(ctx, 'chargeAt'),
-  handle: charge,
+  due: selectToCharge,
+  handle: passNight,
 });
 
 /** Charges the next batch as part of the caller's transaction, without waiting for the job. */
 export async function chargeBatch(tx: Tx): Promise<void> {
-  const due = await selectDue(tx, 'chargeAt').forNoKeyUpdate().skipLocked().execute();
+  const due = await selectToCharge(tx).forNoKeyUpdate().skipLocked().execute();
   if (due.length > 0) {
-    await charge(tx, due);
+    await passNight(tx, due);
   }
 }

@@ -1,10 +1,16 @@
 export { addDays, instantOf, localDate } from './calendar.ts';
 export { chargeBatch } from './charge.ts';
 export { credit, settleFromBalance } from './credit.ts';
+export { payOwedByDebit } from './debits.ts';
 export { owedMinorOf } from './debts.ts';
 export { returnDebit } from './returns.ts';
 export { giveBack } from './give-back.ts';
+export { adoptFee } from './rate-changes.ts';
+export { readRates } from './rates.ts';
 export { feesModule } from './routes.ts';
-export { rezoneFees, startFees } from './schedule.ts';
+export { rezoneFees } from './schedule.ts';
+export { startFees } from './start.ts';
+export { readStatement } from './statement.ts';
+export { waiveAllFees, waiveFees, type Waived } from './waivers.ts';
 export { reviewWarning } from './warn.ts';
 export { endFees, writeOffFees } from './write-offs.ts';

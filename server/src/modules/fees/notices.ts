@@ -1,8 +1,19 @@
+import type { FeeStatus } from '@vendor-wallet/contract';
 import type { FeeNotice, NewNotice } from '../notices/index.ts';
 import { debtOf, type Owed } from './debts.ts';
 import type { BilledMerchant } from './tables.ts';
 
-export const feeNotice = (
-  kind: FeeNotice['kind'],
-  { userId, name, unpaid }: BilledMerchant & { unpaid: Owed },
-): NewNotice => ({ userId, content: { kind, merchantName: name, ...debtOf(unpaid) } });
+type Debtor = BilledMerchant & { unpaid: Owed };
+
+const factsOf = ({ name, unpaid }: Debtor) => ({ merchantName: name, ...debtOf(unpaid) });
+
+export const statusNotice = (status: FeeStatus, merchant: Debtor): NewNotice => ({
+  userId: merchant.userId,
+  content: { kind: `fee_${status}`, ...factsOf(merchant) },
+});
+
+export const warningOf = (merchant: Debtor & { feeMinor: number }): FeeNotice => ({
+  kind: 'fee_uncovered',
+  feeMinor: merchant.feeMinor,
+  ...factsOf(merchant),
+});

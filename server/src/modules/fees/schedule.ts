@@ -3,19 +3,20 @@ import { sql, type NotNull } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
 import { anyOf, tableOf } from '../../platform/database/index.ts';
 import { addDays, firstFeeDateAfter, scheduleFor } from './calendar.ts';
+import { NEXT_FEE_MINOR } from './rates.ts';
 import { BILLING_COLUMNS, type BilledMerchant } from './tables.ts';
 
 /** Small enough that a request which needs one of a batch's merchants hardly notices the wait. */
 const BATCH_SIZE = 250;
 
-export type DueMerchant = BilledMerchant & { nextDate: string; chargeAt: Date };
+export type DueMerchant = BilledMerchant & { nextDate: string; chargeAt: Date; feeMinor: number };
 
 /** A batch of the merchants who have a fee coming. */
 export const selectSchedules = ({ db }: Context) =>
   db
     .selectFrom('merchants')
     .innerJoin('feeSchedules', 'merchantId', 'id')
-    .select([...BILLING_COLUMNS, 'nextDate', 'chargeAt'])
+    .select([...BILLING_COLUMNS, 'nextDate', 'chargeAt', NEXT_FEE_MINOR.as('feeMinor')])
     .where('chargeAt', 'is not', null)
     .$narrowType<{ chargeAt: NotNull }>()
     .limit(BATCH_SIZE);
@@ -30,7 +31,12 @@ export const updateSchedules = ({ db }: Context, merchants: BilledMerchant[]) =>
 const readSchedule = ({ db }: Context, { id }: BilledMerchant) =>
   db.selectFrom('feeSchedules').selectAll().where('merchantId', '=', id).executeTakeFirstOrThrow();
 
-export async function startFees(tx: Tx, { id, timeZone }: BilledMerchant): Promise<void> {
+export async function zonesInUse({ db }: Context): Promise<string[]> {
+  const merchants = db.selectFrom('merchants').where('deletedAt', 'is', null);
+  return (await merchants.select('timeZone').distinct().execute()).map(row => row.timeZone);
+}
+
+export async function startSchedule(tx: Tx, { id, timeZone }: BilledMerchant): Promise<void> {
   const schedule = scheduleFor(firstFeeDateAfter(tx.clock.now(), timeZone), timeZone);
   await tx.db
     .insertInto('feeSchedules')

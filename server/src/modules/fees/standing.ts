@@ -4,7 +4,7 @@ import type { Tx } from '../../platform/context.ts';
 import { setFeeStatus } from '../merchants/index.ts';
 import { queueNotices } from '../notices/index.ts';
 import type { Owed } from './debts.ts';
-import { feeNotice } from './notices.ts';
+import { statusNotice } from './notices.ts';
 import { pauseFees, resumeFees } from './schedule.ts';
 import type { BilledMerchant } from './tables.ts';
 
@@ -25,7 +25,7 @@ async function enterStatus(tx: Tx, feeStatus: FeeStatus, merchants: Standing[]) 
   }
   await queueNotices(
     tx,
-    merchants.map(merchant => feeNotice(`fee_${feeStatus}`, merchant)),
+    merchants.map(merchant => statusNotice(feeStatus, merchant)),
   );
 }
 

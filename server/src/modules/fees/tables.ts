@@ -6,7 +6,7 @@ declare module '../../platform/database/index.ts' {
   interface Tables {
     feeSchedules: {
       merchantId: string;
-      /** The first date that has no fee yet. It only ever moves forward. */
+      /** The first date that has been neither charged nor passed over. It only ever moves forward. */
       nextDate: string;
       /** Null while suspended. */
       chargeAt: Date | null;
@@ -14,7 +14,10 @@ declare module '../../platform/database/index.ts' {
       warnAt: Date | null;
       /** The latest date whose fee the merchant was warned of. */
       warnedOf: string | null;
+      waivedUntil: string | null;
     };
+    feeRates: { startsAt: Date; amountMinor: number };
+    feeTerms: { onlyRow: Generated<true>; waivedUntil: string | null };
     dailyFees: {
       id: Generated<string>;
       merchantId: string;

@@ -4,11 +4,11 @@ import {
   changeProfile,
   linkAccount,
   passNights,
+  runCommand,
   untilEvening,
   WEDNESDAY_NOON,
 } from '../../../test/support/fees.ts';
 import { sharedMarket } from '../../../test/support/market.ts';
-import { operate } from '../operator/index.ts';
 import { returnDebit } from './returns.ts';
 
 const mailServer = { down: false, received: [] };
@@ -26,8 +26,6 @@ beforeEach(async () => passNights(market, await market.merchant()));
 
 const warningsTo = ({ email }) =>
   mailServer.received.filter(mail => mail.to === email && mail.subject.includes('not covered'));
-const run = (command, subject) =>
-  operate(market.ctx, { command, subject, reason: 'Agreed', by: 'ops' }, () => {});
 const payOut = merchant => merchant.call(routes.requestPayout, { body: {} });
 
 async function withAccount({ balanceMinor, autoDebit = false }) {
@@ -52,11 +50,11 @@ const CAUSES = {
     const merchant = await market.merchant();
     const consumer = await market.consumer({ balanceMinor: 2000 });
     const order = await market.order(consumer, merchant, { until: 'collected' });
-    return [merchant, () => run('refund', order.id)];
+    return [merchant, () => runCommand(market, 'refund', { subject: order.id })];
   },
   async 'a chargeback'() {
     const merchant = await withAccount({ balanceMinor: 500 });
-    return [merchant, () => run('chargeback', merchant.topUp.id)];
+    return [merchant, () => runCommand(market, 'chargeback', { subject: merchant.topUp.id })];
   },
   async 'a returned debit'() {
     const merchant = await withAccount({ autoDebit: true });

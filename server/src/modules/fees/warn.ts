@@ -5,19 +5,21 @@ import type { Context, Tx } from '../../platform/context.ts';
 import { rowJob } from '../../platform/jobs/index.ts';
 import { queueNotices, type Review } from '../notices/index.ts';
 import { unpaidFees, withFunds } from './debts.ts';
-import { feeNotice } from './notices.ts';
+import { warningOf } from './notices.ts';
+import { NEXT_FEE_MINOR } from './rates.ts';
 import { selectDue, selectSchedules, updateSchedules, type DueMerchant } from './schedule.ts';
 
-const isUncovered = ({ clock, settings }: Context) => sql<boolean>`(
+const isUncovered = ({ clock }: Context) => sql<boolean>`(
   charge_at > ${clock.now()} and not auto_debit and exists (
-    select from wallets where wallets.id = wallet_id and balance_minor < ${settings.dailyFeeMinor}))`;
+    select from wallets where wallets.id = wallet_id and balance_minor < ${NEXT_FEE_MINOR}))`;
 
 const NOT_WARNED = sql<boolean>`warned_of is distinct from next_date`;
 
 /** A warning is worthless once the fee has fallen due, so it expires then. */
 async function warn(tx: Tx, merchants: DueMerchant[]) {
   const warnings = (await withFunds(tx, merchants)).map(merchant => ({
-    ...feeNotice('fee_uncovered', merchant),
+    userId: merchant.userId,
+    content: warningOf(merchant),
     expiresAt: merchant.chargeAt,
   }));
   await queueNotices(tx, warnings);
@@ -66,7 +68,7 @@ export const reviewWarning: Review = async (ctx, { userId, content }) => {
     .executeTakeFirst();
   if (merchant?.isTrue) {
     const unpaid = await unpaidFees(ctx, merchant.id);
-    return feeNotice('fee_uncovered', { ...merchant, unpaid }).content;
+    return warningOf({ ...merchant, unpaid });
   }
   if (merchant) {
     await updateSchedules(ctx, [merchant]).set({ warnedOf: null }).execute();

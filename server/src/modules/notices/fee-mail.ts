@@ -1,53 +1,58 @@
 import { formatMoney, UNPAID_FEES_TO_SUSPEND, type FeeStatus } from '@vendor-wallet/contract';
 import type { Settings } from '../../platform/settings.ts';
 
-export interface FeeNotice {
-  /** The evening's warning, or the status that the merchant has just entered. */
-  kind: `fee_${'uncovered' | FeeStatus}`;
-  merchantName: string;
-  owedMinor: number;
-  unpaidCount: number;
-}
+/** The evening's warning, or the status that the merchant has just entered. */
+export type FeeNotice = { merchantName: string; owedMinor: number; unpaidCount: number } & (
+  { kind: 'fee_uncovered'; feeMinor: number } | { kind: `fee_${FeeStatus}` }
+);
 
 const HIDDEN = 'customers cannot find you or place new orders';
 const HOW_TO_PAY =
   'Open the Dashboard in the app to pay by card or from your payout account. It takes effect at once.';
 const FOOTER = 'You can turn these emails off with the notification switch in Settings.';
 
-export function feeMail(notice: FeeNotice, settings: Settings) {
-  const { kind, merchantName: name, owedMinor, unpaidCount } = notice;
-  const fee = formatMoney(settings.dailyFeeMinor, settings.currency);
+function wordingOf(notice: FeeNotice, settings: Settings): [string, ...string[]] {
+  const { merchantName: name, owedMinor, unpaidCount } = notice;
   const owed = formatMoney(owedMinor, settings.currency);
   const inArrears = settings.tradeInArrears
     ? `you can keep trading for now, but ${UNPAID_FEES_TO_SUSPEND} unpaid fees suspend your stall`
     : `${HIDDEN} until you pay`;
-  const ifUnpaid =
-    unpaidCount + 1 >= UNPAID_FEES_TO_SUSPEND
-      ? `your stall is suspended, and ${HIDDEN} until you pay`
-      : inArrears;
-  const wordings: Record<FeeNotice['kind'], [subject: string, ...paragraphs: string[]]> = {
-    fee_uncovered: [
-      `Tonight's ${fee} daily fee is not covered`,
-      `The daily fee of ${fee} for ${name} is charged at 00:05 tonight, and your balance does not cover it.${owedMinor > 0 ? ` You already owe ${owed}.` : ''}`,
-      `If it goes unpaid, ${ifUnpaid}.`,
-      'Open the Dashboard in the app to pay ahead by card or to turn on automatic debit.',
-    ],
-    fee_arrears: [
-      `Your stall is in arrears: ${owed} to pay`,
-      `${name} owes ${owed} in daily fees, so ${inArrears}.`,
-      HOW_TO_PAY,
-    ],
-    fee_suspended: [
-      `Your stall is suspended: pay ${owed} to trade again`,
-      `${name} has ${unpaidCount} unpaid daily fees, so ${HIDDEN} until you pay ${owed}. You can finish the orders that you have, and no more fees are added meanwhile.`,
-      HOW_TO_PAY,
-    ],
-    fee_active: [
-      'Your fees are settled, and your stall is active again',
-      `${name} owes nothing. Customers can find you and order whenever you are open.`,
-      `The next daily fee of ${fee} is charged at 00:05.`,
-    ],
-  };
-  const [subject, ...paragraphs] = wordings[kind];
+  switch (notice.kind) {
+    case 'fee_uncovered': {
+      const fee = formatMoney(notice.feeMinor, settings.currency);
+      const ifUnpaid =
+        unpaidCount + 1 >= UNPAID_FEES_TO_SUSPEND
+          ? `your stall is suspended, and ${HIDDEN} until you pay`
+          : inArrears;
+      return [
+        `Tonight's ${fee} daily fee is not covered`,
+        `The daily fee of ${fee} for ${name} is charged at 00:05 tonight, and your balance does not cover it.${owedMinor > 0 ? ` You already owe ${owed}.` : ''}`,
+        `If it goes unpaid, ${ifUnpaid}.`,
+        'Open the Dashboard in the app to pay ahead by card or to turn on automatic debit.',
+      ];
+    }
+    case 'fee_arrears':
+      return [
+        `Your stall is in arrears: ${owed} to pay`,
+        `${name} owes ${owed} in daily fees, so ${inArrears}.`,
+        HOW_TO_PAY,
+      ];
+    case 'fee_suspended':
+      return [
+        `Your stall is suspended: pay ${owed} to trade again`,
+        `${name} has ${unpaidCount} unpaid daily fees, so ${HIDDEN} until you pay ${owed}. You can finish the orders that you have, and no more fees are added meanwhile.`,
+        HOW_TO_PAY,
+      ];
+    case 'fee_active':
+      return [
+        'Your fees are settled, and your stall is active again',
+        `${name} owes nothing. Customers can find you and order whenever you are open.`,
+        'The Dashboard in the app shows when your next daily fee is due.',
+      ];
+  }
+}
+
+export function feeMail(notice: FeeNotice, settings: Settings) {
+  const [subject, ...paragraphs] = wordingOf(notice, settings);
   return { subject, text: [...paragraphs, FOOTER].join('\n\n') };
 }

@@ -10,3 +10,4 @@ export {
   type NewNotice,
 } from './outbox.ts';
 export { noticesModule, type Review } from './send.ts';
+export type { RateNotice } from './terms-mail.ts';

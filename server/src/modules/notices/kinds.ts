@@ -4,12 +4,15 @@ import type { Settings } from '../../platform/settings.ts';
 import { bankMail } from './bank-mail.ts';
 import { cardMail } from './card-mail.ts';
 import { feeMail } from './fee-mail.ts';
+import { rateMail, waiverMail } from './terms-mail.ts';
 
 /** Who words a notice, by the first word of its kind. */
 const WRITERS = {
   bank: bankMail,
   card: cardMail,
   fee: feeMail,
+  rate: rateMail,
+  waiver: waiverMail,
 };
 
 type WordedNotice = Parameters<(typeof WRITERS)[keyof typeof WRITERS]>[0];

@@ -16,6 +16,7 @@ export interface Input {
   accountType?: string;
   from?: string;
   to?: string;
+  until?: string;
   all?: boolean;
   limit?: string;
   skip?: string;

@@ -19,6 +19,7 @@ import { payout } from './changes/payout.ts';
 import { perform } from './changes/perform.ts';
 import type { Change } from './changes/plan.ts';
 import { bankCancel, bankReturned } from './changes/returns.ts';
+import { waive } from './changes/waive.ts';
 import type { Input } from './input.ts';
 import { exportLedger } from './ledger-export.ts';
 import { listActions, listBatches, listCases, listDebtors, listFeedback } from './lists.ts';
@@ -65,6 +66,7 @@ const OPERATIONS = {
   payout: changing(payout),
   hold: changing(hold),
   release: changing(release),
+  waive: changing(waive),
   'write-off': changing(writeOff),
   'allow-debits': changing(unblockDebits),
   'bank list': reading(listBatches),

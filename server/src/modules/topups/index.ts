@@ -1,3 +1,4 @@
+export { cardAllowanceOf } from './limits.ts';
 export { endStuckTopUp } from './overdue.ts';
 export { isStarted, lockTopUp, pendingTopUps, presentTopUp } from './queries.ts';
 export { refundToCards } from './refunds/balance.ts';
