@@ -1,14 +1,7 @@
 import { z } from 'zod';
-import {
-  Id,
-  KeyedPageQuery,
-  LocalDate,
-  Minor,
-  NoFields,
-  pageOf,
-  PageQuery,
-  Timestamp,
-} from './fields.ts';
+import { BankTransfer } from './bank-transfers.ts';
+import { Id, KeyedPageQuery, LocalDate, Minor, pageOf, PageQuery, Timestamp } from './fields.ts';
+import { ExpectedAccount } from './mandates.ts';
 import { defineRoutes } from './route.ts';
 
 export const UNPAID_FEES_TO_SUSPEND = 3;
@@ -81,8 +74,6 @@ export const FeeStatement = pageOf(DailyFee).extend({
 });
 export type FeeStatement = z.output<typeof FeeStatement>;
 
-const FeeDebit = z.object({ id: Id, amountMinor: Minor, createdAt: Timestamp });
-
 export const feeRoutes = defineRoutes({
   listFees: {
     method: 'GET',
@@ -98,7 +89,10 @@ export const feeRoutes = defineRoutes({
     summary: 'Debits the payout account for exactly what is owed',
     access: 'merchant',
     keyed: true,
-    body: NoFields,
+    body: ExpectedAccount.extend({
+      /** The debt that the merchant saw. If it differs by now, the request is refused. */
+      expectedAmountMinor: Minor.optional(),
+    }),
     response: FeeStatement,
   },
   listFeeDebits: {
@@ -107,6 +101,6 @@ export const feeRoutes = defineRoutes({
     summary: 'Debits of the payout account, newest first',
     access: 'merchant',
     query: KeyedPageQuery,
-    response: pageOf(FeeDebit),
+    response: pageOf(BankTransfer),
   },
 });

@@ -9,6 +9,7 @@ export * from './fields.ts';
 export * from './hours.ts';
 export * from './keys.ts';
 export * from './live.ts';
+export * from './mandates.ts';
 export * from './merchants.ts';
 export * from './money.ts';
 export * from './order-moves.ts';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { FeeStatus } from './fees.ts';
 import { ById, Id, IdInput, Latitude, line, Longitude, Minor, prose, Timestamp } from './fields.ts';
 import { Hours } from './hours.ts';
+import { ExpectedAccount } from './mandates.ts';
 import { unitsToMinor, type AmountRange, type Currency } from './money.ts';
 import { defineRoutes } from './route.ts';
 
@@ -106,7 +107,11 @@ export const merchantRoutes = defineRoutes({
     method: 'PATCH',
     path: '/merchants/:id',
     summary: 'Changes the profile, opens or closes, or switches automatic debit',
-    body: MerchantProfile.extend({ isOpen: z.boolean(), autoDebit: z.boolean() }).partial(),
+    body: MerchantProfile.extend({
+      isOpen: z.boolean(),
+      autoDebit: z.boolean(),
+      ...ExpectedAccount.shape,
+    }).partial(),
   },
   setMerchantPhoto: {
     ...ownProfile,

@@ -1,16 +1,24 @@
 import { z } from 'zod';
-import { Id, KeyedPageQuery, Minor, NoFields, pageOf, Timestamp } from './fields.ts';
+import { BankTransfer } from './bank-transfers.ts';
+import { Id, IdInput, KeyedPageQuery, NoFields, pageOf, Timestamp } from './fields.ts';
+import { Creditor, ExpectedAccount } from './mandates.ts';
 import { unitsToMinor, type Currency } from './money.ts';
 import { defineRoutes } from './route.ts';
 
 export const minimumPayoutMinor = (currency: Currency): number => unitsToMinor(10, currency);
 
-const PAYOUT_BLOCKERS = ['no_account', 'below_minimum', 'fees_owed', 'on_hold'] as const;
+const PAYOUT_BLOCKERS = ['no_account', 'below_minimum', 'fees_owed', 'on_hold', 'paused'] as const;
 export type PayoutBlocker = (typeof PAYOUT_BLOCKERS)[number];
 
 /** Everything that stops a merchant from requesting a payout. With none, it is possible. */
 export function payoutBlockers(
-  merchant: { hasAccount: boolean; balanceMinor: number; owedMinor: number; payoutsHeld: boolean },
+  merchant: {
+    hasAccount: boolean;
+    balanceMinor: number;
+    owedMinor: number;
+    payoutsHeld: boolean;
+    paused: boolean;
+  },
   currency: Currency,
 ): PayoutBlocker[] {
   const applies: Record<PayoutBlocker, boolean> = {
@@ -18,12 +26,10 @@ export function payoutBlockers(
     below_minimum: merchant.balanceMinor < minimumPayoutMinor(currency),
     fees_owed: merchant.owedMinor > 0,
     on_hold: merchant.payoutsHeld,
+    paused: merchant.paused,
   };
   return PAYOUT_BLOCKERS.filter(blocker => applies[blocker]);
 }
-
-export const Payout = z.object({ id: Id, amountMinor: Minor, createdAt: Timestamp });
-export type Payout = z.output<typeof Payout>;
 
 /** Why there is no account, where the merchant did not remove it. */
 export const UnlinkedAccount = z.object({
@@ -45,6 +51,8 @@ export const PayoutSetup = z.object({
   paused: z.boolean(),
   /** Until another account is linked. */
   unlinked: UnlinkedAccount.nullable(),
+  /** For the words of a mandate. */
+  creditor: Creditor,
 });
 export type PayoutSetup = z.output<typeof PayoutSetup>;
 
@@ -64,6 +72,13 @@ export const payoutRoutes = defineRoutes({
     body: NoFields,
     response: z.object({ url: z.string() }),
   },
+  removePayoutAccount: {
+    method: 'DELETE',
+    path: '/payout-account',
+    summary: 'Unlinks the payout account and ends its mandates; with `accountId`, only that one',
+    access: 'merchant',
+    query: z.object({ accountId: IdInput.optional() }),
+  },
   requestPayout: {
     method: 'POST',
     path: '/payouts',
@@ -71,8 +86,11 @@ export const payoutRoutes = defineRoutes({
     access: 'merchant',
     keyed: true,
     creates: true,
-    body: NoFields,
-    response: Payout,
+    body: ExpectedAccount.extend({
+      /** Also turns on automatic debit, which the emptied wallet needs for its next fee. */
+      autoDebit: z.boolean().optional(),
+    }),
+    response: BankTransfer,
   },
   listPayouts: {
     method: 'GET',
@@ -80,6 +98,6 @@ export const payoutRoutes = defineRoutes({
     summary: "The merchant's payouts, newest first",
     access: 'merchant',
     query: KeyedPageQuery,
-    response: pageOf(Payout),
+    response: pageOf(BankTransfer),
   },
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BankTransfer } from './bank-transfers.ts';
 import { Id, Minor, NoFields, pageOf, PageQuery, Timestamp } from './fields.ts';
 import { defineRoutes } from './route.ts';
 import { TopUp } from './topups.ts';
@@ -16,6 +17,8 @@ export const LedgerEntry = z.object({
   externalRef: z.string().nullable(),
   /** What it was for: the merchant's name, an order's number or a fee's date. */
   memo: z.string().nullable(),
+  /** On the entry of a payout or a debit, and on that of its return: how it stands now. */
+  bankTransfer: BankTransfer.nullable(),
   createdAt: Timestamp,
 });
 export type LedgerEntry = z.output<typeof LedgerEntry>;

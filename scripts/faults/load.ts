@@ -2,7 +2,13 @@
 import assert from 'node:assert/strict';
 import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { routes, type Order, type Payout, type Role, type TopUp } from '@vendor-wallet/contract';
+import {
+  routes,
+  type Order,
+  type BankTransfer,
+  type Role,
+  type TopUp,
+} from '@vendor-wallet/contract';
 import { pick, type Phone } from './phones.ts';
 
 const CONSUMERS = 12;
@@ -21,7 +27,7 @@ const ORDER_PATHS = [
 const newJournal = () => ({
   topUps: new Map<string, TopUp>(),
   orders: new Map<string, Order & { consumerWalletId: string; vendorWalletId: string }>(),
-  payouts: new Map<string, Payout & { walletId: string }>(),
+  payouts: new Map<string, BankTransfer & { walletId: string }>(),
   debits: new Map<string, { walletId: string }>(),
 });
 export type Journal = ReturnType<typeof newJournal>;

@@ -9,6 +9,7 @@ import { markCollected } from '../src/modules/orders/index.ts';
 import { payOutRemainder, returnPayout } from '../src/modules/payouts/index.ts';
 import { transact } from '../src/platform/context.ts';
 import { onPostgres } from './support/databases.ts';
+import { changeProfile } from './support/fees.ts';
 import { balanceOf, outcomesOf, sharedMarket } from './support/market.ts';
 
 const DAY_SECONDS = 86_400;
@@ -34,7 +35,8 @@ async function tradeOrders() {
   await refundOrder(ctx, sold.id, 'case:1', 200);
   const payout = await payOutRemainder(ctx, (await merchant.call(routes.getWallet)).id, 'case:2', {
     holder: 'Test Vendor',
-    reference: '12345678',
+    scheme: 'iban',
+    iban: 'DE89370400440532013000',
   });
   await refundOrder(ctx, sold.id, 'case:3', 100);
   await returnPayout(ctx, payout.id, 'case:4');
@@ -50,11 +52,7 @@ beforeAll(async () => {
   const { consumer, merchant, topUp, forgotten } = await tradeOrders();
   const [debited, forgiven] = [await market.merchant(), await market.merchant()];
   await linkTestAccount(ctx, debited.profile.id);
-  await db
-    .updateTable('merchants')
-    .set({ autoDebit: true })
-    .where('id', '=', debited.profile.id)
-    .execute();
+  await changeProfile(debited, { autoDebit: true });
   await market.advance(3 * DAY_SECONDS);
   await markCollected(ctx, forgotten.id, 'case:6');
   await chargeBack(ctx, topUp.id, 'case:7', 3000);

@@ -88,5 +88,5 @@ export const COMMANDS: Record<Request['command'], CommandHelp> = {
   'bank confirm': change(['batch'], 'record that the bank has a batch'),
   'bank reprint': change(['batch', 'file'], 'write an unconfirmed batch again'),
   'bank returned': change(['transfer'], 'record that a payout or debit bounced'),
-  'bank cancel': change(['transfer'], 'put a payout that awaits export back in its wallet'),
+  'bank cancel': change(['transfer'], 'undo a payout or debit that awaits export'),
 };

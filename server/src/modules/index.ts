@@ -5,7 +5,6 @@ import { earningsModule, writeStatementMail } from './earnings/index.ts';
 import { feesModule, reviewWarning } from './fees/index.ts';
 import { identityModule } from './identity/index.ts';
 import { keysModule } from './keys/index.ts';
-import { ledgerModule } from './ledger/index.ts';
 import { liveModule } from './live/index.ts';
 import { merchantsModule } from './merchants/index.ts';
 import { noticesModule } from './notices/index.ts';
@@ -16,7 +15,6 @@ import { topUpsModule } from './topups/index.ts';
 
 /** A move of the sandbox's clock runs their jobs in this order, so the one that sends mail is last. */
 export const MODULES: Module[] = [
-  ledgerModule,
   identityModule,
   keysModule,
   placesModule,

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { routes, type Payout } from '@vendor-wallet/contract';
+import { routes, type BankTransfer } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
 import { OWN_MERCHANT, refreshTopics } from './client';
 import { useKeyedRequest } from './useKeyedRequest';
@@ -18,7 +18,7 @@ export const useRequestLinkingPage = (onReady: (url: string) => void) =>
     onSuccess: ({ url }) => onReady(url),
   });
 
-export const useRequestPayout = (onRequested: (payout: Payout) => void) =>
+export const useRequestPayout = (onRequested: (payout: BankTransfer) => void) =>
   useKeyedRequest({
     route: routes.requestPayout,
     lookUp: routes.listPayouts,

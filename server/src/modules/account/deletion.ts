@@ -2,7 +2,7 @@ import { deletionBlockers, formatMoney } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import { eraseBankDetails } from '../bank/index.ts';
+import { eraseBankDetails, eraseMasksInTransfers } from '../bank/index.ts';
 import { eraseReportsBy, openCase, resolveCases } from '../cases/index.ts';
 import { endFees } from '../fees/index.ts';
 import { eraseUser, lockAccount } from '../identity/index.ts';
@@ -42,6 +42,7 @@ async function eraseTrade(tx: Tx, owner: Member): Promise<void> {
     await eraseBankDetails(tx, merchant.id);
     await erasePhotos(tx, merchant.id);
   }
+  await eraseMasksInTransfers(tx, owner.walletId);
   await closeWallet(tx, owner.walletId);
   await eraseWithdrawnKeys(tx, owner.walletId);
   await eraseConsumerFromOrders(tx, owner.userId);

@@ -1,14 +1,14 @@
-import type { Merchant } from '@vendor-wallet/contract';
+import type { Merchant, routes } from '@vendor-wallet/contract';
+import type { z } from 'zod';
 import { transact, type Context } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
-import { refuseIfDebitsBlocked } from '../bank/index.ts';
+import { switchAutoDebit } from '../bank/index.ts';
 import { rezoneFees, startFees } from '../fees/index.ts';
 import { lockAccount } from '../identity/index.ts';
 import {
   createMerchant,
   presentToOwner,
   updateMerchant,
-  type MerchantChanges,
   type NewMerchant,
 } from '../merchants/index.ts';
 
@@ -28,12 +28,13 @@ export const changeMerchant = (
   ctx: Context,
   owner: Member,
   id: string,
-  changes: MerchantChanges,
+  { autoDebit, expectedAccountId, ...changes }: z.output<typeof routes.updateMerchant.body>,
 ): Promise<Merchant> =>
   transact(ctx, async tx => {
     const merchant = await updateMerchant(tx, owner, id, changes);
-    if (changes.autoDebit) {
-      await refuseIfDebitsBlocked(tx, id);
+    if (autoDebit !== undefined) {
+      await switchAutoDebit(tx, merchant, autoDebit, expectedAccountId);
+      merchant.autoDebit = autoDebit;
     }
     if (changes.lat !== undefined || changes.lng !== undefined) {
       await rezoneFees(tx, merchant);

@@ -9,6 +9,7 @@ import { withdrawKey } from '../keys/index.ts';
 import { askForClosure, deleteAccount } from './deletion.ts';
 import { storeFeedback } from './feedback.ts';
 import { describeFees } from './fees.ts';
+import { readHistory } from './history.ts';
 import { KEY_USES } from './key-uses.ts';
 import { chooseRole, readProfile } from './profile.ts';
 import { changeMerchant, setUpMerchant } from './merchant.ts';
@@ -41,10 +42,11 @@ export const accountModule: Module = (api, ctx) => {
   );
   api.handle(routes.getWallet, ({ actor }) => describeWallet(ctx, actor));
   api.handle(routes.listFees, ({ actor, query }) => describeFees(ctx, actor, query.page));
-  api.handle(routes.payFees, async ({ actor, key }) => {
-    await payOwedByDebit(ctx, actor.walletId, key);
+  api.handle(routes.payFees, async ({ actor, key, body }) => {
+    await payOwedByDebit(ctx, actor.walletId, key, body);
     return describeFees(ctx, actor);
   });
+  api.handle(routes.listEntries, ({ actor, query }) => readHistory(ctx, actor.walletId, query));
   api.handle(routes.requestRefund, async ({ actor }) => {
     await requestBalanceRefund(ctx, actor.walletId);
     return describeWallet(ctx, actor);

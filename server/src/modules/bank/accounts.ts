@@ -5,6 +5,7 @@ import { anyOf } from '../../platform/database/index.ts';
 import { setPayoutAccount } from '../merchants/index.ts';
 import { maskedReferenceOf, type BankAccount } from './details/account.ts';
 import { checkOneLine } from './details/one-line.ts';
+import { endMandates } from './mandates.ts';
 import { forgetUnlinking, recordUnlinking, type UnlinkCause } from './unlinked.ts';
 
 export const sealAccount = ({ dataKey }: Context, account: BankAccount): Buffer =>
@@ -39,8 +40,10 @@ export const linkedAccounts = (ctx: Context, merchantIds: string[]) =>
     .where('merchantId', '=', anyOf(merchantIds))
     .execute();
 
-const deleteAccountOf = ({ db }: Tx, merchantId: string) =>
-  db.deleteFrom('payoutAccounts').where('merchantId', '=', merchantId).execute();
+async function deleteAccountOf(tx: Tx, merchantId: string) {
+  await endMandates(tx, merchantId);
+  await tx.db.deleteFrom('payoutAccounts').where('merchantId', '=', merchantId).execute();
+}
 
 /** Replaces any account linked before. Gives the new one's id. */
 export async function linkAccount(

@@ -2,7 +2,8 @@
 import { hint } from '../../platform/bus.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import { lockMerchant, turnOffAutoDebit } from '../merchants/index.ts';
+import { lockMerchant } from '../merchants/index.ts';
+import { endMandates } from './mandates.ts';
 
 export async function debitsBlocked(ctx: Context, merchantId: string): Promise<boolean> {
   const blocks = ctx.db.selectFrom('debitBlocks').selectAll().where('merchantId', '=', merchantId);
@@ -22,7 +23,7 @@ export async function blockDebits(tx: Tx, merchantId: string, externalRef: strin
     .values({ merchantId, externalRef })
     .onConflict(conflict => conflict.doNothing())
     .execute();
-  await turnOffAutoDebit(tx, merchantId);
+  await endMandates(tx, merchantId, 'automatic');
 }
 
 /** Gives false if there was none. */

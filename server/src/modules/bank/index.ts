@@ -10,22 +10,25 @@ export {
   startBatch,
   unsettledTotals,
 } from './batches.ts';
-export { allowDebits, blockDebits, debitsBlocked, refuseIfDebitsBlocked } from './debit-blocks.ts';
+export { agreeToOneDebit, requireAccount, switchAutoDebit } from './consent.ts';
+export { allowDebits, blockDebits, debitsBlocked } from './debit-blocks.ts';
 export type { BankFile, FiledTransfer } from './files/contents.ts';
 export { readBankFile } from './files/read.ts';
 export { maskedReferenceOf, numbersOf, type BankAccount } from './details/account.ts';
 export { checkOneLine } from './details/one-line.ts';
+export { bankTransfersNamed, listBankTransfers, presentBankTransfer } from './following.ts';
 export { holdPayouts, payoutsHeld, releasePayouts } from './holds.ts';
 export { eraseBankDetails, linkTestAccount } from './linking.ts';
-export { IS_PAUSED, isPaused, noticeRestore, refuseIfPaused } from './pause.ts';
+export { automaticSourcesOf, type DebitSource } from './mandates.ts';
+export { IS_PAUSED, isPaused, noticeRestore, pausedRefusal, refuseIfPaused } from './pause.ts';
 export { bankReferenceOf } from './reference.ts';
 export { bankModule } from './routes.ts';
 export type { BankTransferRow } from './tables.ts';
+export { tellOfTransfers } from './tell.ts';
 export {
+  eraseMasksInTransfers,
   findBankTransfer,
-  listBankTransfers,
   markReturned,
-  presentBankTransfer,
   recordBankTransfers,
   unsettledDebitsOf,
   type ReturnCause,

@@ -8,6 +8,7 @@ import { linkAccount, linkedAccounts, openAccount, unlinkAccount } from './accou
 import { debitsBlocked, removeDebitBlock } from './debit-blocks.ts';
 import { maskedReferenceOf, schemesOf, type BankAccount } from './details/account.ts';
 import { payoutsHeld } from './holds.ts';
+import { creditorOf, eraseMasksInMandates } from './mandates.ts';
 import { isPaused } from './pause.ts';
 import { readUnlinking } from './unlinked.ts';
 
@@ -85,6 +86,7 @@ export const linkTestAccount = (ctx: Context, merchantId: string): Promise<strin
 /** For account deletion. A payout or debit that the bank has yet to settle keeps its own copy. */
 export async function eraseBankDetails(tx: Tx, merchantId: string): Promise<void> {
   await unlinkAccount(tx, merchantId, 'removed');
+  await eraseMasksInMandates(tx, merchantId);
   await removeDebitBlock(tx, merchantId);
   await tx.db.deleteFrom('payoutLinks').where('merchantId', '=', merchantId).execute();
 }
@@ -100,5 +102,6 @@ export async function readPayoutSetup(ctx: Context, merchantId: string): Promise
     payoutsHeld: await payoutsHeld(ctx, merchantId),
     paused: await isPaused(ctx),
     unlinked: await readUnlinking(ctx, merchantId),
+    creditor: creditorOf(ctx.settings),
   };
 }

@@ -29,12 +29,15 @@ export async function isPaused({ db }: Context): Promise<boolean> {
   return (await db.selectNoFrom(IS_PAUSED.as('paused')).executeTakeFirstOrThrow()).paused;
 }
 
+export const pausedRefusal = () =>
+  new Refusal(
+    'invalid_state',
+    'Bank transfers are paused while we check our records. Your balance is safe. Try again later.',
+  );
+
 export async function refuseIfPaused(ctx: Context): Promise<void> {
   if (await isPaused(ctx)) {
-    throw new Refusal(
-      'invalid_state',
-      'Bank transfers are paused while we check our records. Your balance is safe. Try again later.',
-    );
+    throw pausedRefusal();
   }
 }
 

@@ -1,9 +1,7 @@
 /** Debits and payouts move in the ledger at once, and reach the bank through the operator's export. */
-import type { Page } from '@vendor-wallet/contract';
 import type { Insertable } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
 import { anyOf, type Tables } from '../../platform/database/index.ts';
-import { historyPage } from '../../platform/paging.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { lockMerchant } from '../merchants/index.ts';
 import { unlinkAccount } from './accounts.ts';
@@ -13,11 +11,11 @@ import { tellOfTransfers } from './tell.ts';
 
 type NewBankTransfer = Insertable<Tables['bankTransfers']>;
 
-type Which = Partial<
+export type Which = Partial<
   Pick<BankTransferRow, 'id' | 'kind' | 'walletId' | 'idempotencyKey' | 'externalRef'>
 >;
 
-const select = ({ db }: Context, which: Which) =>
+export const selectBankTransfers = ({ db }: Context, which: Which) =>
   db
     .selectFrom('bankTransfers')
     .selectAll()
@@ -26,7 +24,7 @@ const select = ({ db }: Context, which: Which) =>
 export const findBankTransfer = (
   ctx: Context,
   which: Which,
-): Promise<BankTransferRow | undefined> => select(ctx, which).executeTakeFirst();
+): Promise<BankTransferRow | undefined> => selectBankTransfers(ctx, which).executeTakeFirst();
 
 /** Those that are neither in a batch nor returned. Only they keep a copy of their account. */
 export const selectUnsettled = ({ db }: Context) =>
@@ -34,23 +32,11 @@ export const selectUnsettled = ({ db }: Context) =>
 
 export const unsettledDebitsOf = (ctx: Context, accountId: string | null) =>
   selectUnsettled(ctx)
-    .select(['id', 'amountMinor'])
+    .selectAll()
     .where(eb => eb.and({ kind: 'debit', accountId }))
     .orderBy('seq')
+    .forNoKeyUpdate()
     .execute();
-
-export const presentBankTransfer = ({ id, amountMinor, createdAt }: NewBankTransfer) => ({
-  id,
-  amountMinor,
-  createdAt: createdAt.toISOString(),
-});
-
-export const listBankTransfers = (
-  ctx: Context,
-  which: Which,
-  { page, key }: { page?: string; key?: string },
-): Promise<Page<ReturnType<typeof presentBankTransfer>>> =>
-  historyPage(select(ctx, { ...which, idempotencyKey: key }), page, presentBankTransfer);
 
 export async function recordBankTransfers(tx: Tx, transfers: NewBankTransfer[]): Promise<void> {
   if (transfers.length > 0) {
@@ -85,11 +71,20 @@ export async function markSent(tx: Tx, batchId: number): Promise<void> {
   );
 }
 
-/** The bank bounces a transfer, or the operator stops it from going there. */
-export type ReturnCause = 'bounced' | 'cancelled';
+/** For account deletion. */
+export async function eraseMasksInTransfers({ db }: Tx, walletId: string): Promise<void> {
+  await db
+    .updateTable('bankTransfers')
+    .set({ maskedReference: null })
+    .where('walletId', '=', walletId)
+    .execute();
+}
+
+/** The bank sends back a transfer, or the operator stops it from going there. */
+export type ReturnCause = 'returned' | 'cancelled';
 
 /**
- * Marks a transfer as undone. A bounce unlinks its account, though not one linked since. Gives it
+ * Marks a transfer as undone. A return unlinks its account, though not one linked since. Gives it
  * with its locked merchant, if there still is one, or nothing if the return is on record already.
  */
 export async function markReturned(
@@ -100,23 +95,27 @@ export async function markReturned(
 ) {
   const { walletId } = found(await findBankTransfer(tx, { id }), kind);
   const merchant = await lockMerchant(tx, { walletId });
-  const transfer = await select(tx, { id }).forNoKeyUpdate().executeTakeFirstOrThrow();
-  if (cause === 'cancelled' && (transfer.kind !== kind || transfer.settledAt)) {
-    throw new Refusal('invalid_state', `Only a ${kind} that awaits export can be cancelled.`);
-  }
+  const transfer = await selectBankTransfers(tx, { id }).forNoKeyUpdate().executeTakeFirstOrThrow();
   if (transfer.kind !== kind) {
     throw new Refusal('invalid_state', `That is a ${transfer.kind}, not a ${kind}.`);
+  }
+  const wasCancelled = cause === 'cancelled';
+  if (wasCancelled && transfer.settledAt) {
+    throw new Refusal('invalid_state', `Only a ${kind} that awaits export can be cancelled.`);
   }
   if (transfer.returnedAt) {
     return undefined;
   }
   await tx.db
     .updateTable('bankTransfers')
-    .set({ returnedAt: tx.clock.now(), sealedAccount: null })
+    .set({ returnedAt: tx.clock.now(), wasCancelled, sealedAccount: null })
     .where('id', '=', id)
     .execute();
-  if (cause === 'bounced' && merchant && merchant.payoutAccountId === transfer.accountId) {
+  const unlinks =
+    !wasCancelled && merchant?.payoutAccountId && merchant.payoutAccountId === transfer.accountId;
+  if (unlinks) {
     await unlinkAccount(tx, merchant.id, `${kind}_returned`);
   }
-  return { ...transfer, merchant };
+  const unlinked = unlinks ? { endedAutoDebit: merchant.autoDebit } : undefined;
+  return { ...transfer, merchant, unlinked };
 }

@@ -106,6 +106,7 @@ test('a returned debit also ends automatic debit from an account linked since', 
   await changeProfile(merchant, { autoDebit: true });
   await passNights(market, merchant);
   await linkAccount(merchant);
+  await changeProfile(merchant, { autoDebit: true });
 
   await returnDebit(market.ctx, (await debitsOf(merchant))[0].id, 'case:2');
   await passNights(market, merchant);

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { formatMoney } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
-import { found, Refusal } from '../../platform/refusal.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import {
+  agreeToOneDebit,
+  automaticSourcesOf,
   findBankTransfer,
-  linkedAccounts,
   recordBankTransfers,
-  refuseIfDebitsBlocked,
+  type DebitSource,
 } from '../bank/index.ts';
 import { refuseIfWithdrawn } from '../keys/index.ts';
 import { legsOf, lockWallet, post } from '../ledger/index.ts';
@@ -15,43 +17,20 @@ import { totalMinorOf, unpaidFees } from './debts.ts';
 import { updateStandings } from './standing.ts';
 import type { BilledMerchant } from './tables.ts';
 
-interface DebitRequest {
-  merchant: BilledMerchant;
+interface Debit extends DebitSource {
+  id: string;
+  walletId: string;
   amountMinor: number;
   idempotencyKey?: string;
 }
 
-/** Credits locked merchants' wallets from their payout accounts. Gives each merchant's debit id. */
-export async function debitAccounts(
-  tx: Tx,
-  requests: DebitRequest[],
-): Promise<Map<string, string>> {
-  const debitIds = new Map<string, string>();
-  if (requests.length === 0) {
-    return debitIds;
-  }
-  const accounts = await linkedAccounts(
+/** Credits locked merchants' wallets from their payout accounts. */
+async function makeDebits(tx: Tx, debits: Debit[]) {
+  const createdAt = tx.clock.now();
+  await recordBankTransfers(
     tx,
-    requests.map(({ merchant }) => merchant.id),
+    debits.map(debit => ({ ...debit, kind: 'debit', createdAt })),
   );
-  const debits = requests.map(({ merchant, ...request }) => {
-    const account = found(
-      accounts.find(({ merchantId }) => merchantId === merchant.id),
-      'payout account',
-    );
-    const id = randomUUID();
-    debitIds.set(merchant.id, id);
-    return {
-      ...request,
-      id,
-      kind: 'debit' as const,
-      walletId: merchant.walletId,
-      accountId: account.id,
-      sealedAccount: account.sealed,
-      createdAt: tx.clock.now(),
-    };
-  });
-  await recordBankTransfers(tx, debits);
   await post(
     tx,
     debits.map(({ id, walletId, amountMinor }) => ({
@@ -62,6 +41,31 @@ export async function debitAccounts(
       externalRef: `debit:${id}`,
     })),
   );
+}
+
+/** Debits those of some locked merchants who have an automatic mandate. Gives each one's debit id. */
+export async function debitAccounts(
+  tx: Tx,
+  requests: { merchant: BilledMerchant; amountMinor: number }[],
+): Promise<Map<string, string>> {
+  const debitIds = new Map<string, string>();
+  if (requests.length === 0) {
+    return debitIds;
+  }
+  const sources = await automaticSourcesOf(
+    tx,
+    requests.map(({ merchant }) => merchant.id),
+  );
+  const debits = requests.flatMap(({ merchant, amountMinor }) => {
+    const source = sources.get(merchant.id);
+    if (!source) {
+      return [];
+    }
+    const id = randomUUID();
+    debitIds.set(merchant.id, id);
+    return { ...source, id, walletId: merchant.walletId, amountMinor };
+  });
+  await makeDebits(tx, debits);
   return debitIds;
 }
 
@@ -70,6 +74,10 @@ export const payOwedByDebit = (
   ctx: Context,
   walletId: string,
   idempotencyKey: string,
+  {
+    expectedAccountId,
+    expectedAmountMinor,
+  }: { expectedAccountId?: string; expectedAmountMinor?: number } = {},
 ): Promise<void> =>
   transact(ctx, async tx => {
     const merchant = await lockMerchant(tx, { walletId });
@@ -85,10 +93,16 @@ export const payOwedByDebit = (
     if (unpaid.length === 0) {
       throw new Refusal('invalid_state', 'You owe no fees, so nothing was debited.');
     }
-    await refuseIfDebitsBlocked(tx, merchant.id);
-    const debitIds = await debitAccounts(tx, [
-      { merchant, amountMinor: totalMinorOf(unpaid), idempotencyKey },
-    ]);
-    await payLate(tx, merchant, unpaid, debitIds.get(merchant.id));
+    const amountMinor = totalMinorOf(unpaid);
+    if (amountMinor !== (expectedAmountMinor ?? amountMinor)) {
+      throw new Refusal(
+        'invalid_state',
+        `What you owe has changed to ${formatMoney(amountMinor, tx.settings.currency)}, so nothing was debited.`,
+      );
+    }
+    const source = await agreeToOneDebit(tx, merchant, amountMinor, expectedAccountId);
+    const id = randomUUID();
+    await makeDebits(tx, [{ ...source, id, walletId, amountMinor, idempotencyKey }]);
+    await payLate(tx, merchant, unpaid, id);
     await updateStandings(tx, [{ ...merchant, unpaid: [] }]);
   });

@@ -1,8 +1,16 @@
-/** A debit that the bank sent back. `externalRef` names the case in the ledger. */
+/** A debit that the bank sent back, or that never went there. `externalRef` names the case in the ledger. */
 import { transact, type Context, type Tx } from '../../platform/context.ts';
-import { blockDebits, markReturned, unsettledDebitsOf } from '../bank/index.ts';
+import {
+  blockDebits,
+  markReturned,
+  tellOfTransfers,
+  unsettledDebitsOf,
+  type BankTransferRow,
+  type ReturnCause,
+} from '../bank/index.ts';
 import { legsOf, post } from '../ledger/index.ts';
 import { settleFromBalance } from './credit.ts';
+import { totalMinorOf } from './debts.ts';
 import { feeReversal } from './entries.ts';
 import { writeOffUnpaid } from './write-offs.ts';
 
@@ -27,46 +35,63 @@ async function reopenFees(tx: Tx, { id: debitId, walletId }: { id: string; walle
   return { merchantId, paid: fees.map(fee => ({ ...fee, reversals: fee.reversals - 1 })) };
 }
 
-/** Its fees are owed again, and the balance pays those that it can. Gives nothing for a repeat. */
-async function undoDebit(tx: Tx, id: string, externalRef: string) {
-  const debit = await markReturned(tx, 'debit', id, 'bounced');
-  if (!debit) {
-    return undefined;
-  }
-  const { walletId, amountMinor, merchant } = debit;
+/** Takes a debit's money out of the wallet, and its fees with it. Gives whose they are. */
+async function reverseDebit(
+  tx: Tx,
+  debit: BankTransferRow,
+  externalRef: string,
+  cause: ReturnCause,
+) {
+  const { id, walletId, amountMinor } = debit;
   const { merchantId, paid } = await reopenFees(tx, debit);
   await post(tx, [
     ...paid.map(fee => feeReversal(fee, walletId, externalRef)),
     {
       name: `debit:${id}:returned`,
       type: 'refund',
-      reason: { code: 'debit_returned' },
+      reason: { code: `debit_${cause}` },
       legs: legsOf(amountMinor, { from: { walletId }, to: { account: 'bank' } }),
       externalRef,
     },
   ]);
-  if (merchant) {
-    await blockDebits(tx, merchantId, externalRef);
-    await settleFromBalance(tx, merchant);
-  } else {
-    // The account has been deleted since, so there is nobody left to owe them.
-    await writeOffUnpaid(tx, merchantId, externalRef);
-  }
-  return debit;
+  return merchantId;
 }
 
 /**
- * Undoes the debit, and the same account's debits that await export, which would only bounce too.
- * Gives false if the return was on record already.
+ * The debit's fees are owed again, and the balance pays those that it can. A return also stops
+ * debits, and cancels those of the same account that await export, which would only bounce too.
+ * Gives false if it was undone already.
  */
-export const returnDebit = (ctx: Context, debitId: string, externalRef: string): Promise<boolean> =>
+export const returnDebit = (
+  ctx: Context,
+  debitId: string,
+  externalRef: string,
+  cause: ReturnCause = 'returned',
+): Promise<boolean> =>
   transact(ctx, async tx => {
-    const debit = await undoDebit(tx, debitId, externalRef);
+    const debit = await markReturned(tx, 'debit', debitId, cause);
     if (!debit) {
       return false;
     }
-    for (const { id } of await unsettledDebitsOf(tx, debit.accountId)) {
-      await undoDebit(tx, id, externalRef);
+    const { merchant, unlinked, accountId } = debit;
+    const merchantId = await reverseDebit(tx, debit, externalRef, cause);
+    const waiting = cause === 'returned' ? await unsettledDebitsOf(tx, accountId) : [];
+    for (const other of waiting) {
+      await markReturned(tx, 'debit', other.id, 'cancelled');
+      await reverseDebit(tx, other, externalRef, 'cancelled');
     }
+    await tellOfTransfers(tx, [debitId], cause, {
+      unlinked,
+      cancelledMinor: totalMinorOf(waiting),
+    });
+    if (!merchant) {
+      // The account has been deleted since, so there is nobody left to owe them.
+      await writeOffUnpaid(tx, merchantId, externalRef);
+      return true;
+    }
+    if (cause === 'returned') {
+      await blockDebits(tx, merchantId, externalRef);
+    }
+    await settleFromBalance(tx, merchant);
     return true;
   });

@@ -46,6 +46,14 @@ const CAUSES = {
     const merchant = await withAccount({ autoDebit: true });
     return [merchant, () => changeProfile(merchant, { autoDebit: false })];
   },
+  async 'removing the account'() {
+    const merchant = await withAccount({ autoDebit: true });
+    return [merchant, () => merchant.call(routes.removePayoutAccount)];
+  },
+  async 'changing the account'() {
+    const merchant = await withAccount({ autoDebit: true });
+    return [merchant, () => linkAccount(merchant)];
+  },
   async 'a refund of a sale'() {
     const merchant = await market.merchant();
     const consumer = await market.consumer({ balanceMinor: 2000 });

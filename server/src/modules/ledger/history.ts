@@ -4,15 +4,21 @@ import type { Context } from '../../platform/context.ts';
 import { historyPage } from '../../platform/paging.ts';
 import { memoOf } from './reasons.ts';
 
+export interface EntryFilter {
+  page?: string;
+  type?: EntryType;
+}
+
+/** Each with the name of its transfer, by which other modules know their own. */
 export function listEntries(
   ctx: Context,
   walletId: string,
-  { page, type }: { page?: string; type?: EntryType },
-): Promise<Page<LedgerEntry>> {
+  { page, type }: EntryFilter,
+): Promise<Page<Omit<LedgerEntry, 'bankTransfer'> & { transfer: string }>> {
   const entries = ctx.db
     .selectFrom('ledgerEntries')
     .select(['seq', 'id', 'walletId', 'type', 'amountMinor', 'balanceAfterMinor'])
-    .select(['orderId', 'externalRef', 'reason', 'memo', 'createdAt'])
+    .select(['transfer', 'orderId', 'externalRef', 'reason', 'memo', 'createdAt'])
     .where(eb => eb.and({ walletId, type }))
     .$narrowType<{ walletId: NotNull; balanceAfterMinor: NotNull }>();
   return historyPage(entries, page, ({ seq, reason, ...entry }) => ({

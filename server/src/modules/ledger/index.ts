@@ -1,8 +1,7 @@
 export { clawBack, NO_REVERSAL, type Reversal } from './claw-back.ts';
-export { entriesUnder } from './history.ts';
+export { entriesUnder, listEntries, type EntryFilter } from './history.ts';
 export { insertAndPay, legsOf, post, type Leg, type Payment, type Transfer } from './posting.ts';
 export { memoOf } from './reasons.ts';
-export { ledgerModule } from './routes.ts';
 export {
   closeWallet,
   findWalletOf,

@@ -9,7 +9,7 @@ export type Reason =
   | { code: 'fee_paid' | 'fee_owed_again' | 'fee_written_off'; date: string }
   | { code: 'card_payment' | 'card_refund' | 'card_refund_refused' }
   | { code: 'chargeback' | 'chargeback_rest' | 'dispute_won' }
-  | { code: 'debit' | 'debit_returned' }
+  | { code: 'debit' | 'debit_returned' | 'debit_cancelled' }
   | { code: 'payout' | 'payout_returned' | 'payout_cancelled' };
 
 function wordsFor(reason: Reason): string | null {
@@ -39,6 +39,8 @@ function wordsFor(reason: Reason): string | null {
       return 'From your payout account';
     case 'debit_returned':
       return 'Debit returned by your bank';
+    case 'debit_cancelled':
+      return 'Debit cancelled by support';
     case 'payout_returned':
       return 'Payout returned by your bank';
     case 'payout_cancelled':

@@ -3,26 +3,31 @@ import type { FeeStatus } from '@vendor-wallet/contract';
 import { hint } from '../../platform/bus.ts';
 import type { Tx } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/index.ts';
+import type { MerchantRow } from './tables.ts';
 
 export async function setFeeStatus(tx: Tx, ids: string[], feeStatus: FeeStatus): Promise<void> {
   await tx.db.updateTable('merchants').set({ feeStatus }).where('id', '=', anyOf(ids)).execute();
 }
 
-export async function turnOffAutoDebit(tx: Tx, id: string): Promise<void> {
-  await tx.db.updateTable('merchants').set({ autoDebit: false }).where('id', '=', id).execute();
-}
-
-/** With no account, automatic debit goes off, so that it is never on with nothing to debit. */
-export async function setPayoutAccount(
+async function setBilling(
   tx: Tx,
   id: string,
-  payoutAccountId: string | null,
-): Promise<void> {
+  columns: Partial<Pick<MerchantRow, 'autoDebit' | 'payoutAccountId'>>,
+) {
   const { userId } = await tx.db
     .updateTable('merchants')
-    .set({ payoutAccountId, ...(!payoutAccountId && { autoDebit: false }) })
+    .set(columns)
     .where('id', '=', id)
     .returning('userId')
     .executeTakeFirstOrThrow();
   hint(tx, userId, 'stall');
 }
+
+export const setAutoDebit = (tx: Tx, id: string, autoDebit: boolean): Promise<void> =>
+  setBilling(tx, id, { autoDebit });
+
+export const setPayoutAccount = (
+  tx: Tx,
+  id: string,
+  payoutAccountId: string | null,
+): Promise<void> => setBilling(tx, id, { payoutAccountId });

@@ -1,4 +1,4 @@
-export { setFeeStatus, setPayoutAccount, turnOffAutoDebit } from './billing.ts';
+export { setAutoDebit, setFeeStatus, setPayoutAccount } from './billing.ts';
 export { relist } from './listings.ts';
 export {
   findMerchant,
@@ -11,12 +11,7 @@ export { addMenuItem, markSoldOut } from './menu.ts';
 export { erasePhotos } from './photo-store.ts';
 export { setMenuItemPhoto, setMerchantPhoto } from './photos.ts';
 export { presentToOwner } from './present.ts';
-export {
-  createMerchant,
-  updateMerchant,
-  type MerchantChanges,
-  type NewMerchant,
-} from './profile.ts';
+export { createMerchant, updateMerchant, type NewMerchant } from './profile.ts';
 export { merchantsModule } from './routes.ts';
 export type { MerchantRow } from './tables.ts';
 export { countMissedOrder, isTrading, resetMissedOrders, whyNotTrading } from './trading.ts';

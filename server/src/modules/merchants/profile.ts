@@ -12,7 +12,7 @@ import { presentToOwner, presentToPublic } from './present.ts';
 import type { MerchantRow } from './tables.ts';
 
 export type NewMerchant = z.output<typeof routes.createMerchant.body>;
-export type MerchantChanges = z.output<typeof routes.updateMerchant.body>;
+type MerchantChanges = Partial<NewMerchant & { isOpen: boolean; photoId: string | null }>;
 
 const SEARCHED_FIELDS = ['name', 'cuisineTags', 'lat', 'lng'] as const;
 
@@ -44,15 +44,9 @@ export async function updateMerchant(
   tx: Tx,
   owner: Member,
   id: string,
-  changes: MerchantChanges & { photoId?: string | null },
+  changes: MerchantChanges,
 ): Promise<MerchantRow> {
   const merchant = await lockOwnMerchant(tx, owner, id);
-  if (changes.autoDebit && !merchant.payoutAccountId) {
-    throw new Refusal(
-      'payout_account_required',
-      'Link a payout account for the fee to be debited from.',
-    );
-  }
   hint(tx, owner.userId, 'stall');
   const updated = await tx.db
     .updateTable('merchants')

@@ -126,7 +126,16 @@ async function latestRecords(
     latestBankTransfers: await db
       .selectFrom('bankTransfers')
       .leftJoin('bankBatchLines', 'transferId', 'id')
-      .select(['id', 'createdAt', 'kind', 'amountMinor', 'batchId', 'returnedAt'])
+      .select([
+        'id',
+        'createdAt',
+        'kind',
+        'amountMinor',
+        'batchId',
+        'sentAt',
+        'returnedAt',
+        'mandateId',
+      ])
       .where('walletId', '=', walletId)
       .orderBy('seq', 'desc')
       .limit(PAGE_SIZE)
@@ -149,6 +158,17 @@ async function historyOf({ db }: Context, walletId: string, input: Input) {
   return { entries, more };
 }
 
+/** An automatic one that is in force is always among them, and first. */
+const latestMandates = ({ db }: Context, merchantId: string) =>
+  db
+    .selectFrom('debitMandates')
+    .select(['id', 'kind', 'agreedAt', 'endedAt', 'accountId', 'words'])
+    .where('merchantId', '=', merchantId)
+    .orderBy(sql`kind = 'automatic' and ended_at is null`, 'desc')
+    .orderBy('agreedAt', 'desc')
+    .limit(PAGE_SIZE)
+    .execute();
+
 export async function showUser(ctx: Tx, input: Input) {
   const { id, email, displayName, phone, role, createdAt, deletedAt } = await findUser(
     ctx,
@@ -165,6 +185,7 @@ export async function showUser(ctx: Tx, input: Input) {
       shortfallMinor: await shortfallOf(ctx, wallet.id),
     },
     business: merchant && (await describeMerchant(ctx, merchant)),
+    mandates: merchant && (await latestMandates(ctx, merchant.id)),
     cases: await casesAbout(ctx, { userId: id }),
     ...(wallet && (await latestRecords(ctx, id, wallet.id, side))),
     ...(wallet && (await historyOf(ctx, wallet.id, input))),

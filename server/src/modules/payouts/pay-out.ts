@@ -3,20 +3,24 @@ import {
   formatMoney,
   minimumPayoutMinor,
   payoutBlockers,
+  type BankTransfer,
   type Currency,
-  type Payout,
   type PayoutBlocker,
 } from '@vendor-wallet/contract';
-import { hint } from '../../platform/bus.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
-import { Refusal } from '../../platform/refusal.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
 import {
   findBankTransfer,
-  linkedAccounts,
+  isPaused,
+  maskedReferenceOf,
+  pausedRefusal,
   payoutsHeld,
   presentBankTransfer,
   recordBankTransfers,
+  requireAccount,
   sealAccount,
+  switchAutoDebit,
+  tellOfTransfers,
   type BankAccount,
 } from '../bank/index.ts';
 import { owedMinorOf, settleFromBalance } from '../fees/index.ts';
@@ -24,7 +28,12 @@ import { refuseIfWithdrawn } from '../keys/index.ts';
 import { legsOf, lockWallet, post, readWallet } from '../ledger/index.ts';
 import { lockMerchant, type MerchantRow } from '../merchants/index.ts';
 
-interface PayoutRequest {
+interface Choices {
+  autoDebit?: boolean;
+  expectedAccountId?: string;
+}
+
+interface PayoutRequest extends Choices {
   walletId: string;
   /** A second request for the same occasion gives the first one's payout. */
   occasion: { idempotencyKey: string; externalRef?: never } | { externalRef: string };
@@ -34,25 +43,14 @@ interface PayoutRequest {
   approve(tx: Tx, amountMinor: number, merchant?: MerchantRow): Promise<void> | void;
 }
 
-async function destinationOf(tx: Tx, merchant?: MerchantRow, given?: BankAccount) {
-  if (given) {
-    return { sealedAccount: sealAccount(tx, given) };
-  }
-  const [linked] = merchant ? await linkedAccounts(tx, [merchant.id]) : [];
-  if (!linked) {
-    throw new Refusal('payout_account_required');
-  }
-  return { accountId: linked.id, sealedAccount: linked.sealed };
-}
-
 /** Settles owed fees, then empties the wallet. */
 const payOut = (
   ctx: Context,
-  { walletId, occasion, account, approve }: PayoutRequest,
-): Promise<Payout> =>
+  { walletId, occasion, account, approve, autoDebit, expectedAccountId }: PayoutRequest,
+): Promise<BankTransfer> =>
   transact(ctx, async tx => {
     const merchant = await lockMerchant(tx, { walletId });
-    const { userId } = await lockWallet(tx, walletId);
+    await lockWallet(tx, walletId);
     const request = { kind: 'payout', walletId, ...occasion } as const;
     const earlier = await findBankTransfer(tx, request);
     if (earlier) {
@@ -61,12 +59,17 @@ const payOut = (
     if ('idempotencyKey' in occasion) {
       await refuseIfWithdrawn(tx, { walletId, path: '/payouts', key: occasion.idempotencyKey });
     }
-    const destination = await destinationOf(tx, merchant, account);
+    const destination = account
+      ? { sealedAccount: sealAccount(tx, account), maskedReference: maskedReferenceOf(account) }
+      : await requireAccount(tx, merchant, expectedAccountId);
     if (merchant) {
       await settleFromBalance(tx, merchant);
     }
     const { balanceMinor: amountMinor } = await readWallet(tx, walletId);
     await approve(tx, amountMinor, merchant);
+    if (autoDebit && merchant) {
+      await switchAutoDebit(tx, merchant, true);
+    }
 
     const payout = {
       id: randomUUID(),
@@ -80,8 +83,8 @@ const payOut = (
     const externalRef = occasion.externalRef ?? name;
     await recordBankTransfers(tx, [payout]);
     await post(tx, [{ name, type: 'payout', reason: { code: 'payout' }, legs, externalRef }]);
-    hint(tx, userId, 'wallet');
-    return presentBankTransfer(payout);
+    await tellOfTransfers(tx, [payout.id], 'requested');
+    return presentBankTransfer(found(await findBankTransfer(tx, { id: payout.id }), 'payout'));
   });
 
 function refusalFor(blocker: PayoutBlocker, balanceMinor: number, currency: Currency): Refusal {
@@ -104,6 +107,8 @@ function refusalFor(blocker: PayoutBlocker, balanceMinor: number, currency: Curr
         'invalid_state',
         'Payouts are on hold while we look into your account. Your balance is safe.',
       );
+    case 'paused':
+      return pausedRefusal();
   }
 }
 
@@ -114,6 +119,7 @@ async function refuseIfBlocked(tx: Tx, balanceMinor: number, merchant?: Merchant
     hasAccount: Boolean(merchant?.payoutAccountId),
     owedMinor: merchant ? await owedMinorOf(tx, merchant.id) : 0,
     payoutsHeld: merchant ? await payoutsHeld(tx, merchant.id) : false,
+    paused: await isPaused(tx),
   };
   const [blocker] = payoutBlockers(standing, currency);
   if (blocker) {
@@ -125,8 +131,9 @@ export const requestPayout = (
   ctx: Context,
   walletId: string,
   idempotencyKey: string,
-): Promise<Payout> =>
-  payOut(ctx, { walletId, occasion: { idempotencyKey }, approve: refuseIfBlocked });
+  choices: Choices = {},
+): Promise<BankTransfer> =>
+  payOut(ctx, { ...choices, walletId, occasion: { idempotencyKey }, approve: refuseIfBlocked });
 
 /** The operator's payout of anyone's whole balance, whatever its size and despite a hold. */
 export const payOutRemainder = (
@@ -134,7 +141,7 @@ export const payOutRemainder = (
   walletId: string,
   externalRef: string,
   account?: BankAccount,
-): Promise<Payout> =>
+): Promise<BankTransfer> =>
   payOut(ctx, {
     walletId,
     occasion: { externalRef },

@@ -12,6 +12,7 @@ function blockerMessages({ balanceMinor, currency }: Finances): Record<PayoutBlo
   const missing = formatMoney(minimumMinor - balanceMinor, currency);
   return {
     on_hold: 'Payouts are on hold while we look into your account. Your balance is safe.',
+    paused: 'Bank transfers are paused while we check our records. Your balance is safe.',
     no_account: 'Link a payout account to get paid.',
     fees_owed: 'Pay the fees that you owe first.',
     below_minimum: `Payouts start at ${formatMoney(minimumMinor, currency)}. You need ${missing} more.`,
