@@ -17,7 +17,7 @@ export const ARGUMENTS = {
   topup: "the top-up's id, or the gateway's intent id",
   case: "the case's number",
   batch: "the batch's number",
-  transfer: 'the id of the payout or debit, as in the bank file',
+  transfer: 'the reference or id of the payout or debit, as in the bank file',
   file: 'a new file, which only you will be able to read',
 };
 
@@ -26,6 +26,7 @@ const PAGED = {
   '--skip <rows>': 'how many rows to leave out first',
 };
 const PART = { '--amount <amount>': 'a part, such as 4.50 (default: all that is left)' };
+const FORMAT = { '--format <name>': 'csv, nacha for USD, or sepa for EUR (default: csv)' };
 
 const change = (args: CommandHelp['args'], summary: string, options?: CommandHelp['options']) =>
   ({ summary, args, options, changes: true }) as const;
@@ -84,9 +85,13 @@ export const COMMANDS: Record<Request['command'], CommandHelp> = {
   'allow-debits': change(['person'], 'let a merchant pay by debit after a returned one'),
 
   'bank list': { summary: 'show what waits for the bank, and past batches', options: PAGED },
-  'bank export': change(['file'], 'write waiting payouts and debits as CSV, and mark them settled'),
+  'bank export': change(
+    ['file'],
+    'write waiting payouts and debits, and mark them settled',
+    FORMAT,
+  ),
   'bank confirm': change(['batch'], 'record that the bank has a batch'),
-  'bank reprint': change(['batch', 'file'], 'write an unconfirmed batch again'),
+  'bank reprint': change(['batch', 'file'], 'write an unconfirmed batch again', FORMAT),
   'bank returned': change(['transfer'], 'record that a payout or debit bounced'),
   'bank cancel': change(['transfer'], 'undo a payout or debit that awaits export'),
 };

@@ -15,7 +15,9 @@ const localSettings = () => readSettings('sandbox', process.env);
 const send = (request: Request): Promise<Answer> =>
   withProgress(async progress => {
     const settings = localSettings();
-    const forwarded = !settings.databaseUrl && (await forward(settings.dataDir, request, progress));
+    const { databaseUrl, dataDir, originator } = settings;
+    const forwarded =
+      !databaseUrl && (await forward(dataDir, { ...request, originator }, progress));
     if (forwarded) {
       return forwarded;
     }

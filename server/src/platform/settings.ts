@@ -22,7 +22,23 @@ const Proxy = z
     'List addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8, or say none.',
   );
 
+/** The operator, as bank files name them. The format that needs one of these checks it. */
+const Originator = z
+  .object({
+    COMPANY_NAME: z.string(),
+    ACH_ROUTING_NUMBER: z.string(),
+    ACH_COMPANY_ID: z.string(),
+    ACH_BANK_NAME: z.string(),
+    ACH_IMMEDIATE_ORIGIN: z.string(),
+    ACH_VENDOR_ACCOUNTS: z.string(),
+    SEPA_IBAN: z.string(),
+    SEPA_BIC: z.string(),
+    SEPA_CREDITOR_ID: z.string(),
+  })
+  .partial();
+
 const Environment = z.object({
+  ...Originator.shape,
   PORT: port.default(3000),
   HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional(),
@@ -139,6 +155,7 @@ export function readSettings(mode: Mode, environment: NodeJS.ProcessEnv) {
     mailFrom: env.MAIL_FROM,
     paymentGateway: env.PAYMENT_GATEWAY,
     gatewayMinorDigits: env.GATEWAY_MINOR_DIGITS,
+    originator: Originator.parse(env),
     demoData: mode === 'sandbox' && env.DEMO_DATA,
     rateLimits: mode === 'live' || env.RATE_LIMITS,
     logLevel: env.LOG_LEVEL ?? (mode === 'live' ? 'info' : 'warn'),

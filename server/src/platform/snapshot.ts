@@ -26,4 +26,5 @@ export async function* rowsOf<DB, Table extends keyof DB, Row>(
   for (let rows = await fetch(); rows.length > 0; rows = await fetch()) {
     yield rows;
   }
+  await sql`close reading`.execute(db);
 }

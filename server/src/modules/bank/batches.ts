@@ -7,6 +7,10 @@ import { sql } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/index.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
+import { rowsOf } from '../../platform/snapshot.ts';
+import type { Limits } from './files/format.ts';
+import { selectBatchLines, selectWaitingLines } from './files/lines.ts';
+import { screen, type Screened } from './files/screen.ts';
 import { markSent, markSettled, selectUnsettled } from './transfers.ts';
 
 const TOTALS = [
@@ -17,7 +21,8 @@ const TOTALS = [
 
 /** A hold also stops what the merchant asked for just before it, though not the operator's payout. */
 const ON_HOLD = sql<boolean>`(
-  kind = 'payout' and bank_transfers.external_ref is null and wallet_id in (
+  bank_transfers.kind = 'payout' and bank_transfers.external_ref is null
+  and bank_transfers.wallet_id in (
     select wallet_id from payout_holds join merchants on id = merchant_id
   )
 )`;
@@ -62,6 +67,7 @@ export const readBatch = async (ctx: Context, id: number) =>
 export async function nextBatchId(ctx: Context): Promise<number> {
   const last = await selectBatches(ctx).limit(1).executeTakeFirst();
   if (last && !last.confirmedAt) {
+    await refuseIfUnwritten(ctx, last.id);
     throw new Refusal(
       'invalid_state',
       `Batch ${last.id} is not confirmed. If the bank has it, run "bank confirm ${last.id}". If its file is lost, run "bank reprint ${last.id} <file>".`,
@@ -70,28 +76,69 @@ export async function nextBatchId(ctx: Context): Promise<number> {
   return (last?.id ?? 0) + 1;
 }
 
-/** Makes a batch of all that waits and is not on hold. Gives false, and makes none, if nothing does. */
-export async function startBatch(tx: Tx, id: number): Promise<boolean> {
-  const due = await selectUnsettled(tx)
-    .select('id')
+/**
+ * Makes a batch of all that waits, is not on hold and is within the file's limits. If there is no
+ * such transfer, it makes none.
+ */
+export async function startBatch(tx: Tx, id: number, limits: Limits = {}): Promise<Screened> {
+  const due = selectWaitingLines(tx)
     .where(eb => eb.not(ON_HOLD))
-    .forNoKeyUpdate()
-    .execute();
-  if (due.length === 0) {
-    return false;
+    .forNoKeyUpdate('bankTransfers');
+  const screened = await screen(tx, rowsOf(tx, due), limits);
+  if (screened.takenIds.length === 0) {
+    return screened;
   }
-  const transferIds = due.map(transfer => transfer.id);
   const lines = selectUnsettled(tx)
     .select(['id', sql.lit(id).as('batchId'), 'sealedAccount'])
-    .where('id', '=', anyOf(transferIds));
+    .where('id', '=', anyOf(screened.takenIds));
   await tx.db.insertInto('bankBatches').values({ id, exportedAt: tx.clock.now() }).execute();
   await tx.db
     .insertInto('bankBatchLines')
     .columns(['transferId', 'batchId', 'sealedAccount'])
     .expression(lines)
     .execute();
-  await markSettled(tx, transferIds);
-  return true;
+  await markSettled(tx, screened.takenIds);
+  return screened;
+}
+
+/**
+ * Readies a batch to be written again. A transfer that no file can hold goes back to waiting. One
+ * that only this format cannot hold must stay, or the first copy and a later batch could both pay it.
+ */
+export async function screenBatch(tx: Tx, id: number, limits: Limits): Promise<Screened> {
+  const screened = await screen(tx, rowsOf(tx, selectBatchLines(tx, id)), limits);
+  const misfit = screened.leftOut.find(({ cause }) => cause !== 'unreadable');
+  if (misfit) {
+    throw new Refusal(
+      'invalid_state',
+      `This format cannot hold ${misfit.reference}. ${misfit.why} Write batch ${id} as CSV.`,
+    );
+  }
+  await tx.db
+    .with('dropped', db =>
+      db
+        .deleteFrom('bankBatchLines')
+        .where('transferId', '=', anyOf(screened.leftOut.map(transfer => transfer.id)))
+        .returningAll(),
+    )
+    .updateTable('bankTransfers')
+    .from('dropped')
+    .set(eb => ({ settledAt: null, sealedAccount: eb.ref('dropped.sealedAccount') }))
+    .whereRef('transferId', '=', 'id')
+    .where('returnedAt', 'is', null)
+    .execute();
+  return screened;
+}
+
+/** Confirming erases the account numbers, and with them the only way to write the file. */
+export async function refuseIfUnwritten(ctx: Context, id: number): Promise<void> {
+  const { writtenAt, confirmedAt, transfers } = await readBatch(ctx, id);
+  if (!writtenAt && !confirmedAt && transfers > 0) {
+    throw new Refusal(
+      'invalid_state',
+      `Writing the file of batch ${id} never finished. Run "bank reprint ${id} <file>", and give the bank only one copy.`,
+    );
+  }
 }
 
 /** A second copy of a file that the bank has would pay everyone in it again. */

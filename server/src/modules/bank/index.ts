@@ -5,6 +5,8 @@ export {
   nextBatchId,
   readBatch,
   refuseIfConfirmed,
+  refuseIfUnwritten,
+  screenBatch,
   selectBatches,
   selectHeldPayouts,
   startBatch,
@@ -13,7 +15,11 @@ export {
 export { agreeToOneDebit, requireAccount, switchAutoDebit } from './consent.ts';
 export { allowDebits, blockDebits, debitsBlocked } from './debit-blocks.ts';
 export type { BankFile, FiledTransfer } from './files/contents.ts';
+export type { FileOrder } from './files/format.ts';
+export { chooseFormat } from './files/formats.ts';
 export { readBankFile } from './files/read.ts';
+export type { LeftOut, Screened } from './files/screen.ts';
+export { findByReference } from './find-transfer.ts';
 export { maskedReferenceOf, numbersOf, type BankAccount } from './details/account.ts';
 export { checkOneLine } from './details/one-line.ts';
 export { bankTransfersNamed, listBankTransfers, presentBankTransfer } from './following.ts';

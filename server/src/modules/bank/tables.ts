@@ -65,7 +65,13 @@ declare module '../../platform/database/index.ts' {
       /** The part that the platform made good, because a restore had left the wallet without it. */
       shortfallMinor: Generated<number>;
     };
-    bankBatches: { id: number; exportedAt: Date; confirmedAt: Date | null };
+    bankBatches: {
+      id: number;
+      exportedAt: Date;
+      /** When a whole file of it was last written. Null if this database saw none written. */
+      writtenAt: Date | null;
+      confirmedAt: Date | null;
+    };
     bankBatchLines: { transferId: string; batchId: number; sealedAccount: Buffer | null };
     payoutLinks: { merchantId: string; tokenHash: Buffer; expiresAt: Date };
     payoutHolds: { merchantId: string; externalRef: string };

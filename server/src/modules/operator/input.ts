@@ -3,6 +3,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { invalidField } from '../../platform/refusal.ts';
+import type { Settings } from '../../platform/settings.ts';
 
 /** A command's arguments and options, as typed. Each command reads the ones that it declares. */
 export interface Input {
@@ -14,6 +15,9 @@ export interface Input {
   holder?: string;
   account?: string;
   accountType?: string;
+  format?: string;
+  /** The command's own settings for a bank file, which a running sandbox may lack. */
+  originator?: Settings['originator'];
   from?: string;
   to?: string;
   until?: string;

@@ -1,6 +1,11 @@
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
-import { selectBatches, selectHeldPayouts, unsettledTotals } from '../bank/index.ts';
+import {
+  bankReferenceOf,
+  selectBatches,
+  selectHeldPayouts,
+  unsettledTotals,
+} from '../bank/index.ts';
 import { readWindow, type Input } from './input.ts';
 
 /** The queue, oldest first. With `all`, every case, newest first. */
@@ -64,5 +69,9 @@ export async function listBatches(ctx: Context, input: Input) {
   const waiting = await unsettledTotals(ctx);
   const held = await readWindow(selectHeldPayouts(ctx), input);
   const past = await readWindow(selectBatches(ctx), input);
-  return { waiting, heldPayouts: held.rows, batches: past.rows, more: held.more || past.more };
+  const heldPayouts = held.rows.map(payout => ({
+    reference: bankReferenceOf({ ...payout, kind: 'payout' }),
+    ...payout,
+  }));
+  return { waiting, heldPayouts, batches: past.rows, more: held.more || past.more };
 }

@@ -2,13 +2,22 @@ import type { Context } from '../../../platform/context.ts';
 import { Refusal } from '../../../platform/refusal.ts';
 import { Unreadable, type BankFile } from './contents.ts';
 import { readCsv } from './csv/read.ts';
-import { openText } from './text.ts';
+import { isNacha, readNacha } from './nacha/read.ts';
+import { isXml, readSepa } from './sepa/read.ts';
+import { openText, type TextFile } from './text.ts';
 
 const FILE_FAULTS: Record<string, string> = {
   ENOENT: 'There is no such file.',
   EISDIR: 'It is a folder. Name the files in it.',
   EACCES: 'You are not allowed to read it.',
 };
+
+function readerFor(text: TextFile) {
+  if (isNacha(text)) {
+    return readNacha;
+  }
+  return isXml(text) ? readSepa : readCsv;
+}
 
 function refuseRepeats({ transfers }: BankFile): void {
   const seen = new Set<string>();
@@ -23,7 +32,8 @@ function refuseRepeats({ transfers }: BankFile): void {
 /** Reads a file that `bank export` wrote, in any format. Where in doubt it refuses, and says why. */
 export async function readBankFile({ settings }: Context, path: string): Promise<BankFile> {
   try {
-    const file = await readCsv(await openText(path), settings.currency);
+    const text = await openText(path);
+    const file = await readerFor(text)(text, settings.currency);
     refuseRepeats(file);
     return file;
   } catch (error) {

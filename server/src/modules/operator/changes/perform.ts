@@ -74,7 +74,8 @@ async function carryOut(
   // After the change, since requests too lock a record before its cases.
   const resolvedCases = resolves ? await resolveCases(tx, resolves, reason) : [];
   await addToTrail(tx, { ...action, subject, summary, caseId, repeatHash });
-  return { summary, caseId, entries: await walletEntriesOf(tx, tx.postedTransfers), resolvedCases };
+  const entries = await walletEntriesOf(tx, tx.postedTransfers);
+  return { summary, caseId, ...plan.details, entries, resolvedCases };
 }
 
 export async function perform(
@@ -109,7 +110,7 @@ export async function perform(
       return error.outcome;
     }
     if (error instanceof NothingToDo) {
-      return { outcome: 'unchanged', summary: error.message };
+      return { outcome: 'unchanged', summary: error.message, ...error.details };
     }
     throw error;
   }

@@ -3,6 +3,8 @@ import type { Context, Tx } from '../../../platform/context.ts';
 import type { CaseSubject, WhichCases } from '../../cases/index.ts';
 import type { Input } from '../input.ts';
 
+export type Details = Record<string, object[]>;
+
 export interface Plan {
   /** What the trail files it under, such as `order <id>`. */
   subject: string;
@@ -15,6 +17,8 @@ export interface Plan {
   repeatKey?: unknown[];
   /** The open cases that it answers. */
   resolves?: WhichCases;
+  /** Tables for the answer and its preview. They stay off the trail, so they may name people. */
+  details?: Details;
   /** Makes the change and sums it up. The trail keeps that for ever, so it names no person. */
   apply(externalRef: string): Promise<string>;
   afterCommit?(ctx: Context): Promise<void>;
@@ -26,7 +30,14 @@ export type Change = (tx: Tx, input: Input & { reason: string }) => Promise<Plan
 export const aboutUser = (userId: string) => ({ subject: `user ${userId}`, about: { userId } });
 
 /** Things are as the operator wants them already. It is no failure, and nothing is recorded. */
-export class NothingToDo extends Error {}
+export class NothingToDo extends Error {
+  constructor(
+    summary: string,
+    readonly details?: Details,
+  ) {
+    super(summary);
+  }
+}
 
 export function nothingToDoUnless(changed: unknown, otherwise: string): asserts changed {
   if (!changed) {

@@ -1,17 +1,14 @@
 import type { Tx } from '../../../platform/context.ts';
-import { found } from '../../../platform/refusal.ts';
-import { findBankTransfer, unsettledDebitsOf, type BankTransferRow } from '../../bank/index.ts';
+import { findByReference, unsettledDebitsOf, type BankTransferRow } from '../../bank/index.ts';
 import { undoBankTransfer } from '../../disputes/index.ts';
 import { readWallet } from '../../ledger/index.ts';
 import { lockMerchant } from '../../merchants/index.ts';
-import { parseId } from '../input.ts';
 import { money, nothingToDoUnless, type Change } from './plan.ts';
 
-async function findTransfer(tx: Tx, typedId: string) {
-  const id = parseId('transfer', typedId);
-  const transfer = found(await findBankTransfer(tx, { id }), 'payout or debit');
+async function findTransfer(tx: Tx, typed: string) {
+  const transfer = await findByReference(tx, typed);
   const { userId } = await readWallet(tx, transfer.walletId);
-  return { transfer, plan: { subject: `${transfer.kind} ${id}`, about: { userId } } };
+  return { transfer, plan: { subject: `${transfer.kind} ${transfer.id}`, about: { userId } } };
 }
 
 /** The debits that returning this one takes with it. The lock keeps new ones out meanwhile. */

@@ -1,0 +1,32 @@
+import type { Context } from '../../platform/context.ts';
+import { found, invalidField } from '../../platform/refusal.ts';
+import { compact } from './details/tidy.ts';
+import { expandId } from './files/spelling.ts';
+import { bankReferenceOf } from './reference.ts';
+import type { BankTransferRow } from './tables.ts';
+
+/** Finds a transfer by its reference or its id, as someone copies either from a bank's notice. */
+export async function findByReference({ db }: Context, typed: string): Promise<BankTransferRow> {
+  // Neither has an O, I or L.
+  const text = compact(typed).replaceAll('O', '0').replace(/[IL]/g, '1');
+  const [, start, whole] = /^(?:[PD]([\dA-F]{14})|([\dA-F]{32}))$/.exec(text) ?? [];
+  const known = start ?? whole;
+  if (!known) {
+    throw invalidField(
+      'transfer',
+      'Give its reference, which is a P or D and 14 more characters, or its id.',
+    );
+  }
+  const inRange = await db
+    .selectFrom('bankTransfers')
+    .selectAll()
+    .where('id', '>=', expandId(known.padEnd(32, '0')))
+    .where('id', '<=', expandId(known.padEnd(32, 'F')))
+    .execute();
+  const fitting = inRange.filter(transfer => whole || bankReferenceOf(transfer) === text);
+  if (fitting.length > 1) {
+    const ids = fitting.map(transfer => transfer.id).join(' or ');
+    throw invalidField('transfer', `More than one has that reference. Give the id: ${ids}.`);
+  }
+  return found(fitting[0], 'payout or debit');
+}
