@@ -8,10 +8,11 @@ import type { Context, Tx } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/index.ts';
 import type { Settings } from '../../platform/settings.ts';
 import { setAutoDebit, type MerchantRow } from '../merchants/index.ts';
+import { compact } from './details/tidy.ts';
 
-export const creditorOf = (_settings: Settings): Creditor => ({
-  name: 'Food Vendor Wallet',
-  id: null,
+export const creditorOf = ({ originator }: Settings): Creditor => ({
+  name: originator.COMPANY_NAME ?? 'Food Vendor Wallet',
+  id: originator.SEPA_CREDITOR_ID ? compact(originator.SEPA_CREDITOR_ID) : null,
 });
 
 /** What a debit rests on, and where it goes. */

@@ -29,7 +29,11 @@ async function describeBatch(ctx: Context, id: number) {
 function remedyFor({ cause, kind, reference }: LeftOut): string {
   const effect = kind === 'payout' ? 'puts it back in its wallet' : 'makes its fees owed again';
   const cancel = `"bank cancel ${reference}" ${effect}.`;
-  const remedies = { unreadable: cancel, misfit: `A CSV takes it, or ${cancel}`, full: 'It goes next time.' };
+  const remedies = {
+    unreadable: cancel,
+    misfit: `A CSV takes it, or ${cancel}`,
+    full: 'It goes next time.',
+  };
   return remedies[cause];
 }
 
