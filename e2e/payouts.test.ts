@@ -51,7 +51,7 @@ test('a payout says why it is unavailable, and warns that the next fee is uncove
   await expect(button(page, 'Request payout')).toBeDisabled();
 
   await tap(page, 'Link payout account');
-  await submitAccount(page, 'Taco Truck LLC', 'de89 3704 0044 0532 0130 00');
+  await submitAccount(page, 'Taco Truck LLC', '0532 0130 00');
   await expect(page).toShow('•••• 3000');
   await expect(page).toShow('Payouts start at $10.00. You need $3.00 more.');
   await expect(button(page, 'Request payout')).toBeDisabled();

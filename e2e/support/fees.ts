@@ -22,13 +22,17 @@ export async function openFeeIntro(market) {
   return { merchant, page };
 }
 
-/** Fills in and sends the server's page for linking a payout account. */
-export async function submitAccount(page, holder, reference) {
+/** Fills in the server's page for linking a payout account, as far as its review. */
+export async function enterAccount(page, holder, accountNumber) {
   // A click inside a frame does not wait for a sheet to slide out of its way.
   await expect(sheetOf(page)).not.toBeVisible();
   const form = page.frameLocator('iframe');
   await form.getByLabel('Account holder').fill(holder);
-  await form.getByLabel('Account number').fill(reference);
-  await tap(form, 'Link account');
+  await form.getByLabel('Routing number').fill('110000000');
+  await form.getByLabel('Account number').fill(accountNumber);
+  await tap(form, 'Continue');
   return form;
 }
+
+export const submitAccount = async (page, holder, accountNumber) =>
+  tap(await enterAccount(page, holder, accountNumber), 'Link account');

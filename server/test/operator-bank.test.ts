@@ -11,7 +11,13 @@ const DAY_SECONDS = 86_400;
 async function linkedMerchant(profile) {
   const merchant = await market.merchant(profile);
   const { url } = await merchant.call(routes.linkPayoutAccount);
-  const body = new URLSearchParams({ holder: '@Holder', reference: '021000021 12345678' });
+  const body = new URLSearchParams({
+    holder: '@Holder',
+    routingNumber: '021000021',
+    accountNumber: '12345678',
+    accountType: 'checking',
+    step: 'link',
+  });
   await fetch(url, { method: 'POST', body });
   return merchant;
 }
@@ -157,6 +163,28 @@ test('a remainder is paid out once, so that the account can be deleted', async (
   expect(await settle()).toEqual([
     expect.stringContaining('payout,5.00,USD,Test Customer,021000021 31926819'),
   ]);
+});
+
+test('a payout to a given account has the linking page’s checks, and repeats no card number', async () => {
+  const { email } = await market.consumer({ balanceMinor: 500 });
+  const card = '4242 4242 4242 4242';
+  const valid = ['payout', email, '--holder=Customer', '--account=021000021 12345678'];
+
+  for (const [mistake, cause] of [
+    [['--account=021000022 12345678'], 'account: This routing number has a typo'],
+    [['--account-type=credit'], 'account-type: Choose checking or savings'],
+    [['--account', card], 'account: This looks like a card number'],
+    [['--holder', card], 'holder: This looks like a card number'],
+  ]) {
+    const refusal = await operator.refusal(...valid, ...mistake);
+    expect(refusal).toContain(cause);
+    expect(refusal).not.toContain('4242');
+  }
+  const unquoted = await operator.run(...valid, '--reason=Asked', '--account', ...card.split(' '));
+  expect(unquoted.stderr).toMatch(/^\D*too many arguments(?!.*4242)/s);
+
+  await operator.change(...valid, '--account-type=Savings');
+  expect(await settle()).toEqual([expect.stringMatching(/021000021 12345678,.*,savings,/)]);
 });
 
 test('a payout that bounces after deletion stays owed, under a case, until it is paid again', async () => {

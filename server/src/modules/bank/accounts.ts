@@ -50,8 +50,8 @@ export async function linkAccount(
   tx: Tx,
   merchantId: string,
   account: BankAccount,
+  id: string = randomUUID(),
 ): Promise<string> {
-  const id = randomUUID();
   await forgetUnlinking(tx, merchantId);
   await setPayoutAccount(tx, merchantId, id);
   await deleteAccountOf(tx, merchantId);

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Currency, PayoutSetup } from '@vendor-wallet/contract';
 import { later, MINUTE_MS } from '../../platform/clock.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
@@ -55,25 +56,28 @@ export async function merchantOfLink(
   return link && findMerchant(ctx, link);
 }
 
-/** Links the account and uses up the link. Gives false if another request got there first. */
-export const redeemLink = (
-  ctx: Context,
-  merchantId: string,
-  token: string,
-  account: BankAccount,
-): Promise<boolean> =>
+/** An account's id comes from the link that made it, so a used link can still find its account. */
+const accountIdFrom = (token: string) => sha256(`account ${token}`).toString('hex', 0, 16);
+
+async function hasLinked(ctx: Context, token: string, account: BankAccount) {
+  const linked = await ctx.db
+    .selectFrom('payoutAccounts')
+    .select('sealed')
+    .where('id', '=', accountIdFrom(token))
+    .executeTakeFirst();
+  return isDeepStrictEqual(linked && openAccount(ctx, linked.sealed), account);
+}
+
+/** Links the account and uses up the link. Gives true also if this link has linked it already. */
+export const redeemLink = (ctx: Context, token: string, account: BankAccount): Promise<boolean> =>
   transact(ctx, async tx => {
-    const merchant = await lockMerchant(tx, { id: merchantId });
-    const { numDeletedRows } = await tx.db
-      .deleteFrom('payoutLinks')
-      .where('merchantId', '=', merchantId)
-      .where('tokenHash', '=', sha256(token))
-      .executeTakeFirst();
-    if (!merchant || !numDeletedRows) {
-      return false;
+    const owner = await merchantOfLink(tx, token);
+    const merchant = owner && (await lockMerchant(tx, { id: owner.id }));
+    const link = tx.db.deleteFrom('payoutLinks').where('tokenHash', '=', sha256(token));
+    if (merchant && (await link.executeTakeFirst()).numDeletedRows) {
+      await linkAccount(tx, merchant.id, account, accountIdFrom(token));
     }
-    await linkAccount(tx, merchantId, account);
-    return true;
+    return hasLinked(tx, token, account);
   });
 
 /** Does what finishing the linking page would. Gives the account's id. */

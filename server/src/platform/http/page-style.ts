@@ -24,6 +24,17 @@ label { font-weight: 600; }
 input, button, .button { width: 100%; min-height: 52px; padding: 0 12px; border-radius: 12px; font: inherit; font-size: 1rem; }
 input { border: 1px solid var(--outline); background: var(--input); color: inherit; }
 input[aria-invalid='true'] { border-color: var(--danger); }
+fieldset { min-width: 0; padding: 0; border: 0; }
+legend { margin-bottom: 4px; padding: 0; font-weight: 600; }
+.choice { display: flex; flex-wrap: wrap; gap: 8px; }
+.choice label { display: flex; flex: 1; gap: 6px; align-items: center; min-height: 52px; padding: 0 10px; border: 1px solid var(--outline); border-radius: 12px; white-space: nowrap; cursor: pointer; }
+.choice label:has(:checked) { border-color: var(--link); box-shadow: 0 0 0 1px var(--link); }
+.choice input { flex: none; width: 18px; min-height: 18px; accent-color: var(--link); }
+.option { display: grid; gap: 16px; }
+fieldset:has(label:last-child :checked) + .option, fieldset:has(label:first-child :checked) + .option + .option { display: none; }
+dl { padding: 4px 16px 16px; border-radius: 12px; background: var(--input); }
+dt { margin-top: 12px; color: var(--muted); font-size: 0.875rem; }
+dd { font-size: 1.125rem; font-weight: 600; font-variant-numeric: tabular-nums; }
 [role='alert'] { color: var(--danger); }
 a { display: grid; place-content: center; min-height: 44px; color: var(--link); font-weight: 600; text-align: center; }
 button, .button { border: 0; background: #C2185B; color: #FFFFFF; font-weight: 700; text-decoration: none; cursor: pointer; }

@@ -17,6 +17,7 @@ export const page = (title: string, content: string, { mark = '', goesTo }: Page
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="format-detection" content="telephone=no">
 ${goesTo ? `<meta http-equiv="refresh" content="0; url=${escape(goesTo)}">` : ''}
 <title>${title}</title>
 <style>${STYLE}</style>

@@ -4,7 +4,7 @@ import type { BankAccount, Scheme } from './account.ts';
 import { CARD_FAULT, CARD_OR_ACCOUNT_FAULT, holdsCard } from './cards.ts';
 import {
   AccountType,
-  BankCode,
+  bankCodeIn,
   Holder,
   Iban,
   LocalAccountNumber,
@@ -13,48 +13,47 @@ import {
   UsAccountNumber,
 } from './fields.ts';
 
-export const FIELD_NAMES = [
-  'holder',
-  'routingNumber',
-  'bankCode',
-  'accountNumber',
-  'accountType',
-  'iban',
-] as const;
-export type FieldName = (typeof FIELD_NAMES)[number];
+export const FIELDS_OF = {
+  ach: ['holder', 'routingNumber', 'accountNumber', 'accountType'],
+  iban: ['holder', 'iban'],
+  local: ['holder', 'bankCode', 'accountNumber'],
+} as const;
+export type FieldName = (typeof FIELDS_OF)[Scheme][number];
 export type ByField = Partial<Record<FieldName, string>>;
 
 export type Typed = ByField & { scheme: Scheme };
 export type Checked =
   { account: BankAccount; faults?: never } | { account?: never; faults: ByField };
 
-const IbanAccount = z.object({ scheme: z.literal('iban'), holder: Holder, iban: Iban });
-const SepaAccount = IbanAccount.extend({ iban: SepaIban });
-
-const SCHEMAS = {
-  ach: z
-    .object({
-      scheme: z.literal('ach'),
+const accountIn = (currency: Currency): z.ZodType<BankAccount> =>
+  z.discriminatedUnion('scheme', [
+    z
+      .object({
+        scheme: z.literal('ach'),
+        holder: Holder,
+        routingNumber: RoutingNumber,
+        accountNumber: UsAccountNumber,
+        accountType: AccountType,
+      })
+      .refine(({ routingNumber, accountNumber }) => accountNumber !== routingNumber, {
+        path: ['accountNumber'],
+        error: 'This is the routing number again. Enter the account number.',
+      }),
+    z.object({
+      scheme: z.literal('iban'),
       holder: Holder,
-      routingNumber: RoutingNumber,
-      accountNumber: UsAccountNumber,
-      accountType: AccountType,
-    })
-    .refine(account => account.accountNumber !== account.routingNumber, {
-      path: ['accountNumber'],
-      error: 'This is the routing number again. Enter the account number.',
+      iban: currency.code === 'EUR' ? SepaIban : Iban,
     }),
-  iban: IbanAccount,
-  local: z.object({
-    scheme: z.literal('local'),
-    holder: Holder,
-    bankCode: BankCode,
-    accountNumber: LocalAccountNumber,
-  }),
-};
+    z.object({
+      scheme: z.literal('local'),
+      holder: Holder,
+      bankCode: bankCodeIn(currency),
+      accountNumber: LocalAccountNumber,
+    }),
+  ]);
 
-export const fieldsOf = (scheme: Scheme): FieldName[] =>
-  FIELD_NAMES.filter(name => name in SCHEMAS[scheme].shape);
+/** Building a schema takes far longer than using it, and an upgrade checks every account. */
+const schemas: Record<string, z.ZodType<BankAccount>> = {};
 
 const isRoutingNumber = (typed?: string) => RoutingNumber.safeParse(typed).success;
 
@@ -66,17 +65,16 @@ const looksSwapped = ({ scheme, routingNumber, accountNumber }: Typed) =>
 
 /** Gives the clean account, or each wrong field's first fault. No fault repeats a number. */
 export function checkDetails(currency: Currency, typed: Typed): Checked {
-  const isSepa = typed.scheme === 'iban' && currency.code === 'EUR';
-  const { data: account, error } = (isSepa ? SepaAccount : SCHEMAS[typed.scheme]).safeParse(typed);
+  const schema = (schemas[currency.code] ??= accountIn(currency));
+  const { data: account, error } = schema.safeParse(typed);
   const faults: ByField = {};
   for (const { path, message } of error?.issues ?? []) {
     faults[path[0] as FieldName] ??= message;
   }
   if (error && looksSwapped(typed)) {
-    faults.routingNumber =
-      'The two numbers look swapped. The routing number is the one that you gave as the account number.';
+    faults.routingNumber = 'The routing and account numbers look swapped.';
   }
-  for (const name of fieldsOf(typed.scheme).filter(field => holdsCard(typed[field] ?? ''))) {
+  for (const name of FIELDS_OF[typed.scheme].filter(field => holdsCard(typed[field] ?? ''))) {
     faults[name] = name === 'accountNumber' ? CARD_OR_ACCOUNT_FAULT : CARD_FAULT;
   }
   return account && Object.keys(faults).length === 0 ? { account } : { faults };

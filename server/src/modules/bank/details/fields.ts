@@ -1,4 +1,4 @@
-import { line } from '@vendor-wallet/contract';
+import { line, type Currency } from '@vendor-wallet/contract';
 import {
   countrySpecs,
   isSEPACountry,
@@ -28,15 +28,16 @@ export const RoutingNumber = filledIn()
 
 const PHONE_NUMBER = /^(\+?1 ?)?\(?[2-9]\d\d(\) ?| )[2-9]\d\d \d{4}$/;
 
-const AccountNumber = filledIn()
+/** Only its grouping tells a phone number from other digits. */
+const NumberAtBank = filledIn()
   .refine(
     typed => !PHONE_NUMBER.test(grouped(typed)),
-    'This looks like a phone number. If it is the account number, enter only its digits.',
+    'This looks like a phone number. If it is not, enter it without spaces or dashes.',
   )
   .overwrite(compact)
-  .refine(number => !/^0+$/.test(number), 'An account number is not all zeros.');
+  .refine(number => !/^0+$/.test(number), 'This cannot be all zeros.');
 
-export const UsAccountNumber = AccountNumber.refine(
+export const UsAccountNumber = NumberAtBank.refine(
   number => /^\d+$/.test(number) && usBank.accountNumber(number).isValid,
   'An account number has 4 to 17 digits, and no letters.',
 );
@@ -48,15 +49,17 @@ export const AccountType = z
   .pipe(z.enum(ACCOUNT_TYPES, 'Choose checking or savings.'));
 
 /** Some countries' numbers have a letter or two, but none has a word. */
-export const LocalAccountNumber = AccountNumber.refine(
+export const LocalAccountNumber = NumberAtBank.refine(
   number => /^[A-Z\d]{5,30}$/.test(number) && /\d{4}/.test(number) && !/[A-Z]{4}/.test(number),
   'An account number has 5 to 30 digits, and no words.',
 );
 
-export const BankCode = filledIn()
-  .overwrite(compact)
-  .refine(
-    code => /^(\d{2,11}|[A-Z]{1,4}\d[A-Z\d]{1,6})$/.test(code) || isValidBIC(code),
+const CLEARING_CODE = /^([A-Z]{0,2}\d{2,12}|[A-Z]{4}0[A-Z\d]{6})$/;
+
+/** BARCLAYS has the form of a BIC too, but in Laos. A currency's code starts with its country's. */
+export const bankCodeIn = ({ code: currency }: Currency) =>
+  NumberAtBank.refine(
+    code => CLEARING_CODE.test(code) || (isValidBIC(code) && currency.startsWith(code.slice(4, 6))),
     'Enter the code of the bank or branch, such as a sort code or BIC, and not its name.',
   );
 
@@ -69,14 +72,17 @@ function faultOfIban(iban: string) {
     return 'An IBAN starts with two letters for its country, then two digits.';
   }
   if (errorCodes.includes(ValidationErrorsIBAN.WrongBBANLength)) {
-    return `An IBAN that starts with ${country} has ${countrySpecs[country]!.chars} characters, and this has ${iban.length}.`;
+    return `An IBAN that starts with ${country} has ${countrySpecs[country]?.chars} characters, and this has ${iban.length}.`;
   }
   return valid ? undefined : 'This IBAN has a typo. Check each character.';
 }
 
+/** They have joined since the library's list was made. */
+const NEWER_SEPA_COUNTRIES = ['AL', 'MD', 'ME', 'MK', 'RS'];
+
 function faultOfSepaIban(iban: string) {
   const country = iban.slice(0, 2);
-  return isSEPACountry(country)
+  return isSEPACountry(country) || NEWER_SEPA_COUNTRIES.includes(country)
     ? undefined
     : `This account's country, ${countries.of(country)}, is outside SEPA, the euro payments area. Use an account inside it.`;
 }
