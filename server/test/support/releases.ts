@@ -7,9 +7,11 @@ import { startMarket } from './market.ts';
 
 export const RELEASES = new URL('../releases/', import.meta.url);
 
+export const readRelease = name => JSON.parse(gunzipSync(readFileSync(new URL(name, RELEASES))));
+
 /** Starts today's server on a database that a release left behind, with `moreRows` in its schema. */
 export async function openRelease(name, moreRows = '', settings = {}) {
-  const { dump, at, ...recorded } = JSON.parse(gunzipSync(readFileSync(new URL(name, RELEASES))));
+  const { dump, at, ...recorded } = readRelease(name);
   const engine = onPostgres
     ? await openPostgres(await newPostgresDatabase(), 4, console)
     : await newMemoryEngine();

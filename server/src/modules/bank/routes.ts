@@ -3,6 +3,7 @@ import type { Module } from '../../platform/module.ts';
 import { readOwnMerchant } from '../merchants/index.ts';
 import { removeAccount } from './consent.ts';
 import { issueLink, linkTestAccount, readPayoutSetup } from './linking.ts';
+import { checkOlderAccounts } from './older-accounts.ts';
 import { linkingPage, linkingPath } from './page/routes.ts';
 import { noticeRestore, watchForRestore } from './pause.ts';
 
@@ -23,6 +24,7 @@ export const bankModule: Module = async (api, ctx) => {
     }));
   }
   await api.fastify.register(linkingPage(ctx));
+  await checkOlderAccounts(ctx);
   await noticeRestore(ctx);
   return { jobs: [watchForRestore] };
 };
