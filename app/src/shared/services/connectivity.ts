@@ -23,12 +23,15 @@ export const useIsInFront = () =>
 
 export const reportUnreachable = () => onlineManager.setOnline(false);
 
-/** Asks the server whether it is there, and goes online or offline by the answer. */
-async function probeServer(signal: AbortSignal) {
-  const answered = await http.get(routes.getHealth.path, { signal }).then(
+/** Any answer of its own counts, also the one that says that its database is away. */
+export const serverAnswers = (signal?: AbortSignal) =>
+  http.get(routes.getHealth.path, { signal, validateStatus: null }).then(
     ({ headers }) => SERVER_TIME_HEADER in headers,
     () => false,
   );
+
+async function probeServer(signal: AbortSignal) {
+  const answered = await serverAnswers(signal);
   if (!signal.aborted) onlineManager.setOnline(answered);
 }
 

@@ -4,6 +4,7 @@ import NoSignalIcon from 'lucide-static/icons/cloud-off.svg';
 import type { ReactNode } from 'react';
 import { messageOf } from '@/shared/services/api';
 import { useOnline } from '@/shared/services/connectivity';
+import { Banner } from './Banner';
 import { Notice } from './Notice';
 import { Placeholders } from './Placeholders';
 
@@ -11,6 +12,12 @@ interface WaitingProps {
   query: Pick<UseQueryResult, 'error' | 'isFetching'> & { refetch: () => unknown };
   placeholder?: ReactNode;
 }
+
+const retryOf = (query: WaitingProps['query']) => ({
+  label: 'Try again',
+  onPress: query.refetch,
+  busy: query.isFetching,
+});
 
 /** What to show for a query that has no data: it is offline, has failed or is still loading. */
 export function AwaitingData({ query, placeholder = <Placeholders /> }: WaitingProps) {
@@ -32,7 +39,7 @@ export function AwaitingData({ query, placeholder = <Placeholders /> }: WaitingP
       tone="danger"
       title="This didn’t load"
       message={messageOf(query.error)}
-      action={{ label: 'Try again', onPress: query.refetch, busy: query.isFetching }}
+      action={retryOf(query)}
     />
   );
 }
@@ -44,6 +51,19 @@ interface Props<Data> extends WaitingProps {
 
 /** Draws a query's data, cached or fresh, or else the reason that there is none. */
 export function QueryView<Data>({ query, placeholder, children }: Props<Data>) {
+  const online = useOnline();
   if (query.data === undefined) return <AwaitingData query={query} placeholder={placeholder} />;
-  return children(query.data);
+  return (
+    <>
+      {online && !!query.error && (
+        <Banner
+          tone="warning"
+          title="This may be out of date"
+          message={messageOf(query.error)}
+          action={retryOf(query)}
+        />
+      )}
+      {children(query.data)}
+    </>
+  );
 }

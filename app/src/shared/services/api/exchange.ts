@@ -7,7 +7,7 @@ import {
   type RouteOutput,
 } from '@vendor-wallet/contract';
 import { isCancel } from 'axios';
-import { reportUnreachable } from '@/shared/services/connectivity';
+import { reportUnreachable, serverAnswers } from '@/shared/services/connectivity';
 import { noteServerTime } from '@/shared/services/serverClock';
 import { withinSignIn } from '@/shared/services/signInScope';
 import { Refusal, UnknownOutcome } from './errors';
@@ -42,6 +42,9 @@ function unreachable(cause: unknown) {
   });
 }
 
+const ourFault = () =>
+  new UnknownOutcome('Something went wrong on our side. Try again in a moment.');
+
 /** One request and its answer, with no second try. It never settles once its sign-in is over. */
 export async function exchange<R extends Route>(
   route: R,
@@ -66,13 +69,14 @@ export async function exchange<R extends Route>(
     throw isCancel(error) ? error : unreachable(error);
   });
 
-  // An answer without our time on it came from a proxy or a Wi-Fi sign-in page.
+  // An answer without our time on it came from a Wi-Fi sign-in page or a proxy, and a proxy may
+  // have failed this request alone.
   const serverTime = headers[SERVER_TIME_HEADER];
-  if (!serverTime) throw unreachable(status);
+  if (!serverTime) throw (await withinSignIn(serverAnswers())) ? ourFault() : unreachable(status);
   noteServerTime(String(serverTime));
 
   if (status < 300) return route.response && data;
   const problem = Problem.safeParse(data).data;
   if (problem && problem.code !== 'internal') throw new Refusal(problem);
-  throw new UnknownOutcome('Something went wrong on our side. Try again in a moment.');
+  throw ourFault();
 }
