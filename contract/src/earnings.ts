@@ -69,6 +69,7 @@ export const Statement = z.object({
   asOf: Timestamp,
   /** False until the month has ended. */
   isFinal: z.boolean(),
+  entryCount: z.int(),
   openingMinor: Minor,
   salesMinor: Minor,
   /** By card or debit. */

@@ -22,6 +22,7 @@ import { OrderTrackingScreen } from '@/view/screens/OrderTracking';
 import { PersonalDetailsScreen } from '@/view/screens/PersonalDetails';
 import { RoleChoiceScreen } from '@/view/screens/RoleChoice';
 import { ScanCodeScreen } from '@/view/screens/ScanCode';
+import { StatementScreen } from '@/view/screens/Statement';
 import { TownPromptScreen } from '@/view/screens/TownPrompt';
 import { WebPageScreen } from '@/view/screens/WebPage';
 import { WelcomeScreen } from '@/view/screens/Welcome';
@@ -87,6 +88,7 @@ function MemberStack() {
           <Stack.Screen name="MerchantProfile" component={MerchantProfileScreen} />
           <Stack.Screen name="MenuItemForm" component={MenuItemFormScreen} />
           <Stack.Screen name="ScanCode" component={ScanCodeScreen} />
+          <Stack.Screen name="Statement" component={StatementScreen} />
         </>
       )}
       <Stack.Screen name="OrderTracking" component={OrderTrackingScreen} />

@@ -21,6 +21,8 @@ export type StackParams = {
   MerchantProfile: undefined;
   MenuItemForm: { itemId?: string } | undefined;
   ScanCode: { orderId?: string } | undefined;
+  /** `month` is like `2030-01`. */
+  Statement: { month: string };
 
   /** It closes on reaching a path that starts with `endsAt`. */
   WebPage: { url: string; title: string; endsAt?: string };

@@ -31,6 +31,11 @@ const formatWeekdayDate = formatter({ weekday: 'short', month: 'short', day: 'nu
 /** `Wed, Jan 6` for `2027-01-06`, a date that belongs to no zone. */
 export const formatLocalDate = (date: string) => formatWeekdayDate(date, 'UTC');
 
+const formatMonthYear = formatter({ year: 'numeric', month: 'long' });
+
+/** `January 2027` for `2027-01`. */
+export const formatMonth = (month: string) => formatMonthYear(`${month}-01`, 'UTC');
+
 // Never shown. Hermes lacks `formatToParts`, so a fixed locale is the way to a zone's date.
 const monthDayYear = formatter({ year: 'numeric', month: 'numeric', day: 'numeric' }, 'en-US');
 

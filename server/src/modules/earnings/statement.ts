@@ -26,6 +26,7 @@ export async function statementOf(
 ): Promise<Statement> {
   const sums = await entries
     .select(eb => [FIGURE, eb.fn.sum<number>('amountMinor').as('changeMinor')])
+    .select(eb => eb.fn.countAll<number>().as('count'))
     .groupBy('figure')
     .execute();
   function totalOf(figure: StatementFigure) {
@@ -38,6 +39,7 @@ export async function statementOf(
     timeZone,
     asOf: asOf.toISOString(),
     isFinal: until <= asOf,
+    entryCount: sums.reduce((total, { count }) => total + count, 0),
     openingMinor,
     salesMinor: totalOf('salesMinor'),
     paidInMinor: totalOf('paidInMinor'),

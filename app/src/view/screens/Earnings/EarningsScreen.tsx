@@ -1,33 +1,24 @@
 import type { TopUp } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { useEarnings } from '@/shared/queries/earnings';
-import { Placeholders, QueryView, Screen, SectionTitle } from '@/view/elements';
+import { Screen } from '@/view/elements';
 import { FeeBanner, PayFeesSheet, useFinances } from '@/view/features/Fees';
 import { LedgerHistory } from '@/view/features/Ledger';
 import { UncreditedTopUps } from '@/view/features/TopUp';
 import { DailyFees } from './DailyFees';
 import { PayoutAccount } from './PayoutAccount';
 import { PayoutHero } from './PayoutHero';
-import { SalesChart } from './SalesChart';
-import { TakingsTable } from './TakingsTable';
+import { Statements } from './Statements';
+import { Takings } from './Takings';
 
 export function EarningsScreen() {
   const finances = useFinances().data;
-  const earnings = useEarnings();
   const [paying, setPaying] = useState<{ openOn?: TopUp }>();
   const header = (
     <>
       <FeeBanner onPay={() => setPaying({})} />
       <UncreditedTopUps onOpen={openOn => setPaying({ openOn })} />
-      <SectionTitle title="Takings" />
-      <QueryView query={earnings} placeholder={<Placeholders shape="photo" count={2} />}>
-        {({ today, week, days }) => (
-          <>
-            <TakingsTable today={today} week={week} />
-            <SalesChart days={days} />
-          </>
-        )}
-      </QueryView>
+      <Takings />
+      <Statements />
       {finances && <PayoutAccount finances={finances} />}
       <DailyFees />
     </>

@@ -10,19 +10,30 @@ import { layout } from '@/view/assets/styles';
 import { Card, IconButton, Text } from '@/view/elements';
 import { CHART_HEIGHT_DP, useStyles } from './styles';
 
+interface Props extends Pick<Earnings, 'days'> {
+  /** Their last date, if that is no longer today. */
+  endedOn?: string;
+}
+
 /** Sales by day. A bar is too thin for a sure thumb, so the arrows reach every day as well. */
-export function SalesChart({ days }: Pick<Earnings, 'days'>) {
+export function SalesChart({ days, endedOn }: Props) {
   const styles = useStyles();
   const { format } = useMoney();
   const [chosen, choose] = useState(days.length - 1);
-  const step = (by: number) => () => choose((chosen + by + days.length) % days.length);
+  const step = (by: number) => ({
+    disabled: !days[chosen + by],
+    onPress: () => choose(chosen + by),
+  });
+  const period = endedOn
+    ? `the ${days.length} days to ${formatLocalDate(endedOn)}`
+    : `the last ${days.length} days`;
   const bestMinor = Math.max(...days.map(day => day.salesMinor));
   const shown = days[chosen];
 
   if (!shown || bestMinor === 0) {
     return (
       <Text variant="detail" color="muted" align="center">
-        No sales in the last {days.length} days. An order counts once it’s collected.
+        No sales in {period}. An order counts once it’s collected.
       </Text>
     );
   }
@@ -35,8 +46,8 @@ export function SalesChart({ days }: Pick<Earnings, 'days'>) {
             {formatLocalDate(shown.date)} · {counted(shown.orderCount, 'order')}
           </Text>
         </View>
-        <IconButton icon={EarlierIcon} label="Day before" onPress={step(-1)} />
-        <IconButton icon={LaterIcon} label="Day after" onPress={step(1)} />
+        <IconButton icon={EarlierIcon} label="Day before" {...step(-1)} />
+        <IconButton icon={LaterIcon} label="Day after" {...step(1)} />
       </View>
       <View aria-hidden style={styles.line}>
         {days.map(({ date, salesMinor }, index) => (
@@ -69,7 +80,7 @@ export function SalesChart({ days }: Pick<Earnings, 'days'>) {
         ))}
       </View>
       <Text variant="caption" color="muted">
-        Sales in the last {days.length} days. Best day: {format(bestMinor)}.
+        Sales in {period}. Best day: {format(bestMinor)}.
       </Text>
     </Card>
   );

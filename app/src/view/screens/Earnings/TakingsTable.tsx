@@ -1,12 +1,20 @@
 import type { Earnings, Takings } from '@vendor-wallet/contract';
 import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
+import { formatLocalDate } from '@/shared/utils/time';
 import { Card, Divider, Text } from '@/view/elements';
 import { useStyles } from './styles';
 
-export function TakingsTable({ today, week }: Pick<Earnings, 'today' | 'week'>) {
+interface Props extends Pick<Earnings, 'today' | 'week'> {
+  /** The date that `today` was, if it is over. */
+  endedOn?: string;
+}
+
+export function TakingsTable({ today, week, endedOn }: Props) {
   const styles = useStyles();
   const { format } = useMoney();
+  // An overline is drawn in capitals.
+  const headings = endedOn ? [formatLocalDate(endedOn), 'that week'] : ['today', 'this week'];
 
   const line = (
     label: string,
@@ -16,7 +24,7 @@ export function TakingsTable({ today, week }: Pick<Earnings, 'today' | 'week'>) 
     <View
       accessible
       role="group"
-      aria-label={`${label}: ${figureOf(today)} today, ${figureOf(week)} this week`}
+      aria-label={`${label}: ${figureOf(today)} ${headings[0]}, ${figureOf(week)} ${headings[1]}`}
       style={styles.line}
     >
       <Text variant={variant} style={styles.lineLabel}>
@@ -34,7 +42,7 @@ export function TakingsTable({ today, week }: Pick<Earnings, 'today' | 'week'>) 
     <Card>
       <View aria-hidden style={styles.line}>
         <View style={styles.lineLabel} />
-        {['Today', 'This week'].map(heading => (
+        {headings.map(heading => (
           <Text key={heading} variant="overline" color="muted" style={styles.cell}>
             {heading}
           </Text>
@@ -46,6 +54,12 @@ export function TakingsTable({ today, week }: Pick<Earnings, 'today' | 'week'>) 
       {line('Fees', takings => format(-takings.feesMinor))}
       <Divider />
       {line('Net', takings => format(takings.netMinor), 'strong')}
+      {week.coveredMinor > 0 && (
+        <>
+          <Divider />
+          {line('Covered by us', takings => format(takings.coveredMinor))}
+        </>
+      )}
     </Card>
   );
 }

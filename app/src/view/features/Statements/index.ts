@@ -1,0 +1,2 @@
+export { CoveredRefunds } from './CoveredRefunds';
+export { useStatementMonths } from './useStatementMonths';
