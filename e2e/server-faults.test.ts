@@ -4,7 +4,7 @@ import { entriesOf, sharedMarket } from '../server/test/support/market.ts';
 import { button, openApp, openTab, tap } from './support/browser.ts';
 import { openEarnings } from './support/fees.ts';
 import { recordRequests, refuseWith } from './support/mishaps.ts';
-import { openCart, pair, payButton } from './support/ordering.ts';
+import { openCart, payButton } from './support/ordering.ts';
 
 const market = sharedMarket({ at: WEDNESDAY_NOON });
 
@@ -45,9 +45,10 @@ test('figures that could not be fetched again say that they may be out of date',
     until: 'collected',
   });
   await expect(page).toShow('This may be out of date');
+  await expect(button(page, 'Try again')).toBeVisible();
 
   await page.unrouteAll();
-  await tap(page, 'Try again');
+  await market.topUp(merchant, 500);
   await expect(page).toShow('Best day: $9.00');
   await expect(page).not.toShow('This may be out of date');
 });
@@ -82,7 +83,8 @@ test('a server that is back without its database is busy, and not offline', asyn
 });
 
 test('an order whose answer a proxy turns into a 502 is found, and paid once', async () => {
-  const { consumer, merchant } = await pair(market, { merchant: { name: 'Corner Cart' } });
+  const consumer = await market.consumer({ balanceMinor: 2000 });
+  const merchant = await market.merchant({ name: 'Corner Cart' });
   const page = await openCart(market, { consumer, merchant });
   const sent = recordRequests(page, 'POST', /\/orders$/);
   await page.route('**/orders', route => route.fetch().then(() => fromProxy(502)(route)));

@@ -46,20 +46,21 @@ test('takings on a phone in another zone, out of date, and saved from an earlier
 });
 
 test('statements', async () => {
+  await market.advanceTo('2030-09-10T12:00:00-05:00');
   const merchant = await busyMerchant('esperanza.oaxacan.tlayudas@example.com');
-  await market.advanceTo('2030-12-10T12:00:00-06:00');
+  await market.advanceTo('2031-01-10T12:00:00-06:00');
   const page = await openEarnings(market, merchant);
+  await tap(page, /^January 2031/);
+  await photographAt(page, 'Balance so far', 'statement');
+  await tap(page, 'Back');
   await tap(page, 'Earlier months');
   await photograph(page, 'statement-months');
 
   await tap(page, 'September 2030');
-  await photographAt(page, /Closing balance|No money moved/, 'statement');
-  await tap(page, 'Month before');
   await photographAt(page, 'Not part of your balance', 'statement-covered');
   await tap(page, 'Email as CSV');
   await photographAt(page, 'On its way', 'statement-mailed');
 
-  await tap(page, 'Month after');
   await tap(page, 'Month after');
   await photographAt(page, 'No money moved', 'statement-empty');
 
