@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { tableOf, waitingForLocks } from '../../platform/database/index.ts';
 import { lockMerchant } from '../merchants/index.ts';
+import { queueNotices } from '../notices/index.ts';
 import { openAccount, sealAccount, unlinkAccount } from './accounts.ts';
 import { maskedReferenceOf, type BankAccount } from './details/account.ts';
 
@@ -34,6 +35,8 @@ async function unlinkIfStillLinked(tx: Tx, merchantId: string, accountId: string
   const merchant = await lockMerchant(tx, { id: merchantId });
   if (merchant?.payoutAccountId === accountId) {
     await unlinkAccount(tx, merchantId, 'details_invalid');
+    const content = { kind: 'account_invalid', endedAutoDebit: merchant.autoDebit } as const;
+    await queueNotices(tx, [{ userId: merchant.userId, content }]);
   }
 }
 

@@ -1,6 +1,7 @@
 import type { Context } from '../../platform/context.ts';
 import type { Mail } from '../../platform/mail.ts';
 import type { Settings } from '../../platform/settings.ts';
+import { accountMail } from './account-mail.ts';
 import { bankMail } from './bank-mail.ts';
 import { cardMail } from './card-mail.ts';
 import { feeMail } from './fee-mail.ts';
@@ -8,6 +9,7 @@ import { rateMail, waiverMail } from './terms-mail.ts';
 
 /** Who words a notice, by the first word of its kind. */
 const WRITERS = {
+  account: accountMail,
   bank: bankMail,
   card: cardMail,
   fee: feeMail,
