@@ -17,6 +17,7 @@ const MODULES = [
   'payouts',
   'earnings',
   'disputes',
+  'recovery',
   'account',
   'operator',
 ];

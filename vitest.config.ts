@@ -28,6 +28,8 @@ const SLOW_FILES = [
   'operator-cli',
   'operator-orders',
   'pgbouncer',
+  'recover',
+  'restore',
   'safe-defaults',
   'sign-in',
   'simulation',

@@ -19,6 +19,7 @@ export const ARGUMENTS = {
   batch: "the batch's number",
   transfer: 'the reference or id of the payout or debit, as in the bank file',
   file: 'a new file, which only you will be able to read',
+  'bank files...': 'every file written since the backup that the bank has, in any order',
 };
 
 const PAGED = {
@@ -83,6 +84,14 @@ export const COMMANDS: Record<Request['command'], CommandHelp> = {
   },
   'write-off': change(['person'], 'forgive the fees that a merchant owes'),
   'allow-debits': change(['person'], 'let a merchant pay by debit after a returned one'),
+  recover: {
+    ...change(['bank files...'], 'after a restore: book what the bank paid, and let money leave', {
+      '--returned <references>':
+        'transfers that bounced or were cancelled since the backup, with commas between',
+      '--incomplete': 'go on although a file is missing',
+    }),
+    argsAreOptional: true,
+  },
 
   'bank list': { summary: 'show what waits for the bank, and past batches', options: PAGED },
   'bank export': change(

@@ -8,6 +8,13 @@ import { EXIT, EXIT_CODES_HELP } from './exit-codes.ts';
 const JSON_HELP = 'print JSON, with amounts in minor units';
 const { SUDO_USER, USER, USERNAME } = process.env;
 
+function inputFor(arg: keyof typeof ARGUMENTS | undefined, value: string | string[]) {
+  if (Array.isArray(value)) {
+    return ['files', value.map(path => resolve(path))];
+  }
+  return arg === 'file' ? ['file', resolve(value)] : ['subject', value];
+}
+
 function addCommand(
   parent: Command,
   name: string,
@@ -27,9 +34,7 @@ function addCommand(
       .option('-y, --yes', 'do not ask');
   }
   command.option('--json', JSON_HELP).action(async () => {
-    const typed = command.args.map((value, index) =>
-      args[index] === 'file' ? ['file', resolve(value)] : ['subject', value],
-    );
+    const typed = command.processedArgs.map((value, index) => inputFor(args[index], value));
     const { runChange, runReport } = await import('./run.ts');
     const run = changes ? runChange : runReport;
     process.exitCode = await run({

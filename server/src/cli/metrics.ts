@@ -31,6 +31,11 @@ const BACKLOGS = [
     help: 'Payouts and debits that are in no bank export yet',
     rows: () => sql`bank_transfers where sealed_account is not null`,
   },
+  {
+    name: 'restores_to_recover',
+    help: 'One from a restore until "recover", while nothing goes to a bank or card',
+    rows: () => sql`restore_watch where restored_at_seq is not null`,
+  },
 ];
 
 function registryFor({ ctx, jobs }: Server): Registry {

@@ -74,7 +74,7 @@ function sectionOf(content: Report | Report[], currency: Currency): string {
 }
 
 export function asText({ mode, currency, report }: Answer): string {
-  const { outcome, summary, caseId, clean, more, ...rest } = report;
+  const { outcome, summary, caseId, clean, more, note, ...rest } = report;
   const sections = Object.entries(rest as Record<string, Report | Report[] | undefined>).flatMap(
     ([name, content = []]) =>
       content.length === 0 ? [] : `${labelOf(name)}\n${sectionOf(content, currency)}`,
@@ -85,6 +85,7 @@ export function asText({ mode, currency, report }: Answer): string {
     caseId && `Recorded as case ${caseId}.`,
     more && 'There is more: use --skip or --limit.',
     clean !== undefined && (clean ? 'The books are clean.' : 'THE BOOKS ARE OFF.'),
+    note,
   ].filter(Boolean);
   return `${mode === 'sandbox' ? '[Test money]\n' : ''}${parts.join('\n\n') || 'Nothing to show.'}`;
 }

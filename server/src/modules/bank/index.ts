@@ -26,7 +26,14 @@ export { bankTransfersNamed, listBankTransfers, presentBankTransfer } from './fo
 export { holdPayouts, payoutsHeld, releasePayouts } from './holds.ts';
 export { eraseBankDetails, linkTestAccount } from './linking.ts';
 export { automaticSourcesOf, type DebitSource } from './mandates.ts';
-export { IS_PAUSED, isPaused, noticeRestore, pausedRefusal, refuseIfPaused } from './pause.ts';
+export {
+  endPause,
+  IS_PAUSED,
+  isPaused,
+  pausedRefusal,
+  refuseIfPaused,
+  startPause,
+} from './pause.ts';
 export { bankReferenceOf } from './reference.ts';
 export { bankModule } from './routes.ts';
 export type { BankTransferRow } from './tables.ts';
@@ -39,3 +46,13 @@ export {
   unsettledDebitsOf,
   type ReturnCause,
 } from './transfers.ts';
+export {
+  adoptAsSent,
+  adoptBatch,
+  adoptTransfers,
+  findBatched,
+  lastBatch,
+  waitingPayoutsOf,
+  type AdoptedTransfer,
+} from './adopt.ts';
+export { setShortfall, shortfallEntry } from './shortfalls.ts';

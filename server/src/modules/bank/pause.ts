@@ -4,7 +4,7 @@
  */
 import { sql } from 'kysely';
 import { SECOND_MS } from '../../platform/clock.ts';
-import type { Context } from '../../platform/context.ts';
+import type { Context, Tx } from '../../platform/context.ts';
 import type { Job } from '../../platform/jobs/index.ts';
 import { Refusal } from '../../platform/refusal.ts';
 
@@ -19,7 +19,7 @@ const FINGERPRINT = sql<string>`concat_ws(':',
   left(pg_walfile_name(pg_current_wal_lsn()), 8))`;
 
 const IS_COPY = sql<boolean>`fingerprint <> ${FINGERPRINT}`;
-const LAST_ENTRY_SEQ = sql<number>`(select coalesce(max(seq), 0) from ledger_entries)`;
+const BACKUP_END = sql<number>`coalesce(restored_at_seq, (select max(seq) from ledger_entries), 0)`;
 
 /** For the `where` of a job that would send money. */
 export const IS_PAUSED = sql<boolean>`exists (
@@ -41,16 +41,29 @@ export async function refuseIfPaused(ctx: Context): Promise<void> {
   }
 }
 
+/** For `restore`, since a copy of the embedded database has its original's fingerprint. */
+export async function startPause({ db }: Pick<Context, 'db'>): Promise<void> {
+  await db.updateTable('restoreWatch').set({ restoredAtSeq: BACKUP_END }).execute();
+}
+
 /** Notes where the backup's ledger ends, which tells its money from what is earned afterwards. */
 export async function noticeRestore({ db }: Context): Promise<void> {
   await db
     .updateTable('restoreWatch')
     .set({
       fingerprint: FINGERPRINT,
-      restoredAtSeq: sql`case when ${IS_COPY} then coalesce(restored_at_seq, ${LAST_ENTRY_SEQ}) else restored_at_seq end`,
+      restoredAtSeq: sql`case when ${IS_COPY} then ${BACKUP_END} else restored_at_seq end`,
     })
     .where('fingerprint', 'is distinct from', FINGERPRINT)
     .execute();
+}
+
+/** Gives the backup's last ledger entry, or null if there was no pause. */
+export async function endPause(tx: Tx): Promise<number | null> {
+  await noticeRestore(tx);
+  const watch = await tx.db.selectFrom('restoreWatch').selectAll().executeTakeFirstOrThrow();
+  await tx.db.updateTable('restoreWatch').set({ restoredAtSeq: null }).execute();
+  return watch.restoredAtSeq;
 }
 
 /** A server that keeps running finds itself on a restored database when it reconnects. */

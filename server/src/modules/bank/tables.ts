@@ -64,6 +64,8 @@ declare module '../../platform/database/index.ts' {
       wasCancelled: Generated<boolean>;
       /** The part that the platform made good, because a restore had left the wallet without it. */
       shortfallMinor: Generated<number>;
+      /** It was made after the backup, and is known only from a bank file. */
+      isRecovered: Generated<boolean>;
     };
     bankBatches: {
       id: number;

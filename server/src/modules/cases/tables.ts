@@ -13,6 +13,8 @@ export type CaseKind =
   | 'balance_refund'
   /** Money has left a wallet for a card, and the gateway does not say whether it got there. */
   | 'stuck_refund'
+  /** A bank file that `recover` read does not fit the restored books. */
+  | 'recovery'
   | 'order_problem'
   | 'order_overdue'
   | 'account_closure'

@@ -4,6 +4,7 @@ import { sql, type Expression } from 'kysely';
 import { hint } from '../../platform/bus.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { isPaused } from '../bank/index.ts';
 import {
   addToTrail,
   findOpenCase,
@@ -64,6 +65,12 @@ export const refundBalance = (ctx: Context, walletId: string, externalRef: strin
     return { toCardsMinor, leftMinor, recoveredMinor: balanceMinor - toCardsMinor - leftMinor };
   });
 
+/** A restore may have put back a balance that was refunded, so then the operator looks first. */
+const hasStandingApproval = async (tx: Tx, walletId: string) =>
+  tx.settings.grantRefundRequests &&
+  (await shortfallOf(tx, walletId)) === 0 &&
+  !(await isPaused(tx));
+
 async function grantAtOnce(tx: Tx, { id, userId }: WalletRow, requestId: number) {
   const granted = await refundBalance(tx, id, `balance:${requestId}`);
   if (granted?.toCardsMinor) {
@@ -89,7 +96,7 @@ export const requestBalanceRefund = (ctx: Context, walletId: string): Promise<vo
       throw new Refusal('invalid_state', 'Your wallet is empty, so there is nothing to send back.');
     }
     const requestId = await open(tx, wallet);
-    if (tx.settings.grantRefundRequests && (await shortfallOf(tx, walletId)) === 0) {
+    if (await hasStandingApproval(tx, walletId)) {
       await grantAtOnce(tx, wallet, requestId);
     }
   });

@@ -1,15 +1,17 @@
 import { sql } from 'kysely';
 import { SECOND_MS } from '../../platform/clock.ts';
 import type { Context, Tx } from '../../platform/context.ts';
+import { anyOf } from '../../platform/database/index.ts';
 import { rowJob } from '../../platform/jobs/index.ts';
 import { IS_PAUSED } from '../bank/index.ts';
 import { post } from '../ledger/index.ts';
-import { payLate } from './credit.ts';
+import { payLate, settleFromBalance } from './credit.ts';
 import { debitAccounts } from './debits.ts';
 import { totalMinorOf, withFunds } from './debts.ts';
 import { feePayment } from './entries.ts';
 import { advanceSchedules, selectDue, type DueMerchant } from './schedule.ts';
 import { updateStandings } from './standing.ts';
+import { BILLING_COLUMNS } from './tables.ts';
 
 /** While no debit may be made, a fee that could need one waits, so that no stall is hidden for it. */
 const selectToCharge = (ctx: Context) =>
@@ -85,6 +87,22 @@ export const chargeDailyFees = rowJob({
 export async function chargeBatch(tx: Tx): Promise<void> {
   const due = await selectToCharge(tx).forNoKeyUpdate().skipLocked().execute();
   if (due.length > 0) {
+    await passNight(tx, due);
+  }
+}
+
+/** Brings the fees of these wallets' merchants up to now: those that are owed, then those due. */
+export async function catchUpFees(tx: Tx, walletIds: string[]): Promise<void> {
+  const behind = tx.db
+    .selectFrom('merchants')
+    .select(BILLING_COLUMNS)
+    .where('walletId', '=', anyOf(walletIds))
+    .where('feeStatus', '<>', 'active');
+  for (const merchant of await behind.forNoKeyUpdate().execute()) {
+    await settleFromBalance(tx, merchant);
+  }
+  const next = selectToCharge(tx).where('walletId', '=', anyOf(walletIds)).forNoKeyUpdate();
+  for (let due = await next.execute(); due.length > 0; due = await next.execute()) {
     await passNight(tx, due);
   }
 }

@@ -1,5 +1,5 @@
 export { addDays, instantOf, localDate } from './calendar.ts';
-export { chargeBatch } from './charge.ts';
+export { catchUpFees, chargeBatch } from './charge.ts';
 export { credit, settleFromBalance } from './credit.ts';
 export { payOwedByDebit } from './debits.ts';
 export { owedMinorOf } from './debts.ts';

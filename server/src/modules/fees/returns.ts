@@ -12,6 +12,7 @@ import { legsOf, post } from '../ledger/index.ts';
 import { settleFromBalance } from './credit.ts';
 import { totalMinorOf } from './debts.ts';
 import { feeReversal } from './entries.ts';
+import { findWhatItPaid } from './recovered-debits.ts';
 import { writeOffUnpaid } from './write-offs.ts';
 
 /** Makes the fees that a debit paid unpaid again. Gives them as they were, and whose they are. */
@@ -43,6 +44,9 @@ async function reverseDebit(
   cause: ReturnCause,
 ) {
   const { id, walletId, amountMinor } = debit;
+  if (debit.isRecovered) {
+    await findWhatItPaid(tx, debit);
+  }
   const { merchantId, paid } = await reopenFees(tx, debit);
   await post(tx, [
     ...paid.map(fee => feeReversal(fee, walletId, externalRef)),

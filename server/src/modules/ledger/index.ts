@@ -1,6 +1,14 @@
 export { clawBack, NO_REVERSAL, type Reversal } from './claw-back.ts';
 export { entriesUnder, listEntries, type EntryFilter } from './history.ts';
-export { insertAndPay, legsOf, post, type Leg, type Payment, type Transfer } from './posting.ts';
+export {
+  insertAndPay,
+  legsOf,
+  post,
+  type Leg,
+  type Payment,
+  type Side,
+  type Transfer,
+} from './posting.ts';
 export { memoOf } from './reasons.ts';
 export {
   closeWallet,

@@ -7,7 +7,8 @@ import { Refusal } from '../../platform/refusal.ts';
 import type { Reason } from './reasons.ts';
 import type { PlatformAccount } from './tables.ts';
 
-type Side = { walletId: string; account?: never } | { account: PlatformAccount; walletId?: never };
+export type Side =
+  { walletId: string; account?: never } | { account: PlatformAccount; walletId?: never };
 
 export type Leg = Side & { amountMinor: number };
 

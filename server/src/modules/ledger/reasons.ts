@@ -10,7 +10,8 @@ export type Reason =
   | { code: 'card_payment' | 'card_refund' | 'card_refund_refused' }
   | { code: 'chargeback' | 'chargeback_rest' | 'dispute_won' }
   | { code: 'debit' | 'debit_returned' | 'debit_cancelled' }
-  | { code: 'payout' | 'payout_returned' | 'payout_cancelled' };
+  | { code: 'payout' | 'payout_returned' | 'payout_cancelled' }
+  | { code: 'restore_shortfall' };
 
 function wordsFor(reason: Reason): string | null {
   switch (reason.code) {
@@ -45,6 +46,8 @@ function wordsFor(reason: Reason): string | null {
       return 'Payout returned by your bank';
     case 'payout_cancelled':
       return 'Payout cancelled by support';
+    case 'restore_shortfall':
+      return 'Made good after a restore';
     case 'card_payment':
     case 'payout':
     case 'fee_written_off':

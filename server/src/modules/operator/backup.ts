@@ -16,6 +16,7 @@ import { writeNewFile } from '../../platform/files.ts';
 import { openLog, type Log } from '../../platform/log.ts';
 import { SetupError } from '../../platform/refusal.ts';
 import type { Settings } from '../../platform/settings.ts';
+import { startPause } from '../bank/index.ts';
 import type { Input } from './input.ts';
 import type { Progress } from './progress.ts';
 
@@ -134,5 +135,10 @@ export async function restore(settings: Settings, file: string): Promise<void> {
     log,
   );
   const { db } = await openDatabase(settings, log, engine);
-  await sealWithPresentKey(db, settings).finally(engine.close);
+  try {
+    await startPause({ db });
+    await sealWithPresentKey(db, settings);
+  } finally {
+    await engine.close();
+  }
 }

@@ -11,6 +11,10 @@ export interface Input {
   subject: string;
   /** An absolute path. */
   file: string;
+  /** Absolute paths. */
+  files?: string[];
+  returned?: string;
+  incomplete?: boolean;
   amount?: string;
   holder?: string;
   account?: string;

@@ -18,12 +18,14 @@ import { collect, refund } from './changes/orders.ts';
 import { payout } from './changes/payout.ts';
 import { perform } from './changes/perform.ts';
 import type { Change } from './changes/plan.ts';
+import { recoverCommand } from './changes/recover.ts';
 import { bankCancel, bankReturned } from './changes/returns.ts';
 import { waive } from './changes/waive.ts';
 import type { Input } from './input.ts';
 import { exportLedger } from './ledger-export.ts';
 import { listActions, listBatches, listCases, listDebtors, listFeedback } from './lists.ts';
 import { showOrder, showTopUp, showUser } from './lookups.ts';
+import { unlessPaused } from './pause.ts';
 import type { Progress } from './progress.ts';
 
 /** What `--json` prints. A field whose name ends in `Minor` is an amount. */
@@ -60,24 +62,25 @@ const OPERATIONS = {
   'gateway-refund': changing(gatewayRefund),
   'dispute-won': changing(disputeWon),
   'end-topup': changing(endTopUp),
-  'refund-balance': changing(balanceRefund),
+  'refund-balance': changing(unlessPaused(balanceRefund)),
   'refund-failed': changing(refundFailed),
   'allow-topups': changing(unblockTopUps),
-  payout: changing(payout),
+  payout: changing(unlessPaused(payout)),
   hold: changing(hold),
   release: changing(release),
   waive: changing(waive),
   'write-off': changing(writeOff),
   'allow-debits': changing(unblockDebits),
   'bank list': reading(listBatches),
-  'bank export': changing(bankExport),
-  'bank reprint': changing(bankReprint),
+  'bank export': changing(unlessPaused(bankExport)),
+  'bank reprint': changing(unlessPaused(bankReprint)),
   'bank confirm': changing(bankConfirm),
   'bank returned': changing(bankReturned),
-  'bank cancel': changing(bankCancel),
+  'bank cancel': changing(unlessPaused(bankCancel)),
   audit: (ctx, _input, progress) => audit(ctx, progress),
   export: exportLedger,
   backup: backUp,
+  recover: recoverCommand,
 } satisfies Record<string, Operation>;
 
 export type Request = Input & { command: keyof typeof OPERATIONS };

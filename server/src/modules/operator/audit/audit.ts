@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../platform/context.ts';
 import { inSnapshot } from '../../../platform/snapshot.ts';
+import { noteOnPause } from '../pause.ts';
 import type { Progress } from '../progress.ts';
 import { CARD_CHECKS } from './cards.ts';
 import type { Check, Fault } from './check.ts';
@@ -44,5 +45,6 @@ export const audit = (ctx: Context, progress?: Progress) =>
       accounts: await sumAccounts(snapshot),
       checks: results.map(({ check, faultCount }) => ({ check, faultCount })),
       faults,
+      ...(await noteOnPause(snapshot)),
     };
   });

@@ -72,7 +72,7 @@ export const RECORD_CHECKS: Check[] = [
       sql`transfer like 'payout:%' or transfer like 'debit:%'`,
       sql`
         with moves as (
-          select kind || ':' || id as name, amount_minor, returned_at,
+          select kind || ':' || id as name, amount_minor, shortfall_minor, wallet_id, returned_at,
             case kind when 'debit' then 'topup' else 'payout' end as type,
             case kind when 'debit' then 'bank' else wallet_id::text end as source,
             case kind when 'debit' then wallet_id::text else 'bank' end as destination
@@ -81,7 +81,16 @@ export const RECORD_CHECKS: Check[] = [
         select name, type, amount_minor, source, destination from moves
         union all
         select name || ':returned', 'refund', amount_minor, destination, source
-        from moves where returned_at is not null`,
+        from moves where returned_at is not null
+        union all
+        select name || ':shortfall', 'refund', shortfall_minor, 'losses', wallet_id::text
+        from moves where shortfall_minor > 0
+        union all
+        select 'payout:' || id, 'payout', amount_minor, 'losses', 'bank'
+        from ownerless_transfers where kind = 'payout'
+        union all
+        select 'debit:' || id, 'topup', amount_minor, 'bank', 'losses'
+        from ownerless_transfers where kind = 'debit'`,
     ),
   },
   {

@@ -63,7 +63,10 @@ export const SUM_CHECKS: Check[] = [
     name: 'debited fees',
     faults: sql`
       select 'debit:' || id, 'It is not the total of the fees that it paid.', paid, amount_minor
-      from (select * from bank_transfers where kind = 'debit' and returned_at is null) debits
+      from (
+        select * from bank_transfers
+        where kind = 'debit' and returned_at is null and not is_recovered
+      ) debits
       full join (
         select debit_id as id, sum(amount_minor) as paid
         from daily_fees where debit_id is not null group by debit_id

@@ -3,6 +3,7 @@ import { DAY_MS, earlier, SECOND_MS } from '../../../platform/clock.ts';
 import type { Context } from '../../../platform/context.ts';
 import { anyOf } from '../../../platform/database/index.ts';
 import { nextAttempt, rowJob } from '../../../platform/jobs/index.ts';
+import { IS_PAUSED } from '../../bank/index.ts';
 import { askToRefund } from '../gateway/calls.ts';
 import type { PaymentGateway } from '../gateway/types.ts';
 import type { CardRefund } from '../tables.ts';
@@ -59,6 +60,7 @@ export const sendCardRefunds = (gateway: PaymentGateway) =>
         .selectFrom('cardRefunds')
         .select('id')
         .where('sendAt', '<=', clock.now())
+        .where(eb => eb.not(IS_PAUSED))
         .orderBy('sendAt')
         .limit(SENT_AT_ONCE),
     async handle({ db, clock }, due) {

@@ -1,0 +1,33 @@
+import type { Tx } from '../../platform/context.ts';
+import { setShortfall, shortfallEntry, type BankTransferRow } from '../bank/index.ts';
+import { lockWallet, post } from '../ledger/index.ts';
+
+/**
+ * A debit that `recover` booked went into the balance, and names no fees. So before it is undone,
+ * the latest fees count as paid by it, as far as the balance falls short.
+ */
+export async function findWhatItPaid(tx: Tx, debit: BankTransferRow): Promise<void> {
+  const { balanceMinor } = await lockWallet(tx, debit.walletId);
+  const newestFirst = await tx.db
+    .selectFrom('dailyFees')
+    .innerJoin('merchants', 'merchants.id', 'merchantId')
+    .select(['merchantId', 'date', 'amountMinor'])
+    .where(eb => eb.and({ walletId: debit.walletId, status: 'charged' }))
+    .where('debitId', 'is', null)
+    .orderBy('date', 'desc')
+    .execute();
+  let lackingMinor = debit.amountMinor - balanceMinor;
+  for (const { merchantId, date, amountMinor } of newestFirst) {
+    if (lackingMinor <= 0) {
+      break;
+    }
+    const fee = tx.db.updateTable('dailyFees').where(eb => eb.and({ merchantId, date }));
+    await fee.set({ debitId: debit.id }).execute();
+    lackingMinor -= amountMinor;
+  }
+  if (lackingMinor > 0) {
+    const short = { ...debit, shortfallMinor: lackingMinor };
+    await setShortfall(tx, short);
+    await post(tx, [shortfallEntry(short)]);
+  }
+}

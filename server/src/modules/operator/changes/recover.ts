@@ -1,0 +1,89 @@
+import type { Context } from '../../../platform/context.ts';
+import { anyOf } from '../../../platform/database/index.ts';
+import { bankReferenceOf, readBankFile, type BankFile } from '../../bank/index.ts';
+import { recover, type Recovered } from '../../recovery/index.ts';
+import type { Input } from '../input.ts';
+import type { Progress } from '../progress.ts';
+import { perform } from './perform.ts';
+import { money, nothingToDoUnless, shortfall, type Change, type Details } from './plan.ts';
+
+const MAX_SHORTFALLS_SHOWN = 50;
+
+const sumOf = (amounts: number[]) => amounts.reduce((sum, amount) => sum + amount, 0);
+
+function describe(ctx: Context, recovered: Recovered): string {
+  const { batchIds, payouts, debits, settledCount, returnedCount, ownerlessCount } = recovered;
+  const totalOf = (transfers: { amountMinor: number }[]) =>
+    money(ctx, sumOf(transfers.map(transfer => transfer.amountMinor)));
+  const bookedCount = payouts.length + debits.length;
+  const shortfallMinor = sumOf(payouts.map(payout => payout.shortfallMinor));
+  return [
+    batchIds.length > 0 && `Record that the bank has batch ${batchIds.join(', ')}.`,
+    bookedCount > 0 &&
+      `Book payouts of ${totalOf(payouts)} and debits of ${totalOf(debits)} (transfers: ${bookedCount}).${shortfall(ctx, shortfallMinor)}`,
+    settledCount > 0 && `Waiting transfers that were sent: ${settledCount}.`,
+    returnedCount > 0 && `Transfers that came back: ${returnedCount}.`,
+    ownerlessCount > 0 && `Transfers of people who joined after the backup: ${ownerlessCount}.`,
+    recovered.caseCount > 0 && `New cases: ${recovered.caseCount}.`,
+    recovered.wasPaused && 'Let money go to banks and cards again.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+async function listShortfalls({ db }: Context, { shortfalls }: Recovered) {
+  const largest = shortfalls
+    .toSorted((a, b) => b.shortfallMinor - a.shortfallMinor)
+    .slice(0, MAX_SHORTFALLS_SHOWN);
+  const owners = await db
+    .selectFrom('wallets')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['wallets.id', 'email'])
+    .where('wallets.id', '=', anyOf(largest.map(({ walletId }) => walletId)))
+    .execute();
+  return largest.map(payout => ({
+    reference: bankReferenceOf(payout),
+    email: owners.find(({ id }) => id === payout.walletId)?.email ?? null,
+    payoutMinor: payout.amountMinor,
+    shortfallMinor: payout.shortfallMinor,
+  }));
+}
+
+const recoverFrom =
+  (files: BankFile[]): Change =>
+  async (tx, { returned = '', incomplete = false }) => {
+    const details: Details = {};
+    return {
+      subject: 'restore',
+      about: {},
+      details,
+      async apply(externalRef) {
+        const recovered = await recover(tx, {
+          files,
+          returned: returned.split(/[,;\n]/).filter(reference => reference.trim()),
+          isIncomplete: incomplete,
+          externalRef,
+        });
+        const summary = describe(tx, recovered);
+        nothingToDoUnless(
+          summary,
+          files.length > 0 ? 'These files are booked already.' : 'Nothing is paused.',
+        );
+        details.shortfalls = await listShortfalls(tx, recovered);
+        return files.length > 0
+          ? summary
+          : `Record that no bank file was written since the backup. ${summary}`;
+      },
+    };
+  };
+
+/** The files are read before anything is locked. */
+export async function recoverCommand(ctx: Context, input: Input, progress: Progress) {
+  const files = [];
+  for (const path of input.files ?? []) {
+    progress(`Reading ${path}`);
+    files.push(await readBankFile(ctx, path));
+  }
+  progress('Booking');
+  return perform(ctx, 'recover', recoverFrom(files), input);
+}

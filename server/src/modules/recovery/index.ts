@@ -1,0 +1,1 @@
+export { recover, type Recovered } from './recover.ts';
