@@ -117,6 +117,7 @@ describe('when arrears stop trading', () => {
     await submitAccount(page, 'Taco Truck LLC', '000123454321');
     await expect(sheetOf(page)).toShow('•••• 4321');
     await toggle(page, 'Automatic debit').click();
+    await tap(page, 'Agree and turn on');
     await expect(page).toShow('Covered by automatic debit');
 
     await passNights(market, merchant);

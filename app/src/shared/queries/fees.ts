@@ -2,9 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
 import { byPage, OWN_MERCHANT, refreshTopics } from './client';
-import { refreshOwnMerchant, useOwnMerchantId } from './ownMerchant';
 import { useKeyedRequest } from './useKeyedRequest';
-import { useSend } from './useSend';
 
 /** The merchant's standing: status, debt and `nextChargeAt`. */
 export const useFees = () =>
@@ -30,12 +28,3 @@ export const usePayFees = (onPaid: () => void) =>
       onPaid();
     },
   });
-
-/** Stays pending until the new setting has been fetched, so that its switch never flicks back. */
-export function useSetAutoDebit() {
-  const params = { id: useOwnMerchantId() };
-  return useSend({
-    mutationFn: (autoDebit: boolean) => api(routes.updateMerchant, { params, body: { autoDebit } }),
-    onSuccess: refreshOwnMerchant,
-  });
-}

@@ -1,15 +1,19 @@
 import BankIcon from 'lucide-static/icons/landmark.svg';
+import { useState } from 'react';
 import type { useKeyedRequest } from '@/shared/queries/useKeyedRequest';
+import { refreshMoney } from '@/shared/queries/wallet';
 import { messageOf } from '@/shared/services/api';
 import { useOnline } from '@/shared/services/connectivity';
+import { useWhen } from '@/shared/utils/useWhen';
 import { Banner, Button, ErrorBanner } from '@/view/elements';
 
-export type BankRequest = Pick<ReturnType<typeof useKeyedRequest>, 'phase' | 'error'> & {
-  send: (body: Record<string, never>) => void;
-};
+type BankRequest = Pick<ReturnType<typeof useKeyedRequest>, 'phase' | 'error'>;
 
-function Explanation({ request: { phase, error } }: { request: BankRequest }) {
+/** Any error or warning about a debit or a payout, to stand above its button. */
+export function TransferTrouble({ request: { phase, error } }: { request: BankRequest }) {
   const online = useOnline();
+  // A refusal may mean that the figures shown are behind.
+  useWhen(!!error, refreshMoney);
   if (phase === 'checking') {
     return (
       <Banner
@@ -32,20 +36,30 @@ function Explanation({ request: { phase, error } }: { request: BankRequest }) {
   );
 }
 
-/** The button that sends a debit or a payout, with any error or warning above it. */
-export function BankTransferButton({ request, label }: { request: BankRequest; label: string }) {
+interface Props {
+  request: BankRequest;
+  label: string;
+  onPress: () => void;
+  /** Another way to send the same request. */
+  secondary?: boolean;
+}
+
+/** Sends a debit or a payout. */
+export function BankTransferButton({ request: { phase }, label, onPress, secondary }: Props) {
   const online = useOnline();
+  const [tapped, setTapped] = useState(false);
+  const sending = phase === 'sending';
+  useWhen(!sending, () => setTapped(false));
   return (
-    <>
-      <Explanation request={request} />
-      <Button
-        label={label}
-        icon={BankIcon}
-        size="large"
-        busy={request.phase === 'sending'}
-        disabled={!online || request.phase === 'checking'}
-        onPress={() => request.send({})}
-      />
-    </>
+    <Button
+      label={label}
+      {...(secondary ? { variant: 'outlined' } : { icon: BankIcon, size: 'large' })}
+      busy={sending && tapped}
+      disabled={!online || sending || phase === 'checking'}
+      onPress={() => {
+        setTapped(true);
+        onPress();
+      }}
+    />
   );
 }

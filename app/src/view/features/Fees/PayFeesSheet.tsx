@@ -36,7 +36,10 @@ function WaysToPay({ finances, ...sheet }: SheetControl & { finances: Finances }
       sheet.onClose();
     },
   });
-  const canDebit = owedMinor > 0 && !!account && !debitsBlocked;
+  const canDebit = owedMinor > 0 && !!account && !debitsBlocked && !finances.paused;
+
+  // Turning automatic debit on takes nothing yet, so the one-off debit is brought forward.
+  useWhen(finances.autoDebit, () => setMethod('debit'));
 
   useWhen(payment.open && !!payment.triedMinor, () => {
     setMethod('card');

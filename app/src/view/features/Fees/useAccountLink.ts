@@ -1,6 +1,6 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { refreshOwnMerchant } from '@/shared/queries/ownMerchant';
+import { refreshOwnMerchant, useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { usePayoutSetup, useRequestLinkingPage } from '@/shared/queries/payouts';
 import { useOnline } from '@/shared/services/connectivity';
 import { useWhen } from '@/shared/utils/useWhen';
@@ -10,17 +10,19 @@ import { showToast } from '@/view/elements';
 export function useAccountLink() {
   const navigation = useNavigation();
   const focused = useIsFocused();
-  const accountId = usePayoutSetup().data?.account?.id;
-  const [visit, setVisit] = useState<{ replaces?: string }>();
+  const setup = usePayoutSetup().data;
+  const accountId = setup?.account?.id;
+  const hadAutoDebit = useOwnMerchant().data?.autoDebit || setup?.unlinked?.endedAutoDebit;
+  const [visit, setVisit] = useState<{ replaces?: string; hadAutoDebit?: boolean }>();
 
   const { mutate, isPending, error } = useRequestLinkingPage(url => {
-    setVisit({ replaces: accountId });
+    setVisit({ replaces: accountId, hadAutoDebit });
     navigation.navigate('WebPage', { url, title: 'Payout account' });
   });
 
   useWhen(!focused && !!visit && !!accountId && accountId !== visit.replaces, () => {
     navigation.dispatch(StackActions.pop());
-    showToast('Payout account linked');
+    showToast(`Payout account linked${visit?.hadAutoDebit ? '. Automatic debit is off.' : ''}`);
   });
   useWhen(focused, () => {
     // The hint that tells of the new account may have been lost.

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
 import { formatTime } from '@/shared/utils/time';
 import { layout, radius, space, themedStyles } from '@/view/assets/styles';
-import { IconDisc, Tappable, Text } from '@/view/elements';
+import { IconDisc, StatusPill, Tappable, Text } from '@/view/elements';
 import { describeEntry } from './kinds';
 
 interface Props {
@@ -18,7 +18,9 @@ interface Props {
 export function EntryRow({ entry, timeZone, first, last, onPress }: Props) {
   const styles = useStyles();
   const { format } = useMoney();
-  const { name, subject, icon, tone } = describeEntry(entry);
+  const { name, subject, icon, tone, status } = describeEntry(entry);
+  const isUndone = !!status && !!entry.bankTransfer?.returnedAt;
+  const ink = entry.amountMinor > 0 ? 'success' : 'text';
   const time = formatTime(entry.createdAt, timeZone);
   return (
     <View style={[styles.slice, first && styles.first, last && styles.last]}>
@@ -29,7 +31,7 @@ export function EntryRow({ entry, timeZone, first, last, onPress }: Props) {
             <Text variant="item" numberOfLines={entry.orderId ? 2 : undefined} style={layout.fill}>
               {subject ?? name}
             </Text>
-            <Text variant="action" color={entry.amountMinor > 0 ? 'success' : 'text'}>
+            <Text variant="action" color={isUndone ? 'muted' : ink}>
               {format(entry.amountMinor, { signed: true })}
             </Text>
           </View>
@@ -41,6 +43,11 @@ export function EntryRow({ entry, timeZone, first, last, onPress }: Props) {
               Balance {format(entry.balanceAfterMinor)}
             </Text>
           </View>
+          {status && (
+            <View style={styles.status}>
+              <StatusPill label={status} tone={tone} />
+            </View>
+          )}
         </View>
       </Tappable>
     </View>
@@ -58,5 +65,6 @@ const useStyles = themedStyles(colors => ({
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   row: { ...layout.row, padding: space.spoon },
   line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: space.dash },
+  status: { marginTop: space.pinch },
   details: { flexWrap: 'wrap' },
 }));

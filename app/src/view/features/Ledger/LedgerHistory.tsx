@@ -34,6 +34,10 @@ export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: Rea
   const query = useLedger(type);
   const outOfDate = (!useOnline() || query.isRefetchError) && !!query.data;
 
+  // A payout's status can change while its receipt is open.
+  const latestCopyOf = (entry: LedgerEntry) =>
+    query.data?.pages.flatMap(page => page.items).find(({ id }) => id === entry.id) ?? entry;
+
   // Each page that arrives renders this component, in the middle of a scroll.
   const filters = useMemo(
     () => <FilterPills label="Kind" options={filtersFor(role)} value={type} onChange={setType} />,
@@ -97,7 +101,7 @@ export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: Rea
         open={receipt.open}
         onClose={() => setReceipt({ ...receipt, open: false })}
       >
-        {receipt.entry && <Receipt entry={receipt.entry} />}
+        {receipt.entry && <Receipt entry={latestCopyOf(receipt.entry)} />}
         <MerchantZoneNote at={receipt.entry?.createdAt} />
       </Sheet>
     </>

@@ -1,1 +1,2 @@
+export { describeBankTransfer } from './bankTransfers';
 export { LedgerHistory } from './LedgerHistory';

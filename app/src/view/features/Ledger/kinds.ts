@@ -8,6 +8,7 @@ import FoodIcon from 'lucide-static/icons/utensils.svg';
 import { formatLocalDate } from '@/shared/utils/time';
 import type { Tone } from '@/view/assets/styles';
 import type { Glyph } from '@/view/elements';
+import { describeBankTransfer } from './bankTransfers';
 
 export const KINDS: Record<EntryType, { name: string; icon: Glyph; tone: Tone }> = {
   topup: { name: 'Top-up', icon: CardIcon, tone: 'success' },
@@ -31,16 +32,30 @@ export const filtersFor = (role: User['role']) => [
 /** A refund entry undoes some earlier movement, so it can take money out too. */
 function refundNameOf({ orderId, amountMinor }: LedgerEntry) {
   if (orderId) return amountMinor < 0 ? 'Correction' : 'Refund';
-  return amountMinor < 0 ? 'Payment returned' : 'Back in wallet';
+  return amountMinor < 0 ? 'Payment returned' : 'Added to wallet';
 }
 
-/** `subject` is what the entry was for, where the ledger says. */
-export function describeEntry(entry: LedgerEntry) {
-  const { type, memo } = entry;
+interface Description {
+  name: string;
+  /** What the entry was for, where the ledger says. */
+  subject: string | null;
+  icon: Glyph;
+  tone: Tone;
+  /** How a payout or a debit stands at the bank. */
+  status?: string;
+}
+
+export function describeEntry(entry: LedgerEntry): Description {
+  const { type, memo, bankTransfer } = entry;
   const kind = KINDS[type];
+  if (type === 'refund') return { ...kind, name: refundNameOf(entry), subject: memo };
+  if (bankTransfer) {
+    const { name, towards, status, tone } = describeBankTransfer(bankTransfer);
+    const account = bankTransfer.maskedReference;
+    return { name, subject: account && `${towards} ${account}`, icon: BankIcon, tone, status };
+  }
   return {
     ...kind,
-    name: type === 'refund' ? refundNameOf(entry) : kind.name,
     subject: memo && type === 'daily_fee' ? `Fee for ${formatLocalDate(memo)}` : memo,
   };
 }

@@ -19,7 +19,7 @@ export function EarningsScreen() {
       <UncreditedTopUps onOpen={openOn => setPaying({ openOn })} />
       <Takings />
       <Statements />
-      {finances && <PayoutAccount finances={finances} />}
+      {finances && <PayoutAccount finances={finances} onPay={() => setPaying({})} />}
       <DailyFees />
     </>
   );

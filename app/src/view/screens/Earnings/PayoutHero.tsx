@@ -8,6 +8,7 @@ import { layout } from '@/view/assets/styles';
 import { Button, ErrorBanner, Hero, HeroAction } from '@/view/elements';
 import { useAccountLink, type Finances } from '@/view/features/Fees';
 import { PayoutSheet } from './PayoutSheet';
+import { UnlinkedNotice } from './UnlinkedNotice';
 import { whyNoPayout } from './whyNoPayout';
 
 export function PayoutHero({ finances }: { finances?: Finances }) {
@@ -35,6 +36,7 @@ export function PayoutHero({ finances }: { finances?: Finances }) {
           obstacle={obstacle}
           onPress={() => setAsking(true)}
         />
+        {finances?.unlinked && <UnlinkedNotice unlinked={finances.unlinked} />}
         {finances?.account === null && (
           <Button {...link} label="Link payout account" icon={LinkIcon} />
         )}
