@@ -9,6 +9,7 @@ import { payLate, settleFromBalance } from './credit.ts';
 import { debitAccounts } from './debits.ts';
 import { totalMinorOf, withFunds } from './debts.ts';
 import { feePayment } from './entries.ts';
+import { ensureFirstRate } from './rate-changes.ts';
 import { advanceSchedules, selectDue, type DueMerchant } from './schedule.ts';
 import { updateStandings } from './standing.ts';
 import { BILLING_COLUMNS } from './tables.ts';
@@ -93,6 +94,7 @@ export async function chargeBatch(tx: Tx): Promise<void> {
 
 /** Brings the fees of these wallets' merchants up to now: those that are owed, then those due. */
 export async function catchUpFees(tx: Tx, walletIds: string[]): Promise<void> {
+  await ensureFirstRate(tx, tx.settings.dailyFeeMinor);
   const behind = tx.db
     .selectFrom('merchants')
     .select(BILLING_COLUMNS)

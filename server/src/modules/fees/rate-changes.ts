@@ -19,7 +19,7 @@ const rateNotice = (before: Rates, after: Rates, zone: string): RateNotice => ({
 });
 
 /** A database from before rates were stored goes on from the fee that it last charged. */
-async function ensureFirstRate({ db }: Tx, otherwiseMinor: number) {
+export async function ensureFirstRate({ db }: Tx, otherwiseMinor: number) {
   if (await db.selectFrom('feeRates').select('startsAt').executeTakeFirst()) {
     return;
   }

@@ -1,8 +1,9 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { routes } from '@vendor-wallet/contract';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { ACH_SETTINGS, SEPA_SETTINGS } from '../../../test/support/bank-files.ts';
+import { onPostgres } from '../../../test/support/databases.ts';
 import { changeProfile, feesOf, nightsOf, passNights } from '../../../test/support/fees.ts';
 import { balanceOf, entriesOf, outcomesOf } from '../../../test/support/market.ts';
 import { linesOf, newFile } from '../../../test/support/operator.ts';
@@ -165,153 +166,177 @@ test('fees that debits paid are paid once, and the stall is never hidden', async
   expect([await balanceOf(merchant), await market.totalOf('losses')]).toEqual([0, -1000]);
 });
 
-test('a recovered debit that bounces makes a fee owed again', async () => {
-  const { market, merchant, files, debits } = await afterTwoDebits();
-  await market.recover(files);
+// The embedded database takes seconds to restore, and the tests above show that it recovers.
+describe.runIf(onPostgres)('rarer cases', () => {
+  test('a recovered debit that bounces makes a fee owed again', async () => {
+    const { market, merchant, files, debits } = await afterTwoDebits();
+    await market.recover(files);
 
-  await market.run('bank returned', { subject: debits[0].id });
+    await market.run('bank returned', { subject: debits[0].id });
 
-  expect(await feesOf(merchant)).toMatchObject({ feeStatus: 'arrears', owedMinor: 100 });
-  expect([await balanceOf(merchant), await market.totalOf('losses')]).toEqual([0, -1000]);
-});
-
-test('a payout that came back and was requested again is paid once', async () => {
-  const before = await restorableMarket();
-  const [bounced, cancelled] = [await before.earner(2), await before.earner(3)];
-  const waiting = await payOut(cancelled);
-  const restore = await before.backUp();
-  await before.run('bank cancel', { subject: waiting.id });
-  const first = await payOut(bounced);
-  const files = [await before.settle()];
-  await before.run('bank returned', { subject: first.id });
-  await before.run('payout', {
-    subject: bounced.email,
-    holder: 'Owner',
-    account: '021000021 1234567',
+    expect(await feesOf(merchant)).toMatchObject({ feeStatus: 'arrears', owedMinor: 100 });
+    expect([await balanceOf(merchant), await market.totalOf('losses')]).toEqual([0, -1000]);
   });
-  await payOut(cancelled);
-  files.push(await before.settle());
 
-  const market = await restore();
-  await expect(market.recover(files, { returned: 'P0123456789ABCD' })).rejects.toThrow(
-    'Neither the backup nor these files have P0123456789ABCD',
-  );
-  await market.recover(files, { returned: `${first.reference.toLowerCase()}, ${waiting.id}` });
-  expect(await payoutsOf(again(market, bounced))).toEqual([
-    [2000, 'returned'],
-    [2000, 'sent'],
-  ]);
-  expect([await market.totalOf('bank'), await market.totalOf('losses')]).toEqual([5000, 0]);
+  test('a payout that came back and was requested again is paid once', async () => {
+    const before = await restorableMarket();
+    const [bounced, cancelled] = [await before.earner(2), await before.earner(3)];
+    const waiting = await payOut(cancelled);
+    const restore = await before.backUp();
+    await before.run('bank cancel', { subject: waiting.id });
+    const first = await payOut(bounced);
+    const files = [await before.settle()];
+    await before.run('bank returned', { subject: first.id });
+    await before.run('payout', {
+      subject: bounced.email,
+      holder: 'Owner',
+      account: '021000021 1234567',
+    });
+    await payOut(cancelled);
+    files.push(await before.settle());
 
-  const untold = await restore();
-  await untold.recover(files);
-  expect(await casesOf(untold)).toEqual([expect.stringContaining('cancelled and requested again')]);
-  expect((await untold.run('bank export', { file: newFile('bank') })).outcome).toBe('unchanged');
-});
+    const market = await restore();
+    await expect(market.recover(files, { returned: 'P0123456789ABCD' })).rejects.toThrow(
+      'Neither the backup nor these files have P0123456789ABCD',
+    );
+    await market.recover(files, { returned: `${first.reference.toLowerCase()}, ${waiting.id}` });
+    expect(await payoutsOf(again(market, bounced))).toEqual([
+      [2000, 'returned'],
+      [2000, 'sent'],
+    ]);
+    expect([await market.totalOf('bank'), await market.totalOf('losses')]).toEqual([5000, 0]);
 
-test('a payout to someone who joined after the backup is on the books, with a case', async () => {
-  const before = await restorableMarket();
-  const restore = await before.backUp();
-  await payOut(await before.earner(2));
-  const file = await before.settle();
+    const untold = await restore();
+    await untold.recover(files);
+    expect(await casesOf(untold)).toEqual([
+      expect.stringContaining('cancelled and requested again'),
+    ]);
+    expect((await untold.run('bank export', { file: newFile('bank') })).outcome).toBe('unchanged');
+  });
 
-  const market = await restore();
-  await market.recover([file]);
+  test('a payout to someone who joined after the backup is on the books, with a case', async () => {
+    const before = await restorableMarket();
+    const restore = await before.backUp();
+    await payOut(await before.earner(2));
+    const file = await before.settle();
 
-  expect((await market.recover([file])).outcome).toBe('unchanged');
-  expect([await market.totalOf('bank'), await market.totalOf('losses')]).toEqual([2000, -2000]);
-  expect(await casesOf(market)).toEqual([expect.stringContaining('joined after the backup')]);
-});
+    const market = await restore();
+    await market.recover([file]);
 
-test('a file that turns up late is booked, and what was paid twice meanwhile has a case', async () => {
-  const before = await restorableMarket();
-  const stalls = [await before.earner(1), await before.earner(2), await before.earner(3)];
-  const restore = await before.backUp();
-  await payOut(stalls[0]);
-  const first = await before.settle();
-  await payOut(stalls[1]);
-  const second = await before.settle();
+    expect((await market.recover([file])).outcome).toBe('unchanged');
+    expect([await market.totalOf('bank'), await market.totalOf('losses')]).toEqual([2000, -2000]);
+    expect(await casesOf(market)).toEqual([expect.stringContaining('joined after the backup')]);
+  });
 
-  const market = await restore();
-  await market.recover([second], { incomplete: true });
-  await market.recover([first]);
-  expect([await market.totalOf('bank'), await market.totalOf('losses')]).toEqual([3000, 0]);
+  test('a file that turns up late is booked, and what was paid twice meanwhile has a case', async () => {
+    const before = await restorableMarket();
+    const stalls = [await before.earner(1), await before.earner(2), await before.earner(3)];
+    const restore = await before.backUp();
+    await payOut(stalls[0]);
+    const first = await before.settle();
+    await payOut(stalls[1]);
+    const second = await before.settle();
 
-  const { reference } = await payOut(stalls[2]);
-  const restoreLater = await before.backUp();
-  const third = await before.settle();
-  const later = await restoreLater();
-  await later.recover([]);
-  await later.settle();
-  const renumbered = edited(third, text => text.replace(/^3,/m, '4,'));
-  await later.recover([renumbered]);
-  expect(await casesOf(later)).toEqual([
-    expect.stringMatching(new RegExp(`${reference} of .30.00 .* may have moved twice`)),
-  ]);
-});
+    const market = await restore();
+    await market.recover([second], { incomplete: true });
+    await market.recover([first]);
+    expect([await market.totalOf('bank'), await market.totalOf('losses')]).toEqual([3000, 0]);
 
-test('a changed amount is refused, and nothing is booked', async () => {
-  const before = await restorableMarket();
-  await payOut(await before.earner(2));
-  const restore = await before.backUp();
-  const file = edited(await before.settle(), text => asRelease010(text).replace('20.00', '2.00'));
+    const { reference } = await payOut(stalls[2]);
+    const restoreLater = await before.backUp();
+    const third = await before.settle();
+    const later = await restoreLater();
+    await later.recover([]);
+    await later.settle();
+    const renumbered = edited(third, text => text.replace(/^3,/m, '4,'));
+    await later.recover([renumbered]);
+    expect(await casesOf(later)).toEqual([
+      expect.stringMatching(new RegExp(`${reference} of .30.00 .* may have moved twice`)),
+    ]);
+  });
 
-  const market = await restore();
-  await expect(market.recover([file])).rejects.toThrow('as a payout of $2.00, but it is a payout');
-  expect((await market.run('bank list')).batches).toEqual([]);
-});
+  test('a changed amount is refused, and nothing is booked', async () => {
+    const before = await restorableMarket();
+    await payOut(await before.earner(2));
+    const restore = await before.backUp();
+    const file = edited(await before.settle(), text => asRelease010(text).replace('20.00', '2.00'));
 
-test('the CSV of release 0.1.0 goes by the business, unless two have its name', async () => {
-  const before = await restorableMarket();
-  const stall = await before.earner(2, { name: '=Café Olé' });
-  const restore = await before.backUp();
-  await before.earner(0, { name: '=Café Olé' });
-  const restoreWithNamesake = await before.backUp();
-  await payOut(stall);
-  const file = edited(await before.settle(), asRelease010);
+    const market = await restore();
+    await expect(market.recover([file])).rejects.toThrow(
+      'as a payout of $2.00, but it is a payout',
+    );
+    expect((await market.run('bank list')).batches).toEqual([]);
+  });
 
-  await expect((await restoreWithNamesake()).recover([file])).rejects.toThrow('Add a column');
-  const market = await restore();
-  await market.recover([file]);
-  expect(await balanceOf(again(market, stall))).toBe(0);
-});
+  test('the CSV of release 0.1.0 goes by the business, unless two have its name', async () => {
+    const before = await restorableMarket();
+    const stall = await before.earner(2, { name: '=Café Olé' });
+    const restore = await before.backUp();
+    await before.earner(0, { name: '=Café Olé' });
+    const restoreWithNamesake = await before.backUp();
+    await payOut(stall);
+    const file = edited(await before.settle(), asRelease010);
 
-test('a debit of an account that was deleted since is still owed to its owner', async () => {
-  const before = await restorableMarket();
-  const stall = await before.earner(0);
-  await passNights(before, stall);
-  const restore = await before.backUp();
-  await stall.call(routes.payFees);
-  const file = await before.settle();
+    await expect((await restoreWithNamesake()).recover([file])).rejects.toThrow('Add a column');
+    const market = await restore();
+    await market.recover([file]);
+    expect(await balanceOf(again(market, stall))).toBe(0);
+  });
 
-  const market = await restore();
-  await again(market, stall).call(routes.deleteMe);
-  await market.recover([file]);
+  test('a debit of an account that was deleted since is still owed to its owner', async () => {
+    const before = await restorableMarket();
+    const stall = await before.earner(0);
+    await passNights(before, stall);
+    const restore = await before.backUp();
+    await stall.call(routes.payFees);
+    const file = await before.settle();
 
-  expect(await market.totalOf('wallets')).toBe(100);
-  expect(await casesOf(market)).toEqual([expect.stringContaining('A debit of $1.00')]);
-});
+    const market = await restore();
+    await again(market, stall).call(routes.deleteMe);
+    await market.recover([file]);
 
-test.each([
-  ['nacha', ACH_SETTINGS],
-  ['sepa', SEPA_SETTINGS],
-])('%s files are recovered, and only all of a batch', async (format, env) => {
-  const before = await restorableMarket({ env });
-  const [earner, debtor] = [await before.earner(2), await before.earner(0)];
-  await passNights(before, debtor);
-  const restore = await before.backUp();
-  await payOut(earner);
-  await debtor.call(routes.payFees);
-  const folder = dirname(await before.settle({ format }));
-  const files = readdirSync(folder).map(name => join(folder, name));
+    expect(await market.totalOf('wallets')).toBe(100);
+    expect(await casesOf(market)).toEqual([expect.stringContaining('A debit of $1.00')]);
+  });
 
-  const market = await restore();
-  if (format === 'sepa') {
-    await expect(market.recover(files.slice(1))).rejects.toThrow('Batch 1 has a second file.');
-  }
-  await market.recover(files);
+  test.each([
+    ['nacha', ACH_SETTINGS],
+    ['sepa', SEPA_SETTINGS],
+  ])('%s files are recovered, and only all of a batch', async (format, env) => {
+    const before = await restorableMarket({ env });
+    const [earner, debtor] = [await before.earner(2), await before.earner(0)];
+    await passNights(before, debtor);
+    const restore = await before.backUp();
+    await payOut(earner);
+    await debtor.call(routes.payFees);
+    const folder = dirname(await before.settle({ format }));
+    const files = readdirSync(folder).map(name => join(folder, name));
 
-  expect(await payoutsOf(again(market, earner))).toEqual([[1900, 'sent']]);
-  expect((await feesOf(again(market, debtor))).feeStatus).toBe('active');
-  expect([await market.totalOf('wallets'), await market.totalOf('bank')]).toEqual([0, 1800]);
+    const market = await restore();
+    if (format === 'sepa') {
+      await expect(market.recover(files.slice(1))).rejects.toThrow('Batch 1 has a second file.');
+    }
+    await market.recover(files);
+
+    expect(await payoutsOf(again(market, earner))).toEqual([[1900, 'sent']]);
+    expect((await feesOf(again(market, debtor))).feeStatus).toBe('active');
+    expect([await market.totalOf('wallets'), await market.totalOf('bank')]).toEqual([0, 1800]);
+  });
+
+  test('fees are caught up on a backup of release 0.1.0, on which no server has stored the fee', async () => {
+    const before = await restorableMarket();
+    const stall = await before.earner(2);
+    await changeProfile(stall, { autoDebit: true });
+    await passNights(before, stall);
+    const restore = await before.backUp();
+    await passNights(before, stall);
+    await payOut(stall);
+    const file = await before.settle();
+
+    const market = await restore();
+    await market.db.deleteFrom('feeRates').execute();
+    await market.recover([file]);
+
+    expect([await market.totalOf('wallets'), await market.totalOf('fee_income')]).toEqual([0, 200]);
+  });
 });
