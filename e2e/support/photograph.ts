@@ -42,5 +42,5 @@ export async function photographAt(page, text, name) {
 export const breakRoute = (page, pattern) =>
   page.route(
     url => pattern.test(url.pathname),
-    route => route.fulfill({ status: 500, headers: { 'server-time': new Date().toISOString() } }),
+    route => route.fulfill({ status: 500 }),
   );

@@ -23,19 +23,22 @@ export function refuseIfFuture({ clock }: Context, { timeZone }: MerchantRow, mo
  * and never an earlier one for a later moment. That is what makes statements chain.
  */
 async function lastEntryBefore({ db }: Tx, walletId: string, moment: Date) {
+  // With `wallet_id =`, a planner that expects few entries may read them all for each probe.
+  const probe = sql`
+    select * from ledger_entries
+    where wallet_id is not null and (wallet_id, seq) >= (${walletId}::uuid, search.seq + step)
+    order by wallet_id, seq limit 1`;
   const { rows } = await sql<{ seq: number; balanceMinor: number }>`
-    with recursive search (found, step) as (
-      select 0::bigint, 1::bigint << 52
+    with recursive search (seq, balance_minor, step) as (
+      select 0::bigint, 0::bigint, 1::bigint << 52
       union all
-      select case when probe.created_at < ${moment} then found + step else found end, step / 2
-      from search left join lateral (
-        select created_at from ledger_entries
-        where wallet_id = ${walletId} and seq >= found + step order by seq limit 1
-      ) probe on true
+      select case when probe.seq is null then search.seq else search.seq + step end,
+        coalesce(balance_after_minor, balance_minor), step / 2
+      from search left join lateral (${probe}) probe
+        on wallet_id = ${walletId} and created_at < ${moment}
       where step > 0
     )
-    select seq, balance_after_minor as balance_minor from ledger_entries
-    where wallet_id = ${walletId} and seq = (select max(found) from search)`.execute(db);
+    select seq, balance_minor from search where step = 0`.execute(db);
   return rows[0] ?? { seq: 0, balanceMinor: 0 };
 }
 
