@@ -36,3 +36,17 @@ export async function enterAccount(page, holder, accountNumber) {
 
 export const submitAccount = async (page, holder, accountNumber) =>
   tap(await enterAccount(page, holder, accountNumber), 'Link account');
+/** Closes the app, lets time pass for the market and the phone, and opens it with no signal. */
+export async function reopenOffline(market, page, seconds) {
+  const saved = () => page.evaluate(() => JSON.stringify(sessionStorage));
+  await expect.poll(saved).toContain('nextChargeAt');
+  await page.waitForTimeout(1000);
+  await page.goto(`${market.url}/health`);
+  await market.advance(seconds);
+  await page.clock.install({ time: Date.now() + seconds * 1000 });
+  await page.route('**/*', route =>
+    ['xhr', 'fetch'].includes(route.request().resourceType()) ? route.abort() : route.fallback(),
+  );
+  await page.routeWebSocket(/./, socket => socket.close());
+  await page.goto(market.url);
+}

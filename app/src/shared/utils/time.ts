@@ -62,6 +62,12 @@ export function formatDay(moment: Moment, nowMs: number, timeZone?: string) {
   return NEAR_DAYS[daysFromToday(moment, nowMs, timeZone)] ?? formatWeekdayDate(moment, timeZone);
 }
 
+/** `today`, `yesterday`, `tomorrow` or `on Wed, Jan 6`. */
+export function formatDayMidSentence(moment: Moment, nowMs: number, timeZone?: string) {
+  const nearDay = NEAR_DAYS[daysFromToday(moment, nowMs, timeZone)];
+  return nearDay?.toLowerCase() ?? `on ${formatDay(moment, nowMs, timeZone)}`;
+}
+
 /** `Today, 1:05 PM` */
 export const formatDayAndTime = (moment: Moment, nowMs: number, timeZone?: string) =>
   `${formatDay(moment, nowMs, timeZone)}, ${formatTime(moment, timeZone)}`;

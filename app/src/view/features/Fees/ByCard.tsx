@@ -1,8 +1,9 @@
-import { daysCovered } from '@vendor-wallet/contract';
 import { useMoney } from '@/shared/queries/config';
-import { Facts } from '@/view/elements';
+import { serverNow } from '@/shared/services/serverClock';
+import { Banner, Facts, Text } from '@/view/elements';
 import { AmountTiles, PayByCardButton, type CardPayment } from '@/view/features/TopUp';
 import { cardOffers } from './cardOffers';
+import { feesCovered, freeDaysAhead } from './cover';
 import type { Finances } from './useFinances';
 import { daysInWords } from './wording';
 
@@ -14,12 +15,16 @@ interface Props {
 }
 
 export function ByCard({ finances, payment, chosenMinor, onChoose }: Props) {
-  const { balanceMinor, owedMinor, dailyFeeMinor } = finances;
+  const { balanceMinor, owedMinor } = finances;
   const { format } = useMoney();
-  const offers = cardOffers(finances);
-  const { amountMinor = 0 } =
-    offers.find(offer => offer.amountMinor === chosenMinor) ?? offers[0] ?? {};
-  const days = daysCovered(balanceMinor + amountMinor - owedMinor, dailyFeeMinor);
+  const { offers, note } = cardOffers(finances);
+  const offer = offers.find(({ amountMinor }) => amountMinor === chosenMinor) ?? offers[0];
+  if (!offer) return <Banner tone="info" title="You can’t pay by card right now" message={note} />;
+
+  const { amountMinor } = offer;
+  const days =
+    freeDaysAhead(finances, serverNow()) +
+    feesCovered(balanceMinor + amountMinor - owedMinor, finances);
   return (
     <>
       <AmountTiles
@@ -28,6 +33,11 @@ export function ByCard({ finances, payment, chosenMinor, onChoose }: Props) {
         disabled={payment.phase === 'sending'}
         onChoose={onChoose}
       />
+      {!!note && (
+        <Text variant="caption" color="muted">
+          {note}
+        </Text>
+      )}
       <Facts
         facts={[
           owedMinor > 0

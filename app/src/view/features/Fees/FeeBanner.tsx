@@ -22,6 +22,6 @@ export function FeeBanner({ onlyIfOwing, onPay }: Props) {
   }
   if (!finances || (onlyIfOwing && finances.owedMinor === 0)) return null;
   const { actionLabel: label, ...news } = describeFees(finances, nowMs);
-  const variant = news.tone === 'success' ? 'text' : 'filled';
+  const variant = news.tone === 'warning' || news.tone === 'danger' ? 'filled' : 'text';
   return <Banner {...news} action={{ label, variant, onPress: onPay }} />;
 }

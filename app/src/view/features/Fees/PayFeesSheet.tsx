@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { usePayFees } from '@/shared/queries/fees';
+import { serverNow } from '@/shared/services/serverClock';
 import { useWhen } from '@/shared/utils/useWhen';
-import { ErrorBanner, FilterPills, showToast } from '@/view/elements';
+import { Banner, ErrorBanner, FilterPills, showToast } from '@/view/elements';
 import { CardPaymentSheet, useCardPayment, type SheetControl } from '@/view/features/TopUp';
 import { AutoDebitRow } from './AutoDebitRow';
 import { ByCard } from './ByCard';
 import { ByDebit } from './ByDebit';
 import { useAccountLink } from './useAccountLink';
 import { useFinances, type Finances } from './useFinances';
+import { debitNewsOf } from './wording';
 
 const METHODS = [
   { value: 'debit', label: 'Payout account' },
@@ -25,8 +27,8 @@ function WaysToPay({ finances, ...sheet }: SheetControl & { finances: Finances }
   const [method, setMethod] = useState<'debit' | 'card'>('debit');
   const [chosenMinor, choose] = useState<number>();
   const link = useAccountLink();
-  const debit = usePayFees(() => {
-    showToast('Fees paid. Your stall is active again.');
+  const debit = usePayFees(outcome => {
+    showToast(debitNewsOf(outcome, finances, serverNow()));
     payment.close();
   });
   const payment = useCardPayment({
@@ -36,7 +38,8 @@ function WaysToPay({ finances, ...sheet }: SheetControl & { finances: Finances }
       sheet.onClose();
     },
   });
-  const canDebit = owedMinor > 0 && !!account && !debitsBlocked && !finances.paused;
+  const couldDebit = owedMinor > 0 && !!account && !debitsBlocked;
+  const canDebit = couldDebit && !finances.paused;
 
   // Turning automatic debit on takes nothing yet, so the one-off debit is brought forward.
   useWhen(finances.autoDebit, () => setMethod('debit'));
@@ -52,6 +55,12 @@ function WaysToPay({ finances, ...sheet }: SheetControl & { finances: Finances }
       title={owedMinor > 0 ? 'Pay your fees' : 'Pay fees ahead'}
       closeOnSuccess
     >
+      {couldDebit && finances.paused && (
+        <Banner
+          tone="info"
+          message="Bank transfers are paused for now, so we can’t debit your account."
+        />
+      )}
       {canDebit && (
         <FilterPills label="Pay from" options={METHODS} value={method} onChange={setMethod} />
       )}

@@ -1,9 +1,11 @@
 export { AutoDebitRow } from './AutoDebitRow';
 export { BankTransferButton, TransferTrouble } from './BankTransferButton';
+export { freeDaysAhead } from './cover';
 export { FeeBanner } from './FeeBanner';
 export { isNextFeeCovered } from './isNextFeeCovered';
 export { wordsToAgree } from './mandate';
 export { PayFeesSheet } from './PayFeesSheet';
 export { useAccountLink } from './useAccountLink';
+export { useFeeDoubt } from './useFeeDoubt';
 export { useFinances, type Finances } from './useFinances';
-export { describeFees, ifUnpaid, nextChargeOf } from './wording';
+export { coverOf, describeFees, ifUnpaid, nextChargeOf, riseOf, waiverOf } from './wording';

@@ -1,6 +1,7 @@
-import { daysCovered } from '@vendor-wallet/contract';
+import { feesCovered } from './cover';
 import type { Finances } from './useFinances';
 
 /** Nothing is owed, and the balance or an automatic debit will pay the next fee. */
-export const isNextFeeCovered = ({ owedMinor, balanceMinor, dailyFeeMinor, autoDebit }: Finances) =>
-  owedMinor === 0 && (autoDebit || daysCovered(balanceMinor, dailyFeeMinor) > 0);
+export const isNextFeeCovered = (finances: Finances) =>
+  finances.owedMinor === 0 &&
+  (finances.autoDebit || feesCovered(finances.balanceMinor, finances) > 0);

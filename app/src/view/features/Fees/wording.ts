@@ -1,7 +1,14 @@
-import { daysCovered, formatMoney, UNPAID_FEES_TO_SUSPEND } from '@vendor-wallet/contract';
-import { daysFromToday, formatDay, formatDayAndTime, formatTime } from '@/shared/utils/time';
+import { formatMoney, UNPAID_FEES_TO_SUSPEND } from '@vendor-wallet/contract';
+import type { DebitOutcome } from '@/shared/queries/fees';
+import {
+  formatDayAndTime,
+  formatDayMidSentence,
+  formatLocalDate,
+  formatTime,
+} from '@/shared/utils/time';
 import { counted } from '@/shared/utils/words';
 import type { Tone } from '@/view/assets/styles';
+import { costOfFees, feesCovered, freeDaysAhead, isInDoubt, isOverdue, likelyByNow } from './cover';
 import { isNextFeeCovered } from './isNextFeeCovered';
 import type { Finances } from './useFinances';
 
@@ -16,6 +23,8 @@ const HIDDEN = 'Customers can’t find you or order until you pay.';
 const SUSPENSION = `After ${UNPAID_FEES_TO_SUSPEND} unpaid days you’re suspended.`;
 const MOST_DAYS_COUNTED = 99;
 
+const sentences = (...parts: (string | false | null)[]) => parts.filter(Boolean).join(' ');
+
 /** `12 days`. A good week's takings would cover years, which nobody needs counted. */
 export const daysInWords = (days: number) =>
   days > MOST_DAYS_COUNTED ? `${MOST_DAYS_COUNTED}+ days` : counted(days, 'day');
@@ -25,41 +34,64 @@ export const nextChargeOf = ({ nextChargeAt, timeZone }: Finances, nowMs: number
   formatDayAndTime(nextChargeAt, nowMs, timeZone);
 
 /** `tomorrow, 12:05 AM`, for the middle of a sentence. */
-function dueOf({ nextChargeAt: at, timeZone }: Finances, nowMs: number) {
-  const nearDay = ['today', 'tomorrow'][daysFromToday(at, nowMs, timeZone)];
-  return `${nearDay ?? formatDay(at, nowMs, timeZone)}, ${formatTime(at, timeZone)}`;
-}
+const dueOf = ({ nextChargeAt: at, timeZone }: Finances, nowMs: number) =>
+  `${formatDayMidSentence(at, nowMs, timeZone)}, ${formatTime(at, timeZone)}`;
+
+export const waiverOf = ({ waivedUntil }: Finances) =>
+  waivedUntil && `Fees waived through ${formatLocalDate(waivedUntil)}`;
+
+export const riseOf = ({ feeRise, currency }: Finances) =>
+  feeRise &&
+  `The fee rises to ${formatMoney(feeRise.amountMinor, currency)} on ${formatLocalDate(feeRise.firstDate)}`;
 
 /** What an unpaid fee means for trading. */
 export const ifUnpaid = ({ tradeInArrears }: Finances) =>
   `${tradeInArrears ? 'You can still trade for now.' : HIDDEN} ${SUSPENSION}`;
 
-function describeDebt(finances: Finances): FeeNews {
-  const { feeStatus, unpaidCount, tradeInArrears } = finances;
+/** How long the next fees are provided for, with the days that are free. */
+export function coverOf(finances: Finances, nowMs: number) {
+  const paid = feesCovered(finances.balanceMinor, finances);
+  if (paid === 0 && finances.autoDebit) return 'Covered by automatic debit';
+  return `Fees covered for ${daysInWords(freeDaysAhead(finances, nowMs) + paid)}`;
+}
+
+function describeDebt(finances: Finances, nowMs: number): FeeNews {
+  const { feeStatus, unpaidCount, tradeInArrears, owedAgain } = finances;
   const owed = `${formatMoney(finances.owedMinor, finances.currency)}\u00a0owed`;
+  const cause = owedAgain && 'Your bank returned a debit, so its fees are owed again.';
   if (feeStatus === 'suspended') {
     return {
       tone: 'danger',
       title: `Suspended: ${owed}`,
-      message: `${HIDDEN} No more fees are added meanwhile.`,
+      message: sentences(cause, HIDDEN, 'No more fees are added meanwhile.'),
       actionLabel: 'Pay now',
     };
   }
+  const waiver = freeDaysAhead(finances, nowMs) > 0 && `${waiverOf(finances)}, but not these.`;
   return {
     tone: tradeInArrears ? 'warning' : 'danger',
     title: `In arrears, day ${unpaidCount} of ${UNPAID_FEES_TO_SUSPEND}: ${owed}`,
-    message: ifUnpaid(finances),
+    message: sentences(cause, ifUnpaid(finances), waiver),
     actionLabel: 'Pay now',
   };
 }
 
 function describeCover(finances: Finances, nowMs: number): FeeNews {
-  const { balanceMinor, dailyFeeMinor, tradeInArrears } = finances;
-  const fee = formatMoney(dailyFeeMinor, finances.currency);
-  const days = daysCovered(balanceMinor, dailyFeeMinor);
+  const fee = formatMoney(costOfFees(1, finances), finances.currency);
   const due = dueOf(finances, nowMs);
-  if (!isNextFeeCovered(finances)) {
-    const outcome = tradeInArrears ? 'you’ll fall into arrears' : 'your stall will be hidden';
+  const isCovered = isNextFeeCovered(finances);
+  if (freeDaysAhead(finances, nowMs) > 0) {
+    return {
+      tone: 'success',
+      title: String(waiverOf(finances)),
+      message: sentences(`Then ${fee} is due ${due}.`, isCovered && `${coverOf(finances, nowMs)}.`),
+      actionLabel: 'Manage',
+    };
+  }
+  if (!isCovered) {
+    const outcome = finances.tradeInArrears
+      ? 'you’ll fall into arrears'
+      : 'your stall will be hidden';
     return {
       tone: 'warning',
       title: `Next ${fee} fee isn’t covered`,
@@ -69,16 +101,42 @@ function describeCover(finances: Finances, nowMs: number): FeeNews {
   }
   return {
     tone: 'success',
-    title: days > 0 ? `Fees covered for ${daysInWords(days)}` : 'Covered by automatic debit',
-    message: `${fee} due ${due}`,
+    title: coverOf(finances, nowMs),
+    message: `${fee} due ${due}.`,
     actionLabel: 'Manage',
   };
 }
 
-/** What the fee banner says. */
-export function describeFees(finances: Finances, nowMs: number): FeeNews {
-  const news = finances.owedMinor > 0 ? describeDebt(finances) : describeCover(finances, nowMs);
-  switch (finances.cardWaitsFor) {
+/** A fee has fallen due since the last answer, so this tells what was, and guesses no further. */
+function describeDoubt(finances: Finances, nowMs: number): FeeNews {
+  const { balanceMinor, owedMinor, currency, online } = finances;
+  const had =
+    owedMinor > 0
+      ? `you owed ${formatMoney(owedMinor, currency)}`
+      : `your balance was ${formatMoney(balanceMinor, currency)}`;
+  const { owes, isHidden } = likelyByNow(finances, nowMs);
+  return {
+    tone: owes ? 'warning' : 'neutral',
+    title: online ? 'Checking your fees…' : 'Your fees may have changed',
+    message: sentences(
+      `Before the fee due ${dueOf(finances, nowMs)}, ${had}.`,
+      owes && (isHidden ? 'Your stall may be hidden by now.' : 'You may be in arrears by now.'),
+      !online && 'We’ll check when the signal is back.',
+    ),
+    actionLabel: 'Manage',
+  };
+}
+
+const WAITING: FeeNews = {
+  tone: 'info',
+  title: 'Your daily fees are waiting',
+  message:
+    'Bank transfers are paused for now. Your stall stays listed, and the fees are charged afterwards.',
+  actionLabel: 'Manage',
+};
+
+function withCardPayment(news: FeeNews, { cardWaitsFor }: Finances): FeeNews {
+  switch (cardWaitsFor) {
     case 'provider':
       return {
         ...news,
@@ -94,4 +152,31 @@ export function describeFees(finances: Finances, nowMs: number): FeeNews {
     default:
       return news;
   }
+}
+
+/** What the fee banner says. */
+export function describeFees(finances: Finances, nowMs: number): FeeNews {
+  if (isInDoubt(finances, nowMs)) return describeDoubt(finances, nowMs);
+  const news =
+    finances.owedMinor > 0
+      ? describeDebt(finances, nowMs)
+      : isOverdue(finances, nowMs)
+        ? WAITING
+        : describeCover(finances, nowMs);
+  const rise = riseOf(finances);
+  return withCardPayment(
+    { ...news, message: sentences(news.message, rise && `${rise}.`) },
+    finances,
+  );
+}
+
+/** A debit whose reply was lost may be found days later, so this tells of it and not of the stall. */
+export function debitNewsOf(
+  outcome: DebitOutcome,
+  { currency, timeZone }: Finances,
+  nowMs: number,
+) {
+  if (!('createdAt' in outcome)) return 'Fees paid by debit';
+  const day = formatDayMidSentence(outcome.createdAt, nowMs, timeZone);
+  return `Your debit of ${formatMoney(outcome.amountMinor, currency)} was made ${day}`;
 }

@@ -2,9 +2,12 @@ import type { TopUp } from '@vendor-wallet/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { useMoney } from '@/shared/queries/config';
 import { useMe } from '@/shared/queries/me';
-import { store } from '@/shared/redux/store';
+import { useMerchantZone } from '@/shared/queries/ownMerchant';
+import { store, useAppSelector } from '@/shared/redux/store';
 import { noteOn, topUpNoted } from '@/shared/redux/topUpNews';
 import { useIsInFront } from '@/shared/services/connectivity';
+import { serverNow } from '@/shared/services/serverClock';
+import { daysFromToday, formatDayMidSentence } from '@/shared/utils/time';
 import { showToast } from '@/view/elements';
 import { stageOf } from './stages';
 import { describeTopUp } from './wording';
@@ -15,13 +18,20 @@ import { describeTopUp } from './wording';
  */
 export function useTopUpNews(topUps: TopUp[] | undefined, isHeld: boolean) {
   const { role } = useMe();
+  const zone = useMerchantZone();
   const { format } = useMoney();
+  // A top-up whose reply was lost may be noted only after the list has shown how it ended.
+  const newestNotedId = useAppSelector(({ topUpNews }) => topUpNews.at(-1)?.id);
   const canTell = useIsInFront() && !isHeld;
 
   function newsOf(topUp: TopUp) {
     const { title, status } = describeTopUp(topUp, format);
     if (topUp.status === 'failed') return `${title}. ${status}.`;
-    return role === 'merchant' ? `${format(topUp.amountMinor)} paid towards your fees` : title;
+    if (role !== 'merchant') return title;
+    // Told days later, it must not read as if it had paid what is owed now.
+    const paid = `${format(topUp.amountMinor)} paid towards your fees`;
+    const isOfToday = daysFromToday(topUp.createdAt, serverNow(), zone) === 0;
+    return isOfToday ? paid : `${paid} ${formatDayMidSentence(topUp.createdAt, serverNow(), zone)}`;
   }
 
   const review = useEffectEvent((topUp: TopUp) => {
@@ -39,7 +49,7 @@ export function useTopUpNews(topUps: TopUp[] | undefined, isHeld: boolean) {
     }
   });
 
-  useEffect(() => topUps?.forEach(topUp => review(topUp)), [topUps, canTell]);
+  useEffect(() => topUps?.forEach(topUp => review(topUp)), [topUps, canTell, newestNotedId]);
 }
 
 /** An outcome that is on the screen needs no toast, now or later. */

@@ -6,6 +6,7 @@ import { useOnline } from '@/shared/services/connectivity';
 import { counted } from '@/shared/utils/words';
 import { layout } from '@/view/assets/styles';
 import { askToConfirm, Card, ErrorBanner, Text, Toggle } from '@/view/elements';
+import { useFeeDoubt } from '@/view/features/Fees';
 import { describeTrading } from './trading';
 
 const askToClose = (unfinished: number) =>
@@ -20,7 +21,7 @@ const askToClose = (unfinished: number) =>
 export function OpenSwitch({ merchant }: { merchant: MerchantWithMenu }) {
   const online = useOnline();
   const unfinished = useOrderCount();
-  const { tone, title, detail } = describeTrading(merchant, online);
+  const { tone, title, detail } = describeTrading(merchant, online, useFeeDoubt());
   const change = useSetOpen();
 
   async function setOpen(isOpen: boolean) {

@@ -45,8 +45,21 @@ function whileOnline({ isOpen, acceptingOrders, closedReason, menu }: TradingFac
 export const isInterrupted = ({ isOpen, acceptingOrders, closedReason }: TradingFacts) =>
   isOpen ? !acceptingOrders : closedReason === 'missed_orders';
 
-/** What the Open switch says of a merchant. */
-export function describeTrading(merchant: TradingFacts, online: boolean): Trading {
+/** What the Open switch says. There is `feeDoubt` once a fee has fallen due since the last answer. */
+export function describeTrading(
+  merchant: TradingFacts,
+  online: boolean,
+  feeDoubt?: { isHidden: boolean },
+): Trading {
+  if (merchant.isOpen && feeDoubt && (feeDoubt.isHidden || !merchant.acceptingOrders)) {
+    return {
+      tone: 'warning',
+      title: 'Open, but may be hidden',
+      detail: online
+        ? 'Checking whether customers can find you…'
+        : 'With no signal we can’t tell whether customers can find you, and you can’t close.',
+    };
+  }
   const trading = whileOnline(merchant);
   if (online) return trading;
   const detail = merchant.acceptingOrders

@@ -11,7 +11,7 @@ import { Button, Card, ErrorBanner, SectionTitle, Sheet, StatusPill, Text } from
 const LATEST_SHOWN = 4;
 
 function statusOf({ status, paidLate, writtenOff }: DailyFee): { label: string; tone: Tone } {
-  if (writtenOff) return { label: 'Waived', tone: 'neutral' };
+  if (writtenOff) return { label: 'Written off', tone: 'neutral' };
   if (status === 'unpaid') return { label: 'Unpaid', tone: 'danger' };
   return paidLate ? { label: 'Paid late', tone: 'warning' } : { label: 'Paid', tone: 'success' };
 }
@@ -64,9 +64,14 @@ function FeeRows({ fees }: { fees: DailyFee[] }) {
   const { format } = useMoney();
   return fees.map(fee => (
     <View key={fee.id} accessible testID="daily-fee" style={layout.row}>
-      <Text variant="item" style={layout.fill}>
-        {formatLocalDate(fee.date)}
-      </Text>
+      <View style={layout.fill}>
+        <Text variant="item">{formatLocalDate(fee.date)}</Text>
+        {fee.owedAgain && (
+          <Text variant="caption" color="muted">
+            Your bank returned the debit
+          </Text>
+        )}
+      </View>
       <StatusPill {...statusOf(fee)} />
       <Text variant="action">{format(fee.amountMinor)}</Text>
     </View>

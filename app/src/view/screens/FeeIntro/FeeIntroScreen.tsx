@@ -2,6 +2,8 @@ import FeeIcon from 'lucide-static/icons/calendar-days.svg';
 import TickIcon from 'lucide-static/icons/check.svg';
 import ClockIcon from 'lucide-static/icons/clock.svg';
 import HiddenIcon from 'lucide-static/icons/eye-off.svg';
+import FreeIcon from 'lucide-static/icons/gift.svg';
+import RiseIcon from 'lucide-static/icons/trending-up.svg';
 import { useState } from 'react';
 import type { ScreenProps } from '@/navigation/types';
 import { useConfig, useMoney } from '@/shared/queries/config';
@@ -16,23 +18,29 @@ import {
   RowGroup,
 } from '@/view/elements';
 import {
-  describeFees,
+  coverOf,
+  freeDaysAhead,
   ifUnpaid,
   isNextFeeCovered,
   nextChargeOf,
   PayFeesSheet,
+  riseOf,
   useFinances,
+  waiverOf,
+  type Finances,
 } from '@/view/features/Fees';
 
 export function FeeIntroScreen({ navigation }: ScreenProps<'FeeIntro'>) {
-  const fee = useMoney().format(useConfig().dailyFeeMinor);
   const query = useFinances();
+  const config = useConfig();
+  const fee = useMoney().format((query.data ?? config).dailyFeeMinor);
   const nowMs = useServerNow(60_000);
   const [paying, setPaying] = useState(false);
-  const covered = query.data && isNextFeeCovered(query.data);
+  const isSafeTonight =
+    query.data && (isNextFeeCovered(query.data) || freeDaysAhead(query.data, nowMs) > 0);
   const leave = () => navigation.replace('MerchantTabs');
 
-  const footer = covered ? (
+  const footer = isSafeTonight ? (
     <Button label="Go to Dashboard" size="large" onPress={leave} />
   ) : (
     <>
@@ -51,33 +59,42 @@ export function FeeIntroScreen({ navigation }: ScreenProps<'FeeIntro'>) {
       <QueryView query={query} placeholder={<Placeholders count={2} />}>
         {finances => (
           <>
-            <RowGroup>
-              <IconRow
-                icon={ClockIcon}
-                tone="info"
-                title={`First charge: ${nextChargeOf(finances, nowMs)}`}
-                detail="Then every night, open or closed, from your balance."
-              />
-              {covered ? (
-                <IconRow
-                  icon={TickIcon}
-                  tone="success"
-                  title={describeFees(finances, nowMs).title}
-                  detail="Your Dashboard warns you before a fee would go unpaid."
-                />
-              ) : (
-                <IconRow
-                  icon={HiddenIcon}
-                  tone="warning"
-                  title="If it goes unpaid"
-                  detail={ifUnpaid(finances)}
-                />
-              )}
-            </RowGroup>
+            <Terms finances={finances} nowMs={nowMs} />
             <PayFeesSheet open={paying} onClose={() => setPaying(false)} />
           </>
         )}
       </QueryView>
     </NightScreen>
+  );
+}
+
+function Terms({ finances, nowMs }: { finances: Finances; nowMs: number }) {
+  const [waiver, rise] = [waiverOf(finances), riseOf(finances)];
+  return (
+    <RowGroup>
+      {!!waiver && <IconRow icon={FreeIcon} tone="success" title={waiver} />}
+      <IconRow
+        icon={ClockIcon}
+        tone="info"
+        title={`First charge: ${nextChargeOf(finances, nowMs)}`}
+        detail="Then every night, open or closed, from your balance."
+      />
+      {!!rise && <IconRow icon={RiseIcon} tone="warning" title={rise} />}
+      {isNextFeeCovered(finances) ? (
+        <IconRow
+          icon={TickIcon}
+          tone="success"
+          title={coverOf(finances, nowMs)}
+          detail="Your Dashboard warns you before a fee would go unpaid."
+        />
+      ) : (
+        <IconRow
+          icon={HiddenIcon}
+          tone="warning"
+          title="If it goes unpaid"
+          detail={ifUnpaid(finances)}
+        />
+      )}
+    </RowGroup>
   );
 }
