@@ -1,5 +1,5 @@
 /** A schedule counts dates, and the zone only says when each falls due. So none repeats or is skipped. */
-import { sql, type NotNull } from 'kysely';
+import { sql } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
 import { anyOf, tableOf } from '../../platform/database/index.ts';
 import { addDays, firstFeeDateAfter, scheduleFor } from './calendar.ts';
@@ -9,16 +9,14 @@ import { BILLING_COLUMNS, type BilledMerchant } from './tables.ts';
 /** Small enough that a request which needs one of a batch's merchants hardly notices the wait. */
 const BATCH_SIZE = 250;
 
-export type DueMerchant = BilledMerchant & { nextDate: string; chargeAt: Date; feeMinor: number };
+export type DueMerchant = BilledMerchant & { nextDate: string; feeMinor: number };
 
-/** A batch of the merchants who have a fee coming. */
+/** A batch of merchants, each with its next date and what that will cost. */
 export const selectSchedules = ({ db }: Context) =>
   db
     .selectFrom('merchants')
     .innerJoin('feeSchedules', 'merchantId', 'id')
-    .select([...BILLING_COLUMNS, 'nextDate', 'chargeAt', NEXT_FEE_MINOR.as('feeMinor')])
-    .where('chargeAt', 'is not', null)
-    .$narrowType<{ chargeAt: NotNull }>()
+    .select([...BILLING_COLUMNS, 'nextDate', NEXT_FEE_MINOR.as('feeMinor')])
     .limit(BATCH_SIZE);
 
 /** The next batch of merchants whose time to be charged, or warned, has come. */
@@ -74,16 +72,16 @@ export async function resumeFees(tx: Tx, merchant: BilledMerchant): Promise<void
 
 export async function advanceSchedules(tx: Tx, merchants: DueMerchant[]): Promise<void> {
   // Zone arithmetic is slow, and a batch holds few different zones and dates.
-  const known = new Map<string, ReturnType<typeof scheduleFor>>();
-  const rows = merchants.map(({ id, nextDate, timeZone }) => {
+  const groups = new Map<string, ReturnType<typeof scheduleFor> & { ids: string[] }>();
+  for (const { id, nextDate, timeZone } of merchants) {
     const key = `${nextDate} ${timeZone}`;
-    const schedule = known.get(key) ?? scheduleFor(addDays(nextDate, 1), timeZone);
-    known.set(key, schedule);
-    return { id, ...schedule };
-  });
-  const columns = 'id uuid, "nextDate" date, "chargeAt" timestamptz, "warnAt" timestamptz';
+    const group = groups.get(key) ?? { ...scheduleFor(addDays(nextDate, 1), timeZone), ids: [] };
+    group.ids.push(id);
+    groups.set(key, group);
+  }
+  const columns = 'ids uuid[], "nextDate" date, "chargeAt" timestamptz, "warnAt" timestamptz';
   await sql`
     update fee_schedules set next_date = "nextDate", charge_at = "chargeAt", warn_at = "warnAt"
-    from ${tableOf(rows, columns)} advanced
+    from ${tableOf([...groups.values()], columns)} advanced, unnest(ids) id
     where merchant_id = id`.execute(tx.db);
 }

@@ -9,14 +9,18 @@ import { warningOf } from './notices.ts';
 import { NEXT_FEE_MINOR } from './rates.ts';
 import { selectDue, selectSchedules, updateSchedules, type DueMerchant } from './schedule.ts';
 
+/** Comparing with the highest rate first spares working out the fee for most. */
 const isUncovered = ({ clock }: Context) => sql<boolean>`(
   charge_at > ${clock.now()} and not auto_debit and exists (
-    select from wallets where wallets.id = wallet_id and balance_minor < ${NEXT_FEE_MINOR}))`;
+    select from wallets where wallets.id = wallet_id
+      and balance_minor < (select max(amount_minor) from fee_rates) and balance_minor < ${NEXT_FEE_MINOR}))`;
+
+const CHARGE_AT = sql<Date>`charge_at`.as('chargeAt');
 
 const NOT_WARNED = sql<boolean>`warned_of is distinct from next_date`;
 
 /** A warning is worthless once the fee has fallen due, so it expires then. */
-async function warn(tx: Tx, merchants: DueMerchant[]) {
+async function warn(tx: Tx, merchants: (DueMerchant & { chargeAt: Date })[]) {
   const warnings = (await withFunds(tx, merchants)).map(merchant => ({
     userId: merchant.userId,
     content: warningOf(merchant),
@@ -34,9 +38,9 @@ export const warnOfUncoveredFees = rowJob({
   everyMs: MINUTE_MS,
   batchesAtOnce: 1,
   due: ctx =>
-    selectDue(ctx, 'warnAt').select(
-      sql<boolean>`${isUncovered(ctx)} and ${NOT_WARNED}`.as('needsWarning'),
-    ),
+    selectDue(ctx, 'warnAt')
+      .select(CHARGE_AT)
+      .select(sql<boolean>`${isUncovered(ctx)} and ${NOT_WARNED}`.as('needsWarning')),
   async handle(tx, due) {
     const [toWarn, others] = [due.filter(m => m.needsWarning), due.filter(m => !m.needsWarning)];
     await warn(tx, toWarn);
@@ -53,7 +57,11 @@ export const watchCoveredFees = rowJob({
   everyMs: MINUTE_MS,
   batchesAtOnce: 1,
   due: ctx =>
-    selectSchedules(ctx).where('warnAt', 'is', null).where(NOT_WARNED).where(isUncovered(ctx)),
+    selectSchedules(ctx)
+      .select(CHARGE_AT)
+      .where('warnAt', 'is', null)
+      .where(NOT_WARNED)
+      .where(isUncovered(ctx)),
   handle: warn,
 });
 
