@@ -51,7 +51,7 @@ test('fees that are owed again', async () => {
   await photographAt(page, 'owed again', 'fee-owed-again');
 
   await openTab(page, 'Earnings');
-  await scrollTo(page, 'Your bank returned the debit');
+  await scrollTo(page, 'Daily fees');
   await photograph(page, 'fee-list-owed-again');
 });
 

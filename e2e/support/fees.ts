@@ -36,6 +36,7 @@ export async function enterAccount(page, holder, accountNumber) {
 
 export const submitAccount = async (page, holder, accountNumber) =>
   tap(await enterAccount(page, holder, accountNumber), 'Link account');
+
 /** Closes the app, lets time pass for the market and the phone, and opens it with no signal. */
 export async function reopenOffline(market, page, seconds) {
   const saved = () => page.evaluate(() => JSON.stringify(sessionStorage));

@@ -2,10 +2,12 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { routes, type FeeStatement, type RouteOutput } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
 import { serverNow } from '@/shared/services/serverClock';
-import { byPage, OWN_MERCHANT, refreshTopics } from './client';
+import { byPage, OWN_MERCHANT, queryClient, refreshTopics } from './client';
 import { useKeyedRequest } from './useKeyedRequest';
 
 const [SOONEST_MS, LATEST_MS] = [30_000, 3_600_000];
+
+const STANDING = [OWN_MERCHANT, 'fees'];
 
 /** So that no lost hint leaves yesterday's standing on the screen. */
 const untilNextCharge = ({ nextChargeAt }: FeeStatement) =>
@@ -14,10 +16,12 @@ const untilNextCharge = ({ nextChargeAt }: FeeStatement) =>
 /** The merchant's standing: status, debt and `nextChargeAt`. */
 export const useFees = () =>
   useQuery({
-    queryKey: [OWN_MERCHANT, 'fees'],
+    queryKey: STANDING,
     queryFn: ({ signal }) => api(routes.listFees, { signal }),
     refetchInterval: ({ state }) => !!state.data && untilNextCharge(state.data),
   });
+
+export const refreshFees = () => queryClient.invalidateQueries({ queryKey: STANDING });
 
 export const useFeeHistory = () =>
   useInfiniteQuery({

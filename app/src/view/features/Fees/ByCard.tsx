@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useMoney } from '@/shared/queries/config';
+import { refreshFees } from '@/shared/queries/fees';
 import { serverNow } from '@/shared/services/serverClock';
 import { Banner, Facts, Text } from '@/view/elements';
 import { AmountTiles, PayByCardButton, type CardPayment } from '@/view/features/TopUp';
@@ -15,8 +17,14 @@ interface Props {
 }
 
 export function ByCard({ finances, payment, chosenMinor, onChoose }: Props) {
-  const { balanceMinor, owedMinor } = finances;
+  const { balanceMinor, owedMinor, cardWaitsFor } = finances;
   const { format } = useMoney();
+
+  // What a card may pay moves with time, and with payments from another phone.
+  useEffect(() => {
+    if (payment.open) refreshFees();
+  }, [payment.open, balanceMinor, cardWaitsFor]);
+
   const { offers, note } = cardOffers(finances);
   const offer = offers.find(({ amountMinor }) => amountMinor === chosenMinor) ?? offers[0];
   if (!offer) return <Banner tone="info" title="You can’t pay by card right now" message={note} />;
