@@ -66,7 +66,7 @@ test('while transfers are paused, a debt is paid by card', async () => {
 
   await tap(page, 'Pay now');
 
-  await expect(sheetOf(page)).toShow('so we can’t debit your account');
+  await expect(sheetOf(page)).toShow('Bank transfers are paused');
   await expect(sheetOf(page)).toShow('The smallest card payment is $5.00.');
   await expect(page.getByRole('radio', { name: 'Payout account' })).not.toBeVisible();
 });

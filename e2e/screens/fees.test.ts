@@ -67,7 +67,7 @@ test('while transfers are paused', async () => {
 
   const page = await openApp(market, { as: owing });
   await tap(page, 'Pay now');
-  await photographAt(page, 'can’t debit', 'fee-pay-while-paused');
+  await photographAt(page, 'transfers are paused', 'fee-pay-while-paused');
 });
 
 test('offline after a fee has fallen due', async () => {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { usePayFees } from '@/shared/queries/fees';
 import { serverNow } from '@/shared/services/serverClock';
 import { useWhen } from '@/shared/utils/useWhen';
-import { Banner, ErrorBanner, FilterPills, showToast } from '@/view/elements';
+import { ErrorBanner, FilterPills, showToast } from '@/view/elements';
 import { CardPaymentSheet, useCardPayment, type SheetControl } from '@/view/features/TopUp';
 import { AutoDebitRow } from './AutoDebitRow';
 import { ByCard } from './ByCard';
@@ -38,8 +38,7 @@ function WaysToPay({ finances, ...sheet }: SheetControl & { finances: Finances }
       sheet.onClose();
     },
   });
-  const couldDebit = owedMinor > 0 && !!account && !debitsBlocked;
-  const canDebit = couldDebit && !finances.paused;
+  const canDebit = owedMinor > 0 && !!account && !debitsBlocked && !finances.paused;
 
   // Turning automatic debit on takes nothing yet, so the one-off debit is brought forward.
   useWhen(finances.autoDebit, () => setMethod('debit'));
@@ -55,12 +54,6 @@ function WaysToPay({ finances, ...sheet }: SheetControl & { finances: Finances }
       title={owedMinor > 0 ? 'Pay your fees' : 'Pay fees ahead'}
       closeOnSuccess
     >
-      {couldDebit && finances.paused && (
-        <Banner
-          tone="info"
-          message="Bank transfers are paused for now, so we can’t debit your account."
-        />
-      )}
       {canDebit && (
         <FilterPills label="Pay from" options={METHODS} value={method} onChange={setMethod} />
       )}

@@ -40,12 +40,12 @@ test.each([
   [{ ...TWO_DAYS_OLD, tradeInArrears: true }, 'warning', /may be in arrears/],
   [{ ...TWO_DAYS_OLD, ...BEHIND, cardWaitsFor: 'provider' }, 'warning', /you owed \$2\.00/],
   [{ ...TWO_DAYS_OLD, ...BEHIND, feeStatus: 'suspended' }, 'danger', /Suspended/],
-  [{ ...TWO_DAYS_OLD, autoDebit: true, paused: true }, 'neutral', /may have changed/],
+  [{ ...TWO_DAYS_OLD, autoDebit: true, paused: true }, 'neutral', /out of date/],
   [{ ...TWO_DAYS_OLD, autoDebit: true, paused: true, online: true }, 'info', /are waiting/],
 ])('the banner for %j', (finances, tone, words) => {
   const news = describeFees({ ...NEW_MERCHANT, ...finances }, NOON);
   expect(news.tone).toBe(tone);
-  expect(`${news.title} ${news.message}`).toMatch(words);
+  expect(`${news.title} ${news.message}`.replace(/\s/g, ' ')).toMatch(words);
 });
 
 test.each([

@@ -37,12 +37,14 @@ export const nextChargeOf = ({ nextChargeAt, timeZone }: Finances, nowMs: number
 const dueOf = ({ nextChargeAt: at, timeZone }: Finances, nowMs: number) =>
   `${formatDayMidSentence(at, nowMs, timeZone)}, ${formatTime(at, timeZone)}`;
 
+const unbrokenDate = (date: string) => formatLocalDate(date).replace(/ /g, '\u00a0');
+
 export const waiverOf = ({ waivedUntil }: Finances) =>
-  waivedUntil && `Fees waived through ${formatLocalDate(waivedUntil)}`;
+  waivedUntil && `Fees waived through ${unbrokenDate(waivedUntil)}`;
 
 export const riseOf = ({ feeRise, currency }: Finances) =>
   feeRise &&
-  `The fee rises to ${formatMoney(feeRise.amountMinor, currency)} on ${formatLocalDate(feeRise.firstDate)}`;
+  `The fee rises to ${formatMoney(feeRise.amountMinor, currency)} on ${unbrokenDate(feeRise.firstDate)}`;
 
 /** What an unpaid fee means for trading. */
 export const ifUnpaid = ({ tradeInArrears }: Finances) =>
@@ -117,7 +119,7 @@ function describeDoubt(finances: Finances, nowMs: number): FeeNews {
   const { owes, isHidden } = likelyByNow(finances, nowMs);
   return {
     tone: owes ? 'warning' : 'neutral',
-    title: online ? 'Checking your fees…' : 'Your fees may have changed',
+    title: online ? 'Checking your fees…' : 'Your fee status is out of date',
     message: sentences(
       `Before the fee due ${dueOf(finances, nowMs)}, ${had}.`,
       owes && (isHidden ? 'Your stall may be hidden by now.' : 'You may be in arrears by now.'),
@@ -131,9 +133,14 @@ const WAITING: FeeNews = {
   tone: 'info',
   title: 'Your daily fees are waiting',
   message:
-    'Bank transfers are paused for now. Your stall stays listed, and the fees are charged afterwards.',
+    'Bank transfers are paused for now. The fees are charged afterwards, and don’t hide your stall meanwhile.',
   actionLabel: 'Manage',
 };
+
+function describeStanding(finances: Finances, nowMs: number): FeeNews {
+  if (finances.owedMinor > 0) return describeDebt(finances, nowMs);
+  return isOverdue(finances, nowMs) ? WAITING : describeCover(finances, nowMs);
+}
 
 function withCardPayment(news: FeeNews, { cardWaitsFor }: Finances): FeeNews {
   switch (cardWaitsFor) {
@@ -157,12 +164,7 @@ function withCardPayment(news: FeeNews, { cardWaitsFor }: Finances): FeeNews {
 /** What the fee banner says. */
 export function describeFees(finances: Finances, nowMs: number): FeeNews {
   if (isInDoubt(finances, nowMs)) return describeDoubt(finances, nowMs);
-  const news =
-    finances.owedMinor > 0
-      ? describeDebt(finances, nowMs)
-      : isOverdue(finances, nowMs)
-        ? WAITING
-        : describeCover(finances, nowMs);
+  const news = describeStanding(finances, nowMs);
   const rise = riseOf(finances);
   return withCardPayment(
     { ...news, message: sentences(news.message, rise && `${rise}.`) },
