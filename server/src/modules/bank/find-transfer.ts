@@ -1,8 +1,8 @@
+import { bankReferenceOf } from '@vendor-wallet/contract';
 import type { Context } from '../../platform/context.ts';
 import { found, invalidField } from '../../platform/refusal.ts';
 import { compact } from './details/tidy.ts';
 import { expandId } from './files/spelling.ts';
-import { bankReferenceOf } from './reference.ts';
 import type { BankTransferRow } from './tables.ts';
 
 /** Finds a transfer by its reference or its id, as someone copies either from a bank's notice. */

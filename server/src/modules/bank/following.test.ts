@@ -8,7 +8,7 @@ import {
   WEDNESDAY_NOON,
 } from '../../../test/support/fees.ts';
 import { balanceOf, sharedMarket } from '../../../test/support/market.ts';
-import { newFile } from '../../../test/support/operator.ts';
+import { linesOf, newFile } from '../../../test/support/operator.ts';
 import { audit, operate } from '../operator/index.ts';
 
 const market = sharedMarket({ at: WEDNESDAY_NOON });
@@ -22,8 +22,8 @@ const payoutsOf = async merchant => (await merchant.call(routes.listPayouts)).it
 const debitsOf = async merchant => (await merchant.call(routes.listFeeDebits)).items;
 
 /** Exports what waits, and gives the step that confirms it. */
-async function exportBatch() {
-  await run('bank export', undefined, { file: newFile('bank.csv') });
+async function exportBatch(file = newFile('bank.csv')) {
+  await run('bank export', undefined, { file });
   const { id } = await market.db
     .selectFrom('bankBatches')
     .select('id')
@@ -163,6 +163,17 @@ test('a cancelled payout says so', async () => {
     { ...payout, status: 'cancelled', returnedAt: now() },
   ]);
   expect((await subjectsTo(merchant)).at(-1)).toBe('Payout of $20.00 cancelled');
+});
+
+test('the mail of a debit names its mandate as the bank’s file does', async () => {
+  const merchant = await debitedFor(1);
+  const file = newFile('bank.csv');
+  const confirm = await exportBatch(file);
+  await confirm();
+
+  const [{ text }] = await bankMailsTo(merchant);
+  const [, reference, mandate] = /Reference: (\w+)\nMandate: (\w{32})$/.exec(text);
+  expect(linesOf(file).find(line => line.includes(reference))).toContain(`,${mandate},`);
 });
 
 test('a returned debit says why fees are owed again, in one mail with those that it cancels', async () => {

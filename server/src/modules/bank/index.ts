@@ -1,3 +1,4 @@
+export { bankReferenceOf } from '@vendor-wallet/contract';
 export { linkedAccounts, openAccount, sealAccount } from './accounts.ts';
 export { writeBatchFile } from './batch-file.ts';
 export {
@@ -34,7 +35,6 @@ export {
   refuseIfPaused,
   startPause,
 } from './pause.ts';
-export { bankReferenceOf } from './reference.ts';
 export { bankModule } from './routes.ts';
 export type { BankTransferRow } from './tables.ts';
 export { tellOfTransfers } from './tell.ts';

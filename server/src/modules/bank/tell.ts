@@ -16,6 +16,7 @@ export async function tellOfTransfers(
   const content = sql<BankNotice>`${shared}::jsonb || jsonb_build_object(
     'kind', concat_ws('_', 'bank', kind, ${status}::text),
     'timeZone', coalesce(time_zone, 'UTC'),
+    'mandate', upper(replace(mandate_id::text, '-', '')),
     'transfer', jsonb_build_object(
       'id', transfer.id, 'kind', kind, 'amountMinor', amount_minor, 'maskedReference', masked_reference
     ))`;

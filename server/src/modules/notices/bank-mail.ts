@@ -13,6 +13,8 @@ export interface Aftermath {
 export interface BankNotice extends Aftermath {
   kind: keyof typeof WORDINGS;
   transfer: Pick<BankTransfer, 'id' | 'kind' | 'amountMinor' | 'maskedReference'>;
+  /** A debit's, as bank files spell it. */
+  mandate: string | null;
   /** ISO 8601. */
   at: string;
   timeZone: string;
@@ -68,8 +70,8 @@ const WORDINGS = {
   (facts: Facts) => [subject: string, ...paragraphs: (string | undefined)[]]
 >;
 
-export function bankMail(notice: BankNotice, { currency, mode }: Settings) {
-  const { kind, transfer, at, timeZone, unlinked, cancelledMinor } = notice;
+export function bankMail(notice: BankNotice, { currency, mode, originator }: Settings) {
+  const { kind, transfer, mandate, at, timeZone, unlinked, cancelledMinor } = notice;
   const amount = formatMoney(transfer.amountMinor, currency);
   const [subject, ...paragraphs] = WORDINGS[kind]({
     amount,
@@ -82,6 +84,8 @@ export function bankMail(notice: BankNotice, { currency, mode }: Settings) {
     `Amount: ${amount}${mode === 'sandbox' ? ' (test money)' : ''}`,
     `Date: ${time.toFormat('d MMMM yyyy, HH:mm ZZZZ')}`,
     `Reference: ${bankReferenceOf(transfer)}`,
-  ];
+    mandate && `Mandate: ${mandate}`,
+    mandate && originator.SEPA_CREDITOR_ID && `Creditor identifier: ${originator.SEPA_CREDITOR_ID}`,
+  ].filter(Boolean);
   return { subject, text: [...paragraphs.filter(Boolean), facts.join('\n')].join('\n\n') };
 }

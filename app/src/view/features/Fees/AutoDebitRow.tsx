@@ -71,7 +71,7 @@ export function AutoDebitRow({ finances, link, outlined, endedWithAccount, onPay
         <Banner
           tone="warning"
           title={`You still owe ${format(owedMinor)}`}
-          message="Turning this on takes nothing by itself. You can clear what you owe now."
+          message="Automatic debit doesn’t pay this right away. You can clear it now."
           action={onPay && { label: 'Clear it now', onPress: onPay }}
         />
       );

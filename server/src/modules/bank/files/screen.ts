@@ -1,6 +1,6 @@
 /** Sorts out the transfers that a file cannot hold, so that one of them does not stop the rest. */
+import { bankReferenceOf } from '@vendor-wallet/contract';
 import type { Context } from '../../../platform/context.ts';
-import { bankReferenceOf } from '../reference.ts';
 import type { Kind, Limits } from './format.ts';
 import { openLine, type SealedLine } from './lines.ts';
 

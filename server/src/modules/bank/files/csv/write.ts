@@ -1,6 +1,6 @@
+import { bankReferenceOf } from '@vendor-wallet/contract';
 import { writeCsv, type Cell } from '../../../../platform/csv.ts';
 import { numbersOf } from '../../details/account.ts';
-import { bankReferenceOf } from '../../reference.ts';
 import type { Format } from '../format.ts';
 import { compactId } from '../spelling.ts';
 import { COLUMNS, controlOf, type Column } from './columns.ts';

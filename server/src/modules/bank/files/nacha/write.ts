@@ -1,8 +1,8 @@
+import { bankReferenceOf } from '@vendor-wallet/contract';
 import { DateTime } from 'luxon';
 import type { z } from 'zod';
 import { writeNewTexts } from '../../../../platform/files.ts';
 import type { BankAccount } from '../../details/account.ts';
-import { bankReferenceOf } from '../../reference.ts';
 import type { Format } from '../format.ts';
 import type { Batch, Line, Purpose } from '../lines.ts';
 import { AchOriginator, readOriginator } from '../originator.ts';

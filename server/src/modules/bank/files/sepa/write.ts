@@ -1,12 +1,11 @@
 /** ISO 20022 messages in the versions of SEPA's rulebooks since 2023. */
 import { format, parse } from 'node:path';
-import { formatAmount } from '@vendor-wallet/contract';
+import { bankReferenceOf, formatAmount } from '@vendor-wallet/contract';
 import { DateTime } from 'luxon';
 import type { z } from 'zod';
 import type { Context } from '../../../../platform/context.ts';
 import { writeNewTexts } from '../../../../platform/files.ts';
 import type { BankAccount } from '../../details/account.ts';
-import { bankReferenceOf } from '../../reference.ts';
 import type { Format, Kind } from '../format.ts';
 import { totalOf, type Batch, type Line, type Lines, type Section } from '../lines.ts';
 import { readOriginator, SepaCreditor, SepaDebtor } from '../originator.ts';

@@ -1,1 +1,0 @@
-export { bankReferenceOf } from '@vendor-wallet/contract';
