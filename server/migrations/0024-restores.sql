@@ -13,5 +13,6 @@ alter table bank_transfers add column is_recovered boolean not null default fals
 create table ownerless_transfers (
   id uuid primary key,
   kind text not null check (kind in ('debit', 'payout')),
-  amount_minor bigint not null check (amount_minor > 0)
+  amount_minor bigint not null check (amount_minor > 0),
+  returned_at timestamptz
 );

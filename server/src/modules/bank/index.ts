@@ -20,7 +20,7 @@ export type { FileOrder } from './files/format.ts';
 export { chooseFormat } from './files/formats.ts';
 export { readBankFile } from './files/read.ts';
 export type { LeftOut, Screened } from './files/screen.ts';
-export { findByReference } from './find-transfer.ts';
+export { findByReference, readReference } from './find-transfer.ts';
 export { maskedReferenceOf, numbersOf, type BankAccount } from './details/account.ts';
 export { checkOneLine } from './details/one-line.ts';
 export { bankTransfersNamed, listBankTransfers, presentBankTransfer } from './following.ts';

@@ -5,7 +5,7 @@ import { anyOf, type Tables } from '../../platform/database/index.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { lockMerchant } from '../merchants/index.ts';
 import { unlinkAccount } from './accounts.ts';
-import { refuseIfPaused } from './pause.ts';
+import { IS_PAUSED, refuseIfPaused } from './pause.ts';
 import type { BankTransferRow } from './tables.ts';
 import { tellOfTransfers } from './tell.ts';
 
@@ -30,10 +30,12 @@ export const findBankTransfer = (
 export const selectUnsettled = ({ db }: Context) =>
   db.selectFrom('bankTransfers').where('sealedAccount', 'is not', null);
 
+/** None after a restore, when one that seems to wait may be at the bank already. */
 export const unsettledDebitsOf = (ctx: Context, accountId: string | null) =>
   selectUnsettled(ctx)
     .selectAll()
     .where(eb => eb.and({ kind: 'debit', accountId }))
+    .where(eb => eb.not(IS_PAUSED))
     .orderBy('seq')
     .forNoKeyUpdate()
     .execute();

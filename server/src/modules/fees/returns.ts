@@ -44,11 +44,10 @@ async function reverseDebit(
   cause: ReturnCause,
 ) {
   const { id, walletId, amountMinor } = debit;
-  if (debit.isRecovered) {
-    await findWhatItPaid(tx, debit);
-  }
+  const madeGood = debit.isRecovered ? [await findWhatItPaid(tx, debit)] : [];
   const { merchantId, paid } = await reopenFees(tx, debit);
   await post(tx, [
+    ...madeGood,
     ...paid.map(fee => feeReversal(fee, walletId, externalRef)),
     {
       name: `debit:${id}:returned`,

@@ -3,6 +3,7 @@ import { formatMoney } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { hint } from '../../platform/bus.ts';
 import type { Tx } from '../../platform/context.ts';
+import { anyOf } from '../../platform/database/index.ts';
 import { adoptTransfers, shortfallEntry, type AdoptedTransfer } from '../bank/index.ts';
 import { giveBack } from '../fees/index.ts';
 import { lockWallets, post } from '../ledger/index.ts';
@@ -23,10 +24,16 @@ const entryInWallet = (transfer: AdoptedTransfer) =>
 /** The fees that a debit paid went with the restore, so its money pays them anew from the balance. */
 export async function bookDebits(tx: Tx, batchId: number, debits: AdoptedTransfer[]) {
   const wallets = await lockWalletsOf(tx, debits);
-  const closed = new Set(wallets.filter(wallet => wallet.closedAt).map(({ id }) => id));
+  const ofDeleted = await tx.db
+    .selectFrom('merchants')
+    .select('walletId')
+    .where('walletId', '=', anyOf(wallets.map(({ id }) => id)))
+    .where('deletedAt', 'is not', null)
+    .execute();
+  const deleted = new Set(ofDeleted.map(({ walletId }) => walletId));
   await adoptTransfers(tx, batchId, debits);
-  await post(tx, debits.filter(debit => !closed.has(debit.walletId)).map(entryInWallet));
-  for (const debit of debits.filter(({ walletId }) => closed.has(walletId))) {
+  await post(tx, debits.filter(debit => !deleted.has(debit.walletId)).map(entryInWallet));
+  for (const debit of debits.filter(({ walletId }) => deleted.has(walletId))) {
     const what = `A debit of ${formatMoney(debit.amountMinor, tx.settings.currency)}`;
     await giveBack(tx, debit.walletId, what, entryInWallet(debit));
   }

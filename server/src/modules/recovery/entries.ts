@@ -15,3 +15,15 @@ export function entryOf({ id, kind, amountMinor }: FiledTransfer, ours: Side): T
     externalRef: name,
   };
 }
+
+export function returnEntryOf(transfer: FiledTransfer, ours: Side, externalRef: string): Transfer {
+  const { id, kind, amountMinor } = transfer;
+  const sides = kind === 'payout' ? { from: BANK, to: ours } : { from: ours, to: BANK };
+  return {
+    name: `${kind}:${id}:returned`,
+    type: 'refund',
+    reason: { code: `${kind}_returned` },
+    legs: legsOf(amountMinor, sides),
+    externalRef,
+  };
+}

@@ -1,10 +1,10 @@
 /** Transfers of people who joined after the backup. The bank made them, so the books show them. */
 import type { Context, Tx } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/index.ts';
-import type { FiledTransfer } from '../bank/index.ts';
+import { readReference, type FiledTransfer } from '../bank/index.ts';
 import { post } from '../ledger/index.ts';
 import { flagOwnerless } from './cases.ts';
-import { entryOf } from './entries.ts';
+import { entryOf, returnEntryOf } from './entries.ts';
 
 export const findOwnerless = ({ db }: Context, ids: string[]) =>
   db.selectFrom('ownerlessTransfers').selectAll().where('id', '=', anyOf(ids)).execute();
@@ -18,4 +18,25 @@ export async function bookOwnerless(
   await tx.db.insertInto('ownerlessTransfers').values({ id, kind, amountMinor }).execute();
   await post(tx, [entryOf(transfer, { account: 'losses' })]);
   await flagOwnerless(tx, batchId, transfer);
+}
+
+/** Gives false if its return is on record already, and nothing if no such transfer is. */
+export async function returnOwnerless(tx: Tx, reference: string, externalRef: string) {
+  const { firstId, lastId, fits } = readReference(reference);
+  const inRange = await tx.db
+    .selectFrom('ownerlessTransfers')
+    .selectAll()
+    .where(eb => eb.between('id', firstId, lastId))
+    .execute();
+  const transfer = inRange.find(fits);
+  if (!transfer || transfer.returnedAt) {
+    return transfer && false;
+  }
+  await tx.db
+    .updateTable('ownerlessTransfers')
+    .set({ returnedAt: tx.clock.now() })
+    .where('id', '=', transfer.id)
+    .execute();
+  await post(tx, [returnEntryOf(transfer, { account: 'losses' }, externalRef)]);
+  return true;
 }

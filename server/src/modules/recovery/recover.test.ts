@@ -178,6 +178,77 @@ describe.runIf(onPostgres)('rarer cases', () => {
     expect([await balanceOf(merchant), await market.totalOf('losses')]).toEqual([0, -1000]);
   });
 
+  test('a recovered debit can bounce after its owner has left, whatever fees it paid', async () => {
+    const before = await restorableMarket();
+    const stall = await before.earner(0);
+    await passNights(before, stall);
+    const restore = await before.backUp();
+    await stall.call(routes.payFees);
+    const file = await before.settle();
+    const [debit] = (await stall.call(routes.listFeeDebits)).items;
+    const market = await restore();
+    await market.run('write-off', { subject: stall.email });
+    await market.recover([file]);
+    await market.run('payout', { subject: stall.email });
+    await again(market, stall).call(routes.deleteMe);
+
+    await market.run('bank returned', { subject: debit.id });
+
+    expect([await market.totalOf('wallets'), await market.totalOf('bank')]).toEqual([0, 100]);
+  });
+
+  test('a bounce in the pause withdraws no debit, since the bank may have made it', async () => {
+    const before = await restorableMarket();
+    const stall = await before.earner(0);
+    await changeProfile(stall, { autoDebit: true });
+    await passNights(before, stall);
+    await before.settle();
+    await passNights(before, stall);
+    const restore = await before.backUp();
+    const file = await before.settle();
+    const [, bounced] = (await stall.call(routes.listFeeDebits)).items;
+
+    const market = await restore();
+    await market.run('bank returned', { subject: bounced.id });
+    await market.recover([file]);
+
+    expect((await feesOf(again(market, stall))).owedMinor).toBe(100);
+    expect(await market.totalOf('bank')).toBe(-100);
+    expect(await casesOf(market)).toEqual([]);
+  });
+
+  test('the return of a payout to someone who joined after the backup is booked once', async () => {
+    const before = await restorableMarket();
+    const restore = await before.backUp();
+    const { reference } = await payOut(await before.earner(2));
+    const file = await before.settle();
+    const market = await restore();
+    const returned = reference.toLowerCase();
+
+    await market.recover([file], { returned });
+
+    expect((await market.recover([file], { returned })).outcome).toBe('unchanged');
+    expect([await market.totalOf('bank'), await market.totalOf('losses')]).toEqual([0, 0]);
+  });
+
+  test('a debit has a case also if its deleted owner’s wallet was opened again', async () => {
+    const before = await restorableMarket();
+    const stall = await before.earner(1);
+    const payout = await payOut(stall);
+    await before.settle();
+    await passNights(before, stall);
+    const restore = await before.backUp();
+    await stall.call(routes.payFees);
+    const file = await before.settle();
+
+    const market = await restore();
+    await again(market, stall).call(routes.deleteMe);
+    await market.run('bank returned', { subject: payout.id });
+    await market.recover([file]);
+
+    expect(await casesOf(market)).toContainEqual(expect.stringContaining('A debit of $1.00'));
+  });
+
   test('a payout that came back and was requested again is paid once', async () => {
     const before = await restorableMarket();
     const [bounced, cancelled] = [await before.earner(2), await before.earner(3)];

@@ -5,6 +5,7 @@ import { findByReference, holdPayouts, waitingPayoutsOf } from '../bank/index.ts
 import { undoBankTransfer } from '../disputes/index.ts';
 import { findMerchantEvenIfDeleted } from '../merchants/index.ts';
 import { flagStillWaiting } from './cases.ts';
+import { returnOwnerless } from './ownerless.ts';
 
 const isNotFound = (error: unknown) =>
   error instanceof Refusal && error.problem.code === 'not_found';
@@ -21,14 +22,23 @@ export class Returns {
     this.left = new Set(references);
   }
 
+  /** Gives whether that changed anything, or nothing if the transfer is not on record. */
+  private async undo(tx: Tx, reference: string) {
+    const transfer = await findByReference(tx, reference).catch(error =>
+      isNotFound(error) ? undefined : Promise.reject(error),
+    );
+    if (!transfer) {
+      return returnOwnerless(tx, reference, this.externalRef);
+    }
+    const cause = transfer.settledAt ? 'returned' : 'cancelled';
+    return undoBankTransfer(tx, transfer, this.externalRef, cause);
+  }
+
   async undoThoseOnRecord(tx: Tx): Promise<void> {
     for (const reference of this.left) {
-      const transfer = await findByReference(tx, reference).catch(error =>
-        isNotFound(error) ? undefined : Promise.reject(error),
-      );
-      if (transfer) {
-        const cause = transfer.settledAt ? 'returned' : 'cancelled';
-        this.count += Number(await undoBankTransfer(tx, transfer, this.externalRef, cause));
+      const isNew = await this.undo(tx, reference);
+      if (isNew !== undefined) {
+        this.count += Number(isNew);
         this.left.delete(reference);
       }
     }
@@ -38,7 +48,7 @@ export class Returns {
     if (this.left.size > 0) {
       throw new Refusal(
         'not_found',
-        `Neither the backup nor these files have ${[...this.left].join(' or ')} for anyone in this database. Check it, or leave it out of --returned.`,
+        `Neither the backup nor these files have ${[...this.left].join(' or ')}. Check it, or leave it out of --returned.`,
       );
     }
   }

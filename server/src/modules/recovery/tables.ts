@@ -2,6 +2,6 @@ import type { BankTransferRow } from '../bank/index.ts';
 
 declare module '../../platform/database/index.ts' {
   interface Tables {
-    ownerlessTransfers: Pick<BankTransferRow, 'id' | 'kind' | 'amountMinor'>;
+    ownerlessTransfers: Pick<BankTransferRow, 'id' | 'kind' | 'amountMinor' | 'returnedAt'>;
   }
 }

@@ -72,25 +72,24 @@ export const RECORD_CHECKS: Check[] = [
       sql`transfer like 'payout:%' or transfer like 'debit:%'`,
       sql`
         with moves as (
-          select kind || ':' || id as name, amount_minor, shortfall_minor, wallet_id, returned_at,
+          select kind || ':' || id as name, amount_minor, shortfall_minor, ours, returned_at,
             case kind when 'debit' then 'topup' else 'payout' end as type,
-            case kind when 'debit' then 'bank' else wallet_id::text end as source,
-            case kind when 'debit' then wallet_id::text else 'bank' end as destination
-          from bank_transfers
+            case kind when 'debit' then 'bank' else ours end as source,
+            case kind when 'debit' then ours else 'bank' end as destination
+          from (
+            select id, kind, amount_minor, returned_at, shortfall_minor, wallet_id::text as ours
+            from bank_transfers
+            union all
+            select id, kind, amount_minor, returned_at, 0, 'losses' from ownerless_transfers
+          ) transfers
         )
         select name, type, amount_minor, source, destination from moves
         union all
         select name || ':returned', 'refund', amount_minor, destination, source
         from moves where returned_at is not null
         union all
-        select name || ':shortfall', 'refund', shortfall_minor, 'losses', wallet_id::text
-        from moves where shortfall_minor > 0
-        union all
-        select 'payout:' || id, 'payout', amount_minor, 'losses', 'bank'
-        from ownerless_transfers where kind = 'payout'
-        union all
-        select 'debit:' || id, 'topup', amount_minor, 'bank', 'losses'
-        from ownerless_transfers where kind = 'debit'`,
+        select name || ':shortfall', 'refund', shortfall_minor, 'losses', ours
+        from moves where shortfall_minor > 0`,
     ),
   },
   {
