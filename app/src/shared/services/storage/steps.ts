@@ -1,3 +1,4 @@
+import { currencyOf, topUpRange, type Config } from '@vendor-wallet/contract';
 import { deviceStore } from '@/shared/services/device/deviceStore';
 
 /** Passes every object in the cached answers through `convert`. */
@@ -37,3 +38,37 @@ function withCardFields(value: object) {
 
 /** Format 3: cached top-ups have `waitingFor` and `cardRefund`, and the wallet `refundRequest`. */
 export const addCardFields = () => convertCache(withCardFields);
+
+const isConfig = (value: object): value is Config => 'tradeInArrears' in value;
+
+/** What each cached answer gains, by a field that only it has. */
+const bankFieldsFor = (config?: Config): Record<string, object | undefined> => ({
+  tradeInArrears: { feeRise: null },
+  balanceAfterMinor: { bankTransfer: null },
+  paidLate: { owedAgain: false },
+  netMinor: { coveredMinor: 0 },
+  week: { coveredRefunds: [] },
+  payoutsHeld: {
+    paused: false,
+    unlinked: null,
+    creditor: { name: 'Food Vendor Wallet', id: null },
+  },
+  nextChargeAt: config && {
+    owedAgain: false,
+    dailyFeeMinor: config.dailyFeeMinor,
+    feeRise: null,
+    waivedUntil: null,
+    card: { maxMinor: topUpRange(currencyOf(config)).maxMinor, reason: null },
+  },
+});
+
+/** Format 4: cached fees, takings, entries and the payout account tell of rises, waivers and the bank. */
+export async function addBankFields() {
+  let config: Config | undefined;
+  await convertCache(value => (isConfig(value) ? (config = value) : value));
+  const added = Object.entries(bankFieldsFor(config));
+  await convertCache(value => {
+    const [, fields] = added.find(([mark]) => mark in value) ?? [];
+    return fields ? { ...fields, ...value } : value;
+  });
+}
