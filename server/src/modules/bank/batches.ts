@@ -136,7 +136,7 @@ export async function refuseIfUnwritten(ctx: Context, id: number): Promise<void>
   if (!writtenAt && !confirmedAt && transfers > 0) {
     throw new Refusal(
       'invalid_state',
-      `Writing the file of batch ${id} never finished. Run "bank reprint ${id} <file>", and give the bank only one copy.`,
+      `Writing the file of batch ${id} never finished. Run "bank reprint ${id} <file>" with its --format, and give the bank only one copy.`,
     );
   }
 }

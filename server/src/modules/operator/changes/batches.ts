@@ -65,7 +65,7 @@ async function planToWrite(id: number, order: FileOrder, screened: Screened) {
     details: { files: files.map(file => ({ file })), ...listLeftOut(screened) },
     afterCommit: (ctx: Context) =>
       writeBatchFile(ctx, id, order).catch(error => {
-        const advice = `Batch ${id} is kept. Run "bank reprint ${id} <file>".`;
+        const advice = `Batch ${id} is kept. Run "bank reprint ${id} <file>" with the same --format.`;
         throw error instanceof Refusal
           ? new Refusal('invalid_state', `${error.message} ${advice}`)
           : error;
