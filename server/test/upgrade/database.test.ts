@@ -30,6 +30,13 @@ test.each(readdirSync(RELEASES))('the stored database %s opens whole', async nam
   expect(linesOf(file)[1]).toContain('Test Account');
 });
 
+test('a batch that release 0.1.0 left unconfirmed needs no second copy to be confirmed', async () => {
+  const { market } = await openRelease('0.1.0.json.gz');
+  onTestFinished(market.close);
+  const confirm = { command: 'bank confirm', subject: '1', reason: 'Upgrade', by: 'test' };
+  expect((await operate(market.ctx, confirm)).report.outcome).toBe('done');
+});
+
 describe('in a database of release 0.1.0', () => {
   let market, people;
   beforeAll(async () => {
