@@ -1,4 +1,5 @@
 /** Transfers as a file needs them: each with its opened account, and its mandate if it has one. */
+import { ok } from 'node:assert';
 import { sql } from 'kysely';
 import type { Context, Tx } from '../../../platform/context.ts';
 import { rowsOf } from '../../../platform/snapshot.ts';
@@ -93,9 +94,14 @@ export async function openBatch(
   snapshot: Tx,
   { id, exportedAt }: Pick<Batch, 'id' | 'exportedAt'>,
 ): Promise<Batch> {
+  function opened(sealed: SealedLine): Line {
+    const line = openLine(snapshot, sealed);
+    ok(line, `The account of transfer ${sealed.id} cannot be read.`);
+    return line;
+  }
   async function* pagesOf(lines: ReturnType<typeof selectBatchLines>) {
     for await (const rows of rowsOf(snapshot, lines)) {
-      yield rows.map(row => openLine(snapshot, row)!);
+      yield rows.map(opened);
     }
   }
   const lines = selectBatchLines(snapshot, id);

@@ -28,21 +28,24 @@ async function forEachBlock(
   visit: (name: string, values: Values, line: number) => void,
 ) {
   const parser = new SaxesParser({ xmlns: true });
-  const open: Values[] = [{}];
+  const outer: Values[] = [];
+  let values: Values = {};
   let text = '';
   parser.on('opentag', ({ local }) => {
     text = '';
     if (BLOCKS.includes(local)) {
-      open.unshift({});
+      outer.push(values);
+      values = {};
     }
   });
   parser.on('text', more => (text += more));
   parser.on('closetag', ({ local, attributes }) => {
     if (BLOCKS.includes(local)) {
-      visit(local, open.shift()!, parser.line);
+      visit(local, values, parser.line);
+      values = outer.pop() ?? {};
     } else {
-      open[0]![local] = text.trim();
-      open[0]!.Ccy ??= attributes.Ccy?.value;
+      values[local] = text.trim();
+      values.Ccy ??= attributes.Ccy?.value;
     }
   });
   parser.on('error', () => {

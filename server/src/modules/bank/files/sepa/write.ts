@@ -1,4 +1,5 @@
 /** ISO 20022 messages in the versions of SEPA's rulebooks since 2023. */
+import { ok } from 'node:assert';
 import { format, parse } from 'node:path';
 import { bankReferenceOf, formatAmount } from '@vendor-wallet/contract';
 import { DateTime } from 'luxon';
@@ -49,10 +50,11 @@ function transactionOf(line: Line): string {
   if (line.kind === 'payout') {
     return ids + el('Amt', amount) + partyOf('Cdtr', holder, iban) + remittance('Payout');
   }
+  ok(line.mandateId && line.agreedAt);
   const mandate = el(
     'DrctDbtTx/MndtRltdInf',
-    el('MndtId', compactId(line.mandateId!)),
-    el('DtOfSgntr', dayOf(inZone(line.agreedAt!))),
+    el('MndtId', compactId(line.mandateId)),
+    el('DtOfSgntr', dayOf(inZone(line.agreedAt))),
     el('AmdmntInd', 'false'),
   );
   const debtor = agentOf('Dbtr') + partyOf('Dbtr', holder, iban);
@@ -75,6 +77,7 @@ function termsOf(section: Section, own: Originator, today: DateTime): string[] {
       ownSide('Dbtr'),
     ];
   }
+  ok(own.SEPA_CREDITOR_ID);
   // Since 2016 the first debit of a series may be marked as recurrent, like the others.
   const sequence = section.purpose === 'automatic' ? 'RCUR' : 'OOFF';
   return [
@@ -83,7 +86,7 @@ function termsOf(section: Section, own: Originator, today: DateTime): string[] {
     el('PmtTpInf', service, el('LclInstrm/Cd', 'CORE'), el('SeqTp', sequence)),
     el('ReqdColltnDt', dayOf(weekdaysAfter(today, DEBIT_LEAD_DAYS))),
     ownSide('Cdtr'),
-    el('CdtrSchmeId/Id/PrvtId/Othr', el('Id', own.SEPA_CREDITOR_ID!), el('SchmeNm/Prtry', 'SEPA')),
+    el('CdtrSchmeId/Id/PrvtId/Othr', el('Id', own.SEPA_CREDITOR_ID), el('SchmeNm/Prtry', 'SEPA')),
   ];
 }
 
