@@ -1,4 +1,5 @@
 import { launchCli, serving } from '../lib/cli.ts';
+import { FEE_MINOR } from './journal.ts';
 
 export interface ApiProcess extends ReturnType<typeof launchCli> {
   /** Set while it takes requests. */
@@ -8,7 +9,13 @@ export interface ApiProcess extends ReturnType<typeof launchCli> {
 
 /** API processes on one database. Only one that the run itself kills is ever started again. */
 export function startFleet(size: number, databaseUrl: string) {
-  const env = { DATABASE_URL: databaseUrl, PORT: '0', DEMO_DATA: 'off', RATE_LIMITS: 'off' };
+  const env = {
+    DATABASE_URL: databaseUrl,
+    PORT: '0',
+    DEMO_DATA: 'off',
+    RATE_LIMITS: 'off',
+    DAILY_FEE_MINOR: String(FEE_MINOR),
+  };
   let removed = false;
 
   function launch(): ApiProcess {

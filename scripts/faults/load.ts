@@ -1,106 +1,44 @@
-/** A busy market, and a journal of all that its people were told had happened. */
+/** A busy market. */
 import assert from 'node:assert/strict';
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { routes } from '@vendor-wallet/contract';
 import {
-  routes,
-  type Order,
-  type BankTransfer,
-  type Role,
-  type TopUp,
-} from '@vendor-wallet/contract';
+  buy,
+  join,
+  payFees,
+  payOut,
+  reopen,
+  startTrading,
+  topUp,
+  type Merchant,
+  type OrderPath,
+  type Person,
+} from './actions.ts';
+import { newJournal, type Journal } from './journal.ts';
+import { openCalendar, settleNight } from './nights.ts';
 import { pick, type Phone } from './phones.ts';
+import { until } from './until.ts';
 
 const CONSUMERS = 12;
-const MERCHANTS = 4;
-export const DECLINED_MINOR = 1313;
+const SELLERS = 4;
+/** So many cost more than the smallest payout. */
+const MAX_QUANTITY = 3;
 
-const ORDER_PATHS = [
-  [routes.acceptOrder, routes.readyOrder, routes.collectOrder],
-  [routes.acceptOrder, routes.readyOrder, routes.collectOrder],
-  [routes.rejectOrder],
-  [routes.cancelOrder],
-  [],
-];
-
-/** The latest answer about each record, by its idempotency key. */
-const newJournal = () => ({
-  topUps: new Map<string, TopUp>(),
-  orders: new Map<string, Order & { consumerWalletId: string; vendorWalletId: string }>(),
-  payouts: new Map<string, BankTransfer & { walletId: string }>(),
-  debits: new Map<string, { walletId: string }>(),
-});
-export type Journal = ReturnType<typeof newJournal>;
-
-async function join(call: Phone, role: Role) {
-  await call(routes.chooseRole, { body: { role, displayName: role } });
-  const wallet = await call(routes.getWallet, {});
-  assert(wallet);
-  return { call, walletId: wallet.id };
-}
-type Person = Awaited<ReturnType<typeof join>>;
-
-async function startTrading(call: Phone) {
-  const person = await join(call, 'merchant');
-  const body = { name: 'Taco Truck', addressText: 'Austin', lat: 30.27, lng: -97.74 };
-  const profile = await call(routes.createMerchant, { body });
-  assert(profile);
-  const params = { id: profile.id };
-  const dish = await call(routes.addMenuItem, { params, body: { name: 'Tacos', priceMinor: 450 } });
-  assert(dish);
-  await call(routes.linkTestPayoutAccount, { body: { merchantId: profile.id } });
-  return { ...person, merchantId: profile.id, menuItemId: dish.id };
-}
-type Merchant = Awaited<ReturnType<typeof startTrading>>;
-
-async function topUp(journal: Journal, { call }: Person) {
-  const key = randomUUID();
-  const amountMinor = randomInt(20) === 0 ? DECLINED_MINOR : randomInt(2000, 4000);
-  const started = await call(routes.startTopUp, { key, body: { amountMinor } });
-  assert(started);
-  journal.topUps.set(key, started);
-}
-
-async function buy(journal: Journal, consumer: Person, merchant: Merchant) {
-  const key = randomUUID();
-  const { merchantId, menuItemId } = merchant;
-  const wallets = { consumerWalletId: consumer.walletId, vendorWalletId: merchant.walletId };
-  const note = (order: Order | null) => order && journal.orders.set(key, { ...order, ...wallets });
-  const body = { merchantId, lines: [{ menuItemId, quantity: randomInt(1, 4) }] };
-  const placed = await consumer.call(routes.placeOrder, { key, body });
-  if (placed) {
-    note(placed);
-    assert(placed.pickupCode);
-    const input = { params: { id: placed.id }, body: { code: placed.pickupCode } };
-    for (const move of pick(ORDER_PATHS) ?? []) {
-      note(await (move.access === 'consumer' ? consumer : merchant).call(move, input));
-    }
-  }
-}
-
-async function payFees(journal: Journal, { call, walletId }: Merchant) {
-  const key = randomUUID();
-  if (await call(routes.payFees, { key })) {
-    journal.debits.set(key, { walletId });
-  }
-}
-
-async function keepTrading(journal: Journal, { call, walletId, merchantId }: Merchant) {
-  await call(routes.updateMerchant, { params: { id: merchantId }, body: { isOpen: true } });
-  const key = randomUUID();
-  const payout = await call(routes.requestPayout, { key });
-  if (payout) {
-    journal.payouts.set(key, { ...payout, walletId });
-  }
-}
+const SALE: OrderPath = ['accepted', 'ready', 'collected'];
+const ORDER_PATHS: OrderPath[] = [SALE, SALE, ['rejected'], ['cancelled'], []];
 
 export async function startLoad(newPhone: () => Phone) {
-  const journal = newJournal();
   const phones = (length: number) => Array.from({ length }, newPhone);
+  const { startNextDay } = await openCalendar(newPhone());
+  // So that no night falls during the set-up.
+  await startNextDay();
   const consumers = await Promise.all(phones(CONSUMERS).map(phone => join(phone, 'consumer')));
-  const merchants = await Promise.all(phones(MERCHANTS).map(startTrading));
-  // Sells nothing, and so owes a fee after every night.
+  const sellers = await Promise.all(phones(SELLERS).map(startTrading));
+  // Sells nothing, and so pays every fee by debit.
   const debtor = await startTrading(newPhone());
+  const payingStalls = [debtor, ...sellers];
+  const journal = newJournal(payingStalls, [await startTrading(newPhone())]);
   let stopping = false;
 
   async function repeat(pauseMs: number, act: () => Promise<unknown>) {
@@ -111,21 +49,36 @@ export async function startLoad(newPhone: () => Phone) {
   }
 
   function shop(consumer: Person) {
-    const merchant = pick([...merchants, null]);
-    return merchant ? buy(journal, consumer, merchant) : topUp(journal, consumer);
+    const seller = pick([...sellers, null]);
+    return seller
+      ? buy(journal, consumer, seller, randomInt(1, MAX_QUANTITY + 1), pick(ORDER_PATHS) ?? [])
+      : topUp(journal, consumer);
   }
 
+  async function emptyWallet(seller: Merchant) {
+    await reopen(seller);
+    await until('a last sale is made', () => {
+      const consumer = pick(consumers);
+      return consumer && buy(journal, consumer, seller, MAX_QUANTITY, SALE);
+    });
+    assert(await payOut(journal, seller), 'The last payout was refused.');
+  }
+
+  const night = async () => settleNight(journal, await startNextDay(), payingStalls);
   const running = Promise.all([
     ...consumers.map(consumer => repeat(20, () => shop(consumer))),
-    ...merchants.map(merchant => repeat(400, () => keepTrading(journal, merchant))),
-    ...[debtor, ...merchants].map(merchant => repeat(400, () => payFees(journal, merchant))),
-    repeat(3000, () => debtor.call(routes.moveClock, { body: { advanceSeconds: 86_400 } })),
+    ...sellers.map(seller => repeat(400, () => reopen(seller).then(() => payOut(journal, seller)))),
+    ...payingStalls.map(stall => repeat(400, () => payFees(journal, stall))),
+    repeat(1000, night),
   ]);
   return {
-    /** Lets every request get its answer. */
-    async finish(): Promise<Journal> {
+    isPaused: async () => (await debtor.call(routes.getPayoutSetup, {}))?.paused,
+    /** Lets every request get its answer, passes nights until all is at rest, and pays every stall out. */
+    async finish(isAtRest: () => Promise<boolean>): Promise<Journal> {
       stopping = true;
       await running;
+      await until('every top-up and order has ended', () => night().then(isAtRest));
+      await Promise.all(sellers.map(emptyWallet));
       return journal;
     },
   };

@@ -1,14 +1,15 @@
 /** `npm run faults`: breaks servers and database under load, then accounts for every answer. */
+import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { routes } from '@vendor-wallet/contract';
 import { runTidily } from '../lib/tidy.ts';
 import { ask, startReplicatedDatabase } from './database.ts';
 import { startFleet, type Fleet } from './fleet.ts';
 import { startLoad } from './load.ts';
+import { operate } from './operator.ts';
 import { phonesFor, pick } from './phones.ts';
 import { until } from './until.ts';
-import { verifyAudit, verifyJournal } from './verify.ts';
+import { verifyBankFile, verifyJournal } from './verify.ts';
 
 const API_PROCESSES = 3;
 const KILLS = 50;
@@ -66,9 +67,11 @@ await runTidily(async defer => {
   say('Killed the primary, and promoted the standby.');
   await awaitRecovery(fleet);
 
-  const journal = await load.finish();
-  await until('every top-up and order has ended', async () => {
-    await newPhone()(routes.moveClock, { body: { advanceSeconds: 3600 } });
+  assert(await load.isPaused(), 'Money could leave a promoted standby before `recover`.');
+  await operate(database.standby, 'recover', '--reason', 'Failover', '--yes');
+  say('Payouts and debits were paused, and `recover` has let them go again.');
+
+  const journal = await load.finish(async () => {
     const open =
       "select from top_ups where status = 'pending' union all select from orders where status = 'placed'";
     return (await ask(database.standby, open)).length === 0;
@@ -78,10 +81,11 @@ await runTidily(async defer => {
   );
 
   await verifyJournal(database.standby, journal);
-  const { topUps, orders, payouts, debits } = journal;
+  const { topUps, orders, payouts, debits, nights } = journal;
   say(
-    `Each is there exactly once: ${topUps.size} top-ups, ${orders.size} orders, ${payouts.size} payouts, ${debits.size} debits.`,
+    `Each is there exactly once: ${topUps.size} top-ups, ${orders.size} orders, ${payouts.size} payouts, ${debits.size} debits, and the fees of ${nights.length} nights.`,
   );
-  await verifyAudit(database.standby);
-  say('Every balance follows from the answers, and the audit is clean.');
+  await verifyBankFile(defer, database.standby, journal);
+  await operate(database.standby, 'audit');
+  say('Every balance and the bank file follow from what the run did, and the audit is clean.');
 });

@@ -1,88 +1,140 @@
-/** Holds the journal against the database that is left at the end. */
+/** Holds the journal against what is left at the end. Nothing that is expected comes from there. */
 import assert from 'node:assert/strict';
-import { launchCli } from '../lib/cli.ts';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { UNPAID_FEES_TO_SUSPEND } from '@vendor-wallet/contract';
+import { parse } from 'csv-parse/sync';
 import type { Cluster } from '../lib/postgres.ts';
+import type { Defer } from '../lib/tidy.ts';
 import { ask } from './database.ts';
-import { DECLINED_MINOR, type Journal } from './load.ts';
-
-interface Stored {
-  key: string;
-  id: string;
-  amountMinor: number;
-  status?: string;
-}
+import { DECLINED_MINOR, FEE_MINOR, type Journal } from './journal.ts';
+import { operate } from './operator.ts';
 
 type Change = [walletId: string, amountMinor: number];
 
+const AMOUNT = 'amount_minor::int as "amountMinor"';
 const SOURCES = {
-  topUps: 'amount_minor::int as "amountMinor", status from top_ups',
-  orders: 'total_minor::int as "amountMinor", status from orders',
-  payouts: `amount_minor::int as "amountMinor" from bank_transfers where kind = 'payout'`,
-  debits: `amount_minor::int as "amountMinor" from bank_transfers where kind = 'debit'`,
+  topUps: `id, ${AMOUNT}, status from top_ups`,
+  orders: 'id, total_minor::int as "amountMinor", status from orders',
+  payouts: `id, ${AMOUNT} from bank_transfers where kind = 'payout'`,
+  debits: `${AMOUNT} from bank_transfers where kind = 'debit'`,
 };
 
-/** Pairs each answer with its one record. Nothing may be left over on either side. */
-async function pairUp<Told>(cluster: Cluster, kind: keyof Journal, answers: Map<string, Told>) {
-  const rows = await ask<Stored>(cluster, `select idempotency_key as key, id, ${SOURCES[kind]}`);
+/** Each action has its one record, as `recordOf` describes it. Nothing is left over on either side. */
+async function verifyRecords<Action>(
+  cluster: Cluster,
+  kind: keyof typeof SOURCES,
+  actions: Map<string, Action>,
+  recordOf: (action: Action) => object,
+) {
+  const rows = await ask<{ key: string }>(
+    cluster,
+    `select idempotency_key as key, ${SOURCES[kind]}`,
+  );
   const byKey = new Map(rows.map(row => [row.key, row]));
-  const pairs = Array.from(answers, ([key, told]) => {
-    const stored = byKey.get(key);
-    assert(stored, `An acknowledged record is lost from the ${kind}: ${JSON.stringify(told)}`);
-    return { told, stored };
-  });
+  for (const [key, action] of actions) {
+    assert.deepEqual({ [kind]: byKey.get(key) }, { [kind]: { key, ...recordOf(action) } });
+  }
   assert.equal(
     rows.length,
-    pairs.length,
-    `${rows.length} ${kind} exist for ${pairs.length} acknowledged.`,
+    actions.size,
+    `${rows.length} ${kind} exist for ${actions.size} acknowledged.`,
   );
-  assert.notEqual(pairs.length, 0, `The load made no ${kind}.`);
-  return pairs;
+  assert.notEqual(actions.size, 0, `The load made no ${kind}.`);
 }
 
-/** Checks each record, and gives what the acknowledged actions should have done to wallets. */
-async function* checkRecords(cluster: Cluster, journal: Journal): AsyncGenerator<Change> {
-  for (const { told, stored } of await pairUp(cluster, 'topUps', journal.topUps)) {
-    const status = told.amountMinor === DECLINED_MINOR ? 'failed' : 'succeeded';
-    assert.deepEqual([stored.id, stored.status], [told.id, status]);
-    yield [told.walletId, status === 'succeeded' ? told.amountMinor : 0];
-  }
-  for (const { told, stored } of await pairUp(cluster, 'orders', journal.orders)) {
-    const status = told.status === 'placed' ? 'expired' : told.status;
-    assert.deepEqual([stored.id, stored.status], [told.id, status]);
-    if (status === 'collected') {
-      yield [told.consumerWalletId, -told.totalMinor];
-      yield [told.vendorWalletId, told.totalMinor];
+async function verifyFees(cluster: Cluster, { nights, payingStalls, idleStalls }: Journal) {
+  const groups = [
+    { stalls: payingStalls, dates: nights, status: 'charged' },
+    { stalls: idleStalls, dates: nights.slice(0, UNPAID_FEES_TO_SUSPEND), status: 'unpaid' },
+  ];
+  for (const { stalls, dates, status } of groups) {
+    for (const { merchantId } of stalls) {
+      const fees = `daily_fees where merchant_id = '${merchantId}' order by date`;
+      assert.deepEqual(
+        await ask(cluster, `select date::text, ${AMOUNT}, status from ${fees}`),
+        dates.map(date => ({ date, amountMinor: FEE_MINOR, status })),
+      );
     }
   }
-  for (const { told, stored } of await pairUp(cluster, 'payouts', journal.payouts)) {
-    assert.equal(stored.id, told.id);
-    yield [told.walletId, -told.amountMinor];
+}
+
+function* changesIn({ topUps, orders, payouts, debits, ...journal }: Journal): Generator<Change> {
+  for (const { walletId, amountMinor } of [...topUps.values(), ...debits.values()]) {
+    yield [walletId, amountMinor === DECLINED_MINOR ? 0 : amountMinor];
   }
-  for (const { told, stored } of await pairUp(cluster, 'debits', journal.debits)) {
-    yield [told.walletId, stored.amountMinor];
+  for (const { walletId, to, amountMinor, status } of orders.values()) {
+    if (status === 'collected') {
+      yield [walletId, -amountMinor];
+      yield [to.walletId, amountMinor];
+    }
+  }
+  for (const { walletId, amountMinor } of payouts.values()) {
+    yield [walletId, -amountMinor];
+  }
+  for (const { walletId } of journal.payingStalls) {
+    yield [walletId, -journal.nights.length * FEE_MINOR];
+  }
+}
+
+async function verifyBalances(cluster: Cluster, journal: Journal) {
+  const expected = new Map<string, number>();
+  for (const [walletId, amountMinor] of changesIn(journal)) {
+    expected.set(walletId, (expected.get(walletId) ?? 0) + amountMinor);
+  }
+  for (const { walletId } of journal.payingStalls) {
+    assert.equal(
+      expected.get(walletId),
+      0,
+      'A stall’s payouts differ from its sales and debits less its fees.',
+    );
+  }
+  const balances = 'select id, balance_minor::int as "balanceMinor" from wallets';
+  for (const wallet of await ask<{ id: string }>(cluster, balances)) {
+    assert.deepEqual(wallet, { id: wallet.id, balanceMinor: expected.get(wallet.id) ?? 0 });
   }
 }
 
 /** For a market at rest: no top-up is pending, and each unanswered order has had time to expire. */
 export async function verifyJournal(cluster: Cluster, journal: Journal): Promise<void> {
-  const expected = new Map<string, number>();
-  for await (const [walletId, amountMinor] of checkRecords(cluster, journal)) {
-    expected.set(walletId, (expected.get(walletId) ?? 0) + amountMinor);
-  }
-  const wallets = await ask<{ id: string; beforeFeesMinor: number }>(
-    cluster,
-    `select id, (balance_minor + (
-       select coalesce(sum(amount_minor), 0) from daily_fees join merchants on merchants.id = merchant_id
-       where wallet_id = wallets.id and status = 'charged'
-     ))::int as "beforeFeesMinor" from wallets`,
-  );
-  for (const wallet of wallets) {
-    assert.deepEqual(wallet, { id: wallet.id, beforeFeesMinor: expected.get(wallet.id) ?? 0 });
-  }
+  await verifyFees(cluster, journal);
+  await verifyRecords(cluster, 'topUps', journal.topUps, ({ id, amountMinor }) => ({
+    id,
+    amountMinor,
+    status: amountMinor === DECLINED_MINOR ? 'failed' : 'succeeded',
+  }));
+  await verifyRecords(cluster, 'orders', journal.orders, ({ id, amountMinor, status }) => ({
+    id,
+    amountMinor,
+    status,
+  }));
+  await verifyRecords(cluster, 'payouts', journal.payouts, ({ id, amountMinor }) => ({
+    id,
+    amountMinor,
+  }));
+  await verifyRecords(cluster, 'debits', journal.debits, ({ amountMinor }) => ({ amountMinor }));
+  await verifyBalances(cluster, journal);
 }
 
-export async function verifyAudit(cluster: Cluster): Promise<void> {
-  const env = { DATABASE_URL: cluster.url() };
-  const { code, stdout, stderr } = await launchCli(['audit'], { env }).ended;
-  assert.equal(code, 0, `The audit failed:\n${stdout}${stderr}`);
+/** The bank is asked for each payout and debit once. */
+export async function verifyBankFile(
+  defer: Defer,
+  cluster: Cluster,
+  { payouts, debits }: Journal,
+): Promise<void> {
+  const folder = mkdtempSync(join(tmpdir(), 'vendor-wallet-'));
+  defer(() => rmSync(folder, { recursive: true }));
+  const file = join(folder, 'bank.csv');
+  await operate(cluster, 'bank', 'export', file, '--reason', 'End of the run', '--yes');
+
+  const rows = parse<Record<string, string>>(readFileSync(file), { columns: true, bom: true });
+  const linesOf = (kind: string, transfers: Journal['payouts' | 'debits']) =>
+    [...transfers.values()].map(
+      ({ walletId, amountMinor }) => `${kind} ${walletId} ${(amountMinor / 100).toFixed(2)}`,
+    );
+  assert.deepEqual(
+    rows.map(({ kind, wallet, amount }) => `${kind} ${wallet} ${amount}`).sort(),
+    [...linesOf('payout', payouts), ...linesOf('debit', debits)].sort(),
+  );
 }
