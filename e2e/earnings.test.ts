@@ -132,6 +132,7 @@ test('saved takings that are opened offline on a later day are not called todayâ
 
 test('takings start afresh at the stallâ€™s midnight', async () => {
   const { market, merchant } = await afterASale();
+  await market.advanceTo('2030-01-31T23:50:00-06:00');
   const page = await openEarnings(market, merchant);
   await expect(figure(page, 'Sales: $13.50 today, $13.50 this week')).toBeVisible();
   await market.advanceTo('2030-02-01T00:01:00-06:00');
