@@ -1,10 +1,14 @@
 /** `npm run simulate`: a long simulation on a throwaway PostgreSQL. */
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { InvalidArgumentError, program } from 'commander';
-import { startPostgres } from '../../../scripts/lib/postgres.ts';
+import { runPostgresTool, startPostgres } from '../../../scripts/lib/postgres.ts';
 import { removedLater, runTidily } from '../../../scripts/lib/tidy.ts';
 import { readSettings } from '../../src/platform/settings.ts';
 import { startServer } from '../../src/server.ts';
-import { SETUP, simulationOn } from './simulation.ts';
+import { simulationOn } from './simulation.ts';
+import { openSite, PATH } from './site.ts';
 
 const STEPS_PER_AUDIT = 5000;
 
@@ -24,21 +28,33 @@ const { steps, seed } = program
 
 await runTidily(async defer => {
   const cluster = await removedLater(defer, startPostgres({ fsync: 'off' }));
-  const settings = readSettings('sandbox', { ...SETUP.env, DATABASE_URL: cluster.url() });
-  const server = await startServer(settings, {
-    realTimeMs: () => Date.parse(SETUP.at),
-    sendMail: async () => undefined,
+  const folder = mkdtempSync(join(tmpdir(), 'vendor-wallet-simulation-'));
+  defer(() => rmSync(folder, { recursive: true }));
+  process.env.PATH = PATH;
+  let restores = 0;
+  const site = await openSite({
+    folder,
+    start: ({ env, at }) =>
+      startServer(readSettings('sandbox', { DATABASE_URL: cluster.url(), ...env }), {
+        realTimeMs: () => Date.parse(at),
+        sendMail: async () => undefined,
+      }),
+    async newDatabaseEnv() {
+      const name = `restored_${++restores}`;
+      await runPostgresTool('createdb', [`--maintenance-db=${cluster.url()}`, name]);
+      return { DATABASE_URL: cluster.url(name) };
+    },
   });
-  defer(server.close);
+  defer(site.close);
 
   console.log(`Taking ${steps} steps from seed ${seed}.`);
-  const simulation = simulationOn(server, seed);
+  const simulation = simulationOn(site, seed);
   for (let taken = 0; taken < steps;) {
     const count = Math.min(STEPS_PER_AUDIT, steps - taken);
     await simulation.run(count);
     await simulation.checkBooks();
     taken += count;
-    const date = server.ctx.clock.now().toISOString().slice(0, 10);
+    const date = site.server.ctx.clock.now().toISOString().slice(0, 10);
     console.log(`${taken} steps, up to ${date}: audit clean (${process.uptime().toFixed()} s)`);
   }
 

@@ -1,13 +1,15 @@
 /** Takes random steps through the real services and through the model, and compares the two. */
-import { fileURLToPath } from 'node:url';
-import { checkBooks, checkPeople, checkProvider } from './checks.ts';
+import { checkNewTransfers } from './checks/bank.ts';
+import { checkBooks, checkPeople, checkProvider } from './checks/books.ts';
 import { newMarket } from './model/market.ts';
 import { seededRandom } from './random.ts';
 import { BANK_STEPS } from './steps/bank.ts';
 import { CARD_STEPS } from './steps/cards.ts';
+import { FEE_STEPS } from './steps/fees.ts';
 import { ORDER_STEPS } from './steps/orders.ts';
 import { PEOPLE_STEPS } from './steps/people.ts';
 import { setLine } from './steps/provider.ts';
+import { RESTORE_STEPS } from './steps/restore.ts';
 import { carryOut } from './steps/step.ts';
 import { TIME_STEPS } from './steps/time.ts';
 import { TOP_UP_STEPS } from './steps/topups.ts';
@@ -18,24 +20,18 @@ const STEPS = {
   ...CARD_STEPS,
   ...ORDER_STEPS,
   ...TIME_STEPS,
+  ...FEE_STEPS,
   ...BANK_STEPS,
+  ...RESTORE_STEPS,
 };
 const LOTS = Object.entries(STEPS).flatMap(([kind, { weight }]) => Array(weight).fill(kind));
 
-/** The server that a simulation needs: real time stopped at `at`, and these settings. */
-export const SETUP = {
-  at: '2030-03-01T12:00:00.000Z',
-  env: {
-    PAYMENT_GATEWAY: fileURLToPath(new URL('gateway.mjs', import.meta.url)),
-    // Each time that the provider does not answer would be logged as an error.
-    LOG_LEVEL: 'silent',
-    PORT: '0',
-    RATE_LIMITS: 'off',
-  },
-};
+/** Their refusals are of files and databases, which the model knows nothing of. */
+const NEVER_REFUSED = ['back up', 'restore'];
 
-export function simulationOn({ ctx, jobs, url }, seed) {
-  const model = newMarket(ctx.clock.now().getTime());
+export function simulationOn(site, seed) {
+  const now = () => site.server.ctx.clock.now();
+  const model = newMarket(now().getTime());
   const random = seededRandom(seed);
   /** How often each kind of step had each outcome. */
   const tally = Object.fromEntries(Object.keys(STEPS).map(kind => [kind, {}]));
@@ -43,13 +39,16 @@ export function simulationOn({ ctx, jobs, url }, seed) {
   setLine(model, 'up');
 
   async function take(kind, subject) {
-    const sim = { model, random, ctx, jobs, url, key: `step-${taken}`, ref: `case:${taken}` };
+    const { ctx, jobs, url } = site.server;
+    const names = { taken, key: `step-${taken}`, ref: `case:${taken}` };
+    const sim = { model, random, site, ctx, jobs, url, ...names };
     const { expected, act, repeatable, check } = STEPS[kind].plan(sim, subject);
     await carryOut({ expected, act });
     if (repeatable && expected === 'ok' && random.chance(0.1)) {
       await act();
     }
-    await checkPeople(ctx, [...model.people, ...model.departed.slice(-3)]);
+    await checkPeople(site.server.ctx, [...model.people, ...model.departed.slice(-3)]);
+    await checkNewTransfers(site.server.ctx, model);
     checkProvider(model.refunds.slice(-20).map(({ topUp }) => topUp));
     await check?.();
     tally[kind][expected] = (tally[kind][expected] ?? 0) + 1;
@@ -59,11 +58,11 @@ export function simulationOn({ ctx, jobs, url }, seed) {
     const last = taken + count;
     while (taken < last) {
       const kind = random.pick(LOTS);
-      const subject = STEPS[kind].choose({ model, random });
+      const subject = STEPS[kind].choose({ model, random, taken });
       if (subject) {
         const where = `Seed ${seed}, step ${++taken} (${kind})`;
         await take(kind, subject).catch(cause => {
-          throw new Error(`${where} at ${ctx.clock.now().toISOString()}: ${cause.message}`, {
+          throw new Error(`${where} at ${now().toISOString()}: ${cause.message}`, {
             cause,
           });
         });
@@ -75,9 +74,13 @@ export function simulationOn({ ctx, jobs, url }, seed) {
     model,
     tally,
     run,
-    checkBooks: () => checkBooks(ctx, model),
+    checkBooks: () => checkBooks(site.server.ctx, model),
     /** The kinds of step that have yet to both succeed and be turned down. */
     oneSided: () =>
-      Object.keys(tally).filter(kind => !tally[kind].ok || Object.keys(tally[kind]).length < 2),
+      Object.keys(tally).filter(
+        kind =>
+          !tally[kind].ok ||
+          Object.keys(tally[kind]).length < (NEVER_REFUSED.includes(kind) ? 1 : 2),
+      ),
   };
 }

@@ -1,6 +1,6 @@
 /** A consumer's unspent balance on its way back to them. A person's `request` is their latest. */
 import { giveBack } from './fees.ts';
-import { DAY_MS, queueRefund, sumOf } from './market.ts';
+import { DAY_MS, enter, queueRefund, sumOf } from './market.ts';
 import { book, ownRefundsOf } from './reversals.ts';
 import { makeGood } from './shortfalls.ts';
 
@@ -55,7 +55,7 @@ function sendToCards(market, person, request, amountMinor) {
     const shareMinor = Math.min(leftMinor, roomOn(topUp));
     if (shareMinor > 0) {
       leftMinor -= shareMinor;
-      person.balanceMinor -= shareMinor;
+      enter(market, person, 'paidIn', -shareMinor);
       market.fromCardsMinor -= shareMinor;
       request.refunds.push(queueRefund(market, { topUp, request, amountMinor: shareMinor }));
     }
@@ -64,7 +64,7 @@ function sendToCards(market, person, request, amountMinor) {
 }
 
 export function refundBalance(market, person) {
-  if (person.role !== 'consumer') {
+  if (person.role !== 'consumer' || market.isPaused) {
     return 'invalid_state';
   }
   if (person.balanceMinor === 0) {
@@ -103,7 +103,7 @@ export function takeBackRefund(market, { topUp, request, amountMinor }) {
   const { person } = topUp;
   const beforeMinor = person.balanceMinor;
   market.fromCardsMinor += amountMinor;
-  giveBack(person, amountMinor);
+  giveBack(market, person, 'paidIn', amountMinor);
   book(market, topUp);
   makeGood(market, person, amountMinor);
   const leftMinor = person.balanceMinor - beforeMinor;

@@ -9,7 +9,8 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const newMarket = nowMs => ({
   nowMs,
-  feeMinor: 100,
+  rates: [{ afterMs: 0, feeMinor: 100 }],
+  waivedThrough: 0,
   people: [],
   departed: [],
   topUps: [],
@@ -21,20 +22,36 @@ export const newMarket = nowMs => ({
   refundsWithCase: [],
   orders: [],
   unfinishedOrders: new Set(),
-  debits: [],
-  payouts: [],
+  transfers: [],
+  lastBatch: { number: 0, isConfirmed: true },
+  isPaused: false,
+  ownerless: [],
+  recoveryCases: 0,
   fromCardsMinor: 0,
-  toBankMinor: 0,
   lostMinor: 0,
+  // No restore touches it. `cameBack` holds the numbers of what bounced or was cancelled.
+  bank: { files: [], cameBack: new Set(), lastNumber: 0 },
 });
 
 export const sumOf = records => records.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
 
+export const merchantsOf = market => market.people.filter(({ role }) => role === 'merchant');
+
+/** Adds to one of the figures of a statement. */
+export const note = (market, person, figure, amountMinor) =>
+  person.entries.push({ atMs: market.nowMs, figure, amountMinor });
+
+/** Every change to a balance. */
+export function enter(market, person, figure, changeMinor) {
+  person.balanceMinor += changeMinor;
+  note(market, person, figure, changeMinor);
+}
+
 /** Takes an amount back from a wallet. Gives what the wallet lacks, which the platform bears. */
-export function takeBack(market, person, amountMinor) {
+export function takeBack(market, person, figure, amountMinor) {
   const lackingMinor = Math.max(0, amountMinor - person.balanceMinor);
   market.lostMinor += lackingMinor;
-  person.balanceMinor -= amountMinor - lackingMinor;
+  enter(market, person, figure, lackingMinor - amountMinor);
   return lackingMinor;
 }
 

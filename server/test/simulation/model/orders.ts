@@ -1,5 +1,5 @@
 import { credit } from './fees.ts';
-import { HOUR_MS, MINUTE_MS, takeBack } from './market.ts';
+import { enter, HOUR_MS, MINUTE_MS, note, takeBack } from './market.ts';
 import { makeGood } from './shortfalls.ts';
 
 function refusalOf({ consumer, merchant, amountMinor, expectedMinor }) {
@@ -24,7 +24,7 @@ export function place(market, order) {
       refundedMinor: 0,
       wrongCodes: 0,
     });
-    order.consumer.balanceMinor -= order.amountMinor;
+    enter(market, order.consumer, 'orders', -order.amountMinor);
     market.orders.push(order);
     market.unfinishedOrders.add(order);
   }
@@ -34,7 +34,12 @@ export function place(market, order) {
 function finish(market, order, status) {
   order.status = status;
   order.refundedMinor = status === 'collected' ? 0 : order.amountMinor;
-  credit(status === 'collected' ? order.merchant : order.consumer, order.amountMinor);
+  if (status === 'collected') {
+    credit(market, order.merchant, 'sales', order.amountMinor);
+    order.merchant.newMoneyMinor += order.isFromBackup ? 0 : order.amountMinor;
+  } else {
+    credit(market, order.consumer, 'orders', order.amountMinor);
+  }
   makeGood(market, order.consumer, order.refundedMinor);
   market.unfinishedOrders.delete(order);
   return 'ok';
@@ -108,7 +113,8 @@ export function refund(market, order, partMinor) {
     return 'invalid_state';
   }
   order.refundedMinor += amountMinor;
-  takeBack(market, order.merchant, amountMinor);
-  credit(order.consumer, amountMinor);
+  const lackingMinor = takeBack(market, order.merchant, 'refunds', amountMinor);
+  note(market, order.merchant, 'covered', lackingMinor);
+  credit(market, order.consumer, 'orders', amountMinor);
   return 'ok';
 }

@@ -1,13 +1,16 @@
+import { unlink } from './accounts.ts';
 import { endRequest } from './balance.ts';
-import { feeDay, giveBack, unlink, writeOff } from './fees.ts';
+import { feeDayAt } from './calendar.ts';
+import { writeOff } from './fees.ts';
 
 export function join(market, person) {
-  Object.assign(person, { balanceMinor: 0, topUps: [], shortfalls: new Map() });
+  Object.assign(person, { joinedMs: market.nowMs, balanceMinor: 0, newMoneyMinor: 0, entries: [] });
+  Object.assign(person, { topUps: [], shortfalls: new Map() });
   Object.assign(person, { walletIsClosed: false, hasClosureCase: false });
   if (person.role === 'merchant') {
-    person.calendar = new Intl.DateTimeFormat('en-US', { timeZone: person.town.timeZone });
-    Object.assign(person, { day: feeDay(market, person), unpaid: [], feeStatus: 'active' });
-    Object.assign(person, { isOpen: false, missed: 0, autoDebit: false, debitCount: 0 });
+    Object.assign(person, { day: feeDayAt(market.nowMs, person), waivedThrough: 0 });
+    Object.assign(person, { unpaid: [], paidFromBalance: [], feeStatus: 'active' });
+    Object.assign(person, { isOpen: false, missed: 0, account: null, mandate: null });
   }
   market.people.push(person);
   return 'ok';
@@ -18,14 +21,6 @@ export function setOpen(merchant, isOpen) {
     merchant.missed = 0;
   }
   merchant.isOpen = isOpen;
-  return 'ok';
-}
-
-export function link(merchant) {
-  if (merchant.deleted) {
-    return 'not_found';
-  }
-  merchant.account = Symbol('account');
   return 'ok';
 }
 
@@ -42,45 +37,6 @@ export function setFlag(merchant, flag, on) {
   const was = Boolean(merchant[flag]);
   merchant[flag] = on;
   return was === on ? 'unchanged' : 'ok';
-}
-
-export function payOutAll(market, payout) {
-  const { person } = payout;
-  if (person.balanceMinor === 0) {
-    return 'unchanged';
-  }
-  market.payouts.push(Object.assign(payout, { amountMinor: person.balanceMinor }));
-  market.toBankMinor += person.balanceMinor;
-  if (endRequest(market, person, { paidOutMinor: person.balanceMinor }) === 'ok') {
-    payout.answers = person.request;
-  }
-  Object.assign(person, { balanceMinor: 0, hasClosureCase: false });
-  return 'ok';
-}
-
-export function requestPayout(market, payout) {
-  if (!payout.account) {
-    return 'payout_account_required';
-  }
-  if (payout.person.balanceMinor < 1000) {
-    return 'below_minimum';
-  }
-  return payout.person.payoutsHeld ? 'invalid_state' : payOutAll(market, payout);
-}
-
-export function returnPayout(market, payout) {
-  if (payout.returned) {
-    return 'unchanged';
-  }
-  payout.returned = true;
-  market.toBankMinor -= payout.amountMinor;
-  giveBack(payout.person, payout.amountMinor);
-  unlink(payout.person, payout.account);
-  if (payout.answers && payout.answers === payout.person.request) {
-    payout.answers.paidOutMinor -= payout.amountMinor;
-    payout.answers.isWaiting ||= !payout.person.deleted;
-  }
-  return 'ok';
 }
 
 export function deleteAccount(market, person) {

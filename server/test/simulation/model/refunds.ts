@@ -63,7 +63,7 @@ function send(market, refund) {
 }
 
 export function sendRefunds(market) {
-  for (const refund of market.unfinishedRefunds) {
+  for (const refund of market.isPaused ? [] : market.unfinishedRefunds) {
     if (refund.status === 'sending' && refund.dueMs <= market.nowMs) {
       send(market, refund);
     }

@@ -63,7 +63,7 @@ export function winDispute(market, topUp, partMinor) {
   const restMinor = Math.max(0, amountMinor - topUp.lostMinor);
   repayLoss(market, topUp, amountMinor - restMinor);
   if (restMinor > 0) {
-    giveBack(topUp.person, restMinor);
+    giveBack(market, topUp.person, 'paidIn', restMinor);
     makeGood(market, topUp.person, restMinor);
   }
   book(market, topUp);

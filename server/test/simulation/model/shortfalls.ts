@@ -2,11 +2,11 @@
  * What a wallet lacked when a top-up was taken back. The platform has lost it, and claims it until
  * it is recovered, won back or forgiven. A person's `shortfalls` hold those claims, oldest first.
  */
-import { takeBack } from './market.ts';
+import { enter, takeBack } from './market.ts';
 
 export function takeBackTopUp(market, topUp, amountMinor) {
   const { shortfalls } = topUp.person;
-  const lackingMinor = takeBack(market, topUp.person, amountMinor);
+  const lackingMinor = takeBack(market, topUp.person, 'paidIn', amountMinor);
   if (lackingMinor > 0) {
     topUp.lostMinor += lackingMinor;
     shortfalls.set(topUp, (shortfalls.get(topUp) ?? 0) + lackingMinor);
@@ -29,7 +29,7 @@ export function makeGood(market, person, amountMinor) {
   const keptMinor = Math.max(0, person.balanceMinor - amountMinor);
   for (const [topUp, owedMinor] of person.shortfalls) {
     const paidMinor = Math.min(owedMinor, person.balanceMinor - keptMinor);
-    person.balanceMinor -= paidMinor;
+    enter(market, person, 'paidIn', -paidMinor);
     repayLoss(market, topUp, paidMinor);
   }
 }

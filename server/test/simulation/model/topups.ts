@@ -1,5 +1,6 @@
 import { credit } from './fees.ts';
 import { DAY_MS, MINUTE_MS, sumOf } from './market.ts';
+import { feeInForce } from './rates.ts';
 import { returnChargeOnce, reviewStrayCharge } from './refunds.ts';
 import { book } from './reversals.ts';
 
@@ -10,7 +11,7 @@ function overMerchantCap(market, merchant, amountMinor) {
     ({ status, startedMs }) => status !== 'failed' && startedMs > market.nowMs - 30 * DAY_MS,
   );
   const owedMinor = sumOf(merchant.unpaid);
-  const roomMinor = 60 * market.feeMinor + MIN_MINOR - sumOf(counted);
+  const roomMinor = 60 * feeInForce(market) + MIN_MINOR - sumOf(counted);
   // Beyond the cap a debt may still be cleared, by one payment at a time.
   const isForDebt = minor => owedMinor > 0 && minor <= Math.max(MIN_MINOR, owedMinor);
   const underWay = counted.some(
@@ -83,7 +84,8 @@ function receiveSuccess(market, topUp, { amountMinor, currency }) {
     if (isExact) {
       market.fromCardsMinor += amountMinor;
       market.creditedTopUps.push(topUp);
-      credit(topUp.person, amountMinor);
+      credit(market, topUp.person, 'paidIn', amountMinor);
+      topUp.person.newMoneyMinor += amountMinor;
       book(market, topUp);
     }
   }

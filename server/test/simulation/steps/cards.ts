@@ -5,7 +5,7 @@ import {
   requestBalanceRefund,
   withdrawBalanceRequest,
 } from '../../../src/modules/disputes/index.ts';
-import { checkRequest } from '../checks.ts';
+import { checkRequest } from '../checks/books.ts';
 import * as balance from '../model/balance.ts';
 import { askedOfGateway, settleByHand } from '../model/refunds.ts';
 import { chargeBack, ownRefundsOf, winDispute } from '../model/reversals.ts';
@@ -107,7 +107,8 @@ function planRefusal(sim, refund) {
   setLine(model, 'up');
   model.refundToRefuse = refund;
   intent.toRefuseMinor = askedOfGateway(refund);
-  const willBeAsked = refund.status === 'sending' && refund.reachedCardMinor === 0;
+  const willBeAsked =
+    !model.isPaused && refund.status === 'sending' && refund.reachedCardMinor === 0;
   const wait = planWait(sim, Math.max(0, refund.dueMs - model.nowMs));
   model.refundToRefuse = null;
   return {

@@ -2,6 +2,7 @@ import { deleteAccount } from '../../../src/modules/account/deletion.ts';
 import { changeMerchant, chooseRole, setUpMerchant } from '../../../src/modules/account/index.ts';
 import { signIn } from '../../../src/modules/identity/index.ts';
 import { addMenuItem, changeMenuItem } from '../../../src/modules/merchants/menu.ts';
+import { checkStatements } from '../checks/fees.ts';
 import * as rules from '../model/people.ts';
 import { aMerchant, anyone, inRole, step } from './step.ts';
 
@@ -67,6 +68,12 @@ export const PEOPLE_STEPS = {
 
   'delete an account': step(4, anyone, ({ model, ctx }, person) => ({
     expected: rules.deleteAccount(model, person),
-    act: () => deleteAccount(ctx, person.real.userId),
+    async act() {
+      if (person.role === 'merchant' && person.deleted) {
+        // It is the last chance to.
+        await checkStatements(ctx, model, person);
+      }
+      await deleteAccount(ctx, person.real.userId);
+    },
   })),
 };

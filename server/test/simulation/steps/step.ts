@@ -32,7 +32,7 @@ export const inTurn = plans => ({
 /** Runs an operator's command, and gives whether it changed anything. */
 export async function command({ ctx, key }, name, subject, options) {
   const request = { command: name, subject, by: 'simulation', reason: key, ...options };
-  return (await operate(ctx, request)).report.outcome === 'done';
+  return (await operate(ctx, request, () => undefined)).report.outcome === 'done';
 }
 
 export const inRole = (people, role) => people.filter(person => person.role === role);
@@ -49,6 +49,13 @@ export const someoneWho =
 
 /** Mostly a subject that the step fits, and now and then one that it may not. */
 export const mostly = (fitting, other) => sim => (sim.random.chance(0.2) ? other : fitting)(sim);
+
+export const aMerchantWho = fits =>
+  mostly(
+    someoneWho(person => person.role === 'merchant' && fits(person)),
+    aMerchant,
+  );
+export const aDebtor = aMerchantWho(({ unpaid }) => unpaid.length > 0);
 
 export const anyoneEvenIfGone = sim => sim.random.pick([anyone, anyone, aRecent('departed')])(sim);
 

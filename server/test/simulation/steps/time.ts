@@ -9,6 +9,9 @@ import { always, anOrder, step } from './step.ts';
 
 const idle = () => ({ expected: 'ok', act: async () => undefined });
 
+export const runJobs = model =>
+  [chargeFees, cancelOverdueTopUps, sendRefunds, expireOrders].forEach(job => job(model));
+
 /** Moves the clock, plans what happens before the jobs notice, and then runs them. */
 export function planWait({ model, ctx, jobs }, ms, planMeanwhile = idle) {
   const advance = () => ctx.sandboxClock.advance(ms);
@@ -17,7 +20,7 @@ export function planWait({ model, ctx, jobs }, ms, planMeanwhile = idle) {
   }
   model.nowMs += ms;
   const { expected, act } = planMeanwhile();
-  [chargeFees, cancelOverdueTopUps, sendRefunds, expireOrders].forEach(job => job(model));
+  runJobs(model);
   return { expected, act: () => advance().then(act).finally(jobs.runAll) };
 }
 
@@ -34,11 +37,8 @@ export const TIME_STEPS = {
   }),
 
   'let nights pass': step(5, always, sim => {
-    const { model, random, ctx } = sim;
+    const { model, random } = sim;
     changeLine(sim);
-    if (random.chance(0.1)) {
-      model.feeMinor = ctx.settings.dailyFeeMinor = random.pick([100, 150, 400]);
-    }
     // In summer, that is.
     const toAustinMidnightMs = DAY_MS - ((model.nowMs - 5 * HOUR_MS) % DAY_MS);
     return planWait(

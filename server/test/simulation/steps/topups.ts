@@ -4,7 +4,7 @@ import {
 } from '../../../src/modules/topups/gateway/standard-webhooks.ts';
 import { cancelTopUp, checkTopUp } from '../../../src/modules/topups/inquire.ts';
 import { startTopUp } from '../../../src/modules/topups/start.ts';
-import { checkTopUpShown } from '../checks.ts';
+import { checkTopUpShown } from '../checks/books.ts';
 import openGateway from '../gateway.mjs';
 import { DAY_MS, HOUR_MS } from '../model/market.ts';
 import * as rules from '../model/topups.ts';

@@ -1,19 +1,22 @@
 import assert from 'node:assert/strict';
 import { sql } from 'kysely';
-import { readRefundRequest } from '../../src/modules/disputes/index.ts';
-import { audit } from '../../src/modules/operator/audit/audit.ts';
-import { readTopUp } from '../../src/modules/topups/queries.ts';
-import { preparedFor, tableOf } from '../../src/platform/database/index.ts';
-import { progressOf } from './model/balance.ts';
-import { sumOf } from './model/market.ts';
-import { intentOf } from './steps/provider.ts';
+import { readRefundRequest } from '../../../src/modules/disputes/index.ts';
+import { audit } from '../../../src/modules/operator/audit/audit.ts';
+import { readTopUp } from '../../../src/modules/topups/queries.ts';
+import { preparedFor, tableOf } from '../../../src/platform/database/index.ts';
+import { progressOf } from '../model/balance.ts';
+import { merchantsOf, sumOf } from '../model/market.ts';
+import { intentOf } from '../steps/provider.ts';
+import { bookedToBank, checkBank } from './bank.ts';
+import { checkRates, checkStatements } from './fees.ts';
 
-const profileOf = ({ feeStatus, unpaid, isOpen, autoDebit, account }) => ({
+const profileOf = ({ feeStatus, unpaid, isOpen, mandate, account }) => ({
   feeStatus,
   owedMinor: sumOf(unpaid),
   isOpen,
-  autoDebit,
-  linked: Boolean(account),
+  accountId: account?.id ?? null,
+  autoDebit: Boolean(mandate),
+  automaticMandates: mandate ? [mandate.account.id] : [],
 });
 
 const standingOf = person => ({
@@ -29,7 +32,7 @@ const standingOf = person => ({
 const hasOpenCase = kind => sql`exists (
   select from cases where user_id = wallet.user_id and kind = ${sql.lit(kind)} and resolved_at is null)`;
 
-/** Balances, shortfalls, cases about a balance and fee standing are the model's. */
+/** Balances, shortfalls, cases about a balance, fee standing, accounts and mandates are the model's. */
 export async function checkPeople({ db }, people) {
   const wallets = people.map(person => ({ wallet_id: person.real.walletId }));
   const { rows } = await sql`
@@ -42,7 +45,11 @@ export async function checkPeople({ db }, people) {
     ) as shortfalls, (
       select json_build_object(
         'feeStatus', fee_status, 'isOpen', is_open, 'autoDebit', auto_debit,
-        'linked', payout_account_id is not null,
+        'accountId', payout_account_id,
+        'automaticMandates', array(
+          select account_id from debit_mandates
+          where merchant_id = merchants.id and kind = 'automatic' and ended_at is null
+        ),
         'owedMinor', (
           select coalesce(sum(amount_minor), 0) from daily_fees
           where merchant_id = merchants.id and status = 'unpaid'
@@ -95,14 +102,14 @@ async function checkStatuses({ db }, table, records) {
   );
 }
 
-/** The audit is clean, and every account, order, top-up and refund that there ever was is the model's. */
+/** The audit is clean, and every account, order, top-up, refund, transfer and statement is the model's. */
 export async function checkBooks(ctx, model) {
   const { faults, accounts } = await audit(ctx);
   assert.deepEqual(faults, []);
   const expected = {
     card_clearing: 0 - model.fromCardsMinor,
     held_orders: sumOf([...model.unfinishedOrders]),
-    bank: model.toBankMinor,
+    bank: bookedToBank(model),
     losses: 0 - model.lostMinor,
   };
   for (const [account, balanceMinor] of Object.entries(expected)) {
@@ -117,4 +124,9 @@ export async function checkBooks(ctx, model) {
     .map(topUp => ({ topUp, amountMinor: topUp.secondChargeMinor, status: 'with_operator' }));
   await checkRefunds(ctx, [...model.refunds, ...secondCharges]);
   checkProvider(model.topUps);
+  await checkBank(ctx, model);
+  await checkRates(ctx, model);
+  for (const merchant of merchantsOf(model)) {
+    await checkStatements(ctx, model, merchant);
+  }
 }
