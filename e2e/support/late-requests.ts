@@ -92,7 +92,7 @@ export const PAYMENTS = {
   payout: {
     route: routes.requestPayout,
     lookUp: routes.listPayouts,
-    pay: 'Pay out $20.00',
+    pay: 'Pay out $20.00 and turn on automatic debit',
     unsent: 'No money moved',
     done: 'Payout of $20.00 requested',
     start: market => linkedMerchant(market, merchant => market.topUp(merchant, 2000)),
@@ -106,7 +106,7 @@ export const PAYMENTS = {
     lookUp: routes.listFeeDebits,
     pay: 'Debit $1.00',
     unsent: 'No money moved',
-    done: 'Fees paid',
+    done: /Fees paid by debit|Your debit of \$1.00 was made/,
     start: market => linkedMerchant(market, merchant => passNights(market, merchant)),
     reach: page => tap(page, 'Pay now'),
   },
