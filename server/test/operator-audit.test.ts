@@ -22,6 +22,7 @@ const MONEY_TABLES = [
   'daily_fees',
   'merchants',
   'bank_transfers',
+  'covered_refunds',
 ];
 
 const market = sharedMarket({ at: '2030-06-03T17:00:00Z' });
@@ -123,6 +124,7 @@ test.each([
   ['a double refund', 'refunds', /^order:/, copied('%:refund:%', "transfer || '0'")],
   ['a refund to the wrong wallet', 'refunds', /^order:/, entries(MERCHANT_WALLET, "transfer like '%:refund:%' and amount_minor > 0")],
   ['a change that is in no history', 'order histories', /^order:/, "delete from order_changes where kind = 'ready'"],
+  ['a covered refund that its merchant is not shown', 'covered refunds', /^order:/, 'delete from covered_refunds'],
   ['a refund that its history understates', 'order histories', /^order:/, "update order_changes set amount_minor = 1 where kind = 'refunded'"],
   ['a fee marked paid for nothing', 'fees', /^fee:/, "update daily_fees set status = 'charged' where status = 'unpaid'"],
   ['a fee taken twice', 'fees', /:07$/, copied('fee:%:0', "transfer || '7'")],

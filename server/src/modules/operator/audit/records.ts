@@ -44,6 +44,16 @@ export const RECORD_CHECKS: Check[] = [
       where misplaced or refunded_minor is distinct from entered`,
   },
   {
+    name: 'covered refunds',
+    faults: sql`
+      select transfer, 'What its merchant is shown as covered is not what the platform bore.',
+        -borne.amount_minor, covered_refunds.amount_minor
+      from covered_refunds full join (
+        select transfer, amount_minor from ledger_entries where account = 'losses' and ${IS_LATE_REFUND}
+      ) borne using (transfer)
+      where -borne.amount_minor is distinct from covered_refunds.amount_minor`,
+  },
+  {
     name: 'fees',
     // Each returned debit ends one round of a fee: paid, then reversed. Its status tells of the last.
     faults: transfersMatch(
