@@ -30,7 +30,7 @@ export function numbersOf(account: BankAccount): string {
     case 'ach':
       return `${account.routingNumber} ${account.accountNumber}`;
     case 'iban':
-      return friendlyFormatIBAN(account.iban)!;
+      return friendlyFormatIBAN(account.iban) as string;
     case 'local':
       return `${account.bankCode} ${account.accountNumber}`;
   }

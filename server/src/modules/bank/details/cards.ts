@@ -15,7 +15,7 @@ function isCardNumber(digits: string) {
     return false;
   }
   const { isValid, card } = cardValidator.number(digits, { luhnValidateUnionPay: true });
-  return isValid && (digits.length >= 16 || !WIDE_BRANDS.includes(card!.type));
+  return isValid && (digits.length >= 16 || WIDE_BRANDS.every(brand => brand !== card?.type));
 }
 
 /** By chance, some digits of an IBAN would pass for a card's. */

@@ -20,10 +20,9 @@ const HOW_TO_WRITE = {
 const IBAN = /^[A-Z]{2}\d\d[A-Z\d]{11,}$/;
 
 function split(currency: Currency, numbers: string): Typed | { fault: string } {
-  const schemes = schemesOf(currency);
-  const scheme = schemes.at(-1)!;
+  const [usual, scheme = usual] = schemesOf(currency);
   const isIban = IBAN.test(compactIban(numbers));
-  if (scheme === 'iban' || (isIban && schemes.includes('iban'))) {
+  if (scheme === 'iban' || (isIban && usual === 'iban')) {
     return { scheme: 'iban', iban: numbers };
   }
   if (isIban) {

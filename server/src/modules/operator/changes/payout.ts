@@ -22,8 +22,9 @@ function givenAccount(ctx: Context, input: Input): BankAccount | undefined {
     holder,
     accountType,
   });
-  if (faults) {
-    const [field, fault] = Object.entries(faults)[0]!;
+  const [first] = Object.entries(faults ?? {});
+  if (first) {
+    const [field, fault] = first;
     throw invalidField(OPTION_OF[field] ?? 'account', fault);
   }
   return account;
