@@ -2,7 +2,8 @@
 create table restore_watch (
   only_row boolean primary key default true check (only_row),
   fingerprint text,
-  restored_at_seq bigint
+  restored_at_seq bigint,
+  last_restored_at_seq bigint not null default 0
 );
 insert into restore_watch default values;
 

@@ -67,7 +67,7 @@ export async function adoptTransfers(tx: Tx, batchId: number, transfers: Adopted
     insert into bank_transfers (id, kind, wallet_id, amount_minor, shortfall_minor,
       masked_reference, account_id, created_at, settled_at, is_recovered)
     select filed.id, kind, "walletId", "amountMinor", coalesce("shortfallMinor", 0),
-      "maskedReference", account.id, coalesce("createdAt", ${now}), ${now}, true
+      "maskedReference", account.id, least("createdAt", ${now}), ${now}, true
     from ${tableOf(transfers, ADOPTED_COLUMNS)} filed
     left join merchants on wallet_id = "walletId"
     left join payout_accounts account

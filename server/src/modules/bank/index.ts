@@ -34,6 +34,7 @@ export {
   pausedRefusal,
   refuseIfPaused,
   startPause,
+  type Pause,
 } from './pause.ts';
 export { bankModule } from './routes.ts';
 export type { BankTransferRow } from './tables.ts';

@@ -19,7 +19,8 @@ const FINGERPRINT = sql<string>`concat_ws(':',
   left(pg_walfile_name(pg_current_wal_lsn()), 8))`;
 
 const IS_COPY = sql<boolean>`fingerprint <> ${FINGERPRINT}`;
-const BACKUP_END = sql<number>`coalesce(restored_at_seq, (select max(seq) from ledger_entries), 0)`;
+const BACKUP_END = sql<number>`coalesce((select max(seq) from ledger_entries), 0)`;
+const FIRST_BACKUP_END = sql<number>`coalesce(restored_at_seq, ${BACKUP_END})`;
 
 /** For the `where` of a job that would send money. */
 export const IS_PAUSED = sql<boolean>`exists (
@@ -43,7 +44,10 @@ export async function refuseIfPaused(ctx: Context): Promise<void> {
 
 /** For `restore`, since a copy of the embedded database has its original's fingerprint. */
 export async function startPause({ db }: Pick<Context, 'db'>): Promise<void> {
-  await db.updateTable('restoreWatch').set({ restoredAtSeq: BACKUP_END }).execute();
+  await db
+    .updateTable('restoreWatch')
+    .set({ restoredAtSeq: FIRST_BACKUP_END, lastRestoredAtSeq: BACKUP_END })
+    .execute();
 }
 
 /** Notes where the backup's ledger ends, which tells its money from what is earned afterwards. */
@@ -52,18 +56,24 @@ export async function noticeRestore({ db }: Context): Promise<void> {
     .updateTable('restoreWatch')
     .set({
       fingerprint: FINGERPRINT,
-      restoredAtSeq: sql`case when ${IS_COPY} then ${BACKUP_END} else restored_at_seq end`,
+      restoredAtSeq: sql`case when ${IS_COPY} then ${FIRST_BACKUP_END} else restored_at_seq end`,
+      lastRestoredAtSeq: BACKUP_END,
     })
     .where('fingerprint', 'is distinct from', FINGERPRINT)
     .execute();
 }
 
-/** Gives the backup's last ledger entry, or null if there was no pause. */
-export async function endPause(tx: Tx): Promise<number | null> {
+export type Pause = Record<'restoredAtSeq' | 'lastRestoredAtSeq', number>;
+
+/** Gives nothing if there was none. */
+export async function endPause(tx: Tx): Promise<Pause | undefined> {
   await noticeRestore(tx);
-  const watch = await tx.db.selectFrom('restoreWatch').selectAll().executeTakeFirstOrThrow();
+  const { restoredAtSeq, lastRestoredAtSeq } = await tx.db
+    .selectFrom('restoreWatch')
+    .selectAll()
+    .executeTakeFirstOrThrow();
   await tx.db.updateTable('restoreWatch').set({ restoredAtSeq: null }).execute();
-  return watch.restoredAtSeq;
+  return restoredAtSeq === null ? undefined : { restoredAtSeq, lastRestoredAtSeq };
 }
 
 /** A server that keeps running finds itself on a restored database when it reconnects. */

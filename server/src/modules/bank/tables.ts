@@ -35,6 +35,8 @@ declare module '../../platform/database/index.ts' {
       fingerprint: string | null;
       /** The last ledger entry in the backup. Set from a restore until `recover`. */
       restoredAtSeq: number | null;
+      /** The same, or later if a backup that was made during that pause has been restored. */
+      lastRestoredAtSeq: Generated<number>;
     };
     bankTransfers: {
       id: string;

@@ -1,6 +1,12 @@
 import type { Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { adoptBatch, confirmBatch, lastBatch, type BankFile } from '../bank/index.ts';
+import {
+  adoptBatch,
+  confirmBatch,
+  lastBatch,
+  type BankFile,
+  type FiledTransfer,
+} from '../bank/index.ts';
 
 const GROUP_SIZE = 1000;
 
@@ -46,6 +52,24 @@ export async function adoptBatches(
     }
   }
   return adopted;
+}
+
+/** A bank file does not name its market, so only this tells of one that is another's. */
+export function batchesOfNobodyKnown(files: BankFile[], ownerless: FiledTransfer[]): number[] {
+  const ownerlessIds = new Set(ownerless.map(({ id }) => id));
+  const ours = files.filter(({ transfers }) => transfers.some(({ id }) => !ownerlessIds.has(id)));
+  const ids = new Set(files.flatMap(file => file.batchId ?? []));
+  return [...ids].filter(id => !ours.some(file => file.batchId === id)).sort((a, b) => a - b);
+}
+
+export function refuseIfInBackup(foreignIds: number[], adoptedIds: number[]): void {
+  const id = foreignIds.find(foreignId => !adoptedIds.includes(foreignId));
+  if (id) {
+    throw new Refusal(
+      'invalid_request',
+      `The backup has a batch ${id}, and the file of that number names only people who are unknown here. So it is another market’s. Give this market’s files.`,
+    );
+  }
 }
 
 /** The files' transfers, oldest batch first, in groups that suit one statement. Each comes once. */

@@ -1,13 +1,13 @@
 /** Books transfers that were made after the backup, in the wallets that the backup has. */
 import { formatMoney } from '@vendor-wallet/contract';
-import { sql } from 'kysely';
 import { hint } from '../../platform/bus.ts';
 import type { Tx } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/index.ts';
-import { adoptTransfers, shortfallEntry, type AdoptedTransfer } from '../bank/index.ts';
+import { adoptTransfers, shortfallEntry, type AdoptedTransfer, type Pause } from '../bank/index.ts';
 import { giveBack } from '../fees/index.ts';
 import { lockWallets, post } from '../ledger/index.ts';
 import { entryOf } from './entries.ts';
+import { newMoneyBeside } from './new-money.ts';
 
 async function lockWalletsOf(tx: Tx, transfers: AdoptedTransfer[]) {
   const wallets = await lockWallets(
@@ -39,19 +39,6 @@ export async function bookDebits(tx: Tx, batchId: number, debits: AdoptedTransfe
   }
 }
 
-/** What each wallet has had since the restore that no earlier payout can have held. */
-async function newMoneyIn({ db }: Tx, walletIds: string[], restoredAtSeq: number | null) {
-  const { rows } = await sql<{ walletId: string; amountMinor: number }>`
-    select wallet_id, sum(amount_minor)::bigint as amount_minor from ledger_entries entry
-    where wallet_id = any(${walletIds}) and seq > ${restoredAtSeq} and (
-      type = 'topup' and transfer ^@ 'topup:'
-      or type = 'sale' and exists (
-        select from ledger_entries
-        where transfer = 'order:' || entry.order_id || ':hold' and seq > ${restoredAtSeq}))
-    group by wallet_id`.execute(db);
-  return new Map(rows.map(row => [row.walletId, row.amountMinor]));
-}
-
 /**
  * A payout may have held sales that went with the restore. Their customers have that money back, so
  * the platform makes it good, and what the merchant has earned since stays theirs.
@@ -60,24 +47,16 @@ export async function bookPayouts(
   tx: Tx,
   batchId: number,
   filed: AdoptedTransfer[],
-  restoredAtSeq: number | null,
+  pause?: Pause,
 ) {
   const wallets = await lockWalletsOf(tx, filed);
-  const newMoney = await newMoneyIn(
-    tx,
-    wallets.map(({ id }) => id),
-    restoredAtSeq,
-  );
-  const oldMoney = new Map(
-    wallets.map(({ id, balanceMinor }) => [
-      id,
-      Math.max(0, balanceMinor - (newMoney.get(id) ?? 0)),
-    ]),
-  );
+  const newMoney = await newMoneyBeside(tx, filed, pause);
+  const balances = new Map(wallets.map(({ id, balanceMinor }) => [id, balanceMinor]));
   const payouts = filed.map(payout => {
-    const leftMinor = oldMoney.get(payout.walletId) ?? 0;
-    const takenMinor = Math.min(leftMinor, payout.amountMinor);
-    oldMoney.set(payout.walletId, leftMinor - takenMinor);
+    const balanceMinor = balances.get(payout.walletId) ?? 0;
+    const oldMoneyMinor = Math.max(0, balanceMinor - (newMoney.get(payout.id) ?? 0));
+    const takenMinor = Math.min(oldMoneyMinor, payout.amountMinor);
+    balances.set(payout.walletId, balanceMinor - takenMinor);
     return { ...payout, shortfallMinor: payout.amountMinor - takenMinor };
   });
   await adoptTransfers(tx, batchId, payouts);

@@ -299,6 +299,22 @@ describe.runIf(onPostgres)('rarer cases', () => {
     expect(await casesOf(market)).toEqual([expect.stringContaining('joined after the backup')]);
   });
 
+  test('another market’s file is doubted, and refused if the backup has a batch of its number', async () => {
+    const elsewhere = await restorableMarket();
+    await payOut(await elsewhere.earner(2));
+    const file = await elsewhere.settle();
+    const before = await restorableMarket();
+    const restoreWithNoBatch = await before.backUp();
+    await payOut(await before.earner(1));
+    await before.settle();
+    const restore = await before.backUp();
+
+    await expect((await restore()).recover([file])).rejects.toThrow('is another market’s');
+    const { summary } = await (await restoreWithNoBatch()).recover([file], { preview: true });
+    expect(summary).toContain('payouts of $20.00');
+    expect(summary).toContain('Nobody in batch 1 is known here');
+  });
+
   test('a file that turns up late is booked, and what was paid twice meanwhile has a case', async () => {
     const before = await restorableMarket();
     const stalls = [await before.earner(1), await before.earner(2), await before.earner(3)];

@@ -1,10 +1,16 @@
 /** After a restore: books what the bank files say was paid since the backup, and ends the pause. */
 import type { Tx } from '../../platform/context.ts';
-import { endPause, type AdoptedTransfer, type BankFile } from '../bank/index.ts';
+import {
+  endPause,
+  type AdoptedTransfer,
+  type BankFile,
+  type FiledTransfer,
+} from '../bank/index.ts';
 import { catchUpFees } from '../fees/index.ts';
-import { adoptBatches, inGroups } from './batches.ts';
+import { adoptBatches, batchesOfNobodyKnown, inGroups, refuseIfInBackup } from './batches.ts';
 import { bookDebits, bookPayouts } from './book.ts';
 import { settleKnown } from './known.ts';
+import { unfinishedOrdersAt } from './new-money.ts';
 import { bookOwnerless } from './ownerless.ts';
 import { findOwners } from './owners.ts';
 import { holdDoubtfulPayouts, Returns } from './returns.ts';
@@ -21,7 +27,7 @@ interface Recovery {
 /** Deals with the transfers that touch no wallet, and gives the rest in groups, oldest first. */
 async function sortOut(tx: Tx, files: BankFile[]) {
   const groups = [];
-  const done = { settledCount: 0, ownerlessCount: 0, caseCount: 0 };
+  const done = { settledCount: 0, ownerless: [] as FiledTransfer[], caseCount: 0 };
   for (const { batchId, transfers } of inGroups(files)) {
     const { settledCount, caseCount, unknown } = await settleKnown(tx, batchId, transfers);
     const { owned, ownerless } = await findOwners(tx, unknown);
@@ -29,7 +35,7 @@ async function sortOut(tx: Tx, files: BankFile[]) {
       await bookOwnerless(tx, batchId, transfer);
     }
     done.settledCount += settledCount;
-    done.ownerlessCount += ownerless.length;
+    done.ownerless.push(...ownerless);
     done.caseCount += caseCount + ownerless.length;
     groups.push({
       batchId,
@@ -47,10 +53,14 @@ const walletsOf = (transfers: AdoptedTransfer[]) => transfers.map(({ walletId })
  * those are booked first, and a shortfall is then only what the restore lost.
  */
 export async function recover(tx: Tx, { files, returned, isIncomplete, externalRef }: Recovery) {
-  const restoredAtSeq = await endPause(tx);
-  const wasPaused = restoredAtSeq !== null;
+  const pause = await endPause(tx);
+  const wasPaused = Boolean(pause);
   const batchIds = await adoptBatches(tx, files, { isIncomplete, wasPaused });
   const { groups, caseCount, ...counts } = await sortOut(tx, files);
+  const foreignBatchIds = batchesOfNobodyKnown(files, counts.ownerless);
+  if (wasPaused) {
+    refuseIfInBackup(foreignBatchIds, batchIds);
+  }
   const returns = new Returns(returned, externalRef);
 
   for (const { batchId, debits } of groups) {
@@ -60,7 +70,7 @@ export async function recover(tx: Tx, { files, returned, isIncomplete, externalR
   const booked = [];
   for (const { batchId, debits, payouts } of groups) {
     await catchUpFees(tx, walletsOf([...debits, ...payouts]));
-    booked.push(...(await bookPayouts(tx, batchId, payouts, restoredAtSeq)));
+    booked.push(...(await bookPayouts(tx, batchId, payouts, pause)));
     await returns.undoThoseOnRecord(tx);
   }
   returns.refuseIfAnyIsLeft();
@@ -72,6 +82,8 @@ export async function recover(tx: Tx, { files, returned, isIncomplete, externalR
     payouts: booked,
     debits: groups.flatMap(({ debits }) => debits),
     shortfalls,
+    unfinishedOrders: await unfinishedOrdersAt(tx, walletsOf(shortfalls), pause),
+    foreignBatchIds,
     returnedCount: returns.count,
     caseCount: caseCount + (await holdDoubtfulPayouts(tx, walletsOf(shortfalls), externalRef)),
     ...counts,

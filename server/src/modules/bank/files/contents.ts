@@ -1,10 +1,12 @@
 /** What a bank file tells of its batch, which is enough to book it on a database that forgot it. */
 import { IdInput, parseMoney, type Currency } from '@vendor-wallet/contract';
+import { DateTime } from 'luxon';
 import type { BankTransferRow } from '../tables.ts';
 
 export interface FiledTransfer extends Pick<BankTransferRow, 'id' | 'kind' | 'amountMinor'> {
   /** The CSV of release 0.1.0 has none. */
   walletId?: string;
+  /** Only a CSV has the moment itself. The other formats give that of the export. */
   createdAt?: Date;
   business?: string;
   maskedReference?: string;
@@ -44,6 +46,12 @@ export function readAmount(text: string, currency: Currency, line: number): numb
     throw new Unreadable(`The amount “${text}” cannot be read. ${why}`, line);
   }
   return amount.amountMinor;
+}
+
+/** The last moment that a time, given to the nearest `unit` below, can stand for. */
+export function readTime(text: string, format: string, zone: string, unit: 'minute' | 'second') {
+  const time = DateTime.fromFormat(text, format, { zone });
+  return time.isValid ? time.endOf(unit).toJSDate() : undefined;
 }
 
 export function requireCurrency(code: string, currency: Currency, line: number): void {

@@ -12,7 +12,8 @@ const MAX_SHORTFALLS_SHOWN = 50;
 const sumOf = (amounts: number[]) => amounts.reduce((sum, amount) => sum + amount, 0);
 
 function describe(ctx: Context, recovered: Recovered): string {
-  const { batchIds, payouts, debits, settledCount, returnedCount, ownerlessCount } = recovered;
+  const { batchIds, payouts, debits, settledCount, returnedCount, ownerless } = recovered;
+  const { foreignBatchIds, unfinishedOrders } = recovered;
   const totalOf = (transfers: { amountMinor: number }[]) =>
     money(ctx, sumOf(transfers.map(transfer => transfer.amountMinor)));
   const bookedCount = payouts.length + debits.length;
@@ -21,9 +22,14 @@ function describe(ctx: Context, recovered: Recovered): string {
     batchIds.length > 0 && `Record that the bank has batch ${batchIds.join(', ')}.`,
     bookedCount > 0 &&
       `Book payouts of ${totalOf(payouts)} and debits of ${totalOf(debits)} (transfers: ${bookedCount}).${shortfall(ctx, shortfallMinor)}`,
+    unfinishedOrders.length > 0 &&
+      `That may include orders which are unfinished here (${unfinishedOrders.length}). Collect them before this, or refund them: collecting one afterwards pays it twice.`,
     settledCount > 0 && `Waiting transfers that were sent: ${settledCount}.`,
     returnedCount > 0 && `Transfers that came back: ${returnedCount}.`,
-    ownerlessCount > 0 && `Transfers of people who joined after the backup: ${ownerlessCount}.`,
+    ownerless.length > 0 &&
+      `Book to losses payouts of ${totalOf(ownerless.filter(({ kind }) => kind === 'payout'))} and debits of ${totalOf(ownerless.filter(({ kind }) => kind === 'debit'))}, of people who joined after the backup (transfers: ${ownerless.length}).`,
+    foreignBatchIds.length > 0 &&
+      `Nobody in batch ${foreignBatchIds.join(', ')} is known here, so check that it is this market’s.`,
     recovered.caseCount > 0 && `New cases: ${recovered.caseCount}.`,
     recovered.wasPaused && 'Let money go to banks and cards again.',
   ]
@@ -70,6 +76,7 @@ const recoverFrom =
           files.length > 0 ? 'These files are booked already.' : 'Nothing is paused.',
         );
         details.shortfalls = await listShortfalls(tx, recovered);
+        details.unfinishedOrders = recovered.unfinishedOrders;
         return files.length > 0
           ? summary
           : `Record that no bank file was written since the backup. ${summary}`;

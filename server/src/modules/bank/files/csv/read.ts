@@ -108,7 +108,7 @@ function transferOf(row: Row, currency: Currency, line: number): FiledTransfer {
     kind,
     amountMinor: readAmount(row('amount'), currency, line),
     walletId: row('wallet') ? readId('wallet', row('wallet'), line) : undefined,
-    // No money depends on these three, so one that is mangled is only left out.
+    // A transfer can be booked without these three, so one that is mangled is only left out.
     createdAt: Instant.safeParse(row('created_at')).data,
     business: row('business').replace(/^'(?=[=+\-@＝＋－＠])/, '') || undefined,
     maskedReference: isIntact(row('account')) ? maskReference(row('account')) : undefined,

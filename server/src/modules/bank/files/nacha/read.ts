@@ -1,6 +1,12 @@
 import type { Currency } from '@vendor-wallet/contract';
 import { maskReference } from '../../details/account.ts';
-import { requireCurrency, Unreadable, type BankFile, type FiledTransfer } from '../contents.ts';
+import {
+  readTime,
+  requireCurrency,
+  Unreadable,
+  type BankFile,
+  type FiledTransfer,
+} from '../contents.ts';
 import { expandId } from '../spelling.ts';
 import type { TextFile } from '../text.ts';
 import {
@@ -13,7 +19,9 @@ import {
   FileHeader,
   newTotals,
   RECORD_LENGTH,
+  TIME_FORMAT,
   TRANSACTION_CODES,
+  ZONE,
   type Totals,
 } from './records.ts';
 
@@ -82,7 +90,9 @@ export async function readNacha(file: TextFile, currency: Currency): Promise<Ban
   }
 
   try {
-    const batchId = Number(FileHeader.read(await next())?.referenceCode);
+    const header = FileHeader.read(await next());
+    const batchId = Number(header?.referenceCode);
+    const createdAt = readTime(header?.createdAt ?? '', TIME_FORMAT, ZONE, 'minute');
     if (!Number.isInteger(batchId) || batchId < 1) {
       throw new Unreadable('Its header names no batch, so "bank export" did not write it.', line);
     }
@@ -109,7 +119,7 @@ export async function readNacha(file: TextFile, currency: Currency): Promise<Ban
         for (const totals of [inSection, inFile]) {
           addEntry(totals, transfer.kind, transfer.amountMinor, routingNumber);
         }
-        transfers.push(transfer);
+        transfers.push({ ...transfer, createdAt });
       }
     }
     throw new Unreadable('It is cut off before its control record.');

@@ -1,6 +1,8 @@
 /** NACHA's records, for writing and reading alike: each field in order, with its width. */
 import type { Kind } from '../format.ts';
 
+export const ZONE = 'America/New_York';
+export const TIME_FORMAT = 'yyMMddHHmm';
 export const RECORD_LENGTH = 94;
 export const RECORDS_PER_BLOCK = 10;
 export const PADDING = '9'.repeat(RECORD_LENGTH);

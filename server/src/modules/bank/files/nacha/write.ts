@@ -19,13 +19,14 @@ import {
   PADDING,
   RECORD_LENGTH,
   RECORDS_PER_BLOCK,
+  TIME_FORMAT,
   TRANSACTION_CODES,
+  ZONE,
 } from './records.ts';
 
 type Originator = z.output<typeof AchOriginator>;
 type AchAccount = Extract<BankAccount, { scheme: 'ach' }>;
 
-const ZONE = 'America/New_York';
 const MAX_AMOUNT_MINOR = 99_999_999_99;
 const MODIFIERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789';
 
@@ -51,7 +52,7 @@ const headerOf = ({ id, exportedAt }: Batch, own: Originator) =>
   FileHeader.write({
     destination: ` ${own.ACH_ROUTING_NUMBER}`,
     origin: (own.ACH_IMMEDIATE_ORIGIN ?? own.ACH_COMPANY_ID).padStart(10),
-    createdAt: DateTime.fromJSDate(exportedAt, { zone: ZONE }).toFormat('yyMMddHHmm'),
+    createdAt: DateTime.fromJSDate(exportedAt, { zone: ZONE }).toFormat(TIME_FORMAT),
     modifier: MODIFIERS[(id - 1) % MODIFIERS.length],
     recordLength: RECORD_LENGTH,
     blockingFactor: RECORDS_PER_BLOCK,

@@ -1,3 +1,7 @@
+export const ZONE = 'Europe/Brussels';
+/** Of the export's time, with which a `MsgId` ends. */
+export const TIME_FORMAT = 'yyyyMMddHHmmss';
+
 /** The message that carries each kind of transfer, and its names for the same things. */
 export const MESSAGES = {
   payout: {

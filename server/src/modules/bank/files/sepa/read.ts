@@ -4,6 +4,7 @@ import { maskReference } from '../../details/account.ts';
 import {
   readAmount,
   readId,
+  readTime,
   requireCurrency,
   sumOf,
   Unreadable,
@@ -13,7 +14,7 @@ import {
 import type { Kind } from '../format.ts';
 import { expandId } from '../spelling.ts';
 import type { TextFile } from '../text.ts';
-import { MESSAGES } from './messages.ts';
+import { MESSAGES, TIME_FORMAT, ZONE } from './messages.ts';
 
 /** The text of the elements in one block, by name. */
 type Values = Record<string, string | undefined>;
@@ -104,5 +105,7 @@ export async function readSepa(file: TextFile, currency: Currency): Promise<Bank
     throw new Unreadable('It is XML, but no SEPA file that "bank export" wrote.');
   }
   requireTotals(header.values, transfers, header.line);
-  return { ...header.message, transfers };
+  const time = header.values.MsgId?.split('-').at(-1) ?? '';
+  const createdAt = readTime(time, TIME_FORMAT, ZONE, 'second');
+  return { ...header.message, transfers: transfers.map(transfer => ({ ...transfer, createdAt })) };
 }

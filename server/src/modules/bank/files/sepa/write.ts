@@ -11,12 +11,11 @@ import type { Format, Kind } from '../format.ts';
 import { totalOf, type Batch, type Line, type Lines, type Section } from '../lines.ts';
 import { readOriginator, SepaCreditor, SepaDebtor } from '../originator.ts';
 import { compactId, NAMELESS, plainName, weekdaysAfter } from '../spelling.ts';
-import { MESSAGES } from './messages.ts';
+import { MESSAGES, TIME_FORMAT, ZONE } from './messages.ts';
 
 type Originator = z.output<typeof SepaDebtor> & { SEPA_CREDITOR_ID?: string };
 type IbanAccount = Extract<BankAccount, { scheme: 'iban' }>;
 
-const ZONE = 'Europe/Brussels';
 const EURO = { code: 'EUR', symbol: '€', minorDigits: 2 };
 const MAX_AMOUNT_MINOR = 999_999_999_99;
 const MAX_NAME = 70;
@@ -101,7 +100,7 @@ async function* textOf(
   const sections = batch.sections.filter(section => section.kind === kind);
   const now = inZone(clock.now());
   // A reprint has the same id, by which a bank knows a second copy.
-  const exportedAt = inZone(batch.exportedAt).toFormat('yyyyMMddHHmmss');
+  const exportedAt = inZone(batch.exportedAt).toFormat(TIME_FORMAT);
   const id = `B${batch.id}-${kinds.indexOf(kind) + 1}OF${kinds.length}-${exportedAt}`;
   const header = el(
     'GrpHdr',
