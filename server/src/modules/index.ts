@@ -2,7 +2,7 @@ import type { Module } from '../platform/module.ts';
 import { accountModule } from './account/index.ts';
 import { bankModule } from './bank/index.ts';
 import { earningsModule, writeStatementMail } from './earnings/index.ts';
-import { feesModule, reviewWarning } from './fees/index.ts';
+import { feesModule, reviewFeeNotice } from './fees/index.ts';
 import { identityModule } from './identity/index.ts';
 import { keysModule } from './keys/index.ts';
 import { liveModule } from './live/index.ts';
@@ -27,5 +27,5 @@ export const MODULES: Module[] = [
   payoutsModule,
   earningsModule,
   accountModule,
-  noticesModule({ review: reviewWarning, writeStatement: writeStatementMail }),
+  noticesModule({ review: reviewFeeNotice, writeStatement: writeStatementMail }),
 ];

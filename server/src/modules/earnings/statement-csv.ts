@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import type { Tx } from '../../platform/context.ts';
 import { csvLines, type Cell } from '../../platform/csv.ts';
 import { rowsOf } from '../../platform/snapshot.ts';
+import { bankTransfersNamed } from '../bank/index.ts';
 import { memoOf } from '../ledger/index.ts';
 import type { MonthCut } from './months.ts';
 import { FIGURE } from './statement.ts';
@@ -73,7 +74,7 @@ export async function statementCsv(
     );
   const inOrder = entries
     .select([FIGURE, 'id', 'walletId', 'type', 'reason', 'memo', 'externalRef', 'orderId'])
-    .select(['amountMinor', 'balanceAfterMinor', 'createdAt'])
+    .select(['amountMinor', 'balanceAfterMinor', 'createdAt', 'transfer'])
     .orderBy('seq');
 
   let csv = BYTE_ORDER_MARK + csvLines(snapshot, [[...COLUMNS]]);
@@ -82,6 +83,8 @@ export async function statementCsv(
     { kind: 'Opening balance', balance: statement.openingMinor },
   ]);
   for await (const page of rowsOf(snapshot, inOrder)) {
+    const names = page.map(entry => entry.transfer);
+    const bankTransfers = await bankTransfersNamed(snapshot, names);
     csv += write(
       page.map(entry => ({
         ...localTimeOf(entry.createdAt, statement.timeZone),
@@ -89,7 +92,11 @@ export async function statementCsv(
         description: descriptionOf(entry),
         amount: entry.amountMinor,
         balance: entry.balanceAfterMinor,
-        reference: entry.orderId ?? entry.externalRef ?? entry.id,
+        reference:
+          bankTransfers.get(entry.transfer)?.reference ??
+          entry.orderId ??
+          entry.externalRef ??
+          entry.id,
       })),
     );
   }

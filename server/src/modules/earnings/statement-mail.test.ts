@@ -25,7 +25,7 @@ describe('a statement by mail', () => {
     await linkAccount(merchant);
     const order = await market.order(consumer, merchant, { until: 'collected', quantity: 3 });
     await passNights(market, merchant);
-    await merchant.call(routes.requestPayout);
+    const payout = await merchant.call(routes.requestPayout);
     await market.topUp(merchant, 500);
     await refundOrder(market.ctx, order.id, 'case:1', 700);
     await passNights(market, merchant);
@@ -55,6 +55,7 @@ describe('a statement by mail', () => {
       '||Total|Payouts|||-12.50',
       `2030-01-31|00:05:00|Covered refund|Order ${order.number}, not taken from your balance|||2.00`,
     ]);
+    expect(rows.find(row => row[2] === 'Payouts').at(-1)).toBe(payout.reference);
   });
 
   test('says how far a month goes that has not ended', async () => {

@@ -12,5 +12,5 @@ export { rezoneFees } from './schedule.ts';
 export { startFees } from './start.ts';
 export { readStatement } from './statement.ts';
 export { waiveAllFees, waiveFees, type Waived } from './waivers.ts';
-export { reviewWarning } from './warn.ts';
+export { reviewFeeNotice } from './review.ts';
 export { endFees, writeOffFees } from './write-offs.ts';

@@ -2,17 +2,20 @@ import { formatMoney, UNPAID_FEES_TO_SUSPEND, type FeeStatus } from '@vendor-wal
 import type { Settings } from '../../platform/settings.ts';
 
 /** The evening's warning, or the status that the merchant has just entered. */
-export type FeeNotice = { merchantName: string; owedMinor: number; unpaidCount: number } & (
-  { kind: 'fee_uncovered'; feeMinor: number } | { kind: `fee_${FeeStatus}` }
-);
+export type FeeNotice = {
+  merchantName: string;
+  owedMinor: number;
+  unpaidCount: number;
+  /** No debit can be made now. It is set as the notice is sent. */
+  byCardOnly?: boolean;
+} & ({ kind: 'fee_uncovered'; feeMinor: number } | { kind: `fee_${FeeStatus}` });
 
 const HIDDEN = 'customers cannot find you or place new orders';
-const HOW_TO_PAY =
-  'Open the Dashboard in the app to pay by card or from your payout account. It takes effect at once.';
 const FOOTER = 'You can turn these emails off with the notification switch in Settings.';
 
 function wordingOf(notice: FeeNotice, settings: Settings): [string, ...string[]] {
-  const { merchantName: name, owedMinor, unpaidCount } = notice;
+  const { merchantName: name, owedMinor, unpaidCount, byCardOnly } = notice;
+  const howToPay = `Open the Dashboard in the app to pay by card${byCardOnly ? '' : ' or from your payout account'}. It takes effect at once.`;
   const owed = formatMoney(owedMinor, settings.currency);
   const inArrears = settings.tradeInArrears
     ? `you can keep trading for now, but ${UNPAID_FEES_TO_SUSPEND} unpaid fees suspend your stall`
@@ -28,20 +31,20 @@ function wordingOf(notice: FeeNotice, settings: Settings): [string, ...string[]]
         `Tonight's ${fee} daily fee is not covered`,
         `The daily fee of ${fee} for ${name} is charged at 00:05 tonight, and your balance does not cover it.${owedMinor > 0 ? ` You already owe ${owed}.` : ''}`,
         `If it goes unpaid, ${ifUnpaid}.`,
-        'Open the Dashboard in the app to pay ahead by card or to turn on automatic debit.',
+        `Open the Dashboard in the app to pay ahead by card${byCardOnly ? '' : ' or to turn on automatic debit'}.`,
       ];
     }
     case 'fee_arrears':
       return [
         `Your stall is in arrears: ${owed} to pay`,
         `${name} owes ${owed} in daily fees, so ${inArrears}.`,
-        HOW_TO_PAY,
+        howToPay,
       ];
     case 'fee_suspended':
       return [
         `Your stall is suspended: pay ${owed} to trade again`,
         `${name} has ${unpaidCount} unpaid daily fees, so ${HIDDEN} until you pay ${owed}. You can finish the orders that you have, and no more fees are added meanwhile.`,
-        HOW_TO_PAY,
+        howToPay,
       ];
     case 'fee_active':
       return [

@@ -2,7 +2,7 @@
 import { PAGE_SIZE } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
-import { debitsBlocked, payoutsHeld } from '../bank/index.ts';
+import { debitsBlocked, payoutsHeld, presentBankTransfer } from '../bank/index.ts';
 import type { CaseSubject } from '../cases/index.ts';
 import { owedMinorOf } from '../fees/index.ts';
 import { readUser } from '../identity/index.ts';
@@ -103,6 +103,15 @@ async function latestRecords(
   walletId: string,
   side: 'consumerId' | 'merchantUserId',
 ) {
+  const transfers = await db
+    .selectFrom('bankTransfers')
+    .leftJoin('bankBatchLines', 'transferId', 'id')
+    .selectAll('bankTransfers')
+    .select('batchId')
+    .where('walletId', '=', walletId)
+    .orderBy('seq', 'desc')
+    .limit(PAGE_SIZE)
+    .execute();
   const orders = await db
     .selectFrom('orders')
     .select(['id', 'placedAt', 'status', 'totalMinor', 'refundedMinor', 'merchantName'])
@@ -123,23 +132,15 @@ async function latestRecords(
       .orderBy('seq', 'desc')
       .limit(PAGE_SIZE)
       .execute(),
-    latestBankTransfers: await db
-      .selectFrom('bankTransfers')
-      .leftJoin('bankBatchLines', 'transferId', 'id')
-      .select([
-        'id',
-        'createdAt',
-        'kind',
-        'amountMinor',
-        'batchId',
-        'sentAt',
-        'returnedAt',
-        'mandateId',
-      ])
-      .where('walletId', '=', walletId)
-      .orderBy('seq', 'desc')
-      .limit(PAGE_SIZE)
-      .execute(),
+    latestBankTransfers: transfers.map(transfer => {
+      const { maskedReference, ...shown } = presentBankTransfer(transfer);
+      return {
+        ...shown,
+        account: maskedReference,
+        batchId: transfer.batchId,
+        mandateId: transfer.mandateId,
+      };
+    }),
   };
 }
 

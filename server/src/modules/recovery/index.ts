@@ -1,1 +1,2 @@
+export { findOwnerlessByReference, returnOwnerless } from './ownerless.ts';
 export { recover, type Recovered } from './recover.ts';

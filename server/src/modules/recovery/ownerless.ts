@@ -20,15 +20,19 @@ export async function bookOwnerless(
   await flagOwnerless(tx, batchId, transfer);
 }
 
-/** Gives false if its return is on record already, and nothing if no such transfer is. */
-export async function returnOwnerless(tx: Tx, reference: string, externalRef: string) {
+export async function findOwnerlessByReference({ db }: Context, reference: string) {
   const { firstId, lastId, fits } = readReference(reference);
-  const inRange = await tx.db
+  const inRange = await db
     .selectFrom('ownerlessTransfers')
     .selectAll()
     .where(eb => eb.between('id', firstId, lastId))
     .execute();
-  const transfer = inRange.find(fits);
+  return inRange.find(fits);
+}
+
+/** Gives false if its return is on record already, and nothing if no such transfer is. */
+export async function returnOwnerless(tx: Tx, reference: string, externalRef: string) {
+  const transfer = await findOwnerlessByReference(tx, reference);
   if (!transfer || transfer.returnedAt) {
     return transfer && false;
   }

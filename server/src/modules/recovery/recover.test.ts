@@ -231,6 +231,20 @@ describe.runIf(onPostgres)('rarer cases', () => {
     expect([await market.totalOf('bank'), await market.totalOf('losses')]).toEqual([0, 0]);
   });
 
+  test('such a payout can bounce after the recovery too', async () => {
+    const before = await restorableMarket();
+    const restore = await before.backUp();
+    const { reference } = await payOut(await before.earner(2));
+    const file = await before.settle();
+    const market = await restore();
+    await market.recover([file]);
+
+    const bounce = async () => (await market.run('bank returned', { subject: reference })).outcome;
+
+    expect([await bounce(), await bounce()]).toEqual(['done', 'unchanged']);
+    expect([await market.totalOf('bank'), await market.totalOf('losses')]).toEqual([0, 0]);
+  });
+
   test('a debit has a case also if its deleted owner’s wallet was opened again', async () => {
     const before = await restorableMarket();
     const stall = await before.earner(1);
