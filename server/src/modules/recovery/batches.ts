@@ -34,7 +34,7 @@ export async function adoptBatches(
   files: BankFile[],
   { isIncomplete, wasPaused }: { isIncomplete: boolean; wasPaused: boolean },
 ): Promise<number[]> {
-  const ids = files.flatMap(file => file.batchId ?? []).sort((a, b) => a - b);
+  const ids = files.map(file => file.batchId).sort((a, b) => a - b);
   const newestId = ids.at(-1) ?? 0;
   const last = await lastBatch(tx);
   if (!isIncomplete) {
@@ -58,7 +58,7 @@ export async function adoptBatches(
 export function batchesOfNobodyKnown(files: BankFile[], ownerless: FiledTransfer[]): number[] {
   const ownerlessIds = new Set(ownerless.map(({ id }) => id));
   const ours = files.filter(({ transfers }) => transfers.some(({ id }) => !ownerlessIds.has(id)));
-  const ids = new Set(files.flatMap(file => file.batchId ?? []));
+  const ids = new Set(files.map(file => file.batchId));
   return [...ids].filter(id => !ours.some(file => file.batchId === id)).sort((a, b) => a - b);
 }
 
@@ -75,8 +75,8 @@ export function refuseIfInBackup(foreignIds: number[], adoptedIds: number[]): vo
 /** The files' transfers, oldest batch first, in groups that suit one statement. Each comes once. */
 export function* inGroups(files: BankFile[]) {
   const batchOf = new Map<string, number>();
-  const oldestFirst = files.toSorted((a, b) => (a.batchId ?? 0) - (b.batchId ?? 0));
-  for (const { batchId = 0, transfers: all } of oldestFirst) {
+  const oldestFirst = files.toSorted((a, b) => a.batchId - b.batchId);
+  for (const { batchId, transfers: all } of oldestFirst) {
     const twice = all.find(({ id }) => (batchOf.get(id) ?? batchId) !== batchId);
     if (twice) {
       throw new Refusal(

@@ -13,8 +13,7 @@ export interface FiledTransfer extends Pick<BankTransferRow, 'id' | 'kind' | 'am
 }
 
 export interface BankFile {
-  /** Only a CSV with no rows lacks it. */
-  batchId: number | undefined;
+  batchId: number;
   /** A batch of SEPA credits and debits is two files. */
   part: number;
   parts: number;

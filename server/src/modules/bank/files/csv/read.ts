@@ -66,6 +66,9 @@ async function forEachRow(file: TextFile, visit: (row: Row, line: number) => voi
   });
   async function visitAll(records: AsyncIterable<{ record: string[]; info: Info }>) {
     for await (const { record, info } of records) {
+      if (record.some(cell => cell.includes('\0'))) {
+        throw new Unreadable('The row holds zero bytes, so the file is damaged.', info.lines);
+      }
       const cells = record.map(cell => cell.trim());
       const filled = cells.filter(Boolean);
       // An empty row, a note or a sum names no transfer.
@@ -127,6 +130,11 @@ export async function readCsv(file: TextFile, currency: Currency): Promise<BankF
       throw new Unreadable(`It holds batch ${batchId} and another. Give each its own file.`, line);
     }
   });
+  if (!batchId) {
+    throw new Unreadable(
+      'It has a header and no rows. Give a whole copy, or leave it out if it paid nobody.',
+    );
+  }
   const found = controlOf(transfers.length, sumOf(transfers), currency);
   if (control && control.toLowerCase() !== found) {
     throw new Unreadable(
