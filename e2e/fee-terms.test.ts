@@ -9,8 +9,10 @@ import {
 } from '../server/test/support/fees.ts';
 import { startMarket } from '../server/test/support/market.ts';
 import { button, openApp, openTab, tap } from './support/browser.ts';
-import { openFeeIntro, reopenOffline, sheetOf } from './support/fees.ts';
+import { openEarnings, openFeeIntro, reopenOffline, sheetOf } from './support/fees.ts';
+import { scrollTo } from './support/forms.ts';
 import { holdReply } from './support/mishaps.ts';
+import { entryRow } from './support/payouts.ts';
 
 async function start() {
   const market = await startMarket({ at: WEDNESDAY_NOON });
@@ -54,7 +56,36 @@ test('a returned debit says why its fees are owed again', async () => {
   const page = await openApp(market, { as: merchant });
   await expect(page).toShow('Your bank returned a debit, so its fees are owed again.');
   await openTab(page, 'Earnings');
-  await expect(page.getByTestId('daily-fee')).toShow('Your bank returned the debit');
+  await expect(page.getByTestId('daily-fee')).toShow('Its debit didn’t go through');
+  await scrollTo(page, 'History');
+  await expect(entryRow(page, 'Owed again')).toShow('Fee for Thu, Jun 11');
+});
+
+test('a debit that was cancelled is not blamed on the bank', async () => {
+  const { market, merchant } = await start();
+  await linkAccount(merchant);
+  await passNights(market, merchant);
+  await merchant.call(routes.payFees, { body: {} });
+  const [debit] = (await merchant.call(routes.listFeeDebits)).items;
+  await runCommand(market, 'bank cancel', { subject: debit.id });
+
+  const page = await openEarnings(market, merchant);
+  await expect(page).toShow('A debit didn’t go through, so its fees are owed again.');
+  await expect(page).not.toShow('bank returned');
+});
+
+test('a debt that another phone pays leaves no card payment in place of its debit', async () => {
+  const { market, merchant } = await start();
+  await linkAccount(merchant);
+  await passNights(market, merchant);
+  const page = await openApp(market, { as: merchant });
+  await tap(page, 'Pay now');
+  await expect(button(page, 'Debit $1.00')).toBeVisible();
+
+  await merchant.call(routes.payFees, { body: {} });
+
+  await expect(page).toShow('No fees are owed now');
+  await expect(sheetOf(page)).not.toBeVisible();
 });
 
 test('while transfers are paused, a debt is paid by card', async () => {

@@ -36,7 +36,7 @@ export const DailyFee = z.object({
   paidLate: z.boolean(),
   /** Never paid, and no longer owed. */
   writtenOff: z.boolean(),
-  /** Unpaid because the bank returned the debit that had paid it. */
+  /** Unpaid because the debit that had paid it was returned or cancelled. */
   owedAgain: z.boolean(),
 });
 export type DailyFee = z.output<typeof DailyFee>;

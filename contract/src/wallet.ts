@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { BankTransfer } from './bank-transfers.ts';
-import { Id, Minor, NoFields, pageOf, PageQuery, Timestamp } from './fields.ts';
+import { Id, LocalDate, Minor, NoFields, pageOf, PageQuery, Timestamp } from './fields.ts';
 import { defineRoutes } from './route.ts';
 import { TopUp } from './topups.ts';
 
@@ -17,6 +17,8 @@ export const LedgerEntry = z.object({
   externalRef: z.string().nullable(),
   /** What it was for: the merchant's name, an order's number or a fee's date. */
   memo: z.string().nullable(),
+  /** On the entry of a daily fee, and on one that makes it owed again: the day that it is for. */
+  feeDate: LocalDate.nullable(),
   /** On the entry of a payout or a debit, and on that of its return: how it stands now. */
   bankTransfer: BankTransfer.nullable(),
   createdAt: Timestamp,

@@ -1,6 +1,7 @@
 import type { LedgerEntry, Page } from '@vendor-wallet/contract';
 import type { Context } from '../../platform/context.ts';
 import { bankTransfersNamed } from '../bank/index.ts';
+import { feeDateOf } from '../fees/index.ts';
 import { listEntries, type EntryFilter } from '../ledger/index.ts';
 
 /** A page of the wallet's entries. That of a payout or a debit says how it stands at the bank. */
@@ -17,6 +18,7 @@ export async function readHistory(
   return {
     items: items.map(({ transfer, ...entry }) => ({
       ...entry,
+      feeDate: feeDateOf(transfer),
       bankTransfer: bankTransfers.get(transfer) ?? null,
     })),
     next,

@@ -9,6 +9,9 @@ const INCOME = { account: 'fee_income' } as const;
 // The date comes first, so that a night's entries lie together in the ledger's index.
 const nameOf = (fee: Fee) => `fee:${fee.date}:${fee.merchantId}:${fee.reversals}`;
 
+/** The date of the fee that a transfer with this name moved, if it moved one. */
+export const feeDateOf = (transfer: string) => /^fee:([^:]+)/.exec(transfer)?.[1] ?? null;
+
 export const feePayment = (fee: Fee, walletId: string): Transfer => ({
   name: nameOf(fee),
   type: 'daily_fee',

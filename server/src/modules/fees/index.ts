@@ -3,6 +3,7 @@ export { catchUpFees, chargeBatch } from './charge.ts';
 export { credit, settleFromBalance } from './credit.ts';
 export { payOwedByDebit } from './debits.ts';
 export { owedMinorOf } from './debts.ts';
+export { feeDateOf } from './entries.ts';
 export { returnDebit } from './returns.ts';
 export { giveBack } from './give-back.ts';
 export { adoptFee } from './rate-changes.ts';

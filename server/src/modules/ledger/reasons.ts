@@ -41,7 +41,7 @@ function wordsFor(reason: Reason): string | null {
     case 'debit_returned':
       return 'Debit returned by your bank';
     case 'debit_cancelled':
-      return 'Debit cancelled by support';
+      return 'Debit cancelled';
     case 'payout_returned':
       return 'Payout returned by your bank';
     case 'payout_cancelled':

@@ -1,4 +1,4 @@
-import { currencyOf, topUpRange, type Config } from '@vendor-wallet/contract';
+import { currencyOf, topUpRange, type Config, type LedgerEntry } from '@vendor-wallet/contract';
 import { deviceStore } from '@/shared/services/device/deviceStore';
 
 /** Passes every object in the cached answers through `convert`. */
@@ -41,6 +41,12 @@ export const addCardFields = () => convertCache(withCardFields);
 
 const isConfig = (value: object): value is Config => 'tradeInArrears' in value;
 
+const isEntry = (value: object): value is LedgerEntry => 'balanceAfterMinor' in value;
+
+/** Until format 4, a fee's date came only as its entry's memo. */
+const withFeeDate = (value: object) =>
+  isEntry(value) ? { ...value, feeDate: value.type === 'daily_fee' ? value.memo : null } : value;
+
 /** What each cached answer gains, by a field that only it has. */
 const bankFieldsFor = (config?: Config): Record<string, object | undefined> => ({
   tradeInArrears: { feeRise: null },
@@ -69,6 +75,6 @@ export async function addBankFields() {
   const added = Object.entries(bankFieldsFor(config));
   await convertCache(value => {
     const [, fields] = added.find(([mark]) => mark in value) ?? [];
-    return fields ? { ...fields, ...value } : value;
+    return withFeeDate(fields ? { ...fields, ...value } : value);
   });
 }

@@ -40,6 +40,13 @@ function WaysToPay({ finances, ...sheet }: SheetControl & { finances: Finances }
   });
   const canDebit = owedMinor > 0 && !!account && !debitsBlocked && !finances.paused;
 
+  // Otherwise a card payment for later fees would take the place of the button under the thumb.
+  useWhen(owedMinor === 0, () => {
+    if (!payment.open || payment.topUp || payment.phase !== 'idle') return;
+    if (debit.phase === 'idle') showToast('No fees are owed now');
+    payment.close();
+  });
+
   // Turning automatic debit on takes nothing yet, so the one-off debit is brought forward.
   useWhen(finances.autoDebit, () => setMethod('debit'));
 

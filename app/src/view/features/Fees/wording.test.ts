@@ -29,7 +29,7 @@ test.each([
   [{ ...BEHIND, feeStatus: 'suspended', tradeInArrears: true }, 'danger', /can’t find you/],
   [{ ...BEHIND, cardWaitsFor: 'provider' }, 'danger', /waiting to be confirmed/],
   [{ ...BEHIND, cardWaitsFor: 'payer' }, 'danger', /isn’t finished.*can’t find you/],
-  [{ ...BEHIND, owedAgain: true }, 'danger', /bank returned a debit/],
+  [{ ...BEHIND, owedAgain: true, debitsBlocked: true }, 'danger', /bank returned a debit/],
   [{ ...RISE, balanceMinor: 800 }, 'success', /for 5 days.*rises to \$2\.00 on Sun, Jun 14/],
   [WAIVER, 'success', /waived through Mon, Jun 15 Then \$1\.00 is due on Tue, Jun 16/],
   [{ ...WAIVER, ...RISE, balanceMinor: 500 }, 'success', /Then \$2\.00.*covered for 7 days/],

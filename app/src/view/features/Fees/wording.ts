@@ -50,6 +50,10 @@ export const riseOf = ({ feeRise, currency }: Finances) =>
 export const ifUnpaid = ({ tradeInArrears }: Finances) =>
   `${tradeInArrears ? 'You can still trade for now.' : HIDDEN} ${SUSPENSION}`;
 
+/** The same of a fee that is still to come, for the end of a sentence. */
+export const uncoveredOutcomeOf = ({ tradeInArrears }: Finances) =>
+  tradeInArrears ? 'you’ll fall into arrears' : 'your stall will be hidden';
+
 /** How long the next fees are provided for, with the days that are free. */
 export function coverOf(finances: Finances, nowMs: number) {
   const paid = feesCovered(finances.balanceMinor, finances);
@@ -58,9 +62,11 @@ export function coverOf(finances: Finances, nowMs: number) {
 }
 
 function describeDebt(finances: Finances, nowMs: number): FeeNews {
-  const { feeStatus, unpaidCount, tradeInArrears, owedAgain } = finances;
+  const { feeStatus, unpaidCount, tradeInArrears, owedAgain, debitsBlocked } = finances;
   const owed = `${formatMoney(finances.owedMinor, finances.currency)}\u00a0owed`;
-  const cause = owedAgain && 'Your bank returned a debit, so its fees are owed again.';
+  // Only a return blocks debits. Support can also cancel one.
+  const undoing = debitsBlocked ? 'Your bank returned a debit' : 'A debit didn’t go through';
+  const cause = owedAgain && `${undoing}, so its fees are owed again.`;
   if (feeStatus === 'suspended') {
     return {
       tone: 'danger',
@@ -91,13 +97,10 @@ function describeCover(finances: Finances, nowMs: number): FeeNews {
     };
   }
   if (!isCovered) {
-    const outcome = finances.tradeInArrears
-      ? 'you’ll fall into arrears'
-      : 'your stall will be hidden';
     return {
       tone: 'warning',
       title: `Next ${fee} fee isn’t covered`,
-      message: `Due ${due}. With no sale or payment by then, ${outcome}.`,
+      message: `Due ${due}. With no sale or payment by then, ${uncoveredOutcomeOf(finances)}.`,
       actionLabel: 'Pay ahead',
     };
   }

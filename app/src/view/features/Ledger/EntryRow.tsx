@@ -20,6 +20,7 @@ export function EntryRow({ entry, timeZone, first, last, onPress }: Props) {
   const { format } = useMoney();
   const { name, subject, icon, tone, status } = describeEntry(entry);
   const isUndone = !!status && !!entry.bankTransfer?.returnedAt;
+  const isOwedAgain = !!entry.feeDate && entry.amountMinor > 0;
   const ink = entry.amountMinor > 0 ? 'success' : 'text';
   const time = formatTime(entry.createdAt, timeZone);
   return (
@@ -31,7 +32,7 @@ export function EntryRow({ entry, timeZone, first, last, onPress }: Props) {
             <Text variant="item" numberOfLines={entry.orderId ? 2 : undefined} style={layout.fill}>
               {subject ?? name}
             </Text>
-            <Text variant="action" color={isUndone ? 'muted' : ink}>
+            <Text variant="action" color={isUndone || isOwedAgain ? 'muted' : ink}>
               {format(entry.amountMinor, { signed: true })}
             </Text>
           </View>

@@ -30,7 +30,9 @@ export const filtersFor = (role: User['role']) => [
 ];
 
 /** A refund entry undoes some earlier movement, so it can take money out too. */
-function refundNameOf({ orderId, amountMinor }: LedgerEntry) {
+function refundNameOf({ orderId, amountMinor, feeDate, bankTransfer }: LedgerEntry) {
+  if (feeDate) return 'Owed again';
+  if (bankTransfer?.kind === 'debit') return 'Taken back';
   if (orderId) return amountMinor < 0 ? 'Correction' : 'Refund';
   return amountMinor < 0 ? 'Payment returned' : 'Added to wallet';
 }
@@ -46,16 +48,13 @@ interface Description {
 }
 
 export function describeEntry(entry: LedgerEntry): Description {
-  const { type, memo, bankTransfer } = entry;
-  const kind = KINDS[type];
-  if (type === 'refund') return { ...kind, name: refundNameOf(entry), subject: memo };
+  const { type, memo, feeDate, bankTransfer } = entry;
+  const kind = { ...KINDS[type], subject: feeDate ? `Fee for ${formatLocalDate(feeDate)}` : memo };
+  if (type === 'refund') return { ...kind, name: refundNameOf(entry) };
   if (bankTransfer) {
     const { name, towards, status, tone } = describeBankTransfer(bankTransfer);
     const account = bankTransfer.maskedReference;
     return { name, subject: account && `${towards} ${account}`, icon: BankIcon, tone, status };
   }
-  return {
-    ...kind,
-    subject: memo && type === 'daily_fee' ? `Fee for ${formatLocalDate(memo)}` : memo,
-  };
+  return kind;
 }

@@ -68,7 +68,7 @@ function FeeRows({ fees }: { fees: DailyFee[] }) {
         <Text variant="item">{formatLocalDate(fee.date)}</Text>
         {fee.owedAgain && (
           <Text variant="caption" color="muted">
-            Your bank returned the debit
+            Its debit didn’t go through
           </Text>
         )}
       </View>

@@ -42,7 +42,8 @@ test('the first read of a released store finds versions on its orders, and the r
 
   const { queries, ...others } = await onDisk();
   expect({ ...others, queries: released.queries }).toEqual({ ...released, format });
-  const added = /"version":\d,|"(waitingFor|cardRefund|refundRequest|feeRise|bankTransfer)":null,/g;
+  const added =
+    /"version":\d,|"(waitingFor|cardRefund|refundRequest|feeRise|bankTransfer)":null,|,"feeDate":null/g;
   expect(queries.replace(added, '')).toBe(released.queries.replace('"0.1.0"', '""'));
 });
 
