@@ -1,8 +1,8 @@
 import { routes } from '@vendor-wallet/contract';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { feesOf, linkAccount, passNights, WEDNESDAY_NOON } from '../server/test/support/fees.ts';
 import { balanceOf, sharedMarket } from '../server/test/support/market.ts';
-import { button, tap } from './support/browser.ts';
+import { button, openApp, openTab, tap } from './support/browser.ts';
 import { openEarnings, sheetOf } from './support/fees.ts';
 import { loseNextReply, profileOf, toggle } from './support/forms.ts';
 import { linkedMerchant, mandatesOf, payoutsOf, runCommand } from './support/payouts.ts';
@@ -130,4 +130,30 @@ test('removing the account asks first, and says what that ends', async () => {
   await expect(button(page, 'Link payout account')).toBeVisible();
   await expect(page).not.toShow('was unlinked');
   expect(await isOn(merchant)).toBe(false);
+});
+
+describe('in euros, on a small phone', () => {
+  const euroMarket = sharedMarket({ at: WEDNESDAY_NOON, env: { CURRENCY: 'EUR' } });
+  const viewport = { width: 320, height: 640 };
+
+  test('the long mandate leaves the buttons in sight', async () => {
+    const merchant = await linkedMerchant(euroMarket);
+    await passNights(euroMarket, merchant);
+    const page = await openApp(euroMarket, { as: merchant, viewport });
+    const bottomOf = name => button(page, name).evaluate(it => it.getBoundingClientRect().bottom);
+    const expectInSight = name =>
+      expect.poll(() => bottomOf(name), { timeout: 10_000 }).toBeLessThan(viewport.height);
+
+    await tap(page, 'Pay now');
+    await expectInSight('Debit €1.00');
+    await toggle(page, 'Automatic debit').click();
+    await expectInSight('Not now');
+    await tap(page, 'Not now');
+    await tap(page, 'Close');
+
+    await euroMarket.topUp(merchant, 2000);
+    await openTab(page, 'Earnings');
+    await tap(page, 'Request payout');
+    await expectInSight('Pay out only');
+  });
 });

@@ -71,6 +71,36 @@ test('a payout whose reply is lost is found, and made once', async () => {
   expect((await merchant.call(routes.listPayouts)).items).toHaveLength(1);
 });
 
+test('an open sheet stops offering a payout that another phone has made', async () => {
+  const merchant = await linkedMerchant(market, { balanceMinor: 2000 });
+  const page = await openEarnings(market, merchant);
+  await tap(page, 'Request payout');
+
+  await merchant.call(routes.requestPayout);
+
+  await expect(sheetOf(page)).toShow('Payouts start at $10.00');
+  await expect(button(page, /^Pay out/)).not.toBeVisible();
+});
+
+test('the latest payout stays at the top of Earnings until a week after its last step', async () => {
+  const merchant = await linkedMerchant(market, { balanceMinor: 2000, autoDebit: true });
+  const { reference } = await merchant.call(routes.requestPayout);
+  await market.advance(8 * 86_400);
+  const page = await openEarnings(market, merchant);
+  const latest = button(page, /^\$20\.00 payout/);
+  await expect(latest).toShow('Requested');
+
+  await sendToBank(market);
+  await expect(latest).toShow('Sent');
+  await latest.click();
+  await expect(sheetOf(page)).toShow(reference);
+
+  await market.advance(8 * 86_400);
+  const later = await openEarnings(market, merchant);
+  await expect(later.getByTestId('ledger-entry')).toBeVisible();
+  await expect(button(later, /^\$20\.00 payout/)).not.toBeVisible();
+});
+
 test('a hold is explained as soon as it is placed', async () => {
   const merchant = await linkedMerchant(market, { balanceMinor: 2000 });
   const page = await openEarnings(market, merchant);

@@ -74,5 +74,10 @@ describe('in euros', () => {
     const page = await openEarnings(euroMarket, merchant);
     await tap(page, 'Request payout');
     await photograph(page, 'payout-sepa');
+    await tap(page, 'Pay out only');
+    await photographAt(page, '€20.00 payout', 'payout-latest');
+
+    await toggle(page, 'Automatic debit').click();
+    await photographAt(page, 'Turn on automatic debit?', 'auto-debit-words-sepa');
   });
 });

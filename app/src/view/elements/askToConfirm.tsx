@@ -54,15 +54,17 @@ function Dialog({
       aria-label={title}
       onRequestClose={() => onAnswer(false)}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.page}>
+      <View style={styles.scrim}>
         <View style={styles.dialog}>
-          <Text role="heading" aria-level={2} variant="title">
-            {title}
-          </Text>
-          <Text color="muted" style={styles.message}>
-            {message}
-          </Text>
-          {/* The safe answer comes first, so that it takes the keyboard's focus. */}
+          <ScrollView persistentScrollbar tabIndex={0} style={styles.words}>
+            <Text role="heading" aria-level={2} variant="title">
+              {title}
+            </Text>
+            <Text color="muted" style={styles.message}>
+              {message}
+            </Text>
+          </ScrollView>
+          {/* The safe answer comes first, so that the keyboard reaches it first. */}
           <View style={styles.answers}>
             <Button label={cancelLabel} variant="quiet" onPress={() => onAnswer(false)} />
             <Button
@@ -72,22 +74,24 @@ function Dialog({
             />
           </View>
         </View>
-      </ScrollView>
+      </View>
     </Modal>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  scrim: { backgroundColor: colors.scrim },
-  page: { ...layout.center, flexGrow: 1, padding: space.bowl },
+  scrim: { ...layout.center, flex: 1, padding: space.bowl, backgroundColor: colors.scrim },
   dialog: {
     width: '100%',
     maxWidth: 360,
+    // Clear of the status bar and the home bar.
+    maxHeight: '90%',
     padding: space.bowl,
     borderRadius: radius.panel,
     backgroundColor: colors.card,
     boxShadow: shadow.floating,
   },
-  message: { marginTop: space.dash, marginBottom: space.cup },
+  words: { flexGrow: 0, marginBottom: space.cup },
+  message: { marginTop: space.dash },
   answers: { flexDirection: 'column-reverse', gap: space.dash },
 }));

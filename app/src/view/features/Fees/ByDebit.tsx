@@ -1,9 +1,10 @@
 import { useMoney } from '@/shared/queries/config';
 import type { usePayFees } from '@/shared/queries/fees';
 import { counted } from '@/shared/utils/words';
-import { Facts, Text } from '@/view/elements';
+import { Facts } from '@/view/elements';
 import { BankTransferButton, TransferTrouble } from './BankTransferButton';
 import { wordsToAgree, type LinkedAccount } from './mandate';
+import { MandateWords } from './MandateWords';
 import type { Finances } from './useFinances';
 
 interface Props {
@@ -24,9 +25,9 @@ export function ByDebit({ finances, account, request }: Props) {
           { label: 'Takes effect', value: 'At once' },
         ]}
       />
-      <Text variant="caption" color="muted">
-        {wordsToAgree({ kind: 'once', amountMinor: owedMinor }, finances, account)}
-      </Text>
+      <MandateWords
+        words={wordsToAgree({ kind: 'once', amountMinor: owedMinor }, finances, account)}
+      />
       <TransferTrouble request={request} />
       <BankTransferButton
         request={request}

@@ -10,11 +10,11 @@ import { useOnline } from '@/shared/services/connectivity';
 import { serverNow, useServerNow } from '@/shared/services/serverClock';
 import { formatDay, formatDayAndTime, localDateOf } from '@/shared/utils/time';
 import { space } from '@/view/assets/styles';
-import { FilterPills, Notice, PagedList, SectionTitle, Sheet, Text } from '@/view/elements';
+import { FilterPills, Notice, PagedList, SectionTitle, Text } from '@/view/elements';
 import { MerchantZoneNote } from '@/view/features/MerchantZone';
 import { EntryRow } from './EntryRow';
 import { filtersFor, KINDS } from './kinds';
-import { Receipt } from './Receipt';
+import { ReceiptSheet } from './ReceiptSheet';
 
 const FIRST_STEP = {
   consumer: 'Top up once, then pay any vendor from this wallet.',
@@ -96,14 +96,11 @@ export function LedgerHistory({ hero, header }: { hero?: ReactNode; header?: Rea
         }
         renderItem={renderEntry}
       />
-      <Sheet
-        title="Receipt"
+      <ReceiptSheet
+        entry={receipt.entry && latestCopyOf(receipt.entry)}
         open={receipt.open}
         onClose={() => setReceipt({ ...receipt, open: false })}
-      >
-        {receipt.entry && <Receipt entry={latestCopyOf(receipt.entry)} />}
-        <MerchantZoneNote at={receipt.entry?.createdAt} />
-      </Sheet>
+      />
     </>
   );
 }

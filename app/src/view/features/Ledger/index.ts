@@ -1,2 +1,3 @@
 export { describeBankTransfer } from './bankTransfers';
 export { LedgerHistory } from './LedgerHistory';
+export { ReceiptSheet } from './ReceiptSheet';

@@ -5,6 +5,7 @@ import { FeeBanner, PayFeesSheet, useFinances } from '@/view/features/Fees';
 import { LedgerHistory } from '@/view/features/Ledger';
 import { UncreditedTopUps } from '@/view/features/TopUp';
 import { DailyFees } from './DailyFees';
+import { LatestPayout } from './LatestPayout';
 import { PayoutAccount } from './PayoutAccount';
 import { PayoutHero } from './PayoutHero';
 import { Statements } from './Statements';
@@ -17,6 +18,7 @@ export function EarningsScreen() {
     <>
       <FeeBanner onPay={() => setPaying({})} />
       <UncreditedTopUps onOpen={openOn => setPaying({ openOn })} />
+      <LatestPayout />
       <Takings />
       <Statements />
       {finances && <PayoutAccount finances={finances} onPay={() => setPaying({})} />}
