@@ -47,6 +47,11 @@ export function enter(market, person, figure, changeMinor) {
   note(market, person, figure, changeMinor);
 }
 
+/** Counts a change that is owed to an order or top-up, if that came after the last restore. */
+export function countIfNew({ isFromBackup }, person, changeMinor) {
+  person.newMoneyMinor += isFromBackup ? 0 : changeMinor;
+}
+
 /** Takes an amount back from a wallet. Gives what the wallet lacks, which the platform bears. */
 export function takeBack(market, person, figure, amountMinor) {
   const lackingMinor = Math.max(0, amountMinor - person.balanceMinor);

@@ -1,5 +1,5 @@
 import { credit } from './fees.ts';
-import { enter, HOUR_MS, MINUTE_MS, note, takeBack } from './market.ts';
+import { countIfNew, enter, HOUR_MS, MINUTE_MS, note, takeBack } from './market.ts';
 import { makeGood } from './shortfalls.ts';
 
 function refusalOf({ consumer, merchant, amountMinor, expectedMinor }) {
@@ -25,6 +25,7 @@ export function place(market, order) {
       wrongCodes: 0,
     });
     enter(market, order.consumer, 'orders', -order.amountMinor);
+    countIfNew(order, order.consumer, -order.amountMinor);
     market.orders.push(order);
     market.unfinishedOrders.add(order);
   }
@@ -36,9 +37,10 @@ function finish(market, order, status) {
   order.refundedMinor = status === 'collected' ? 0 : order.amountMinor;
   if (status === 'collected') {
     credit(market, order.merchant, 'sales', order.amountMinor);
-    order.merchant.newMoneyMinor += order.isFromBackup ? 0 : order.amountMinor;
+    countIfNew(order, order.merchant, order.amountMinor);
   } else {
     credit(market, order.consumer, 'orders', order.amountMinor);
+    countIfNew(order, order.consumer, order.amountMinor);
   }
   makeGood(market, order.consumer, order.refundedMinor);
   market.unfinishedOrders.delete(order);
@@ -116,5 +118,7 @@ export function refund(market, order, partMinor) {
   const lackingMinor = takeBack(market, order.merchant, 'refunds', amountMinor);
   note(market, order.merchant, 'covered', lackingMinor);
   credit(market, order.consumer, 'orders', amountMinor);
+  countIfNew(order, order.merchant, lackingMinor - amountMinor);
+  countIfNew(order, order.consumer, amountMinor);
   return 'ok';
 }

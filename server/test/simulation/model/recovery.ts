@@ -13,7 +13,7 @@ export function backUp(market) {
 export function restore(market) {
   const { backup, bank, nowMs, line, rates } = market;
   Object.assign(market, backup, { backup: null, bank, nowMs, line, isPaused: true });
-  market.orders.forEach(order => (order.isFromBackup = true));
+  [...market.orders, ...market.creditedTopUps].forEach(record => (record.isFromBackup = true));
   [...market.people, ...market.departed].forEach(person => (person.newMoneyMinor = 0));
   changeFee(market, rates.at(-1).feeMinor);
 }
@@ -60,7 +60,7 @@ function bookDebit(market, debit) {
 /** What a person has earned or paid in since the restore stays theirs. */
 function bookPayout(market, payout) {
   const { person, amountMinor } = payout;
-  const oldMoneyMinor = Math.max(0, person.balanceMinor - person.newMoneyMinor);
+  const oldMoneyMinor = Math.max(0, person.balanceMinor - Math.max(0, person.newMoneyMinor));
   payout.shortfallMinor = Math.max(0, amountMinor - oldMoneyMinor);
   record(market, payout);
   market.lostMinor += payout.shortfallMinor;

@@ -1,6 +1,6 @@
 /** Money that a provider takes back from a top-up, by its own word or by the operator's. */
 import { giveBack } from './fees.ts';
-import { sumOf } from './market.ts';
+import { countIfNew, sumOf } from './market.ts';
 import { makeGood, repayLoss, takeBackTopUp } from './shortfalls.ts';
 
 export const ownRefundsOf = topUp =>
@@ -64,6 +64,7 @@ export function winDispute(market, topUp, partMinor) {
   repayLoss(market, topUp, amountMinor - restMinor);
   if (restMinor > 0) {
     giveBack(market, topUp.person, 'paidIn', restMinor);
+    countIfNew(topUp, topUp.person, restMinor);
     makeGood(market, topUp.person, restMinor);
   }
   book(market, topUp);

@@ -2,11 +2,12 @@
  * What a wallet lacked when a top-up was taken back. The platform has lost it, and claims it until
  * it is recovered, won back or forgiven. A person's `shortfalls` hold those claims, oldest first.
  */
-import { enter, takeBack } from './market.ts';
+import { countIfNew, enter, takeBack } from './market.ts';
 
 export function takeBackTopUp(market, topUp, amountMinor) {
   const { shortfalls } = topUp.person;
   const lackingMinor = takeBack(market, topUp.person, 'paidIn', amountMinor);
+  countIfNew(topUp, topUp.person, lackingMinor - amountMinor);
   if (lackingMinor > 0) {
     topUp.lostMinor += lackingMinor;
     shortfalls.set(topUp, (shortfalls.get(topUp) ?? 0) + lackingMinor);
@@ -30,6 +31,7 @@ export function makeGood(market, person, amountMinor) {
   for (const [topUp, owedMinor] of person.shortfalls) {
     const paidMinor = Math.min(owedMinor, person.balanceMinor - keptMinor);
     enter(market, person, 'paidIn', -paidMinor);
+    countIfNew(topUp, person, -paidMinor);
     repayLoss(market, topUp, paidMinor);
   }
 }
