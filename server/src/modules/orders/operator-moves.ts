@@ -2,6 +2,7 @@
 import { later } from '../../platform/clock.ts';
 import type { Context } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { findOpenCase } from '../cases/index.ts';
 import { COLLECT_WITHIN_HOURS, COLLECT_WITHIN_MS } from './deadlines.ts';
 import type { OrderRow } from './tables.ts';
 import { moveOrder } from './transition.ts';
@@ -16,6 +17,13 @@ export const markRejected = (ctx: Context, id: string, externalRef: string): Pro
 /** Pays the merchant for an order that nobody came for. A collected order is left as it is. */
 export const markCollected = (ctx: Context, id: string, externalRef: string): Promise<OrderRow> =>
   moveOrder(ctx, { by: 'operator', id, move: 'forceCollect' }, async (tx, order) => {
+    const doubt = await findOpenCase(tx, { kind: 'recovery', orderId: id });
+    if (doubt) {
+      return new Refusal(
+        'invalid_state',
+        `If its sale was made good after a restore, this would pay the merchant twice. See case ${doubt.id} first.`,
+      );
+    }
     const now = tx.clock.now();
     const allowedAt = later(order.acceptedAt ?? now, COLLECT_WITHIN_MS);
     return now >= allowedAt

@@ -1,7 +1,7 @@
 /** Tells what a wallet has had since the restore from what a payout in a bank file held. */
 import { sql } from 'kysely';
 import type { Tx } from '../../platform/context.ts';
-import { anyOf, tableOf } from '../../platform/database/index.ts';
+import { tableOf } from '../../platform/database/index.ts';
 import type { AdoptedTransfer, Pause } from '../bank/index.ts';
 
 /** The first entry of the order or top-up that an entry belongs to. */
@@ -24,21 +24,4 @@ export async function newMoneyBeside({ db }: Tx, payouts: AdoptedTransfer[], pau
       select from ledger_entries where transfer = ${ORIGIN} and seq > ${pause.restoredAtSeq})
     group by payout.id`.execute(db);
   return new Map(rows.map(row => [row.id, row.amountMinor]));
-}
-
-/** The backup's unfinished orders at these wallets' stalls. A payout may have held them too. */
-export async function unfinishedOrdersAt({ db }: Tx, walletIds: string[], pause?: Pause) {
-  return pause
-    ? db
-        .selectFrom('orders')
-        .select(['id', 'merchantName', 'totalMinor'])
-        .where('merchantWalletId', '=', anyOf(walletIds))
-        .where('endedAt', 'is', null)
-        .where(
-          sql<boolean>`exists (select from ledger_entries
-            where transfer = 'order:' || orders.id || ':hold' and seq <= ${pause.lastRestoredAtSeq})`,
-        )
-        .orderBy('seq')
-        .execute()
-    : [];
 }

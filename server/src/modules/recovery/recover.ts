@@ -10,10 +10,10 @@ import { catchUpFees } from '../fees/index.ts';
 import { adoptBatches, batchesOfNobodyKnown, inGroups, refuseIfInBackup } from './batches.ts';
 import { bookDebits, bookPayouts } from './book.ts';
 import { settleKnown } from './known.ts';
-import { unfinishedOrdersAt } from './new-money.ts';
 import { bookOwnerless } from './ownerless.ts';
 import { findOwners } from './owners.ts';
 import { holdDoubtfulPayouts, Returns } from './returns.ts';
+import { flagUnfinishedOrders } from './unfinished.ts';
 
 interface Recovery {
   files: BankFile[];
@@ -76,16 +76,18 @@ export async function recover(tx: Tx, { files, returned, isIncomplete, externalR
   returns.refuseIfAnyIsLeft();
 
   const shortfalls = booked.filter(({ shortfallMinor }) => shortfallMinor > 0);
+  const unfinishedOrders = await flagUnfinishedOrders(tx, walletsOf(shortfalls), pause);
+  const heldCount = await holdDoubtfulPayouts(tx, walletsOf(shortfalls), externalRef);
   return {
     wasPaused,
     batchIds,
     payouts: booked,
     debits: groups.flatMap(({ debits }) => debits),
     shortfalls,
-    unfinishedOrders: await unfinishedOrdersAt(tx, walletsOf(shortfalls), pause),
+    unfinishedOrders,
     foreignBatchIds,
     returnedCount: returns.count,
-    caseCount: caseCount + (await holdDoubtfulPayouts(tx, walletsOf(shortfalls), externalRef)),
+    caseCount: caseCount + unfinishedOrders.length + heldCount,
     ...counts,
   };
 }

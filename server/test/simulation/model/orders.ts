@@ -95,7 +95,8 @@ export function move(market, order, to, rightCode) {
 }
 
 export function markCollected(market, order) {
-  if (market.unfinishedOrders.has(order) && market.nowMs >= order.acceptedMs + 12 * HOUR_MS) {
+  const isOverdue = market.nowMs >= order.acceptedMs + 12 * HOUR_MS;
+  if (market.unfinishedOrders.has(order) && isOverdue && !order.isInDoubt) {
     finish(market, order, 'collected');
   }
   return order.status === 'collected' ? 'ok' : 'invalid_state';

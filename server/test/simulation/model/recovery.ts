@@ -78,8 +78,15 @@ function undoWhatCameBack(market) {
   return named;
 }
 
-function holdDoubtfulPayouts(market, booked) {
+/** What still waits or is unfinished where a wallet fell short may have been in that shortfall. */
+function flagDoubts(market, booked) {
   const short = booked.filter(payout => payout.shortfallMinor > 0).map(({ person }) => person);
+  for (const order of market.unfinishedOrders) {
+    if (order.isFromBackup && order.status !== 'placed' && short.includes(order.merchant)) {
+      market.recoveryCases += order.isInDoubt ? 0 : 1;
+      order.isInDoubt = true;
+    }
+  }
   for (const { kind, person } of market.transfers.filter(isWaiting)) {
     if (kind === 'payout' && short.includes(person)) {
       person.payoutsHeld = true;
@@ -111,6 +118,6 @@ export function recover(market, given) {
     ofKind(transfers, 'payout').forEach(payout => bookPayout(market, payout));
     returned.push(...undoWhatCameBack(market));
   }
-  holdDoubtfulPayouts(market, ofKind(made.flat(), 'payout'));
+  flagDoubts(market, ofKind(made.flat(), 'payout'));
   return [...returned, ...market.ownerless.filter(isUndone)];
 }

@@ -23,7 +23,7 @@ function describe(ctx: Context, recovered: Recovered): string {
     bookedCount > 0 &&
       `Book payouts of ${totalOf(payouts)} and debits of ${totalOf(debits)} (transfers: ${bookedCount}).${shortfall(ctx, shortfallMinor)}`,
     unfinishedOrders.length > 0 &&
-      `That may include orders which are unfinished here (${unfinishedOrders.length}). Collect them before this, or refund them: collecting one afterwards pays it twice.`,
+      `That may include orders which are unfinished here (${unfinishedOrders.length}). Collect them before this, or else each gets a case.`,
     settledCount > 0 && `Waiting transfers that were sent: ${settledCount}.`,
     returnedCount > 0 && `Transfers that came back: ${returnedCount}.`,
     ownerless.length > 0 &&
