@@ -10,6 +10,7 @@ const FILE_FAULTS: Record<string, string> = {
   ENOENT: 'There is no such file.',
   EISDIR: 'It is a folder. Name the files in it.',
   EACCES: 'You are not allowed to read it.',
+  ERR_ENCODING_NOT_SUPPORTED: 'Its encoding cannot be read. Save it as UTF-8.',
 };
 
 function readerFor(text: TextFile) {

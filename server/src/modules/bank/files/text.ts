@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
-import { Readable } from 'node:stream';
-import { finished } from 'node:stream/promises';
+import { detectFile } from 'chardet';
+
+const SAMPLE_BYTES = 64 * 1024;
 
 export interface TextFile {
   /** Its beginning, which tells its format. */
@@ -8,34 +9,16 @@ export interface TextFile {
   chunks(): AsyncIterable<string>;
 }
 
-async function* decode(path: string, encoding: string, fatal = false) {
-  const decoder = new TextDecoder(encoding, { fatal });
-  for await (const bytes of createReadStream(path)) {
-    yield decoder.decode(bytes, { stream: true });
-  }
-}
-
-async function firstOf<T>(items: AsyncIterable<T>): Promise<T | undefined> {
-  for await (const item of items) {
-    return item;
-  }
-  return undefined;
-}
-
-/** Spreadsheets save UTF-16 behind its byte-order mark, UTF-8, or else the Windows code page. */
-async function encodingOf(path: string): Promise<string> {
-  const mark = await firstOf<string>(createReadStream(path, { encoding: 'hex', end: 1 }));
-  if (mark === 'fffe' || mark === 'feff') {
-    return mark === 'fffe' ? 'utf-16le' : 'utf-16be';
-  }
-  return finished(Readable.from(decode(path, 'utf-8', true)).resume()).then(
-    () => 'utf-8',
-    () => 'windows-1252',
-  );
-}
-
 export async function openText(path: string): Promise<TextFile> {
-  const encoding = await encodingOf(path);
-  const chunks = () => decode(path, encoding);
-  return { head: (await firstOf(chunks())) ?? '', chunks };
+  const encoding = await detectFile(path, { sampleSize: SAMPLE_BYTES });
+  async function* chunks() {
+    const decoder = new TextDecoder(encoding ?? undefined);
+    for await (const bytes of createReadStream(path)) {
+      yield decoder.decode(bytes, { stream: true });
+    }
+  }
+  for await (const head of chunks()) {
+    return { head, chunks };
+  }
+  return { head: '', chunks };
 }
