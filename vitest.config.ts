@@ -24,6 +24,7 @@ const SLOW_FILES = [
   'failover',
   'floods',
   'live-mode',
+  'new-money',
   'operator-bank',
   'operator-cli',
   'operator-orders',

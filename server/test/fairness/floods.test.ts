@@ -253,7 +253,8 @@ describe('a photo', () => {
       await vi.waitUntil(() => pool.waitingCount >= waiting, { timeout: 30_000 });
       cut();
     }
-    await market.anyone.call(routes.getConfig);
+    // A round trip that needs no database, by which the server has seen the cuts.
+    await (await fetch(`${market.url}/openapi.json`)).text();
     taken.forEach(connection => connection.release());
     await merchant.call(routes.getMerchant, { params: merchant.profile });
     await expect.poll(() => uploadWhole(merchant), { timeout: 30_000 }).toBe(200);

@@ -13,7 +13,7 @@ export function backUp(market) {
 export function restore(market) {
   const { backup, bank, nowMs, line, rates } = market;
   Object.assign(market, backup, { backup: null, bank, nowMs, line, isPaused: true });
-  [...market.orders, ...market.creditedTopUps].forEach(record => (record.isFromBackup = true));
+  [...market.orders, ...market.creditedTopUps].forEach(each => (each.isFromBackup = true));
   [...market.people, ...market.departed].forEach(person => (person.newMoneyMinor = 0));
   changeFee(market, rates.at(-1).feeMinor);
 }
