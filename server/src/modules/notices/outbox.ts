@@ -4,6 +4,7 @@ import type { Tx } from '../../platform/context.ts';
 import type { NoticeContent } from './kinds.ts';
 
 const GIVE_UP_AFTER_MS = 7 * DAY_MS;
+const MANY = 1000;
 
 export interface NewNotice {
   userId: string;
@@ -35,6 +36,10 @@ export async function queueNoticesFrom(
     insert into notices (user_id, content, send_at, expires_at)
     select user_id, content, ${sendAt}, ${later(sendAt, GIVE_UP_AFTER_MS)} from ${notices} queued
     returning user_id`.execute(tx.db);
+  // The sender would plan for a near-empty outbox, and that one statement would take many minutes.
+  if (rows.length >= MANY) {
+    await sql`analyze (skip_locked) notices`.execute(tx.db);
+  }
   return new Set(rows.map(({ userId }) => userId));
 }
 

@@ -10,13 +10,9 @@ import type { NoticeRow } from './tables.ts';
 
 const SENT_AT_ONCE = 20;
 
-/**
- * A person's notices go in order: bad news never arrives after the good. A mail to everybody fills
- * the table faster than its statistics follow, so this is a look-up that only one index can serve.
- */
-const IS_FIRST_IN_LINE = sql<boolean>`id <= (
-  select id from notices first where (first.user_id, first.id) >= (notices.user_id, 0)
-  order by first.user_id, first.id limit 1)`;
+/** A person's notices go in order: bad news never arrives after the good. */
+const IS_FIRST_IN_LINE = sql<boolean>`not exists (
+  select from notices earlier where earlier.user_id = notices.user_id and earlier.id < notices.id)`;
 
 /** A last look at a notice by the module that knows its subject. Gives what to say, if anything. */
 export type Review = (ctx: Context, notice: NoticeRow) => Promise<NoticeContent | undefined>;
