@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { delimiter } from 'node:path';
+import { routes } from '@vendor-wallet/contract';
 import { expect, onTestFinished, vi } from 'vitest';
 import { findPostgresBin } from '../../../scripts/lib/programs.ts';
 import { audit, operate, restore } from '../../src/modules/operator/index.ts';
 import { readSettings } from '../../src/platform/settings.ts';
 import { newDatabaseEnv } from './cli.ts';
-import { linkAccount, WEDNESDAY_NOON } from './fees.ts';
+import { changeProfile, linkAccount, passNights, WEDNESDAY_NOON } from './fees.ts';
 import { startMarket } from './market.ts';
 import { newFile } from './operator.ts';
 
@@ -81,4 +82,28 @@ export async function restorableMarket({ env, at = WEDNESDAY_NOON } = {}) {
       return accounts.find(({ account }) => account === name)?.balanceMinor ?? 0;
     },
   };
+}
+
+export const payOut = (merchant, body = {}) => merchant.call(routes.requestPayout, { body });
+
+export const payoutsOf = async merchant =>
+  (await merchant.call(routes.listPayouts)).items.map(p => [p.amountMinor, p.status]).reverse();
+
+export const casesOf = async market =>
+  (await market.run('cases')).cases.map(({ summary }) => summary);
+
+/** A stall that pays one night from its balance, pays out, and pays two more by automatic debit. */
+export async function afterTwoDebits() {
+  const before = await restorableMarket();
+  const stall = await before.earner(2);
+  await changeProfile(stall, { autoDebit: true });
+  const restoreIt = await before.backUp();
+  await passNights(before, stall);
+  await before.sell(stall, 1);
+  await payOut(stall);
+  await passNights(before, stall, 2);
+  const files = [await before.settle()];
+  const { items: debits } = await stall.call(routes.listFeeDebits);
+  const market = await restoreIt();
+  return { market, merchant: again(market, stall), files, debits };
 }
