@@ -108,3 +108,6 @@ export function rangeFault(amountMinor: number, range: AmountRange, currency: Cu
     ? null
     : `Enter an amount from ${formatMoney(range.minMinor, currency)} to ${formatMoney(range.maxMinor, currency)}.`;
 }
+
+export const totalMinorOf = (items: readonly { amountMinor: number }[]): number =>
+  items.reduce((total, { amountMinor }) => total + amountMinor, 0);

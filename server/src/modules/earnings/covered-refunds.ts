@@ -36,6 +36,3 @@ export async function coveredRefundsOf(
     createdAt: createdAt.toISOString(),
   }));
 }
-
-export const coveredMinorOf = (refunds: CoveredRefund[]): number =>
-  refunds.reduce((total, { amountMinor }) => total + amountMinor, 0);

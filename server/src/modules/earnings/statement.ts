@@ -1,9 +1,14 @@
-import { STATEMENT_FIGURES, type Statement, type StatementFigure } from '@vendor-wallet/contract';
+import {
+  STATEMENT_FIGURES,
+  totalMinorOf,
+  type Statement,
+  type StatementFigure,
+} from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
 import { inSnapshot } from '../../platform/snapshot.ts';
 import type { MerchantRow } from '../merchants/index.ts';
-import { coveredMinorOf, coveredRefundsOf } from './covered-refunds.ts';
+import { coveredRefundsOf } from './covered-refunds.ts';
 import { cutMonth, refuseIfFuture, type MonthCut } from './months.ts';
 
 /**
@@ -47,7 +52,7 @@ export async function statementOf(
     feesMinor: totalOf('feesMinor'),
     payoutsMinor: totalOf('payoutsMinor'),
     closingMinor,
-    coveredMinor: coveredMinorOf(coveredRefunds),
+    coveredMinor: totalMinorOf(coveredRefunds),
     coveredRefunds,
   };
 }

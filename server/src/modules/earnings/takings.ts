@@ -1,10 +1,10 @@
-import { EARNINGS_DAYS, type Earnings, type Takings } from '@vendor-wallet/contract';
+import { EARNINGS_DAYS, totalMinorOf, type Earnings, type Takings } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { earlier, HOUR_MS } from '../../platform/clock.ts';
 import type { Context } from '../../platform/context.ts';
 import { addDays, instantOf, localDate } from '../fees/index.ts';
 import type { MerchantRow } from '../merchants/index.ts';
-import { coveredMinorOf, coveredRefundsOf } from './covered-refunds.ts';
+import { coveredRefundsOf } from './covered-refunds.ts';
 
 type Trade = Pick<Takings, 'orderCount' | 'salesMinor' | 'refundsMinor'>;
 
@@ -68,7 +68,7 @@ export async function readEarnings(ctx: Context, merchant: MerchantRow): Promise
     const figures = {
       ...(trade.get(day) ?? NO_TRADE),
       feesMinor: fees.get(date) ?? 0,
-      coveredMinor: coveredMinorOf(
+      coveredMinor: totalMinorOf(
         coveredRefunds.filter(({ createdAt }) => dateOf(createdAt) === date),
       ),
     };

@@ -1,3 +1,4 @@
+import { totalMinorOf } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { SECOND_MS } from '../../platform/clock.ts';
 import type { Context, Tx } from '../../platform/context.ts';
@@ -7,7 +8,7 @@ import { IS_PAUSED } from '../bank/index.ts';
 import { post } from '../ledger/index.ts';
 import { payLate, settleFromBalance } from './credit.ts';
 import { debitAccounts } from './debits.ts';
-import { totalMinorOf, withFunds } from './debts.ts';
+import { withFunds } from './debts.ts';
 import { feePayment } from './entries.ts';
 import { ensureFirstRate } from './rate-changes.ts';
 import { advanceSchedules, selectDue, type DueMerchant } from './schedule.ts';

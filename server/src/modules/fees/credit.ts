@@ -1,8 +1,9 @@
+import { totalMinorOf } from '@vendor-wallet/contract';
 import type { Tx } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/index.ts';
 import { lockWallet, post, type Transfer } from '../ledger/index.ts';
 import { lockMerchant } from '../merchants/index.ts';
-import { totalMinorOf, unpaidFees } from './debts.ts';
+import { unpaidFees } from './debts.ts';
 import { feePayment } from './entries.ts';
 import { updateStandings } from './standing.ts';
 import type { FeeRow, BilledMerchant } from './tables.ts';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { formatMoney } from '@vendor-wallet/contract';
+import { formatMoney, totalMinorOf } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import {
@@ -13,7 +13,7 @@ import { refuseIfWithdrawn } from '../keys/index.ts';
 import { legsOf, lockWallet, post } from '../ledger/index.ts';
 import { lockMerchant } from '../merchants/index.ts';
 import { payLate } from './credit.ts';
-import { totalMinorOf, unpaidFees } from './debts.ts';
+import { unpaidFees } from './debts.ts';
 import { updateStandings } from './standing.ts';
 import type { BilledMerchant } from './tables.ts';
 

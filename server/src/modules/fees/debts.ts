@@ -1,12 +1,10 @@
+import { totalMinorOf } from '@vendor-wallet/contract';
 import type { Context, Tx } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/index.ts';
 import { lockWallets } from '../ledger/index.ts';
 import type { FeeRow, BilledMerchant } from './tables.ts';
 
 export type Owed = Pick<FeeRow, 'amountMinor'>[];
-
-export const totalMinorOf = (fees: Owed): number =>
-  fees.reduce((sum, fee) => sum + fee.amountMinor, 0);
 
 export const debtOf = (unpaid: Owed) => ({
   owedMinor: totalMinorOf(unpaid),

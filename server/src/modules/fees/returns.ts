@@ -1,4 +1,5 @@
 /** A debit that the bank sent back, or that never went there. `externalRef` names the case in the ledger. */
+import { totalMinorOf } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import {
   blockDebits,
@@ -10,7 +11,6 @@ import {
 } from '../bank/index.ts';
 import { legsOf, post } from '../ledger/index.ts';
 import { settleFromBalance } from './credit.ts';
-import { totalMinorOf } from './debts.ts';
 import { feeReversal } from './entries.ts';
 import { findWhatItPaid } from './recovered-debits.ts';
 import { writeOffUnpaid } from './write-offs.ts';

@@ -1,9 +1,9 @@
 /** Forgiving owed fees. `externalRef` names the case, or the deletion, in the ledger. */
+import { totalMinorOf } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { found } from '../../platform/refusal.ts';
 import { post } from '../ledger/index.ts';
 import { lockMerchant } from '../merchants/index.ts';
-import { totalMinorOf } from './debts.ts';
 import { feeWriteOff } from './entries.ts';
 import { updateStandings } from './standing.ts';
 import type { BilledMerchant } from './tables.ts';

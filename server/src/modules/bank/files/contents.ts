@@ -58,6 +58,3 @@ export function requireCurrency(code: string, currency: Currency, line: number):
     throw new Unreadable(`The currency is “${code}”, and this market's is ${currency.code}.`, line);
   }
 }
-
-export const sumOf = (transfers: Pick<FiledTransfer, 'amountMinor'>[]): number =>
-  transfers.reduce((sum, transfer) => sum + transfer.amountMinor, 0);

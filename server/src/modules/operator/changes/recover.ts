@@ -1,3 +1,4 @@
+import { totalMinorOf } from '@vendor-wallet/contract';
 import type { Context } from '../../../platform/context.ts';
 import { anyOf } from '../../../platform/database/index.ts';
 import { bankReferenceOf, readBankFile, type BankFile } from '../../bank/index.ts';
@@ -9,15 +10,12 @@ import { money, nothingToDoUnless, shortfall, type Change, type Details } from '
 
 const MAX_SHORTFALLS_SHOWN = 50;
 
-const sumOf = (amounts: number[]) => amounts.reduce((sum, amount) => sum + amount, 0);
-
 function describe(ctx: Context, recovered: Recovered): string {
   const { batchIds, payouts, debits, settledCount, returnedCount, ownerless } = recovered;
   const { foreignBatchIds, unfinishedOrders } = recovered;
-  const totalOf = (transfers: { amountMinor: number }[]) =>
-    money(ctx, sumOf(transfers.map(transfer => transfer.amountMinor)));
+  const totalOf = (transfers: { amountMinor: number }[]) => money(ctx, totalMinorOf(transfers));
   const bookedCount = payouts.length + debits.length;
-  const shortfallMinor = sumOf(payouts.map(payout => payout.shortfallMinor));
+  const shortfallMinor = payouts.reduce((sum, payout) => sum + payout.shortfallMinor, 0);
   return [
     batchIds.length > 0 && `Record that the bank has batch ${batchIds.join(', ')}.`,
     bookedCount > 0 &&

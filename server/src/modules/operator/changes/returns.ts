@@ -1,3 +1,4 @@
+import { totalMinorOf } from '@vendor-wallet/contract';
 import type { Tx } from '../../../platform/context.ts';
 import {
   findByReference,
@@ -23,7 +24,7 @@ async function describeAftermath(tx: Tx, transfer: BankTransferRow) {
   const merchant = await lockMerchant(tx, { walletId });
   const waiting = kind === 'debit' ? await unsettledDebitsOf(tx, accountId) : [];
   const others = waiting.filter(debit => debit.id !== id);
-  const totalMinor = others.reduce((sum, debit) => sum + debit.amountMinor, 0);
+  const totalMinor = totalMinorOf(others);
   return [
     accountId && accountId === merchant?.payoutAccountId ? ', and unlink its account.' : '.',
     totalMinor > 0 && `Withdraw its debits of ${money(tx, totalMinor)} that await export.`,

@@ -1,6 +1,6 @@
 /** Reads the CSV as it was written, or as a spreadsheet saved it again. */
 import { pipeline } from 'node:stream/promises';
-import type { Currency } from '@vendor-wallet/contract';
+import { totalMinorOf, type Currency } from '@vendor-wallet/contract';
 import { CsvError, parse, type Info } from 'csv-parse';
 import { z } from 'zod';
 import { maskReference } from '../../details/account.ts';
@@ -8,7 +8,6 @@ import {
   readAmount,
   readId,
   requireCurrency,
-  sumOf,
   Unreadable,
   type BankFile,
   type FiledTransfer,
@@ -135,7 +134,7 @@ export async function readCsv(file: TextFile, currency: Currency): Promise<BankF
       'It has a header and no rows. Give a whole copy, or leave it out if it paid nobody.',
     );
   }
-  const found = controlOf(transfers.length, sumOf(transfers), currency);
+  const found = controlOf(transfers.length, totalMinorOf(transfers), currency);
   if (control && control.toLowerCase() !== found) {
     throw new Unreadable(
       `Its rows are ${found}, and it was written with ${control}. Rows were lost or amounts changed. If this is what the bank got, delete the column batch_control.`,

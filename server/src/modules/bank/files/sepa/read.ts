@@ -1,4 +1,4 @@
-import type { Currency } from '@vendor-wallet/contract';
+import { totalMinorOf, type Currency } from '@vendor-wallet/contract';
 import { SaxesParser } from 'saxes';
 import { maskReference } from '../../details/account.ts';
 import {
@@ -6,7 +6,6 @@ import {
   readId,
   readTime,
   requireCurrency,
-  sumOf,
   Unreadable,
   type BankFile,
   type FiledTransfer,
@@ -80,7 +79,7 @@ function messageOf({ MsgId = '' }: Values, line: number) {
 
 export async function readSepa(file: TextFile, currency: Currency): Promise<BankFile> {
   function requireTotals({ NbOfTxs, CtrlSum = '' }: Values, of: FiledTransfer[], line: number) {
-    if (Number(NbOfTxs) !== of.length || readAmount(CtrlSum, currency, line) !== sumOf(of)) {
+    if (Number(NbOfTxs) !== of.length || readAmount(CtrlSum, currency, line) !== totalMinorOf(of)) {
       throw new Unreadable(
         'The control totals do not match the transfers, so the file was changed.',
         line,
