@@ -11,6 +11,7 @@ export const REFUSALS = {
   closed: { status: 409, title: 'This vendor is closed right now.' },
   item_unavailable: { status: 409, title: 'Something in your cart is no longer available.' },
   price_changed: { status: 409, title: 'Prices have changed. Check the new total.' },
+  place_changed: { status: 409, title: 'This vendor has moved. Check the new place.' },
   insufficient_balance: { status: 409, title: 'The wallet balance is too low.' },
   locked: { status: 409, title: 'Too many wrong codes. This order is locked for now.' },
   wrong_code: { status: 409, title: 'That is not the pickup code for this order.' },
@@ -43,6 +44,8 @@ export const Problem = z.object({
   items: z.array(z.object({ menuItemId: Id, name: z.string().nullable() })).optional(),
   /** With `price_changed`: the total at today's prices. */
   totalMinor: Minor.optional(),
+  /** With `place_changed`: where the order would be collected. */
+  pickupAddress: z.string().optional(),
   lockedUntil: Timestamp.optional(),
   attemptsLeft: z.int().optional(),
   /** With `deletion_blocked`. */

@@ -7,6 +7,7 @@ import { unitsToMinor, type AmountRange, type Currency } from './money.ts';
 import { defineRoutes } from './route.ts';
 
 export const DESCRIPTION_MAX_LENGTH = 500;
+export const ADDRESS_MAX_LENGTH = 200;
 export const MAX_CUISINE_TAGS = 10;
 export const MAX_MENU_ITEMS = 300;
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
@@ -41,7 +42,13 @@ export const PublicMerchant = z.object({
   hours: Hours,
   timeZone: z.string(),
   isOpen: z.boolean(),
-  /** Open, and in good enough standing with fees to trade. */
+  /** When the Open switch turns itself off. */
+  openUntil: Timestamp.nullable(),
+  /** Until then an open merchant takes no new orders. */
+  pausedUntil: Timestamp.nullable(),
+  /** How long an order usually takes, and so its estimate unless another is given. */
+  prepMinutes: z.int().nullable(),
+  /** Open, not paused, and in good enough standing with fees to trade. */
   acceptingOrders: z.boolean(),
   createdAt: Timestamp,
 });
@@ -68,7 +75,7 @@ export const MerchantProfile = z.object({
   cuisineTags: z.array(line(1, 30)).max(MAX_CUISINE_TAGS, `Use at most ${MAX_CUISINE_TAGS} tags.`),
   lat: Latitude,
   lng: Longitude,
-  addressText: line(1, 200),
+  addressText: line(1, ADDRESS_MAX_LENGTH),
   hours: Hours,
 });
 export type MerchantProfile = z.output<typeof MerchantProfile>;

@@ -11,13 +11,14 @@ export const OrderStatus = z.enum([
 ]);
 export type OrderStatus = z.output<typeof OrderStatus>;
 
-export type Mover = 'consumer' | 'merchant' | 'clock' | 'operator';
+export const Mover = z.enum(['consumer', 'merchant', 'clock', 'operator']);
+export type Mover = z.output<typeof Mover>;
 
 interface Transition {
   from: readonly OrderStatus[];
   to: OrderStatus;
   by: Mover;
-  /** Where the held total goes: back to the consumer, on to the merchant, or nowhere yet. */
+  /** Where the held money goes: back to the consumer, on to the merchant, or nowhere yet. */
   money: 'refund' | 'sale' | null;
 }
 
@@ -44,7 +45,7 @@ export const canMove = (move: OrderMove, status: OrderStatus): boolean =>
 export const movesFor = (mover: Mover, status: OrderStatus): OrderMove[] =>
   MOVE_NAMES.filter(move => ORDER_MOVES[move].by === mover && canMove(move, status));
 
-/** While an order is in one of these, its total is held. */
+/** While an order is in one of these, its money is held. */
 export const UNFINISHED_STATUSES = OrderStatus.options.filter(status =>
   MOVE_NAMES.some(move => canMove(move, status)),
 );

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_ORDER_LINES, WantedLines } from './cart.ts';
+import { MAX_ORDER_LINES, totalOf, WantedLines } from './cart.ts';
 import {
   ById,
   Id,
@@ -13,7 +13,8 @@ import {
   SixDigits,
   Timestamp,
 } from './fields.ts';
-import { isUnfinished, ORDER_MOVES, OrderStatus } from './order-moves.ts';
+import { ADDRESS_MAX_LENGTH } from './merchants.ts';
+import { isUnfinished, Mover, ORDER_MOVES, OrderStatus } from './order-moves.ts';
 import { defineRoutes } from './route.ts';
 
 export const NOTE_MAX_LENGTH = 200;
@@ -28,9 +29,58 @@ export const OrderLine = z.object({
   menuItemId: Id,
   nameSnapshot: z.string(),
   unitPriceMinor: Minor,
+  /** As paid. */
   quantity: z.int(),
+  /** How many of those the merchant has taken off, and refunded. */
+  removedQuantity: z.int(),
+  /** Why, as last given. */
+  removedReason: z.string().nullable(),
 });
 export type OrderLine = z.output<typeof OrderLine>;
+
+export const quantityLeftOf = (ordered: Pick<OrderLine, 'quantity' | 'removedQuantity'>): number =>
+  ordered.quantity - ordered.removedQuantity;
+
+/** What is to be cooked and handed over: the lines with something left, each at that quantity. */
+export const linesLeftOf = ({ lines }: Pick<Order, 'lines'>): OrderLine[] =>
+  lines
+    .map(ordered => ({ ...ordered, quantity: quantityLeftOf(ordered), removedQuantity: 0 }))
+    .filter(({ quantity }) => quantity > 0);
+
+/** What the order costs without the items that were taken off, and so what collecting it earns. */
+export const priceLeftMinorOf = (order: Pick<Order, 'lines'>): number =>
+  totalOf(linesLeftOf(order));
+
+/** What can happen to an order, in sight of both sides, without changing its status. */
+export const AmendmentKind = z.enum([
+  'items_removed',
+  'estimate_changed',
+  'pickup_moved',
+  'no_show',
+  'refund_requested',
+  'refund_declined',
+  /** In whole or in part, after it was collected. */
+  'refunded',
+]);
+export type AmendmentKind = z.output<typeof AmendmentKind>;
+
+export const Amendment = z.object({
+  kind: AmendmentKind,
+  by: Mover,
+  /** What it sent back to the consumer, if anything. */
+  amountMinor: Minor.nullable(),
+  at: Timestamp,
+});
+export type Amendment = z.output<typeof Amendment>;
+
+export const OrderRefundRequest = z.object({
+  by: Mover.extract(['consumer', 'merchant']),
+  status: z.enum(['waiting', 'granted', 'declined']),
+  amountMinor: Minor,
+  reason: z.string().nullable(),
+  requestedAt: Timestamp,
+});
+export type OrderRefundRequest = z.output<typeof OrderRefundRequest>;
 
 export const Order = z.object({
   id: Id,
@@ -43,7 +93,11 @@ export const Order = z.object({
   merchantId: Id,
   merchantName: z.string(),
   pickupAddress: z.string(),
+  /** Null only for an order from before pins were kept. */
+  pickupLat: z.number().nullable(),
+  pickupLng: z.number().nullable(),
   status: OrderStatus,
+  /** As paid. */
   totalMinor: Minor,
   /** How much of the total went back to the consumer. */
   refundedMinor: Minor,
@@ -63,8 +117,15 @@ export const Order = z.object({
   reason: z.string().nullable(),
   /** Whether the caller has reported a problem with it. */
   problemReported: z.boolean(),
+  /** The latest request to refund it. */
+  refundRequest: OrderRefundRequest.nullable(),
+  /** When the merchant noted that nobody came. Its code still collects it. */
+  noShowAt: Timestamp.nullable(),
   lines: z.array(OrderLine),
+  /** Its changes of status, oldest first. */
   events: z.array(z.object({ status: OrderStatus, at: Timestamp })),
+  /** Its other changes, oldest first. */
+  amendments: z.array(Amendment),
   placedAt: Timestamp,
   updatedAt: Timestamp,
 });
@@ -75,16 +136,29 @@ export const heldMinorOf = (
   order: Pick<Order, 'status' | 'totalMinor' | 'refundedMinor'>,
 ): number => (isUnfinished(order.status) ? order.totalMinor - order.refundedMinor : 0);
 
+/** Until the operator answers, such an order is neither cooked nor handed over. */
+export const awaitsRefund = (order: Pick<Order, 'refundRequest'>): boolean =>
+  order.refundRequest?.status === 'waiting';
+
+/** Unfinished, and not set aside as a no-show or for a refund. */
+export const isOnWorkingList = (order: Pick<Order, 'status' | 'noShowAt' | 'refundRequest'>) =>
+  isUnfinished(order.status) && !order.noShowAt && !awaitsRefund(order);
+
+export const ReadyInMinutes = z.int().min(1).max(240);
+
 export const OrderRequest = z.object({
   merchantId: IdInput,
   lines: WantedLines,
   note: prose(NOTE_MAX_LENGTH).nullish(),
   /** The total that the person saw. If today's differs, nothing is charged. */
   expectedTotalMinor: Minor.min(0).optional(),
+  /** The same for the place. */
+  expectedPickupAddress: line(1, ADDRESS_MAX_LENGTH).optional(),
 });
 export type OrderRequest = z.output<typeof OrderRequest>;
 
-const move = { method: 'POST', params: ById, response: Order } as const;
+/** What every route that changes an order has in common. */
+export const orderChange = { method: 'POST', params: ById, response: Order } as const;
 
 export const orderRoutes = defineRoutes({
   placeOrder: {
@@ -114,21 +188,21 @@ export const orderRoutes = defineRoutes({
     response: Order,
   },
   cancelOrder: {
-    ...move,
+    ...orderChange,
     path: '/orders/:id/cancel',
     summary: 'Cancels an unanswered order and refunds it',
     access: ORDER_MOVES.cancel.by,
     body: NoFields,
   },
   acceptOrder: {
-    ...move,
+    ...orderChange,
     path: '/orders/:id/accept',
     summary: 'Accepts an order, with an optional estimate',
     access: ORDER_MOVES.accept.by,
-    body: z.object({ readyInMinutes: z.int().min(1).max(240).optional() }),
+    body: z.object({ readyInMinutes: ReadyInMinutes.optional() }),
   },
   rejectOrder: {
-    ...move,
+    ...orderChange,
     path: '/orders/:id/reject',
     summary: 'Rejects an order and refunds it, optionally marking its items sold out',
     access: ORDER_MOVES.reject.by,
@@ -138,14 +212,14 @@ export const orderRoutes = defineRoutes({
     }),
   },
   readyOrder: {
-    ...move,
+    ...orderChange,
     path: '/orders/:id/ready',
     summary: 'Marks an order ready for pickup',
     access: ORDER_MOVES.ready.by,
     body: NoFields,
   },
   collectOrder: {
-    ...move,
+    ...orderChange,
     path: '/orders/:id/collect',
     summary: "Hands an order over against the consumer's code and pays the merchant",
     access: ORDER_MOVES.collect.by,
@@ -155,8 +229,15 @@ export const orderRoutes = defineRoutes({
       handOverId: IdInput.optional(),
     }),
   },
+  setEstimate: {
+    ...orderChange,
+    path: '/orders/:id/estimate',
+    summary: 'Says when an accepted order will be ready, in minutes from now',
+    access: 'merchant',
+    body: z.object({ readyInMinutes: ReadyInMinutes }),
+  },
   reportProblem: {
-    ...move,
+    ...orderChange,
     path: '/orders/:id/problem',
     summary: 'Opens an operator case about an accepted order',
     access: 'member',

@@ -3,8 +3,11 @@ import { earningsRoutes } from './earnings.ts';
 import { feeRoutes } from './fees.ts';
 import { keyRoutes } from './keys.ts';
 import { merchantRoutes } from './merchants.ts';
+import { orderRefundRoutes } from './order-refunds.ts';
+import { removalRoutes } from './order-removals.ts';
 import { orderRoutes } from './orders.ts';
 import { payoutRoutes } from './payouts.ts';
+import { pitchRoutes } from './pitches.ts';
 import { searchRoutes } from './search.ts';
 import { systemRoutes } from './system.ts';
 import { topUpRoutes } from './topups.ts';
@@ -19,6 +22,9 @@ export const routes = {
   ...walletRoutes,
   ...topUpRoutes,
   ...orderRoutes,
+  ...removalRoutes,
+  ...orderRefundRoutes,
+  ...pitchRoutes,
   ...feeRoutes,
   ...earningsRoutes,
   ...payoutRoutes,

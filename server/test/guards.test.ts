@@ -38,6 +38,9 @@ const SAMPLES = {
   placeOrder: { merchantId: ANY_ID, lines: [{ menuItemId: ANY_ID, quantity: 1 }], note: 'Mild' },
   rejectOrder: { reason: 'Sold out' },
   collectOrder: { code: '123456' },
+  removeItems: { lines: [{ lineId: ANY_ID, quantity: 1 }], reason: 'Sold out' },
+  setEstimate: { readyInMinutes: 5 },
+  requestOrderRefund: { reason: 'Out of gas' },
   reportProblem: { text: 'Cold' },
   withdrawKey: { path: '/topups', key: 'first-top-up' },
 };

@@ -99,7 +99,7 @@ export function useOrder(id: string | undefined) {
  * Shows the answer to a change at once, unless it came late and a newer copy is cached. Refresh the
  * orders afterwards, which restarts any read that began before the change.
  */
-function cacheOrder(order: Order, { justPlaced = false } = {}) {
+export function cacheOrder(order: Order, { justPlaced = false } = {}) {
   const { queryKey } = orderQuery(order.id);
   const opened = queryClient.getQueryState(queryKey);
   const cached = newerOf(opened?.data, listedCopy(order.id));
@@ -128,7 +128,7 @@ export const usePlaceOrder = (onPlaced: (order: Order) => void) =>
   });
 
 /** Sends a change to an order. A refusal refetches too, as it means that our copy was behind. */
-const useOrderChange = <Input = void>(send: (input: Input) => Promise<Order>) =>
+export const useOrderChange = <Input = void>(send: (input: Input) => Promise<Order>) =>
   useSend({
     mutationFn: send,
     onSuccess: order => cacheOrder(order),

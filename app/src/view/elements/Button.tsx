@@ -35,6 +35,8 @@ export interface Action {
   /** Shows a spinner and ignores taps. */
   busy?: boolean;
   variant?: keyof typeof PAINTS;
+  /** Takes no tap that was meant for whatever stood in its place a moment ago. */
+  movesMoney?: boolean;
 }
 
 interface Props extends Action {
@@ -53,6 +55,7 @@ export function Button({
   variant = 'filled',
   size: height = 'medium',
   icon,
+  movesMoney: _,
   style,
   ...rest
 }: Props) {

@@ -21,7 +21,7 @@ export const setUpMerchant = (
     await lockAccount(tx, owner.userId);
     const merchant = await createMerchant(tx, owner, profile);
     await startFees(tx, merchant);
-    return presentToOwner(merchant, tx.settings);
+    return presentToOwner(merchant, tx);
   });
 
 export const changeMerchant = (
@@ -39,5 +39,5 @@ export const changeMerchant = (
     if (changes.lat !== undefined || changes.lng !== undefined) {
       await rezoneFees(tx, merchant);
     }
-    return presentToOwner(merchant, tx.settings);
+    return presentToOwner(merchant, tx);
   });

@@ -14,4 +14,10 @@ export { presentToOwner } from './present.ts';
 export { createMerchant, updateMerchant, type NewMerchant } from './profile.ts';
 export { merchantsModule } from './routes.ts';
 export type { MerchantRow } from './tables.ts';
-export { countMissedOrder, isTrading, resetMissedOrders, whyNotTrading } from './trading.ts';
+export {
+  countMissedOrder,
+  isTrading,
+  resetMissedOrders,
+  whyNotTrading,
+  type TradingFacts,
+} from './trading.ts';

@@ -33,7 +33,7 @@ export const setMerchantPhoto = (
   upload: Upload | null,
 ): Promise<Merchant> =>
   replacePhoto(ctx, owner, id, upload, async (tx, photoId) =>
-    presentToOwner(await updateMerchant(tx, owner, id, { photoId }), tx.settings),
+    presentToOwner(await updateMerchant(tx, owner, id, { photoId }), tx),
   );
 
 /** With no upload, this removes the photo. */

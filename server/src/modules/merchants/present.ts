@@ -1,11 +1,11 @@
 import { EXPIRIES_TO_CLOSE, type MenuItem, type Merchant } from '@vendor-wallet/contract';
-import type { Settings } from '../../platform/settings.ts';
+import type { Context } from '../../platform/context.ts';
 import type { MenuItemRow, MerchantRow } from './tables.ts';
 import { whyNotTrading } from './trading.ts';
 
 const photoUrlOf = (photoId: string | null) => photoId && `/photos/${photoId}`;
 
-export const presentToPublic = (row: MerchantRow, settings: Settings): Merchant => ({
+export const presentToPublic = (row: MerchantRow, ctx: Context): Merchant => ({
   id: row.id,
   name: row.name,
   description: row.description,
@@ -17,12 +17,15 @@ export const presentToPublic = (row: MerchantRow, settings: Settings): Merchant 
   hours: row.hours,
   timeZone: row.timeZone,
   isOpen: row.isOpen,
-  acceptingOrders: whyNotTrading(row, settings) === null,
+  openUntil: row.openUntil?.toISOString() ?? null,
+  pausedUntil: row.pausedUntil?.toISOString() ?? null,
+  prepMinutes: row.prepMinutes,
+  acceptingOrders: whyNotTrading(row, ctx) === null,
   createdAt: row.createdAt.toISOString(),
 });
 
-export const presentToOwner = (row: MerchantRow, settings: Settings): Merchant => ({
-  ...presentToPublic(row, settings),
+export const presentToOwner = (row: MerchantRow, ctx: Context): Merchant => ({
+  ...presentToPublic(row, ctx),
   userId: row.userId,
   feeStatus: row.feeStatus,
   autoDebit: row.autoDebit,

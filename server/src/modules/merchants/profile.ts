@@ -72,5 +72,5 @@ export async function readMerchantPage(
 ): Promise<MerchantWithMenu> {
   const merchant = found(await findMerchant(ctx, { id }), 'vendor');
   const present = merchant.userId === viewer.userId ? presentToOwner : presentToPublic;
-  return { ...present(merchant, ctx.settings), menu: await readMenu(ctx, id) };
+  return { ...present(merchant, ctx), menu: await readMenu(ctx, id) };
 }

@@ -75,11 +75,7 @@ async function isTooCrowdedToWalk({ db }: Context, { inBox }: Search) {
 }
 
 /** A page and one row more, from candidates that come nearest first. */
-async function hitsAmong(
-  { db, settings }: Context,
-  search: Search,
-  candidates: RawBuilder<unknown>,
-) {
+async function hitsAmong(ctx: Context, search: Search, candidates: RawBuilder<unknown>) {
   const { text, hasText, reach, skipped } = search;
   // Reading can stop early only while distance is the sole order. So the inner query keeps all that
   // tie for last place, and the outer one settles ties by id.
@@ -89,7 +85,7 @@ async function hitsAmong(
       select * from (
         select * from (${candidates}) candidates
         where chord <= ${reach} and ${hasText}
-          and (select ${isTrading(settings)} from merchants where id = merchant_id)
+          and (select ${isTrading(ctx)} from merchants where id = merchant_id)
         order by chord
         fetch first (${skipped + PAGE_SIZE + 1}) rows with ties
       ) nearest
@@ -97,7 +93,7 @@ async function hitsAmong(
       offset ${skipped} limit ${PAGE_SIZE + 1}
     ) page
     join merchants on id = merchant_id
-    order by chord, id`.execute(db);
+    order by chord, id`.execute(ctx.db);
   return rows;
 }
 
@@ -109,7 +105,7 @@ export async function searchMerchants(ctx: Context, query: Query): Promise<Page<
   }
   return {
     items: hits.slice(0, PAGE_SIZE).map(hit => ({
-      ...presentToPublic(hit, ctx.settings),
+      ...presentToPublic(hit, ctx),
       distanceMeters: Math.round(metersOf(hit.chord)),
       matchedItem: hit.matchedItem,
     })),

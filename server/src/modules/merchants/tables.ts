@@ -20,6 +20,9 @@ declare module '../../platform/database/index.ts' {
       isOpen: Generated<boolean>;
       /** When `isOpen` was last turned on, if that is known. */
       openedAt: Date | null;
+      openUntil: Date | null;
+      pausedUntil: Date | null;
+      prepMinutes: number | null;
       missedOrders: Generated<number>;
       feeStatus: Generated<FeeStatus>;
       autoDebit: Generated<boolean>;

@@ -1,24 +1,31 @@
 import { EXPIRIES_TO_CLOSE, tradingStatuses } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { hint } from '../../platform/bus.ts';
-import type { Tx } from '../../platform/context.ts';
-import type { Settings } from '../../platform/settings.ts';
+import type { Context, Tx } from '../../platform/context.ts';
 import type { MerchantRow } from './tables.ts';
+
+export type TradingFacts = Pick<MerchantRow, 'isOpen' | 'openUntil' | 'pausedUntil' | 'feeStatus'>;
 
 /** Why a merchant takes no new orders, or null if it does. */
 export function whyNotTrading(
-  merchant: Pick<MerchantRow, 'isOpen' | 'feeStatus'>,
-  settings: Settings,
+  { isOpen, openUntil, pausedUntil, feeStatus }: TradingFacts,
+  { settings, clock }: Context,
 ) {
-  if (!tradingStatuses(settings).includes(merchant.feeStatus)) {
+  if (!tradingStatuses(settings).includes(feeStatus)) {
     return 'suspended';
   }
-  return merchant.isOpen ? null : 'closed';
+  const now = clock.now();
+  const isPastClosing = openUntil !== null && openUntil <= now;
+  const isPaused = pausedUntil !== null && pausedUntil > now;
+  return isOpen && !isPastClosing && !isPaused ? null : 'closed';
 }
 
 /** The same rule as a condition on `merchants`, for search and for the guard on a new order. */
-export const isTrading = (settings: Settings) =>
-  sql<boolean>`is_open and fee_status in (${sql.join(tradingStatuses(settings).map(sql.lit))})`;
+export function isTrading({ settings, clock }: Context) {
+  const now = clock.now();
+  return sql<boolean>`is_open and fee_status in (${sql.join(tradingStatuses(settings).map(sql.lit))})
+    and (open_until <= ${now} or paused_until > ${now}) is not true`;
+}
 
 /**
  * Closes a merchant who keeps missing orders, so that consumers stop waiting. An order from before

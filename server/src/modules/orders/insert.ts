@@ -10,16 +10,14 @@ import type { OrderRow } from './tables.ts';
 const LAST_TICKET = 99;
 
 /** What the database adds to a new order. */
-type Assigned = Pick<
-  OrderRow,
-  'seq' | 'ticket' | 'merchantUserId' | 'merchantWalletId' | 'pickupAddress'
->;
+type Assigned = Pick<OrderRow, 'seq' | 'ticket' | 'merchantUserId' | 'merchantWalletId'>;
 
 export type Draft = Omit<OrderWithHistory, keyof Assigned>;
 
 const DRAFT_COLUMNS = `id uuid, idempotency_key text, request_hash bytea, consumer_id uuid,
   consumer_wallet_id uuid, consumer_name text, merchant_id uuid, merchant_name text, lines json,
-  note text, total_minor bigint, pickup_code text, placed_at timestamptz, previous_seq bigint`;
+  note text, total_minor bigint, pickup_code text, placed_at timestamptz, previous_seq bigint,
+  pickup_address text, pickup_lat float8, pickup_lng float8`;
 
 const rowOf = (draft: Draft) => ({
   id: draft.id,
@@ -36,6 +34,9 @@ const rowOf = (draft: Draft) => ({
   pickup_code: draft.pickupCode,
   placed_at: draft.placedAt.toISOString(),
   previous_seq: draft.previousSeq,
+  pickup_address: draft.pickupAddress,
+  pickup_lat: draft.pickupLat,
+  pickup_lng: draft.pickupLng,
 });
 
 const paymentFor = ({ id, consumerWalletId, totalMinor, merchantName }: Draft): Payment => ({
@@ -58,10 +59,10 @@ export const insertPaidOrder = batched<Draft, OrderWithHistory | undefined>(asyn
   const insert = sql<Assigned & { id: string }>`
     insert into orders (id, idempotency_key, request_hash, consumer_id, consumer_wallet_id,
       consumer_name, merchant_id, merchant_name, lines, note, total_minor, pickup_code, placed_at,
-      previous_seq, merchant_user_id, merchant_wallet_id, pickup_address, ticket)
+      previous_seq, pickup_address, pickup_lat, pickup_lng, merchant_user_id, merchant_wallet_id, ticket)
     select id, idempotency_key, request_hash, consumer_id, consumer_wallet_id,
       consumer_name, merchant_id, merchant_name, lines, note, total_minor, pickup_code, placed_at,
-      previous_seq, merchant.user_id, merchant.wallet_id, merchant.address_text,
+      previous_seq, pickup_address, pickup_lat, pickup_lng, merchant.user_id, merchant.wallet_id,
       -- Tickets count on from the merchant's latest, also for several orders in one batch.
       1 + (
         coalesce(merchant.latest_ticket, 0) - 1
@@ -69,20 +70,22 @@ export const insertPaidOrder = batched<Draft, OrderWithHistory | undefined>(asyn
       ) % ${sql.lit(LAST_TICKET)}
     from ${tableOf(drafts.map(rowOf), DRAFT_COLUMNS)} drafts,
 
-    -- A draft finds no row here unless its merchant is trading. A key share keeps the merchant from
-    -- being deleted meanwhile, and does not make other orders wait. Nor does the batch wait for
-    -- a merchant that is locked.
+    -- A draft finds no row here unless its merchant is still trading, and at the same place. A key
+    -- share keeps the merchant from being deleted meanwhile, and does not make other orders wait.
+    -- Nor does the batch wait for a merchant that is locked.
     lateral (
-      select user_id, wallet_id, address_text, (
+      select user_id, wallet_id, (
         select ticket from orders where merchant_user_id = user_id order by seq desc limit 1
       ) as latest_ticket
-      from merchants where id = drafts.merchant_id and ${isTrading(ctx.settings)}
+      from merchants
+      where id = drafts.merchant_id and ${isTrading(ctx)}
+        and (address_text, lat, lng) = (pickup_address, pickup_lat, pickup_lng)
       for key share skip locked
     ) merchant
 
     -- A key, pickup code or previous_seq that is taken skips only its own draft.
     on conflict do nothing
-    returning id, seq, ticket, merchant_user_id, merchant_wallet_id, pickup_address`;
+    returning id, seq, ticket, merchant_user_id, merchant_wallet_id`;
   const inserted = await insertAndPay(ctx, insert, drafts.map(paymentFor)).catch(error => {
     throw violates(error, 'order_key_is_not_withdrawn') ? keyWithdrawn() : error;
   });

@@ -28,7 +28,7 @@ async function draftOf(
   { consumer, key, request }: Checkout,
   requestHash: Buffer,
 ): Promise<Draft> {
-  const { merchantName, lines, totalMinor } = await quote(ctx, request);
+  const quoted = await quote(ctx, request);
   const parties = { consumerId: consumer.userId, merchantId: request.merchantId };
   return {
     id: randomUUID(),
@@ -41,10 +41,8 @@ async function draftOf(
     consumerWalletId: consumer.walletId,
     consumerName: consumer.displayName,
     merchantId: request.merchantId,
-    merchantName,
-    lines,
+    ...quoted,
     note: request.note || null,
-    totalMinor,
     refundedMinor: 0,
     pickupCode: randomSixDigits(),
     wrongCodes: 0,
@@ -56,6 +54,8 @@ async function draftOf(
     endedAt: null,
     readyBy: null,
     reason: null,
+    noShowAt: null,
+    refundRequest: null,
     reportedBy: [],
     overdue: false,
   };

@@ -1,4 +1,10 @@
-import { OrderStatus, PICKUP_ATTEMPTS, type Order, type Role } from '@vendor-wallet/contract';
+import {
+  AmendmentKind,
+  OrderStatus,
+  PICKUP_ATTEMPTS,
+  type Order,
+  type Role,
+} from '@vendor-wallet/contract';
 import { expiresAt, lockedUntil } from './deadlines.ts';
 import type { OrderWithHistory } from './history.ts';
 import type { OrderRow } from './tables.ts';
@@ -21,6 +27,18 @@ const movesOf = ({ history }: OrderWithHistory): Order['events'] =>
     isStatus(kind) ? [{ status: kind, at: new Date(madeAt).toISOString() }] : [],
   );
 
+const isAmendment = (kind: string): kind is AmendmentKind => kind in AmendmentKind.enum;
+
+export const amendmentsOf = ({ history }: OrderWithHistory): Order['amendments'] =>
+  history.flatMap(({ kind, madeBy, amountMinor = null, madeAt }) =>
+    isAmendment(kind)
+      ? [{ kind, by: madeBy, amountMinor, at: new Date(madeAt).toISOString() }]
+      : [],
+  );
+
+export const linesOf = ({ id, lines }: OrderRow): Order['lines'] =>
+  lines.map(line => ({ removedQuantity: 0, removedReason: null, ...line, orderId: id }));
+
 /** The only way an order leaves the server, so the only place that must keep the code back. */
 export function presentOrder(row: OrderWithHistory, viewer: Role, now: Date): Order {
   const placed = { status: 'placed', at: row.placedAt.toISOString() } as const;
@@ -34,6 +52,8 @@ export function presentOrder(row: OrderWithHistory, viewer: Role, now: Date): Or
     merchantId: row.merchantId,
     merchantName: row.merchantName,
     pickupAddress: row.pickupAddress,
+    pickupLat: row.pickupLat,
+    pickupLng: row.pickupLng,
     status: row.status,
     totalMinor: row.totalMinor,
     refundedMinor: row.refundedMinor,
@@ -46,8 +66,11 @@ export function presentOrder(row: OrderWithHistory, viewer: Role, now: Date): Or
     readyBy: row.readyBy?.toISOString() ?? null,
     reason: row.reason,
     problemReported: row.reportedBy.includes(viewer),
-    lines: row.lines.map(line => ({ ...line, orderId: row.id })),
+    refundRequest: row.refundRequest,
+    noShowAt: row.noShowAt?.toISOString() ?? null,
+    lines: linesOf(row),
     events: [placed, ...moves],
+    amendments: amendmentsOf(row),
     placedAt: placed.at,
     updatedAt: (moves.at(-1) ?? placed).at,
   };

@@ -5,20 +5,22 @@ import { batched } from '../../platform/batched.ts';
 import type { Context } from '../../platform/context.ts';
 import { preparedFor, tableOf } from '../../platform/database/index.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import { whyNotTrading, type MerchantRow } from '../merchants/index.ts';
+import { whyNotTrading, type MerchantRow, type TradingFacts } from '../merchants/index.ts';
 
 /** The merchant beside one wanted item, or beside no item if that was never on this menu. */
-type Offer = Pick<MerchantRow, 'isOpen' | 'feeStatus'> & {
-  requestIndex: number;
-  merchantName: string;
-} & (Pick<MenuItem, 'id' | 'name' | 'priceMinor' | 'available'> | { id: null });
+type Offer = TradingFacts &
+  Pick<MerchantRow, 'addressText' | 'lat' | 'lng'> & {
+    requestIndex: number;
+    merchantName: string;
+  } & (Pick<MenuItem, 'id' | 'name' | 'priceMinor' | 'available'> | { id: null });
 
 const readOffers = batched<OrderRequest, Offer[]>(async (ctx, requests) => {
   const wanted = requests.flatMap(({ merchantId, lines }, index) =>
     lines.map(line => ({ request_index: index, merchant_id: merchantId, id: line.menuItemId })),
   );
   const { rows } = await sql<Offer>`
-    select request_index, merchants.name as merchant_name, is_open, fee_status,
+    select request_index, merchants.name as merchant_name,
+      is_open, open_until, paused_until, fee_status, address_text, lat, lng,
       item.id, item.name, price_minor, available and item.deleted_at is null as available
     from ${tableOf(wanted, 'request_index integer, merchant_id uuid, id uuid')} wanted
     join merchants on merchants.id = wanted.merchant_id and merchants.deleted_at is null
@@ -31,9 +33,16 @@ const readOffers = batched<OrderRequest, Offer[]>(async (ctx, requests) => {
 export async function quote(ctx: Context, request: OrderRequest) {
   const offers = await readOffers(ctx, request);
   const merchant = found(offers[0], 'vendor');
-  const notTrading = whyNotTrading(merchant, ctx.settings);
+  const notTrading = whyNotTrading(merchant, ctx);
   if (notTrading) {
     throw new Refusal(notTrading);
+  }
+
+  const { merchantName, addressText: pickupAddress, lat: pickupLat, lng: pickupLng } = merchant;
+  if ((request.expectedPickupAddress ?? pickupAddress) !== pickupAddress) {
+    throw new Refusal('place_changed', `This vendor has moved to ${pickupAddress}.`, {
+      pickupAddress,
+    });
   }
 
   const menu = offers.filter(offer => offer.id !== null);
@@ -58,5 +67,5 @@ export async function quote(ctx: Context, request: OrderRequest) {
       totalMinor,
     });
   }
-  return { merchantName: merchant.merchantName, lines, totalMinor };
+  return { merchantName, pickupAddress, pickupLat, pickupLng, lines, totalMinor };
 }

@@ -1,13 +1,18 @@
 import { routes, type OrderMove } from '@vendor-wallet/contract';
 import type { Module } from '../../platform/module.ts';
 import { accepting, rejecting } from './answers.ts';
+import { setEstimate } from './estimate.ts';
 import type { OrderWithHistory } from './history.ts';
 import { expireOrders, flagOverdueOrders } from './jobs.ts';
+import { movePickup } from './move-pickup.ts';
+import { markNoShow } from './no-show.ts';
 import { checkingCode } from './pickup.ts';
 import { placeOrder } from './place.ts';
 import { presentOrder } from './present.ts';
 import { reportProblem } from './problems.ts';
 import { listOrders, readOrder, type Party } from './queries.ts';
+import { requestOrderRefund } from './refund-request.ts';
+import { removeItems } from './remove-items.ts';
 import { moveOrder, type MoveStep } from './transition.ts';
 
 export const ordersModule: Module = (api, ctx) => {
@@ -29,6 +34,21 @@ export const ordersModule: Module = (api, ctx) => {
   api.handle(routes.rejectOrder, call => make('reject', call, rejecting(call.body)));
   api.handle(routes.readyOrder, call => make('ready', call));
   api.handle(routes.collectOrder, call => make('collect', call, checkingCode(call.body)));
+  api.handle(routes.removeItems, ({ actor, params, key, body }) =>
+    show(actor, removeItems(ctx, { by: actor, id: params.id, key, body })),
+  );
+  api.handle(routes.setEstimate, ({ actor, params, body }) =>
+    show(actor, setEstimate(ctx, { by: actor, id: params.id, body })),
+  );
+  api.handle(routes.movePickup, ({ actor, params, body }) =>
+    show(actor, movePickup(ctx, { by: actor, id: params.id, body })),
+  );
+  api.handle(routes.markNoShow, ({ actor, params, body }) =>
+    show(actor, markNoShow(ctx, { by: actor, id: params.id, body })),
+  );
+  api.handle(routes.requestOrderRefund, ({ actor, params, key, body }) =>
+    show(actor, requestOrderRefund(ctx, { by: actor, id: params.id, key, body })),
+  );
   api.handle(routes.reportProblem, ({ actor, params, body }) =>
     show(actor, reportProblem(ctx, actor, params.id, body.text)),
   );

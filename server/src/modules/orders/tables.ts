@@ -1,16 +1,27 @@
-import type { Mover, OrderLine, OrderStatus, Role } from '@vendor-wallet/contract';
+import type {
+  AmendmentKind,
+  Mover,
+  OrderLine,
+  OrderRefundRequest,
+  OrderStatus,
+  Role,
+} from '@vendor-wallet/contract';
 import type { Generated, Selectable } from 'kysely';
 import type { Tables } from '../../platform/database/index.ts';
 
 /** The status that an order moved to, or what else happened to it. */
 export type ChangeKind =
   | Exclude<OrderStatus, 'placed'>
-  /** In whole or in part, after it was collected. */
-  | 'refunded'
+  | AmendmentKind
   | 'wrong_code'
   | 'problem_reported'
   | 'overdue'
   | 'consumer_erased';
+
+type Removal = 'removedQuantity' | 'removedReason';
+
+/** A line has those two fields only once something has been taken off it. */
+export type StoredLine = Omit<OrderLine, 'orderId' | Removal> & Partial<Pick<OrderLine, Removal>>;
 
 declare module '../../platform/database/index.ts' {
   interface Tables {
@@ -32,7 +43,9 @@ declare module '../../platform/database/index.ts' {
       merchantWalletId: string;
       merchantName: string;
       pickupAddress: string;
-      lines: Omit<OrderLine, 'orderId'>[];
+      pickupLat: number | null;
+      pickupLng: number | null;
+      lines: StoredLine[];
       note: string | null;
       totalMinor: number;
       refundedMinor: Generated<number>;
@@ -47,6 +60,8 @@ declare module '../../platform/database/index.ts' {
       endedAt: Date | null;
       readyBy: Date | null;
       reason: string | null;
+      noShowAt: Date | null;
+      refundRequest: OrderRefundRequest | null;
       reportedBy: Generated<Role[]>;
       /** Its 12-hour case has been opened. */
       overdue: Generated<boolean>;

@@ -69,13 +69,28 @@ export async function expireIfDue(tx: Tx, order: OrderRow): Promise<OrderRow> {
   return applyMove(tx, order, 'expire');
 }
 
-/**
- * A move's own part, run under the order's lock once the move is known to be possible. To refuse
- * and yet keep what it wrote, it returns the refusal instead of throwing it.
- */
-export type MoveStep = (tx: Tx, order: OrderRow) => Promise<MoveDetails | Refusal>;
+/** To refuse and yet keep what it wrote, such a function returns the refusal instead of throwing it. */
+type OnLockedOrder<Result> = (tx: Tx, order: OrderRow) => Promise<Result | Refusal>;
 
-/** The order's lock makes racing moves take turns, so exactly one finds its `from` status. */
+/** The order's lock makes racing changes take turns, so each sees what the last one left. */
+export async function withLockedOrder<Result>(
+  ctx: Context,
+  { by, id }: { by: Party | 'operator'; id: string },
+  change: OnLockedOrder<Result>,
+): Promise<Result> {
+  const outcome = await transact(ctx, async tx =>
+    change(tx, await expireIfDue(tx, await lockOrder(tx, by, id))),
+  );
+  if (outcome instanceof Refusal) {
+    throw outcome;
+  }
+  return outcome;
+}
+
+/** A move's own part, run once the move is known to be possible. */
+export type MoveStep = OnLockedOrder<MoveDetails>;
+
+/** Of racing moves, exactly one finds its `from` status. */
 export async function moveOrder(
   ctx: Context,
   { by, id, move }: { by: Party | 'operator'; id: string; move: OrderMove },
@@ -85,8 +100,7 @@ export async function moveOrder(
   if ((by === 'operator' ? by : by.role) !== allowed) {
     throw new Refusal('forbidden', `Only the ${allowed} can do that.`);
   }
-  const outcome = await transact(ctx, async tx => {
-    const order = await expireIfDue(tx, await lockOrder(tx, by, id));
+  return withLockedOrder(ctx, { by, id }, async (tx, order) => {
     if (order.status === to) {
       return readOrder(tx, by, id);
     }
@@ -99,8 +113,4 @@ export async function moveOrder(
     const details = await step?.(tx, order);
     return details instanceof Refusal ? details : applyMove(tx, order, move, details);
   });
-  if (outcome instanceof Refusal) {
-    throw outcome;
-  }
-  return outcome;
 }

@@ -1,0 +1,3 @@
+import type { OrderSectionProps } from '@/view/features/OrderSection';
+
+export const NoShowSection = (_: OrderSectionProps) => null;

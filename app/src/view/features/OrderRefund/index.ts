@@ -1,0 +1,3 @@
+export { NoShowSection } from './NoShowSection';
+export { RefundRequestPanel } from './RefundRequestPanel';
+export { RefundSection } from './RefundSection';

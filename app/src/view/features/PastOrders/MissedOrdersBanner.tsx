@@ -1,0 +1,1 @@
+export const MissedOrdersBanner = (_: object) => null;

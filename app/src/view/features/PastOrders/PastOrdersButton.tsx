@@ -1,0 +1,1 @@
+export const PastOrdersButton = (_: object) => null;

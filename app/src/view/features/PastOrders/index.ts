@@ -1,0 +1,2 @@
+export { MissedOrdersBanner } from './MissedOrdersBanner';
+export { PastOrdersButton } from './PastOrdersButton';

@@ -1,0 +1,3 @@
+import type { Merchant } from '@vendor-wallet/contract';
+
+export const OwnPitch = (_: { merchant: Merchant }) => null;

@@ -1,0 +1,3 @@
+import type { Order, Role } from '@vendor-wallet/contract';
+
+export const PickupPlace = (_: { order: Order; role: Role }) => null;

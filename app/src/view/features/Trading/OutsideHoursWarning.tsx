@@ -1,0 +1,3 @@
+import type { Merchant } from '@vendor-wallet/contract';
+
+export const OutsideHoursWarning = (_: { merchant: Merchant }) => null;

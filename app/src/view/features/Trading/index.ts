@@ -1,0 +1,2 @@
+export { OutsideHoursWarning } from './OutsideHoursWarning';
+export { UsualWait } from './UsualWait';
