@@ -66,7 +66,7 @@ test('acceptance 7: an order left for ten minutes expires on both sides and is r
 test('the consumer sees each step and the estimate, and can no longer cancel', async () => {
   const { merchant, order, page } = await tracking();
   const profile = await openApp(market, { as: merchant });
-  await tap(profile, `Accept ${order.number} with an estimate`);
+  await tap(profile, `More for ${order.number}`);
   await tap(profile, '15 min');
   await expect(page).toShow(/Ready at about 12:\d\d/);
   await expect(button(page, 'Cancel order')).not.toBeVisible();
@@ -195,6 +195,7 @@ test('either side can report a problem, and closing the sheet keeps what was typ
   const { consumer, merchant, order, page } = await tracking({ until: 'accepted' });
   const profile = await openApp(market, { as: merchant });
   await stage(profile, 'Preparing').click();
+  await tap(profile, `More for ${order.number}`);
   await tap(profile, `Details of ${order.number}`);
 
   for (const [side, person] of [

@@ -37,12 +37,13 @@ test('dashboard', async () => {
   await photograph(page, 'dashboard-reject');
   await tap(page, 'Close');
 
-  await tap(page, `Accept ${placed.number} with an estimate`);
+  await tap(page, `More for ${placed.number}`);
   await photograph(page, 'dashboard-estimate');
   await tap(page, '10 min');
   await stage(page, 'Preparing, 3').click();
   await photograph(page, 'dashboard-preparing');
 
+  await tap(page, `More for ${accepted.number}`);
   await tap(page, `Details of ${accepted.number}`);
   await photograph(page, 'tracking-merchant');
   await tap(page, 'Back');

@@ -13,7 +13,7 @@ import {
   type OrderStatus,
   type PickupPass,
 } from '@vendor-wallet/contract';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { api, type BodyOf } from '@/shared/services/api';
 import { byPage, queryClient, refreshTopics } from './client';
 import { useKeyedRequest } from './useKeyedRequest';
@@ -93,6 +93,15 @@ function listedCopy(id: string) {
 export function useOrder(id: string | undefined) {
   const query = useQuery(orderQuery(id));
   return { query, order: id ? newerOf(query.data, listedCopy(id)) : undefined };
+}
+
+/** The newest copy seen of an order, which stays when the order leaves its list. */
+export function useLatestOrder(known: Order, { follow }: { follow: boolean }) {
+  const [newest, setNewest] = useState(known);
+  const { order } = useOrder(follow ? known.id : undefined);
+  const latest = newerOf(newerOf(newest, known), order) ?? known;
+  if (latest !== newest) setNewest(latest);
+  return latest;
 }
 
 /**

@@ -10,7 +10,8 @@ import { counted } from '@/shared/utils/words';
 import { layout } from '@/view/assets/styles';
 import { AwaitingData, FloatingBar, Screen, SectionTitle } from '@/view/elements';
 import { PayFeesSheet } from '@/view/features/Fees';
-import { MoveFailureBanner, type MoveFailure } from '@/view/features/Order';
+import { MoveFailureBanner, useOrderSheet, type MoveFailure } from '@/view/features/Order';
+import { MissedOrdersBanner, PastOrdersButton } from '@/view/features/PastOrders';
 import { StageList } from './StageList';
 import { StagePicker } from './StagePicker';
 import { groupByStage, type Stage } from './stages';
@@ -20,6 +21,7 @@ import { isInterrupted } from './trading';
 
 export function DashboardScreen() {
   const styles = useStyles();
+  const navigation = useNavigation();
   const isPhone = useFormFactor() === 'phone';
   const { query, orders } = useUnfinishedOrders();
   const stages = useMemo(() => groupByStage(orders), [orders]);
@@ -27,6 +29,10 @@ export function DashboardScreen() {
   // The tile answers the tap at once, and its tickets follow as soon as they are drawn.
   const shown = useDeferredValue(picked);
   const [failure, setFailure] = useState<MoveFailure | null>(null);
+  const { openSheet, sheet } = useOrderSheet(({ id }) =>
+    navigation.navigate('OrderTracking', { orderId: id }),
+  );
+  const handlers = { onOpen: openSheet, onFailure: setFailure };
   const [payingFees, setPayingFees] = useState(false);
   const payFees = () => setPayingFees(true);
   const awaiting = query.data ? undefined : <AwaitingData query={query} />;
@@ -39,10 +45,13 @@ export function DashboardScreen() {
         <StageList
           key={stage.status}
           stage={stage}
-          onFailure={setFailure}
+          {...handlers}
           header={
             showsStanding ? (
-              <Standing isBusy={stage.orders.length > 0} onPayFees={payFees} />
+              <View style={layout.stack}>
+                <MissedOrdersBanner />
+                <Standing isBusy={stage.orders.length > 0} onPayFees={payFees} />
+              </View>
             ) : undefined
           }
           awaiting={awaiting}
@@ -54,6 +63,9 @@ export function DashboardScreen() {
   const sideBySide = (
     <>
       <Standing wide onPayFees={payFees} />
+      <View style={layout.column}>
+        <MissedOrdersBanner />
+      </View>
       {awaiting ? (
         <View style={layout.column}>{awaiting}</View>
       ) : (
@@ -63,7 +75,7 @@ export function DashboardScreen() {
               <View style={styles.gutter}>
                 <SectionTitle title={`${stage.name} · ${stage.orders.length}`} />
               </View>
-              <StageList stage={stage} onFailure={setFailure} contentStyle={styles.gutter} />
+              <StageList stage={stage} {...handlers} contentStyle={styles.gutter} />
             </View>
           ))}
         </View>
@@ -74,6 +86,7 @@ export function DashboardScreen() {
   return (
     <Screen
       title="Dashboard"
+      actions={<PastOrdersButton />}
       scroll={false}
       hero={
         isPhone && !awaiting && <StagePicker stages={stages} value={picked} onChange={setPicked} />
@@ -92,6 +105,7 @@ export function DashboardScreen() {
       }
     >
       {isPhone ? oneStage : sideBySide}
+      {sheet}
       <PayFeesSheet open={payingFees} onClose={() => setPayingFees(false)} />
     </Screen>
   );

@@ -4,30 +4,29 @@ import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
 import { refreshOrders } from '@/shared/queries/orders';
 import { refreshOwnMerchant } from '@/shared/queries/ownMerchant';
 import { Notice, usePullToRefresh } from '@/view/elements';
-import type { MoveFailure } from '@/view/features/Order';
+import type { MoveHandlers } from '@/view/features/Order';
 import type { Stage } from './stages';
 import { useStyles } from './styles';
 import { Ticket } from './Ticket';
 import { useIsSettling } from './useIsSettling';
 
-interface Props {
+interface Props extends MoveHandlers {
   stage: Stage;
-  onFailure: (failure: MoveFailure) => void;
   header?: ReactElement;
   /** Stands in for the tickets while the orders are not known. */
   awaiting?: ReactElement;
   contentStyle: StyleProp<ViewStyle>;
 }
 
-export function StageList({ stage, onFailure, header, awaiting, contentStyle }: Props) {
+export function StageList({ stage, onOpen, onFailure, header, awaiting, contentStyle }: Props) {
   const styles = useStyles();
   const isSettling = useIsSettling(stage.orders);
   const refreshControl = usePullToRefresh(() =>
     Promise.all([refreshOrders(), refreshOwnMerchant()]),
   );
   const renderTicket = useCallback(
-    ({ item }: { item: Order }) => <Ticket order={item} onFailure={onFailure} />,
-    [onFailure],
+    ({ item }: { item: Order }) => <Ticket order={item} onOpen={onOpen} onFailure={onFailure} />,
+    [onOpen, onFailure],
   );
   return (
     <FlatList

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import type { Order } from '@vendor-wallet/contract';
+import { priceLeftMinorOf, type Order } from '@vendor-wallet/contract';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
@@ -7,8 +6,8 @@ import { useOwnMenu } from '@/shared/queries/menu';
 import { useServerNow } from '@/shared/services/serverClock';
 import { formatTime } from '@/shared/utils/time';
 import { layout } from '@/view/assets/styles';
-import { Button, StatusPill, Text } from '@/view/elements';
-import { MerchantMoves, OrderSlip, OrderLines, type MoveFailure } from '@/view/features/Order';
+import { StatusPill, Text } from '@/view/elements';
+import { MerchantMoves, OrderSlip, OrderLines, type MoveHandlers } from '@/view/features/Order';
 import { useStyles } from './styles';
 import { urgencyOf } from './urgency';
 
@@ -17,22 +16,16 @@ function Urgency({ order }: { order: Order }) {
   return <StatusPill {...urgencyOf(order, nowMs)} />;
 }
 
-interface Props {
-  order: Order;
-  onFailure: (failure: MoveFailure) => void;
-}
-
-function TicketCard({ order, onFailure }: Props) {
+function TicketCard({ order, ...handlers }: MoveHandlers & { order: Order }) {
   const styles = useStyles();
   const money = useMoney();
-  const navigation = useNavigation();
   const menu = useOwnMenu();
   const strip = (
     <View style={layout.fill}>
       <View style={styles.headline}>
         <Text variant="display">{order.number}</Text>
         <Text variant="label" color="muted" numberOfLines={1} style={layout.fill}>
-          {money.format(order.totalMinor)}
+          {money.format(priceLeftMinorOf(order))}
         </Text>
         <Urgency order={order} />
       </View>
@@ -50,17 +43,7 @@ function TicketCard({ order, onFailure }: Props) {
     <View style={styles.ticket}>
       <OrderSlip order={order} strip={strip}>
         <OrderLines order={order} menu={order.status === 'placed' ? menu : undefined} />
-        <MerchantMoves order={order} onFailure={onFailure}>
-          {order.status !== 'placed' && (
-            <Button
-              label="Details"
-              aria-label={`Details of ${order.number}`}
-              variant="quiet"
-              style={layout.grow}
-              onPress={() => navigation.navigate('OrderTracking', { orderId: order.id })}
-            />
-          )}
-        </MerchantMoves>
+        <MerchantMoves order={order} {...handlers} />
       </OrderSlip>
     </View>
   );

@@ -1,17 +1,16 @@
-import {
-  heldMinorOf,
-  isUnfinished,
-  movesFor,
-  type Order,
-  type Role,
-} from '@vendor-wallet/contract';
+import { canMove, heldMinorOf, isUnfinished, type Order, type Role } from '@vendor-wallet/contract';
 import { useState } from 'react';
 import { useMoney } from '@/shared/queries/config';
 import { useCancelOrder } from '@/shared/queries/orders';
 import { useOnline } from '@/shared/services/connectivity';
 import { askToConfirm, Button, StickyFooter, Text } from '@/view/elements';
 import { OrderAgain } from '@/view/features/Cart';
-import { MerchantMoves, MoveFailureBanner, type MoveFailure } from '@/view/features/Order';
+import {
+  MerchantMoves,
+  MoveFailureBanner,
+  useOrderSheet,
+  type MoveFailure,
+} from '@/view/features/Order';
 
 interface Props {
   order: Order;
@@ -21,7 +20,7 @@ interface Props {
 /** What the viewer can do with the order as it stands. */
 export function OrderActions({ order, role }: { order: Order; role: Role }) {
   const [failure, setFailure] = useState<MoveFailure | null>(null);
-  const Moves = role === 'merchant' ? MerchantMoves : Cancel;
+  const { openSheet, sheet } = useOrderSheet();
   // The next version may be the move that beat ours. After that the failure no longer matters.
   const showsFailure = failure && order.version <= failure.order.version + 1;
   return (
@@ -29,9 +28,15 @@ export function OrderActions({ order, role }: { order: Order; role: Role }) {
       {showsFailure && (
         <MoveFailureBanner failure={failure} latest={order} onDismiss={() => setFailure(null)} />
       )}
-      {movesFor(role, order.status).length > 0 && (
+      {role === 'merchant' && (isUnfinished(order.status) || order.status === 'collected') && (
         <StickyFooter>
-          <Moves order={order} onFailure={setFailure} />
+          <MerchantMoves order={order} onOpen={openSheet} onFailure={setFailure} />
+        </StickyFooter>
+      )}
+      {sheet}
+      {role === 'consumer' && canMove('cancel', order.status) && (
+        <StickyFooter>
+          <Cancel order={order} onFailure={setFailure} />
         </StickyFooter>
       )}
       {role === 'consumer' && !isUnfinished(order.status) && (

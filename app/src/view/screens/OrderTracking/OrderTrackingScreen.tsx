@@ -1,25 +1,15 @@
 import { canReportProblem, isUnfinished, type Order } from '@vendor-wallet/contract';
-import PinIcon from 'lucide-static/icons/map-pin.svg';
-import PersonIcon from 'lucide-static/icons/user-round.svg';
 import { View } from 'react-native';
 import type { ScreenProps } from '@/navigation/types';
 import { useMoney } from '@/shared/queries/config';
 import { useMe } from '@/shared/queries/me';
 import { useOrder } from '@/shared/queries/orders';
 import { layout } from '@/view/assets/styles';
-import {
-  AwaitingData,
-  Banner,
-  Card,
-  Divider,
-  IconRow,
-  RowGroup,
-  Screen,
-  SectionTitle,
-  Text,
-} from '@/view/elements';
+import { AwaitingData, Banner, Card, Divider, Screen, SectionTitle, Text } from '@/view/elements';
 import { MerchantZoneNote } from '@/view/features/MerchantZone';
 import { describeOrder, OrderLines } from '@/view/features/Order';
+import { RefundRequestPanel } from '@/view/features/OrderRefund';
+import { PickupPlace } from '@/view/features/Pitch';
 import { OrderActions } from './OrderActions';
 import { PickupCode } from './PickupCode';
 import { ReportProblem } from './ReportProblem';
@@ -47,20 +37,11 @@ export function OrderTrackingScreen({ route }: ScreenProps<'OrderTracking'>) {
       onRefresh={query.refetch}
     >
       {!!refund && <Banner tone="success" message={refund} />}
+      <RefundRequestPanel order={order} role={role} />
       {!!order.pickupCode && isUnfinished(order.status) && (
         <PickupCode orderId={order.id} code={order.pickupCode} />
       )}
-      <RowGroup>
-        {role === 'consumer' ? (
-          <IconRow icon={PinIcon} title={order.merchantName} detail={order.pickupAddress} />
-        ) : (
-          <IconRow
-            icon={PersonIcon}
-            title={order.consumerName}
-            detail={`Pickup at ${order.pickupAddress}`}
-          />
-        )}
-      </RowGroup>
+      <PickupPlace order={order} role={role} />
       <SectionTitle title="Progress" />
       <MerchantZoneNote at={order.placedAt} />
       <Timeline order={order} />

@@ -7,7 +7,7 @@ import { useMoney } from '@/shared/queries/config';
 import { Rejection, useRejectOrder } from '@/shared/queries/orders';
 import { useOnline } from '@/shared/services/connectivity';
 import { layout } from '@/view/assets/styles';
-import { Button, Chip, ErrorBanner, FormField, Sheet, Text } from '@/view/elements';
+import { Button, Chip, ErrorBanner, FormField, Text } from '@/view/elements';
 import { summariseLines } from './wording';
 
 const SOLD_OUT = 'Sold out';
@@ -23,11 +23,10 @@ function soldOutReason({ lines }: Order, itemIds: string[]) {
 
 interface Props {
   order: Order;
-  open: boolean;
-  onClose: () => void;
+  onDone: () => void;
 }
 
-export function RejectSheet({ order, open, onClose }: Props) {
+export function RejectForm({ order, onDone }: Props) {
   const money = useMoney();
   const online = useOnline();
   const { control, handleSubmit, setValue } = useForm({ resolver: zodResolver(Rejection) });
@@ -44,7 +43,7 @@ export function RejectSheet({ order, open, onClose }: Props) {
   }
 
   return (
-    <Sheet open={open} onClose={onClose} title={`Reject order ${order.number}?`}>
+    <>
       <Text variant="detail" color="muted" numberOfLines={2}>
         {summariseLines(order)} for {order.consumerName}
       </Text>
@@ -91,10 +90,11 @@ export function RejectSheet({ order, open, onClose }: Props) {
         }
         variant="danger"
         size="large"
+        movesMoney
         disabled={!online}
         busy={reject.isPending}
-        onPress={handleSubmit(body => reject.mutate(body))}
+        onPress={handleSubmit(body => reject.mutate(body, { onSuccess: onDone }))}
       />
-    </Sheet>
+    </>
   );
 }
