@@ -70,6 +70,7 @@ test('acceptance 10: offline, Pay is disabled under the banner, and recovers by 
 test('three taps on Pay make one order', async () => {
   const people = await pair(market);
   const page = await openCart(market, people);
+  await payButton(page).click({ trial: true });
   await payButton(page).evaluate(pay => [1, 2, 3].forEach(() => pay.click()));
   await expect(page).toShow('Waiting for the vendor');
   expect(await entriesOf(people.consumer)).toEqual(PAID_ONCE);

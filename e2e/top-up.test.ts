@@ -19,6 +19,7 @@ test('acceptance 3: a top-up of 20 is pending, then shows 20.00 and one entry', 
   await page.getByRole('radio', { name: '$50.00' }).click();
   await expect(figure(page, 'After top-up')).toShow('$50.00');
   await page.getByRole('radio', { name: '$20.00' }).click();
+  await button(page, 'Add $20.00').click({ trial: true });
   await button(page, 'Add $20.00').evaluate(add => [1, 2, 3].forEach(() => add.click()));
   await expect(page).toShow('$20.00 pending');
   await expect(figure(page, 'Balance')).toShow('$0.00');

@@ -3,6 +3,7 @@ import { layout, radius, size, space, useColors, type ColorName } from '@/view/a
 import { Icon, type Glyph } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useTapGuard } from './useTapGuard';
 
 interface Paint {
   ink: ColorName;
@@ -42,6 +43,8 @@ export interface Action {
 interface Props extends Action {
   size?: 'small' | 'medium' | 'large';
   icon?: Glyph;
+  /** The label repeats what the person is choosing, so `movesMoney` does not wait when it changes. */
+  labelFollowsInput?: boolean;
   /** For a label that says too little out of context, such as "Add". */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -55,17 +58,22 @@ export function Button({
   variant = 'filled',
   size: height = 'medium',
   icon,
-  movesMoney: _,
+  movesMoney,
+  labelFollowsInput,
   style,
   ...rest
 }: Props) {
   const colors = useColors();
   const { ink, fill, edge }: Paint = disabled && !busy ? greyed(PAINTS[variant]) : PAINTS[variant];
+  const isInert = disabled || busy;
+  const offer = labelFollowsInput ? '' : label;
+  // It keeps its colours meanwhile, or it would flicker at every opening.
+  const isGuarded = useTapGuard(movesMoney && !isInert ? offer : null);
   return (
     <Tappable
       {...rest}
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={isInert || isGuarded}
       onPress={() => onPress()}
       style={[
         styles.button,

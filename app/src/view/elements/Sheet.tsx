@@ -5,13 +5,14 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import CrossIcon from 'lucide-static/icons/x.svg';
-import { useEffect, useId, useRef, useState, type PropsWithChildren } from 'react';
+import { useEffect, useId, useLayoutEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, PinnedScheme, radius, space, themedStyles, useScheme } from '@/view/assets/styles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { restartTapGuards } from './useTapGuard';
 
 const SLIDE = { duration: 250 };
 
@@ -56,6 +57,8 @@ function Panel({ open, onClose, title, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+
+  useLayoutEffect(() => (open ? restartTapGuards : undefined), [open]);
 
   useEffect(() => {
     if (open) return;

@@ -4,6 +4,7 @@ import { onSignInChange } from '@/shared/services/signInScope';
 import { layout, radius, shadow, space, themedStyles } from '@/view/assets/styles';
 import { Button } from './Button';
 import { Text } from './Text';
+import { restartTapGuards } from './useTapGuard';
 
 interface Question {
   title: string;
@@ -12,6 +13,8 @@ interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** Agreeing moves money, so the second half of a double tap must not agree. */
+  movesMoney?: boolean;
 }
 
 let answerOpenQuestion: ((agreed: boolean) => void) | undefined;
@@ -30,6 +33,7 @@ export function askToConfirm(question: Question): Promise<boolean> {
     answerOpenQuestion = answer;
     function answer(agreed: boolean) {
       answerOpenQuestion = undefined;
+      restartTapGuards();
       dialog.destroy();
       resolve(agreed);
     }
@@ -42,6 +46,7 @@ function Dialog({
   confirmLabel,
   cancelLabel = 'Not now',
   destructive,
+  movesMoney,
   onAnswer,
 }: Question & { onAnswer: (agreed: boolean) => void }) {
   const styles = useStyles();
@@ -70,6 +75,7 @@ function Dialog({
             <Button
               label={confirmLabel}
               variant={destructive ? 'danger' : 'filled'}
+              movesMoney={movesMoney}
               onPress={() => onAnswer(true)}
             />
           </View>

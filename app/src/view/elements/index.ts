@@ -39,3 +39,4 @@ export { TextField } from './TextField';
 export { Toggle } from './Toggle';
 export { useFormExit } from './useFormExit';
 export { usePullToRefresh } from './usePullToRefresh';
+export { SETTLE_MS } from './useTapGuard';

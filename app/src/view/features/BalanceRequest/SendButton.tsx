@@ -16,7 +16,14 @@ export function SendButton({ change: { mutate, isPending, error }, ...button }: 
   return (
     <>
       {online ? <ErrorBanner error={error} /> : <Banner tone="warning" message={whileOffline} />}
-      <Button {...button} size="large" busy={isPending} disabled={!online} onPress={mutate} />
+      <Button
+        {...button}
+        size="large"
+        movesMoney
+        busy={isPending}
+        disabled={!online}
+        onPress={mutate}
+      />
     </>
   );
 }

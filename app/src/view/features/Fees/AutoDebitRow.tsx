@@ -60,6 +60,7 @@ export function AutoDebitRow({ finances, link, outlined, endedWithAccount, onPay
       title: 'Turn on automatic debit?',
       message: wordsToAgree({ kind: 'automatic' }, finances, account),
       confirmLabel: 'Agree and turn on',
+      movesMoney: true,
     });
     if (agreed) turn(true);
   };

@@ -54,6 +54,7 @@ export function BankTransferButton({ request: { phase }, label, onPress, seconda
     <Button
       label={label}
       {...(secondary ? { variant: 'outlined' } : { icon: BankIcon, size: 'large' })}
+      movesMoney
       busy={sending && tapped}
       disabled={!online || sending || phase === 'checking'}
       onPress={() => {

@@ -55,6 +55,8 @@ export function ByCard({ finances, payment, chosenMinor, onChoose }: Props) {
         ]}
       />
       <PayByCardButton
+        // Amounts that change by themselves make a new button, which waits before it takes a tap.
+        key={offers.map(each => each.amountMinor).join()}
         payment={payment}
         label={`Pay ${format(amountMinor)} by card`}
         onPress={() => payment.start(amountMinor)}

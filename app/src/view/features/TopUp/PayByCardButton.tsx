@@ -29,6 +29,8 @@ export function PayByCardButton({ payment, ...action }: Props) {
         {...action}
         icon={CardIcon}
         size="large"
+        movesMoney
+        labelFollowsInput
         busy={payment.phase === 'sending'}
         disabled={!online}
       />

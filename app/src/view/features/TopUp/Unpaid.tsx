@@ -64,6 +64,7 @@ export function Unpaid({ topUp, payment }: StepProps) {
         <Button
           label="Cancel payment"
           variant="outlined"
+          movesMoney
           disabled={!online}
           busy={cancelling.isPending}
           onPress={() => cancelling.mutate(topUp.id)}

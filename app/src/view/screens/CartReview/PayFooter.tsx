@@ -30,6 +30,7 @@ export function PayFooter({ review }: { review: CartReview }) {
         <Button
           label="Pay from wallet"
           size="large"
+          movesMoney
           disabled={review.obstacle !== null}
           busy={isPaying}
           onPress={review.pay}
