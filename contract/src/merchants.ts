@@ -11,6 +11,10 @@ export const ADDRESS_MAX_LENGTH = 200;
 export const MAX_CUISINE_TAGS = 10;
 export const MAX_MENU_ITEMS = 300;
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
+export const MAX_PREP_MINUTES = 240;
+/** How far ahead a closing time may lie, and the end of a pause. */
+export const MAX_OPEN_DAYS = 7;
+export const MAX_PAUSE_HOURS = 4;
 
 export const priceRange = (currency: Currency): AmountRange => ({
   minMinor: 1,
@@ -44,7 +48,7 @@ export const PublicMerchant = z.object({
   isOpen: z.boolean(),
   /** When the Open switch turns itself off. */
   openUntil: Timestamp.nullable(),
-  /** Until then an open merchant takes no new orders. */
+  /** Until then an open merchant takes no new orders. Null while its fees stop them anyway. */
   pausedUntil: Timestamp.nullable(),
   /** How long an order usually takes, and so its estimate unless another is given. */
   prepMinutes: z.int().nullable(),
@@ -59,7 +63,11 @@ const OwnerFields = z.object({
   autoDebit: z.boolean(),
   payoutAccountId: z.string().nullable(),
   /** Set when the server turned `isOpen` off, until the merchant opens again. */
-  closedReason: z.enum(['missed_orders']).nullable(),
+  closedReason: z.enum(['missed_orders', 'closing_time']).nullable(),
+  /** With `closing_time`: the time that passed. */
+  closedAt: Timestamp.nullable(),
+  /** Grows with each change of the profile or the Open switch. */
+  version: z.int(),
 });
 
 /** The owner's fields are there only in answers to the owner. */
@@ -79,6 +87,33 @@ export const MerchantProfile = z.object({
   hours: Hours,
 });
 export type MerchantProfile = z.output<typeof MerchantProfile>;
+
+const TimeInput = z.iso.datetime({
+  offset: true,
+  error: 'Give a time with its zone, such as 2030-01-31T14:00:00Z.',
+});
+
+const PREP_RANGE = `Give whole minutes, from 1 to ${MAX_PREP_MINUTES}.`;
+
+/** Only `isOpen` opens a closed merchant, so a time needs one that is open or is being opened. */
+export const TradingChanges = z
+  .object({
+    isOpen: z.boolean(),
+    openUntil: TimeInput.nullable(),
+    pausedUntil: TimeInput.nullable(),
+    prepMinutes: z.int(PREP_RANGE).min(1, PREP_RANGE).max(MAX_PREP_MINUTES, PREP_RANGE).nullable(),
+  })
+  .partial();
+export type TradingChanges = z.output<typeof TradingChanges>;
+
+/** When a paused merchant takes orders again, or null if it closes first. */
+export const resumesAt = <Time extends string | Date>(times: {
+  openUntil: Time | null;
+  pausedUntil: Time | null;
+}): Time | null =>
+  times.openUntil && times.pausedUntil && times.openUntil <= times.pausedUntil
+    ? null
+    : times.pausedUntil;
 
 export const MenuItemDraft = z.object({
   name: line(1, 60),
@@ -113,9 +148,9 @@ export const merchantRoutes = defineRoutes({
     ...ownProfile,
     method: 'PATCH',
     path: '/merchants/:id',
-    summary: 'Changes the profile, opens or closes, or switches automatic debit',
+    summary: 'Changes the profile, opens, pauses or closes, or switches automatic debit',
     body: MerchantProfile.extend({
-      isOpen: z.boolean(),
+      ...TradingChanges.shape,
       autoDebit: z.boolean(),
       ...ExpectedAccount.shape,
     }).partial(),

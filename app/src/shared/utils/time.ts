@@ -3,8 +3,9 @@
 /** An ISO timestamp, or milliseconds since 1970. */
 type Moment = string | number;
 
-const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 /** Making a formatter is slow on Android, so each is kept. With no zone it uses the device's. */
 function formatter(options: Intl.DateTimeFormatOptions, locale?: string) {

@@ -8,6 +8,7 @@ export {
   unlistMerchant,
 } from './lookup.ts';
 export { addMenuItem, markSoldOut } from './menu.ts';
+export { switchAt } from './open-switch.ts';
 export { erasePhotos } from './photo-store.ts';
 export { setMenuItemPhoto, setMerchantPhoto } from './photos.ts';
 export { presentToOwner } from './present.ts';
@@ -17,6 +18,7 @@ export type { MerchantRow } from './tables.ts';
 export {
   countMissedOrder,
   isTrading,
+  refuseUnlessTrading,
   resetMissedOrders,
   whyNotTrading,
   type TradingFacts,

@@ -1,6 +1,7 @@
 import type { Context, Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
+import { CLOSED } from './open-switch.ts';
 import type { MerchantRow } from './tables.ts';
 
 type Which = { id: string } | { userId: string } | { walletId: string };
@@ -52,7 +53,7 @@ export async function unlistMerchant(tx: Tx, userId: string): Promise<MerchantRo
   const merchant = await select(tx, { userId }).forUpdate().executeTakeFirst();
   await tx.db
     .updateTable('merchants')
-    .set({ isOpen: false, deletedAt: tx.clock.now() })
+    .set({ ...CLOSED, deletedAt: tx.clock.now() })
     .where('userId', '=', userId)
     .execute();
   return merchant;

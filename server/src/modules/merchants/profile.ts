@@ -1,4 +1,4 @@
-import type { MerchantWithMenu, routes } from '@vendor-wallet/contract';
+import type { MerchantWithMenu, routes, TradingChanges } from '@vendor-wallet/contract';
 import type { z } from 'zod';
 import { hint } from '../../platform/bus.ts';
 import type { Context, Tx } from '../../platform/context.ts';
@@ -8,11 +8,12 @@ import { timeZoneAt } from '../places/index.ts';
 import { relist } from './listings.ts';
 import { findMerchant, lockOwnMerchant } from './lookup.ts';
 import { readMenu } from './menu.ts';
+import { switchAfter } from './open-switch.ts';
 import { presentToOwner, presentToPublic } from './present.ts';
 import type { MerchantRow } from './tables.ts';
 
 export type NewMerchant = z.output<typeof routes.createMerchant.body>;
-type MerchantChanges = Partial<NewMerchant & { isOpen: boolean; photoId: string | null }>;
+type MerchantChanges = Partial<NewMerchant & TradingChanges & { photoId: string | null }>;
 
 const SEARCHED_FIELDS = ['name', 'cuisineTags', 'lat', 'lng'] as const;
 
@@ -44,7 +45,7 @@ export async function updateMerchant(
   tx: Tx,
   owner: Member,
   id: string,
-  changes: MerchantChanges,
+  { isOpen, openUntil, pausedUntil, ...changes }: MerchantChanges,
 ): Promise<MerchantRow> {
   const merchant = await lockOwnMerchant(tx, owner, id);
   hint(tx, owner.userId, 'stall');
@@ -52,8 +53,8 @@ export async function updateMerchant(
     .updateTable('merchants')
     .set({
       ...changes,
-      ...(changes.isOpen && { missedOrders: 0 }),
-      ...(changes.isOpen && !merchant.isOpen && { openedAt: tx.clock.now() }),
+      ...switchAfter(merchant, { isOpen, openUntil, pausedUntil }, tx.clock.now()),
+      version: merchant.version + 1,
       timeZone: timeZoneAt({ ...merchant, ...changes }),
     })
     .where('id', '=', id)

@@ -1,5 +1,6 @@
 import { routes } from '@vendor-wallet/contract';
 import type { Module } from '../../platform/module.ts';
+import { closeOnTime } from './jobs.ts';
 import { addMenuItem, changeMenuItem, deleteMenuItem } from './menu.ts';
 import { servePhotos } from './photo-routes.ts';
 import { readMerchantPage } from './profile.ts';
@@ -16,5 +17,5 @@ export const merchantsModule: Module = async (api, ctx) => {
   );
   api.handle(routes.deleteMenuItem, ({ actor, params }) => deleteMenuItem(ctx, actor, params));
   await servePhotos(api, ctx);
-  return {};
+  return { jobs: [closeOnTime] };
 };

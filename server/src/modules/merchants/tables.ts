@@ -22,7 +22,10 @@ declare module '../../platform/database/index.ts' {
       openedAt: Date | null;
       openUntil: Date | null;
       pausedUntil: Date | null;
+      /** The `openUntil` that closed it, until it opens again. */
+      closedAt: Date | null;
       prepMinutes: number | null;
+      version: Generated<number>;
       missedOrders: Generated<number>;
       feeStatus: Generated<FeeStatus>;
       autoDebit: Generated<boolean>;

@@ -1,23 +1,36 @@
-import { EXPIRIES_TO_CLOSE, tradingStatuses } from '@vendor-wallet/contract';
+import { EXPIRIES_TO_CLOSE, resumesAt, tradingStatuses } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
+import { DateTime } from 'luxon';
 import { hint } from '../../platform/bus.ts';
 import type { Context, Tx } from '../../platform/context.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { CLOSED, switchAt } from './open-switch.ts';
 import type { MerchantRow } from './tables.ts';
 
 export type TradingFacts = Pick<MerchantRow, 'isOpen' | 'openUntil' | 'pausedUntil' | 'feeStatus'>;
 
 /** Why a merchant takes no new orders, or null if it does. */
-export function whyNotTrading(
-  { isOpen, openUntil, pausedUntil, feeStatus }: TradingFacts,
-  { settings, clock }: Context,
-) {
-  if (!tradingStatuses(settings).includes(feeStatus)) {
+export function whyNotTrading(merchant: TradingFacts, { settings, clock }: Context) {
+  if (!tradingStatuses(settings).includes(merchant.feeStatus)) {
     return 'suspended';
   }
-  const now = clock.now();
-  const isPastClosing = openUntil !== null && openUntil <= now;
-  const isPaused = pausedUntil !== null && pausedUntil > now;
-  return isOpen && !isPastClosing && !isPaused ? null : 'closed';
+  const { isOpen, pausedUntil } = switchAt(merchant, clock.now());
+  return isOpen && !pausedUntil ? null : 'closed';
+}
+
+export function refuseUnlessTrading(
+  merchant: TradingFacts & Pick<MerchantRow, 'timeZone'>,
+  ctx: Context,
+): void {
+  const code = whyNotTrading(merchant, ctx);
+  const resumes = code === 'closed' && resumesAt(switchAt(merchant, ctx.clock.now()));
+  if (resumes) {
+    const local = DateTime.fromJSDate(resumes, { zone: merchant.timeZone }).setLocale('en-US');
+    throw new Refusal(code, `This vendor has paused orders until ${local.toFormat('h:mm a')}.`);
+  }
+  if (code) {
+    throw new Refusal(code);
+  }
 }
 
 /** The same rule as a condition on `merchants`, for search and for the guard on a new order. */
@@ -37,16 +50,21 @@ export async function countMissedOrder(
 ): Promise<void> {
   const counted = await tx.db
     .updateTable('merchants')
-    .set({
-      missedOrders: sql`missed_orders + 1`,
-      isOpen: sql`is_open and missed_orders + 1 < ${EXPIRIES_TO_CLOSE}`,
-    })
+    .set({ missedOrders: sql`missed_orders + 1` })
     .where('id', '=', merchantId)
     .where(eb => eb('openedAt', 'is', null).or('openedAt', '<=', placedAt))
-    .returning('userId')
+    .returningAll()
     .executeTakeFirst();
-  if (counted) {
-    hint(tx, counted.userId, 'stall');
+  if (!counted) {
+    return;
+  }
+  hint(tx, counted.userId, 'stall');
+  if (counted.missedOrders >= EXPIRIES_TO_CLOSE && switchAt(counted, tx.clock.now()).isOpen) {
+    await tx.db
+      .updateTable('merchants')
+      .set({ ...CLOSED, version: counted.version + 1 })
+      .where('id', '=', merchantId)
+      .execute();
   }
 }
 

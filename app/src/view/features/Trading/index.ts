@@ -1,2 +1,3 @@
 export { OutsideHoursWarning } from './OutsideHoursWarning';
 export { UsualWait } from './UsualWait';
+export { whyNoOrders, type NoOrders } from './whyNoOrders';
