@@ -16,6 +16,7 @@ import {
 import { ADDRESS_MAX_LENGTH } from './merchants.ts';
 import { isUnfinished, Mover, ORDER_MOVES, OrderStatus } from './order-moves.ts';
 import { defineRoutes } from './route.ts';
+import { SEARCH_MAX_LENGTH } from './search.ts';
 
 export const NOTE_MAX_LENGTH = 200;
 export const REASON_MAX_LENGTH = 200;
@@ -56,6 +57,8 @@ export const AmendmentKind = z.enum([
   'items_removed',
   'estimate_changed',
   'pickup_moved',
+  /** The pickup's address was reworded, and its pin stayed. */
+  'address_corrected',
   'no_show',
   'refund_requested',
   'refund_declined',
@@ -157,6 +160,11 @@ export const OrderRequest = z.object({
 });
 export type OrderRequest = z.output<typeof OrderRequest>;
 
+export const MISSED_ORDERS_DAYS = 7;
+
+export const MissedOrders = z.object({ count: z.int(), latestId: Id.nullable() });
+export type MissedOrders = z.output<typeof MissedOrders>;
+
 /** What every route that changes an order has in common. */
 export const orderChange = { method: 'POST', params: ById, response: Order } as const;
 
@@ -176,8 +184,29 @@ export const orderRoutes = defineRoutes({
     path: '/orders',
     summary: "The caller's orders, newest first",
     access: 'member',
-    query: KeyedPageQuery.extend({ stage: z.enum(['unfinished', 'finished']).optional() }),
+    query: KeyedPageQuery.extend({
+      stage: z.enum(['unfinished', 'finished']).optional(),
+      status: OrderStatus.optional(),
+      /** An order's number, with or without its letter, or part of the other side's name. */
+      q: line(0, SEARCH_MAX_LENGTH).optional(),
+    }),
     response: pageOf(Order),
+  },
+  getMissedOrders: {
+    method: 'GET',
+    path: '/missed-orders',
+    summary: `The caller's orders that expired in the last ${MISSED_ORDERS_DAYS} days and were not dismissed`,
+    access: 'merchant',
+    response: MissedOrders,
+  },
+  dismissMissedOrders: {
+    method: 'POST',
+    path: '/orders/:id/dismiss-missed',
+    summary: 'Stops counting an expired order, and those before it, as missed',
+    access: 'merchant',
+    params: ById,
+    body: NoFields,
+    response: MissedOrders,
   },
   getOrder: {
     method: 'GET',

@@ -1,10 +1,12 @@
 import { heldMinorOf, type Order, type Page, type routes } from '@vendor-wallet/contract';
+import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Context, Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { historyPage } from '../../platform/paging.ts';
 import { found } from '../../platform/refusal.ts';
 import { HISTORY, type OrderWithHistory } from './history.ts';
+import { matching } from './matching.ts';
 import { presentOrder } from './present.ts';
 import type { OrderRow } from './tables.ts';
 
@@ -44,20 +46,29 @@ export async function lockOrder(tx: Tx, viewer: Party | 'operator', id: string):
   return found(await order.executeTakeFirst(), 'order');
 }
 
-export function listOrders(
+export async function listOrders(
   ctx: Context,
   viewer: Party,
-  { page, key, stage }: z.output<typeof routes.listOrders.query>,
+  { page, key, stage, status, q }: z.output<typeof routes.listOrders.query>,
 ): Promise<Page<Order>> {
-  let orders = visibleTo(ctx, viewer).selectAll().select(HISTORY);
+  let orders = visibleTo(ctx, viewer);
   if (key) {
     orders = orders.where('consumerId', '=', viewer.userId).where('idempotencyKey', '=', key);
   }
   if (stage) {
     orders = orders.where('endedAt', stage === 'finished' ? 'is not' : 'is', null);
   }
+  if (status) {
+    // As a literal, so that a prepared statement can use an index of that status alone.
+    orders = orders.where('status', '=', sql.lit(status));
+  }
+  if (q) {
+    orders = orders.where(await matching(orders, q, viewer.role));
+  }
   const now = ctx.clock.now();
-  return historyPage(orders, page, row => presentOrder(row, viewer.role, now));
+  return historyPage(orders.selectAll().select(HISTORY), page, row =>
+    presentOrder(row, viewer.role, now),
+  );
 }
 
 /** What a person's unfinished orders hold. Each holds something, so zero means that there are none. */
