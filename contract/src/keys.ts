@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { feeRoutes } from './fees.ts';
+import { removalRoutes } from './order-removals.ts';
 import { orderRoutes } from './orders.ts';
 import { payoutRoutes } from './payouts.ts';
 import { defineRoutes, idempotencyKey } from './route.ts';
@@ -8,6 +9,7 @@ import { topUpRoutes } from './topups.ts';
 /** The routes that move money, and so need a key. */
 const KeyedPath = z.enum([
   orderRoutes.placeOrder.path,
+  removalRoutes.removeItems.path,
   topUpRoutes.startTopUp.path,
   payoutRoutes.requestPayout.path,
   feeRoutes.payFees.path,

@@ -3,7 +3,7 @@
  * ledger can never be rewritten. For the same reason, no value names a person.
  */
 export type Reason =
-  | { code: 'order_paid' | 'order_refunded'; merchantName: string }
+  | { code: 'order_paid' | 'order_refunded' | 'items_removed'; merchantName: string }
   | { code: 'sale'; orderNumber: string }
   | { code: 'sale_refunded'; orderNumber: string; merchantName: string }
   | { code: 'fee_paid' | 'fee_owed_again' | 'fee_written_off'; date: string }
@@ -18,6 +18,8 @@ function wordsFor(reason: Reason): string | null {
     case 'order_paid':
     case 'order_refunded':
       return reason.merchantName;
+    case 'items_removed':
+      return `${reason.merchantName}, items taken off`;
     case 'sale':
       return `Order ${reason.orderNumber}`;
     case 'sale_refunded':

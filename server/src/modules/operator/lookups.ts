@@ -1,5 +1,5 @@
 /** One record with its money trail. */
-import { PAGE_SIZE } from '@vendor-wallet/contract';
+import { heldMinorOf, PAGE_SIZE } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
 import { debitsBlocked, payoutsHeld, presentBankTransfer } from '../bank/index.ts';
@@ -35,20 +35,26 @@ const casesAbout = ({ db }: Context, subject: CaseSubject) =>
 
 export async function showOrder(ctx: Tx, { subject }: Input) {
   const row = await findOrder(ctx, subject);
-  const { id, number, status, totalMinor, refundedMinor, note, reason, lines, events } =
-    presentOrder(row, 'merchant', ctx.clock.now());
+  const order = presentOrder(row, 'merchant', ctx.clock.now());
+  const { id, number, status, totalMinor, refundedMinor, note, reason, noShowAt } = order;
   const { consumerId, merchantId, merchantName } = row;
   const { email: consumerEmail } = await readUser(ctx, { id: consumerId });
   const { email: merchantEmail } = await readUser(ctx, { id: row.merchantUserId });
+  const amounts = { totalMinor, refundedMinor, heldMinor: heldMinorOf(order) };
   return {
-    order: { id, number, status, totalMinor, refundedMinor, note, reason },
+    order: { id, number, status, ...amounts, note, reason, noShowAt },
     parties: { consumerId, consumerEmail, merchantId, merchantName, merchantEmail },
-    lines: lines.map(({ quantity, unitPriceMinor, nameSnapshot: item }) => ({
-      quantity,
-      unitPriceMinor,
-      item,
+    pickup: { address: order.pickupAddress, lat: order.pickupLat, lng: order.pickupLng },
+    lines: order.lines.map(line => ({
+      quantity: line.quantity,
+      unitPriceMinor: line.unitPriceMinor,
+      item: line.nameSnapshot,
+      removedQuantity: line.removedQuantity,
+      removedReason: line.removedReason,
     })),
-    events,
+    refundRequest: order.refundRequest ?? undefined,
+    events: order.events,
+    amendments: order.amendments,
     history: row.history.map(change => ({ ...change, madeAt: new Date(change.madeAt) })),
     entries: await trailOf(ctx, `order:${id}`),
     cases: await casesAbout(ctx, { orderId: id }),

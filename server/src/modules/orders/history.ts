@@ -15,6 +15,9 @@ interface Change {
 /** Oldest change first. The history is read as JSON, so its times are text. */
 export type OrderWithHistory = OrderRow & { history: (Change & { madeAt: string })[] };
 
+/** The driver would send a plain array as an SQL array. */
+export const asJson = <Value>(value: Value) => sql<Value>`${JSON.stringify(value)}::text::json`;
+
 /** Select it beside an order's own columns. */
 export const HISTORY = sql<OrderWithHistory['history']>`(
   select coalesce(json_agg(json_build_object(
@@ -22,11 +25,11 @@ export const HISTORY = sql<OrderWithHistory['history']>`(
   ) order by version), '[]')
   from order_changes where order_id = orders.id)`.as('history');
 
-/** Both sides' wallets show what is held, which changes as an order starts and ends. */
-export function hintBothSides(ctx: Context, order: OrderRow): void {
-  const holdChanged = order.status === 'placed' || order.endedAt !== null;
+/** Both sides' wallets show what is held, so they hear of the payment and of each change with money. */
+export function hintBothSides(ctx: Context, order: OrderRow, change?: Change): void {
+  const movedMoney = !change || Boolean(change.amountMinor);
   for (const userId of [order.consumerId, order.merchantUserId]) {
-    hint(ctx, userId, 'orders', ...(holdChanged ? (['wallet'] as const) : []));
+    hint(ctx, userId, 'orders', ...(movedMoney ? (['wallet'] as const) : []));
   }
 }
 
@@ -35,7 +38,7 @@ export async function changeOrder(
   tx: Tx,
   order: OrderRow,
   change: Change,
-  columns: Partial<OrderRow>,
+  { lines, ...columns }: Partial<OrderRow>,
 ): Promise<OrderWithHistory> {
   const version = order.version + 1;
   const madeAt = tx.clock.now();
@@ -44,14 +47,14 @@ export async function changeOrder(
       db.insertInto('orderChanges').values({ orderId: order.id, version, ...change, madeAt }),
     )
     .updateTable('orders')
-    .set({ ...columns, version })
+    .set({ ...columns, lines: lines && asJson(lines), version })
     .where('id', '=', order.id)
     .returningAll()
     .returning(HISTORY)
     .executeTakeFirstOrThrow();
   // A statement does not see the rows that it inserts.
   changed.history.push({ ...change, madeAt: madeAt.toISOString() });
-  hintBothSides(tx, changed);
+  hintBothSides(tx, changed, change);
   return changed;
 }
 

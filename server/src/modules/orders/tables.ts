@@ -76,7 +76,19 @@ declare module '../../platform/database/index.ts' {
       amountMinor: number | null;
       madeAt: Date;
     };
+    orderRemovals: {
+      orderId: string;
+      /** The order's version after this removal, which also names its transfer. */
+      version: number;
+      merchantWalletId: string;
+      idempotencyKey: string;
+      requestHash: Buffer;
+      /** How many it took off each line. */
+      lines: { lineId: string; quantity: number }[];
+      amountMinor: number;
+    };
   }
 }
 
 export type OrderRow = Selectable<Tables['orders']>;
+export type RemovalRow = Selectable<Tables['orderRemovals']>;

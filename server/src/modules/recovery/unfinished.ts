@@ -1,4 +1,5 @@
 /** An order that is unfinished in the backup may have been collected since, and be in a shortfall. */
+import { heldMinorOf } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import type { Tx } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/index.ts';
@@ -12,7 +13,7 @@ export async function flagUnfinishedOrders(tx: Tx, walletIds: string[], pause?: 
   }
   const orders = await tx.db
     .selectFrom('orders')
-    .select(['id', 'merchantName', 'totalMinor'])
+    .select(['id', 'merchantName', 'status', 'totalMinor', 'refundedMinor'])
     .where('merchantWalletId', '=', anyOf(walletIds))
     .where('status', 'in', ['accepted', 'ready'])
     .where(
@@ -30,5 +31,8 @@ export async function flagUnfinishedOrders(tx: Tx, walletIds: string[], pause?: 
       orderId: id,
     });
   }
-  return orders;
+  return orders.map(order => {
+    const { id, merchantName, totalMinor } = order;
+    return { id, merchantName, totalMinor, heldMinor: heldMinorOf(order) };
+  });
 }

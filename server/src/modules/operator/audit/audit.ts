@@ -5,10 +5,11 @@ import { noteOnPause } from '../pause.ts';
 import type { Progress } from '../progress.ts';
 import { CARD_CHECKS } from './cards.ts';
 import type { Check, Fault } from './check.ts';
+import { ORDER_CHECKS } from './orders.ts';
 import { RECORD_CHECKS } from './records.ts';
 import { SUM_CHECKS } from './sums.ts';
 
-const CHECKS = [...SUM_CHECKS, ...CARD_CHECKS, ...RECORD_CHECKS];
+const CHECKS = [...SUM_CHECKS, ...CARD_CHECKS, ...ORDER_CHECKS, ...RECORD_CHECKS];
 const MAX_FAULTS_NAMED = 50;
 
 async function runCheck({ db }: Context, check: Check) {

@@ -2,57 +2,7 @@
 import { sql } from 'kysely';
 import { transfersMatch, type Check } from './check.ts';
 
-const IS_LATE_REFUND = sql`transfer like 'order:%:refund:%'`;
-const REFUNDED = sql`('rejected', 'cancelled', 'expired')`;
-
 export const RECORD_CHECKS: Check[] = [
-  {
-    name: 'orders',
-    faults: transfersMatch(
-      sql`transfer like 'order:%' and not ${IS_LATE_REFUND}`,
-      sql`
-        select 'order:' || id || ':hold', 'purchase', total_minor, consumer_wallet_id::text, 'held_orders'
-        from orders
-        union all
-        select 'order:' || id || ':settle', 'sale', total_minor, 'held_orders', merchant_wallet_id::text
-        from orders where status = 'collected'
-        union all
-        select 'order:' || id || ':settle', 'refund', total_minor, 'held_orders', consumer_wallet_id::text
-        from orders where status in ${REFUNDED}`,
-    ),
-  },
-  {
-    name: 'refunds',
-    faults: sql`
-      with late as (
-        select split_part(transfer, ':', 2) as id, sum(greatest(amount_minor, 0)) as refunded,
-          bool_or(type <> 'refund' or case
-            when amount_minor > 0 then wallet_id = consumer_wallet_id
-            else account = 'losses' or wallet_id = merchant_wallet_id
-          end is not true) as misplaced
-        from ledger_entries
-        left join orders on orders.id::text = split_part(transfer, ':', 2) and status = 'collected'
-        where ${IS_LATE_REFUND}
-        group by 1
-      )
-      select 'order:' || coalesce(orders.id::text, late.id),
-        'Its refunds differ from its record, or used the wrong account.', refunded_minor, entered
-      from orders full join late on late.id = orders.id::text,
-        lateral (
-          select case when status in ${REFUNDED} then total_minor else coalesce(refunded, 0) end
-        ) refunds (entered)
-      where misplaced or refunded_minor is distinct from entered`,
-  },
-  {
-    name: 'covered refunds',
-    faults: sql`
-      select transfer, 'What its merchant is shown as covered is not what the platform bore.',
-        -borne.amount_minor, covered_refunds.amount_minor
-      from covered_refunds full join (
-        select transfer, amount_minor from ledger_entries where account = 'losses' and ${IS_LATE_REFUND}
-      ) borne using (transfer)
-      where -borne.amount_minor is distinct from covered_refunds.amount_minor`,
-  },
   {
     name: 'fees',
     // Each returned debit ends one round of a fee: paid, then reversed. Its status tells of the last.

@@ -37,9 +37,9 @@ export const SUM_CHECKS: Check[] = [
   {
     name: 'held money',
     faults: sql`
-      select 'held_orders', 'Held money is not the total of unfinished orders.', ordered, held
+      select 'held_orders', 'Held money is not what is left of unfinished orders.', ordered, held
       from (
-        select coalesce(sum(total_minor), 0) as ordered
+        select coalesce(sum(total_minor - refunded_minor), 0) as ordered
         from orders where status = any(${UNFINISHED_STATUSES})
       ) unfinished, (
         select coalesce(sum(amount_minor), 0) as held
