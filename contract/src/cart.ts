@@ -1,7 +1,7 @@
 /** What a cart is made of and what it costs. The app shows this price, and the server charges it. */
 import { z } from 'zod';
 import { IdInput } from './fields.ts';
-import type { MenuItem } from './merchants.ts';
+import { MenuItemDraft, type MenuItem } from './merchants.ts';
 
 export const MAX_QUANTITY = 20;
 export const MAX_ORDER_LINES = 50;
@@ -14,21 +14,35 @@ const WantedLine = z.object({
 });
 export type WantedLine = z.output<typeof WantedLine>;
 
+const RequestedLine = WantedLine.extend({
+  /** The name that the person saw. If the item has another by now, nothing is charged. */
+  expectedName: MenuItemDraft.shape.name.optional(),
+});
+type RequestedLine = z.output<typeof RequestedLine>;
+
 /** A line's identity: lines with the same key ask for the same thing, and count as one. */
 export const lineKeyOf = (line: Omit<WantedLine, 'quantity'>): string => line.menuItemId;
 
-function mergeLines(lines: WantedLine[]): WantedLine[] {
-  const merged = new Map<string, WantedLine>();
+function expectsOneNameEach(lines: RequestedLine[]): boolean {
+  const named = lines.filter(line => line.expectedName !== undefined);
+  const names = new Map(named.map(line => [line.menuItemId, line.expectedName]));
+  return named.every(line => names.get(line.menuItemId) === line.expectedName);
+}
+
+function mergeLines(lines: RequestedLine[]): RequestedLine[] {
+  const merged = new Map<string, RequestedLine>();
   for (const line of lines) {
     const key = lineKeyOf(line);
-    merged.set(key, { ...line, quantity: (merged.get(key)?.quantity ?? 0) + line.quantity });
+    const earlier = merged.get(key);
+    merged.set(key, { ...earlier, ...line, quantity: (earlier?.quantity ?? 0) + line.quantity });
   }
   return [...merged.values()];
 }
 
 export const WantedLines = z
-  .array(WantedLine)
+  .array(RequestedLine)
   .min(1, 'Add at least one item.')
+  .refine(expectsOneNameEach, 'Expect one name for each item.')
   .overwrite(mergeLines)
   .max(MAX_ORDER_LINES, `An order holds at most ${MAX_ORDER_LINES} different items.`)
   .refine(lines => lines.every(({ quantity }) => quantity <= MAX_QUANTITY), QUANTITY_RULE);

@@ -10,6 +10,7 @@ export const REFUSALS = {
   suspended: { status: 409, title: 'This vendor is not taking orders at the moment.' },
   closed: { status: 409, title: 'This vendor is closed right now.' },
   item_unavailable: { status: 409, title: 'Something in your cart is no longer available.' },
+  item_renamed: { status: 409, title: 'Something in your cart has a new name. Check it.' },
   price_changed: { status: 409, title: 'Prices have changed. Check the new total.' },
   place_changed: { status: 409, title: 'This vendor has moved. Check the new place.' },
   insufficient_balance: { status: 409, title: 'The wallet balance is too low.' },
@@ -40,9 +41,12 @@ export const Problem = z.object({
   detail: z.string(),
   /** With `invalid_request`. A nested field reads `lines.0.quantity`. */
   errors: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
-  /** With `item_unavailable`. The name is null for an id that was never on this menu. */
+  /** With `item_unavailable` and `item_renamed`. The name is today's, or null if it never had one. */
   items: z.array(z.object({ menuItemId: Id, name: z.string().nullable() })).optional(),
-  /** With `price_changed`: the total at today's prices. */
+  /**
+   * With `price_changed`: the total at today's prices. With `deletion_blocked`: what waiting refund
+   * requests add up to.
+   */
   totalMinor: Minor.optional(),
   /** With `place_changed`: where the order would be collected. */
   pickupAddress: z.string().optional(),
