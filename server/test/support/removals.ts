@@ -30,8 +30,8 @@ export async function mixedOrder(market, until = 'accepted', people = {}) {
     params,
     tacos,
     horchata,
-    remove: (lines, { key, ...more } = {}) =>
-      merchant.call(routes.removeItems, { params, key, body: { lines, ...more } }),
+    remove: (wanted, { key, ...more } = {}) =>
+      merchant.call(routes.removeItems, { params, key, body: { lines: wanted, ...more } }),
     collect: () => merchant.call(routes.collectOrder, { params, body: { code: order.pickupCode } }),
     read: () => consumer.call(routes.getOrder, { params }),
   };

@@ -7,7 +7,7 @@ import type { CaseSubject } from '../cases/index.ts';
 import { owedMinorOf } from '../fees/index.ts';
 import { readUser } from '../identity/index.ts';
 import { entriesUnder, findWalletOf, memoOf } from '../ledger/index.ts';
-import { findMerchantEvenIfDeleted, type MerchantRow } from '../merchants/index.ts';
+import { findMerchantEvenIfDeleted, switchAt, type MerchantRow } from '../merchants/index.ts';
 import { numberOf, presentOrder } from '../orders/index.ts';
 import { shortfallOf } from '../topups/index.ts';
 import { findOrder, findTopUp, findUser } from './find.ts';
@@ -90,11 +90,11 @@ export async function showTopUp(ctx: Tx, { subject }: Input) {
 }
 
 async function describeMerchant(ctx: Context, merchant: MerchantRow) {
-  const { id, name, isOpen, feeStatus } = merchant;
+  const { id, name, feeStatus } = merchant;
   return {
     id,
     name,
-    isOpen,
+    isOpen: switchAt(merchant, ctx.clock.now()).isOpen,
     feeStatus,
     owedMinor: await owedMinorOf(ctx, id),
     accountLinked: merchant.payoutAccountId !== null,

@@ -1,1 +1,2 @@
+export { TakeOffBanner } from './TakeOffBanner';
 export { TakeOffSection } from './TakeOffSection';

@@ -1,0 +1,1 @@
+export { LateHandOver } from './LateHandOver';
