@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { withAsciiDigits } from './digits.ts';
 import type { DeletionBlocker } from './errors.ts';
-import { Id, line, NoFields, prose, SixDigits, Timestamp } from './fields.ts';
+import { Id, line, NoFields, numberInQuery, prose, SixDigits, Timestamp } from './fields.ts';
 import { withoutInvisible } from './invisible.ts';
 import { defineRoutes } from './route.ts';
 
@@ -130,7 +130,16 @@ export const accountRoutes = defineRoutes({
       .partial(),
     response: User,
   },
-  deleteMe: { method: 'DELETE', path: '/me', summary: 'Deletes the account', access: 'signed-in' },
+  deleteMe: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Deletes the account',
+    access: 'signed-in',
+    query: z.object({
+      /** Agrees to withdraw waiting refund requests. It is the `totalMinor` of the refusal that named them. */
+      withdrawRefundsMinor: numberInQuery(z.number().int().min(1)).optional(),
+    }),
+  },
   askForClosure: {
     method: 'POST',
     path: '/me/closure-request',

@@ -1,6 +1,7 @@
 import type { Module } from '../platform/module.ts';
 import { accountModule } from './account/index.ts';
 import { bankModule } from './bank/index.ts';
+import { disputesModule } from './disputes/index.ts';
 import { earningsModule, writeStatementMail } from './earnings/index.ts';
 import { feesModule, reviewFeeNotice } from './fees/index.ts';
 import { identityModule } from './identity/index.ts';
@@ -26,6 +27,7 @@ export const MODULES: Module[] = [
   ordersModule,
   payoutsModule,
   earningsModule,
+  disputesModule,
   accountModule,
   noticesModule({ review: reviewFeeNotice, writeStatement: writeStatementMail }),
 ];

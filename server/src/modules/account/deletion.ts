@@ -4,13 +4,14 @@ import type { Member } from '../../platform/http/actor.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { eraseBankDetails, eraseMasksInTransfers } from '../bank/index.ts';
 import { eraseReportsBy, openCase, resolveCases } from '../cases/index.ts';
+import { withdrawOrderRequests } from '../disputes/index.ts';
 import { endFees } from '../fees/index.ts';
 import { eraseUser, lockAccount } from '../identity/index.ts';
 import { eraseWithdrawnKeys } from '../keys/index.ts';
 import { closeWallet, findWalletOf, lockWallet } from '../ledger/index.ts';
 import { erasePhotos, unlistMerchant } from '../merchants/index.ts';
 import { eraseNoticesTo } from '../notices/index.ts';
-import { eraseConsumerFromOrders, heldFor } from '../orders/index.ts';
+import { eraseConsumerFromOrders, eraseRefundReasonsOf, heldFor } from '../orders/index.ts';
 import { pendingTopUps } from '../topups/index.ts';
 
 async function refuseIfBlocked(tx: Tx, owner: Member): Promise<void> {
@@ -34,9 +35,10 @@ async function refuseIfBlocked(tx: Tx, owner: Member): Promise<void> {
   }
 }
 
-async function eraseTrade(tx: Tx, owner: Member): Promise<void> {
+async function eraseTrade(tx: Tx, owner: Member, withdrawRefundsMinor?: number): Promise<void> {
   const merchant = await unlistMerchant(tx, owner.userId);
   await refuseIfBlocked(tx, owner);
+  await withdrawOrderRequests(tx, owner, withdrawRefundsMinor);
   if (merchant) {
     await endFees(tx, merchant);
     await eraseBankDetails(tx, merchant.id);
@@ -46,17 +48,22 @@ async function eraseTrade(tx: Tx, owner: Member): Promise<void> {
   await closeWallet(tx, owner.walletId);
   await eraseWithdrawnKeys(tx, owner.walletId);
   await eraseConsumerFromOrders(tx, owner.userId);
-  await eraseReportsBy(tx, owner.userId);
+  await eraseRefundReasonsOf(tx, owner.userId);
+  await eraseReportsBy(tx, owner);
   await eraseNoticesTo(tx, owner.userId);
 }
 
 /** Erases the person and keeps the ledger. The locks keep a new role, profile, order or top-up out. */
-export const deleteAccount = (ctx: Context, userId: string): Promise<void> =>
+export const deleteAccount = (
+  ctx: Context,
+  userId: string,
+  withdrawRefundsMinor?: number,
+): Promise<void> =>
   transact(ctx, async tx => {
     const { role, displayName } = await lockAccount(tx, userId);
     if (role) {
       const { id: walletId } = found(await findWalletOf(tx, userId), 'wallet');
-      await eraseTrade(tx, { userId, role, displayName, walletId });
+      await eraseTrade(tx, { userId, role, displayName, walletId }, withdrawRefundsMinor);
     }
     await eraseUser(tx, userId);
     await resolveCases(

@@ -35,7 +35,9 @@ export const accountModule: Module = (api, ctx) => {
     await transact(ctx, tx => updateUser(tx, actor.userId, body));
     return readProfile(ctx, actor.userId);
   });
-  api.handle(routes.deleteMe, ({ actor }) => deleteAccount(ctx, actor.userId));
+  api.handle(routes.deleteMe, ({ actor, query }) =>
+    deleteAccount(ctx, actor.userId, query.withdrawRefundsMinor),
+  );
   api.handle(routes.askForClosure, ({ actor }) => askForClosure(ctx, actor.userId));
   api.handle(routes.sendFeedback, ({ actor, body, key }) =>
     storeFeedback(ctx, actor.userId, body, key),

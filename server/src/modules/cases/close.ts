@@ -1,5 +1,8 @@
+import type { Role } from '@vendor-wallet/contract';
+import type { ExpressionBuilder } from 'kysely';
 import { hint } from '../../platform/bus.ts';
 import type { Context } from '../../platform/context.ts';
+import type { Tables } from '../../platform/database/index.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { readCase, type NewCase } from './queue.ts';
 import type { CaseKind } from './tables.ts';
@@ -8,15 +11,27 @@ export type WhichCases = Partial<
   Omit<NewCase, 'summary'> & { id: number; kinds: readonly CaseKind[] }
 >;
 
+const isOpenAmong =
+  ({ kinds, ...which }: WhichCases) =>
+  (eb: ExpressionBuilder<Tables, 'cases'>) =>
+    eb.and([
+      eb.and(which),
+      eb('resolvedAt', 'is', null),
+      ...(kinds ? [eb('kind', 'in', kinds)] : []),
+    ]);
+
+const SHOWN = ['id', 'kind', 'summary'] as const;
+
+export const listOpenCases = ({ db }: Context, which: WhichCases) =>
+  db.selectFrom('cases').select(SHOWN).where(isOpenAmong(which)).orderBy('id').execute();
+
 /** Resolves those that are still open, and gives them. */
-export const resolveCases = (ctx: Context, { kinds, ...which }: WhichCases, resolution: string) =>
+export const resolveCases = (ctx: Context, which: WhichCases, resolution: string) =>
   ctx.db
     .updateTable('cases')
     .set({ resolution, resolvedAt: ctx.clock.now() })
-    .where(eb => eb.and(which))
-    .$call(cases => (kinds ? cases.where('kind', 'in', kinds) : cases))
-    .where('resolvedAt', 'is', null)
-    .returning(['id', 'kind', 'summary'])
+    .where(isOpenAmong(which))
+    .returning(SHOWN)
     .execute();
 
 /** Gives false if it was resolved already. */
@@ -49,10 +64,17 @@ export async function resolveByHand(ctx: Context, id: number, resolution: string
   return resolveCase(ctx, id, resolution);
 }
 
+/** The cases that quote the person whose they are. An overdue order's is a merchant's only if it does. */
+const QUOTING: Record<Role, CaseKind[]> = {
+  consumer: ['order_problem', 'order_refund'],
+  merchant: ['order_problem', 'order_refund', 'order_overdue'],
+};
+
 /** A report is in the person's own words, which may hold a name or a phone number. */
-export const eraseReportsBy = (ctx: Context, userId: string) =>
+export const eraseReportsBy = (ctx: Context, { userId, role }: { userId: string; role: Role }) =>
   ctx.db
     .updateTable('cases')
     .set({ summary: 'The report was erased with its account.' })
-    .where(eb => eb.and({ userId, kind: 'order_problem' }))
+    .where('userId', '=', userId)
+    .where('kind', 'in', QUOTING[role])
     .execute();

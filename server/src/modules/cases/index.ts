@@ -1,16 +1,20 @@
 export {
   eraseReportsBy,
+  listOpenCases,
   resolveByHand,
   resolveCase,
   resolveCases,
   type WhichCases,
 } from './close.ts';
 export {
+  addToCase,
   findOpenCase,
+  hasReported,
   openCase,
   openCaseUnlessOneWaits,
   openCorrection,
   readCase,
   type CaseSubject,
+  type NewCase,
 } from './queue.ts';
 export { addToTrail, findOnTrail, lockTrail } from './trail.ts';

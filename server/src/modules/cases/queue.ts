@@ -41,10 +41,42 @@ export async function openCorrection(ctx: Context, subject: CaseSubject, summary
 export const findOpenCase = ({ db }: Context, which: Partial<Omit<NewCase, 'summary'>>) =>
   db
     .selectFrom('cases')
-    .select('id')
+    .select(['id', 'summary'])
     .where(eb => eb.and(which))
     .where('resolvedAt', 'is', null)
     .executeTakeFirst();
+
+const BETWEEN_NOTES = ' | ';
+
+const holdsNote = (summary: string, note: string) =>
+  (BETWEEN_NOTES + summary + BETWEEN_NOTES).includes(BETWEEN_NOTES + note + BETWEEN_NOTES);
+
+/** Adds a note to a case's summary, unless it is there already. */
+export async function addToCase(
+  { db }: Context,
+  { id, summary }: { id: number; summary: string },
+  note: string,
+  changes: Partial<Pick<NewCase, 'kind' | 'userId'>>,
+): Promise<void> {
+  await db
+    .updateTable('cases')
+    .set({
+      ...changes,
+      summary: holdsNote(summary, note) ? summary : summary + BETWEEN_NOTES + note,
+    })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Whether this is in one of the person's cases about the order, open or not. */
+export async function hasReported({ db }: Context, { orderId, userId, summary }: NewCase) {
+  const cases = await db
+    .selectFrom('cases')
+    .select('summary')
+    .where(eb => eb.and({ orderId, userId }))
+    .execute();
+  return cases.some(earlier => holdsNote(earlier.summary, summary));
+}
 
 /** For a kind of which a person has one open case at a time. */
 export async function openCaseUnlessOneWaits(ctx: Context, details: NewCase & { userId: string }) {

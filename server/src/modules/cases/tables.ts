@@ -16,7 +16,10 @@ export type CaseKind =
   /** A bank file that `recover` read does not fit the restored books. */
   | 'recovery'
   | 'order_problem'
+  /** Nobody came for an order, or it is unfinished 12 hours after acceptance. */
   | 'order_overdue'
+  /** One side of an order asks for its refund. */
+  | 'order_refund'
   | 'account_closure'
   /** Opened and resolved by the operator's own correction, which names it in the ledger. */
   | 'correction';

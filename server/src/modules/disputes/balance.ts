@@ -4,18 +4,12 @@ import { sql, type Expression } from 'kysely';
 import { hint } from '../../platform/bus.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { isPaused } from '../bank/index.ts';
-import {
-  addToTrail,
-  findOpenCase,
-  openCase,
-  openCaseUnlessOneWaits,
-  resolveCases,
-} from '../cases/index.ts';
+import { findOpenCase, openCase, openCaseUnlessOneWaits, resolveCases } from '../cases/index.ts';
 import { readUser } from '../identity/index.ts';
 import { lockWallet, readWallet, type WalletRow } from '../ledger/index.ts';
-import { recoverShortfalls, refundToCards, shortfallOf } from '../topups/index.ts';
+import { recoverShortfalls, refundToCards } from '../topups/index.ts';
 import { latestRequestOf, readRefundRequest } from './balance-progress.ts';
+import { hasStandingApproval, noteStandingApproval } from './standing-approval.ts';
 
 const caseOf = (userId: string) => ({ userId, kind: 'balance_refund' }) as const;
 
@@ -65,21 +59,13 @@ export const refundBalance = (ctx: Context, walletId: string, externalRef: strin
     return { toCardsMinor, leftMinor, recoveredMinor: balanceMinor - toCardsMinor - leftMinor };
   });
 
-/** A restore may have put back a balance that was refunded, so then the operator looks first. */
-const hasStandingApproval = async (tx: Tx, walletId: string) =>
-  tx.settings.grantRefundRequests &&
-  (await shortfallOf(tx, walletId)) === 0 &&
-  !(await isPaused(tx));
-
 async function grantAtOnce(tx: Tx, { id, userId }: WalletRow, requestId: number) {
   const granted = await refundBalance(tx, id, `balance:${requestId}`);
   if (granted?.toCardsMinor) {
-    await addToTrail(tx, {
-      operator: 'GRANT_REFUND_REQUESTS',
+    await noteStandingApproval(tx, {
       command: 'refund-balance',
       subject: `user ${userId}`,
       summary: `Send ${formatMoney(granted.toCardsMinor, tx.settings.currency)} back to the cards that paid it in.`,
-      reason: 'Standing approval',
     });
   }
 }

@@ -8,4 +8,6 @@ export {
 export { undoBankTransfer } from './bank-returns.ts';
 export { recordFailedRefund, recordGatewayRefund } from './card-cases.ts';
 export { allowTopUps, chargeBack, winDispute } from './chargeback.ts';
+export { resolveOrDecline, withdrawOrderRequests } from './order-declines.ts';
 export { refundOrder } from './refund.ts';
+export { disputesModule } from './routes.ts';

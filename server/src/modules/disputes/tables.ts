@@ -9,5 +9,14 @@ declare module '../../platform/database/index.ts' {
       payoutIds: Generated<string[]>;
       requestedAt: Date;
     };
+    orderRefundRequests: {
+      orderId: string;
+      /** The order's version once this was asked. */
+      version: number;
+      userId: string;
+      idempotencyKey: string | null;
+      requestHash: Buffer;
+      declined: Generated<boolean>;
+    };
   }
 }

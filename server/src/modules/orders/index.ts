@@ -1,7 +1,16 @@
-export { eraseConsumerFromOrders, recordRefund } from './history.ts';
+export { eraseConsumerFromOrders, type OrderWithHistory } from './history.ts';
 export { markCollected, markRejected } from './operator-moves.ts';
 export { numberOf, presentOrder } from './present.ts';
-export { findOrderByKey, heldFor, lockOrder, readOrder } from './queries.ts';
 export { findRemovalByKey } from './remove-items.ts';
+export { findOrderByKey, heldFor, lockOrder, readOrder, type Party } from './queries.ts';
+export {
+  eraseRefundReasonsOf,
+  ordersAwaitingRefund,
+  recordDecline,
+  recordRefund,
+  recordRefundRequest,
+  waitingRequestOf,
+} from './refund-request.ts';
 export { ordersModule } from './routes.ts';
 export type { OrderRow } from './tables.ts';
+export { withLockedOrder } from './transition.ts';

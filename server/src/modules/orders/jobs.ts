@@ -1,8 +1,10 @@
+import { sql } from 'kysely';
 import { earlier, MINUTE_MS, SECOND_MS } from '../../platform/clock.ts';
 import { rowJob } from '../../platform/jobs/index.ts';
-import { openCase } from '../cases/index.ts';
 import { ANSWER_WITHIN_MS, COLLECT_WITHIN_HOURS, COLLECT_WITHIN_MS } from './deadlines.ts';
 import { changeOrder } from './history.ts';
+import { noteUncollected } from './order-case.ts';
+import { AWAITS_REFUND } from './refund-request.ts';
 import { expireIfDue } from './transition.ts';
 
 const BATCH_SIZE = 50;
@@ -38,17 +40,17 @@ export const flagOverdueOrders = rowJob({
       .where('acceptedAt', '<=', earlier(clock.now(), COLLECT_WITHIN_MS))
       .where('endedAt', 'is', null)
       .where('overdue', '=', false)
+      // Such an order has a case already, and comes up here if its refund is declined.
+      .where(sql<boolean>`(${AWAITS_REFUND}) is not true`)
       .limit(BATCH_SIZE),
   async handle(tx, orders) {
     for (const order of orders) {
       await changeOrder(tx, order, { kind: 'overdue', madeBy: 'clock' }, { overdue: true });
-      await openCase(tx, {
-        occasion: `order:${order.id}:overdue`,
-        kind: 'order_overdue',
-        summary: `Not collected within ${COLLECT_WITHIN_HOURS} hours of acceptance. Refund it or mark it collected.`,
-        userId: order.consumerId,
-        orderId: order.id,
-      });
+      await noteUncollected(
+        tx,
+        order,
+        `Not collected within ${COLLECT_WITHIN_HOURS} hours of acceptance. Refund it or mark it collected.`,
+      );
     }
   },
 });

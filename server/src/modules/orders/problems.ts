@@ -1,14 +1,15 @@
-import { canReportProblem } from '@vendor-wallet/contract';
+import { canReportProblem, isUnfinished } from '@vendor-wallet/contract';
 import { transact, type Context } from '../../platform/context.ts';
 import { sha256 } from '../../platform/crypto.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { openCase } from '../cases/index.ts';
+import { hasReported, openCase } from '../cases/index.ts';
 import { changeOrder, type OrderWithHistory } from './history.ts';
+import { noteMerchantReport } from './order-case.ts';
 import { lockOrder, readOrder, type Party } from './queries.ts';
 
 const MAX_REPORTS_A_SIDE = 5;
 
-/** Each report opens an operator case. The same words again change nothing, so a retry is safe. */
+/** Each report reaches the operator. The same words again change nothing, so a retry is safe. */
 export const reportProblem = (
   ctx: Context,
   by: Party,
@@ -17,17 +18,16 @@ export const reportProblem = (
 ): Promise<OrderWithHistory> =>
   transact(ctx, async tx => {
     const order = await lockOrder(tx, by, id);
-    const isNew = await openCase(tx, {
-      occasion: `order:${id}:problem:${by.role}:${sha256(text).toString('hex')}`,
+    const report = {
+      occasion: `order:${order.id}:problem:${by.role}:${sha256(text).toString('hex')}`,
       kind: 'order_problem',
       summary: `The ${by.role} reports: ${text}`,
       userId: by.userId,
-      orderId: id,
-    });
-    if (!isNew) {
+      orderId: order.id,
+    } as const;
+    if (await hasReported(tx, report)) {
       return readOrder(tx, by, id);
     }
-    // Either refusal rolls the new case back.
     if (!canReportProblem(order.status)) {
       throw new Refusal(
         'invalid_state',
@@ -40,6 +40,8 @@ export const reportProblem = (
         `An order takes at most ${MAX_REPORTS_A_SIDE} reports from you.`,
       );
     }
+    const joinsOrderCase = by.role === 'merchant' && isUnfinished(order.status);
+    await (joinsOrderCase ? noteMerchantReport(tx, order, report) : openCase(tx, report));
     const reportedBy = [...order.reportedBy, by.role];
     return changeOrder(tx, order, { kind: 'problem_reported', madeBy: by.role }, { reportedBy });
   });

@@ -4,6 +4,7 @@ import { accepting, rejecting } from './answers.ts';
 import { setEstimate } from './estimate.ts';
 import type { OrderWithHistory } from './history.ts';
 import { expireOrders, flagOverdueOrders } from './jobs.ts';
+import { serveMissedOrders } from './missed.ts';
 import { movePickup } from './move-pickup.ts';
 import { markNoShow } from './no-show.ts';
 import { checkingCode } from './pickup.ts';
@@ -11,7 +12,6 @@ import { placeOrder } from './place.ts';
 import { presentOrder } from './present.ts';
 import { reportProblem } from './problems.ts';
 import { listOrders, readOrder, type Party } from './queries.ts';
-import { requestOrderRefund } from './refund-request.ts';
 import { removeItems } from './remove-items.ts';
 import { moveOrder, type MoveStep } from './transition.ts';
 
@@ -43,14 +43,12 @@ export const ordersModule: Module = (api, ctx) => {
   api.handle(routes.movePickup, ({ actor, params, body }) =>
     show(actor, movePickup(ctx, { by: actor, id: params.id, body })),
   );
-  api.handle(routes.markNoShow, ({ actor, params, body }) =>
-    show(actor, markNoShow(ctx, { by: actor, id: params.id, body })),
-  );
-  api.handle(routes.requestOrderRefund, ({ actor, params, key, body }) =>
-    show(actor, requestOrderRefund(ctx, { by: actor, id: params.id, key, body })),
+  api.handle(routes.markNoShow, ({ actor, params }) =>
+    show(actor, markNoShow(ctx, { by: actor, id: params.id })),
   );
   api.handle(routes.reportProblem, ({ actor, params, body }) =>
     show(actor, reportProblem(ctx, actor, params.id, body.text)),
   );
+  serveMissedOrders(api, ctx);
   return { jobs: [expireOrders, flagOverdueOrders] };
 };

@@ -1,4 +1,11 @@
-import { canMove, heldMinorOf, ORDER_MOVES, type OrderMove } from '@vendor-wallet/contract';
+import {
+  awaitsRefund,
+  canMove,
+  heldMinorOf,
+  ORDER_MOVES,
+  type OrderMove,
+} from '@vendor-wallet/contract';
+import { hint } from '../../platform/bus.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { credit } from '../fees/index.ts';
@@ -7,8 +14,10 @@ import { countMissedOrder } from '../merchants/index.ts';
 import { recoverShortfalls } from '../topups/index.ts';
 import { expiresAt } from './deadlines.ts';
 import { changeOrder, type OrderWithHistory } from './history.ts';
+import { closeCasesOf } from './order-case.ts';
 import { numberOf } from './present.ts';
 import { lockOrder, readOrder, type Party } from './queries.ts';
+import { grantedBy } from './refund-request.ts';
 import type { OrderRow } from './tables.ts';
 
 /** Releases what the order holds. A refund and a sale share one name, so only one can ever happen. */
@@ -51,13 +60,18 @@ async function applyMove(
     await settle(tx, order, money, externalRef);
   }
   const change = { kind: to, madeBy: by, amountMinor: money && heldMinor };
-  return changeOrder(tx, order, change, {
+  const moved = await changeOrder(tx, order, change, {
     ...details,
     status: to,
     acceptedAt: to === 'accepted' ? now : undefined,
     endedAt: money ? now : undefined,
     refundedMinor: money === 'refund' ? order.refundedMinor + heldMinor : undefined,
+    refundRequest: money === 'refund' ? grantedBy(order, heldMinor) : undefined,
   });
+  if (money) {
+    await closeCasesOf(tx, moved);
+  }
+  return moved;
 }
 
 /** Takes a locked order. Every move starts here, so a late job cannot let a late accept through. */
@@ -66,6 +80,7 @@ export async function expireIfDue(tx: Tx, order: OrderRow): Promise<OrderRow> {
     return order;
   }
   await countMissedOrder(tx, order);
+  hint(tx, order.merchantUserId, 'stall');
   return applyMove(tx, order, 'expire');
 }
 
@@ -87,6 +102,12 @@ export async function withLockedOrder<Result>(
   return outcome;
 }
 
+export const refundAwaited = () =>
+  new Refusal(
+    'invalid_state',
+    'A refund of this order was asked for, so it is on hold until support has answered.',
+  );
+
 /** A move's own part, run once the move is known to be possible. */
 export type MoveStep = OnLockedOrder<MoveDetails>;
 
@@ -96,7 +117,7 @@ export async function moveOrder(
   { by, id, move }: { by: Party | 'operator'; id: string; move: OrderMove },
   step?: MoveStep,
 ): Promise<OrderWithHistory> {
-  const { to, by: allowed } = ORDER_MOVES[move];
+  const { to, by: allowed, money } = ORDER_MOVES[move];
   if ((by === 'operator' ? by : by.role) !== allowed) {
     throw new Refusal('forbidden', `Only the ${allowed} can do that.`);
   }
@@ -109,6 +130,9 @@ export async function moveOrder(
         'invalid_state',
         `This order is ${order.status}, so it cannot be marked ${to}.`,
       );
+    }
+    if (awaitsRefund(order) && money !== 'refund') {
+      return refundAwaited();
     }
     const details = await step?.(tx, order);
     return details instanceof Refusal ? details : applyMove(tx, order, move, details);

@@ -1,4 +1,5 @@
-import { readCase, resolveByHand } from '../../cases/index.ts';
+import { readCase } from '../../cases/index.ts';
+import { resolveOrDecline } from '../../disputes/index.ts';
 import { parseNumber } from '../input.ts';
 import { nothingToDoUnless, type Change } from './plan.ts';
 
@@ -7,8 +8,9 @@ export const resolve: Change = async (tx, { subject, reason }) => {
   return {
     subject: `case ${id}`,
     async apply() {
-      nothingToDoUnless(await resolveByHand(tx, id, reason), `Case ${id} is resolved already.`);
-      return `Resolve case ${id} (${kind}). No money moves.`;
+      nothingToDoUnless(await resolveOrDecline(tx, id, reason), `Case ${id} is resolved already.`);
+      const declining = kind === 'order_refund' ? ', which declines the request' : '';
+      return `Resolve case ${id} (${kind})${declining}. No money moves.`;
     },
   };
 };

@@ -7,6 +7,7 @@ import { Refusal } from '../../../platform/refusal.ts';
 import {
   addToTrail,
   findOnTrail,
+  listOpenCases,
   lockTrail,
   openCorrection,
   resolveCases,
@@ -54,11 +55,24 @@ async function refuseRepeat(tx: Tx, repeatHash: Buffer) {
   }
 }
 
-async function carryOut(
-  tx: Tx & { postedTransfers: string[] },
-  plan: Plan,
-  action: Record<'command' | 'operator' | 'reason', string>,
-) {
+type Action = Record<'command' | 'operator' | 'reason', string>;
+
+export const actionOf = (command: string, input: Input): Action => ({
+  command,
+  reason: parsed(line(3, 500), 'reason', input.reason),
+  operator: parsed(line(1, 60), 'by', input.by),
+});
+
+export function refuseIfFiguresMoved({ agreedTo }: Input, summary: string): void {
+  if (agreedTo && agreedTo !== summary) {
+    throw new Refusal(
+      'invalid_state',
+      'The figures moved since the preview, so nothing changed. Run it again.',
+    );
+  }
+}
+
+export async function carryOut(tx: Tx, plan: Plan, action: Action) {
   const { command, reason } = action;
   const { subject, about, resolves, repeatKey } = plan;
   const repeatHash =
@@ -66,16 +80,18 @@ async function carryOut(
   if (repeatHash) {
     await refuseRepeat(tx, repeatHash);
   }
+  // The change itself may resolve some of these.
+  const waiting = resolves ? await listOpenCases(tx, resolves) : [];
   const caseId = about && (await openCorrection(tx, about, reason));
   const summary = await plan.apply(`case:${caseId}`);
   if (caseId) {
     await resolveCases(tx, { id: caseId }, summary);
   }
   // After the change, since requests too lock a record before its cases.
-  const resolvedCases = resolves ? await resolveCases(tx, resolves, reason) : [];
+  const rest = resolves ? await resolveCases(tx, resolves, reason) : [];
+  const resolvedCases = [...new Map([...waiting, ...rest].map(one => [one.id, one])).values()];
   await addToTrail(tx, { ...action, subject, summary, caseId, repeatHash });
-  const entries = await walletEntriesOf(tx, tx.postedTransfers);
-  return { summary, caseId, ...plan.details, entries, resolvedCases };
+  return { summary, caseId, resolvedCases };
 }
 
 export async function perform(
@@ -84,23 +100,19 @@ export async function perform(
   change: Change,
   input: Input,
 ): Promise<Outcome> {
-  const reason = parsed(line(3, 500), 'reason', input.reason);
-  const operator = parsed(line(1, 60), 'by', input.by);
+  const action = actionOf(command, input);
   try {
     const { effects, afterCommit } = await transact(ctx, async begun => {
       const tx = { ...begun, postedTransfers: [] };
       await lockTrail(tx);
-      const plan = await change(tx, { ...input, reason });
-      const done = await carryOut(tx, plan, { command, operator, reason });
+      const plan = await change(tx, { ...input, reason: action.reason });
+      const { summary, caseId, resolvedCases } = await carryOut(tx, plan, action);
+      const entries = await walletEntriesOf(tx, tx.postedTransfers);
+      const done = { summary, caseId, ...plan.details, entries, resolvedCases };
       if (input.preview) {
         throw new Previewed({ outcome: 'preview', ...done, caseId: undefined });
       }
-      if (input.agreedTo && input.agreedTo !== done.summary) {
-        throw new Refusal(
-          'invalid_state',
-          'The figures moved since the preview, so nothing changed. Run it again.',
-        );
-      }
+      refuseIfFiguresMoved(input, summary);
       return { effects: done, afterCommit: plan.afterCommit };
     });
     await afterCommit?.(ctx);
