@@ -4,7 +4,6 @@ import { routes, type MerchantWithMenu } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
 import { OWN_MERCHANT, queryClient, refreshTopics } from './client';
 import { useMe } from './me';
-import { useSend } from './useSend';
 
 /** For a merchant's screens after set-up. */
 export function useOwnMerchantId(): string {
@@ -35,21 +34,18 @@ export function useMerchantZone() {
 /** Refetches the profile, the menu, the fees and the payout account. */
 export const refreshOwnMerchant = () => refreshTopics(OWN_MERCHANT);
 
-/** Shows a confirmed change at once. The refresh restarts any read that began before it. */
+/**
+ * Shows a confirmed change at once, unless its answer came late and a newer `version` is cached. The
+ * refresh restarts any read that began before it.
+ */
 export function cacheMerchantChange(
   id: string,
   change: (merchant: MerchantWithMenu) => Partial<MerchantWithMenu>,
 ) {
-  const { queryKey } = ownMerchantQuery(id);
-  queryClient.setQueryData(queryKey, merchant => merchant && { ...merchant, ...change(merchant) });
-  refreshOwnMerchant();
-}
-
-export function useSetOpen() {
-  const id = useOwnMerchantId();
-  return useSend({
-    mutationFn: (isOpen: boolean) =>
-      api(routes.updateMerchant, { params: { id }, body: { isOpen } }),
-    onSuccess: saved => cacheMerchantChange(id, () => saved),
+  queryClient.setQueryData(ownMerchantQuery(id).queryKey, cached => {
+    if (!cached) return undefined;
+    const changed = { ...cached, ...change(cached) };
+    return (changed.version ?? 0) < (cached.version ?? 0) ? undefined : changed;
   });
+  refreshOwnMerchant();
 }

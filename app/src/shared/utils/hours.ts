@@ -24,11 +24,15 @@ export function formatDayHours(times: string[] | undefined, separator = ', ') {
   return spans.join(separator) || 'Closed';
 }
 
+export const hasHours = (hours: Hours) => WEEKDAYS.some(day => hours[day]?.length);
+
+/** The day of the week of a date, which is given as its midnight in UTC. */
+export const weekdayOf = (dateMs: number): Weekday =>
+  WEEKDAYS[(new Date(dateMs).getUTCDay() + 6) % 7] ?? 'mon';
+
 /** The day of the week in a time zone. */
-export function weekdayAt(nowMs: number, timeZone: string): Weekday {
-  const daysSinceMonday = (calendarDateOf(nowMs, timeZone).getUTCDay() + 6) % 7;
-  return WEEKDAYS[daysSinceMonday] ?? 'mon';
-}
+export const weekdayAt = (nowMs: number, timeZone: string) =>
+  weekdayOf(calendarDateOf(nowMs, timeZone).getTime());
 
 const LUNCH_HOURS = ['11:00', '15:00'];
 export const EVENING_HOURS = ['18:00', '22:00'];

@@ -7,12 +7,20 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Hermes throws on a zone that the phone does not know. A stall's is most likely the phone's own. */
+function newFormat(locale: string | undefined, options: Intl.DateTimeFormatOptions) {
+  try {
+    return new Intl.DateTimeFormat(locale, options);
+  } catch {
+    return new Intl.DateTimeFormat(locale, { ...options, timeZone: undefined });
+  }
+}
+
 /** Making a formatter is slow on Android, so each is kept. With no zone it uses the device's. */
 function formatter(options: Intl.DateTimeFormatOptions, locale?: string) {
   const byZone = new Map<string | undefined, Intl.DateTimeFormat>();
   return (moment: Moment, timeZone?: string) => {
-    const format =
-      byZone.get(timeZone) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone });
+    const format = byZone.get(timeZone) ?? newFormat(locale, { ...options, timeZone });
     byZone.set(timeZone, format);
     return format.format(new Date(moment));
   };
@@ -50,6 +58,29 @@ export function calendarDateOf(moment: Moment, timeZone?: string) {
 export const localDateOf = (moment: Moment, timeZone?: string) =>
   calendarDateOf(moment, timeZone).toISOString().slice(0, 'YYYY-MM-DD'.length);
 
+const hourMinute = formatter({ hour: '2-digit', minute: '2-digit', hour12: false }, 'en-GB');
+
+/** What a zone's clocks show at a moment, to the minute, as the moment when UTC's show the same. */
+export function wallClockOf(moment: Moment, timeZone: string) {
+  const [hour, minute] = hourMinute(moment, timeZone).match(/\d+/g) ?? [];
+  // Some engines write midnight as 24:00.
+  const sinceMidnightMs = (Number(hour) % 24) * HOUR_MS + Number(minute) * MINUTE_MS;
+  return calendarDateOf(moment, timeZone).getTime() + sinceMidnightMs;
+}
+
+/**
+ * When a zone's clocks next show `wallMs`, which they have yet to reach at `nowMs`. A time that they
+ * skip falls as far after the jump.
+ */
+export function momentOf(wallMs: number, nowMs: number, timeZone: string) {
+  const byOffsetAt = (nearMs: number) => wallMs - (wallClockOf(nearMs, timeZone) - nearMs);
+  const byOldOffset = byOffsetAt(wallMs - DAY_MS);
+  const readings = [byOldOffset, byOffsetAt(wallMs + DAY_MS)];
+  return readings.find(ms => ms > nowMs && wallClockOf(ms, timeZone) === wallMs) ?? byOldOffset;
+}
+
+export const roundUp = (ms: number, stepMs: number) => Math.ceil(ms / stepMs) * stepMs;
+
 /** 0 for a moment today, 1 for tomorrow and -1 for yesterday. */
 export const daysFromToday = (moment: Moment, nowMs: number, timeZone?: string) =>
   (calendarDateOf(moment, timeZone).getTime() - calendarDateOf(nowMs, timeZone).getTime()) / DAY_MS;
@@ -72,6 +103,15 @@ export function formatDayMidSentence(moment: Moment, nowMs: number, timeZone?: s
 /** `Today, 1:05 PM` */
 export const formatDayAndTime = (moment: Moment, nowMs: number, timeZone?: string) =>
   `${formatDay(moment, nowMs, timeZone)}, ${formatTime(moment, timeZone)}`;
+
+/** `2:00 PM`, or with its day, `2:00 PM tomorrow`, unless it is today or within half a day. */
+export function formatNearTime(moment: Moment, nowMs: number, timeZone?: string) {
+  const time = formatTime(moment, timeZone);
+  const isNear = Math.abs(new Date(moment).getTime() - nowMs) <= DAY_MS / 2;
+  return isNear || daysFromToday(moment, nowMs, timeZone) === 0
+    ? time
+    : `${time} ${formatDayMidSentence(moment, nowMs, timeZone)}`;
+}
 
 /** `9:05`, stopping at `0:00`. */
 export function formatCountdown(remainingMs: number) {

@@ -11,6 +11,7 @@ export { addMenuItem, markSoldOut } from './menu.ts';
 export { switchAt } from './open-switch.ts';
 export { erasePhotos } from './photo-store.ts';
 export { setMenuItemPhoto, setMerchantPhoto } from './photos.ts';
+export { erasePitches } from './pitches.ts';
 export { presentToOwner } from './present.ts';
 export { createMerchant, updateMerchant, type NewMerchant } from './profile.ts';
 export { merchantsModule } from './routes.ts';

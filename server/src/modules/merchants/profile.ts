@@ -9,6 +9,7 @@ import { relist } from './listings.ts';
 import { findMerchant, lockOwnMerchant } from './lookup.ts';
 import { readMenu } from './menu.ts';
 import { switchAfter } from './open-switch.ts';
+import { rememberPitch } from './pitches.ts';
 import { presentToOwner, presentToPublic } from './present.ts';
 import type { MerchantRow } from './tables.ts';
 
@@ -63,6 +64,7 @@ export async function updateMerchant(
   if (SEARCHED_FIELDS.some(field => field in changes)) {
     await relist(tx, [id]);
   }
+  await rememberPitch(tx, merchant, updated);
   return updated;
 }
 

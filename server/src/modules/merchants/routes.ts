@@ -3,12 +3,14 @@ import type { Module } from '../../platform/module.ts';
 import { closeOnTime } from './jobs.ts';
 import { addMenuItem, changeMenuItem, deleteMenuItem } from './menu.ts';
 import { servePhotos } from './photo-routes.ts';
+import { listPitches } from './pitches.ts';
 import { readMerchantPage } from './profile.ts';
 import { searchMerchants } from './search.ts';
 
 export const merchantsModule: Module = async (api, ctx) => {
   api.handle(routes.searchMerchants, ({ query }) => searchMerchants(ctx, query), { costly: true });
   api.handle(routes.getMerchant, ({ actor, params }) => readMerchantPage(ctx, actor, params.id));
+  api.handle(routes.listPitches, ({ actor }) => listPitches(ctx, actor));
   api.handle(routes.addMenuItem, ({ actor, params, body }) =>
     addMenuItem(ctx, actor, params.id, body),
   );

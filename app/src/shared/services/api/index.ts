@@ -4,7 +4,7 @@ import { isRefusal } from './errors';
 import { exchange, type RequestParts } from './exchange';
 import { currentSessionToken, renewSessionToken } from './sessionToken';
 
-export { fieldFaultOf, isRefusal, mayHaveTakenEffect, messageOf } from './errors';
+export { fieldFaultOf, isRefusal, mayHaveTakenEffect, messageOf, Refusal } from './errors';
 
 export type BodyOf<R extends Route> = z.input<R['body']>;
 

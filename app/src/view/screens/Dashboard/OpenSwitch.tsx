@@ -1,12 +1,18 @@
 import type { MerchantWithMenu } from '@vendor-wallet/contract';
-import { View } from 'react-native';
+import OptionsIcon from 'lucide-static/icons/sliders-horizontal.svg';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useOrderCount } from '@/shared/queries/orders';
-import { useSetOpen } from '@/shared/queries/ownMerchant';
+import { useChangeTrading } from '@/shared/queries/trading';
 import { useOnline } from '@/shared/services/connectivity';
+import { serverNow, useServerNow } from '@/shared/services/serverClock';
+import { usualClosingTime } from '@/shared/utils/schedule';
 import { counted } from '@/shared/utils/words';
-import { layout } from '@/view/assets/styles';
-import { askToConfirm, Card, ErrorBanner, Text, Toggle } from '@/view/elements';
+import { layout, space } from '@/view/assets/styles';
+import { askToConfirm, Button, Card, ErrorBanner, Text, Toggle } from '@/view/elements';
 import { useFeeDoubt } from '@/view/features/Fees';
+import { OwnPitch, useOpeningPitch } from '@/view/features/Pitch';
+import { TradingSheet } from '@/view/features/Trading';
 import { describeTrading } from './trading';
 
 const askToClose = (unfinished: number) =>
@@ -21,15 +27,27 @@ const askToClose = (unfinished: number) =>
 export function OpenSwitch({ merchant }: { merchant: MerchantWithMenu }) {
   const online = useOnline();
   const unfinished = useOrderCount();
-  const { tone, title, detail } = describeTrading(merchant, online, useFeeDoubt());
-  const change = useSetOpen();
+  const { tone, title, detail } = describeTrading(merchant, {
+    nowMs: useServerNow(60_000),
+    online,
+    feeDoubt: useFeeDoubt(),
+  });
+  const change = useChangeTrading(merchant);
+  const pitch = useOpeningPitch(merchant);
+  const [showsOptions, setShowsOptions] = useState(false);
 
-  async function setOpen(isOpen: boolean) {
-    if (isOpen || unfinished === 0 || (await askToClose(unfinished))) change.mutate(isOpen);
+  async function open() {
+    const place = await pitch.ask();
+    if (!place) return;
+    change.send({ ...place, isOpen: true, openUntil: usualClosingTime(merchant, serverNow()) });
+  }
+
+  async function close() {
+    if (unfinished === 0 || (await askToClose(unfinished))) change.send({ isOpen: false });
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={layout.row}>
         <View role="status" style={layout.fill}>
           <Text variant="heading" color={tone}>
@@ -42,11 +60,32 @@ export function OpenSwitch({ merchant }: { merchant: MerchantWithMenu }) {
         <Toggle
           label="Open for orders"
           value={merchant.isOpen}
-          disabled={!online || change.isPending}
-          onChange={setOpen}
+          disabled={!online || !!change.sending || pitch.isAsking}
+          onChange={isOpen => (isOpen ? open() : close())}
         />
       </View>
-      {change.variables !== merchant.isOpen && <ErrorBanner error={change.error} />}
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <OwnPitch merchant={merchant} />
+        </View>
+        <Button
+          label="Adjust"
+          aria-label="Adjust pause, times and place"
+          icon={OptionsIcon}
+          variant="quiet"
+          size="small"
+          onPress={() => setShowsOptions(true)}
+        />
+      </View>
+      <ErrorBanner error={change.error} />
+      <TradingSheet
+        merchant={merchant}
+        open={showsOptions}
+        onClose={() => setShowsOptions(false)}
+      />
+      {pitch.sheet}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: space.dash, paddingVertical: space.spoon } });

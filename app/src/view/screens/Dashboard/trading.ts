@@ -1,7 +1,9 @@
-import { EXPIRIES_TO_CLOSE, type MerchantWithMenu } from '@vendor-wallet/contract';
+import { EXPIRIES_TO_CLOSE, resumesAt, type MerchantWithMenu } from '@vendor-wallet/contract';
+import { formatNearTime } from '@/shared/utils/time';
+import type { TradingFacts } from '@/shared/utils/trading';
 import type { Tone } from '@/view/assets/styles';
 
-type TradingFacts = Pick<MerchantWithMenu, 'isOpen' | 'acceptingOrders' | 'closedReason' | 'menu'>;
+type Facts = TradingFacts & Pick<MerchantWithMenu, 'menu' | 'timeZone'>;
 
 interface Trading {
   tone: Tone;
@@ -9,19 +11,26 @@ interface Trading {
   detail: string;
 }
 
-function whileOnline({ isOpen, acceptingOrders, closedReason, menu }: TradingFacts): Trading {
-  if (acceptingOrders && !menu.some(item => item.available)) {
+function whileOnline(merchant: Facts, nowMs: number): Trading {
+  const { isOpen, openUntil, pausedUntil, acceptingOrders, closedReason, closedAt } = merchant;
+  const timeOf = (moment: string) => formatNearTime(moment, nowMs, merchant.timeZone);
+  if (acceptingOrders) {
+    const title = openUntil ? `Open until ${timeOf(openUntil)}` : 'Open';
+    return merchant.menu.some(item => item.available)
+      ? {
+          tone: 'success',
+          title,
+          detail: 'Customers can order. Keep this app on screen, or it can’t ring.',
+        }
+      : { tone: 'warning', title, detail: 'Customers can find you, but can’t order yet.' };
+  }
+  if (pausedUntil) {
+    const resumes = resumesAt(merchant);
+    const closing = openUntil ? ` You close at ${timeOf(openUntil)}.` : '';
     return {
       tone: 'warning',
-      title: 'Open',
-      detail: 'Customers can find you, but can’t order yet.',
-    };
-  }
-  if (acceptingOrders) {
-    return {
-      tone: 'success',
-      title: 'Open',
-      detail: 'Customers can order. Keep this app on screen, or it can’t ring.',
+      title: `Paused until ${resumes ? timeOf(resumes) : 'closing'}`,
+      detail: (resumes ? 'Orders then start again.' : 'No new orders come in.') + closing,
     };
   }
   if (isOpen) {
@@ -38,20 +47,40 @@ function whileOnline({ isOpen, acceptingOrders, closedReason, menu }: TradingFac
       detail: `${EXPIRIES_TO_CLOSE} orders in a row went unanswered and were refunded. Open again when you’re back.`,
     };
   }
+  if (closedAt) {
+    return {
+      tone: 'neutral',
+      title: 'Closed',
+      detail: `Your closing time was ${timeOf(closedAt)}.`,
+    };
+  }
   return { tone: 'neutral', title: 'Closed', detail: 'No new orders come in while you’re closed.' };
 }
 
-/** Orders have stopped, and not because the merchant closed. */
-export const isInterrupted = ({ isOpen, acceptingOrders, closedReason }: TradingFacts) =>
-  isOpen ? !acceptingOrders : closedReason === 'missed_orders';
+/** Orders have stopped, and not because the merchant closed or paused. */
+export const isInterrupted = (merchant: TradingFacts) =>
+  merchant.isOpen ? !merchant.acceptingOrders && !merchant.pausedUntil : !!merchant.closedReason;
 
-/** What the Open switch says. There is `feeDoubt` once a fee has fallen due since the last answer. */
+function offlineDetail({ acceptingOrders, pausedUntil, closedAt }: Facts) {
+  if (acceptingOrders) return 'With no signal you can’t close, and new orders can’t ring.';
+  if (pausedUntil) return 'With no signal you can’t close, and the pause ends by itself.';
+  if (closedAt) return 'Your closing time has passed. With no signal you can’t open.';
+  return 'With no signal you can’t open or close.';
+}
+
+interface Circumstances {
+  nowMs: number;
+  online: boolean;
+  /** There once a fee has fallen due since the last answer. */
+  feeDoubt?: { isHidden: boolean };
+}
+
+/** What the Open switch says. */
 export function describeTrading(
-  merchant: TradingFacts,
-  online: boolean,
-  feeDoubt?: { isHidden: boolean },
+  merchant: Facts,
+  { nowMs, online, feeDoubt }: Circumstances,
 ): Trading {
-  if (merchant.isOpen && feeDoubt && (feeDoubt.isHidden || !merchant.acceptingOrders)) {
+  if (merchant.isOpen && feeDoubt && (feeDoubt.isHidden || isInterrupted(merchant))) {
     return {
       tone: 'warning',
       title: 'Open, but may be hidden',
@@ -60,10 +89,6 @@ export function describeTrading(
         : 'With no signal we can’t tell whether customers can find you, and you can’t close.',
     };
   }
-  const trading = whileOnline(merchant);
-  if (online) return trading;
-  const detail = merchant.acceptingOrders
-    ? 'With no signal you can’t close, and new orders can’t ring.'
-    : 'With no signal you can’t open or close.';
-  return { ...trading, tone: 'warning', detail };
+  const trading = whileOnline(merchant, nowMs);
+  return online ? trading : { ...trading, tone: 'warning', detail: offlineDetail(merchant) };
 }

@@ -5,18 +5,20 @@ import ClockIcon from 'lucide-static/icons/clock.svg';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useServerNow } from '@/shared/services/serverClock';
-import { DAY_NAMES, formatDayHours, weekdayAt } from '@/shared/utils/hours';
+import { DAY_NAMES, formatDayHours, hasHours, weekdayAt } from '@/shared/utils/hours';
+import { formatHoursToday } from '@/shared/utils/schedule';
 import { layout } from '@/view/assets/styles';
 import { Icon, Tappable, Text } from '@/view/elements';
 import { styles } from './styles';
 
-const spanPerLine = (times?: string[]) => formatDayHours(times, ',\n');
+const SPAN_PER_LINE = ',\n';
 
 /** Today's hours, which unfold into the week's. They are "usual" since the Open switch decides. */
 export function OpeningHours({ hours, timeZone }: Pick<Merchant, 'hours' | 'timeZone'>) {
   const [isUnfolded, setIsUnfolded] = useState(false);
-  const today = weekdayAt(useServerNow(60_000), timeZone);
-  if (!WEEKDAYS.some(day => hours[day]?.length)) return null;
+  const nowMs = useServerNow(60_000);
+  const today = weekdayAt(nowMs, timeZone);
+  if (!hasHours(hours)) return null;
 
   return (
     <>
@@ -30,7 +32,7 @@ export function OpeningHours({ hours, timeZone }: Pick<Merchant, 'hours' | 'time
           <Text variant="caption" color="muted">
             Usual hours today
           </Text>
-          <Text variant="label">{spanPerLine(hours[today])}</Text>
+          <Text variant="label">{formatHoursToday({ hours, timeZone }, nowMs, SPAN_PER_LINE)}</Text>
         </View>
         <Icon icon={isUnfolded ? UpIcon : DownIcon} color="muted" />
       </Tappable>
@@ -44,7 +46,7 @@ export function OpeningHours({ hours, timeZone }: Pick<Merchant, 'hours' | 'time
                   {DAY_NAMES[day]}
                 </Text>
                 <Text variant="detail" color={color} align="right" style={layout.fill}>
-                  {spanPerLine(hours[day])}
+                  {formatDayHours(hours[day], SPAN_PER_LINE)}
                 </Text>
               </View>
             );

@@ -1,0 +1,36 @@
+import { useChangeTrading } from '@/shared/queries/trading';
+import { useOnline } from '@/shared/services/connectivity';
+import { serverNow } from '@/shared/services/serverClock';
+import { MINUTE_MS, roundUp } from '@/shared/utils/time';
+import { Button } from '@/view/elements';
+import { Choices, Section, type SectionProps } from './Section';
+
+const PAUSE_MINUTES = [10, 20, 30];
+
+/** On a whole minute, so that the time that customers read is the time that it ends. */
+const endOfPause = (minutes: number) =>
+  new Date(roundUp(serverNow() + minutes * MINUTE_MS, MINUTE_MS)).toISOString();
+
+export function PauseSection({ merchant, onDone }: SectionProps) {
+  const change = useChangeTrading(merchant, onDone);
+  const disabled = !useOnline() || !!change.sending;
+  return (
+    <Section title="Pause new orders" error={change.error}>
+      <Choices
+        choices={PAUSE_MINUTES.map(minutes => ({
+          label: `${minutes} min`,
+          'aria-label': `Pause for ${minutes} min`,
+          disabled,
+          onPress: () => change.send({ pausedUntil: endOfPause(minutes) }),
+        }))}
+      />
+      {merchant.pausedUntil && (
+        <Button
+          label="Resume now"
+          disabled={disabled}
+          onPress={() => change.send({ pausedUntil: null })}
+        />
+      )}
+    </Section>
+  );
+}

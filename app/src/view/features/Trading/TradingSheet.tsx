@@ -1,0 +1,42 @@
+import type { Merchant } from '@vendor-wallet/contract';
+import { useState } from 'react';
+import { useOnline } from '@/shared/services/connectivity';
+import { Banner, Sheet } from '@/view/elements';
+import { PitchSection } from '@/view/features/Pitch';
+import { ClosingSection } from './ClosingSection';
+import { PauseSection } from './PauseSection';
+import { PrepSection } from './PrepSection';
+import type { SectionProps } from './Section';
+
+interface Props {
+  merchant: Merchant;
+  open: boolean;
+  onClose: () => void;
+}
+
+/** All that a merchant changes in the course of a day, behind the Open card's one control. */
+export const TradingSheet = ({ merchant, open, onClose }: Props) => (
+  <Sheet open={open} onClose={onClose} title="Today’s trading">
+    <Sections merchant={merchant} onDone={onClose} />
+  </Sheet>
+);
+
+function Sections(props: SectionProps) {
+  const { isOpen, acceptingOrders, pausedUntil } = props.merchant;
+  const [wasOpen] = useState(isOpen);
+  return (
+    <>
+      {!useOnline() && <Banner tone="warning" message="Changing these needs a signal." />}
+      {!isOpen && (
+        <Banner
+          tone={wasOpen ? 'warning' : 'neutral'}
+          message={`You’re closed${wasOpen ? ' now' : ''}. Open to pause or to set a closing time.`}
+        />
+      )}
+      {(acceptingOrders || !!pausedUntil) && <PauseSection {...props} />}
+      {isOpen && <ClosingSection {...props} />}
+      <PrepSection merchant={props.merchant} />
+      <PitchSection {...props} />
+    </>
+  );
+}
