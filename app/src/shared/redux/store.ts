@@ -5,6 +5,7 @@ import { storage } from '@/shared/services/storage';
 import { cartSlice } from './cart';
 import { checkoutSlice } from './checkout';
 import { clockSlice } from './clock';
+import { handOversSlice } from './handOvers';
 import { searchAreaSlice } from './searchArea';
 import { sessionSlice, signedOut } from './session';
 import { topUpNewsSlice } from './topUpNews';
@@ -14,6 +15,7 @@ const remembered = {
   cart: cartSlice.reducer,
   checkout: checkoutSlice.reducer,
   clock: clockSlice.reducer,
+  handOvers: handOversSlice.reducer,
   searchArea: searchAreaSlice.reducer,
   session: sessionSlice.reducer,
   topUpNews: topUpNewsSlice.reducer,

@@ -68,11 +68,17 @@ export async function countMissedOrder(
   }
 }
 
-export async function resetMissedOrders(tx: Tx, merchantId: string): Promise<void> {
-  await tx.db
-    .updateTable('merchants')
-    .set({ missedOrders: 0 })
+/** Also gives the usual preparation time, which accepting needs, in the same round trip. */
+export const resetMissedOrders = (tx: Tx, merchantId: string) =>
+  tx.db
+    .with('reset', db =>
+      db
+        .updateTable('merchants')
+        .set({ missedOrders: 0 })
+        .where('id', '=', merchantId)
+        .where('missedOrders', '>', 0),
+    )
+    .selectFrom('merchants')
+    .select('prepMinutes')
     .where('id', '=', merchantId)
-    .where('missedOrders', '>', 0)
-    .execute();
-}
+    .executeTakeFirstOrThrow();
