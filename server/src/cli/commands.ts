@@ -54,9 +54,21 @@ export const COMMANDS: Record<Request['command'], CommandHelp> = {
   },
   backup: { summary: 'copy the whole database, also while it is in use', args: ['file'] },
 
-  resolve: change(['case'], 'close a case without moving money'),
-  refund: change(['order'], 'refund an order', PART),
-  collect: change(['order'], 'mark an order collected, 12 hours after acceptance'),
+  resolve: change(['case'], 'close a case without moving money, which declines a request'),
+  refund: {
+    ...change(['order'], 'refund an order, or grant every request for a refund', {
+      '--amount <amount>':
+        'a part, such as 4.50 (default: what was asked for, or all that is left)',
+      '--requested': 'every order whose refund was asked for, in place of an order',
+    }),
+    argsAreOptional: true,
+  },
+  collect: {
+    ...change(['order'], 'mark an order collected, 12 hours after acceptance', {
+      '--overdue': 'every such order that nobody disputes, in place of an order',
+    }),
+    argsAreOptional: true,
+  },
   chargeback: change(['topup'], 'record that a credited card payment was taken back', PART),
   'dispute-won': change(['topup'], 'record that the provider returned a disputed payment', PART),
   'allow-topups': change(

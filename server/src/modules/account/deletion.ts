@@ -9,7 +9,7 @@ import { endFees } from '../fees/index.ts';
 import { eraseUser, lockAccount } from '../identity/index.ts';
 import { eraseWithdrawnKeys } from '../keys/index.ts';
 import { closeWallet, findWalletOf, lockWallet } from '../ledger/index.ts';
-import { erasePhotos, unlistMerchant } from '../merchants/index.ts';
+import { erasePhotos, erasePitches, unlistMerchant } from '../merchants/index.ts';
 import { eraseNoticesTo } from '../notices/index.ts';
 import { eraseConsumerFromOrders, eraseRefundReasonsOf, heldFor } from '../orders/index.ts';
 import { pendingTopUps } from '../topups/index.ts';
@@ -43,6 +43,7 @@ async function eraseTrade(tx: Tx, owner: Member, withdrawRefundsMinor?: number):
     await endFees(tx, merchant);
     await eraseBankDetails(tx, merchant.id);
     await erasePhotos(tx, merchant.id);
+    await erasePitches(tx, merchant.id);
   }
   await eraseMasksInTransfers(tx, owner.walletId);
   await closeWallet(tx, owner.walletId);

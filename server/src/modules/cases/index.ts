@@ -17,4 +17,5 @@ export {
   type CaseSubject,
   type NewCase,
 } from './queue.ts';
+export type { CaseKind } from './tables.ts';
 export { addToTrail, findOnTrail, lockTrail } from './trail.ts';

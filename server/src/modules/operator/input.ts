@@ -26,6 +26,8 @@ export interface Input {
   to?: string;
   until?: string;
   all?: boolean;
+  requested?: boolean;
+  overdue?: boolean;
   limit?: string;
   skip?: string;
   reason?: string;

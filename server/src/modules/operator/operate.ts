@@ -3,6 +3,7 @@ import { inSnapshot } from '../../platform/snapshot.ts';
 import { audit } from './audit/audit.ts';
 import { backUp } from './backup.ts';
 import { bankConfirm, bankExport, bankReprint } from './changes/batches.ts';
+import { performBulk, type BulkChange } from './changes/bulk.ts';
 import {
   balanceRefund,
   chargeback,
@@ -14,7 +15,7 @@ import {
 } from './changes/cards.ts';
 import { resolve } from './changes/cases.ts';
 import { hold, release, unblockDebits, writeOff } from './changes/merchants.ts';
-import { collect, refund } from './changes/orders.ts';
+import { collect, collectOverdue, isForMany, refund, refundRequested } from './changes/orders.ts';
 import { payout } from './changes/payout.ts';
 import { perform } from './changes/perform.ts';
 import type { Change } from './changes/plan.ts';
@@ -47,6 +48,13 @@ const changing =
   (ctx, input) =>
     perform(ctx, input.command, change, input);
 
+const changingOrders =
+  (one: Change, flag: 'requested' | 'overdue', many: BulkChange): Operation =>
+  (ctx, input, progress) =>
+    isForMany(input, flag)
+      ? performBulk(ctx, many, input, progress)
+      : changing(one)(ctx, input, progress);
+
 const OPERATIONS = {
   cases: reading(listCases),
   user: reading(showUser),
@@ -56,8 +64,8 @@ const OPERATIONS = {
   feedback: reading(listFeedback),
   trail: reading(listActions),
   resolve: changing(resolve),
-  refund: changing(refund),
-  collect: changing(collect),
+  refund: changingOrders(refund, 'requested', refundRequested),
+  collect: changingOrders(collect, 'overdue', collectOverdue),
   chargeback: changing(chargeback),
   'gateway-refund': changing(gatewayRefund),
   'dispute-won': changing(disputeWon),

@@ -1,5 +1,6 @@
 export { eraseConsumerFromOrders, type OrderWithHistory } from './history.ts';
 export { markCollected, markRejected } from './operator-moves.ts';
+export { listOverdueOrders } from './overdue.ts';
 export { numberOf, presentOrder } from './present.ts';
 export { findRemovalByKey } from './remove-items.ts';
 export { findOrderByKey, heldFor, lockOrder, readOrder, type Party } from './queries.ts';

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { earlier, MINUTE_MS, SECOND_MS } from '../../platform/clock.ts';
 import { rowJob } from '../../platform/jobs/index.ts';
-import { ANSWER_WITHIN_MS, COLLECT_WITHIN_HOURS, COLLECT_WITHIN_MS } from './deadlines.ts';
+import { ANSWER_WITHIN_MS, COLLECT_WITHIN_HOURS } from './deadlines.ts';
 import { changeOrder } from './history.ts';
 import { noteUncollected } from './order-case.ts';
+import { overdueOrders } from './overdue.ts';
 import { AWAITS_REFUND } from './refund-request.ts';
 import { expireIfDue } from './transition.ts';
 
@@ -33,12 +34,8 @@ export const flagOverdueOrders = rowJob({
   name: 'flag-overdue-orders',
   everyMs: MINUTE_MS,
   batchesAtOnce: 1,
-  due: ({ db, clock }) =>
-    db
-      .selectFrom('orders')
-      .selectAll()
-      .where('acceptedAt', '<=', earlier(clock.now(), COLLECT_WITHIN_MS))
-      .where('endedAt', 'is', null)
+  due: ctx =>
+    overdueOrders(ctx)
       .where('overdue', '=', false)
       // Such an order has a case already, and comes up here if its refund is declined.
       .where(sql<boolean>`(${AWAITS_REFUND}) is not true`)

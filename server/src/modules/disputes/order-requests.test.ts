@@ -1,0 +1,321 @@
+import { routes } from '@vendor-wallet/contract';
+import { describe, expect, test } from 'vitest';
+import { onPostgres } from '../../../test/support/databases.ts';
+import { outcomesOf } from '../../../test/support/market.ts';
+import { refundMarket, refusal } from '../../../test/support/order-refunds.ts';
+
+const ACCOUNT = { holder: 'Test Vendor', account: '110000000 12345678' };
+const ON_HOLD = refusal('invalid_state', 'on hold');
+
+describe('a request that waits for the operator', () => {
+  const { market, run, trade } = refundMarket();
+
+  test('is seen by both sides, opens one case, and once granted rejects the order', async () => {
+    const { ask, read, openCases, operate, balances, takeOneOff } = await trade('accepted');
+    await takeOneOff();
+    const asked = await ask({ reason: ' Out of  gas ' });
+    expect(await ask({ reason: 'Out of gas' })).toEqual(asked);
+    expect((await read()).refundRequest).toMatchObject({
+      by: 'merchant',
+      status: 'waiting',
+      amountMinor: 900,
+      reason: 'Out of gas',
+    });
+    const cases = await openCases();
+    expect(cases).toMatchObject([
+      { summary: 'The merchant asks to refund $9.00 of an order that is accepted: Out of gas' },
+    ]);
+
+    expect(await operate('refund')).toMatchObject({ resolvedCases: [{ id: cases[0].id }] });
+    expect(await ask({ reason: 'Out of gas' })).toMatchObject({
+      status: 'rejected',
+      reason: 'Refunded at the vendor’s request.',
+      refundRequest: { status: 'granted', amountMinor: 900 },
+    });
+    expect([await balances(), await openCases()]).toEqual([[1350, 0], []]);
+  });
+
+  test('holds the order until resolving its case declines it', async () => {
+    const { ask, ready, collect, noShow, read, resolveLatest, balances } = await trade('accepted');
+    await ask();
+    await expect(ready()).rejects.toMatchObject(ON_HOLD);
+    await expect(ask({ reason: 'Other' })).rejects.toMatchObject(refusal('invalid_state', 'waits'));
+    expect((await resolveLatest()).summary).toContain('declines the request');
+    expect((await read()).refundRequest.status).toBe('declined');
+
+    await ready();
+    await ask();
+    await expect(collect()).rejects.toMatchObject(ON_HOLD);
+    await expect(noShow()).rejects.toMatchObject(ON_HOLD);
+    await resolveLatest();
+    await collect();
+    expect(await balances()).toEqual([0, 1350]);
+  });
+
+  test('an old case, resolved again, does not decline a later request', async () => {
+    const { ask, openCases, resolveLatest, read } = await trade('ready');
+    await ask();
+    const [{ id }] = await openCases();
+    await resolveLatest();
+    await ask();
+    expect(await run('resolve', { subject: `${id}` })).toMatchObject({ outcome: 'unchanged' });
+    expect((await read()).refundRequest.status).toBe('waiting');
+  });
+
+  test('keeps the operator from collecting, and the 12 hours from opening a second case', async () => {
+    const { ask, operate, openCases, resolveLatest } = await trade('ready');
+    await ask();
+    await market.advance(12 * 3600);
+    expect(await openCases()).toMatchObject([{ kind: 'order_refund' }]);
+    await expect(operate('collect')).rejects.toThrow('on hold');
+    await resolveLatest();
+    await market.advance(60);
+    expect(await openCases()).toMatchObject([{ kind: 'order_overdue' }]);
+  });
+
+  test('for part of a collected order gets that part, or what the operator names', async () => {
+    const { ask, operate, read, balances, openCases } = await trade('collected');
+    await ask({ amountMinor: 450 });
+    await operate('refund');
+    expect(await operate('refund')).toMatchObject({ outcome: 'unchanged' });
+    expect(await balances()).toEqual([450, 900]);
+
+    await ask({ amountMinor: 400 });
+    expect((await operate('refund', { amount: '1' })).summary).toContain('request for $4.00');
+    expect(await read()).toMatchObject({
+      status: 'collected',
+      refundedMinor: 550,
+      refundRequest: { status: 'granted', amountMinor: 100 },
+    });
+    expect(await openCases()).toEqual([]);
+  });
+
+  test('bad amounts, orders and senders are refused, and leave nothing behind', async () => {
+    const [placed, ready, collected] = [
+      await trade('placed'),
+      await trade('ready'),
+      await trade('collected'),
+    ];
+    for (const [send, expected] of [
+      [() => placed.ask(), refusal('invalid_state', 'reject it')],
+      [() => placed.turnDown(), refusal('invalid_state', 'cancel it')],
+      [() => ready.turnDown(), refusal('invalid_state', 'report a problem')],
+      [() => collected.turnDown(), refusal('invalid_state', 'has been collected')],
+      [() => ready.ask({ amountMinor: 450 }), refusal('invalid_state', 'only in whole')],
+      [() => ready.ask({ expectedCollected: true }), refusal('invalid_state', 'ready now')],
+      [
+        () => collected.ask({ expectedCollected: false }),
+        refusal('invalid_state', 'collected now'),
+      ],
+      [() => collected.ask({ amountMinor: 1351 }), refusal('limit_reached', '$13.50 left')],
+      [() => collected.ask({ amountMinor: 0 }), refusal('invalid_request', 'above zero')],
+      [() => collected.ask({ amountMinor: -450 }), refusal('invalid_request', 'above zero')],
+      [() => collected.ask({ amountMinor: 4.5 }), refusal('invalid_request', 'amountMinor')],
+      [
+        () => ready.merchant.call(routes.requestOrderRefund, { params: collected.order }),
+        refusal('not_found'),
+      ],
+    ]) {
+      await expect(send()).rejects.toMatchObject(expected);
+    }
+    for (const { read, order, openCases } of [placed, ready, collected]) {
+      expect([await read(), await openCases()]).toEqual([order, []]);
+    }
+  });
+
+  test('a customer turns an order down once for each change, and for items only until ready', async () => {
+    const { turnDown, takeOneOff, ready, movePickup, resolveLatest, operate, read, balances } =
+      await trade('accepted');
+    const refused = () => expect(turnDown()).rejects.toMatchObject(refusal('invalid_state'));
+    await refused();
+    await takeOneOff();
+    expect(await turnDown()).toEqual(await turnDown());
+    await resolveLatest();
+    await refused();
+    await takeOneOff();
+    await ready();
+    await refused();
+
+    await movePickup();
+    await turnDown({ reason: 'Too far' });
+    await operate('refund');
+    expect(await read()).toMatchObject({ reason: 'Refunded at the customer’s request.' });
+    expect(await balances()).toEqual([1350, 0]);
+  });
+
+  test('a customer’s reason is erased with their account', async () => {
+    const { consumer, merchant, order, turnDown, movePickup, resolveLatest, collect, read } =
+      await trade('ready');
+    await movePickup();
+    await turnDown({ reason: 'Call Ana on 555 0100' });
+    await resolveLatest();
+    await collect();
+    await consumer.call(routes.deleteMe);
+
+    const left = [await read(merchant), await run('order', { subject: order.id })];
+    expect(left[0].refundRequest).toMatchObject({ status: 'declined', reason: null });
+    expect(JSON.stringify(left)).not.toContain('Ana');
+    const hashes = market.db.selectFrom('orderRefundRequests').where('orderId', '=', order.id);
+    expect(await hashes.selectAll().execute()).toEqual([]);
+  });
+
+  test.each(['consumer', 'merchant'])(
+    'a %s who deletes their account is told of it, and withdraws it only by agreeing',
+    async role => {
+      const { ask, read, order, openCases, ...people } = await trade('collected');
+      const [leaving, staying] =
+        role === 'consumer'
+          ? [people.consumer, people.merchant]
+          : [people.merchant, people.consumer];
+      await run('payout', { subject: people.merchant.email, ...ACCOUNT });
+      await ask({ amountMinor: 450 });
+      const leave = withdrawRefundsMinor =>
+        leaving.call(routes.deleteMe, { query: { withdrawRefundsMinor } });
+      const named = refusal('deletion_blocked', `refund $4.50 of order ${order.number}`);
+      await expect(leave()).rejects.toMatchObject({ ...named, totalMinor: 450 });
+      await expect(leave(100)).rejects.toMatchObject(named);
+
+      await leave(450);
+      const { refundRequest, amendments } = await read(staying);
+      expect([refundRequest.status, await openCases()]).toEqual(['declined', []]);
+      expect(amendments.at(-1)).toMatchObject({ kind: 'refund_declined', by: role });
+    },
+  );
+
+  test('nothing can be asked for a customer who has deleted their account', async () => {
+    const { consumer, ask } = await trade('collected');
+    await consumer.call(routes.deleteMe);
+    await expect(ask()).rejects.toMatchObject(refusal('invalid_state', 'deleted the account'));
+  });
+
+  test.runIf(onPostgres)(
+    'races the deletion of its customer, and never outlives them',
+    async () => {
+      for (let round = 0; round < 8; round++) {
+        const { consumer, ask } = await trade('collected');
+        expect(await outcomesOf([ask(), consumer.call(routes.deleteMe)])).toBeOneOf([
+          ['ok', 'deletion_blocked'],
+          ['invalid_state', 'ok'],
+        ]);
+      }
+    },
+  );
+
+  test.runIf(onPostgres)('is granted or declined, not both, when operators race', async () => {
+    for (let round = 0; round < 6; round++) {
+      const { ask, read, openCases, balances } = await trade('collected');
+      await ask({ amountMinor: 450 });
+      const [{ id }] = await openCases();
+      const granting = () => run('refund', { requested: true });
+      await Promise.all([granting(), granting(), run('resolve', { subject: `${id}` })]);
+      expect([(await read()).refundRequest.status, await balances()]).toBeOneOf([
+        ['granted', [450, 900]],
+        ['declined', [0, 1350]],
+      ]);
+    }
+  });
+});
+
+describe('with standing approval', () => {
+  const { run, trade } = refundMarket({ GRANT_REFUND_REQUESTS: 'on' });
+
+  test('a request is granted at once, on the trail', async () => {
+    const { order, turnDown, takeOneOff, balances, openCases } = await trade('accepted');
+    await takeOneOff();
+    const granted = await turnDown();
+    expect(granted).toMatchObject({ status: 'rejected', refundRequest: { status: 'granted' } });
+    expect(await turnDown()).toEqual(granted);
+    expect([await balances(), await openCases()]).toEqual([[1350, 0], []]);
+    expect((await run('trail')).trail[0]).toMatchObject({
+      operator: 'GRANT_REFUND_REQUESTS',
+      subject: `order ${order.id}`,
+      summary: 'Refund $9.00, as the consumer asked.',
+    });
+  });
+
+  test('a part is refunded once for each key', async () => {
+    const { ask, balances, merchant } = await trade('collected');
+    const part = { amountMinor: 450 };
+    await Promise.all([ask(part, 'first'), ask(part, 'first')]);
+    await ask(part, 'second');
+    await ask(part, 'first');
+    const mismatch = refusal('idempotency_mismatch');
+    await expect(ask({ amountMinor: 1 }, 'first')).rejects.toMatchObject(mismatch);
+    expect(await balances()).toEqual([900, 450]);
+
+    const another = await trade('collected', { merchant });
+    await expect(another.ask(part, 'first')).rejects.toMatchObject(mismatch);
+  });
+
+  test('without a key, the same amount and reason are a repeat, whatever came between', async () => {
+    const { ask, balances } = await trade('collected');
+    const cold = { amountMinor: 300, reason: 'Cold' };
+    await Promise.all([ask(cold), ask(cold)]);
+    await ask({ ...cold, reason: 'Late' });
+    await ask(cold);
+    expect(await balances()).toEqual([600, 750]);
+    expect(await ask()).toEqual(await ask());
+    expect(await balances()).toEqual([1350, 0]);
+  });
+
+  test('a merchant makes at most ten requests for an order', async () => {
+    const { ask } = await trade('collected');
+    for (let amountMinor = 1; amountMinor <= 10; amountMinor++) await ask({ amountMinor });
+    await expect(ask({ amountMinor: 11 })).rejects.toMatchObject(refusal('limit_reached', '10'));
+  });
+
+  test('a request that the merchant’s balance cannot cover waits', async () => {
+    const { merchant, ask, balances, operate } = await trade('collected');
+    await run('payout', { subject: merchant.email, ...ACCOUNT });
+    expect((await ask({ amountMinor: 450 })).refundRequest.status).toBe('waiting');
+    expect(await balances()).toEqual([0, 0]);
+    expect((await operate('refund')).summary).toContain('shortfall of $4.50');
+  });
+});
+
+describe.runIf(onPostgres).each(['off', 'on'])('races, with standing approval %s', setting => {
+  const { trade } = refundMarket({ GRANT_REFUND_REQUESTS: setting });
+
+  /** Either may start first. */
+  const race = async (round, one, other) =>
+    round % 2 ? outcomesOf([one(), other()]) : (await outcomesOf([other(), one()])).reverse();
+
+  test('against collecting: the food or the money, never both', async () => {
+    for (let round = 0; round < 8; round++) {
+      const { ask, collect, operate, balances } = await trade('ready');
+      const outcomes = await race(round, () => ask({ expectedCollected: false }), collect);
+      if (outcomes[0] === 'ok') await operate('refund');
+      expect([outcomes, await balances()]).toBeOneOf([
+        [
+          ['ok', 'invalid_state'],
+          [1350, 0],
+        ],
+        [
+          ['invalid_state', 'ok'],
+          [0, 1350],
+        ],
+      ]);
+    }
+  });
+
+  test('against ready: a customer turns the rest down, or it is ready', async () => {
+    for (let round = 0; round < 8; round++) {
+      const { takeOneOff, turnDown, ready } = await trade('accepted');
+      await takeOneOff();
+      expect((await race(round, turnDown, ready)).toSorted()).toEqual(['invalid_state', 'ok']);
+    }
+  });
+
+  test('against taking off: the request is for what is left', async () => {
+    for (let round = 0; round < 8; round++) {
+      const { ask, takeOneOff, operate, read, balances } = await trade('accepted');
+      const [asked, takenOff] = await race(round, ask, takeOneOff);
+      expect([asked, takenOff, (await read()).refundRequest.amountMinor]).toBeOneOf([
+        ['ok', 'ok', 900],
+        ['ok', 'invalid_state', 1350],
+      ]);
+      await operate('refund');
+      expect(await balances()).toEqual([1350, 0]);
+    }
+  });
+});
