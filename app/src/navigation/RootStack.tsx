@@ -19,6 +19,7 @@ import { MerchantPageScreen } from '@/view/screens/MerchantPage';
 import { MerchantProfileScreen } from '@/view/screens/MerchantProfile';
 import { MerchantSetupScreen } from '@/view/screens/MerchantSetup';
 import { OrderTrackingScreen } from '@/view/screens/OrderTracking';
+import { PastOrdersScreen } from '@/view/screens/PastOrders';
 import { PersonalDetailsScreen } from '@/view/screens/PersonalDetails';
 import { RoleChoiceScreen } from '@/view/screens/RoleChoice';
 import { ScanCodeScreen } from '@/view/screens/ScanCode';
@@ -88,6 +89,7 @@ function MemberStack() {
           <Stack.Screen name="MerchantProfile" component={MerchantProfileScreen} />
           <Stack.Screen name="MenuItemForm" component={MenuItemFormScreen} />
           <Stack.Screen name="ScanCode" component={ScanCodeScreen} />
+          <Stack.Screen name="PastOrders" component={PastOrdersScreen} />
           <Stack.Screen name="Statement" component={StatementScreen} />
         </>
       )}

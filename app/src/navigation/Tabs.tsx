@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useOrderCount } from '@/shared/queries/orders';
+import { MovedPickupsSheet } from '@/view/features/Pitch';
 import { DashboardScreen } from '@/view/screens/Dashboard';
 import { DiscoverScreen } from '@/view/screens/Discover';
 import { EarningsScreen } from '@/view/screens/Earnings';
@@ -33,11 +34,14 @@ export function ConsumerTabs() {
 export function MerchantTabs() {
   const tabBarBadge = useOrderCount('placed');
   return (
-    <Merchant.Navigator {...docked}>
-      <Merchant.Screen name="Dashboard" component={DashboardScreen} options={{ tabBarBadge }} />
-      <Merchant.Screen name="Menu" component={MenuScreen} />
-      <Merchant.Screen name="Earnings" component={EarningsScreen} />
-      <Merchant.Screen name="Settings" component={SettingsScreen} />
-    </Merchant.Navigator>
+    <>
+      <Merchant.Navigator {...docked}>
+        <Merchant.Screen name="Dashboard" component={DashboardScreen} options={{ tabBarBadge }} />
+        <Merchant.Screen name="Menu" component={MenuScreen} />
+        <Merchant.Screen name="Earnings" component={EarningsScreen} />
+        <Merchant.Screen name="Settings" component={SettingsScreen} />
+      </Merchant.Navigator>
+      <MovedPickupsSheet />
+    </>
   );
 }

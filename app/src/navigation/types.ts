@@ -21,6 +21,7 @@ export type StackParams = {
   MerchantProfile: undefined;
   MenuItemForm: { itemId?: string } | undefined;
   ScanCode: { orderId?: string } | undefined;
+  PastOrders: { onlyMissed?: boolean } | undefined;
   /** `month` is like `2030-01`. */
   Statement: { month: string };
 

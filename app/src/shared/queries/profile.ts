@@ -1,22 +1,29 @@
 /** Saves the form that sets a merchant up, and later changes their profile. */
-import { routes, type Hours, type Merchant, type MerchantProfile } from '@vendor-wallet/contract';
+import {
+  routes,
+  type Hours,
+  type Merchant,
+  type MerchantProfile,
+  type Pitch,
+} from '@vendor-wallet/contract';
 import { useRef } from 'react';
 import { api, isRefusal } from '@/shared/services/api';
 import { openDaysOf } from '@/shared/utils/hours';
 import { setMe, useMe } from './me';
 import { cacheMerchantChange } from './ownMerchant';
+import { expectMoveTo } from './pitches';
 import { useFormSave, type FieldsOf, type PhotoDraft } from './useFormSave';
 
-/** Each field changes as a whole, so the pin is one field and each day of the week is another. */
-export interface ProfileDraft extends Omit<MerchantProfile, 'lat' | 'lng' | 'hours'>, Hours {
-  pin: Pick<MerchantProfile, 'lat' | 'lng'>;
+/** Each field changes as a whole, so an address with its pin is one, and so is each day. */
+export interface ProfileDraft extends Omit<MerchantProfile, keyof Pitch | 'hours'>, Hours {
+  pitch: Pitch;
   photo: PhotoDraft;
 }
 
 type Fields = FieldsOf<ProfileDraft>;
 
-function partsOf({ name, description, cuisineTags, addressText, pin, ...days }: Partial<Fields>) {
-  return { details: { name, description, cuisineTags, addressText, ...pin }, days };
+function partsOf({ name, description, cuisineTags, pitch, ...days }: Partial<Fields>) {
+  return { details: { name, description, cuisineTags, ...pitch }, days };
 }
 
 /** The server replaces the week whole, so the days that changed go on top of its present copy. */
@@ -29,12 +36,13 @@ async function weekWith(days: Hours, id: string) {
 async function updateProfile(id: string, changes: Partial<Fields>) {
   const { details, days } = partsOf(changes);
   const body = { ...details, hours: await weekWith(days, id) };
+  if (changes.pitch) expectMoveTo(changes.pitch);
   return api(routes.updateMerchant, { params: { id }, body });
 }
 
-async function createProfile(changes: Partial<Fields>, { name, addressText, pin }: Fields) {
+async function createProfile(changes: Partial<Fields>, { name, pitch }: Fields) {
   const { details, days } = partsOf(changes);
-  const body = { ...details, name, addressText, ...pin, hours: openDaysOf(days) };
+  const body = { ...details, name, ...pitch, hours: openDaysOf(days) };
   try {
     return await api(routes.createMerchant, { body });
   } catch (error) {

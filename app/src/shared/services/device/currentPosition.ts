@@ -2,26 +2,37 @@ import Geolocation, { type GeolocationError } from '@react-native-community/geol
 
 type Refusal = 'denied' | 'timed_out' | 'unavailable';
 
-type PositionResult = { status: 'found'; lat: number; lng: number } | { status: Refusal };
+export interface Fix {
+  lat: number;
+  lng: number;
+  /** The device may be this far from the point. */
+  accuracyMeters: number;
+}
+
+export type PositionResult = ({ status: 'found' } & Fix) | { status: Refusal };
 
 const FIX_TIMEOUT_MS = 12_000;
 // The library's time-out never starts while a permission prompt goes unanswered.
 const PROMPT_TIMEOUT_MS = 30_000;
-const ROUGH_FIX_MAX_AGE_MS = 5 * 60_000;
+
+const KINDS = {
+  rough: { enableHighAccuracy: false, maximumAge: 5 * 60_000 },
+  fresh: { enableHighAccuracy: false, maximumAge: 0 },
+  exact: { enableHighAccuracy: true, maximumAge: 0 },
+};
+type Kind = keyof typeof KINDS;
 
 /**
  * Where the device is, asking for permission if need be. `rough` is quick and suits a search;
- * `exact` waits for a fresh satellite fix and suits a merchant's pin.
+ * `fresh` is never from before a drive; `exact` waits for satellites and suits a merchant's pin.
  */
-export async function currentPosition(
-  accuracy: 'rough' | 'exact' = 'rough',
-): Promise<PositionResult> {
-  const result = await locate(accuracy === 'exact');
+export async function currentPosition(kind: Kind = 'rough'): Promise<PositionResult> {
+  const result = await locate(kind);
   // Android answers "unavailable" to an exact request when only approximate location is allowed.
-  return accuracy === 'exact' && result.status === 'unavailable' ? locate(false) : result;
+  return kind === 'exact' && result.status === 'unavailable' ? locate('fresh') : result;
 }
 
-function locate(isExact: boolean): Promise<PositionResult> {
+function locate(kind: Kind): Promise<PositionResult> {
   return new Promise(resolve => {
     const timer = setTimeout(() => resolve({ status: 'timed_out' }), PROMPT_TIMEOUT_MS);
     const finish = (result: PositionResult) => {
@@ -29,13 +40,10 @@ function locate(isExact: boolean): Promise<PositionResult> {
       resolve(result);
     };
     Geolocation.getCurrentPosition(
-      ({ coords }) => finish({ status: 'found', lat: coords.latitude, lng: coords.longitude }),
+      ({ coords: { latitude: lat, longitude: lng, accuracy: accuracyMeters } }) =>
+        finish({ status: 'found', lat, lng, accuracyMeters }),
       error => finish({ status: refusalOf(error) }),
-      {
-        enableHighAccuracy: isExact,
-        timeout: FIX_TIMEOUT_MS,
-        maximumAge: isExact ? 0 : ROUGH_FIX_MAX_AGE_MS,
-      },
+      { ...KINDS[kind], timeout: FIX_TIMEOUT_MS },
     );
   });
 }

@@ -1,1 +1,55 @@
-export const MissedOrdersBanner = (_: object) => null;
+import { useNavigation } from '@react-navigation/native';
+import MissedIcon from 'lucide-static/icons/clock-alert.svg';
+import CrossIcon from 'lucide-static/icons/x.svg';
+import { View } from 'react-native';
+import { useDismissMissedOrders, useMissedOrders } from '@/shared/queries/pastOrders';
+import { useOnline } from '@/shared/services/connectivity';
+import { counted } from '@/shared/utils/words';
+import { layout, radius, size, space, themedStyles } from '@/view/assets/styles';
+import { ErrorBanner, Icon, IconButton, Tappable, Text } from '@/view/elements';
+
+export function MissedOrdersBanner() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const missed = useMissedOrders();
+  const dismissing = useDismissMissedOrders();
+  if (!missed?.latestId) return null;
+  const { count, latestId } = missed;
+  return (
+    <View style={layout.stack}>
+      <View role="status" style={styles.banner}>
+        <Tappable
+          style={styles.link}
+          onPress={() => navigation.navigate('PastOrders', { onlyMissed: true })}
+        >
+          <Icon icon={MissedIcon} color="warning" />
+          <View style={layout.fill}>
+            <Text variant="action" color="warning">
+              You missed {counted(count, 'order')}
+            </Text>
+            <Text variant="detail">Unanswered, and refunded. Tap to see.</Text>
+          </View>
+        </Tappable>
+        <IconButton
+          icon={CrossIcon}
+          label="Dismiss missed orders"
+          disabled={!online || dismissing.isPending}
+          onPress={() => dismissing.mutate(latestId)}
+        />
+      </View>
+      {dismissing.variables === latestId && <ErrorBanner error={dismissing.error} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  banner: {
+    ...layout.row,
+    paddingHorizontal: space.spoon,
+    paddingVertical: space.dash,
+    borderRadius: radius.card,
+    backgroundColor: colors.warningTint,
+  },
+  link: { ...layout.row, flex: 1, gap: space.dash, minHeight: size.touch },
+}));

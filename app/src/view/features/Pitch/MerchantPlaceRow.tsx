@@ -1,3 +1,6 @@
-import type { Merchant } from '@vendor-wallet/contract';
+import { pitchOf, type Merchant } from '@vendor-wallet/contract';
+import { WayThere } from './WayThere';
 
-export const MerchantPlaceRow = (_: { merchant: Merchant }) => null;
+export const MerchantPlaceRow = ({ merchant }: { merchant: Merchant }) => (
+  <WayThere pitch={pitchOf(merchant)} />
+);

@@ -1,3 +1,45 @@
+import { isPickupAt } from '@vendor-wallet/contract';
+import PinIcon from 'lucide-static/icons/map-pin.svg';
+import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+import { useMovePickup, useOwnPitch } from '@/shared/queries/pitches';
+import { useOnline } from '@/shared/services/connectivity';
+import { layout } from '@/view/assets/styles';
+import { Button, ErrorBanner, showToast, Text } from '@/view/elements';
 import type { OrderSectionProps } from '@/view/features/OrderSection';
+import { canMovePickup } from './movable';
 
-export const MovePickupSection = (_: OrderSectionProps) => null;
+export function MovePickupSection({ order, onDone }: OrderSectionProps) {
+  const online = useOnline();
+  const pitch = useOwnPitch();
+  const moving = useMovePickup();
+
+  // It goes by the order and not by the reply, which may be lost.
+  const hasMoved = !!moving.variables && isPickupAt(order, moving.variables.to);
+  const finish = useEffectEvent(() => {
+    showToast(`Pickup of ${order.number} moved`);
+    onDone();
+  });
+  useEffect(() => void (hasMoved && finish()), [hasMoved]);
+
+  if (!pitch || !canMovePickup(order, pitch)) return null;
+  return (
+    <View style={layout.stack}>
+      <Text variant="overline" color="muted">
+        Pickup
+      </Text>
+      <Text variant="detail">
+        It is still at {order.pickupAddress}. You are at {pitch.addressText}.
+      </Text>
+      <ErrorBanner error={moving.error} />
+      <Button
+        label="Move pickup here"
+        icon={PinIcon}
+        variant="outlined"
+        disabled={!online}
+        busy={moving.isPending}
+        onPress={() => moving.mutate({ id: order.id, to: pitch })}
+      />
+    </View>
+  );
+}

@@ -1,7 +1,10 @@
 export { MerchantPlaceRow } from './MerchantPlaceRow';
+export { MovedPickupsSheet } from './MovedPickupsSheet';
 export { MovePickupSection } from './MovePickupSection';
 export { OwnPitch } from './OwnPitch';
 export { PickupElsewhere } from './PickupElsewhere';
 export { PickupPlace } from './PickupPlace';
+export { PitchFields } from './PitchFields';
 export { PitchSection } from './PitchSection';
+export { PitchValues, pitchValuesOf } from './pitchValues';
 export { useOpeningPitch } from './useOpeningPitch';

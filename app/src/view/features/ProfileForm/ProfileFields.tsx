@@ -4,8 +4,8 @@ import type { ComponentProps } from 'react';
 import { useController } from 'react-hook-form';
 import { Card, FormField, SectionTitle } from '@/view/elements';
 import { PhotoField } from '@/view/features/PhotoField';
+import { PitchFields } from '@/view/features/Pitch';
 import { HoursField } from './HoursField';
-import { LocationFields } from './LocationFields';
 import type { ProfileControl } from './values';
 
 interface Props extends Pick<ComponentProps<typeof PhotoField>, 'saving'> {
@@ -15,6 +15,7 @@ interface Props extends Pick<ComponentProps<typeof PhotoField>, 'saving'> {
 export function ProfileFields({ control, saving }: Props) {
   const hours = useController({ control, name: 'hours' }).field;
   const photo = useController({ control, name: 'photo' }).field;
+  const pitch = useController({ control, name: 'pitch' });
   return (
     <>
       <SectionTitle title="About your business" />
@@ -39,7 +40,9 @@ export function ProfileFields({ control, saving }: Props) {
       </Card>
 
       <SectionTitle title="Where to find you" />
-      <LocationFields control={control} />
+      <Card>
+        <PitchFields field={pitch.field} errors={pitch.formState.errors.pitch} />
+      </Card>
 
       <SectionTitle title="Opening hours" />
       <HoursField value={hours.value} onChange={hours.onChange} />

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Merchant } from '@vendor-wallet/contract';
-import { useForm } from 'react-hook-form';
+import { get, useForm } from 'react-hook-form';
 import { useSaveProfile } from '@/shared/queries/profile';
 import { draftOf, ProfileValues, valuesOf } from './values';
 
@@ -8,8 +8,8 @@ const FIELD_NAMES = {
   name: 'business name',
   description: 'description',
   cuisineTags: 'cuisine tags',
-  addressText: 'address',
-  pin: 'town or location',
+  'pitch.addressText': 'address',
+  'pitch.pin': 'town or location',
   hours: 'opening hours',
 };
 
@@ -22,7 +22,7 @@ export function useProfileForm(merchant?: Merchant, onSaved?: () => void) {
   });
   const saving = useSaveProfile(draftOf(defaultValues), onSaved);
   const faulty = Object.entries(FIELD_NAMES)
-    .filter(([field]) => field in formState.errors)
+    .filter(([field]) => get(formState.errors, field))
     .map(([, name]) => name);
   const fault = faulty.length > 0 ? `Still to fix: ${faulty.join(', ')}.` : undefined;
   return { control, handleSubmit, saving, fault, unsaved: formState.isDirty };

@@ -5,10 +5,7 @@ import { z } from 'zod';
 import type { ProfileDraft } from '@/shared/queries/profile';
 import type { PhotoDraft } from '@/shared/queries/useFormSave';
 import { everyDayOf } from '@/shared/utils/hours';
-
-export type Pin = { lat: number; lng: number } & (
-  { source: 'saved' | 'device' } | { source: 'town'; town: string }
-);
+import { PitchValues, pitchValuesOf } from '@/view/features/Pitch';
 
 /** Splits at any script's comma, and keeps the first spelling of a repeated tag. */
 function tagsOf(typed: string) {
@@ -26,24 +23,9 @@ const TypedTags = z.string().transform((typed, context) => {
   return data ?? z.NEVER;
 });
 
-const pointOf = ({ lat, lng }: Pin) => ({ lat, lng });
-
-export const ProfileValues = MerchantProfile.omit({ lat: true, lng: true })
-  .extend({
-    cuisineTags: TypedTags,
-    photo: z.custom<PhotoDraft>(),
-    pin: z
-      .custom<Pin | null>()
-      .refine(
-        pin => pin !== null,
-        'Use your current location, or choose the town of your address.',
-      ),
-  })
-  .transform(({ pin, hours, ...rest }): ProfileDraft => ({
-    ...rest,
-    ...everyDayOf(hours),
-    pin: pointOf(pin),
-  }));
+export const ProfileValues = MerchantProfile.omit({ addressText: true, lat: true, lng: true })
+  .extend({ cuisineTags: TypedTags, photo: z.custom<PhotoDraft>(), pitch: PitchValues })
+  .transform(({ hours, ...rest }): ProfileDraft => ({ ...rest, ...everyDayOf(hours) }));
 export type ProfileValues = z.input<typeof ProfileValues>;
 
 export type ProfileControl = Control<ProfileValues, unknown, ProfileDraft>;
@@ -52,15 +34,14 @@ export const valuesOf = (merchant?: Merchant): ProfileValues => ({
   name: merchant?.name ?? '',
   description: merchant?.description ?? '',
   cuisineTags: merchant?.cuisineTags.join(', ') ?? '',
-  addressText: merchant?.addressText ?? '',
-  pin: merchant ? { source: 'saved', lat: merchant.lat, lng: merchant.lng } : null,
+  pitch: pitchValuesOf(merchant),
   hours: merchant?.hours ?? {},
   photo: { url: merchant?.photoUrl ?? null },
 });
 
 /** The draft that values would make if they were left alone. They need not be valid. */
 export const draftOf = ({
-  pin,
+  pitch,
   hours,
   cuisineTags,
   ...rest
@@ -68,5 +49,5 @@ export const draftOf = ({
   ...rest,
   ...everyDayOf(hours),
   cuisineTags: tagsOf(cuisineTags),
-  pin: pin ? pointOf(pin) : undefined,
+  pitch: PitchValues.safeParse(pitch).data,
 });

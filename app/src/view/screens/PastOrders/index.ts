@@ -1,0 +1,1 @@
+export { PastOrdersScreen } from './PastOrdersScreen';
