@@ -42,7 +42,7 @@ async function named(orders: Orders, typed: string, column: 'consumerName' | 'me
 
 /** The condition that picks, out of `orders`, those with this number or the other side's name. */
 export async function matching(orders: Orders, text: string, viewer: Role) {
-  const typed = plain(text);
+  const typed = plain(text).trim() || text;
   const conditions = [
     await numbered(orders, typed),
     await named(orders, typed, viewer === 'merchant' ? 'consumerName' : 'merchantName'),
