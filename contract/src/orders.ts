@@ -182,7 +182,8 @@ export const orderRoutes = defineRoutes({
   listOrders: {
     method: 'GET',
     path: '/orders',
-    summary: "The caller's orders, newest first",
+    summary:
+      "The caller's orders, newest first; with `key`, the one that it placed or took items off",
     access: 'member',
     query: KeyedPageQuery.extend({
       stage: z.enum(['unfinished', 'finished']).optional(),

@@ -5,12 +5,7 @@ import { api, isRefusal } from '@/shared/services/api';
 import { MINUTE_MS } from '@/shared/utils/time';
 import { OWN_MERCHANT, queryClient } from './client';
 import { useOrderChange } from './orders';
-import {
-  cacheMerchantChange,
-  ownMerchantQuery,
-  refreshOwnMerchant,
-  useOwnMerchantId,
-} from './ownMerchant';
+import { ownMerchantQuery, useOwnMerchantId } from './ownMerchant';
 import { useSend } from './useSend';
 
 export const useOwnPitch = () =>
@@ -53,18 +48,6 @@ export function expectMoveTo(pitch: Pitch | null) {
 }
 
 export const useExpectedMove = () => useQuery(expectedMove).data;
-
-export function useMoveMerchant() {
-  const id = useOwnMerchantId();
-  return useSend({
-    mutationFn(pitch: Pitch) {
-      expectMoveTo(pitch);
-      return api(routes.updateMerchant, { params: { id }, body: pitch });
-    },
-    onSuccess: (_, pitch) => cacheMerchantChange(id, () => pitch),
-    onError: () => void refreshOwnMerchant(),
-  });
-}
 
 export const useMovePickup = () =>
   useOrderChange(({ id, to }: { id: string; to: Pitch }) =>

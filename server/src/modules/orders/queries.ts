@@ -46,6 +46,14 @@ export async function lockOrder(tx: Tx, viewer: Party | 'operator', id: string):
   return found(await order.executeTakeFirst(), 'order');
 }
 
+const takenOffUnder = ({ db }: Context, merchant: Party, key: string) =>
+  db
+    .selectFrom('orderRemovals')
+    .innerJoin('wallets', 'wallets.id', 'merchantWalletId')
+    .select('orderId')
+    .where('wallets.userId', '=', merchant.userId)
+    .where('orderRemovals.idempotencyKey', '=', key);
+
 export async function listOrders(
   ctx: Context,
   viewer: Party,
@@ -53,7 +61,10 @@ export async function listOrders(
 ): Promise<Page<Order>> {
   let orders = visibleTo(ctx, viewer);
   if (key) {
-    orders = orders.where('consumerId', '=', viewer.userId).where('idempotencyKey', '=', key);
+    orders =
+      viewer.role === 'consumer'
+        ? orders.where('idempotencyKey', '=', key)
+        : orders.where('id', 'in', takenOffUnder(ctx, viewer, key));
   }
   if (stage) {
     orders = orders.where('endedAt', stage === 'finished' ? 'is not' : 'is', null);

@@ -1,13 +1,12 @@
-import { isPickupAt } from '@vendor-wallet/contract';
+import { awaitsRefund, isPickupAt, isPickupElsewhere } from '@vendor-wallet/contract';
 import PinIcon from 'lucide-static/icons/map-pin.svg';
-import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { useMovePickup, useOwnPitch } from '@/shared/queries/pitches';
 import { useOnline } from '@/shared/services/connectivity';
+import { useWhen } from '@/shared/utils/useWhen';
 import { layout } from '@/view/assets/styles';
 import { Button, ErrorBanner, showToast, Text } from '@/view/elements';
 import type { OrderSectionProps } from '@/view/features/OrderSection';
-import { canMovePickup } from './movable';
 
 export function MovePickupSection({ order, onDone }: OrderSectionProps) {
   const online = useOnline();
@@ -15,14 +14,12 @@ export function MovePickupSection({ order, onDone }: OrderSectionProps) {
   const moving = useMovePickup();
 
   // It goes by the order and not by the reply, which may be lost.
-  const hasMoved = !!moving.variables && isPickupAt(order, moving.variables.to);
-  const finish = useEffectEvent(() => {
+  useWhen(!!moving.variables && isPickupAt(order, moving.variables.to), () => {
     showToast(`Pickup of ${order.number} moved`);
     onDone();
   });
-  useEffect(() => void (hasMoved && finish()), [hasMoved]);
 
-  if (!pitch || !canMovePickup(order, pitch)) return null;
+  if (!pitch || !isPickupElsewhere(order, pitch) || awaitsRefund(order)) return null;
   return (
     <View style={layout.stack}>
       <Text variant="overline" color="muted">

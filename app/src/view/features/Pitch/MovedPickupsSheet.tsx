@@ -1,4 +1,10 @@
-import { isSamePitch, type Order, type Pitch } from '@vendor-wallet/contract';
+import {
+  isOnWorkingList,
+  isPickupElsewhere,
+  isSamePitch,
+  type Order,
+  type Pitch,
+} from '@vendor-wallet/contract';
 import { View } from 'react-native';
 import { useUnfinishedOrders } from '@/shared/queries/orders';
 import {
@@ -11,7 +17,6 @@ import { useOnline } from '@/shared/services/connectivity';
 import { counted } from '@/shared/utils/words';
 import { layout } from '@/view/assets/styles';
 import { Button, ErrorBanner, Sheet, showToast, Text } from '@/view/elements';
-import { canMovePickup } from './movable';
 
 const stopAsking = () => expectMoveTo(null);
 
@@ -21,7 +26,7 @@ export function MovedPickupsSheet() {
   const pitch = useOwnPitch();
   const { orders } = useUnfinishedOrders();
   if (!pitch) return null;
-  const behind = orders.filter(order => canMovePickup(order, pitch));
+  const behind = orders.filter(order => isOnWorkingList(order) && isPickupElsewhere(order, pitch));
   const isOpen = !!expected && isSamePitch(expected, pitch) && behind.length > 0;
   return (
     <Sheet open={isOpen} onClose={stopAsking} title="Move the pickup too?">

@@ -1,13 +1,12 @@
 import { metersBetween, pitchOf, type Pitch, type Place } from '@vendor-wallet/contract';
 import LocateIcon from 'lucide-static/icons/locate-fixed.svg';
 import PinIcon from 'lucide-static/icons/map-pin.svg';
-import { useEffect, useEffectEvent } from 'react';
 import type { ControllerRenderProps, FieldErrors } from 'react-hook-form';
 import { usePlaces } from '@/shared/queries/places';
 import { fixOf, useExactPosition } from '@/shared/queries/position';
-import type { Fix } from '@/shared/services/device/currentPosition';
 import { formatDistance } from '@/shared/utils/distance';
 import { useThrottled } from '@/shared/utils/useThrottled';
+import { useWhen } from '@/shared/utils/useWhen';
 import { Banner, Button, FieldError, Text, TextField } from '@/view/elements';
 import { TownChoices, townLabel } from '@/view/features/Town';
 import { isRough, TOWN_REACH_METERS } from './nearness';
@@ -37,10 +36,8 @@ export function PitchFields({ field: { ref, value, onChange }, errors, isForHere
   const locating = useExactPosition();
   const fix = fixOf(locating.data);
   // The address may be typed while the fix is awaited, so the pin joins the latest values.
-  const pinTo = useEffectEvent((found: Fix) => change({ pin: { ...found, source: 'device' } }));
-  const start = useEffectEvent(() => isForHere && !pin && locating.mutate());
-  useEffect(() => void (fix && pinTo(fix)), [fix]);
-  useEffect(() => void start(), []);
+  useWhen(!!fix, () => fix && change({ pin: { ...fix, source: 'device' } }));
+  useWhen(!!isForHere, () => pin ?? locating.mutate());
 
   function pickTown(town: Place) {
     locating.reset();

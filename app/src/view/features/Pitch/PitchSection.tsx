@@ -1,11 +1,13 @@
-import { isSamePitch, pitchOf, type Merchant } from '@vendor-wallet/contract';
+import { pitchOf, type Merchant, type Pitch } from '@vendor-wallet/contract';
 import LocateIcon from 'lucide-static/icons/locate-fixed.svg';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { useMoveMerchant, useRecentPitches } from '@/shared/queries/pitches';
+import { expectMoveTo, useRecentPitches } from '@/shared/queries/pitches';
 import { fixOf, useQuickPosition } from '@/shared/queries/position';
+import { useChangeTrading } from '@/shared/queries/trading';
 import { useOnline } from '@/shared/services/connectivity';
 import type { Fix } from '@/shared/services/device/currentPosition';
+import { useWhen } from '@/shared/utils/useWhen';
 import { layout } from '@/view/assets/styles';
 import { Button, ErrorBanner, RowGroup, showToast, Text } from '@/view/elements';
 import { splitByNearness } from './nearness';
@@ -16,8 +18,7 @@ import { PitchRow } from './PitchRow';
 function useFirstFix(isWanted: boolean) {
   const { find } = useQuickPosition();
   const [fix, setFix] = useState<Fix | null>();
-  const look = useEffectEvent(async () => setFix(fixOf(await find())));
-  useEffect(() => void (isWanted && look()), [isWanted]);
+  useWhen(isWanted, async () => setFix(fixOf(await find())));
   return fix;
 }
 
@@ -28,23 +29,23 @@ export function PitchSection({ merchant, onDone }: { merchant: Merchant; onDone:
   const fix = useFirstFix(recent.length > 0);
   const { near, others } = splitByNearness(recent, fix ?? null);
   const [isTyping, setIsTyping] = useState(false);
-  const moving = useMoveMerchant();
-  const disabled = !online || moving.isPending;
-
-  // It goes by the stall and not by the reply, which may be lost.
-  const hasMoved = !!moving.variables && isSamePitch(moving.variables, merchant);
-  const finish = useEffectEvent(() => {
-    showToast(`Your stall is now at ${merchant.addressText}`);
+  const moving = useChangeTrading(merchant, () => {
+    showToast('Stall moved');
     onDone();
   });
-  useEffect(() => void (hasMoved && finish()), [hasMoved]);
+  const disabled = !online || !!moving.sending;
+
+  function moveTo(pitch: Pitch) {
+    expectMoveTo(pitch);
+    moving.send(pitch);
+  }
 
   return (
     <View style={layout.stack}>
       <Text variant="overline" color="muted">
         Move the stall
       </Text>
-      {!hasMoved && <ErrorBanner error={moving.error} />}
+      <ErrorBanner error={moving.error} />
       {!isTyping && recent.length > 0 && (
         <RowGroup>
           {[...near, ...others].map(pitch => (
@@ -54,7 +55,7 @@ export function PitchSection({ merchant, onDone }: { merchant: Merchant; onDone:
               note={fix === undefined ? 'Finding you…' : 'Recent'}
               fix={fix ?? null}
               disabled={disabled || fix === undefined}
-              onPress={() => moving.mutate(pitchOf(pitch))}
+              onPress={() => moveTo(pitchOf(pitch))}
             />
           ))}
         </RowGroup>
@@ -64,8 +65,8 @@ export function PitchSection({ merchant, onDone }: { merchant: Merchant; onDone:
           label="Move to this address"
           fix={fix ?? null}
           disabled={!online}
-          busy={moving.isPending}
-          onSubmit={pitch => moving.mutate(pitch)}
+          busy={!!moving.sending}
+          onSubmit={moveTo}
         />
       ) : (
         <Button

@@ -1,8 +1,9 @@
 import type { Merchant, Pitch } from '@vendor-wallet/contract';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { expectMoveTo, useRecentPitches } from '@/shared/queries/pitches';
 import { fixOf, useQuickPosition } from '@/shared/queries/position';
 import { serverNow } from '@/shared/services/serverClock';
+import { useWhen } from '@/shared/utils/useWhen';
 import { Sheet } from '@/view/elements';
 import { hasMovedLately, nearnessOf } from './nearness';
 import { OpeningChoices } from './OpeningChoices';
@@ -38,10 +39,8 @@ export function useOpeningPitch(merchant: Merchant) {
   }
 
   const answer = step === 'finding' ? undefined : step?.answer;
-  useEffect(() => {
-    // Another phone has opened the stall.
-    if (merchant.isOpen) answer?.(null);
-  }, [merchant.isOpen, answer]);
+  // Another phone has opened the stall.
+  useWhen(merchant.isOpen && !!answer, () => answer?.(null));
 
   function choose(pitch?: Pitch) {
     if (pitch) expectMoveTo(pitch);

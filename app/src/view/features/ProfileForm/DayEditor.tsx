@@ -3,10 +3,9 @@ import CopyIcon from 'lucide-static/icons/copy.svg';
 import MinusIcon from 'lucide-static/icons/minus.svg';
 import PlusIcon from 'lucide-static/icons/plus.svg';
 import { View } from 'react-native';
-import { TimePicker } from '@/shared/services/device/TimePicker';
 import { DAY_NAMES, EVENING_HOURS } from '@/shared/utils/hours';
 import { layout } from '@/view/assets/styles';
-import { Chip, Text } from '@/view/elements';
+import { Chip, Text, TimeField } from '@/view/elements';
 import { useStyles } from './styles';
 
 const TIME_NAMES = ['opens', 'closes', 'opens again', 'closes again'];
@@ -30,12 +29,10 @@ export function DayEditor({ day, times, onChange, onCopy }: Props) {
             <Text variant="overline" color="muted">
               {TIME_NAMES[index]}
             </Text>
-            <TimePicker
+            <TimeField
               label={`${DAY_NAMES[day]} ${TIME_NAMES[index]}`}
               value={time}
               onChange={picked => onChange(times.map((old, at) => (at === index ? picked : old)))}
-              style={styles.picker}
-              textStyle={styles.pickerText}
             />
           </View>
         ))}

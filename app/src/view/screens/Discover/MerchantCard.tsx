@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { NearbyMerchant } from '@vendor-wallet/contract';
 import MerchantIcon from 'lucide-static/icons/store.svg';
 import { View } from 'react-native';
+import { formatDistance } from '@/shared/utils/distance';
 import { Card, Photo, StatusPill, Text } from '@/view/elements';
-import { formatDistance } from './formatDistance';
 import { useStyles } from './styles';
 
 /** Search lists only merchants who are taking orders, so each is open. */
