@@ -14,6 +14,8 @@ export const LedgerEntry = z.object({
   amountMinor: Minor,
   balanceAfterMinor: Minor,
   orderId: Id.nullable(),
+  /** The number of that order, such as `B42`. */
+  orderNumber: z.string().nullable(),
   externalRef: z.string().nullable(),
   /** What it was for: the merchant's name, an order's number or a fee's date. */
   memo: z.string().nullable(),

@@ -14,7 +14,7 @@ export function listEntries(
   ctx: Context,
   walletId: string,
   { page, type }: EntryFilter,
-): Promise<Page<Omit<LedgerEntry, 'feeDate' | 'bankTransfer'> & { transfer: string }>> {
+): Promise<Page<Omit<LedgerEntry, 'orderNumber' | 'feeDate' | 'bankTransfer'> & { transfer: string }>> {
   const entries = ctx.db
     .selectFrom('ledgerEntries')
     .select(['seq', 'id', 'walletId', 'type', 'amountMinor', 'balanceAfterMinor'])

@@ -47,9 +47,18 @@ interface Description {
   status?: string;
 }
 
+/** An order's number leads, where no long name can crowd it out. A sale's memo starts with it already. */
+function subjectOf({ memo, feeDate, orderNumber }: LedgerEntry) {
+  if (feeDate) return `Fee for ${formatLocalDate(feeDate)}`;
+  if (!orderNumber) return memo;
+  const order = `Order ${orderNumber}`;
+  if (!memo || memo === order) return order;
+  return memo.startsWith(`${order}, `) ? memo : `${order}, ${memo}`;
+}
+
 export function describeEntry(entry: LedgerEntry): Description {
-  const { type, memo, feeDate, bankTransfer } = entry;
-  const kind = { ...KINDS[type], subject: feeDate ? `Fee for ${formatLocalDate(feeDate)}` : memo };
+  const { type, bankTransfer } = entry;
+  const kind = { ...KINDS[type], subject: subjectOf(entry) };
   if (type === 'refund') return { ...kind, name: refundNameOf(entry) };
   if (bankTransfer) {
     const { name, towards, status, tone } = describeBankTransfer(bankTransfer);
