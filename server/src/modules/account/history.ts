@@ -9,7 +9,10 @@ import { numberOf } from '../orders/index.ts';
 /** An order gets its number in the statement that pays for it, so its entries cannot hold that. */
 async function orderNumbersOf({ db }: Context, entries: { orderId: string | null }[]) {
   const ids = entries.flatMap(({ orderId }) => orderId ?? []);
-  const orders = db.selectFrom('orders').select(['id', 'seq', 'ticket']).where('id', '=', anyOf(ids));
+  const orders = db
+    .selectFrom('orders')
+    .select(['id', 'seq', 'ticket'])
+    .where('id', '=', anyOf(ids));
   const rows = ids.length > 0 ? await orders.execute() : [];
   return new Map<string | null, string>(rows.map(order => [order.id, numberOf(order)]));
 }

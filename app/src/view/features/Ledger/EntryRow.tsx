@@ -29,7 +29,11 @@ export function EntryRow({ entry, timeZone, first, last, onPress }: Props) {
         <IconDisc icon={icon} tone={tone} />
         <View style={layout.fill}>
           <View style={styles.line}>
-            <Text variant="item" numberOfLines={entry.orderId ? 2 : undefined} style={layout.fill}>
+            <Text
+              variant="item"
+              numberOfLines={entry.type === 'purchase' ? 2 : undefined}
+              style={layout.fill}
+            >
               {subject ?? name}
             </Text>
             <Text variant="action" color={isUndone || isOwedAgain ? 'muted' : ink}>
