@@ -1,5 +1,6 @@
 /** Orders that the operator may have to end: a request for a refund, and a customer who did not come. */
 import { z } from 'zod';
+import type { Role } from './accounts.ts';
 import { line, Minor, NoFields } from './fields.ts';
 import { canMove } from './order-moves.ts';
 import {
@@ -16,12 +17,6 @@ export const NO_SHOW_AFTER_MINUTES = 20;
 /** What a refund of the whole order would send back now. */
 export const refundableMinorOf = (order: Pick<Order, 'totalMinor' | 'refundedMinor'>): number =>
   order.totalMinor - order.refundedMinor;
-
-/** A merchant may ask for an order that they have accepted, or to repay one that was collected. */
-export const merchantCanAskRefund = (order: Order): boolean =>
-  (canMove('forceRefund', order.status) || order.status === 'collected') &&
-  refundableMinorOf(order) > 0 &&
-  !awaitsRefund(order);
 
 export type TurnDownGround = Extract<AmendmentKind, 'items_removed' | 'pickup_moved'>;
 
@@ -41,6 +36,14 @@ export function groundsToTurnDown(order: Order): TurnDownGround[] {
   const since = order.amendments.slice(lastAsked + 1);
   return grounds.filter(ground => since.some(({ kind }) => kind === ground));
 }
+
+/** A merchant may ask for an order that they have accepted, or to repay one that was collected. */
+export const canAskRefund = (order: Order, role: Role): boolean =>
+  role === 'consumer'
+    ? groundsToTurnDown(order).length > 0
+    : (canMove('forceRefund', order.status) || order.status === 'collected') &&
+      refundableMinorOf(order) > 0 &&
+      !awaitsRefund(order);
 
 /**
  * From when a ready order can be marked as a no-show, or null if it cannot be. The consumer's time

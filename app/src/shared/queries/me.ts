@@ -78,7 +78,8 @@ export const useSetNotifications = () =>
 
 export const useDeleteAccount = (onDeleted: () => void) =>
   useSend({
-    mutationFn: () => api(routes.deleteMe).then(() => forgetSignIn()),
+    mutationFn: (withdrawRefundsMinor: number | undefined) =>
+      api(routes.deleteMe, { query: { withdrawRefundsMinor } }).then(() => forgetSignIn()),
     onSuccess: onDeleted,
     // Money may have arrived since the wallet was read.
     onError: () => void refreshTopics('wallet'),

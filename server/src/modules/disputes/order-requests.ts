@@ -1,9 +1,8 @@
 /** Requests to refund an order. They change under the order's lock. */
 import {
   awaitsRefund,
+  canAskRefund,
   formatMoney,
-  groundsToTurnDown,
-  merchantCanAskRefund,
   refundableMinorOf,
   type Order,
   type Role,
@@ -78,9 +77,7 @@ function whyNot(order: Order, role: Role): string {
 }
 
 function refuseUnlessAllowed(order: Order, role: Role, { expectedCollected }: Asked): void {
-  const isAllowed =
-    role === 'merchant' ? merchantCanAskRefund(order) : groundsToTurnDown(order).length > 0;
-  if (!isAllowed) {
+  if (!canAskRefund(order, role)) {
     throw new Refusal('invalid_state', whyNot(order, role));
   }
   if (expectedCollected === (order.status !== 'collected')) {

@@ -1,8 +1,23 @@
 import { useDeleteAccount } from '@/shared/queries/me';
+import { isRefusal } from '@/shared/services/api';
 import { askToConfirm, showToast } from '@/view/elements';
 
 export function useAccountDeletion() {
   const deleting = useDeleteAccount(() => showToast('Your account was deleted.'));
+
+  /** The server names any refund requests that wait, and withdraws them only if told their total. */
+  async function askToWithdraw(error: unknown) {
+    if (!isRefusal(error, 'deletion_blocked') || !error.problem.totalMinor) return;
+    const agreed = await askToConfirm({
+      title: 'A refund is still waiting',
+      message: error.message,
+      confirmLabel: 'Withdraw and delete',
+      cancelLabel: 'Keep my account',
+      destructive: true,
+      movesMoney: true,
+    });
+    if (agreed) deleting.mutate(error.problem.totalMinor, { onError: askToWithdraw });
+  }
 
   async function askToDelete() {
     const agreed = await askToConfirm({
@@ -12,7 +27,7 @@ export function useAccountDeletion() {
       cancelLabel: 'Keep my account',
       destructive: true,
     });
-    if (agreed) deleting.mutate();
+    if (agreed) deleting.mutate(undefined, { onError: askToWithdraw });
   }
 
   return { deleting, askToDelete };

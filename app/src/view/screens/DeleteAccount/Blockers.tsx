@@ -32,7 +32,7 @@ function useAdvice(wallet: Wallet) {
         onPress: () => popTo('ConsumerTabs', { screen: 'Discover' }),
       },
       orders: {
-        detail: 'Collect it, or cancel it if it is unanswered.',
+        detail: 'Collect it, cancel it if it is unanswered, or wait for its refund.',
         onPress: () => popTo('ConsumerTabs', { screen: 'Orders' }),
       },
       topups: { onPress: () => popTo('ConsumerTabs', { screen: 'Wallet' }) },
@@ -46,7 +46,7 @@ function useAdvice(wallet: Wallet) {
   return {
     balance: wallet.balanceMinor >= minimumPayoutMinor(currency) ? payOut : askForHelp,
     orders: {
-      detail: 'Finish it on your Dashboard, or report a problem with it.',
+      detail: 'Finish it on your Dashboard, or ask there to refund it.',
       onPress: () => popTo('MerchantTabs', { screen: 'Dashboard' }),
     },
     topups: { onPress: payOut.onPress },
