@@ -1,0 +1,32 @@
+import { openApp, tap } from './browser.ts';
+import { stage, track } from './ordering.ts';
+
+export async function openOrder(market, consumer, order) {
+  const page = await openApp(market, { as: consumer });
+  await track(page, order);
+  return page;
+}
+
+/** The sheet behind a ticket's More. */
+export async function openMore(market, merchant, { number, status }) {
+  const page = await openApp(market, { as: merchant });
+  await stage(page, status === 'ready' ? 'Ready' : 'Preparing').click();
+  await tap(page, `More for ${number}`);
+  return page;
+}
+
+/** The form that repays a merchant's only sale. */
+export async function openRepayment(market, merchant) {
+  const page = await openApp(market, { as: merchant });
+  await tap(page, 'Past orders');
+  await page
+    .getByRole('group', { name: /^Order / })
+    .getByRole('button')
+    .first()
+    .click();
+  await tap(page, /^More for/);
+  await tap(page, 'Repay the customer');
+  return page;
+}
+
+export const amountField = page => page.getByLabel('Amount');
