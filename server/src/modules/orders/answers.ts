@@ -1,16 +1,17 @@
 import type { routes } from '@vendor-wallet/contract';
 import type { z } from 'zod';
 import { hint } from '../../platform/bus.ts';
-import { later, MINUTE_MS } from '../../platform/clock.ts';
 import { invalidField } from '../../platform/refusal.ts';
 import { markSoldOut, resetMissedOrders } from '../merchants/index.ts';
+import { readyByIn } from './deadlines.ts';
 import type { MoveStep } from './transition.ts';
 
 export const accepting =
   ({ readyInMinutes }: z.output<typeof routes.acceptOrder.body>): MoveStep =>
   async (tx, order) => {
-    await resetMissedOrders(tx, order.merchantId);
-    return { readyBy: readyInMinutes ? later(tx.clock.now(), readyInMinutes * MINUTE_MS) : null };
+    const { prepMinutes } = await resetMissedOrders(tx, order.merchantId);
+    const minutes = readyInMinutes ?? prepMinutes;
+    return { readyBy: minutes ? readyByIn(minutes, tx.clock.now()) : null };
   };
 
 export const rejecting =

@@ -1,13 +1,44 @@
-import type { routes } from '@vendor-wallet/contract';
+import { awaitsRefund, type routes } from '@vendor-wallet/contract';
 import type { z } from 'zod';
+import { MINUTE_MS } from '../../platform/clock.ts';
 import type { Context } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import type { OrderWithHistory } from './history.ts';
-import type { Party } from './queries.ts';
+import { readyByIn } from './deadlines.ts';
+import { changeOrder, type OrderWithHistory } from './history.ts';
+import { readOrder, type Party } from './queries.ts';
 import { withLockedOrder } from './transition.ts';
 
+/** Each change notifies the consumer, and stays in every copy of the order. */
+export const MAX_ESTIMATE_CHANGES = 20;
+
+const minuteOf = (moment: Date) => Math.floor(moment.getTime() / MINUTE_MS);
+
+/** People see an estimate to the minute, so a repeat within that minute changes nothing. */
 export const setEstimate = (
   ctx: Context,
-  call: { by: Party; id: string; body: z.output<typeof routes.setEstimate.body> },
+  { by, id, body }: { by: Party; id: string; body: z.output<typeof routes.setEstimate.body> },
 ): Promise<OrderWithHistory> =>
-  withLockedOrder<OrderWithHistory>(ctx, call, async () => new Refusal('invalid_state'));
+  withLockedOrder<OrderWithHistory>(ctx, { by, id }, async (tx, order) => {
+    if (order.status !== 'accepted') {
+      return new Refusal(
+        'invalid_state',
+        `This order is ${order.status}. Only one that is being prepared has an estimate.`,
+      );
+    }
+    if (awaitsRefund(order)) {
+      return new Refusal('invalid_state', 'This order awaits a refund, so it has no estimate.');
+    }
+    const readyBy = readyByIn(body.readyInMinutes, tx.clock.now());
+    const current = await readOrder(tx, by, id);
+    if (order.readyBy && minuteOf(order.readyBy) === minuteOf(readyBy)) {
+      return current;
+    }
+    const changes = current.history.filter(({ kind }) => kind === 'estimate_changed');
+    if (changes.length >= MAX_ESTIMATE_CHANGES) {
+      return new Refusal(
+        'invalid_state',
+        `An order’s estimate can be changed at most ${MAX_ESTIMATE_CHANGES} times.`,
+      );
+    }
+    return changeOrder(tx, order, { kind: 'estimate_changed', madeBy: 'merchant' }, { readyBy });
+  });
