@@ -68,13 +68,30 @@ export function useSetDishAvailable(itemId: string) {
   });
 }
 
+function unlessDeleted(error: unknown) {
+  if (!isRefusal(error, 'not_found')) throw error;
+}
+
+export const markSoldOut = (merchantId: string, itemIds: string[]) =>
+  Promise.all(
+    itemIds.map(itemId =>
+      api(routes.updateMenuItem, {
+        params: { id: merchantId, itemId },
+        body: { available: false },
+      }).then(cacheDish, unlessDeleted),
+    ),
+  );
+
+export function useMarkSoldOut() {
+  const id = useOwnMerchantId();
+  return useSend({ mutationFn: (itemIds: string[]) => markSoldOut(id, itemIds) });
+}
+
 export function useDeleteDish(onDeleted: () => void) {
   const id = useOwnMerchantId();
   return useSend({
     mutationFn: (itemId: string) =>
-      api(routes.deleteMenuItem, { params: { id, itemId } }).catch((error: unknown) => {
-        if (!isRefusal(error, 'not_found')) throw error;
-      }),
+      api(routes.deleteMenuItem, { params: { id, itemId } }).catch(unlessDeleted),
     onSuccess(_, itemId) {
       cacheMerchantChange(id, ({ menu }) => ({
         menu: menu.filter(dish => dish.id !== itemId),

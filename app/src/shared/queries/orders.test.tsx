@@ -13,6 +13,7 @@ jest.useFakeTimers();
 const PLACED = orderThrough([]);
 const ACCEPTED = orderThrough(['accepted']);
 const READY = orderThrough(['accepted', 'ready']);
+const COLLECTED = orderThrough(['accepted', 'ready', 'collected']);
 const pageOf = (...items) => ({ items, next: null });
 
 let waiting = [];
@@ -76,8 +77,20 @@ test('a late answer to a move does not put an ended order back on the list', asy
   await settled(() => screens.current.advance({ move: 'ready' }));
   await settled(refreshOrders);
   await answer(routes.listOrders, pageOf());
+  await answer(routes.getOrder, COLLECTED);
+  await answer(routes.getOrder, COLLECTED);
   await answer(routes.readyOrder, READY);
   expect(screens.current.listed).toEqual([]);
+});
+
+test('an order stays on the list until its end is known, and then opens with that end', async () => {
+  const screens = await showing(READY);
+  await settled(refreshOrders);
+  await answer(routes.getOrder, READY);
+  await answer(routes.listOrders, pageOf());
+  expect(screens.current.listed).toEqual([READY]);
+  await answer(routes.getOrder, COLLECTED);
+  expect(screens.current).toMatchObject({ listed: [], opened: COLLECTED });
 });
 
 test('of two copies with the same status, the one with the higher version is shown', async () => {

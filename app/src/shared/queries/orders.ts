@@ -7,6 +7,7 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import {
+  isOnWorkingList,
   isUnfinished,
   routes,
   type Order,
@@ -16,13 +17,15 @@ import {
 import { useMemo, useState } from 'react';
 import { api, type BodyOf } from '@/shared/services/api';
 import { byPage, queryClient, refreshTopics } from './client';
+import { ENDED_KEPT, endedCopy, findOrder, keepEnded } from './endedOrders';
+import { markSoldOut } from './menu';
 import { useKeyedRequest } from './useKeyedRequest';
 import { useSend } from './useSend';
 
 /** Keyed by id, so that an unchanged order stays the same object when those before it leave. */
 export type OrdersById = Record<string, Order>;
 
-async function fetchUnfinished({ signal }: { signal: AbortSignal }): Promise<OrdersById> {
+async function listUnfinished(signal: AbortSignal): Promise<OrdersById> {
   const newestFirst: Order[] = [];
   let page: string | undefined;
   do {
@@ -35,7 +38,18 @@ async function fetchUnfinished({ signal }: { signal: AbortSignal }): Promise<Ord
 
 const unfinishedQuery = queryOptions({
   queryKey: ['orders', 'unfinished'],
-  queryFn: fetchUnfinished,
+  /** An order leaves this list only once its end is kept, so that no loss of signal leaves it in none. */
+  async queryFn({ signal, queryKey }): Promise<OrdersById> {
+    const orders = await listUnfinished(signal);
+    const before = queryClient.getQueryData<OrdersById>(queryKey) ?? {};
+    const goneIds = Object.keys(before).filter(id => !orders[id]);
+    const gone = await Promise.all(goneIds.slice(-ENDED_KEPT).map(id => findOrder(id, signal)));
+    for (const order of gone.filter(found => found !== undefined)) {
+      if (isUnfinished(order.status)) orders[order.id] = order;
+      else keepEnded(order);
+    }
+    return orders;
+  },
 });
 
 /** Every order of the member's that has not ended, oldest first. */
@@ -45,10 +59,12 @@ export function useUnfinishedOrders() {
   return { query, orders };
 }
 
-/** How many unfinished orders there are, in all or in one status. */
+/** How many orders are on the working list, in all or in one status. */
 export function useOrderCount(status?: OrderStatus) {
   const select = (orders: OrdersById) =>
-    Object.values(orders).filter(order => !status || order.status === status).length;
+    Object.values(orders).filter(
+      order => isOnWorkingList(order) && (!status || order.status === status),
+    ).length;
   return useQuery({ ...unfinishedQuery, select, refetchOnMount: false }).data ?? 0;
 }
 
@@ -59,7 +75,8 @@ const pastQuery = infiniteQueryOptions({
     api(routes.listOrders, { query: { stage: 'finished', page }, signal }),
 });
 
-export const usePastOrders = () => useInfiniteQuery(pastQuery);
+export const usePastOrders = ({ enabled = true } = {}) =>
+  useInfiniteQuery({ ...pastQuery, enabled });
 
 const fetchOrder = (id: string, signal?: AbortSignal) =>
   api(routes.getOrder, { params: { id }, signal });
@@ -84,7 +101,10 @@ function listedCopy(id: string) {
   const past = queryClient.getQueryData(pastQuery.queryKey)?.pages.flatMap(page => page.items);
   const unfinished = queryClient.getQueryData(unfinishedQuery.queryKey);
   return newerOf(
-    past?.find(order => order.id === id),
+    newerOf(
+      past?.find(order => order.id === id),
+      endedCopy(id),
+    ),
     unfinished?.[id],
   );
 }
@@ -115,6 +135,7 @@ export function cacheOrder(order: Order, { justPlaced = false } = {}) {
   if (cached && cached.version > order.version) return;
 
   if (opened) queryClient.setQueryData(queryKey, order);
+  if (!isUnfinished(order.status)) keepEnded(order);
   queryClient.setQueryData(unfinishedQuery.queryKey, (orders = {}) => {
     const { [order.id]: listed, ...others } = orders;
     // An order that has left the list has ended, whatever this answer says.
@@ -153,12 +174,19 @@ export const useAdvanceOrder = (id: string) =>
       : api(routes.readyOrder, { params: { id } }),
   );
 
+export const useSetEstimate = (id: string) =>
+  useOrderChange((readyInMinutes: number) =>
+    api(routes.setEstimate, { params: { id }, body: { readyInMinutes } }),
+  );
+
 export const Rejection = routes.rejectOrder.body;
 
-export const useRejectOrder = (id: string) =>
-  useOrderChange((body: BodyOf<typeof routes.rejectOrder>) =>
-    api(routes.rejectOrder, { params: { id }, body }),
-  );
+/** Marks the dishes first and apart, since they have run out even if another move wins the order. */
+export const useRejectOrder = ({ id, merchantId }: Order) =>
+  useOrderChange(async ({ reason, soldOutItemIds = [] }: BodyOf<typeof routes.rejectOrder>) => {
+    await markSoldOut(merchantId, soldOutItemIds);
+    return api(routes.rejectOrder, { params: { id }, body: { reason } });
+  });
 
 export const useCancelOrder = (id: string) =>
   useOrderChange(() => api(routes.cancelOrder, { params: { id } }));

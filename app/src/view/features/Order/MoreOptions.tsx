@@ -8,10 +8,12 @@ import { NoShowSection, RefundSection } from '@/view/features/OrderRefund';
 import { MovePickupSection } from '@/view/features/Pitch';
 import { TakeOffSection } from '@/view/features/TakeOff';
 import { AcceptSection } from './AcceptSection';
+import { RunningLateSection } from './RunningLateSection';
 import { describeOrder } from './wording';
 
 const SECTIONS = Object.entries({
   AcceptSection,
+  RunningLateSection,
   MovePickupSection,
   NoShowSection,
   TakeOffSection,

@@ -7,7 +7,8 @@ import { useOrderAlarm } from '@/shared/services/device/useOrderAlarm';
 import { useScreenAwake } from '@/shared/services/device/useScreenAwake';
 import { useLiveUpdates } from '@/shared/services/liveUpdates';
 import { CheckoutProvider } from '@/view/features/Cart';
-import { useOrderNews } from './useOrderNews';
+import { LateHandOver } from '@/view/features/HandOver';
+import { freshDataOf, useOrderNews } from './useOrderNews';
 
 /** The parts of ordering that run whichever of a member's screens is open. */
 export function OrderFlow({ children }: PropsWithChildren) {
@@ -20,17 +21,18 @@ export function OrderFlow({ children }: PropsWithChildren) {
     </CheckoutProvider>
   ) : (
     <>
-      {merchantId !== null && <MerchantAlerts />}
+      {merchantId !== null && (
+        <>
+          <MerchantAlerts />
+          <LateHandOver />
+        </>
+      )}
       {children}
     </>
   );
 }
 
-/** Leaves out what was saved before a restart, which is too old to raise an alert. */
-function useFreshOrders() {
-  const { query } = useUnfinishedOrders();
-  return query.isFetchedAfterMount ? query.data : undefined;
-}
+const useFreshOrders = () => freshDataOf(useUnfinishedOrders().query);
 
 function ConsumerAlerts() {
   const orders = useFreshOrders();

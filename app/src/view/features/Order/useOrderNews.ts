@@ -1,12 +1,17 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import type { Order } from '@vendor-wallet/contract';
+import { isUnfinished, type Order } from '@vendor-wallet/contract';
 import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useMoney } from '@/shared/queries/config';
+import { useEndedOrders } from '@/shared/queries/endedOrders';
 import { useMe } from '@/shared/queries/me';
-import { useLookUpOrder, type OrdersById } from '@/shared/queries/orders';
+import { usePastOrders, type OrdersById } from '@/shared/queries/orders';
 import { notifications } from '@/shared/services/device/notifications';
 import { showToast } from '@/view/elements';
-import { changesBetween, newsOf } from './news';
+import { noticeOf, storiesOf } from './news';
+
+/** Leaves out what was saved before a restart, which is too old to raise an alert. */
+export const freshDataOf = <Data>(query: { isFetchedAfterMount: boolean; data?: Data }) =>
+  query.isFetchedAfterMount ? query.data : undefined;
 
 /**
  * Tells the member of each change that the other side makes. It asks for permission to notify only
@@ -16,38 +21,56 @@ export function useOrderNews(unfinished: OrdersById | undefined, expectsNews: bo
   const { role, notificationsEnabled } = useMe();
   const { currency } = useMoney();
   const screens = useContext(NavigationContainerRefContext);
-  const { mutateAsync: lookUp } = useLookUpOrder();
-  const known = useRef(unfinished);
+  const ended = freshDataOf(useEndedOrders());
+  // Any of a consumer's past orders may be repaid. A merchant's are too many to fetch at each hint.
+  const past = freshDataOf(usePastOrders({ enabled: role === 'consumer' }));
+  const known = useRef<Map<string, Order>>(undefined);
 
   useEffect(() => {
     if (expectsNews && notificationsEnabled) notifications.requestPermission();
   }, [expectsNews, notificationsEnabled]);
 
-  function isInSight({ id, status }: Order) {
+  function isStatusInSight({ id, status }: Order) {
     const { name, params = {} } = screens?.getCurrentRoute() ?? {};
     return name === 'Dashboard'
       ? status === 'placed'
       : 'orderId' in params && params.orderId === id;
   }
 
-  const announce = useEffectEvent((order: Order) => {
-    const news = newsOf(order, role, currency);
-    if (news && notificationsEnabled) notifications.show(news);
-    if (news && !isInSight(order)) showToast(news.title);
+  const announce = useEffectEvent((before: Order | undefined, order: Order) => {
+    const stories = storiesOf(before, order, role, currency);
+    const notice = noticeOf(order, role, stories);
+    if (notice && notificationsEnabled) notifications.show(notice);
+    // A toast keeps its last messages, so the weightiest goes in last.
+    for (const { about, title } of stories.reverse()) {
+      if (about !== 'move' || !isStatusInSight(order)) showToast(`${title}: ${order.number}`);
+    }
   });
 
   useEffect(() => {
+    if (!unfinished) return;
+    const copies = [
+      ...Object.values(unfinished),
+      ...(ended ?? []).map(({ order }) => order),
+      ...(past?.pages ?? []).flatMap(page => page.items),
+    ];
     const before = known.current;
-    known.current = unfinished;
-    if (!before || !unfinished) return;
-    const { moved, endedIds } = changesBetween(before, unfinished);
-    moved.forEach(order => announce(order));
-    // If this read fails only the notice is lost: the lists still show how the order ended.
-    for (const id of endedIds) {
-      lookUp(id).then(
-        order => announce(order),
-        () => {},
-      );
+    known.current = newestOf(copies, before);
+    for (const order of before ? known.current.values() : []) {
+      const earlier = before?.get(order.id);
+      if (earlier ? earlier.version < order.version : isUnfinished(order.status)) {
+        announce(earlier, order);
+      }
     }
-  }, [unfinished, lookUp]);
+  }, [unfinished, ended, past]);
+}
+
+/** Of each order among the copies, the newest that has been seen. */
+function newestOf(copies: Order[], seen?: Map<string, Order>) {
+  const newest = new Map<string, Order>();
+  for (const copy of copies) {
+    const rival = newest.get(copy.id) ?? seen?.get(copy.id);
+    newest.set(copy.id, rival && rival.version >= copy.version ? rival : copy);
+  }
+  return newest;
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { awaitsRefund, isOnWorkingList, type Order } from '@vendor-wallet/contract';
 import ScanIcon from 'lucide-static/icons/scan-line.svg';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import { AwaitingData, FloatingBar, Screen, SectionTitle } from '@/view/elements
 import { PayFeesSheet } from '@/view/features/Fees';
 import { MoveFailureBanner, useOrderSheet, type MoveFailure } from '@/view/features/Order';
 import { MissedOrdersBanner, PastOrdersButton } from '@/view/features/PastOrders';
+import { TakeOffBanner } from '@/view/features/TakeOff';
 import { StageList } from './StageList';
 import { StagePicker } from './StagePicker';
 import { groupByStage, type Stage } from './stages';
@@ -93,7 +95,8 @@ export function DashboardScreen() {
       }
       footer={
         <>
-          <ScanBar readyCount={orders.filter(({ status }) => status === 'ready').length} />
+          <ScanBar orders={orders} />
+          <TakeOffBanner />
           {failure && (
             <MoveFailureBanner
               failure={failure}
@@ -112,14 +115,20 @@ export function DashboardScreen() {
 }
 
 /** A QR names its order, so one button under the thumb serves every customer at the counter. */
-function ScanBar({ readyCount }: { readyCount: number }) {
+function ScanBar({ orders }: { orders: Order[] }) {
   const navigation = useNavigation();
-  if (!useOnline() || readyCount === 0) return null;
+  const collectable = orders.filter(order => order.status === 'ready' && !awaitsRefund(order));
+  const readyCount = collectable.filter(isOnWorkingList).length;
+  if (!useOnline() || collectable.length === 0) return null;
   return (
     <FloatingBar
       icon={ScanIcon}
       label="Scan any code"
-      detail={`${counted(readyCount, 'order')} ready`}
+      detail={
+        readyCount > 0
+          ? `${counted(readyCount, 'order')} ready`
+          : `${counted(collectable.length, 'order')} set aside`
+      }
       onPress={() => navigation.navigate('ScanCode')}
     />
   );

@@ -1,13 +1,16 @@
 import type { Order } from '@vendor-wallet/contract';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
 import { refreshOrders } from '@/shared/queries/orders';
 import { refreshOwnMerchant } from '@/shared/queries/ownMerchant';
 import { Notice, usePullToRefresh } from '@/view/elements';
 import type { MoveHandlers } from '@/view/features/Order';
+import { CookTotals } from './CookTotals';
+import { SetAsideFold } from './SetAsideFold';
 import type { Stage } from './stages';
 import { useStyles } from './styles';
 import { Ticket } from './Ticket';
+import { totalsToCook } from './toCook';
 import { useIsSettling } from './useIsSettling';
 
 interface Props extends MoveHandlers {
@@ -20,7 +23,21 @@ interface Props extends MoveHandlers {
 
 export function StageList({ stage, onOpen, onFailure, header, awaiting, contentStyle }: Props) {
   const styles = useStyles();
-  const isSettling = useIsSettling(stage.orders);
+  const [isUnfolded, setUnfolded] = useState(false);
+  const totals = useMemo(
+    () => (stage.status === 'accepted' ? totalsToCook(stage.orders) : []),
+    [stage],
+  );
+  // One more dish in the totals can push every ticket down.
+  const rows = useMemo(
+    () => [
+      { id: `${totals.length} dishes` },
+      ...stage.orders,
+      ...(isUnfolded ? stage.setAside : []),
+    ],
+    [stage, totals, isUnfolded],
+  );
+  const isSettling = useIsSettling(rows);
   const refreshControl = usePullToRefresh(() =>
     Promise.all([refreshOrders(), refreshOwnMerchant()]),
   );
@@ -36,7 +53,24 @@ export function StageList({ stage, onOpen, onFailure, header, awaiting, contentS
       tabIndex={0}
       data={stage.orders}
       renderItem={renderTicket}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          <CookTotals totals={totals} />
+        </>
+      }
+      ListFooterComponent={
+        <SetAsideFold
+          count={stage.setAside.length}
+          isOpen={isUnfolded}
+          onToggle={() => setUnfolded(!isUnfolded)}
+        >
+          {isUnfolded &&
+            stage.setAside.map(order => (
+              <Ticket key={order.id} order={order} onOpen={onOpen} onFailure={onFailure} />
+            ))}
+        </SetAsideFold>
+      }
       ListEmptyComponent={awaiting ?? <Notice {...stage.empty} />}
       initialNumToRender={3}
       maxToRenderPerBatch={2}

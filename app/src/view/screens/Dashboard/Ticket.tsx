@@ -8,6 +8,7 @@ import { formatTime } from '@/shared/utils/time';
 import { layout } from '@/view/assets/styles';
 import { StatusPill, Text } from '@/view/elements';
 import { MerchantMoves, OrderSlip, OrderLines, type MoveHandlers } from '@/view/features/Order';
+import { PickupElsewhere } from '@/view/features/Pitch';
 import { useStyles } from './styles';
 import { urgencyOf } from './urgency';
 
@@ -43,6 +44,7 @@ function TicketCard({ order, ...handlers }: MoveHandlers & { order: Order }) {
     <View style={styles.ticket}>
       <OrderSlip order={order} strip={strip}>
         <OrderLines order={order} menu={order.status === 'placed' ? menu : undefined} />
+        <PickupElsewhere order={order} />
         <MerchantMoves order={order} {...handlers} />
       </OrderSlip>
     </View>

@@ -8,7 +8,7 @@ const tenPast = new Date(minutesPastNoon(10)).toISOString();
 test.each([
   [1, '9:00 left', 'warning', orderThrough([])],
   [8.5, '1:30 left', 'danger', orderThrough([])],
-  [11, '0:00 left', 'danger', orderThrough([])],
+  [11, 'Time is up', 'neutral', orderThrough([])],
   [4, 'Due in 6 min', 'info', orderThrough(['accepted'], { readyBy: tenPast })],
   [13, '3 min late', 'danger', orderThrough(['accepted'], { readyBy: tenPast })],
   [9, 'Locked', 'danger', orderThrough(['accepted', 'ready'], { lockedUntil: tenPast })],

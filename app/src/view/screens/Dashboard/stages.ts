@@ -1,4 +1,4 @@
-import type { Order } from '@vendor-wallet/contract';
+import { isOnWorkingList, type Order } from '@vendor-wallet/contract';
 import BellIcon from 'lucide-static/icons/bell-ring.svg';
 import PotIcon from 'lucide-static/icons/cooking-pot.svg';
 import BagIcon from 'lucide-static/icons/shopping-bag.svg';
@@ -34,9 +34,13 @@ const STAGES = [
 ] as const;
 
 export const groupByStage = (orders: Order[]) =>
-  STAGES.map(stage => ({
-    ...stage,
-    orders: orders.filter(({ status }) => status === stage.status),
-  }));
+  STAGES.map(stage => {
+    const all = orders.filter(({ status }) => status === stage.status);
+    return {
+      ...stage,
+      orders: all.filter(isOnWorkingList),
+      setAside: all.filter(order => !isOnWorkingList(order)),
+    };
+  });
 
 export type Stage = ReturnType<typeof groupByStage>[number];

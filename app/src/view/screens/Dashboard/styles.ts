@@ -29,5 +29,19 @@ export const useStyles = themedStyles(colors => ({
   tickets: { flexGrow: 1, paddingTop: space.spoon },
   untouchable: { pointerEvents: 'none' },
   ticket: { paddingBottom: space.spoon },
+  totals: {
+    ...layout.wrap,
+    columnGap: space.ladle,
+    rowGap: space.pinch,
+    paddingVertical: space.spoon,
+  },
+  total: { maxWidth: '100%' },
+  fold: {
+    ...layout.center,
+    flexDirection: 'row',
+    gap: space.pinch,
+    minHeight: size.control,
+    marginBottom: space.dash,
+  },
   headline: { ...layout.row, gap: space.dash },
 }));

@@ -1,11 +1,14 @@
 import type { Order } from '@vendor-wallet/contract';
 import { formatCountdown, formatDuration } from '@/shared/utils/time';
-import type { Tone } from '@/view/assets/styles';
+import { exceptionOf, type Look } from '@/view/features/Order';
 
 const NEARLY_EXPIRED_MS = 2 * 60_000;
 
 /** The one fact about time that a cook needs of an unfinished order. */
-export function urgencyOf(order: Order, nowMs: number): { label: string; tone: Tone } {
+export function urgencyOf(order: Order, nowMs: number): Look {
+  const exception = exceptionOf(order, nowMs);
+  if (exception) return exception;
+
   const msUntil = (moment: string) => Date.parse(moment) - nowMs;
   const inStage = formatDuration(-msUntil(order.updatedAt));
 

@@ -1,7 +1,5 @@
 import { useEffect, useState } from 'react';
-
-/** Longer than it takes to see that something has moved and hold a thumb back. */
-const SETTLE_MS = 600;
+import { SETTLE_MS } from '@/view/elements';
 
 type Rows = readonly { id: string }[];
 

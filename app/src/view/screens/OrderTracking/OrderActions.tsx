@@ -60,6 +60,7 @@ function Cancel({ order, onFailure }: Props) {
       confirmLabel: 'Cancel and refund',
       cancelLabel: 'Keep order',
       destructive: true,
+      movesMoney: true,
     });
     if (!agreed) return;
     cancel.mutateAsync().catch((error: unknown) => onFailure({ order, move: 'cancel', error }));

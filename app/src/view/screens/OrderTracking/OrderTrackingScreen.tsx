@@ -1,17 +1,17 @@
-import { canReportProblem, isUnfinished, type Order } from '@vendor-wallet/contract';
-import { View } from 'react-native';
+import { awaitsRefund, canReportProblem, isUnfinished } from '@vendor-wallet/contract';
+import PersonIcon from 'lucide-static/icons/user-round.svg';
 import type { ScreenProps } from '@/navigation/types';
 import { useMoney } from '@/shared/queries/config';
 import { useMe } from '@/shared/queries/me';
 import { useOrder } from '@/shared/queries/orders';
-import { layout } from '@/view/assets/styles';
-import { AwaitingData, Banner, Card, Divider, Screen, SectionTitle, Text } from '@/view/elements';
+import { AwaitingData, Banner, IconRow, RowGroup, Screen, SectionTitle } from '@/view/elements';
 import { MerchantZoneNote } from '@/view/features/MerchantZone';
-import { describeOrder, OrderLines } from '@/view/features/Order';
+import { describeOrder } from '@/view/features/Order';
 import { RefundRequestPanel } from '@/view/features/OrderRefund';
 import { PickupPlace } from '@/view/features/Pitch';
 import { OrderActions } from './OrderActions';
 import { PickupCode } from './PickupCode';
+import { Receipt } from './Receipt';
 import { ReportProblem } from './ReportProblem';
 import { StatusHero } from './StatusHero';
 import { Timeline } from './Timeline';
@@ -28,20 +28,23 @@ export function OrderTrackingScreen({ route }: ScreenProps<'OrderTracking'>) {
     );
   }
 
-  const { title, detail, refund } = describeOrder(order, role, currency);
+  const { refund } = describeOrder(order, role, currency);
   return (
     <Screen
       title={`Order ${order.number}`}
-      hero={<StatusHero order={order} title={title} detail={detail} />}
+      hero={<StatusHero order={order} role={role} />}
       footer={<OrderActions order={order} role={role} />}
       onRefresh={query.refetch}
     >
       {!!refund && <Banner tone="success" message={refund} />}
       <RefundRequestPanel order={order} role={role} />
-      {!!order.pickupCode && isUnfinished(order.status) && (
+      {!!order.pickupCode && isUnfinished(order.status) && !awaitsRefund(order) && (
         <PickupCode orderId={order.id} code={order.pickupCode} />
       )}
-      <PickupPlace order={order} role={role} />
+      <RowGroup>
+        {role === 'merchant' && <IconRow icon={PersonIcon} title={order.consumerName} />}
+        <PickupPlace order={order} role={role} />
+      </RowGroup>
       <SectionTitle title="Progress" />
       <MerchantZoneNote at={order.placedAt} />
       <Timeline order={order} />
@@ -49,21 +52,5 @@ export function OrderTrackingScreen({ route }: ScreenProps<'OrderTracking'>) {
       <Receipt order={order} />
       {canReportProblem(order.status) && <ReportProblem order={order} />}
     </Screen>
-  );
-}
-
-function Receipt({ order }: { order: Order }) {
-  const money = useMoney();
-  return (
-    <Card>
-      <OrderLines order={order} priced />
-      <Divider />
-      <View style={layout.row}>
-        <Text variant="strong" style={layout.fill}>
-          Total
-        </Text>
-        <Text variant="title">{money.format(order.totalMinor)}</Text>
-      </View>
-    </Card>
   );
 }

@@ -1,25 +1,21 @@
-import type { Order } from '@vendor-wallet/contract';
+import { isUnfinished, type Order, type Role } from '@vendor-wallet/contract';
 import TimerIcon from 'lucide-static/icons/timer.svg';
-import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useMoney } from '@/shared/queries/config';
+import { useOnline } from '@/shared/services/connectivity';
 import { useServerNow } from '@/shared/services/serverClock';
-import { formatCountdown, formatTime } from '@/shared/utils/time';
+import { HOUR_MS } from '@/shared/utils/time';
 import { layout } from '@/view/assets/styles';
 import { Hero, Icon, Text } from '@/view/elements';
+import { headlineOf } from './headline';
 import { useStyles } from './styles';
 
-interface Props {
-  order: Order;
-  title: string;
-  detail: string;
-}
-
-export function StatusHero({
-  order: { status, expiresAt, readyBy, lockedUntil },
-  title,
-  detail,
-}: Props) {
+export function StatusHero({ order, role }: { order: Order; role: Role }) {
   const styles = useStyles();
+  const { currency } = useMoney();
+  const online = useOnline();
+  const nowMs = useServerNow(isUnfinished(order.status) ? 1000 : HOUR_MS);
+  const { title, detail, timer } = headlineOf(order, { role, currency, nowMs, online });
   return (
     <Hero>
       {/* Focusable, so that a keyboard can scroll a page that may hold no control. */}
@@ -31,31 +27,14 @@ export function StatusHero({
           {detail}
         </Text>
       </View>
-      {status === 'placed' && <Expiry expiresAt={expiresAt} />}
-      {status === 'accepted' && !!readyBy && <Timer>Ready at about {formatTime(readyBy)}</Timer>}
-      {status === 'ready' && !!lockedUntil && <Lock until={lockedUntil} />}
+      {!!timer && (
+        <View role="timer" style={styles.timer}>
+          <Icon icon={TimerIcon} color="gold" />
+          <Text variant="strong" color="onNavy" style={layout.fill}>
+            {timer}
+          </Text>
+        </View>
+      )}
     </Hero>
-  );
-}
-
-function Expiry({ expiresAt }: Pick<Order, 'expiresAt'>) {
-  const leftMs = Date.parse(expiresAt) - useServerNow();
-  return <Timer>Expires in {formatCountdown(leftMs)}</Timer>;
-}
-
-function Lock({ until }: { until: string }) {
-  const leftMs = Date.parse(until) - useServerNow();
-  return leftMs > 0 && <Timer>Too many wrong codes. Try again in {formatCountdown(leftMs)}</Timer>;
-}
-
-function Timer({ children }: PropsWithChildren) {
-  const styles = useStyles();
-  return (
-    <View role="timer" style={styles.timer}>
-      <Icon icon={TimerIcon} color="gold" />
-      <Text variant="strong" color="onNavy" style={layout.fill}>
-        {children}
-      </Text>
-    </View>
   );
 }

@@ -1,24 +1,25 @@
 import type { Order } from '@vendor-wallet/contract';
 import { View } from 'react-native';
+import { useMoney } from '@/shared/queries/config';
 import { useMerchantZone } from '@/shared/queries/ownMerchant';
 import { serverNow } from '@/shared/services/serverClock';
 import { formatDayAndTime } from '@/shared/utils/time';
 import { layout } from '@/view/assets/styles';
 import { Card, Text } from '@/view/elements';
-import { STATUS_LOOKS } from '@/view/features/Order';
 import { stepsOf } from './steps';
 import { useStyles } from './styles';
 
 export function Timeline({ order }: { order: Order }) {
   const styles = useStyles();
+  const money = useMoney();
   const timeZone = useMerchantZone();
   const steps = stepsOf(order);
   return (
     <Card role="list" aria-label="Progress" style={styles.timeline}>
-      {steps.map(({ status, at }, place) => {
+      {steps.map(({ label, at, amountMinor, isStatus }, place) => {
         const next = steps[place + 1];
         return (
-          <View key={status} role="listitem" style={styles.step}>
+          <View key={place} role="listitem" style={styles.step}>
             <View style={styles.rail}>
               <View style={[styles.ring, !!at && styles.ringReached]}>
                 {!!at && <View style={styles.dot} />}
@@ -27,11 +28,11 @@ export function Timeline({ order }: { order: Order }) {
             </View>
             <View style={[styles.stepWords, next && styles.beforeNext]}>
               <Text
-                variant={status === order.status ? 'strong' : 'item'}
+                variant={isStatus ? 'strong' : 'item'}
                 color={at ? 'text' : 'muted'}
                 style={layout.grow}
               >
-                {STATUS_LOOKS[status].label}
+                {amountMinor ? `${label} · ${money.format(amountMinor)}` : label}
               </Text>
               <Text variant="detail" color="muted">
                 {at ? formatDayAndTime(at, serverNow(), timeZone) : 'Not yet'}

@@ -1,14 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { isUnfinished, type Order } from '@vendor-wallet/contract';
+import { awaitsRefund, isUnfinished, priceLeftMinorOf, type Order } from '@vendor-wallet/contract';
 import QrIcon from 'lucide-static/icons/qr-code.svg';
 import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
-import { serverNow } from '@/shared/services/serverClock';
+import { useOnline } from '@/shared/services/connectivity';
+import { serverNow, useServerNow } from '@/shared/services/serverClock';
 import { formatDayAndTime } from '@/shared/utils/time';
 import { layout } from '@/view/assets/styles';
 import { Button, StatusPill, Text } from '@/view/elements';
 import { OrderAgain } from '@/view/features/Cart';
-import { OrderSlip, STATUS_LOOKS, summariseLines } from '@/view/features/Order';
+import {
+  exceptionOf,
+  hasPassed,
+  OrderSlip,
+  STATUS_LOOKS,
+  summariseLines,
+} from '@/view/features/Order';
+
+const lookOf = (order: Order, nowMs: number) =>
+  exceptionOf(order, nowMs) ?? STATUS_LOOKS[order.status];
 
 export function OrderSummary({ order }: { order: Order }) {
   const money = useMoney();
@@ -18,7 +28,11 @@ export function OrderSummary({ order }: { order: Order }) {
       <Text variant="caption" color="muted" style={layout.fill}>
         {formatDayAndTime(order.placedAt, serverNow())}
       </Text>
-      <StatusPill {...STATUS_LOOKS[order.status]} />
+      {isUnfinished(order.status) ? (
+        <Progress order={order} />
+      ) : (
+        <StatusPill {...lookOf(order, serverNow())} />
+      )}
     </>
   );
   return (
@@ -33,21 +47,41 @@ export function OrderSummary({ order }: { order: Order }) {
           </Text>
           {order.refundedMinor > 0 && (
             <Text variant="label" color="success">
-              {money.format(order.refundedMinor)} refunded
+              {money.format(order.refundedMinor)}
+              {order.refundedMinor < order.totalMinor &&
+                ` of ${money.format(order.totalMinor)}`}{' '}
+              refunded
             </Text>
           )}
         </View>
-        <Text variant="heading">{money.format(order.totalMinor)}</Text>
+        <Text variant="heading">{money.format(priceLeftMinorOf(order))}</Text>
       </View>
       <Actions order={order} />
     </OrderSlip>
   );
 }
 
+/** Offline, an order whose estimate has passed may just as well be ready. */
+function Progress({ order }: { order: Order }) {
+  const nowMs = useServerNow(5000);
+  const { status, readyBy } = order;
+  const isLate =
+    useOnline() &&
+    status === 'accepted' &&
+    !awaitsRefund(order) &&
+    !!readyBy &&
+    hasPassed(readyBy, nowMs);
+  return isLate ? (
+    <StatusPill label="Running late" tone="warning" />
+  ) : (
+    <StatusPill {...lookOf(order, nowMs)} />
+  );
+}
+
 function Actions({ order }: { order: Order }) {
   const navigation = useNavigation();
   const open = () => navigation.navigate('OrderTracking', { orderId: order.id });
-  if (order.status === 'ready') {
+  if (order.status === 'ready' && !awaitsRefund(order)) {
     return <Button label="Show pickup code" icon={QrIcon} variant="success" onPress={open} />;
   }
   if (isUnfinished(order.status)) return <Button label="Track order" onPress={open} />;

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Order } from '@vendor-wallet/contract';
+import { awaitsRefund, type Order } from '@vendor-wallet/contract';
 import ReceiptIcon from 'lucide-static/icons/receipt-text.svg';
+import { useEndedOrders } from '@/shared/queries/endedOrders';
 import { usePastOrders, useUnfinishedOrders } from '@/shared/queries/orders';
+import { MINUTE_MS } from '@/shared/utils/time';
 import { ErrorBanner, Notice, PagedList, Screen, SectionTitle } from '@/view/elements';
 import { OrderSummary } from './OrderSummary';
 
@@ -9,7 +11,7 @@ const summaryOf = (order: Order) => <OrderSummary key={order.id} order={order} /
 
 /** Food that is waiting comes first, and then the newest. */
 function byNeed(oldestFirst: Order[]) {
-  const isReady = (order: Order) => order.status === 'ready';
+  const isReady = (order: Order) => order.status === 'ready' && !awaitsRefund(order);
   return [
     ...oldestFirst.filter(isReady),
     ...oldestFirst.filter(order => !isReady(order)).reverse(),
@@ -21,7 +23,13 @@ export function OrdersScreen() {
   const active = useUnfinishedOrders();
   const past = usePastOrders();
   const hasActive = active.orders.length > 0;
-  const hasPast = Boolean(past.data?.pages[0]?.items.length);
+  const listed = [...active.orders, ...(past.data?.pages.flatMap(page => page.items) ?? [])];
+  // The past orders were asked for a while before they came, and lack whatever ended since.
+  const justEnded = (useEndedOrders().data ?? [])
+    .filter(({ seenAtMs }) => seenAtMs > past.dataUpdatedAt - MINUTE_MS)
+    .map(({ order }) => order)
+    .filter(({ id }) => !listed.some(order => order.id === id));
+  const hasPast = justEnded.length > 0 || Boolean(past.data?.pages[0]?.items.length);
 
   const header = (
     <>
@@ -34,10 +42,11 @@ export function OrdersScreen() {
       {hasActive && <SectionTitle title="Active" />}
       {byNeed(active.orders).map(summaryOf)}
       {hasPast && <SectionTitle title="Past" />}
+      {justEnded.map(summaryOf)}
     </>
   );
 
-  const empty = !hasActive && (
+  const empty = !hasActive && !hasPast && (
     <Notice
       icon={ReceiptIcon}
       title="No orders yet"
