@@ -133,7 +133,8 @@ test('a tablet shows the three stages side by side', async () => {
   const [ready, preparing, fresh] = await Promise.all(
     orders.map(order => cardOf(page, order).boundingBox()),
   );
-  expect([preparing.y, ready.y]).toEqual([fresh.y, fresh.y]);
+  const totals = await page.getByRole('group', { name: 'To cook' }).boundingBox();
+  expect([totals.y, ready.y]).toEqual([fresh.y, fresh.y]);
   expect(preparing.x).toBeGreaterThan(fresh.x + fresh.width);
   expect(ready.x).toBeGreaterThan(preparing.x + preparing.width);
 });

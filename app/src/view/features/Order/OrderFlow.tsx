@@ -8,6 +8,7 @@ import { useScreenAwake } from '@/shared/services/device/useScreenAwake';
 import { useLiveUpdates } from '@/shared/services/liveUpdates';
 import { CheckoutProvider } from '@/view/features/Cart';
 import { LateHandOver } from '@/view/features/HandOver';
+import { useClosingAlerts } from '@/view/features/Trading';
 import { freshDataOf, useOrderNews } from './useOrderNews';
 
 /** The parts of ordering that run whichever of a member's screens is open. */
@@ -41,6 +42,7 @@ function ConsumerAlerts() {
 }
 
 function MerchantAlerts() {
+  useClosingAlerts();
   const orders = useFreshOrders();
   const isOpen = useOwnMerchant().data?.isOpen ?? false;
   const online = useOnline();

@@ -14,6 +14,7 @@ import { PayFeesSheet } from '@/view/features/Fees';
 import { MoveFailureBanner, useOrderSheet, type MoveFailure } from '@/view/features/Order';
 import { MissedOrdersBanner, PastOrdersButton } from '@/view/features/PastOrders';
 import { TakeOffBanner } from '@/view/features/TakeOff';
+import { ClosingReminder } from '@/view/features/Trading';
 import { StageList } from './StageList';
 import { StagePicker } from './StagePicker';
 import { groupByStage, type Stage } from './stages';
@@ -95,6 +96,7 @@ export function DashboardScreen() {
       }
       footer={
         <>
+          <ClosingReminder />
           <ScanBar orders={orders} />
           <TakeOffBanner />
           {failure && (
