@@ -5,7 +5,8 @@ import PlusIcon from 'lucide-static/icons/plus.svg';
 import { View } from 'react-native';
 import { DAY_NAMES, EVENING_HOURS } from '@/shared/utils/hours';
 import { layout } from '@/view/assets/styles';
-import { Chip, Text, TimeField } from '@/view/elements';
+import { Chip, Text } from '@/view/elements';
+import { TimeField } from '@/view/elements/TimeField';
 import { useStyles } from './styles';
 
 const TIME_NAMES = ['opens', 'closes', 'opens again', 'closes again'];
