@@ -77,14 +77,12 @@ test('a saved cart opens with its note, and pays', async () => {
   expect(await entriesOf(consumer)).toEqual(PAID_ONCE);
 });
 
-test('a waiting key whose order did arrive opens that order, and charges once', async () => {
+test('a waiting key whose order did arrive tells of that order, and charges once', async () => {
   const { consumer, merchant } = await pair(market);
   const order = await placeWaitingOrder(consumer, merchant);
 
   const page = await upgrade(released.consumer, { as: consumer, merchant });
-  await expect(page.getByRole('heading', { name: `Order ${order.number}` })).toBeVisible();
-  await tap(page, 'Back');
-  await openTab(page, 'Discover');
+  await expect(page).toShow(`Your order ${order.number} at Taco Truck went through.`);
   await expect(page.getByRole('searchbox')).toBeVisible();
   await expect(page).not.toShow('View cart');
   expect(await entriesOf(consumer)).toEqual(PAID_ONCE);

@@ -1,14 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { routes } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
 
-const REOPENING_POLL_MS = 5000;
+const POLL_MS = { whileClosed: 5000, whileOpen: 10_000, longest: 60_000 };
+/** On poor signal, this keeps the polls to about a tenth of the connection's time. */
+const REST_PER_READ = 10;
 
-/** Any merchant with its menu, as a consumer sees it. No live hint refreshes it. */
-export const useMerchant = (id: string, { pollWhileClosed = false } = {}) =>
+let lastReadMs = 0;
+
+async function fetchMerchant(id: string, signal: AbortSignal) {
+  const startedMs = Date.now();
+  try {
+    return await api(routes.getMerchant, { params: { id }, signal });
+  } finally {
+    lastReadMs = Date.now() - startedMs;
+  }
+}
+
+function pollMsFor(acceptingOrders: boolean | undefined) {
+  const usualMs = acceptingOrders === false ? POLL_MS.whileClosed : POLL_MS.whileOpen;
+  return Math.min(Math.max(usualMs, lastReadMs * REST_PER_READ), POLL_MS.longest);
+}
+
+/**
+ * Any merchant with its menu, as a consumer sees it. No live hint refreshes it, so it is fetched
+ * when its screen comes to the top, and polled while that is in sight.
+ */
+export const useMerchant = (id: string, { pollsSeldom = false } = {}) =>
   useQuery({
     queryKey: ['merchant', 'withMenu', id],
-    queryFn: ({ signal }) => api(routes.getMerchant, { params: { id }, signal }),
+    queryFn: ({ signal }) => fetchMerchant(id, signal),
     refetchInterval: ({ state }) =>
-      pollWhileClosed && state.data?.acceptingOrders === false && REOPENING_POLL_MS,
+      pollsSeldom ? POLL_MS.longest : pollMsFor(state.data?.acceptingOrders),
+    subscribed: useIsFocused(),
   });

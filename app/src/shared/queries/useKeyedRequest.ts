@@ -137,10 +137,17 @@ export function useKeyedRequest<Send extends KeyedRoute, List extends Route>({
     if (sending.error && !isWhyUnsent) sending.reset();
   }
 
+  /** For when what was to be sent has itself been thrown away. */
+  function forgetFailure() {
+    if (sending.error) sending.reset();
+    if (phase === 'unsent') setProgress(route, { phase: 'idle' });
+  }
+
   return {
     phase,
     error: phase === (isWhyUnsent ? 'unsent' : 'idle') ? sending.error : null,
     send: (body: BodyOf<Send>) => sending.mutate(body),
     clearError,
+    forgetFailure,
   };
 }

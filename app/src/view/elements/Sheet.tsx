@@ -36,6 +36,8 @@ export function Sheet(props: Props) {
     setShowing({ open, mounted: true, openings: showing.openings + Number(open) });
   }
 
+  useLayoutEffect(() => (open ? restartTapGuards : undefined), [open]);
+
   useEffect(() => {
     if (showing.open || !showing.mounted) return;
     const slidingOut = setTimeout(() => setShowing({ ...showing, mounted: false }), SLIDE.duration);
@@ -57,8 +59,6 @@ function Panel({ open, onClose, title, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
-
-  useLayoutEffect(() => (open ? restartTapGuards : undefined), [open]);
 
   useEffect(() => {
     if (open) return;

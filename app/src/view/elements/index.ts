@@ -36,6 +36,7 @@ export { StickyFooter, useBottomInset } from './StickyFooter';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
 export { TextField } from './TextField';
+export { TimeField } from './TimeField';
 export { Toggle } from './Toggle';
 export { useFormExit } from './useFormExit';
 export { usePullToRefresh } from './usePullToRefresh';

@@ -1,12 +1,17 @@
-import { MAX_ORDER_LINES, MAX_QUANTITY, type MenuItem } from '@vendor-wallet/contract';
+import {
+  MAX_ORDER_LINES,
+  MAX_QUANTITY,
+  type MenuItem,
+  type Merchant,
+} from '@vendor-wallet/contract';
 import PlusIcon from 'lucide-static/icons/plus.svg';
-import { findLine, itemAdded, oneOf, quantitySet, type CartMerchant } from '@/shared/redux/cart';
+import { findLine, itemAdded, oneOf, quantitySet } from '@/shared/redux/cart';
 import { useAppDispatch, useAppSelector } from '@/shared/redux/store';
 import { Button, QuantityControl, StatusPill } from '@/view/elements';
 import { askToReplaceCart } from './askToReplaceCart';
 
 /** Add, which turns into the quantity control once the item is in the cart. */
-export function AddToCart({ merchant, item }: { merchant: CartMerchant; item: MenuItem }) {
+export function AddToCart({ merchant, item }: { merchant: Merchant; item: MenuItem }) {
   const dispatch = useAppDispatch();
   const isSameMerchant = useAppSelector(({ cart }) => cart.merchant?.id === merchant.id);
   const isFull = useAppSelector(({ cart }) => cart.lines.length >= MAX_ORDER_LINES);
@@ -14,7 +19,7 @@ export function AddToCart({ merchant, item }: { merchant: CartMerchant; item: Me
 
   async function add() {
     if (isSameMerchant || (await askToReplaceCart())) {
-      dispatch(itemAdded({ merchant: { id: merchant.id, name: merchant.name }, item }));
+      dispatch(itemAdded({ merchant, item }));
     }
   }
 

@@ -1,17 +1,53 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { Order } from '@vendor-wallet/contract';
 import { createContext, useContext, type PropsWithChildren } from 'react';
 import { usePlaceOrder } from '@/shared/queries/orders';
-import { cartPaid } from '@/shared/redux/cart';
-import { useAppDispatch } from '@/shared/redux/store';
+import { cartPaid, cartSent, isExactly } from '@/shared/redux/cart';
+import { store, useAppDispatch, useAppSelector } from '@/shared/redux/store';
+import { useWhen } from '@/shared/utils/useWhen';
+import { showToast } from '@/view/elements';
 
 function usePayment() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  return usePlaceOrder(order => {
-    navigation.dispatch(StackActions.popTo('ConsumerTabs', { screen: 'Orders' }));
-    navigation.navigate('OrderTracking', { orderId: order.id });
+  const isFresh = useAppSelector(({ cart }) => !!cart.isFresh);
+  const isCartOnTop = () => navigation.getState()?.routes.at(-1)?.name === 'CartReview';
+
+  function tellOf(order: Order) {
+    if (isCartOnTop() && isExactly(store.getState().cart, order)) {
+      navigation.dispatch(StackActions.popTo('ConsumerTabs', { screen: 'Orders' }));
+      navigation.navigate('OrderTracking', { orderId: order.id });
+    } else {
+      showToast(`Your order ${order.number} at ${order.merchantName} went through.`);
+    }
+  }
+
+  const { phase, error, send, clearError, forgetFailure } = usePlaceOrder(order => {
+    tellOf(order);
     dispatch(cartPaid(order));
   });
+
+  const hasFailed = phase === 'unsent' || error !== null;
+  useWhen(hasFailed, () => {
+    if (!isFresh && isCartOnTop()) return;
+    showToast(`Your ${isFresh ? 'earlier order' : 'order'} wasn’t placed. Nothing was charged.`);
+  });
+  useWhen(hasFailed && isFresh, forgetFailure);
+
+  const isUnderWay = phase === 'sending' || phase === 'checking';
+  return {
+    /** Like `error` and `isPaying`, it is about the cart as it stands, never one that it replaced. */
+    phase: isFresh ? 'idle' : phase,
+    error: isFresh ? null : error,
+    isPaying: isUnderWay && !isFresh,
+    /** Payments go one at a time. */
+    awaitsEarlierOrder: isUnderWay && isFresh,
+    send(...request: Parameters<typeof send>) {
+      dispatch(cartSent());
+      send(...request);
+    },
+    clearError,
+  };
 }
 
 const Checkout = createContext<ReturnType<typeof usePayment> | null>(null);
@@ -24,5 +60,5 @@ export function CheckoutProvider({ children }: PropsWithChildren) {
 export function useCheckout() {
   const checkout = useContext(Checkout);
   if (!checkout) throw new Error('useCheckout was called outside a consumer’s screens.');
-  return { ...checkout, isPaying: checkout.phase === 'sending' || checkout.phase === 'checking' };
+  return checkout;
 }

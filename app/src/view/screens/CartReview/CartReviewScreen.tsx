@@ -10,9 +10,12 @@ import { useAppDispatch, useAppSelector } from '@/shared/redux/store';
 import { IconRow, Notice, RowGroup, Screen, Text, TextField } from '@/view/elements';
 import { useCheckout } from '@/view/features/Cart';
 import { onItsWayMinorOf } from '@/view/features/TopUp';
+import { OutsideHoursWarning } from '@/view/features/Trading';
+import { EarlierOrder } from './EarlierOrder';
 import { LineRow } from './LineRow';
+import { noteFault } from './obstacles';
 import { PayFooter } from './PayFooter';
-import { noteFault } from './review';
+import { PickupCard } from './PickupCard';
 import { useCartReview } from './useCartReview';
 
 export function CartReviewScreen({ navigation }: ScreenProps<'CartReview'>) {
@@ -26,6 +29,7 @@ export function CartReviewScreen({ navigation }: ScreenProps<'CartReview'>) {
   if (!isFocused) return <Screen title="Cart" />;
   return (
     <Screen title="Cart">
+      <EarlierOrder />
       <Notice
         icon={BagIcon}
         title="Your cart is empty"
@@ -47,6 +51,13 @@ function FilledCart({ merchant, onOpenMenu }: { merchant: CartMerchant; onOpenMe
   const { lines, note, wallet } = review;
   return (
     <Screen title="Cart" footer={<PayFooter review={review} />}>
+      <EarlierOrder />
+      {review.merchant && (
+        <>
+          <OutsideHoursWarning merchant={review.merchant} />
+          <PickupCard merchant={review.merchant} movedFrom={review.movedFrom} />
+        </>
+      )}
       <RowGroup>
         <IconRow
           icon={MerchantIcon}

@@ -6,7 +6,7 @@ import { quantitySet } from '@/shared/redux/cart';
 import { useAppDispatch } from '@/shared/redux/store';
 import { layout } from '@/view/assets/styles';
 import { IconButton, Photo, QuantityControl, StatusPill, Text } from '@/view/elements';
-import { isRepriced, type ReviewedLine } from './review';
+import { isRenamed, isRepriced, type ReviewedLine } from '@/view/features/Cart';
 import { useStyles } from './styles';
 
 export function LineRow({ line, locked }: { line: ReviewedLine; locked: boolean }) {
@@ -31,6 +31,11 @@ export function LineRow({ line, locked }: { line: ReviewedLine; locked: boolean 
           </Text>
           {!isSoldOut && <Text variant="strong">{money.format(totalOf([line]))}</Text>}
         </View>
+        {isRenamed(line) && (
+          <Text variant="label" color="warning">
+            Was “{line.agreedName}”
+          </Text>
+        )}
         {!isSoldOut && (
           <Text variant="label" color={isRepriced(line) ? 'warning' : 'muted'}>
             {money.format(line.unitPriceMinor)} each

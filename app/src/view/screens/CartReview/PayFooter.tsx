@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
-import { pricesAgreed, quantitySet } from '@/shared/redux/cart';
+import { namesAgreed, placeAgreed, pricesAgreed, quantitySet } from '@/shared/redux/cart';
 import { useAppDispatch } from '@/shared/redux/store';
 import { messageOf } from '@/shared/services/api';
 import { layout } from '@/view/assets/styles';
@@ -12,6 +12,9 @@ import { useStyles } from './styles';
 import type { CartReview } from './useCartReview';
 
 const NOT_CHARGED = 'Your order didn’t get through and nothing was charged.';
+
+/** It agrees to what Pay will buy, so a tap meant for the remedy before it must not count. */
+const confirm = (label: string, onPress: () => void) => ({ label, onPress, movesMoney: true });
 
 export function PayFooter({ review }: { review: CartReview }) {
   const money = useMoney();
@@ -51,7 +54,8 @@ function Explanation({ review, onTopUp }: { review: CartReview; onTopUp: () => v
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { phase, error } = useCheckout();
-  const { obstacle, lines, menu = [] } = review;
+  const { obstacle, lines, merchant } = review;
+  const menu = merchant?.menu ?? [];
 
   function removeSoldOut() {
     for (const line of lines) {
@@ -60,8 +64,11 @@ function Explanation({ review, onTopUp }: { review: CartReview; onTopUp: () => v
   }
 
   const remedies = {
+    reload: { label: 'Try again', onPress: review.reload },
+    agreePlace: confirm('Confirm place', () => merchant && dispatch(placeAgreed(merchant))),
     removeSoldOut: { label: 'Remove', onPress: removeSoldOut },
-    agreePrices: { label: 'Confirm total', onPress: () => dispatch(pricesAgreed(menu)) },
+    agreeNames: confirm('Confirm change', () => dispatch(namesAgreed(menu))),
+    agreePrices: confirm('Confirm total', () => dispatch(pricesAgreed(menu))),
     topUp: { label: 'Top up', onPress: onTopUp },
     finishTopUp: { label: 'Finish paying', onPress: onTopUp },
   };
@@ -86,7 +93,14 @@ function Explanation({ review, onTopUp }: { review: CartReview; onTopUp: () => v
           <Text variant="label" color="warning" style={styles.obstacleText}>
             {obstacle.message}
           </Text>
-          {obstacle.remedy && <Button {...remedies[obstacle.remedy]} variant="text" size="small" />}
+          {obstacle.remedy && (
+            <Button
+              key={obstacle.message}
+              {...remedies[obstacle.remedy]}
+              variant="text"
+              size="small"
+            />
+          )}
         </View>
       </>
     );

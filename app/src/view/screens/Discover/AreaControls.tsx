@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import { useNavigation } from '@react-navigation/native';
 import { RADIUS_KM } from '@vendor-wallet/contract';
 import LocateIcon from 'lucide-static/icons/locate-fixed.svg';
@@ -9,6 +8,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { radiusSet } from '@/shared/redux/searchArea';
 import { useAppDispatch, useAppSelector } from '@/shared/redux/store';
+import { Slider } from '@/shared/services/device/Slider';
 import { layout, useColors } from '@/view/assets/styles';
 import { Banner, Chip, IconButton, Text } from '@/view/elements';
 import { useStyles } from './styles';

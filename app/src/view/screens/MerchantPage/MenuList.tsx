@@ -2,7 +2,7 @@ import type { MenuItem, MerchantWithMenu } from '@vendor-wallet/contract';
 import DishIcon from 'lucide-static/icons/utensils.svg';
 import { useCallback } from 'react';
 import { LongList, Notice } from '@/view/elements';
-import { AddToCart } from '@/view/features/Cart';
+import { AddToCart, useNoOrders } from '@/view/features/Cart';
 import { DishRow } from '@/view/features/Dish';
 import { Storefront } from './Storefront';
 
@@ -12,21 +12,21 @@ interface Props {
 }
 
 export function MenuList({ merchant, onRefresh }: Props) {
+  const noOrders = useNoOrders(merchant);
+  const takesOrders = !noOrders;
   const renderDish = useCallback(
     (item: MenuItem) => (
       <DishRow item={item}>
-        {merchant.acceptingOrders && item.available && (
-          <AddToCart merchant={merchant} item={item} />
-        )}
+        {takesOrders && item.available && <AddToCart merchant={merchant} item={item} />}
       </DishRow>
     ),
-    [merchant],
+    [merchant, takesOrders],
   );
   return (
     <LongList
       items={merchant.menu}
       renderItem={renderDish}
-      hero={<Storefront merchant={merchant} />}
+      hero={<Storefront merchant={merchant} noOrders={noOrders} />}
       empty={
         <Notice
           icon={DishIcon}

@@ -1,24 +1,28 @@
 import type { Merchant } from '@vendor-wallet/contract';
-import PinIcon from 'lucide-static/icons/map-pin.svg';
 import MerchantIcon from 'lucide-static/icons/store.svg';
 import { View } from 'react-native';
 import { layout } from '@/view/assets/styles';
-import {
-  Banner,
-  Card,
-  Divider,
-  Icon,
-  Photo,
-  SectionTitle,
-  StatusPill,
-  Text,
-} from '@/view/elements';
+import { Banner, Card, Divider, Photo, SectionTitle, StatusPill, Text } from '@/view/elements';
+import { MerchantPlaceRow } from '@/view/features/Pitch';
+import { OutsideHoursWarning, UsualWait, type NoOrders } from '@/view/features/Trading';
 import { OpeningHours } from './OpeningHours';
 import { styles } from './styles';
 
+const TONES = {
+  open: 'success',
+  paused: 'warning',
+  closed: 'neutral',
+  suspended: 'neutral',
+} as const;
+
+interface Props {
+  merchant: Merchant;
+  noOrders: NoOrders | null;
+}
+
 /** The merchant's photo, details and hours, above the menu. */
-export function Storefront({ merchant }: { merchant: Merchant }) {
-  const { name, description, cuisineTags, acceptingOrders } = merchant;
+export function Storefront({ merchant, noOrders }: Props) {
+  const { name, description, cuisineTags } = merchant;
   return (
     <>
       <Photo
@@ -32,30 +36,27 @@ export function Storefront({ merchant }: { merchant: Merchant }) {
         <Card>
           <Text variant="title">{name}</Text>
           <View style={layout.wrap}>
-            {acceptingOrders ? (
-              <StatusPill label="Open" tone="success" />
-            ) : (
-              <StatusPill label="Closed" tone="neutral" />
-            )}
+            <StatusPill label={noOrders?.label ?? 'Open'} tone={TONES[noOrders?.kind ?? 'open']} />
             <Text variant="label" color="muted" style={layout.shrink}>
               {cuisineTags.join(' · ')}
             </Text>
           </View>
           {!!description && <Text variant="detail">{description}</Text>}
           <Divider />
-          <View style={layout.row}>
-            <Icon icon={PinIcon} color="brand" />
-            <Text selectable variant="label" style={layout.fill}>
-              {merchant.addressText}
-            </Text>
-          </View>
+          <MerchantPlaceRow merchant={merchant} />
+          <UsualWait merchant={merchant} />
           <OpeningHours hours={merchant.hours} timeZone={merchant.timeZone} />
         </Card>
-        {!acceptingOrders && (
+        <OutsideHoursWarning merchant={merchant} />
+        {noOrders && (
           <Banner
             tone="warning"
             title="Not taking orders right now"
-            message="You can look at the menu, and order when they open again."
+            message={
+              noOrders.kind === 'paused'
+                ? noOrders.message
+                : 'You can look at the menu, and order when they open again.'
+            }
           />
         )}
         <SectionTitle title="Menu" />

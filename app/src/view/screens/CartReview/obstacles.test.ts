@@ -1,6 +1,7 @@
 import type { MenuItem } from '@vendor-wallet/contract';
+import { reviewCart } from '@/view/features/Cart/reviewCart';
 import { dish, USD } from '@/view/features/Order/test/samples';
-import { obstacleToPaying, reviewCart } from './review';
+import { obstacleToPaying } from './obstacles';
 
 const against = (menu?: MenuItem[]) =>
   reviewCart(
@@ -11,12 +12,14 @@ const against = (menu?: MenuItem[]) =>
     menu,
   );
 
+const tripe = { ...dish('Tacos', 450), name: 'Tripe' };
+
 const fine = {
   ...against(),
   note: '',
   online: true,
-  merchant: undefined,
-  hasMerchantLeft: false,
+  awaitsEarlierOrder: false,
+  merchant: 'known' as const,
   shortfallMinor: 0,
   currency: USD,
 };
@@ -27,16 +30,21 @@ test('the total is at today’s prices, without what is sold out or deleted', ()
   expect(against([dish('Elote', 300)]).totalMinor).toBe(300);
 });
 
-test('a menu that has not loaded leaves the decision to the server', () => {
+test('nothing is paid before the place is known', () => {
   expect(obstacleToPaying(fine)).toBeNull();
+  expect(obstacleToPaying({ ...fine, merchant: 'loading' })).not.toBeNull();
+  expect(obstacleToPaying({ ...fine, merchant: 'failed' })).toMatchObject({ remedy: 'reload' });
 });
 
 test.each([
   ['You can pay as soon as the signal is back.', { online: false }],
-  ['This vendor is closed right now.', { merchant: { isOpen: false, acceptingOrders: false } }],
+  ['Closed.', { whyNoOrders: 'Closed.', movedTo: 'Pier 9' }],
+  ['This vendor has moved to Pier 9.', { movedTo: 'Pier 9', ...against([]) }],
+  ['No longer available: Tacos.', against([{ ...tripe, available: false }, dish('Elote', 300)])],
+  ['“Tacos” is now “Tripe”.', against([tripe, dish('Elote', 350)])],
   [
-    'This vendor is not taking orders at the moment.',
-    { merchant: { isOpen: true, acceptingOrders: false } },
+    'Renamed on the menu: Tacos and 1 more.',
+    against([tripe, { ...dish('Elote', 300), name: 'Corn' }]),
   ],
   ['No longer available: Tacos and 1 more.', against([])],
   [

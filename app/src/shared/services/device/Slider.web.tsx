@@ -1,0 +1,14 @@
+import LibrarySlider, { type SliderProps } from '@react-native-community/slider';
+import { View } from 'react-native';
+
+// The library notes where its track is at each layout, which may be while the screen is sliding in.
+// It looks again only after the window is resized or scrolled.
+const measureAgain = () => window.dispatchEvent(new Event('resize'));
+
+export function Slider({ style, ...slider }: SliderProps) {
+  return (
+    <View onPointerDown={measureAgain} style={style}>
+      <LibrarySlider {...slider} />
+    </View>
+  );
+}
