@@ -10,7 +10,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { z } from 'zod';
 import { api, callRoute, isRefusal, mayHaveTakenEffect, type BodyOf } from '@/shared/services/api';
-import { attempts } from '@/shared/services/storage/attempts';
+import { attempts, type Attempt } from '@/shared/services/storage/attempts';
 import { queryClient } from './client';
 import { useSend } from './useSend';
 
@@ -21,15 +21,24 @@ type KeyedRoute = Route & { path: KeyedPath; body: z.ZodType };
 
 type ItemOf<List extends Route> = RouteOutput<List> extends Page<infer Item> ? Item : never;
 
-interface Options<Send extends Route, List extends Route> {
+interface Options<Send extends Route, List extends Route, About> {
   route: Send;
   /** The list route that finds a record by its key. */
   lookUp: List;
   /** The request took effect. It may be one from before a restart, or from another screen. */
-  onDone: (result: RouteOutput<Send> | ItemOf<List>) => void;
+  onDone: (result: RouteOutput<Send> | ItemOf<List>, about?: About) => void;
 }
 
-type Progress = { phase: 'idle' | 'sending' | 'unsent' } | { phase: 'checking'; key: string };
+interface Extras<About> {
+  params?: Record<string, string>;
+  /** Stored with the key, and given back with the outcome, also after a restart. */
+  about?: About;
+}
+
+type Request<Send extends Route, About> = Extras<About> & { body: BodyOf<Send> };
+
+type Progress = Pick<Attempt, 'about'> &
+  ({ phase: 'idle' | 'sending' | 'unsent' } | { phase: 'checking'; key: string });
 
 /** How far a route's latest request is. Every screen that can send one shares it. */
 const progressOf = (route: Route) =>
@@ -37,7 +46,9 @@ const progressOf = (route: Route) =>
     queryKey: ['attempt', route.path],
     async queryFn(): Promise<Progress> {
       const stored = await attempts.read(route);
-      return stored ? { phase: 'checking', key: stored.key } : { phase: 'idle' };
+      return stored
+        ? { phase: 'checking', key: stored.key, about: stored.about }
+        : { phase: 'idle' };
     },
     networkMode: 'always',
     staleTime: 'static',
@@ -48,25 +59,28 @@ const progressOf = (route: Route) =>
 const setProgress = (route: Route, progress: Progress) =>
   queryClient.setQueryData(progressOf(route).queryKey, progress);
 
-async function conclude(route: Route, phase: 'idle' | 'unsent') {
-  await attempts.forget(route).finally(() => setProgress(route, { phase }));
+async function conclude(route: Route, phase: 'idle' | 'unsent', about?: unknown) {
+  await attempts.forget(route).finally(() => setProgress(route, { phase, about }));
 }
 
 /** Gives nothing if no answer came, or if an earlier request is not settled yet. */
-async function sendUnderNewKey<Send extends Route>(route: Send, body: BodyOf<Send>) {
+async function sendUnderNewKey<Send extends Route>(
+  route: Send,
+  { body, params, about }: Request<Send, unknown>,
+) {
   await queryClient.query(progressOf(route));
   // Read after the wait, so that of two calls in one frame the second sees the first.
   const phase = queryClient.getQueryData(progressOf(route).queryKey)?.phase;
   if (phase === 'sending' || phase === 'checking') return null;
   const key = uuid();
-  setProgress(route, { phase: 'sending' });
+  setProgress(route, { phase: 'sending', about });
   try {
-    await attempts.keep(route, { key });
-    const result = await callRoute(route, { body, key });
+    await attempts.keep(route, { key, about });
+    const result = await callRoute(route, { body, params, key });
     await conclude(route, 'idle');
     return { result };
   } catch (error) {
-    if (mayHaveTakenEffect(error)) setProgress(route, { phase: 'checking', key });
+    if (mayHaveTakenEffect(error)) setProgress(route, { phase: 'checking', key, about });
     else await conclude(route, 'idle');
     if (isRefusal(error)) throw error;
     return null;
@@ -89,21 +103,24 @@ async function withdrawOrFind<List extends Route>({ path }: KeyedRoute, lookUp: 
  * restart, until the server has given the record or withdrawn the key. Only then is it `unsent`: the
  * request took no effect, and never will. `error` is the refusal of the last `send`.
  */
-export function useKeyedRequest<Send extends KeyedRoute, List extends Route>({
+export function useKeyedRequest<Send extends KeyedRoute, List extends Route, About = unknown>({
   route,
   lookUp,
   onDone,
-}: Options<Send, List>) {
+}: Options<Send, List, About>) {
   const progress = useQuery(progressOf(route)).data;
   const keyInDoubt = progress?.phase === 'checking' ? progress.key : undefined;
 
   const sending = useSend({
-    mutationFn: (body: BodyOf<Send>) => sendUnderNewKey(route, body),
-    onSuccess(answer) {
-      if (answer) onDone(answer.result);
+    mutationFn: (request: Request<Send, About>) => sendUnderNewKey(route, request),
+    onSuccess(answer, request) {
+      if (answer) onDone(answer.result, request.about);
     },
   });
   const phase = sending.isPending ? 'sending' : (progress?.phase ?? 'idle');
+  const about = sending.isPending
+    ? sending.variables.about
+    : (progress?.about as About | undefined);
 
   const { data: finding } = useQuery({
     queryKey: ['attempt', route.path, keyInDoubt],
@@ -116,13 +133,14 @@ export function useKeyedRequest<Send extends KeyedRoute, List extends Route>({
   const takeRecord = useEffectEvent((record: ItemOf<List>) => {
     conclude(route, 'idle');
     sending.reset();
-    onDone(record);
+    onDone(record, about);
   });
+  const takeWithdrawal = useEffectEvent(() => conclude(route, 'unsent', about));
 
   useEffect(() => {
     if (finding?.record) takeRecord(finding.record);
-    if (finding?.isWithdrawn) conclude(route, 'unsent');
-  }, [route, finding]);
+    if (finding?.isWithdrawn) takeWithdrawal();
+  }, [finding]);
 
   useEffect(() => {
     if (phase !== 'unsent') return;
@@ -146,7 +164,8 @@ export function useKeyedRequest<Send extends KeyedRoute, List extends Route>({
   return {
     phase,
     error: phase === (isWhyUnsent ? 'unsent' : 'idle') ? sending.error : null,
-    send: (body: BodyOf<Send>) => sending.mutate(body),
+    about,
+    send: (body: BodyOf<Send>, extras?: Extras<About>) => sending.mutate({ body, ...extras }),
     clearError,
     forgetFailure,
   };

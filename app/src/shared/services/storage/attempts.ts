@@ -2,8 +2,10 @@ import type { Route } from '@vendor-wallet/contract';
 import { withinSignIn } from '@/shared/services/signInScope';
 import { storage } from '.';
 
-interface Attempt {
+export interface Attempt {
   key: string;
+  /** Whatever its sender needs in order to tell of its outcome, as JSON. */
+  about?: unknown;
 }
 
 const nameOf = (route: Route) => `attempt:${route.path}`;
