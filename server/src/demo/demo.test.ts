@@ -30,9 +30,10 @@ describe('a sandbox filled by two starts at once', () => {
     expect(await listed(market, 10)).toHaveLength(7);
   });
 
-  test('each has a photo, and a profile that its owner could save unchanged', async () => {
+  test('each has a photo, a preparation time, and a profile that its owner could save unchanged', async () => {
     for (const merchant of await listed(market)) {
       expect(merchant).toMatchObject(MerchantProfile.parse(merchant));
+      expect(merchant.prepMinutes).toBeGreaterThan(0);
       const photo = await fetch(market.url + merchant.photoUrl);
       expect((await photo.blob()).type).toBe('image/webp');
     }
