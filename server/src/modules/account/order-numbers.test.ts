@@ -1,6 +1,7 @@
 import { routes } from '@vendor-wallet/contract';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { sharedMarket } from '../../../test/support/market.ts';
+import { openRelease } from '../../../test/support/releases.ts';
 
 const market = sharedMarket();
 
@@ -26,4 +27,16 @@ test('each entry of an order has its number, and no other entry has one', async 
     ['refund', number],
   ]);
   expect(await numbersOf(merchant)).toEqual([['sale', sold.number]]);
+});
+
+test('so has each such entry of release 0.1.0', async () => {
+  const release = await openRelease('0.1.0-every-ending.json.gz');
+  onTestFinished(release.market.close);
+  const { email, entries, orders } = release.people.find(
+    person => person.email === 'consumer@example.com',
+  );
+  const numberOf = orderId => orders.find(({ id }) => id === orderId)?.number ?? null;
+  const expected = entries.map(({ type, orderId }) => [type, numberOf(orderId)]).reverse();
+  expect(expected).toContainEqual(['refund', expect.any(String)]);
+  expect(await numbersOf(await release.market.signIn(email))).toEqual(expected);
 });
