@@ -58,15 +58,6 @@ export async function changeOrder(
   return changed;
 }
 
-/** Notes a refund of a locked order that was collected. The caller moves the money. */
-export const recordRefund = (tx: Tx, order: OrderRow, amountMinor: number) =>
-  changeOrder(
-    tx,
-    order,
-    { kind: 'refunded', madeBy: 'operator', amountMinor },
-    { refundedMinor: order.refundedMinor + amountMinor },
-  );
-
 export async function eraseConsumerFromOrders(tx: Tx, userId: string): Promise<void> {
   await sql`
     with erased as (

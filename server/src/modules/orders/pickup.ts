@@ -2,7 +2,6 @@ import { PICKUP_ATTEMPTS, PICKUP_LOCK_MINUTES, type routes } from '@vendor-walle
 import type { z } from 'zod';
 import { later, MINUTE_MS } from '../../platform/clock.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { resolveCases } from '../cases/index.ts';
 import { lockedUntil } from './deadlines.ts';
 import { changeOrder } from './history.ts';
 import type { MoveStep } from './transition.ts';
@@ -22,9 +21,6 @@ export const checkingCode =
       return locked(standingLock);
     }
     if (code === order.pickupCode) {
-      if (order.overdue) {
-        await resolveCases(tx, { orderId: order.id, kind: 'order_overdue' }, 'It was collected.');
-      }
       return { handOverId };
     }
     const wrongCodes = order.wrongCodes + 1;

@@ -147,6 +147,13 @@ test('what does not fit the order is refused with its cause, and moves nothing',
   expect([await read(), await entriesOf(consumer), await availabilityOf(merchant)]).toEqual(before);
 });
 
+test('nothing comes off an order that awaits a refund', async () => {
+  const { merchant, params, remove, tacos, read } = await mixedOrder(market);
+  await merchant.call(routes.requestOrderRefund, { params });
+  await expect(remove([tacos(1)])).rejects.toMatchObject({ code: 'invalid_state' });
+  expect(await read()).toMatchObject({ refundedMinor: 0, refundRequest: { amountMinor: 1650 } });
+});
+
 test('two phones that take the same taco off one copy refund it once', async () => {
   const { remove, tacos, horchata, read } = await mixedOrder(market);
   const theTaco = [tacos(1, { expectedQuantityLeft: 3 })];
@@ -169,7 +176,7 @@ test('the refund meets what its customer owes for a reversed card payment', asyn
 
 describe('a key', () => {
   test('takes items off once, also after the order has ended, and marks a dish only then', async () => {
-    const { merchant, remove, tacos, collect, read } = await mixedOrder(market, 'ready');
+    const { merchant, order, remove, tacos, collect, read } = await mixedOrder(market, 'ready');
     const send = () => remove([tacos(1, { expectedQuantityLeft: 3 })], { key: 'k', soldOut: true });
     await Promise.all([send(), send(), send()]);
     const params = { id: merchant.profile.id, itemId: merchant.menu[0].id };
@@ -180,6 +187,10 @@ describe('a key', () => {
     expect((await read()).amendments).toHaveLength(1);
     expect(await availabilityOf(merchant)).toEqual([true, true]);
     expect(await withdraw(merchant, 'k')).toBe('used');
+    const foundBy = async person =>
+      (await person.call(routes.listOrders, { query: { key: 'k' } })).items;
+    expect(await foundBy(merchant)).toMatchObject([{ id: order.id }]);
+    expect(await foundBy(await market.merchant())).toEqual([]);
   });
 
   test('serves no other body, and no other order', async () => {

@@ -20,7 +20,7 @@ import { asJson, changeOrder, type OrderWithHistory } from './history.ts';
 import { linesOf } from './present.ts';
 import { readOrder, type Party } from './queries.ts';
 import type { OrderRow, RemovalRow } from './tables.ts';
-import { withLockedOrder } from './transition.ts';
+import { refundAwaited, withLockedOrder } from './transition.ts';
 
 export const findRemovalByKey = ({ db }: Context, merchantWalletId: string, key: string) =>
   db
@@ -30,12 +30,9 @@ export const findRemovalByKey = ({ db }: Context, merchantWalletId: string, key:
     .executeTakeFirst();
 
 const notOpenToRemoval = ({ status }: OrderRow) =>
-  new Refusal(
-    'invalid_state',
-    isUnfinished(status)
-      ? 'This order awaits a refund, so nothing can be taken off it.'
-      : `This order is ${status}, so nothing can be taken off it.`,
-  );
+  isUnfinished(status)
+    ? refundAwaited()
+    : new Refusal('invalid_state', `This order is ${status}, so nothing can be taken off it.`);
 
 /** The order's lines as they would be afterwards, unless the removal does not fit them. */
 function linesAfter(order: OrderRow, { lines: wanted, reason }: Removal): OrderLine[] {
