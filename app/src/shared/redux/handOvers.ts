@@ -11,9 +11,8 @@ export const handOversSlice = createSlice({
     codeSent(ids, { payload }: PayloadAction<{ orderId: string; handOverId: string }>) {
       ids[payload.orderId] = payload.handOverId;
     },
-    handOverSettled(ids, { payload: orderId }: PayloadAction<string>) {
-      delete ids[orderId];
-    },
+    handOverSettled: (ids, { payload: orderId }: PayloadAction<string>) =>
+      Object.fromEntries(Object.entries(ids).filter(([id]) => id !== orderId)),
   },
 });
 

@@ -1,22 +1,26 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { Order } from '@vendor-wallet/contract';
+import { priceLeftMinorOf, type Order } from '@vendor-wallet/contract';
 import TickIcon from 'lucide-static/icons/check.svg';
 import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
+import { serverNow } from '@/shared/services/serverClock';
 import { layout } from '@/view/assets/styles';
 import { Banner, Button, Card, IconDisc, Screen, StickyFooter, Text } from '@/view/elements';
 import { OrderLines } from '@/view/features/Order';
 import { useStyles } from './styles';
+import { collectedAtOf } from './whyNotCollectable';
 
 interface Props {
   order: Order;
   /** The order whose own button opened the scanner, if any did. */
   openedForId: string | undefined;
+  /** The screen came by itself, perhaps under a tap that was meant for another. */
+  isLate: boolean;
   hasNext: boolean;
 }
 
 /** The code was right: shows what goes in the bag. */
-export function HandOver({ order, openedForId = order.id, hasNext }: Props) {
+export function HandOver({ order, openedForId = order.id, isLate, hasNext }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const money = useMoney();
@@ -27,12 +31,19 @@ export function HandOver({ order, openedForId = order.id, hasNext }: Props) {
           <Button
             label="Scan next"
             variant="outlined"
+            movesMoney={isLate}
             size="large"
             onPress={() => navigation.dispatch(StackActions.replace('ScanCode'))}
             style={layout.grow}
           />
         )}
-        <Button label="Done" size="large" onPress={navigation.goBack} style={layout.grow} />
+        <Button
+          label="Done"
+          size="large"
+          movesMoney={isLate}
+          onPress={navigation.goBack}
+          style={layout.grow}
+        />
       </View>
     </StickyFooter>
   );
@@ -47,13 +58,20 @@ export function HandOver({ order, openedForId = order.id, hasNext }: Props) {
           to {order.consumerName}
         </Text>
       </View>
-      {openedForId !== order.id && (
+      {isLate && (
+        <Banner
+          tone="info"
+          title="Its code got through after all"
+          message={`Collected on this phone: ${collectedAtOf(order, serverNow())}.`}
+        />
+      )}
+      {!isLate && openedForId !== order.id && (
         <Banner tone="warning" message="This isn’t the order that you opened. Check the bag." />
       )}
       <Card>
         <OrderLines order={order} />
       </Card>
-      <Banner tone="success" message={`You earned ${money.format(order.totalMinor)}.`} />
+      <Banner tone="success" message={`You earned ${money.format(priceLeftMinorOf(order))}.`} />
     </Screen>
   );
 }

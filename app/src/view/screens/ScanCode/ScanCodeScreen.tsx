@@ -1,4 +1,3 @@
-import { canMove } from '@vendor-wallet/contract';
 import CameraOffIcon from 'lucide-static/icons/camera-off.svg';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,11 +6,12 @@ import { useUnfinishedOrders } from '@/shared/queries/orders';
 import { useOnline } from '@/shared/services/connectivity';
 import { QrScanner, type ScannerRefusal } from '@/shared/services/device/QrScanner';
 import { layout } from '@/view/assets/styles';
-import { Banner, Chip, Screen, SectionTitle, Text } from '@/view/elements';
+import { Banner, Chip, Screen, SectionTitle, StickyFooter, Text } from '@/view/elements';
 import { CodeEntry } from './CodeEntry';
 import { HandOver } from './HandOver';
 import { useStyles } from './styles';
 import { usePickup } from './usePickup';
+import { isCollectable } from './whyNotCollectable';
 
 const NO_SCANNER: Record<ScannerRefusal, string> = {
   no_camera: 'This device has no camera. Type the six digits instead.',
@@ -23,18 +23,38 @@ export function ScanCodeScreen({ route }: ScreenProps<'ScanCode'>) {
   const styles = useStyles();
   const online = useOnline();
   const openedForId = route.params?.orderId;
-  const ready = useUnfinishedOrders().orders.filter(({ status }) => canMove('collect', status));
+  const ready = useUnfinishedOrders().orders.filter(isCollectable);
   const pickup = usePickup(ready, openedForId);
   const [noScanner, setNoScanner] = useState<ScannerRefusal>();
 
   if (pickup.collected) {
     return (
-      <HandOver order={pickup.collected} openedForId={openedForId} hasNext={ready.length > 0} />
+      <HandOver
+        order={pickup.collected}
+        openedForId={openedForId}
+        isLate={pickup.isLate}
+        hasNext={ready.length > 0}
+      />
     );
   }
 
+  // The camera and the list of orders scroll, so that a code's result is always in sight.
+  const footer = (pickup.order || pickup.qrFault) && (
+    <StickyFooter>
+      {!!pickup.qrFault && <Banner tone="danger" message={pickup.qrFault} />}
+      {pickup.order && (
+        <CodeEntry
+          key={pickup.order.id}
+          order={pickup.order}
+          pickup={pickup}
+          isOnlyWay={!!noScanner}
+        />
+      )}
+    </StickyFooter>
+  );
+
   return (
-    <Screen title="Scan code">
+    <Screen title="Scan code" footer={footer || undefined}>
       {!online && (
         <Banner tone="warning" message="Codes can’t be checked until the signal is back." />
       )}
@@ -48,13 +68,14 @@ export function ScanCodeScreen({ route }: ScreenProps<'ScanCode'>) {
             onUnavailable={setNoScanner}
             style={StyleSheet.absoluteFill}
           />
-          <View style={styles.target} />
+          <View style={styles.aim}>
+            <View style={styles.target} />
+          </View>
           <Text variant="label" color="onNavy" align="center" style={styles.hint}>
             Point at the customer’s QR
           </Text>
         </View>
       )}
-      {!!pickup.qrFault && <Banner tone="danger" message={pickup.qrFault} />}
       {!openedForId && ready.some(({ id }) => id !== pickup.order?.id) && (
         <>
           <SectionTitle title="To type a code, choose its order" />
@@ -71,14 +92,6 @@ export function ScanCodeScreen({ route }: ScreenProps<'ScanCode'>) {
             ))}
           </View>
         </>
-      )}
-      {pickup.order && (
-        <CodeEntry
-          key={pickup.order.id}
-          order={pickup.order}
-          pickup={pickup}
-          isOnlyWay={!!noScanner}
-        />
       )}
     </Screen>
   );
