@@ -1,4 +1,11 @@
-import { linesLeftOf, quantityLeftOf, totalOf, type MenuItem, type Order, type OrderLine } from '@vendor-wallet/contract';
+import {
+  linesLeftOf,
+  quantityLeftOf,
+  totalOf,
+  type MenuItem,
+  type Order,
+  type OrderLine,
+} from '@vendor-wallet/contract';
 import NoteIcon from 'lucide-static/icons/message-square-text.svg';
 import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
