@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { routes } from '@vendor-wallet/contract';
 import { expect } from 'vitest';
 import { AUSTIN } from '../../server/test/support/market.ts';
@@ -18,6 +19,17 @@ export const stage = (page, name) => page.getByRole('radio', { name });
 export const payButton = page => button(page, 'Pay from wallet');
 
 export const readOrder = (person, { id }) => person.call(routes.getOrder, { params: { id } });
+
+/** Changes an order as if from a phone that the test has not opened. */
+export const tellServer = (person, route, { id }, body = {}) =>
+  person.call(route, { params: { id }, body });
+
+export const takeOneOff = (merchant, { id, lines }) =>
+  merchant.call(routes.removeItems, {
+    params: { id },
+    key: randomUUID(),
+    body: { lines: [{ lineId: lines[0].id, quantity: 1 }] },
+  });
 
 export const changeItem = (merchant, item, body) =>
   merchant.call(routes.updateMenuItem, {
