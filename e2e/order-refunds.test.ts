@@ -4,7 +4,13 @@ import { button, openApp, tap } from './support/browser.ts';
 import { openSetting } from './support/forms.ts';
 import { interceptNext } from './support/late-requests.ts';
 import { doubleTap, holdReply } from './support/mishaps.ts';
-import { amountField, openMore, openOrder, openRepayment } from './support/order-refunds.ts';
+import {
+  amountField,
+  letTwentyMinutesPass,
+  openMore,
+  openOrder,
+  openRepayment,
+} from './support/order-refunds.ts';
 
 const REQUEST = /refund-request$/;
 
@@ -65,7 +71,7 @@ describe('while requests wait for support', () => {
     const vendor = await openMore(market, merchant, order);
     await expect(vendor).toShow('You can use this in 20 min.');
     expect(await button(vendor, 'Didn’t come').isDisabled()).toBe(true);
-    await market.advance(20 * 60);
+    await letTwentyMinutesPass(market, merchant);
     const reply = await holdReply(vendor, 'POST', /no-show$/, () => tap(vendor, 'Didn’t come'));
     await reply.lose();
     await expect(vendor).toShow(`${order.number} is set aside`);

@@ -2,7 +2,13 @@ import { test } from 'vitest';
 import { refundMarket } from '../../server/test/support/order-refunds.ts';
 import { openApp, tap } from '../support/browser.ts';
 import { openSetting } from '../support/forms.ts';
-import { amountField, openMore, openOrder, openRepayment } from '../support/order-refunds.ts';
+import {
+  amountField,
+  letTwentyMinutesPass,
+  openMore,
+  openOrder,
+  openRepayment,
+} from '../support/order-refunds.ts';
 import { breakRoute, LONG_NAME, photographAt } from '../support/photograph.ts';
 
 const { market, trade } = refundMarket();
@@ -16,7 +22,7 @@ test('a vendor who cannot make an order', async () => {
   const customer = await openOrder(market, consumer, order);
   const vendor = await openMore(market, merchant, order);
   await photographAt(vendor, 'You can use this in', 'no-show-too-early');
-  await market.advance(20 * 60);
+  await letTwentyMinutesPass(market, merchant);
   await photographAt(vendor, 'Sets the order aside', 'no-show-offered');
   await tap(vendor, 'Can’t make it');
   await vendor.getByLabel('Reason (optional)').fill(REASON);

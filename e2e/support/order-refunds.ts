@@ -19,14 +19,16 @@ export async function openMore(market, merchant, { number, status }) {
 export async function openRepayment(market, merchant) {
   const page = await openApp(market, { as: merchant });
   await tap(page, 'Past orders');
-  await page
-    .getByRole('group', { name: /^Order / })
-    .getByRole('button')
-    .first()
-    .click();
+  await tap(page, /Collected/);
   await tap(page, /^More for/);
   await tap(page, 'Repay the customer');
   return page;
+}
+
+/** An app learns that the clock has jumped from its next answer, which a top-up brings about. */
+export async function letTwentyMinutesPass(market, merchant) {
+  await market.advance(20 * 60);
+  await market.topUp(merchant, 500);
 }
 
 export const amountField = page => page.getByLabel('Amount');
