@@ -15,8 +15,8 @@ test('the Open card through a day', async () => {
   });
   const page = await openPhone();
   await openSwitch(page).click();
-  await market.order(consumer, merchant, { until: 'ready' });
   await photographAt(page, 'Open until 2:00 PM', 'trading-open');
+  await market.order(consumer, merchant, { until: 'ready' });
   await adjust(page);
   await photographAt(page, 'Pause new orders', 'trading-sheet');
   await tap(page, 'Pause for 20 min');

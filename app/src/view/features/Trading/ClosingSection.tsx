@@ -4,8 +4,7 @@ import { useOnline } from '@/shared/services/connectivity';
 import { useServerNow } from '@/shared/services/serverClock';
 import { clockTimeOf, nextClockTime, usualClosingTime } from '@/shared/utils/schedule';
 import { formatNearTime } from '@/shared/utils/time';
-import { Button } from '@/view/elements';
-import { TimeField } from '@/view/elements/TimeField';
+import { Button, TimeField } from '@/view/elements';
 import { shifted } from './closing';
 import { Choices, Section, type SectionProps } from './Section';
 
