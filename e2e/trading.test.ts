@@ -6,7 +6,7 @@ import { openCart, payButton, recordAlerts, stage } from './support/ordering.ts'
 import { adjust, friday, lunchStall, openSwitch, readStall } from './support/trading.ts';
 
 const STALL = /\/merchants\/[\w-]+$/;
-const EXTEND = 'Stay open 30 minutes longer';
+const EXTEND = 'Stay open 30 min longer';
 
 test('a rush: the wait shows before paying, and a pause stops the cart until it ends', async () => {
   const { market, people, merchant, openPhone } = await lunchStall();

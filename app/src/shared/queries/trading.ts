@@ -1,7 +1,7 @@
 /** The Open switch and its times. A change names a time, not a length, so a repeat adds nothing. */
 import { routes, type Merchant, type Pitch, type TradingChanges } from '@vendor-wallet/contract';
 import { useLayoutEffect } from 'react';
-import { api, fieldFaultOf, isRefusal, mayHaveTakenEffect, Refusal } from '@/shared/services/api';
+import { api, fieldFaultOf, isRefusal, Refusal } from '@/shared/services/api';
 import { serverNow } from '@/shared/services/serverClock';
 import { merchantAt } from '@/shared/utils/trading';
 import { useHasPassed } from '@/shared/utils/useHasPassed';
@@ -18,6 +18,7 @@ import { useSend } from './useSend';
 export type TradingChange = TradingChanges & Partial<Pitch>;
 
 const shows = (merchant: Merchant, change: TradingChange) =>
+  change.isOpen === merchant.isOpen ||
   Object.entries(change).every(([field, value]) => merchant[field as keyof Merchant] === value);
 
 /** There is no form here to put a field's fault beside, so it is told without the field's name. */
@@ -34,7 +35,7 @@ export function useChangeTrading(merchant: Merchant, onDone?: () => void) {
     onSuccess: saved => cacheMerchantChange(id, () => saved),
     onError: () => void refreshOwnMerchant(),
   });
-  useWhen(!!error && mayHaveTakenEffect(error) && shows(merchant, variables), () => {
+  useWhen(!!error && shows(merchant, variables), () => {
     reset();
     onDone?.();
   });

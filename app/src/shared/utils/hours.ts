@@ -1,6 +1,6 @@
 /** Opening hours are the merchant's own clock times, so no zone converts them. */
 import { spansOf, WEEKDAYS, type Hours, type Weekday } from '@vendor-wallet/contract';
-import { calendarDateOf, formatTime } from './time';
+import { calendarDateOf, formatTime, onOneLine } from './time';
 
 export const DAY_NAMES: Record<Weekday, string> = {
   mon: 'Monday',
@@ -14,7 +14,7 @@ export const DAY_NAMES: Record<Weekday, string> = {
 
 /** `18:00` as the device's locale writes it, kept on one line. The date means nothing. */
 export const formatClockTime = (time: string) =>
-  formatTime(`2024-01-15T${time}:00Z`, 'UTC').replace(/\s/g, '\u00a0');
+  onOneLine(formatTime(`2024-01-15T${time}:00Z`, 'UTC'));
 
 /** `11:00 AM–1:00 PM, 6:00 PM–2:00 AM`, `24 hours` or `Closed`, for `hours[day]`. */
 export function formatDayHours(times: string[] | undefined, separator = ', ') {

@@ -8,7 +8,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   momentOf,
-  roundUp,
+  onOneLine,
   wallClockOf,
 } from './time';
 
@@ -74,13 +74,14 @@ export function formatHoursToday(schedule: Schedule, nowMs: number, separator = 
   const own = formatDayHours(times, separator);
   const last = stretchesOn(today - DAY_MS, schedule).pop();
   if (!last || last.until <= wallClockOf(nowMs, schedule.timeZone)) return own;
-  const rest = `Since yesterday, until ${formatTime(last.until, 'UTC')}`;
+  const rest = `Since yesterday, until ${onOneLine(formatTime(last.until, 'UTC'))}`;
   return times?.length ? rest + separator + own : rest;
 }
 
 /** When a merchant that opens at `nowMs` closes, or null if its hours never end. */
 export function usualClosingTime(schedule: Schedule, nowMs: number): string | null {
-  const after = (ms: number) => new Date(roundUp(nowMs + ms, QUARTER_HOUR_MS)).toISOString();
+  const after = (ms: number) =>
+    new Date(Math.ceil((nowMs + ms) / QUARTER_HOUR_MS) * QUARTER_HOUR_MS).toISOString();
   const stretch = nextStretch(schedule, nowMs);
   if (!stretch || stretch.from - wallClockOf(nowMs, schedule.timeZone) > EARLY_START_MS) {
     return after(UNPLANNED_MS);

@@ -29,6 +29,9 @@ function formatter(options: Intl.DateTimeFormatOptions, locale?: string) {
 /** `1:05 PM` */
 export const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });
 
+/** Keeps a time from breaking before its AM or PM. */
+export const onOneLine = (time: string) => time.replace(/\s/g, '\u00a0');
+
 /** `Jan 6, 2027` */
 export const formatDate = formatter({ year: 'numeric', month: 'short', day: 'numeric' });
 
@@ -79,8 +82,6 @@ export function momentOf(wallMs: number, nowMs: number, timeZone: string) {
   return readings.find(ms => ms > nowMs && wallClockOf(ms, timeZone) === wallMs) ?? byOldOffset;
 }
 
-export const roundUp = (ms: number, stepMs: number) => Math.ceil(ms / stepMs) * stepMs;
-
 /** 0 for a moment today, 1 for tomorrow and -1 for yesterday. */
 export const daysFromToday = (moment: Moment, nowMs: number, timeZone?: string) =>
   (calendarDateOf(moment, timeZone).getTime() - calendarDateOf(nowMs, timeZone).getTime()) / DAY_MS;
@@ -106,7 +107,7 @@ export const formatDayAndTime = (moment: Moment, nowMs: number, timeZone?: strin
 
 /** `2:00 PM`, or with its day, `2:00 PM tomorrow`, unless it is today or within half a day. */
 export function formatNearTime(moment: Moment, nowMs: number, timeZone?: string) {
-  const time = formatTime(moment, timeZone);
+  const time = onOneLine(formatTime(moment, timeZone));
   const isNear = Math.abs(new Date(moment).getTime() - nowMs) <= DAY_MS / 2;
   return isNear || daysFromToday(moment, nowMs, timeZone) === 0
     ? time

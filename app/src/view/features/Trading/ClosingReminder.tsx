@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { useChangeTrading } from '@/shared/queries/trading';
 import { useOnline } from '@/shared/services/connectivity';
-import { formatTime } from '@/shared/utils/time';
+import { formatTime, onOneLine } from '@/shared/utils/time';
 import { layout, radius, space, themedStyles } from '@/view/assets/styles';
 import { Button, ErrorBanner, IconButton, Text } from '@/view/elements';
 import { EXTEND_MINUTES, shifted, useNearClosingTime } from './closing';
@@ -29,13 +29,13 @@ function Reminder({ merchant, closingAt }: { merchant: Merchant; closingAt: stri
       <View style={styles.bar}>
         <View role="status" style={layout.fill}>
           <Text variant="action" color="warning">
-            Closing at {formatTime(closingAt, merchant.timeZone).replace(/\s/g, '\u00a0')}
+            Closing at {onOneLine(formatTime(closingAt, merchant.timeZone))}
           </Text>
           {!online && <Text variant="caption">Extending needs a signal.</Text>}
         </View>
         <Button
           label={`+${EXTEND_MINUTES} min`}
-          aria-label={`Stay open ${EXTEND_MINUTES} minutes longer`}
+          aria-label={`Stay open ${EXTEND_MINUTES} min longer`}
           size="small"
           disabled={!online}
           busy={!!change.sending}

@@ -1,7 +1,7 @@
 import { useChangeTrading } from '@/shared/queries/trading';
 import { useOnline } from '@/shared/services/connectivity';
 import { serverNow } from '@/shared/services/serverClock';
-import { MINUTE_MS, roundUp } from '@/shared/utils/time';
+import { MINUTE_MS } from '@/shared/utils/time';
 import { Button } from '@/view/elements';
 import { Choices, Section, type SectionProps } from './Section';
 
@@ -9,7 +9,7 @@ const PAUSE_MINUTES = [10, 20, 30];
 
 /** On a whole minute, so that the time that customers read is the time that it ends. */
 const endOfPause = (minutes: number) =>
-  new Date(roundUp(serverNow() + minutes * MINUTE_MS, MINUTE_MS)).toISOString();
+  new Date((Math.round(serverNow() / MINUTE_MS) + minutes) * MINUTE_MS).toISOString();
 
 export function PauseSection({ merchant, onDone }: SectionProps) {
   const change = useChangeTrading(merchant, onDone);

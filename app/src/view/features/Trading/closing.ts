@@ -2,7 +2,7 @@ import type { Merchant } from '@vendor-wallet/contract';
 import { MINUTE_MS } from '@/shared/utils/time';
 import { useHasPassed } from '@/shared/utils/useHasPassed';
 
-export const REMIND_MINUTES = 10;
+const REMIND_MINUTES = 10;
 export const EXTEND_MINUTES = 30;
 
 export const shifted = (time: string, minutes: number) =>

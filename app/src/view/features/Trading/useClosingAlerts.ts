@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useMe } from '@/shared/queries/me';
 import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { useTradingClock } from '@/shared/queries/trading';
@@ -13,6 +14,7 @@ import { useNearClosingTime } from './closing';
 export function useClosingAlerts() {
   useTradingClock();
   const { notificationsEnabled } = useMe();
+  const screens = useContext(NavigationContainerRefContext);
   const online = useOnline();
   const { data, isFetchedAfterMount } = useOwnMerchant();
   // What was saved before a restart is too old to raise an alert.
@@ -24,7 +26,8 @@ export function useClosingAlerts() {
 
   const announce = useEffectEvent((words: string, time: string, body: string) => {
     const title = `${words} ${formatTime(time, merchant?.timeZone)}`;
-    showToast(`${title}. ${body}`);
+    // The Dashboard says it already, and a toast would cover its stages.
+    if (screens?.getCurrentRoute()?.name !== 'Dashboard') showToast(`${title}. ${body}`);
     if (notificationsEnabled) notifications.show({ id: 'closing-time', title, body });
   });
 
