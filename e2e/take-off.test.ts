@@ -43,7 +43,10 @@ test('a dish runs out after Accept: three taps, and everything shows what is lef
   await tap(stall, 'Just 1: Tacos');
   await expect(stall).toShow('Take off 1 of 3 × Tacos?');
   await toggle(stall, 'Mark it sold out').click();
+  await loseNextReply(stall, 'POST', '**/remove-items');
   await tap(stall, REFUND_A_TACO);
+  await expect(stall).toShow(`Took 1 × Tacos off ${order.number}`);
+  await expect(sheetOf(stall, order)).not.toBeVisible();
   await expect(phone).toShow('−$4.50');
   expect(await availabilityOf(merchant)).toEqual([true, false]);
 

@@ -55,6 +55,7 @@ test('taking a dish off', async () => {
 
   const phone = await openApp(market, { as: consumer });
   await track(phone, order);
+  await phone.setViewportSize({ width: 320, height: 640 });
   await phone.getByText('Horchata', { exact: true }).evaluate(line => line.scrollIntoView());
   await photograph(phone, 'take-off-receipt');
 });

@@ -6,6 +6,7 @@ import { useOwnMenu } from '@/shared/queries/menu';
 import { useOnline } from '@/shared/services/connectivity';
 import { layout } from '@/view/assets/styles';
 import { Banner, Button, ErrorBanner, QuantityControl, Text, Toggle } from '@/view/elements';
+import { useTapGuard } from '@/view/elements/useTapGuard';
 import { mostToTakeOff } from './DishChoices';
 import { DoubtBanner } from './DoubtBanner';
 import { priceOf, type Choice, type TakeOff } from './useTakeOff';
@@ -41,13 +42,20 @@ export function ConfirmTakeOff({ order, chosen, request, isDone, onBack }: Props
   const [quantity, setQuantity] = useState(chosen.quantity);
   const [soldOut, setSoldOut] = useState(true);
   const dish = useOwnMenu()?.find(({ id }) => id === line.menuItemId);
+  const isGuarded = useTapGuard(line.id);
   const choice = { line, quantity };
   const most = mostToTakeOff(order, line);
   // Until its own request is settled, a change to the order may be that request's doing.
   const isBusy = isDone || request.isUnsettled;
   const outdated = !isBusy && whyOutdated(order, choice);
   const back = (
-    <Button label="Back" aria-label="Back to the order" variant="quiet" onPress={onBack} />
+    <Button
+      label="Back"
+      aria-label="Back to the order"
+      variant="quiet"
+      disabled={isBusy}
+      onPress={onBack}
+    />
   );
 
   if (outdated) {
@@ -72,36 +80,39 @@ export function ConfirmTakeOff({ order, chosen, request, isDone, onBack }: Props
           The customer is told, and gets {price} back at once.
         </Text>
       </View>
-      {most > 1 && (
-        <View style={layout.row}>
-          <Text variant="item" style={layout.fill}>
-            How many come off
-          </Text>
-          <QuantityControl
-            name="to take off"
-            value={quantity}
-            min={1}
-            max={most}
-            disabled={isBusy}
-            onChange={setQuantity}
-          />
-        </View>
-      )}
-      {dish && (
-        <View style={layout.row}>
-          <Text variant="item" style={layout.fill}>
-            {dish.available ? 'Mark it sold out' : 'It is sold out already'}
-          </Text>
-          {dish.available && (
-            <Toggle
-              label="Mark it sold out"
-              value={soldOut}
+      {/* The second half of a double tap on the dish must change nothing here. */}
+      <View pointerEvents={isGuarded ? 'none' : 'auto'} style={layout.stack}>
+        {most > 1 && (
+          <View style={layout.row}>
+            <Text variant="item" style={layout.fill}>
+              How many come off
+            </Text>
+            <QuantityControl
+              name="to take off"
+              value={quantity}
+              min={1}
+              max={most}
               disabled={isBusy}
-              onChange={setSoldOut}
+              onChange={setQuantity}
             />
-          )}
-        </View>
-      )}
+          </View>
+        )}
+        {dish && (
+          <View style={layout.row}>
+            <Text variant="item" style={layout.fill}>
+              {dish.available ? 'Mark it sold out' : 'It is sold out already'}
+            </Text>
+            {dish.available && (
+              <Toggle
+                label="Mark it sold out"
+                value={soldOut}
+                disabled={isBusy}
+                onChange={setSoldOut}
+              />
+            )}
+          </View>
+        )}
+      </View>
       {request.asked?.orderId === order.id && <DoubtBanner request={request} />}
       <ErrorBanner error={request.error} />
       <Button
@@ -114,7 +125,7 @@ export function ConfirmTakeOff({ order, chosen, request, isDone, onBack }: Props
         busy={isBusy && online}
         onPress={() => request.takeOff(order, choice, soldOut)}
       />
-      {!isBusy && back}
+      {back}
     </>
   );
 }

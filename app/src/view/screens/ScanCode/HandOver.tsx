@@ -68,9 +68,12 @@ export function HandOver({ order, openedForId = order.id, isLate, hasNext }: Pro
       {!isLate && openedForId !== order.id && (
         <Banner tone="warning" message="This isn’t the order that you opened. Check the bag." />
       )}
-      <Card>
-        <OrderLines order={order} />
-      </Card>
+      {/* A keyboard needs something to focus in order to scroll a long order. */}
+      <View role="group" aria-label="In the bag" tabIndex={0}>
+        <Card>
+          <OrderLines order={order} />
+        </Card>
+      </View>
       <Banner tone="success" message={`You earned ${money.format(priceLeftMinorOf(order))}.`} />
     </Screen>
   );
