@@ -13,12 +13,14 @@ function usePayment() {
   const isFresh = useAppSelector(({ cart }) => !!cart.isFresh);
   const isCartOnTop = () => navigation.getState()?.routes.at(-1)?.name === 'CartReview';
 
+  /** A cart that is in sight, and has changed since, tells of the order itself. */
   function tellOf(order: Order) {
-    if (isCartOnTop() && isExactly(store.getState().cart, order)) {
+    const { cart } = store.getState();
+    if (!isCartOnTop() || cart.merchant?.id !== order.merchantId) {
+      showToast(`Your order ${order.number} at ${order.merchantName} went through.`);
+    } else if (isExactly(cart, order)) {
       navigation.dispatch(StackActions.popTo('ConsumerTabs', { screen: 'Orders' }));
       navigation.navigate('OrderTracking', { orderId: order.id });
-    } else {
-      showToast(`Your order ${order.number} at ${order.merchantName} went through.`);
     }
   }
 

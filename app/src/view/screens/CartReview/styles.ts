@@ -8,9 +8,12 @@ export const useStyles = themedStyles(colors => ({
   controls: { ...layout.wrap, justifyContent: 'space-between', marginTop: space.dash },
   obstacle: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     borderRadius: radius.control,
     backgroundColor: colors.warningTint,
   },
-  obstacleText: { flex: 1, padding: space.spoon },
+  // On a small phone, a wide remedy goes under the words.
+  obstacleText: { flexGrow: 1, flexShrink: 1, flexBasis: 190, padding: space.spoon },
 }));
