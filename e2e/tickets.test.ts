@@ -138,6 +138,30 @@ test('a customer hears of changes that come together, and of a refund after pick
   await expect(page.getByRole('list', { name: 'Progress' })).toShow('Items taken off · $4.50');
 });
 
+test('a refund that was told once is not told again after a restart', async () => {
+  const { consumer, merchant, order } = await anOrder({ until: 'ready' });
+  const page = await openApp(market, { as: consumer });
+  await openTab(page, 'Orders');
+  await expect(cardOf(page, order)).toShow('Ready');
+  await tellServer(merchant, routes.collectOrder, order, { code: order.pickupCode });
+  await expect(cardOf(page, order)).toShow('Collected');
+  await refundOrder(market.ctx, order.id, 'case:1', 200);
+  await expect(page).toShow(`Refund made: ${order.number}`);
+  await soon(() => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).toContain(
+    'seenAtMs',
+  );
+
+  // The past orders come last, as they may on a slow link.
+  await page.route(/stage=finished/, route =>
+    page.waitForTimeout(500).then(() => route.continue()),
+  );
+  const alerts = await recordAlerts(page);
+  await page.waitForResponse(/stage=finished/);
+  await refundOrder(market.ctx, order.id, 'case:2', 100);
+  await soon(async () => (await alerts()).notices.join()).toContain('was refunded');
+  expect((await alerts()).notices).toEqual([expect.stringContaining('$1.00 was refunded')]);
+});
+
 test('a phone that rejects as another accepts is told, and its tick takes effect', async () => {
   const { order, ...people } = await anOrder();
   const page = await openApp(market, { as: people.merchant });

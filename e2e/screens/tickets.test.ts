@@ -43,6 +43,8 @@ async function loseSignalPastDeadline(page) {
 test('tickets on a bad day', async () => {
   const { merchant, absent, late, fresh } = await badDay();
   const page = await openApp(market, { as: merchant });
+  await cardOf(page, fresh).waitFor();
+  await photograph(page, 'ticket-new');
   await tap(page, `More for ${fresh.number}`);
   await photographAt(page, 'Accept, ready in', 'ticket-more-new');
   await tap(page, 'Close');
@@ -56,17 +58,16 @@ test('tickets on a bad day', async () => {
   await stage(page, 'Ready').click();
   await photographAt(page, 'Set aside', 'ticket-folded');
   await tap(page, 'Set aside · 1');
-  await cardOf(page, absent).scrollIntoViewIfNeeded();
-  await photograph(page, 'ticket-set-aside');
+  await photographAt(page, absent.number, 'ticket-set-aside');
 
   await stage(page, 'New').click();
+  await loseSignalPastDeadline(page);
+  await photographAt(page, 'Time is up', 'ticket-time-up');
+  await page.context().setOffline(false);
   await tap(page, `Reject ${fresh.number}`);
   await page.getByRole('radio', { name: 'Sold out' }).click();
   await page.getByRole('checkbox').click();
-  await loseSignalPastDeadline(page);
   await tellServer(merchant, routes.acceptOrder, fresh);
-  await photographAt(page, 'Time is up', 'ticket-time-up');
-  await page.context().setOffline(false);
   await photographAt(page, 'Not rejected', 'ticket-reject-too-late');
 });
 
@@ -87,6 +88,7 @@ test('a customer’s orders on a bad day', async () => {
   }
   await page.getByRole('list', { name: 'Progress' }).scrollIntoViewIfNeeded();
   await photograph(page, 'tracking-amended');
+  await page.setViewportSize({ width: 320, height: 640 });
   await page.getByText('of which').scrollIntoViewIfNeeded();
   await photograph(page, 'tracking-receipt');
 

@@ -6,4 +6,4 @@ export { OrderFlow } from './OrderFlow';
 export { OrderLines } from './OrderLines';
 export { endedByRefund, exceptionOf, isOutOfTime, STATUS_LOOKS, type Look } from './statusLooks';
 export { useOrderSheet } from './useOrderSheet';
-export { describeOrder, summariseLines } from './wording';
+export { describeOrder, summariseLines, summariseRemoved } from './wording';

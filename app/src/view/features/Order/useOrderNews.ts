@@ -1,8 +1,8 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { isUnfinished, type Order } from '@vendor-wallet/contract';
-import { useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { awaitsRefund, isUnfinished, type Order } from '@vendor-wallet/contract';
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useMoney } from '@/shared/queries/config';
-import { useEndedOrders } from '@/shared/queries/endedOrders';
+import { useEndedOrders, type EndedOrder } from '@/shared/queries/endedOrders';
 import { useMe } from '@/shared/queries/me';
 import { usePastOrders, type OrdersById } from '@/shared/queries/orders';
 import { notifications } from '@/shared/services/device/notifications';
@@ -24,6 +24,7 @@ export function useOrderNews(unfinished: OrdersById | undefined, expectsNews: bo
   const ended = freshDataOf(useEndedOrders());
   // Any of a consumer's past orders may be repaid. A merchant's are too many to fetch at each hint.
   const past = freshDataOf(usePastOrders({ enabled: role === 'consumer' }));
+  const [startedMs] = useState(Date.now);
   const known = useRef<Map<string, Order>>(undefined);
 
   useEffect(() => {
@@ -49,9 +50,12 @@ export function useOrderNews(unfinished: OrdersById | undefined, expectsNews: bo
 
   useEffect(() => {
     if (!unfinished) return;
+    // An end that was saved before a restart is not read again, unless it awaits a refund.
+    const isUpToDate = ({ order, seenAtMs }: EndedOrder) =>
+      seenAtMs >= startedMs || awaitsRefund(order);
     const copies = [
       ...Object.values(unfinished),
-      ...(ended ?? []).map(({ order }) => order),
+      ...(ended ?? []).filter(isUpToDate).map(({ order }) => order),
       ...(past?.pages ?? []).flatMap(page => page.items),
     ];
     const before = known.current;
@@ -62,7 +66,7 @@ export function useOrderNews(unfinished: OrdersById | undefined, expectsNews: bo
         announce(earlier, order);
       }
     }
-  }, [unfinished, ended, past]);
+  }, [unfinished, ended, past, startedMs]);
 }
 
 /** Of each order among the copies, the newest that has been seen. */

@@ -67,8 +67,16 @@ export function describeOrder(order: Order, role: Role, currency: Currency) {
   };
 }
 
+const summarise = (lines: Order['lines']) =>
+  lines.map(line => `${line.quantity} × ${line.nameSnapshot}`).join(', ');
+
 /** What is left of an order, as `2 × Tacos, 1 × Horchata`. */
-export const summariseLines = (order: Order) =>
-  linesLeftOf(order)
-    .map(line => `${line.quantity} × ${line.nameSnapshot}`)
-    .join(', ');
+export const summariseLines = (order: Order) => summarise(linesLeftOf(order));
+
+/** The same for what was taken off it. */
+export const summariseRemoved = ({ lines }: Order) =>
+  summarise(
+    lines
+      .filter(line => line.removedQuantity > 0)
+      .map(line => ({ ...line, quantity: line.removedQuantity })),
+  );

@@ -28,14 +28,11 @@ export function StageList({ stage, onOpen, onFailure, header, awaiting, contentS
     () => (stage.status === 'accepted' ? totalsToCook(stage.orders) : []),
     [stage],
   );
+  const unfolded = useMemo(() => (isUnfolded ? stage.setAside : []), [stage, isUnfolded]);
   // One more dish in the totals can push every ticket down.
   const rows = useMemo(
-    () => [
-      { id: `${totals.length} dishes` },
-      ...stage.orders,
-      ...(isUnfolded ? stage.setAside : []),
-    ],
-    [stage, totals, isUnfolded],
+    () => [{ id: `${totals.length} dishes` }, ...stage.orders, ...unfolded],
+    [stage, totals, unfolded],
   );
   const isSettling = useIsSettling(rows);
   const refreshControl = usePullToRefresh(() =>
@@ -65,13 +62,12 @@ export function StageList({ stage, onOpen, onFailure, header, awaiting, contentS
           isOpen={isUnfolded}
           onToggle={() => setUnfolded(!isUnfolded)}
         >
-          {isUnfolded &&
-            stage.setAside.map(order => (
-              <Ticket key={order.id} order={order} onOpen={onOpen} onFailure={onFailure} />
-            ))}
+          {unfolded.map(order => (
+            <Ticket key={order.id} order={order} onOpen={onOpen} onFailure={onFailure} />
+          ))}
         </SetAsideFold>
       }
-      ListEmptyComponent={awaiting ?? <Notice {...stage.empty} />}
+      ListEmptyComponent={awaiting ?? (unfolded.length > 0 ? null : <Notice {...stage.empty} />)}
       initialNumToRender={3}
       maxToRenderPerBatch={2}
       windowSize={5}

@@ -6,7 +6,7 @@ import { useMe } from '@/shared/queries/me';
 import { useOrder } from '@/shared/queries/orders';
 import { AwaitingData, Banner, IconRow, RowGroup, Screen, SectionTitle } from '@/view/elements';
 import { MerchantZoneNote } from '@/view/features/MerchantZone';
-import { describeOrder } from '@/view/features/Order';
+import { describeOrder, summariseRemoved } from '@/view/features/Order';
 import { RefundRequestPanel } from '@/view/features/OrderRefund';
 import { PickupPlace } from '@/view/features/Pitch';
 import { OrderActions } from './OrderActions';
@@ -29,6 +29,7 @@ export function OrderTrackingScreen({ route }: ScreenProps<'OrderTracking'>) {
   }
 
   const { refund } = describeOrder(order, role, currency);
+  const removed = isUnfinished(order.status) && summariseRemoved(order);
   return (
     <Screen
       title={`Order ${order.number}`}
@@ -36,7 +37,13 @@ export function OrderTrackingScreen({ route }: ScreenProps<'OrderTracking'>) {
       footer={<OrderActions order={order} role={role} />}
       onRefresh={query.refetch}
     >
-      {!!refund && <Banner tone="success" message={refund} />}
+      {!!refund && (
+        <Banner
+          tone="success"
+          title={removed ? `Taken off: ${removed}` : undefined}
+          message={refund}
+        />
+      )}
       <RefundRequestPanel order={order} role={role} />
       {!!order.pickupCode && isUnfinished(order.status) && !awaitsRefund(order) && (
         <PickupCode orderId={order.id} code={order.pickupCode} />
