@@ -14,7 +14,8 @@ async function withOrders(count, device) {
   const orders = [];
   while (orders.length < count)
     orders.push(await market.order(consumer, merchant, { note: 'No onions' }));
-  return { consumer, merchant, orders, page: await openApp(market, { as: merchant, ...device }) };
+  const page = await openApp(market, { as: merchant, position: merchant.profile, ...device });
+  return { consumer, merchant, orders, page };
 }
 
 test('more than 50 unfinished orders are all there, oldest first', async () => {

@@ -152,11 +152,12 @@ test('a refund that was told once is not told again after a restart', async () =
   );
 
   // The past orders come last, as they may on a slow link.
-  await page.route(/stage=finished/, route =>
-    page.waitForTimeout(500).then(() => route.continue()),
-  );
-  const alerts = await recordAlerts(page);
-  await page.waitForResponse(/stage=finished/);
+  let alerts;
+  const past = await holdReply(page, 'GET', /stage=finished/, async () => {
+    alerts = await recordAlerts(page);
+    await page.waitForResponse(/stage=unfinished/);
+  });
+  await past.deliver();
   await refundOrder(market.ctx, order.id, 'case:2', 100);
   await soon(async () => (await alerts()).notices.join()).toContain('was refunded');
   expect((await alerts()).notices).toEqual([expect.stringContaining('$1.00 was refunded')]);
