@@ -28,7 +28,7 @@ describe('while requests wait for support', () => {
     );
     await reply.lose();
     await expect(vendor).toShow(`Refund requested: ${order.number}`);
-    await expect(customer).toShow(/The vendor asked for a refund of \$13.50[^]*Out of gas/);
+    await expect(customer).toShow(/The vendor asked for a refund of \$13.50: “Out of gas”/);
 
     await resolveLatest();
     await expect(customer).toShow('Support said no, so the order goes ahead.');
@@ -37,7 +37,7 @@ describe('while requests wait for support', () => {
     await doubleTap(vendor, 'Ask to refund $13.50');
     await expect(customer).toShow('Order on hold');
     await operate('refund');
-    await expect(customer).toShow('The vendor asked for a refund, and $13.50 was granted.');
+    await expect(customer).toShow('$13.50 was granted. The vendor asked for a refund.');
     expect(await balances()).toEqual([1350, 0]);
   });
 

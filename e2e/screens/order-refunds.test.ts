@@ -23,7 +23,7 @@ test('a vendor who cannot make an order', async () => {
   const vendor = await openMore(market, merchant, order);
   await photographAt(vendor, 'You can use this in', 'no-show-too-early');
   await letTwentyMinutesPass(market, merchant);
-  await photographAt(vendor, 'Sets the order aside', 'no-show-offered');
+  await photographAt(vendor, 'Sets it aside', 'no-show-offered');
   await tap(vendor, 'Can’t make it');
   await vendor.getByLabel('Reason (optional)').fill(REASON);
   await photographAt(vendor, 'Ask to refund', 'refund-ask');

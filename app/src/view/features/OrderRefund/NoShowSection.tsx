@@ -39,8 +39,8 @@ export function NoShowSection({ order, onDone }: OrderSectionProps) {
       />
       <Text variant="caption" color="muted" align="center">
         {minutesToWait > 0
-          ? `You can use this in ${minutesToWait} min. The customer has ${NO_SHOW_AFTER_MINUTES} minutes to come.`
-          : 'Sets the order aside, and tells the customer and support.'}
+          ? `You can use this in ${minutesToWait} min.`
+          : 'Sets it aside and tells the customer.'}
       </Text>
       <ErrorBanner error={noting.error} />
     </View>

@@ -69,8 +69,8 @@ export function RefundForm({ order, role, onDone }: Props) {
   return (
     <>
       <Text variant="detail" color="muted">
-        If support agrees, {describeGranting(opened, role)}. That can happen at once
-        {isRepayment ? '.' : ', and until then the order is on hold.'}
+        {isRepayment ? 'Support decides' : 'The order is on hold until support decides'}, which can
+        be at once. If they agree, {describeGranting(opened, role)}.
       </Text>
       {isRepayment && (
         <FormField

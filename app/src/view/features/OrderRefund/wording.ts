@@ -64,10 +64,10 @@ export function describeRequest(order: Order, role: Role, currency: Currency) {
   // A granted request holds the amount that was refunded, which support may have changed.
   const asked =
     request.status === 'granted'
-      ? `${who} asked for a refund, and ${amount} was granted.`
-      : `${who} asked for a refund of ${amount}.`;
-  const reason = request.reason ? `\nReason: “${request.reason}”` : '';
-  return { tone, title, message: `${asked} ${next}`.trim() + reason };
+      ? `${amount} was granted. ${who} asked for a refund`
+      : `${who} asked for a refund of ${amount}`;
+  const reason = request.reason ? `: “${request.reason}”` : '.';
+  return { tone, title, message: `${asked}${reason}\n${next}`.trim() };
 }
 
 export const describeGrounds = (grounds: TurnDownGround[]): string =>
