@@ -9,6 +9,8 @@ const OUTCOMES: Record<string, string> = {
   unchanged: 'Nothing to do.',
 };
 
+const LINES_ON_A_SCREEN = 40;
+
 const RULES =
   'top top-mid top-left top-right bottom bottom-mid bottom-left bottom-right left left-mid mid mid-mid right right-mid';
 const NO_RULES = Object.fromEntries(RULES.split(' ').map(rule => [rule, '']));
@@ -79,9 +81,12 @@ export function asText({ mode, currency, report }: Answer): string {
     ([name, content = []]) =>
       content.length === 0 ? [] : `${labelOf(name)}\n${sectionOf(content, currency)}`,
   );
+  const heading = outcome && `${OUTCOMES[String(outcome)]} ${defuse(String(summary))}`;
+  const hasScrolledAway = sections.join('\n').split('\n').length > LINES_ON_A_SCREEN;
   const parts = [
-    outcome && `${OUTCOMES[String(outcome)]} ${defuse(String(summary))}`,
+    heading,
     ...sections,
+    hasScrolledAway && heading,
     caseId && `Recorded as case ${caseId}.`,
     more && 'There is more: use --skip or --limit.',
     clean !== undefined && (clean ? 'The books are clean.' : 'THE BOOKS ARE OFF.'),
