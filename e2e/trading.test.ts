@@ -21,9 +21,9 @@ test('a rush: the wait shows before paying, and a pause stops the cart until it 
   const reply = await holdReply(vendor, 'PATCH', STALL, () => tap(vendor, 'Pause for 20 min'));
   await reply.lose();
   await expect(vendor.getByRole('dialog')).not.toBeVisible();
-  await expect(vendor).toShow(/Paused until 12:2\d PM/);
+  await expect(vendor).toShow(/Paused until 12:2\d\sPM/);
   await expect(vendor.getByRole('alert')).not.toBeVisible();
-  await expect(customer).toShow(/paused orders until 12:2\d PM/);
+  await expect(customer).toShow(/paused orders until 12:2\d\sPM/);
   await expect(payButton(customer)).toBeDisabled();
 
   await adjust(vendor);
