@@ -4,9 +4,10 @@ import { useOnline } from '@/shared/services/connectivity';
 import { useServerNow } from '@/shared/services/serverClock';
 import { clockTimeOf, nextClockTime, usualClosingTime } from '@/shared/utils/schedule';
 import { formatNearTime } from '@/shared/utils/time';
-import { Button, TimeField } from '@/view/elements';
+import { Button, ErrorBanner, TimeField } from '@/view/elements';
+import { Choices, SheetSection } from '@/view/elements/SheetSection';
 import { shifted } from './closing';
-import { Choices, Section, type SectionProps } from './Section';
+import type { SectionProps } from './sections';
 
 const SHIFTS = [
   { minutes: -30, label: '−30 min', 'aria-label': 'Close 30 min earlier' },
@@ -23,7 +24,7 @@ export function ClosingSection({ merchant, onDone }: SectionProps) {
   const shown = picked ?? openUntil ?? usualClosingTime(merchant, nowMs);
 
   return (
-    <Section title={openUntil ? 'Closing time' : 'No closing time is set'} error={change.error}>
+    <SheetSection title={openUntil ? 'Closing time' : 'No closing time is set'}>
       <TimeField
         label="Closing time"
         value={shown ? clockTimeOf(shown, timeZone) : '00:00'}
@@ -45,6 +46,7 @@ export function ClosingSection({ merchant, onDone }: SectionProps) {
           }))}
         />
       )}
-    </Section>
+      <ErrorBanner error={change.error} />
+    </SheetSection>
   );
 }

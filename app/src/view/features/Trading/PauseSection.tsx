@@ -2,8 +2,9 @@ import { useChangeTrading } from '@/shared/queries/trading';
 import { useOnline } from '@/shared/services/connectivity';
 import { serverNow } from '@/shared/services/serverClock';
 import { MINUTE_MS } from '@/shared/utils/time';
-import { Button } from '@/view/elements';
-import { Choices, Section, type SectionProps } from './Section';
+import { Button, ErrorBanner } from '@/view/elements';
+import { Choices, SheetSection } from '@/view/elements/SheetSection';
+import type { SectionProps } from './sections';
 
 const PAUSE_MINUTES = [10, 20, 30];
 
@@ -15,7 +16,7 @@ export function PauseSection({ merchant, onDone }: SectionProps) {
   const change = useChangeTrading(merchant, onDone);
   const disabled = !useOnline() || !!change.sending;
   return (
-    <Section title="Pause new orders" error={change.error}>
+    <SheetSection title="Pause new orders">
       <Choices
         choices={PAUSE_MINUTES.map(minutes => ({
           label: `${minutes} min`,
@@ -31,6 +32,7 @@ export function PauseSection({ merchant, onDone }: SectionProps) {
           onPress={() => change.send({ pausedUntil: null })}
         />
       )}
-    </Section>
+      <ErrorBanner error={change.error} />
+    </SheetSection>
   );
 }

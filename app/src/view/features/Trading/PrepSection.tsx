@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useChangeTrading } from '@/shared/queries/trading';
 import { useOnline } from '@/shared/services/connectivity';
 import { layout } from '@/view/assets/styles';
-import { Chip, Text } from '@/view/elements';
-import { Section } from './Section';
+import { Chip, ErrorBanner, Text } from '@/view/elements';
+import { SheetSection } from '@/view/elements/SheetSection';
 
 const TITLE = 'Usual preparation time';
 const PREP_MINUTES = [5, 10, 15, 20, 30, 45];
@@ -15,7 +15,7 @@ export function PrepSection({ merchant }: { merchant: Merchant }) {
   const chosen = merchant.prepMinutes ?? null;
   const choices = [...new Set([...PREP_MINUTES, chosen, null])];
   return (
-    <Section title={TITLE} error={change.error}>
+    <SheetSection title={TITLE}>
       <View role="radiogroup" aria-label={TITLE} style={layout.wrap}>
         {choices.map(prepMinutes => (
           <Chip
@@ -31,6 +31,7 @@ export function PrepSection({ merchant }: { merchant: Merchant }) {
       <Text variant="caption" color="muted">
         Customers see it before they pay, and Accept gives it as the estimate.
       </Text>
-    </Section>
+      <ErrorBanner error={change.error} />
+    </SheetSection>
   );
 }

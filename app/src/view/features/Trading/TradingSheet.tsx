@@ -6,7 +6,7 @@ import { PitchSection } from '@/view/features/Pitch';
 import { ClosingSection } from './ClosingSection';
 import { PauseSection } from './PauseSection';
 import { PrepSection } from './PrepSection';
-import type { SectionProps } from './Section';
+import type { SectionProps } from './sections';
 
 interface Props {
   merchant: Merchant;

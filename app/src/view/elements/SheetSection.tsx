@@ -1,38 +1,23 @@
-import type { Merchant } from '@vendor-wallet/contract';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '@/view/assets/styles';
-import { Button, ErrorBanner, Text } from '@/view/elements';
+import { Button, type Action } from './Button';
+import { Text } from './Text';
 
-export interface SectionProps {
-  merchant: Merchant;
-  onDone: () => void;
-}
-
-interface Props extends PropsWithChildren {
-  title: string;
-  error: unknown;
-}
-
-/** One part of the Open card's sheet. */
-export function Section({ title, error, children }: Props) {
+/** One named part of a sheet that has several. */
+export function SheetSection({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
     <View role="group" aria-label={title} style={styles.section}>
       <Text variant="overline" color="muted">
         {title}
       </Text>
       {children}
-      <ErrorBanner error={error} />
     </View>
   );
 }
 
-interface ChoicesProps {
-  choices: { label: string; 'aria-label': string; disabled: boolean; onPress: () => void }[];
-}
-
-/** Buttons that share a line. */
-export function Choices({ choices }: ChoicesProps) {
+/** Short choices, three to a row, each of which acts at one tap. */
+export function Choices({ choices }: { choices: (Action & { 'aria-label'?: string })[] }) {
   return (
     <View style={layout.wrap}>
       {choices.map(choice => (
