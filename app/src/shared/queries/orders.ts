@@ -12,7 +12,6 @@ import {
   routes,
   type Order,
   type OrderStatus,
-  type PickupPass,
 } from '@vendor-wallet/contract';
 import { useMemo, useState } from 'react';
 import { api, type BodyOf } from '@/shared/services/api';
@@ -190,11 +189,6 @@ export const useRejectOrder = ({ id, merchantId }: Order) =>
 
 export const useCancelOrder = (id: string) =>
   useOrderChange(() => api(routes.cancelOrder, { params: { id } }));
-
-export const useCollectOrder = (handOverId: string) =>
-  useOrderChange(({ orderId: id, code }: PickupPass) =>
-    api(routes.collectOrder, { params: { id }, body: { code, handOverId } }),
-  );
 
 export const ProblemReport = routes.reportProblem.body;
 
