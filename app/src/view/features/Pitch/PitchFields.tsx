@@ -1,6 +1,7 @@
 import { metersBetween, pitchOf, type Pitch, type Place } from '@vendor-wallet/contract';
 import LocateIcon from 'lucide-static/icons/locate-fixed.svg';
 import PinIcon from 'lucide-static/icons/map-pin.svg';
+import { useEffect, useEffectEvent } from 'react';
 import type { ControllerRenderProps, FieldErrors } from 'react-hook-form';
 import { usePlaces } from '@/shared/queries/places';
 import { fixOf, useExactPosition } from '@/shared/queries/position';
@@ -36,7 +37,8 @@ export function PitchFields({ field: { ref, value, onChange }, errors, isForHere
   const locating = useExactPosition();
   const fix = fixOf(locating.data);
   // The address may be typed while the fix is awaited, so the pin joins the latest values.
-  useWhen(!!fix, () => fix && change({ pin: { ...fix, source: 'device' } }));
+  const takeFix = useEffectEvent(() => fix && change({ pin: { ...fix, source: 'device' } }));
+  useEffect(() => void takeFix(), [fix]);
   useWhen(!!isForHere, () => pin ?? locating.mutate());
 
   function pickTown(town: Place) {
