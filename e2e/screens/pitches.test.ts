@@ -57,9 +57,10 @@ test('moving with orders waiting', async () => {
 
   const customer = await openApp(market, { as: consumer, position: PARK });
   await track(customer, order);
+  await photographAt(customer, 'Moved here at', 'pitch-order-moved');
   await recordNewTabs(customer, { areBlocked: true });
   await tap(customer, 'Directions');
-  await photographAt(customer, 'Moved here at', 'pitch-pickup-moved');
+  await photographAt(customer, 'No maps app opened', 'pitch-no-maps-app');
 });
 
 test('the place in the Cart', async () => {
@@ -88,7 +89,7 @@ test('a pin and an address that have parted', async () => {
   await tap(page, 'Use current location');
   await show('Your pin has moved', 'pitch-address-behind');
   await fillIn(page, { Address: BREWERY.addressText });
-  await show('Pinned only to within', 'pitch-rough');
+  await show('km off', 'pitch-rough');
 });
 
 test('looking back', async () => {

@@ -1,6 +1,7 @@
 /** Finds orders by what a person types: `b42`, `#B 42`, `42`, or `jose` for José. */
 import { withAsciiDigits, type Role } from '@vendor-wallet/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Context } from '../../platform/context.ts';
 import type { Tables } from '../../platform/database/index.ts';
 import { fold } from '../places/index.ts';
 import { numberOf } from './present.ts';
@@ -28,9 +29,16 @@ async function numbered(orders: Orders, typed: string) {
 }
 
 /** SQL cannot fold as `fold` does, so the distinct names are read, one to a line, and folded here. */
-async function named(orders: Orders, typed: string, column: 'consumerName' | 'merchantName') {
-  const { lines } = await orders
-    .select(sql<string | null>`string_agg(distinct ${sql.ref(column)}, e'\n')`.as('lines'))
+async function named(
+  { db }: Context,
+  orders: Orders,
+  typed: string,
+  column: 'consumerName' | 'merchantName',
+) {
+  // A `distinct` inside the aggregate would sort every order.
+  const { lines } = await db
+    .selectFrom(orders.select(`${column} as name`).distinct().as('names'))
+    .select(sql<string | null>`string_agg(name, e'\n')`.as('lines'))
     .executeTakeFirstOrThrow();
   const words = typed.split(' ');
   const folded = plain(lines ?? '').split('\n');
@@ -41,11 +49,11 @@ async function named(orders: Orders, typed: string, column: 'consumerName' | 'me
 }
 
 /** The condition that picks, out of `orders`, those with this number or the other side's name. */
-export async function matching(orders: Orders, text: string, viewer: Role) {
+export async function matching(ctx: Context, orders: Orders, text: string, viewer: Role) {
   const typed = plain(text).trim() || text;
   const conditions = [
     await numbered(orders, typed),
-    await named(orders, typed, viewer === 'merchant' ? 'consumerName' : 'merchantName'),
+    await named(ctx, orders, typed, viewer === 'merchant' ? 'consumerName' : 'merchantName'),
   ].filter(condition => condition !== undefined);
   return sql<boolean>`(${sql.join([...conditions, sql`false`], sql` or `)})`;
 }

@@ -23,7 +23,7 @@ async function readMissedOrders({ db, clock }: Context, { userId }: Party): Prom
     .selectFrom('orders')
     .select(['id', sql<number>`count(*) over ()`.as('count')])
     .where('merchantUserId', '=', userId)
-    .where('status', '=', sql.lit('expired'))
+    .where('status', '=', 'expired')
     .where('seq', '>', sql<number>`coalesce(${dismissed}, 0)`)
     .where('placedAt', '>', earlier(clock.now(), MISSED_ORDERS_DAYS * DAY_MS))
     .orderBy('seq', 'desc')

@@ -1,5 +1,4 @@
 import { heldMinorOf, type Order, type Page, type routes } from '@vendor-wallet/contract';
-import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Context, Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
@@ -70,11 +69,10 @@ export async function listOrders(
     orders = orders.where('endedAt', stage === 'finished' ? 'is not' : 'is', null);
   }
   if (status) {
-    // As a literal, so that a prepared statement can use an index of that status alone.
-    orders = orders.where('status', '=', sql.lit(status));
+    orders = orders.where('status', '=', status);
   }
   if (q) {
-    orders = orders.where(await matching(orders, q, viewer.role));
+    orders = orders.where(await matching(ctx, orders, q, viewer.role));
   }
   const now = ctx.clock.now();
   return historyPage(orders.selectAll().select(HISTORY), page, row =>

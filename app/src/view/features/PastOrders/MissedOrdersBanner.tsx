@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import type { MissedOrders } from '@vendor-wallet/contract';
 import MissedIcon from 'lucide-static/icons/clock-alert.svg';
 import CrossIcon from 'lucide-static/icons/x.svg';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useDismissMissedOrders, useMissedOrders } from '@/shared/queries/pastOrders';
 import { useOnline } from '@/shared/services/connectivity';
@@ -8,14 +10,26 @@ import { counted } from '@/shared/utils/words';
 import { layout, radius, size, space, themedStyles } from '@/view/assets/styles';
 import { ErrorBanner, Icon, IconButton, Tappable, Text } from '@/view/elements';
 
+/** It stays this long after a tap on its cross, as the Open switch then takes that place. */
+const LINGER_MS = 600;
+
 export function MissedOrdersBanner() {
   const styles = useStyles();
   const navigation = useNavigation();
   const online = useOnline();
-  const missed = useMissedOrders();
+  const [lingering, setLingering] = useState<MissedOrders>();
+  const latest = useMissedOrders();
+  const missed = lingering ?? latest;
   const dismissing = useDismissMissedOrders();
   if (!missed?.latestId) return null;
   const { count, latestId } = missed;
+
+  function dismiss() {
+    setLingering(missed);
+    setTimeout(() => setLingering(undefined), LINGER_MS);
+    dismissing.mutate(latestId);
+  }
+
   return (
     <View style={layout.stack}>
       <View role="status" style={styles.banner}>
@@ -28,14 +42,14 @@ export function MissedOrdersBanner() {
             <Text variant="action" color="warning">
               You missed {counted(count, 'order')}
             </Text>
-            <Text variant="detail">Unanswered, and refunded. Tap to see.</Text>
+            <Text variant="detail">Refunded. Tap to see.</Text>
           </View>
         </Tappable>
         <IconButton
           icon={CrossIcon}
           label="Dismiss missed orders"
-          disabled={!online || dismissing.isPending}
-          onPress={() => dismissing.mutate(latestId)}
+          disabled={!online || dismissing.isPending || !!lingering}
+          onPress={dismiss}
         />
       </View>
       {dismissing.variables === latestId && <ErrorBanner error={dismissing.error} />}

@@ -114,7 +114,7 @@ function PinBanner({ pin }: { pin: Pin }) {
     return (
       <Banner
         tone="warning"
-        title={`Pinned only to within ${formatDistance(pin.accuracyMeters)}`}
+        title={`Pin may be ${formatDistance(pin.accuracyMeters)} off`}
         message="Directions lead to the pin. Allow precise location, or try again outdoors."
       />
     );

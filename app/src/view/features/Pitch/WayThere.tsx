@@ -25,7 +25,7 @@ export function WayThere({ name, pitch }: Props) {
     <View style={styles.way}>
       <View style={styles.words}>
         <IconDisc icon={PinIcon} />
-        <View style={layout.fill}>
+        <View style={layout.shrink}>
           {!!name && <Text variant="item">{name}</Text>}
           <Text variant={name ? 'detail' : 'item'} selectable>
             {pitch.addressText}
@@ -57,6 +57,6 @@ export function WayThere({ name, pitch }: Props) {
 const styles = StyleSheet.create({
   way: { ...layout.wrap, gap: space.spoon },
   // The button sits beside the words where both fit, and fills a line of its own where not.
-  words: { ...layout.row, flexGrow: 1000, flexShrink: 1, flexBasis: 220 },
+  words: { ...layout.row, flexGrow: 1000, flexShrink: 1 },
   fault: { width: '100%' },
 });

@@ -27,8 +27,12 @@ export function PastOrderCard({ order }: { order: Order }) {
           </Text>
           <Text variant="caption" color="muted">
             {formatDayAndTime(order.placedAt, serverNow())}
-            {order.refundedMinor > 0 && ` · ${money.format(order.refundedMinor)} refunded`}
           </Text>
+          {order.refundedMinor > 0 && (
+            <Text variant="caption" color="muted">
+              {money.format(order.refundedMinor)} refunded
+            </Text>
+          )}
         </View>
         <Text variant="strong">{money.format(order.totalMinor)}</Text>
       </View>
