@@ -18,7 +18,10 @@ export const loseTheSky = page =>
 export async function recordNewTabs(page, { areBlocked = false } = {}) {
   await page.evaluate(blocked => {
     window.newTabs = [];
-    window.open = url => (window.newTabs.push(url), blocked ? null : {});
+    window.open = url => {
+      window.newTabs.push(url);
+      return blocked ? null : {};
+    };
   }, areBlocked);
   return () => page.evaluate(() => window.newTabs);
 }

@@ -27,6 +27,7 @@ import { StatementScreen } from '@/view/screens/Statement';
 import { TownPromptScreen } from '@/view/screens/TownPrompt';
 import { WebPageScreen } from '@/view/screens/WebPage';
 import { WelcomeScreen } from '@/view/screens/Welcome';
+import { KEEPS_PLACE_BENEATH, screenLayout } from './coveredScreens';
 import { ConsumerTabs, MerchantTabs } from './Tabs';
 import type { StackParams } from './types';
 
@@ -71,7 +72,7 @@ function MemberStack() {
   const [beganWithSetup] = useState(needsSetup);
 
   return (
-    <Stack.Navigator screenOptions={useScreenOptions()}>
+    <Stack.Navigator screenOptions={useScreenOptions()} screenLayout={screenLayout}>
       {role === 'consumer' && (
         <>
           <Stack.Screen name="ConsumerTabs" component={ConsumerTabs} />
@@ -93,7 +94,11 @@ function MemberStack() {
           <Stack.Screen name="Statement" component={StatementScreen} />
         </>
       )}
-      <Stack.Screen name="OrderTracking" component={OrderTrackingScreen} />
+      <Stack.Screen
+        name="OrderTracking"
+        component={OrderTrackingScreen}
+        options={KEEPS_PLACE_BENEATH}
+      />
       <Stack.Screen name="WebPage" component={WebPageScreen} />
       <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />

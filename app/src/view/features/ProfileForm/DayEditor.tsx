@@ -5,8 +5,7 @@ import PlusIcon from 'lucide-static/icons/plus.svg';
 import { View } from 'react-native';
 import { DAY_NAMES, EVENING_HOURS } from '@/shared/utils/hours';
 import { layout } from '@/view/assets/styles';
-import { Chip, Text } from '@/view/elements';
-import { TimeField } from '@/view/elements/TimeField';
+import { Chip, Text, TimeField } from '@/view/elements';
 import { useStyles } from './styles';
 
 const TIME_NAMES = ['opens', 'closes', 'opens again', 'closes again'];
