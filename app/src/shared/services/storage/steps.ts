@@ -48,7 +48,15 @@ const withFeeDate = (value: object) =>
   isEntry(value) ? { ...value, feeDate: value.type === 'daily_fee' ? value.memo : null } : value;
 
 /** What each cached answer gains, by a field that only it has. */
-const bankFieldsFor = (config?: Config): Record<string, object | undefined> => ({
+type Gains = Record<string, object | undefined>;
+
+const withGains = (gains: Gains) => (value: object) =>
+  Object.entries(gains).reduce(
+    (gained, [mark, fields]) => (mark in value ? { ...fields, ...gained } : gained),
+    value,
+  );
+
+const bankFieldsFor = (config?: Config): Gains => ({
   tradeInArrears: { feeRise: null },
   balanceAfterMinor: { bankTransfer: null },
   paidLate: { owedAgain: false },
@@ -72,9 +80,23 @@ const bankFieldsFor = (config?: Config): Record<string, object | undefined> => (
 export async function addBankFields() {
   let config: Config | undefined;
   await convertCache(value => (isConfig(value) ? (config = value) : value));
-  const added = Object.entries(bankFieldsFor(config));
-  await convertCache(value => {
-    const [, fields] = added.find(([mark]) => mark in value) ?? [];
-    return withFeeDate(fields ? { ...fields, ...value } : value);
-  });
+  const withBankFields = withGains(bankFieldsFor(config));
+  await convertCache(value => withFeeDate(withBankFields(value)));
 }
+
+const AMENDMENT_FIELDS: Gains = {
+  pickupAddress: {
+    pickupLat: null,
+    pickupLng: null,
+    refundRequest: null,
+    noShowAt: null,
+    amendments: [],
+  },
+  nameSnapshot: { removedQuantity: 0, removedReason: null },
+  acceptingOrders: { openUntil: null, pausedUntil: null, prepMinutes: null },
+  closedReason: { closedAt: null, version: 0 },
+  balanceAfterMinor: { orderNumber: null },
+};
+
+/** Format 5: cached orders have their amendments, merchants their times, and entries order numbers. */
+export const addAmendmentFields = () => convertCache(withGains(AMENDMENT_FIELDS));
