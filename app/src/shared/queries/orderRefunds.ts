@@ -1,6 +1,6 @@
 import { routes, type Order, type Role } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { api } from '@/shared/services/api';
+import { api, mayHaveTakenEffect } from '@/shared/services/api';
 import { useOrderChange } from './orders';
 
 export const RefundReason = routes.requestOrderRefund.body.shape.reason;
@@ -36,13 +36,18 @@ export function useRefundRequest(order: Order, role: Role) {
   );
   const hasNewRequest = requestCountOf(order) > earlierCount;
   const isOurs = hasNewRequest && sending.variables && showsRequest(order, role, sending.variables);
+  const received = sending.data ?? (isOurs ? order : undefined);
+  const error = received ? null : sending.error;
+  const isInDoubt = !!error && mayHaveTakenEffect(error);
   return {
     opened,
     sending,
     /** The order with this request on it, also if its reply was lost. */
-    received: sending.data ?? (isOurs ? order : undefined),
+    received,
     /** Another request got there first. */
-    isOvertaken: hasNewRequest && !isOurs && !sending.data,
+    isOvertaken: hasNewRequest && !received,
+    isInDoubt,
+    refusal: isInDoubt ? null : error,
   };
 }
 

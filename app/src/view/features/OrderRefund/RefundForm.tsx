@@ -12,7 +12,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useMoney } from '@/shared/queries/config';
 import { RefundReason, useRefundRequest } from '@/shared/queries/orderRefunds';
-import { mayHaveTakenEffect } from '@/shared/services/api';
 import { useOnline } from '@/shared/services/connectivity';
 import { Banner, Button, ErrorBanner, FormField, showToast, Text } from '@/view/elements';
 import { RequestBanner } from './RequestBanner';
@@ -30,7 +29,10 @@ interface Props {
 export function RefundForm({ order, role, onDone }: Props) {
   const money = useMoney();
   const online = useOnline();
-  const { opened, sending, received, isOvertaken } = useRefundRequest(order, role);
+  const { opened, sending, received, isOvertaken, isInDoubt, refusal } = useRefundRequest(
+    order,
+    role,
+  );
   const isRepayment = opened.status === 'collected';
   // It stands still while the sheet closes over an order that has just been refunded.
   const leftMinor = refundableMinorOf(received ? opened : order);
@@ -90,7 +92,14 @@ export function RefundForm({ order, role, onDone }: Props) {
         placeholder={role === 'merchant' ? 'The customer sees this' : 'The vendor sees this'}
         countTo={REASON_MAX_LENGTH}
       />
-      {!received && <Failure error={sending.error} />}
+      {isInDoubt && (
+        <Banner
+          tone="warning"
+          title="We don’t know yet if it arrived"
+          message="If it does, the order will show it. Sending it again never refunds twice."
+        />
+      )}
+      <ErrorBanner error={refusal} />
       <Button
         label={online ? label : 'Waiting for a signal'}
         variant="danger"
@@ -102,17 +111,5 @@ export function RefundForm({ order, role, onDone }: Props) {
         onPress={handleSubmit(asked => sending.mutate(asked))}
       />
     </>
-  );
-}
-
-function Failure({ error }: { error: unknown }) {
-  return error && mayHaveTakenEffect(error) ? (
-    <Banner
-      tone="warning"
-      title="We don’t know yet if it arrived"
-      message="If it does, the order will show it. Sending it again never refunds twice."
-    />
-  ) : (
-    <ErrorBanner error={error} />
   );
 }

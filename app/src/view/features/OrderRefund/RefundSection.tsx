@@ -1,7 +1,9 @@
 import { awaitsRefund, canAskRefund } from '@vendor-wallet/contract';
 import RefundIcon from 'lucide-static/icons/undo-2.svg';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useOnline } from '@/shared/services/connectivity';
+import { layout } from '@/view/assets/styles';
 import { Button, Text } from '@/view/elements';
 import type { OrderSectionProps } from '@/view/features/OrderSection';
 import { RefundForm } from './RefundForm';
@@ -33,12 +35,17 @@ export function RefundSection({ order, isAlone, onAlone, onDone }: OrderSectionP
   }
 
   return (
-    <Button
-      label={label}
-      icon={RefundIcon}
-      variant="dangerOutlined"
-      disabled={!online}
-      onPress={choose}
-    />
+    <View style={layout.stack}>
+      <Text variant="overline" color="muted">
+        Ask for a refund
+      </Text>
+      <Button
+        label={label}
+        icon={RefundIcon}
+        variant="dangerOutlined"
+        disabled={!online}
+        onPress={choose}
+      />
+    </View>
   );
 }
