@@ -1,5 +1,6 @@
 import type { EntryType, LedgerEntry, Page } from '@vendor-wallet/contract';
 import type { NotNull } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../platform/context.ts';
 import { historyPage } from '../../platform/paging.ts';
 import { memoOf } from './reasons.ts';
@@ -9,16 +10,30 @@ export interface EntryFilter {
   type?: EntryType;
 }
 
-/** Each with the name of its transfer, by which other modules know their own. */
+type ListedEntry = Omit<LedgerEntry, 'orderNumber' | 'feeDate' | 'bankTransfer'> & {
+  /** The name by which other modules know their own. */
+  transfer: string;
+  /** What numbers its order. That is drawn in the statement that pays, too late for an entry. */
+  order: { seq: number; ticket: number } | null;
+};
+
 export function listEntries(
   ctx: Context,
   walletId: string,
   { page, type }: EntryFilter,
-): Promise<Page<Omit<LedgerEntry, 'orderNumber' | 'feeDate' | 'bankTransfer'> & { transfer: string }>> {
+): Promise<Page<ListedEntry>> {
   const entries = ctx.db
     .selectFrom('ledgerEntries')
     .select(['seq', 'id', 'walletId', 'type', 'amountMinor', 'balanceAfterMinor'])
     .select(['transfer', 'orderId', 'externalRef', 'reason', 'memo', 'createdAt'])
+    .select(eb =>
+      jsonObjectFrom(
+        eb
+          .selectFrom('orders')
+          .select(['seq', 'ticket'])
+          .whereRef('id', '=', 'ledgerEntries.orderId'),
+      ).as('order'),
+    )
     .where(eb => eb.and({ walletId, type }))
     .$narrowType<{ walletId: NotNull; balanceAfterMinor: NotNull }>();
   return historyPage(entries, page, ({ seq, reason, ...entry }) => ({
