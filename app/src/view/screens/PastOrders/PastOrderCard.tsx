@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Order } from '@vendor-wallet/contract';
+import { priceLeftMinorOf, type Order } from '@vendor-wallet/contract';
 import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
 import { serverNow } from '@/shared/services/serverClock';
@@ -34,7 +34,7 @@ export function PastOrderCard({ order }: { order: Order }) {
             </Text>
           )}
         </View>
-        <Text variant="strong">{money.format(order.totalMinor)}</Text>
+        <Text variant="strong">{money.format(priceLeftMinorOf(order))}</Text>
       </View>
     </Card>
   );
