@@ -8,17 +8,27 @@ import { CARD_STEPS } from './steps/cards.ts';
 import { FEE_STEPS } from './steps/fees.ts';
 import { ORDER_STEPS } from './steps/orders.ts';
 import { PEOPLE_STEPS } from './steps/people.ts';
+import { PICKUP_STEPS } from './steps/pickups.ts';
 import { setLine } from './steps/provider.ts';
+import { RACE_STEPS } from './steps/races.ts';
+import { REFUND_REQUEST_STEPS } from './steps/refund-requests.ts';
+import { REMOVAL_STEPS } from './steps/removals.ts';
 import { RESTORE_STEPS } from './steps/restore.ts';
-import { carryOut } from './steps/step.ts';
+import { carryOut, codeOf } from './steps/step.ts';
 import { TIME_STEPS } from './steps/time.ts';
 import { TOP_UP_STEPS } from './steps/topups.ts';
+import { TRADING_STEPS } from './steps/trading.ts';
 
 const STEPS = {
   ...PEOPLE_STEPS,
   ...TOP_UP_STEPS,
   ...CARD_STEPS,
+  ...TRADING_STEPS,
   ...ORDER_STEPS,
+  ...REMOVAL_STEPS,
+  ...REFUND_REQUEST_STEPS,
+  ...PICKUP_STEPS,
+  ...RACE_STEPS,
   ...TIME_STEPS,
   ...FEE_STEPS,
   ...BANK_STEPS,
@@ -44,7 +54,7 @@ export function simulationOn(site, seed) {
     const sim = { model, random, site, ctx, jobs, url, ...names };
     const { expected, act, repeatable, check } = STEPS[kind].plan(sim, subject);
     await carryOut({ expected, act });
-    if (repeatable && expected === 'ok' && random.chance(0.1)) {
+    if (repeatable && codeOf(expected) === 'ok' && random.chance(0.1)) {
       await act();
     }
     await checkPeople(site.server.ctx, [...model.people, ...model.departed.slice(-3)]);
@@ -77,10 +87,9 @@ export function simulationOn(site, seed) {
     checkBooks: () => checkBooks(site.server.ctx, model),
     /** The kinds of step that have yet to both succeed and be turned down. */
     oneSided: () =>
-      Object.keys(tally).filter(
-        kind =>
-          !tally[kind].ok ||
-          Object.keys(tally[kind]).length < (NEVER_REFUSED.includes(kind) ? 1 : 2),
-      ),
+      Object.keys(tally).filter(kind => {
+        const codes = new Set(Object.keys(tally[kind]).map(codeOf));
+        return !codes.has('ok') || codes.size < (NEVER_REFUSED.includes(kind) ? 1 : 2);
+      }),
   };
 }

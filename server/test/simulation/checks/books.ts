@@ -6,9 +6,11 @@ import { readTopUp } from '../../../src/modules/topups/queries.ts';
 import { preparedFor, tableOf } from '../../../src/platform/database/index.ts';
 import { progressOf } from '../model/balance.ts';
 import { merchantsOf, sumOf } from '../model/market.ts';
+import { amountLeftOf } from '../model/orders.ts';
 import { intentOf } from '../steps/provider.ts';
 import { bookedToBank, checkBank } from './bank.ts';
 import { checkRates, checkStatements } from './fees.ts';
+import { checkOrders } from './orders.ts';
 
 const profileOf = ({ feeStatus, unpaid, isOpen, mandate, account }) => ({
   feeStatus,
@@ -108,7 +110,7 @@ export async function checkBooks(ctx, model) {
   assert.deepEqual(faults, []);
   const expected = {
     card_clearing: 0 - model.fromCardsMinor,
-    held_orders: sumOf([...model.unfinishedOrders]),
+    held_orders: [...model.unfinishedOrders].reduce((sum, order) => sum + amountLeftOf(order), 0),
     bank: bookedToBank(model),
     losses: 0 - model.lostMinor,
   };
@@ -118,6 +120,7 @@ export async function checkBooks(ctx, model) {
   }
   await checkPeople(ctx, [...model.people, ...model.departed]);
   await checkStatuses(ctx, 'orders', model.orders);
+  await checkOrders(ctx, model, model.orders);
   await checkStatuses(ctx, 'topUps', model.topUps);
   const secondCharges = model.topUps
     .filter(topUp => topUp.secondChargeMinor > 0)

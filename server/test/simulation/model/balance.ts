@@ -82,7 +82,7 @@ export function refundBalance(market, person) {
   return 'ok';
 }
 
-export function requestBalance(market, person, hasStandingApproval) {
+export function requestBalance(market, person) {
   const status = progressOf(market, person)?.status;
   if (status === 'requested') {
     return 'ok';
@@ -92,7 +92,7 @@ export function requestBalance(market, person, hasStandingApproval) {
     return status === 'sending' || status === 'sent' ? 'ok' : 'invalid_state';
   }
   openRequest(person);
-  if (hasStandingApproval && person.shortfalls.size === 0) {
+  if (market.hasStandingApproval && person.shortfalls.size === 0) {
     refundBalance(market, person);
   }
   return 'ok';

@@ -1,7 +1,7 @@
 /**
  * The market's rules over plain objects. The model imports nothing from the server or the
  * contract, so that one mistake cannot be on both sides. Each rule gives `ok`, `unchanged` or a
- * refusal's code.
+ * refusal's code. A remark after a colon tells outcomes with one code apart.
  */
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -22,6 +22,8 @@ export const newMarket = nowMs => ({
   refundsWithCase: [],
   orders: [],
   unfinishedOrders: new Set(),
+  askedOrders: [],
+  hasStandingApproval: false,
   transfers: [],
   lastBatch: { number: 0, isConfirmed: true },
   isPaused: false,
@@ -31,6 +33,8 @@ export const newMarket = nowMs => ({
   lostMinor: 0,
   // No restore touches it. `cameBack` holds the numbers of what bounced or was cancelled.
   bank: { files: [], cameBack: new Set(), lastNumber: 0 },
+  // Nor what phones have sent, and may send again.
+  phones: { removals: [] },
 });
 
 export const sumOf = records => records.reduce((sum, { amountMinor }) => sum + amountMinor, 0);

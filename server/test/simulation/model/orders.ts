@@ -1,13 +1,25 @@
 import { credit } from './fees.ts';
 import { countIfNew, enter, HOUR_MS, MINUTE_MS, note, takeBack } from './market.ts';
 import { makeGood } from './shortfalls.ts';
+import { countMissed } from './trading.ts';
 
-function refusalOf({ consumer, merchant, amountMinor, expectedMinor }) {
+export const quantityLeftOf = ({ quantity, removed }) => quantity - removed;
+export const amountLeftOf = ({ amountMinor, refundedMinor }) => amountMinor - refundedMinor;
+export const requestOf = ({ requests }) => requests.at(-1);
+export const isAwaitingRefund = order => requestOf(order)?.status === 'waiting';
+export const isOverdue = (market, order) => market.nowMs >= order.acceptedMs + 12 * HOUR_MS;
+
+export const priceOf = lines =>
+  lines.reduce((sum, { dish, quantity }) => sum + dish.priceMinor * quantity, 0);
+
+function refusalOf({ consumer, merchant, lines, amountMinor, expectedMinor, expectedAddress }) {
   const faults = {
     not_found: merchant.deleted,
     suspended: merchant.feeStatus !== 'active',
     closed: !merchant.isOpen,
-    item_unavailable: !merchant.dish.available,
+    'closed: paused': merchant.pausedUntilMs,
+    place_changed: expectedAddress && expectedAddress !== merchant.pitch.addressText,
+    item_unavailable: lines.some(({ dish }) => !dish.available),
     price_changed: expectedMinor !== amountMinor,
     insufficient_balance: consumer.balanceMinor < amountMinor,
   };
@@ -15,15 +27,27 @@ function refusalOf({ consumer, merchant, amountMinor, expectedMinor }) {
 }
 
 export function place(market, order) {
-  order.amountMinor = order.merchant.dish.priceMinor * order.quantity;
+  order.amountMinor = priceOf(order.lines);
   const refusal = refusalOf(order);
   if (!refusal) {
     Object.assign(order, {
       status: 'placed',
       placedMs: market.nowMs,
       refundedMinor: 0,
+      saleMinor: 0,
+      repaidMinor: 0,
       wrongCodes: 0,
+      pitch: order.merchant.pitch,
+      readyByMs: null,
+      estimates: 0,
+      noShowMs: null,
+      requests: [],
+      // What the consumer may turn it down for.
+      grounds: new Set(),
     });
+    order.lines.forEach(line =>
+      Object.assign(line, { unitMinor: line.dish.priceMinor, removed: 0 }),
+    );
     enter(market, order.consumer, 'orders', -order.amountMinor);
     countIfNew(order, order.consumer, -order.amountMinor);
     market.orders.push(order);
@@ -32,26 +56,39 @@ export function place(market, order) {
   return refusal ?? 'ok';
 }
 
+/** Any refund answers a request that waits. */
+function payConsumer(market, order, amountMinor) {
+  order.refundedMinor += amountMinor;
+  credit(market, order.consumer, 'orders', amountMinor);
+  countIfNew(order, order.consumer, amountMinor);
+  if (isAwaitingRefund(order)) {
+    Object.assign(requestOf(order), { status: 'granted', amountMinor });
+  }
+}
+
+/** What an order held goes to its consumer's shortfalls first. */
+export function releaseToConsumer(market, order, amountMinor) {
+  payConsumer(market, order, amountMinor);
+  makeGood(market, order.consumer, amountMinor);
+}
+
 function finish(market, order, status) {
   order.status = status;
-  order.refundedMinor = status === 'collected' ? 0 : order.amountMinor;
   if (status === 'collected') {
-    credit(market, order.merchant, 'sales', order.amountMinor);
-    countIfNew(order, order.merchant, order.amountMinor);
+    order.saleMinor = amountLeftOf(order);
+    credit(market, order.merchant, 'sales', order.saleMinor);
+    countIfNew(order, order.merchant, order.saleMinor);
   } else {
-    credit(market, order.consumer, 'orders', order.amountMinor);
-    countIfNew(order, order.consumer, order.amountMinor);
+    releaseToConsumer(market, order, amountLeftOf(order));
   }
-  makeGood(market, order.consumer, order.refundedMinor);
   market.unfinishedOrders.delete(order);
   return 'ok';
 }
 
-function expireIfDue(market, order) {
+export function expireIfDue(market, order) {
   if (order.status === 'placed' && market.nowMs >= order.placedMs + 10 * MINUTE_MS) {
     finish(market, order, 'expired');
-    order.merchant.missed += 1;
-    order.merchant.isOpen &&= order.merchant.missed < 3;
+    countMissed(order.merchant, order);
   }
 }
 
@@ -75,10 +112,13 @@ function collect(market, order, rightCode) {
 
 export const statusBefore = to => ({ ready: 'accepted', collected: 'ready' })[to] ?? 'placed';
 
-export function move(market, order, to, rightCode) {
+export function move(market, order, to, { rightCode, readyInMinutes }) {
   expireIfDue(market, order);
   if (order.status !== statusBefore(to)) {
     return order.status === to ? 'ok' : 'invalid_state';
+  }
+  if (isAwaitingRefund(order)) {
+    return 'invalid_state: awaits a refund';
   }
   if (to === 'collected') {
     return collect(market, order, rightCode);
@@ -90,21 +130,29 @@ export function move(market, order, to, rightCode) {
     return finish(market, order, to);
   }
   order.status = to;
-  order.acceptedMs ??= market.nowMs;
+  if (to === 'ready') {
+    order.awaitedSinceMs = market.nowMs;
+  } else {
+    const minutes = readyInMinutes ?? order.merchant.prepMinutes;
+    order.acceptedMs = market.nowMs;
+    order.readyByMs = minutes && market.nowMs + minutes * MINUTE_MS;
+  }
   return 'ok';
 }
 
 export function markCollected(market, order) {
-  const isOverdue = market.nowMs >= order.acceptedMs + 12 * HOUR_MS;
-  if (market.unfinishedOrders.has(order) && isOverdue && !order.isInDoubt) {
+  const isInQuestion = order.isInDoubt || isAwaitingRefund(order);
+  if (market.unfinishedOrders.has(order) && isOverdue(market, order) && !isInQuestion) {
     finish(market, order, 'collected');
   }
   return order.status === 'collected' ? 'ok' : 'invalid_state';
 }
 
+/** A part, or else what a waiting request asks for, or else all that is left. */
 export function refund(market, order, partMinor) {
-  const leftMinor = order.amountMinor - order.refundedMinor;
-  const amountMinor = partMinor ?? leftMinor;
+  const leftMinor = amountLeftOf(order);
+  const amountMinor =
+    partMinor ?? (isAwaitingRefund(order) ? requestOf(order).amountMinor : leftMinor);
   if (leftMinor === 0 || amountMinor > leftMinor) {
     return leftMinor === 0 ? 'unchanged' : 'limit_reached';
   }
@@ -115,11 +163,10 @@ export function refund(market, order, partMinor) {
   if (order.consumer.deleted) {
     return 'invalid_state';
   }
-  order.refundedMinor += amountMinor;
+  order.repaidMinor += amountMinor;
   const lackingMinor = takeBack(market, order.merchant, 'refunds', amountMinor);
   note(market, order.merchant, 'covered', lackingMinor);
-  credit(market, order.consumer, 'orders', amountMinor);
   countIfNew(order, order.merchant, lackingMinor - amountMinor);
-  countIfNew(order, order.consumer, amountMinor);
+  payConsumer(market, order, amountMinor);
   return 'ok';
 }

@@ -1,4 +1,4 @@
-/** A restore turns the market back to a copy. The bank and the clock go on. */
+/** A restore turns the market back to a copy. The bank, the phones and the clock go on. */
 import { chargeFees, giveBack, settle } from './fees.ts';
 import { enter, merchantsOf } from './market.ts';
 import { changeFee } from './rates.ts';
@@ -6,13 +6,13 @@ import { undo } from './returns.ts';
 import { confirmBatch, isUndone, isWaiting, toBankMinor } from './transfers.ts';
 
 export function backUp(market) {
-  market.backup = structuredClone({ ...market, bank: null, lastRecovery: null });
+  market.backup = structuredClone({ ...market, bank: null, phones: null, lastRecovery: null });
 }
 
 /** The new server starts with today's setting for the fee. */
 export function restore(market) {
-  const { backup, bank, nowMs, line, rates } = market;
-  Object.assign(market, backup, { backup: null, bank, nowMs, line, isPaused: true });
+  const { backup, bank, phones, nowMs, line, rates } = market;
+  Object.assign(market, backup, { backup: null, bank, phones, nowMs, line, isPaused: true });
   [...market.orders, ...market.creditedTopUps].forEach(each => (each.isFromBackup = true));
   [...market.people, ...market.departed].forEach(person => (person.newMoneyMinor = 0));
   changeFee(market, rates.at(-1).feeMinor);

@@ -11,6 +11,7 @@ import { askedOfGateway, settleByHand } from '../model/refunds.ts';
 import { chargeBack, ownRefundsOf, winDispute } from '../model/reversals.ts';
 import { allowTopUps } from '../model/shortfalls.ts';
 import { intentOf, setLine } from './provider.ts';
+import { setApproval } from './refund-requests.ts';
 import {
   aConsumer,
   always,
@@ -149,10 +150,11 @@ export const CARD_STEPS = {
     forPerson('allow-topups', allowTopUps),
   ),
 
-  'ask for a balance': step(3, aConsumer, ({ model, random, ctx }, person) => {
-    ctx.settings.grantRefundRequests = random.chance(0.25);
+  'ask for a balance': step(3, aConsumer, (sim, person) => {
+    const { model, ctx } = sim;
+    setApproval(sim);
     return {
-      expected: balance.requestBalance(model, person, ctx.settings.grantRefundRequests),
+      expected: balance.requestBalance(model, person),
       repeatable: true,
       act: () => requestBalanceRefund(ctx, person.real.walletId),
       check: () => checkRequest(ctx, model, person),

@@ -1,10 +1,13 @@
 import { deleteAccount } from '../../../src/modules/account/deletion.ts';
-import { changeMerchant, chooseRole, setUpMerchant } from '../../../src/modules/account/index.ts';
+import { chooseRole, setUpMerchant } from '../../../src/modules/account/index.ts';
 import { signIn } from '../../../src/modules/identity/index.ts';
 import { addMenuItem, changeMenuItem } from '../../../src/modules/merchants/menu.ts';
 import { checkStatements } from '../checks/fees.ts';
+import { checkOrders } from '../checks/orders.ts';
 import * as rules from '../model/people.ts';
-import { aMerchant, anyone, inRole, step } from './step.ts';
+import { askedMinorOf, ordersAwaitingRefundOf } from '../model/refund-requests.ts';
+import { PITCHES, pitchIn } from './pitches.ts';
+import { aMerchant, anyone, inRole, someoneWho, step } from './step.ts';
 
 // Few, so that each of them meets every kind of trouble.
 const HEADCOUNT = { consumer: 5, merchant: 5 };
@@ -25,11 +28,18 @@ async function enrol(ctx, person, email) {
   const { user } = await signIn(ctx, email);
   person.real = await chooseRole(ctx, user.id, { role: person.role, displayName: person.name });
   if (person.role === 'merchant') {
-    const { lat, lng } = person.town;
-    const profile = { name: person.name, addressText: 'Market Square', lat, lng };
+    const profile = { name: person.name, ...pitchIn(person.town, person.pitch) };
     person.merchantId = (await setUpMerchant(ctx, person.real, profile)).id;
-    person.dishId = (await addMenuItem(ctx, person.real, person.merchantId, person.dish)).id;
+    for (const dish of person.dishes) {
+      dish.id = (await addMenuItem(ctx, person.real, person.merchantId, dish)).id;
+    }
   }
+}
+
+/** Mostly one who has only a refund request left, if there is one. */
+function aLeaver(sim) {
+  const isAsked = person => person.balanceMinor === 0 && askedMinorOf(sim.model, person) > 0;
+  return (sim.random.chance(0.7) && someoneWho(isAsked)(sim)) || anyone(sim);
 }
 
 export const PEOPLE_STEPS = {
@@ -39,41 +49,44 @@ export const PEOPLE_STEPS = {
       const again = { role, displayName: member.name };
       return { expected: 'invalid_state', act: () => chooseRole(ctx, member.real.userId, again) };
     }
-    const dish = { name: 'Tacos', priceMinor: 450, available: true };
-    const person = { role, name: `${role} of ${key}`, town: random.pick(TOWNS), dish };
+    const dishes = [
+      { name: 'Tacos', priceMinor: 450, available: true },
+      { name: 'Tea', priceMinor: 135, available: true },
+    ];
+    const town = random.pick(TOWNS);
+    const person = { role, name: `${role} of ${key}`, town, pitch: PITCHES[0], dishes };
     return {
       expected: rules.join(model, person),
       act: () => enrol(ctx, person, `${key}@example.com`),
     };
   }),
 
-  'open or close': step(8, aMerchant, (sim, merchant) => {
-    const isOpen = sim.random.chance(0.92);
-    const actor = sim.random.chance(0.1) ? aMerchant(sim) : merchant;
-    return {
-      expected: actor === merchant ? rules.setOpen(merchant, isOpen) : 'forbidden',
-      act: () => changeMerchant(sim.ctx, actor.real, merchant.merchantId, { isOpen }),
-    };
-  }),
-
-  'change a dish': step(3, aMerchant, ({ random, ctx }, merchant) => {
+  'change a dish': step(5, aMerchant, ({ random, ctx }, merchant) => {
+    const dish =
+      merchant.dishes.find(({ available }) => !available) ?? random.pick(merchant.dishes);
     const priceMinor = random.pick([0, 1, 99, 100, 450, 725, 1200, 1_000_001]);
     const changes = { priceMinor, available: random.chance(0.9) };
-    const address = { id: merchant.merchantId, itemId: merchant.dishId };
+    const address = { id: merchant.merchantId, itemId: dish.id };
     return {
-      expected: rules.changeDish(merchant, changes),
+      expected: rules.changeDish(dish, changes),
       act: () => changeMenuItem(ctx, merchant.real, address, changes),
     };
   }),
 
-  'delete an account': step(4, anyone, ({ model, ctx }, person) => ({
-    expected: rules.deleteAccount(model, person),
-    async act() {
-      if (person.role === 'merchant' && person.deleted) {
-        // It is the last chance to.
-        await checkStatements(ctx, model, person);
-      }
-      await deleteAccount(ctx, person.real.userId);
-    },
-  })),
+  'delete an account': step(4, aLeaver, ({ model, random, ctx }, person) => {
+    const asked = ordersAwaitingRefundOf(model, person);
+    const askedMinor = askedMinorOf(model, person);
+    const agreedMinor = random.pick([undefined, askedMinor + 1, askedMinor, askedMinor]);
+    return {
+      expected: rules.deleteAccount(model, person, agreedMinor),
+      async act() {
+        if (person.role === 'merchant' && person.deleted) {
+          // It is the last chance to.
+          await checkStatements(ctx, model, person);
+        }
+        await deleteAccount(ctx, person.real.userId, agreedMinor);
+      },
+      check: () => checkOrders(ctx, model, asked),
+    };
+  }),
 };

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { operate } from '../../../src/modules/operator/operate.ts';
+import { Refusal } from '../../../src/platform/refusal.ts';
 
 /**
  * A kind of step. `choose` picks its subject, if there is one yet. `plan` takes the step in the
@@ -15,7 +16,20 @@ const outcomeOf = act =>
     error => error.problem?.code ?? Promise.reject(error),
   );
 
-export const carryOut = async ({ expected, act }) => assert.equal(await outcomeOf(act), expected);
+/** An expected outcome without the model's remark. */
+export const codeOf = expected => expected.split(':')[0];
+
+export const carryOut = async ({ expected, act }) =>
+  assert.equal(await outcomeOf(act), codeOf(expected));
+
+/** Services take a body that its route has checked. */
+export function bodyFor(route, body) {
+  const { success, data } = route.body.safeParse(body);
+  if (!success) {
+    throw new Refusal('invalid_request');
+  }
+  return data;
+}
 
 /** Several plans as one, which has the outcome of the last. */
 export const inTurn = plans => ({

@@ -1,16 +1,19 @@
 import { chargeFees } from '../model/fees.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../model/market.ts';
 import { expireOrders } from '../model/orders.ts';
+import { flagOverdue } from '../model/pickups.ts';
 import { sendRefunds } from '../model/refunds.ts';
 import { cancelOverdueTopUps } from '../model/topups.ts';
-import { planMove } from './orders.ts';
+import { endTimes } from '../model/trading.ts';
 import { setLine } from './provider.ts';
-import { always, anOrder, step } from './step.ts';
+import { always, step } from './step.ts';
 
 const idle = () => ({ expected: 'ok', act: async () => undefined });
 
 export const runJobs = model =>
-  [chargeFees, cancelOverdueTopUps, sendRefunds, expireOrders].forEach(job => job(model));
+  [endTimes, chargeFees, cancelOverdueTopUps, sendRefunds, expireOrders, flagOverdue].forEach(job =>
+    job(model),
+  );
 
 /** Moves the clock, plans what happens before the jobs notice, and then runs them. */
 export function planWait({ model, ctx, jobs }, ms, planMeanwhile = idle) {
@@ -19,10 +22,15 @@ export function planWait({ model, ctx, jobs }, ms, planMeanwhile = idle) {
     return { expected: 'invalid_request', act: advance };
   }
   model.nowMs += ms;
-  const { expected, act } = planMeanwhile();
+  endTimes(model);
+  const { expected, act, check } = planMeanwhile();
   runJobs(model);
-  return { expected, act: () => advance().then(act).finally(jobs.runAll) };
+  return { expected, act: () => advance().then(act).finally(jobs.runAll), check };
 }
+
+/** Waits until an instant or the millisecond before it, unless that has passed. */
+export const planAround = (sim, atMs, planThen) =>
+  planWait(sim, Math.max(0, atMs - sim.random.between(0, 1) - sim.model.nowMs), planThen);
 
 /** Trouble with the provider tends to last, so that some refunds fail for a whole day. */
 function changeLine({ model, random }) {
@@ -52,15 +60,4 @@ export const TIME_STEPS = {
       ]),
     );
   }),
-
-  'accept at the deadline': step(
-    2,
-    anOrder(order => order.status === 'placed'),
-    (sim, order) => {
-      const atMs = order.placedMs + 10 * MINUTE_MS - sim.random.between(0, 1);
-      return planWait(sim, Math.max(0, atMs - sim.model.nowMs), () =>
-        planMove(sim, order, 'accepted'),
-      );
-    },
-  ),
 };
