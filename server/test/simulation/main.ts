@@ -7,6 +7,7 @@ import { runPostgresTool, startPostgres } from '../../../scripts/lib/postgres.ts
 import { removedLater, runTidily } from '../../../scripts/lib/tidy.ts';
 import { readSettings } from '../../src/platform/settings.ts';
 import { startServer } from '../../src/server.ts';
+import { oneSided } from './coverage.ts';
 import { simulationOn } from './simulation.ts';
 import { openSite, PATH } from './site.ts';
 
@@ -48,10 +49,10 @@ await runTidily(async defer => {
   defer(site.close);
 
   console.log(`Taking ${steps} steps from seed ${seed}.`);
-  const simulation = simulationOn(site, seed);
+  const simulation = simulationOn(site);
   for (let taken = 0; taken < steps;) {
     const count = Math.min(STEPS_PER_AUDIT, steps - taken);
-    await simulation.run(count);
+    await simulation.run(seed, count);
     await simulation.checkBooks();
     taken += count;
     const date = site.server.ctx.clock.now().toISOString().slice(0, 10);
@@ -60,10 +61,11 @@ await runTidily(async defer => {
 
   for (const [kind, outcomes] of Object.entries(simulation.tally)) {
     const counts = Object.entries(outcomes).sort(([, a], [, b]) => b - a);
-    console.log(`  ${kind.padEnd(24)} ${counts.map(count => count.join(' ')).join(', ')}`);
+    console.log(`  ${kind.padEnd(25)} ${counts.map(count => count.join(' ')).join(', ')}`);
   }
-  if (simulation.oneSided().length > 0) {
-    throw `Take more steps. These did not both succeed and fail: ${simulation.oneSided().join(', ')}.`;
+  const lacking = oneSided(simulation.tally);
+  if (lacking.length > 0) {
+    throw `Take more steps. These did not both succeed and fail: ${lacking.join(', ')}.`;
   }
   console.log(`All ${steps} steps from seed ${seed} agreed with the model.`);
 });

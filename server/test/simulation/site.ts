@@ -7,7 +7,7 @@ import { readSettings } from '../../src/platform/settings.ts';
 import { provider } from './gateway.mjs';
 
 /** A week before a month ends, and two before clocks change. */
-const START_MS = Date.parse('2030-02-22T12:00:00.000Z');
+export const START_MS = Date.parse('2030-02-22T12:00:00.000Z');
 
 const ENV = {
   PAYMENT_GATEWAY: fileURLToPath(new URL('gateway.mjs', import.meta.url)),

@@ -23,17 +23,19 @@ export async function checkTransfers({ db }, transfers) {
   const stored = new Map(rows.map(row => [row.id, row]));
   for (const transfer of transfers) {
     const { real, kind, amountMinor, status, account, batch = null, shortfallMinor = 0 } = transfer;
+    const { isRecovered = false } = transfer;
     const row = stored.get(real.id);
     assert.ok(row, `The ${kind} ${real.id} is not on record.`);
     const found = {
       ...presentBankTransfer(row),
       accountId: row.accountId ?? undefined,
       batch: row.batchId,
+      isRecovered: row.isRecovered,
       shortfallMinor: row.shortfallMinor,
       mandate: [row.scope, row.agreedBy, row.agreedFor, row.agreedAt],
     };
     const expected = { kind, amountMinor, status, batch, shortfallMinor, accountId: account.id };
-    assert.deepEqual(found, { ...found, ...expected, mandate: mandateOf(transfer) });
+    assert.deepEqual(found, { ...found, ...expected, isRecovered, mandate: mandateOf(transfer) });
   }
 }
 

@@ -37,7 +37,7 @@ function takeIn(market, { batch, lines }) {
     if (known) {
       Object.assign(known, { batch, status: isUndone(known) ? known.status : 'sent' });
     } else if (person) {
-      made.push({ ...line, person, batch, status: 'sent' });
+      made.push({ ...line, person, batch, status: 'sent', isRecovered: true });
     } else {
       bookOwnerless(market, line);
     }

@@ -104,10 +104,9 @@ const unmistakable = choose => sim => {
 /** One at a time, because the job sends refunds side by side, and two refusals would race. */
 function planRefusal(sim, refund) {
   const { model } = sim;
-  const intent = intentOf(refund.topUp);
   setLine(model, 'up');
   model.refundToRefuse = refund;
-  intent.toRefuseMinor = askedOfGateway(refund);
+  const askedMinor = askedOfGateway(refund);
   const willBeAsked =
     !model.isPaused && refund.status === 'sending' && refund.reachedCardMinor === 0;
   const wait = planWait(sim, Math.max(0, refund.dueMs - model.nowMs));
@@ -115,6 +114,8 @@ function planRefusal(sim, refund) {
   return {
     expected: willBeAsked ? 'ok' : 'unchanged',
     async act() {
+      const intent = intentOf(refund.topUp);
+      intent.toRefuseMinor = askedMinor;
       await wait.act();
       const wasAsked = intent.toRefuseMinor === null;
       intent.toRefuseMinor = null;

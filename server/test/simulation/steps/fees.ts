@@ -13,15 +13,17 @@ const trailLength = async ({ db }) =>
     .length;
 
 /** A waiver that is running is often shortened, since long ones would leave few fees to charge. */
-function planWaiver(sim, whose, { town }, subject) {
+function planWaiver(sim, whose, { town, real }) {
   const { model, random } = sim;
+  const all = whose === model;
   const today = dayAt(model.nowMs, town.timeZone);
   const daysAhead = whose.waivedThrough > today ? [-1, 0, 0, 1, 4] : [-1, 0, 1, 2, 5, 368];
   const lastDay = today + random.pick(daysAhead);
   return {
     expected: waive(model, whose, lastDay),
     repeatable: true,
-    act: () => command(sim, 'waive', subject, { all: !subject, until: dateOf(lastDay) }),
+    act: () =>
+      command(sim, 'waive', all ? undefined : real.userId, { all, until: dateOf(lastDay) }),
   };
 }
 
@@ -41,7 +43,7 @@ export const FEE_STEPS = {
   }),
 
   'waive a merchant’s fees': step(2, aMerchant, (sim, merchant) =>
-    planWaiver(sim, merchant, merchant, merchant.real.userId),
+    planWaiver(sim, merchant, merchant),
   ),
   'waive all fees': step(1, aMerchant, (sim, merchant) => planWaiver(sim, sim.model, merchant)),
 

@@ -27,13 +27,17 @@ export const onOrder = ({ model, ctx }, order, expected, act) => ({
 
 export function planMove(sim, order, to, rightCode = true) {
   const { move, by, partFor } = MOVES[to];
-  const { pickupCode } = order.real;
-  const code = rightCode ? pickupCode : pickupCode.replace(/\d/, digit => 9 - digit);
   const readyInMinutes = sim.random.pick([undefined, 10]);
   const expected = rules.move(sim.model, order, to, { rightCode, readyInMinutes });
-  return onOrder(sim, order, expected, id =>
-    moveOrder(sim.ctx, { by: order[by].real, id, move }, partFor?.({ code, readyInMinutes })),
-  );
+  return onOrder(sim, order, expected, id => {
+    const { pickupCode } = order.real;
+    const code = rightCode ? pickupCode : pickupCode.replace(/\d/, digit => 9 - digit);
+    return moveOrder(
+      sim.ctx,
+      { by: order[by].real, id, move },
+      partFor?.({ code, readyInMinutes }),
+    );
+  });
 }
 
 export const planMarkingCollected = (sim, order) =>

@@ -54,12 +54,16 @@ function planRace(sim, order) {
   const first = { ...sim, ctx: winnerCtx, key: `${key}-first`, ref: `${ref}-first` };
   const winner = random.pick(rivals)(first, order);
   const loser = random.pick(rivals)(sim, order);
-  // A refusal holds no lock to wait for, and PGlite has one connection.
-  const canOverlap = codeOf(winner.expected) === 'ok' && ctx.settings.databaseUrl;
+  const oneByOne = { ...inTurn([winner, loser]), expected: codeOf(loser.expected) };
+  // A refusal leaves no lock to run into.
+  if (codeOf(winner.expected) !== 'ok') {
+    return oneByOne;
+  }
   return {
-    ...inTurn([winner, loser]),
-    expected: codeOf(loser.expected),
-    ...(canOverlap && { act: () => race(ctx, winnerCtx, winner, loser) }),
+    ...oneByOne,
+    expected: `${oneByOne.expected}: overlapped`,
+    // PGlite has one connection.
+    act: ctx.settings.databaseUrl ? () => race(ctx, winnerCtx, winner, loser) : oneByOne.act,
   };
 }
 

@@ -71,12 +71,9 @@ function aSentRequest({ model, random }) {
 const anOrderAwaitingRefund = ({ model, random }) => random.pick(rules.ordersAwaitingRefund(model));
 
 export const REFUND_REQUEST_STEPS = {
-  'give an order up': askedBy(
-    4,
-    'merchant',
-    anOrder(order => order.status !== 'placed'),
+  'ask as the merchant': askedBy(9, 'merchant', sim =>
+    sim.random.pick([aSale, anOrder(order => order.status !== 'placed')])(sim),
   ),
-  'offer to repay': askedBy(5, 'merchant', aSale),
   'turn an order down': askedBy(4, 'consumer', anOrder(rules.mayTurnDown)),
 
   'ask for that again': step(2, aSentRequest, (sim, { order, ...request }) => {

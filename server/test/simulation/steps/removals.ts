@@ -15,8 +15,9 @@ const FOREIGN = -1;
 const canLoseItems = ({ lines }) => lines.reduce((sum, line) => sum + quantityLeftOf(line), 0) > 1;
 
 function fittingLines(random, order) {
-  const left = order.lines.map((line, place) => ({ place, left: quantityLeftOf(line) }));
-  const inStock = left.filter(line => line.left > 0);
+  const inStock = order.lines
+    .map((line, place) => ({ place, left: quantityLeftOf(line) }))
+    .filter(line => line.left > 0);
   return (random.chance(0.2) ? inStock : [random.pick(inStock)]).map(({ place, left }) => ({
     place,
     quantity: random.pick([1, 1, left]),
