@@ -8,12 +8,6 @@ import type { Api } from '../../platform/http/api.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { readOrder, type Party } from './queries.ts';
 
-declare module '../../platform/database/index.ts' {
-  interface Tables {
-    dismissedMisses: { merchantUserId: string; throughSeq: number };
-  }
-}
-
 async function readMissedOrders({ db, clock }: Context, { userId }: Party): Promise<MissedOrders> {
   const dismissed = db
     .selectFrom('dismissedMisses')

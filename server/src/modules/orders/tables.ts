@@ -76,6 +76,7 @@ declare module '../../platform/database/index.ts' {
       amountMinor: number | null;
       madeAt: Date;
     };
+    dismissedMisses: { merchantUserId: string; throughSeq: number };
     orderRemovals: {
       orderId: string;
       /** The order's version after this removal, which also names its transfer. */

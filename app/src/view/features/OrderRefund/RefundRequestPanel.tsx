@@ -16,7 +16,7 @@ export function RefundRequestPanel({ order, role }: { order: Order; role: Role }
       {grounds.length > 0 && (
         <Banner
           tone="neutral"
-          message={describeGrounds(grounds)}
+          message={describeGrounds(grounds, order.pickupAddress)}
           action={{ label: 'Turn it down', variant: 'outlined', onPress: () => setAsking(true) }}
         />
       )}

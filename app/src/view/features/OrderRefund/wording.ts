@@ -70,7 +70,7 @@ export function describeRequest(order: Order, role: Role, currency: Currency) {
   return { tone, title, message: `${asked}${reason}\n${next}`.trim() };
 }
 
-export const describeGrounds = (grounds: TurnDownGround[]): string =>
+export const describeGrounds = (grounds: TurnDownGround[], pickupAddress: string): string =>
   grounds.includes('pickup_moved')
-    ? 'The pickup has moved. If you can’t get there, you can ask for your money back.'
+    ? `The pickup has moved to ${pickupAddress}. If you can’t get there, you can ask for your money back.`
     : 'Items were taken off. Until it’s ready, you can ask for your money back for the rest.';
