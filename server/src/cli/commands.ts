@@ -6,6 +6,8 @@ export interface CommandHelp {
   /** `file` is a path, and any other is the command's subject. */
   args?: (keyof typeof ARGUMENTS)[];
   argsAreOptional?: true;
+  /** The flag that may stand in place of the arguments. */
+  orFlag?: string;
   options?: Record<string, string>;
   /** It needs a reason, and asks before it acts. */
   changes?: true;
@@ -61,13 +63,13 @@ export const COMMANDS: Record<Request['command'], CommandHelp> = {
         'a part, such as 4.50 (default: what was asked for, or all that is left)',
       '--requested': 'every order whose refund was asked for, in place of an order',
     }),
-    argsAreOptional: true,
+    orFlag: 'requested',
   },
   collect: {
     ...change(['order'], 'mark an order collected, 12 hours after acceptance', {
       '--overdue': 'every such order that nobody disputes, in place of an order',
     }),
-    argsAreOptional: true,
+    orFlag: 'overdue',
   },
   chargeback: change(['topup'], 'record that a credited card payment was taken back', PART),
   'dispute-won': change(['topup'], 'record that the provider returned a disputed payment', PART),
@@ -92,7 +94,7 @@ export const COMMANDS: Record<Request['command'], CommandHelp> = {
       '--until <date>': 'the last free day in the stall’s zone, such as 2030-01-31 (required)',
       '--all': 'for every merchant, and those who join meanwhile, in place of a person',
     }),
-    argsAreOptional: true,
+    orFlag: 'all',
   },
   'write-off': change(['person'], 'forgive the fees that a merchant owes'),
   'allow-debits': change(['person'], 'let a merchant pay by debit after a returned one'),

@@ -22,13 +22,14 @@ function inputFor(arg: keyof typeof ARGUMENTS | undefined, value: string | strin
 function addCommand(
   parent: Command,
   name: string,
-  { summary, args = [], argsAreOptional, options = {}, changes }: CommandHelp,
+  { summary, args = [], argsAreOptional, orFlag, options = {}, changes }: CommandHelp,
 ) {
   const command = parent
     .command(name.replace('bank ', ''))
     .description(summary)
     .helpGroup(changes ? 'Changing (each needs --reason, and asks first):' : 'Reading:');
-  args.forEach(arg => command.argument(argsAreOptional ? `[${arg}]` : `<${arg}>`, ARGUMENTS[arg]));
+  const mayOmitArgs = argsAreOptional || orFlag;
+  args.forEach(arg => command.argument(mayOmitArgs ? `[${arg}]` : `<${arg}>`, ARGUMENTS[arg]));
   Object.entries(options).forEach(([flags, help]) => command.option(flags, help));
   if (changes) {
     command
@@ -38,6 +39,9 @@ function addCommand(
       .option('-y, --yes', 'do not ask');
   }
   command.option('--json', JSON_HELP).action(async () => {
+    if (orFlag && command.args.length === 0 && !command.opts()[orFlag]) {
+      command.error(`error: missing required argument '${args[0]}', or --${orFlag}`);
+    }
     const typed = command.processedArgs.map((value, index) => inputFor(args[index], value));
     const { runChange, runReport } = await import('./run.ts');
     const run = changes ? runChange : runReport;

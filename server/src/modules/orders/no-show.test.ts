@@ -75,6 +75,13 @@ test('a report that was resolved leaves the 12 hours to open a case', async () =
   expect(await waiting.openCases()).toMatchObject([{ kind: 'order_overdue' }]);
 });
 
+test('a report alone stays open when the order is collected', async () => {
+  const waiting = await waitingOrder();
+  await waiting.report(waiting.merchant, 'The customer threatened me');
+  await waiting.collect();
+  expect(await waiting.openCases()).toMatchObject([{ kind: 'order_problem' }]);
+});
+
 test('a merchant’s words in the shared case are erased with their account', async () => {
   const waiting = await waitingOrder();
   await waiting.noShow();
@@ -84,12 +91,17 @@ test('a merchant’s words in the shared case are erased with their account', as
   expect(JSON.stringify(await waiting.operate('order'))).not.toContain('Nobody came');
 });
 
-test.runIf(onPostgres)('racing a report and the pickup, it leaves no case behind', async () => {
-  for (let round = 0; round < 6; round++) {
-    const { noShow, collect, report, merchant, openCases } = await waitingOrder();
-    await Promise.all([report(merchant, 'Nobody came'), ...(round % 2 ? [noShow()] : [])]);
-    expect(await openCases()).toHaveLength(1);
-    expect((await outcomesOf([noShow(), collect()]))[1]).toBe('ok');
-    expect(await openCases()).toEqual([]);
-  }
-});
+test.runIf(onPostgres)(
+  'racing a report and the pickup, it leaves no case of its own behind',
+  async () => {
+    for (let round = 0; round < 6; round++) {
+      const { noShow, collect, report, merchant, openCases } = await waitingOrder();
+      await Promise.all([report(merchant, 'Nobody came'), ...(round % 2 ? [noShow()] : [])]);
+      expect(await openCases()).toHaveLength(1);
+      const [noted, collected] = await outcomesOf([noShow(), collect()]);
+      expect(collected).toBe('ok');
+      const isReportAlone = round % 2 === 0 && noted !== 'ok';
+      expect(await openCases()).toMatchObject(isReportAlone ? [{ kind: 'order_problem' }] : []);
+    }
+  },
+);

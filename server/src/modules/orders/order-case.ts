@@ -2,7 +2,6 @@
  * An unfinished order has one case for its merchant's reports, a no-show and the 12 hours. Whichever
  * comes first opens it. A consumer's complaint has its own, which outlives the order.
  */
-import type { OrderStatus } from '@vendor-wallet/contract';
 import type { Tx } from '../../platform/context.ts';
 import { addToCase, findOpenCase, openCase, resolveCases, type NewCase } from '../cases/index.ts';
 import type { OrderWithHistory } from './history.ts';
@@ -33,19 +32,15 @@ export async function noteMerchantReport(tx: Tx, order: OrderRow, report: NewCas
     : openCase(tx, report));
 }
 
-const OPENS_A_CASE: ChangeKind[] = ['problem_reported', 'no_show', 'overdue', 'refund_requested'];
+const OPENS_A_CASE: ChangeKind[] = ['no_show', 'overdue', 'refund_requested'];
 
-const resolutionOf = (status: OrderStatus) =>
-  status === 'collected' ? 'It was collected.' : 'It was refunded.';
-
-/** Takes an order that has just ended. Most never had a case, and cost no statement. */
-export async function closeCasesOf(tx: Tx, order: OrderWithHistory): Promise<void> {
-  if (order.history.some(({ kind }) => OPENS_A_CASE.includes(kind))) {
-    const resolution = resolutionOf(order.status);
-    const aboutItsMoney = { orderId: order.id, kinds: ['order_overdue', 'order_refund'] } as const;
-    await resolveCases(tx, aboutItsMoney, resolution);
-    if (order.reportedBy.includes('merchant')) {
-      await resolveCases(tx, reportedByMerchant(order), resolution);
-    }
+/**
+ * Takes an order that has just ended, and closes the cases about what it held. A report alone still
+ * wants reading. Most orders never had a case, and cost no statement.
+ */
+export async function closeCasesOf(tx: Tx, { id, status, history }: OrderWithHistory) {
+  if (history.some(({ kind }) => OPENS_A_CASE.includes(kind))) {
+    const resolution = status === 'collected' ? 'It was collected.' : 'It was refunded.';
+    await resolveCases(tx, { orderId: id, kinds: ['order_overdue', 'order_refund'] }, resolution);
   }
 }

@@ -128,4 +128,11 @@ describe('collect --overdue', () => {
       expect.objectContaining({ command: 'collect', subject: `order ${noShow.order.id}` }),
     );
   });
+
+  test('says when it would pay for food that was never marked ready', async () => {
+    await trade('accepted');
+    await market.advance(12 * 3600);
+    const { summary } = await collectAll({ preview: true });
+    expect(summary).toContain('That includes 1 order never marked ready.');
+  });
 });

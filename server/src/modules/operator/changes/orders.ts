@@ -119,6 +119,10 @@ export const collectOverdue: BulkChange = {
     }
     return collecting(tx, order);
   },
-  summarize: (ctx, steps) =>
-    `Mark ${countOrders(steps.length)} collected, and pay ${money(ctx, totalMinorOf(steps))} to ${steps.length === 1 ? 'its merchant' : 'their merchants'}.`,
+  summarize(ctx, steps) {
+    const whom = steps.length === 1 ? 'its merchant' : 'their merchants';
+    const unready = steps.filter(({ order }) => order.status !== 'ready').length;
+    const caution = unready > 0 ? ` That includes ${countOrders(unready)} never marked ready.` : '';
+    return `Mark ${countOrders(steps.length)} collected, and pay ${money(ctx, totalMinorOf(steps))} to ${whom}.${caution}`;
+  },
 };
