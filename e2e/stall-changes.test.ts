@@ -127,6 +127,7 @@ test('the radius slider lands under the thumb after Back from a stall', async ()
   await page.getByText('vendor open').waitFor({ state: 'hidden' });
   await tap(page, 'Back');
   await page.getByText('Tacos', { exact: true }).waitFor({ state: 'detached' });
+  expect((await slider.boundingBox()).height).toBeGreaterThanOrEqual(44);
   await slider.click();
   await expect(page).toShow(/Within 5[01] km/);
 });

@@ -30,6 +30,7 @@ export { SaveFooter } from './SaveFooter';
 export { Screen } from './Screen';
 export { SectionTitle } from './SectionTitle';
 export { Sheet } from './Sheet';
+export { Choices, SheetSection } from './SheetSection';
 export { showToast } from './showToast';
 export { StatusPill } from './StatusPill';
 export { StickyFooter, useBottomInset } from './StickyFooter';

@@ -1,5 +1,5 @@
 import LibrarySlider, { type SliderProps } from '@react-native-community/slider';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 // The library notes where its track is at each layout, which may be while the screen is sliding in.
 // It looks again only after the window is resized or scrolled.
@@ -8,7 +8,7 @@ const measureAgain = () => window.dispatchEvent(new Event('resize'));
 export function Slider({ style, ...slider }: SliderProps) {
   return (
     <View onPointerDown={measureAgain} style={style}>
-      <LibrarySlider {...slider} />
+      <LibrarySlider {...slider} style={StyleSheet.absoluteFill} />
     </View>
   );
 }
