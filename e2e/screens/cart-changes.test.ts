@@ -7,7 +7,8 @@ import { LONG_NAME, photographAt } from '../support/photograph.ts';
 
 const market = sharedMarket(LUNCHTIME);
 const LONG_DISH = 'Slow-Cooked Tripe Tlayuda with Quesillo and Chapulines Extra';
-const LONG_ADDRESS = 'Behind the old feed store, 1200 Chestnut Street at Highway 71, Bastrop, Texas';
+const LONG_ADDRESS =
+  'Behind the old feed store, 1200 Chestnut Street at Highway 71, Bastrop, Texas';
 
 test('a stall that changes under its cart', async () => {
   const people = await pair(market, { name: LONG_NAME });
