@@ -7,24 +7,10 @@ import {
   type Pitch,
   type RecentPitch,
 } from '@vendor-wallet/contract';
-import type { Generated } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
 import { isSameSpot } from '../places/index.ts';
 import { readOwnMerchant } from './lookup.ts';
 import type { MerchantRow } from './tables.ts';
-
-declare module '../../platform/database/index.ts' {
-  interface Tables {
-    pitches: {
-      merchantId: string;
-      seq: Generated<number>;
-      addressText: string;
-      lat: number;
-      lng: number;
-      leftAt: Date;
-    };
-  }
-}
 
 const latestFirst = ({ db }: Context, merchantId: string) =>
   db

@@ -44,6 +44,14 @@ declare module '../../platform/database/index.ts' {
       available: Generated<boolean>;
       deletedAt: Date | null;
     };
+    pitches: {
+      merchantId: string;
+      seq: Generated<number>;
+      addressText: string;
+      lat: number;
+      lng: number;
+      leftAt: Date;
+    };
     listings: { merchantId: string; position: string; searchText: string; dishes: string[] };
     photos: { id: Generated<string>; merchantId: string; large: Buffer; thumb: Buffer };
   }

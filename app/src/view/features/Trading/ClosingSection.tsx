@@ -4,8 +4,7 @@ import { useOnline } from '@/shared/services/connectivity';
 import { useServerNow } from '@/shared/services/serverClock';
 import { clockTimeOf, nextClockTime, usualClosingTime } from '@/shared/utils/schedule';
 import { formatNearTime } from '@/shared/utils/time';
-import { Button, ErrorBanner, TimeField } from '@/view/elements';
-import { Choices, SheetSection } from '@/view/elements/SheetSection';
+import { Button, Choices, ErrorBanner, SheetSection, TimeField } from '@/view/elements';
 import { shifted } from './closing';
 import type { SectionProps } from './sections';
 

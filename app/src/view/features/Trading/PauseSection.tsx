@@ -2,8 +2,7 @@ import { useChangeTrading } from '@/shared/queries/trading';
 import { useOnline } from '@/shared/services/connectivity';
 import { serverNow } from '@/shared/services/serverClock';
 import { MINUTE_MS } from '@/shared/utils/time';
-import { Button, ErrorBanner } from '@/view/elements';
-import { Choices, SheetSection } from '@/view/elements/SheetSection';
+import { Button, Choices, ErrorBanner, SheetSection } from '@/view/elements';
 import type { SectionProps } from './sections';
 
 const PAUSE_MINUTES = [10, 20, 30];

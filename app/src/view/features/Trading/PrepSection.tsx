@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { useChangeTrading } from '@/shared/queries/trading';
 import { useOnline } from '@/shared/services/connectivity';
 import { layout } from '@/view/assets/styles';
-import { Chip, ErrorBanner, Text } from '@/view/elements';
-import { SheetSection } from '@/view/elements/SheetSection';
+import { Chip, ErrorBanner, SheetSection, Text } from '@/view/elements';
 
 const TITLE = 'Usual preparation time';
 const PREP_MINUTES = [5, 10, 15, 20, 30, 45];
