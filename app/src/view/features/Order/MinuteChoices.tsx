@@ -1,8 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/shared/services/connectivity';
-import { layout, space } from '@/view/assets/styles';
-import { Button, Text } from '@/view/elements';
+import { Choices, SheetSection } from '@/view/elements';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -12,32 +10,19 @@ interface Props extends PropsWithChildren {
   onChoose: (minutes: number) => void;
 }
 
-/** Lengths of time, three to a row, each of which acts at one tap. */
+/** A section of lengths of time, under whatever it has to say. */
 export function MinuteChoices({ title, choices, labelOf, disabled, onChoose, children }: Props) {
   const online = useOnline();
   return (
-    <View role="group" aria-label={title} style={styles.section}>
-      <Text variant="overline" color="muted">
-        {title}
-      </Text>
+    <SheetSection title={title}>
       {children}
-      <View style={layout.wrap}>
-        {choices.map(minutes => (
-          <Button
-            key={minutes}
-            label={labelOf(minutes)}
-            variant="outlined"
-            disabled={disabled || !online}
-            onPress={() => onChoose(minutes)}
-            style={styles.choice}
-          />
-        ))}
-      </View>
-    </View>
+      <Choices
+        choices={choices.map(minutes => ({
+          label: labelOf(minutes),
+          disabled: disabled || !online,
+          onPress: () => onChoose(minutes),
+        }))}
+      />
+    </SheetSection>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: space.dash },
-  choice: { flexGrow: 1, minWidth: '30%', paddingHorizontal: 0 },
-});
