@@ -2,15 +2,13 @@ import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
 import { onPostgres } from '../../../test/support/databases.ts';
 import { sharedMarket } from '../../../test/support/market.ts';
+import { orderWithParties } from '../../../test/support/order-parties.ts';
 import { MAX_ESTIMATE_CHANGES } from './estimate.ts';
 
 const market = sharedMarket({ at: '2030-03-04T08:00:00Z' });
 
 async function anOrder(until) {
-  const consumer = await market.consumer({ balanceMinor: 5000 });
-  const merchant = await market.merchant();
-  const order = await market.order(consumer, merchant, { until });
-  const by = (person, route) => body => person.call(route, { params: { id: order.id }, body });
+  const { consumer, merchant, order, by } = await orderWithParties(market, until);
   return {
     merchant,
     read: by(consumer, routes.getOrder),

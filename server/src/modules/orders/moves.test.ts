@@ -2,6 +2,7 @@ import { routes } from '@vendor-wallet/contract';
 import { describe, expect, test } from 'vitest';
 import { onPostgres } from '../../../test/support/databases.ts';
 import { balanceOf, entriesOf, outcomesOf, sharedMarket } from '../../../test/support/market.ts';
+import { orderWithParties } from '../../../test/support/order-parties.ts';
 import { runToEnd } from '../../platform/jobs/index.ts';
 import { refundOrder } from '../disputes/index.ts';
 import { expireOrders } from './jobs.ts';
@@ -14,10 +15,7 @@ const REFUNDED = [
 ];
 
 async function anOrder(until) {
-  const consumer = await market.consumer({ balanceMinor: 5000 });
-  const merchant = await market.merchant();
-  const order = await market.order(consumer, merchant, { until });
-  const by = (person, route) => body => person.call(route, { params: { id: order.id }, body });
+  const { consumer, merchant, order, by } = await orderWithParties(market, until);
   return {
     consumer,
     merchant,
