@@ -7,6 +7,15 @@ const { timeoutManager } = require('@tanstack/react-query');
 
 global.WebSocket = require('ws');
 
+// Node shares idle connections between test files. While Jest compiles, it cannot notice that the
+// server has closed one, and would send the next request down it.
+const pooledFetch = global.fetch;
+global.fetch = (...args) => {
+  const request = new global.Request(...args);
+  request.headers.set('connection', 'close');
+  return pooledFetch(request);
+};
+
 // Cached answers are dropped after a week, and Jest would wait that long to exit.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

@@ -86,14 +86,10 @@ const emit = (module, name, event) =>
     ([heard, listener]) => heard === name && listener(event),
   );
 
-// Node would keep the connection for the next file, by when the server has closed it.
-const request = (url, init) =>
-  fetch(url, { ...init, headers: { ...init?.headers, connection: 'close' } });
-
 /** Presses a button of the test checkout page, and gives the address that it leads to. */
 async function chooseOnPage(choice) {
   const { uri } = (await webView()).props.source;
-  return (await request(uri, { method: 'POST', body: new URLSearchParams({ choice }) })).url;
+  return (await fetch(uri, { method: 'POST', body: new URLSearchParams({ choice }) })).url;
 }
 
 async function goToCheckout(amount) {
@@ -121,7 +117,7 @@ async function orderTacos() {
 }
 
 beforeAll(async () => {
-  await request(`${serverUrl}/sandbox/gateway`, {
+  await fetch(`${serverUrl}/sandbox/gateway`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({ checkout: true }),
@@ -171,7 +167,7 @@ test('the web view is left by Back, by the return page, by its link and from a b
 
   await tap('Start another payment');
   await goToCheckout('11');
-  const returnPage = await (await request(await chooseOnPage('slow'))).text();
+  const returnPage = await (await fetch(await chooseOnPage('slow'))).text();
   emit(Linking, 'url', { url: returnPage.match(/vendorwallet:[^"]+/)[0] });
   await see('$11.00 pending');
 
