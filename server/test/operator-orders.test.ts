@@ -1,6 +1,8 @@
 import { routes } from '@vendor-wallet/contract';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { openPostgres } from '../src/platform/database/postgres.ts';
 import { runCli, spawnCli } from './support/cli.ts';
+import { onPostgres } from './support/databases.ts';
 import { balanceOf, entriesOf } from './support/market.ts';
 import { servedMarket } from './support/operator.ts';
 
@@ -153,4 +155,25 @@ test('what a chargeback cannot take while an order holds it is taken when that i
     balanceMinor: 0,
     shortfallMinor: 0,
   });
+});
+
+test.runIf(onPostgres)('a bulk command that meets an error says so, and exits 1', async () => {
+  const { merchant, id, params } = await trade('ready');
+  await merchant.call(routes.requestOrderRefund, { params });
+  const engine = await openPostgres(market.env.DATABASE_URL, 1, console);
+  onTestFinished(engine.close);
+  const refundAll = ['refund', '--requested', '--reason', 'As asked', '--yes'];
+
+  await engine.pool.query(
+    'alter table order_changes add constraint broken check (false) not valid',
+  );
+  const [text, json] = [
+    await operator.run(...refundAll),
+    await operator.run(...refundAll, '--json'),
+  ];
+  await engine.pool.query('alter table order_changes drop constraint broken');
+  expect([text.code, json.code]).toEqual([1, 1]);
+  expect(text.stdout).toContain('NOT ALL DONE. An error left 1 order unchanged.');
+  expect(JSON.parse(json.stdout).failed).toMatchObject([{ id }]);
+  expect(await operator.json(...refundAll)).toMatchObject({ outcome: 'done' });
 });

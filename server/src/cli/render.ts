@@ -6,6 +6,7 @@ import type { Answer, Report } from '../modules/operator/index.ts';
 const OUTCOMES: Record<string, string> = {
   preview: 'About to do this:',
   done: 'Done:',
+  incomplete: 'NOT ALL DONE.',
   unchanged: 'Nothing to do.',
 };
 

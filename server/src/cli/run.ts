@@ -28,7 +28,11 @@ const send = (request: Request): Promise<Answer> =>
 
 function print(answer: Answer, { json }: Invocation): number {
   console.log(json ? asJson(answer) : asText(answer));
-  return answer.report.clean === false ? EXIT.booksOff : EXIT.ok;
+  const { clean, outcome } = answer.report;
+  if (clean === false) {
+    return EXIT.booksOff;
+  }
+  return outcome === 'incomplete' ? EXIT.failed : EXIT.ok;
 }
 
 export const runReport = async (invocation: Invocation): Promise<number> =>

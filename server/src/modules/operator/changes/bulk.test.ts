@@ -54,14 +54,16 @@ describe('refund --requested', () => {
     await sql`alter table order_changes add constraint broken
       check (order_id <> ${sql.lit(bad.order.id)}) not valid`.execute(market.db);
     expect(await refundAll()).toMatchObject({
-      summary: 'Refund $13.50 of 1 order, as asked. Skip 1 order.',
+      outcome: 'incomplete',
+      summary: 'Refund $13.50 of 1 order, as asked. An error left 1 order unchanged.',
       orders: idsOf([good]),
-      skipped: [{ id: bad.order.id, why: expect.stringContaining('It failed') }],
+      skipped: [],
+      failed: [{ id: bad.order.id, why: expect.stringContaining('broken') }],
     });
     expect(await bad.balances()).toEqual([0, 0]);
 
     await sql`alter table order_changes drop constraint broken`.execute(market.db);
-    expect(await refundAll()).toMatchObject({ orders: idsOf([bad]), skipped: [] });
+    expect(await refundAll()).toMatchObject({ outcome: 'done', orders: idsOf([bad]) });
   });
 });
 

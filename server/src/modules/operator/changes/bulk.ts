@@ -20,6 +20,8 @@ export interface Step {
   shortfallMinor?: number;
   /** Why it is left alone, if it is. */
   whySkipped?: string;
+  /** The error that undid it, if one did. */
+  whyFailed?: string;
 }
 
 export interface BulkChange {
@@ -46,26 +48,32 @@ const rowOf = ({ order, amountMinor }: Step) => ({
 });
 
 function reportOn(ctx: Context, bulk: BulkChange, steps: Step[], outcome: Outcome['outcome']) {
-  const taken = steps.filter(step => !step.whySkipped);
+  const taken = steps.filter(step => !step.whySkipped && !step.whyFailed);
   const skipped = steps.filter(step => step.whySkipped);
-  const what = taken.length > 0 ? bulk.summarize(ctx, taken) : bulk.ifNone;
+  const failed = steps.filter(step => step.whyFailed);
+  const sentences = [
+    taken.length > 0 ? bulk.summarize(ctx, taken) : failed.length === 0 && bulk.ifNone,
+    skipped.length > 0 && `Skip ${countOrders(skipped.length)}.`,
+    failed.length > 0 && `An error left ${countOrders(failed.length)} unchanged.`,
+  ];
   return {
-    outcome: taken.length > 0 ? outcome : 'unchanged',
-    summary: skipped.length > 0 ? `${what} Skip ${countOrders(skipped.length)}.` : what,
+    outcome: failed.length > 0 ? 'incomplete' : taken.length > 0 ? outcome : 'unchanged',
+    summary: sentences.filter(Boolean).join(' '),
     orders: taken.map(step => ({ ...rowOf(step), shortfallMinor: step.shortfallMinor || null })),
     skipped: skipped.map(step => ({ ...rowOf(step), why: step.whySkipped })),
+    failed: failed.map(step => ({ ...rowOf(step), why: step.whyFailed })),
   };
 }
 
-function whyItFailed(ctx: Context, { order }: Step, err: unknown): string {
+function stoppedBy(ctx: Context, step: Step, err: unknown): Step {
   if (err instanceof Refusal) {
-    return err.message;
+    return { ...step, whySkipped: err.message };
   }
   if (err instanceof Error && isUnreachable(err)) {
     throw err;
   }
-  ctx.log.error({ err, orderId: order.id }, 'an order was left out of a bulk change');
-  return `It failed: ${String(err)}`;
+  ctx.log.error({ err, orderId: step.order.id }, 'an order was left out of a bulk change');
+  return { ...step, whyFailed: String(err) };
 }
 
 /** One merchant's orders share a wallet, so they go one by one, as the preview counted on. */
@@ -106,7 +114,7 @@ export async function performBulk(
       });
       return step;
     } catch (err) {
-      return { ...step, whySkipped: whyItFailed(ctx, step, err) };
+      return stoppedBy(ctx, step, err);
     }
   }
   const results = await Promise.all(steps.map(inTurns(take)));
