@@ -88,12 +88,21 @@ export const MerchantProfile = z.object({
 });
 export type MerchantProfile = z.output<typeof MerchantProfile>;
 
-const TimeInput = z.iso.datetime({
-  offset: true,
-  error: 'Give a time with its zone, such as 2030-01-31T14:00:00Z.',
-});
+const TIME_RULE = 'Give a time with its zone, such as 2030-01-31T14:00:00Z.';
+
+/** Also with no seconds, and with a zone such as `-0600`, as many clients write them. */
+const TimeInput = z
+  .string(TIME_RULE)
+  .overwrite(text =>
+    text.replace(/(T\d\d:\d\d)(?!:)/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .check(z.iso.datetime({ offset: true, error: TIME_RULE }));
 
 const PREP_RANGE = `Give whole minutes, from 1 to ${MAX_PREP_MINUTES}.`;
+export const ReadyInMinutes = z
+  .int(PREP_RANGE)
+  .min(1, PREP_RANGE)
+  .max(MAX_PREP_MINUTES, PREP_RANGE);
 
 /** Only `isOpen` opens a closed merchant, so a time needs one that is open or is being opened. */
 export const TradingChanges = z
@@ -101,7 +110,7 @@ export const TradingChanges = z
     isOpen: z.boolean(),
     openUntil: TimeInput.nullable(),
     pausedUntil: TimeInput.nullable(),
-    prepMinutes: z.int(PREP_RANGE).min(1, PREP_RANGE).max(MAX_PREP_MINUTES, PREP_RANGE).nullable(),
+    prepMinutes: ReadyInMinutes.nullable(),
   })
   .partial();
 export type TradingChanges = z.output<typeof TradingChanges>;

@@ -13,7 +13,7 @@ import {
   SixDigits,
   Timestamp,
 } from './fields.ts';
-import { ADDRESS_MAX_LENGTH } from './merchants.ts';
+import { ADDRESS_MAX_LENGTH, ReadyInMinutes } from './merchants.ts';
 import { isUnfinished, Mover, ORDER_MOVES, OrderStatus } from './order-moves.ts';
 import { defineRoutes } from './route.ts';
 import { SEARCH_MAX_LENGTH } from './search.ts';
@@ -96,7 +96,7 @@ export const Order = z.object({
   merchantId: Id,
   merchantName: z.string(),
   pickupAddress: z.string(),
-  /** Null only for an order from before pins were kept. */
+  /** Null for an order from before pins were kept, and once its merchant's account is deleted. */
   pickupLat: z.number().nullable(),
   pickupLng: z.number().nullable(),
   status: OrderStatus,
@@ -146,8 +146,6 @@ export const awaitsRefund = (order: Pick<Order, 'refundRequest'>): boolean =>
 /** Unfinished, and not set aside as a no-show or for a refund. */
 export const isOnWorkingList = (order: Pick<Order, 'status' | 'noShowAt' | 'refundRequest'>) =>
   isUnfinished(order.status) && !order.noShowAt && !awaitsRefund(order);
-
-export const ReadyInMinutes = z.int().min(1).max(240);
 
 export const OrderRequest = z.object({
   merchantId: IdInput,

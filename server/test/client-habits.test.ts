@@ -1,6 +1,7 @@
 /** What everyday HTTP clients send without being asked to. */
 import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
+import { HOUR_MS } from '../src/platform/clock.ts';
 import { sharedMarket } from './support/market.ts';
 
 const market = sharedMarket({ at: '2030-03-04T18:00:00Z' });
@@ -33,6 +34,39 @@ test('null leaves an optional field out of a POST, and is never ignored in a PAT
   await expect(
     merchant.call(routes.updateMerchant, { params, body: { name: null } }),
   ).rejects.toMatchObject({ errors: [{ field: 'name' }] });
+});
+
+test('null leaves an optional field out of a line too', async () => {
+  const [consumer, merchant] = [
+    await market.consumer({ balanceMinor: 900 }),
+    await market.merchant(),
+  ];
+  const wanted = { menuItemId: merchant.menu[0].id, quantity: 2, expectedName: null };
+  const order = await consumer.call(routes.placeOrder, {
+    body: { merchantId: merchant.profile.id, lines: [wanted] },
+  });
+  const lines = [{ lineId: order.lines[0].id, quantity: 1, expectedQuantityLeft: null }];
+  expect(await merchant.call(routes.removeItems, { params: order, body: { lines } })).toMatchObject(
+    {
+      refundedMinor: 450,
+    },
+  );
+});
+
+test.each([
+  ['Z', 0],
+  ['-06:00', -6],
+  [':00.000+0100', 1],
+])('a time whose minutes are followed by %s is read', async (ending, hoursAhead) => {
+  const merchant = await market.merchant();
+  const closing = new Date(market.ctx.clock.now().getTime() + 2 * HOUR_MS);
+  closing.setUTCSeconds(0, 0);
+  const local = new Date(closing.getTime() + hoursAhead * HOUR_MS).toISOString().slice(0, 16);
+  const { openUntil } = await merchant.call(routes.updateMerchant, {
+    params: merchant.profile,
+    body: { openUntil: local + ending },
+  });
+  expect(openUntil).toBe(closing.toISOString());
 });
 
 test('an empty page is the first, and a path with no id in it is not found', async () => {

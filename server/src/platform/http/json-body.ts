@@ -31,8 +31,14 @@ export function acceptOnlyJson(fastify: FastifyInstance): void {
   );
 }
 
-/** Many clients write an optional field that they leave out as null. */
-export const withoutNulls = (body: unknown): unknown =>
-  body instanceof Object && !Array.isArray(body)
-    ? Object.fromEntries(Object.entries(body).filter(([, value]) => value !== null))
-    : body;
+/** Many clients write an optional field that they leave out as null, at any depth. */
+export function withoutNulls(body: unknown): unknown {
+  if (Array.isArray(body)) {
+    return body.map(withoutNulls);
+  }
+  if (!(body instanceof Object)) {
+    return body;
+  }
+  const given = Object.entries(body).filter(([, value]) => value !== null);
+  return Object.fromEntries(given.map(([field, value]) => [field, withoutNulls(value)]));
+}
