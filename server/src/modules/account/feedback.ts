@@ -1,20 +1,7 @@
-import type { Generated } from 'kysely';
 import { HOUR_MS } from '../../platform/clock.ts';
 import { transact, type Context } from '../../platform/context.ts';
 import { hashRequest } from '../../platform/idempotency.ts';
 import { countAttempt, type RateLimit } from '../identity/index.ts';
-
-declare module '../../platform/database/index.ts' {
-  interface Tables {
-    feedback: {
-      id: Generated<number>;
-      text: string;
-      contact: string | null;
-      receivedOn: string;
-      requestHash: Buffer | null;
-    };
-  }
-}
 
 const PER_PERSON: RateLimit = { name: 'feedback', max: 20, windowMs: HOUR_MS };
 

@@ -1,7 +1,6 @@
 import { EXPIRIES_TO_CLOSE, resumesAt, tradingStatuses } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { DateTime } from 'luxon';
-import { hint } from '../../platform/bus.ts';
 import type { Context, Tx } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { CLOSED, switchAt } from './open-switch.ts';
@@ -55,11 +54,11 @@ export async function countMissedOrder(
     .where(eb => eb('openedAt', 'is', null).or('openedAt', '<=', placedAt))
     .returningAll()
     .executeTakeFirst();
-  if (!counted) {
-    return;
-  }
-  hint(tx, counted.userId, 'stall');
-  if (counted.missedOrders >= EXPIRIES_TO_CLOSE && switchAt(counted, tx.clock.now()).isOpen) {
+  if (
+    counted &&
+    counted.missedOrders >= EXPIRIES_TO_CLOSE &&
+    switchAt(counted, tx.clock.now()).isOpen
+  ) {
     await tx.db
       .updateTable('merchants')
       .set({ ...CLOSED, version: counted.version + 1 })

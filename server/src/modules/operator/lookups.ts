@@ -54,7 +54,6 @@ export async function showOrder(ctx: Tx, { subject }: Input) {
     })),
     refundRequest: order.refundRequest ?? undefined,
     events: order.events,
-    amendments: order.amendments,
     history: row.history.map(change => ({ ...change, madeAt: new Date(change.madeAt) })),
     entries: await trailOf(ctx, `order:${id}`),
     cases: await casesAbout(ctx, { orderId: id }),
