@@ -65,7 +65,14 @@ const OUTCOMES = {
   'ask for that again': ['ok: repeat', 'idempotency_mismatch'],
   'refund --requested': ['ok: at a loss'],
   'change an estimate': ['invalid_request', 'invalid_state'],
-  'move a pickup': ['ok', 'ok: reworded', 'ok: already there', 'place_changed', 'invalid_state'],
+  'move a pickup': [
+    'ok',
+    'ok: reworded',
+    'ok: ends a no-show',
+    'ok: already there',
+    'place_changed',
+    'invalid_state',
+  ],
   'note a no-show': ['ok', 'ok: repeat', 'invalid_state', 'invalid_state: too early'],
   'collect --overdue': ['unchanged: some skipped'],
   'race for an order': ['ok: overlapped', 'invalid_state: overlapped'],
@@ -80,6 +87,7 @@ const hadItemsTakenOff = status => model =>
 
 /** What the books hold at the end, and so after the last restore. */
 const RECORDS = {
+  'the end of a month, and a change of clocks': model => model.nowMs > Date.parse('2030-03-12'),
   'a won dispute': model => model.topUps.some(({ wonMinor }) => wonMinor > 0),
   'a refused card refund': model => model.refunds.some(({ status }) => status === 'refused'),
   'a shortfall after a restore': model =>

@@ -9,7 +9,7 @@ import { simulationOn } from './simulation.ts';
 import { openSite, PATH } from './site.ts';
 
 /** They reach everything in `coverage.ts`. After a change to the steps, `find-seeds.ts` gives new ones. */
-const SEEDS = [65, 67, 24, 44, 72, 87, 95, 62, 23, 49, 85, 61, 63, 87, 10, 54];
+const SEEDS = [164, 51, 173, 24, 132, 147, 45, 106, 86, 12, 162, 152, 99, 69, 192];
 
 async function simulate(seeds) {
   vi.stubEnv('PATH', PATH);
@@ -73,10 +73,10 @@ test.each([
   ['a double refund', refundAgain, /check: 'refunds'/],
   ['an edited balance', editBalance, /check: 'balances'/],
 ])('the audit and the model each catch %s', async (_name, plant, auditFault) => {
-  const simulation = await simulate([11]);
+  const simulation = await simulate([7]);
   await plant(simulation);
   await expect(simulation.checkBooks()).rejects.toThrow(auditFault);
-  await expect(simulation.run(11, 1)).rejects.toThrow(/Seed 11, step 101 .*\+ +balanceMinor/s);
+  await expect(simulation.run(7, 1)).rejects.toThrow(/Seed 7, step 101 .*\+ +balanceMinor/s);
 });
 
 test('the model catches a refund that the provider has sent twice', async () => {

@@ -41,7 +41,7 @@ export function markNoShow(market, order) {
   return 'ok';
 }
 
-export const isSamePitch = (one, other) =>
+const isSamePitch = (one, other) =>
   one.addressText === other.addressText && one.spot === other.spot;
 
 /** `seen` is where the merchant takes the stall to be. */
@@ -65,9 +65,10 @@ export function movePickup(market, order, seen) {
   if (isReworded) {
     return 'ok: reworded';
   }
+  const outcome = order.noShowMs ? 'ok: ends a no-show' : 'ok';
   Object.assign(order, { noShowMs: null, awaitedSinceMs: market.nowMs });
   order.grounds.add('pickup');
-  return 'ok';
+  return outcome;
 }
 
 const overdueOrders = market =>

@@ -46,7 +46,7 @@ export const BANK_STEPS = {
     6,
     sim => sim.random.pick([aMerchantEvenIfGone, aMerchantWho(({ account }) => !account)])(sim),
     ({ ctx }, merchant) => {
-      const account = { digits: '6789' };
+      const account = { digits: '6789', isOnRecord: true };
       return {
         expected: link(merchant, account),
         async act() {
@@ -58,7 +58,7 @@ export const BANK_STEPS = {
 
   'remove an account': step(1, aMerchant, ({ model, random, ctx }, merchant) => {
     const anEarlierOne = random.recent(
-      model.transfers.filter(({ account }) => account.id),
+      model.transfers.filter(({ account }) => account.isOnRecord),
     )?.account;
     const account = (random.chance(0.3) && anEarlierOne) || merchant.account;
     return {

@@ -6,13 +6,27 @@ import { checkOrders } from '../checks/orders.ts';
 import * as rules from '../model/pickups.ts';
 import { onOrder } from './orders.ts';
 import { PITCHES, pitchIn } from './pitches.ts';
-import { always, anOrder, bodyFor, command, step } from './step.ts';
+import { always, anOrder, bodyFor, command, inTurn, step } from './step.ts';
 import { planAround } from './time.ts';
+import { planStallMove } from './trading.ts';
 
 const planNoShow = (sim, order) =>
   onOrder(sim, order, rules.markNoShow(sim.model, order), id =>
     markNoShow(sim.ctx, { by: order.merchant.real, id }),
   );
+
+function planPickupMove(sim, order) {
+  const { random, model, ctx } = sim;
+  const { merchant } = order;
+  const seen = random.pick([undefined, merchant.pitch, random.pick(PITCHES)]);
+  const body = { expectedPitch: seen && pitchIn(merchant.town, seen) };
+  return onOrder(sim, order, rules.movePickup(model, order, seen), id =>
+    movePickup(ctx, { by: merchant.real, id, body }),
+  );
+}
+
+const aNoShow = ({ model, random }) =>
+  random.pick([...model.unfinishedOrders].filter(({ noShowMs }) => noShowMs));
 
 export const PICKUP_STEPS = {
   'change an estimate': step(
@@ -28,17 +42,15 @@ export const PICKUP_STEPS = {
   ),
 
   'move a pickup': step(
-    8,
-    anOrder(order => !rules.isSamePitch(order.pitch, order.merchant.pitch)),
-    (sim, order) => {
-      const { random, model, ctx } = sim;
-      const { merchant } = order;
-      const seen = random.pick([undefined, merchant.pitch, random.pick(PITCHES)]);
-      const body = { expectedPitch: seen && pitchIn(merchant.town, seen) };
-      return onOrder(sim, order, rules.movePickup(model, order, seen), id =>
-        movePickup(ctx, { by: merchant.real, id, body }),
-      );
-    },
+    5,
+    sim => aNoShow(sim) ?? anOrder(always)(sim),
+    (sim, order) =>
+      !order.merchant.deleted && sim.random.chance(0.7)
+        ? inTurn([
+            planStallMove(sim, order.merchant, sim.random.pick(PITCHES)),
+            planPickupMove(sim, order),
+          ])
+        : planPickupMove(sim, order),
   ),
 
   'note a no-show': step(

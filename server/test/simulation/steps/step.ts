@@ -6,7 +6,8 @@ import { Refusal } from '../../../src/platform/refusal.ts';
  * A kind of step. `choose` picks its subject, if there is one yet. `plan` takes the step in the
  * model, and gives the `expected` outcome and an `act` that takes it in the real services. An act
  * that is `repeatable` is sometimes sent twice, and must then change nothing more. A `check`
- * compares what only that step's subject shows.
+ * compares what only that step's subject shows. Only `act` and `check` may read what the server
+ * gave, such as an id, so that the model takes the same steps without one.
  */
 export const step = (weight, choose, plan) => ({ weight, choose, plan });
 

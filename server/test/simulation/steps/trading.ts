@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../model/market.ts';
 import * as rules from '../model/trading.ts';
 import { aCartAt, planOrder } from './orders.ts';
 import { PITCHES, pitchIn } from './pitches.ts';
-import { aMerchant, anOrder, bodyFor, always, mostly, someoneWho, step } from './step.ts';
+import { aMerchant, bodyFor, someoneWho, step } from './step.ts';
 import { planAround } from './time.ts';
 
 const timeOf = atMs => atMs && new Date(atMs).toISOString();
@@ -52,10 +52,11 @@ function aCartAtAStallWithATime(sim) {
   return aCartAt(someoneWho(isSoon))(sim);
 }
 
-const aMerchantWithAnOrder = mostly(sim => {
-  const merchant = anOrder(always)(sim)?.merchant;
-  return !merchant?.deleted && merchant;
-}, aMerchant);
+export const planStallMove = (sim, merchant, pitch) => ({
+  expected: rules.moveStall(merchant, pitch),
+  repeatable: true,
+  act: () => change(sim, merchant, merchant, pitchIn(merchant.town, pitch)),
+});
 
 export const TRADING_STEPS = {
   'open or close': step(10, aMerchant, (sim, merchant) => {
@@ -72,12 +73,7 @@ export const TRADING_STEPS = {
     planAround(sim, nextTimeOf(order.merchant), () => planOrder(sim, order)),
   ),
 
-  'move a stall': step(4, aMerchantWithAnOrder, (sim, merchant) => {
-    const pitch = sim.random.pick([...PITCHES, { addressText: '', spot: 1 }]);
-    return {
-      expected: rules.moveStall(merchant, pitch),
-      repeatable: true,
-      act: () => change(sim, merchant, merchant, pitchIn(merchant.town, pitch)),
-    };
-  }),
+  'move a stall': step(2, aMerchant, (sim, merchant) =>
+    planStallMove(sim, merchant, sim.random.pick([...PITCHES, { addressText: '', spot: 1 }])),
+  ),
 };
