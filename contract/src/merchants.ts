@@ -74,7 +74,13 @@ const OwnerFields = z.object({
 export const Merchant = PublicMerchant.extend(OwnerFields.partial().shape);
 export type Merchant = z.output<typeof Merchant>;
 
-export const MerchantWithMenu = Merchant.extend({ menu: z.array(MenuItem) });
+/** It changes whenever anything on a merchant's page does, so a poll need not fetch the menu. */
+const PageDigest = z.object({ digest: z.string() });
+
+export const MerchantWithMenu = Merchant.extend({
+  menu: z.array(MenuItem),
+  ...PageDigest.partial().shape,
+});
 export type MerchantWithMenu = z.output<typeof MerchantWithMenu>;
 
 export const MerchantProfile = z.object({
@@ -152,6 +158,14 @@ export const merchantRoutes = defineRoutes({
     access: 'member',
     params: ById,
     response: MerchantWithMenu,
+  },
+  getMerchantDigest: {
+    method: 'GET',
+    path: '/merchants/:id/digest',
+    summary: "The `digest` of a merchant's page, to learn cheaply whether it has changed",
+    access: 'member',
+    params: ById,
+    response: PageDigest,
   },
   updateMerchant: {
     ...ownProfile,

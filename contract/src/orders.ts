@@ -8,6 +8,8 @@ import {
   line,
   Minor,
   NoFields,
+  numberInQuery,
+  PAGE_SIZE,
   pageOf,
   prose,
   SixDigits,
@@ -188,6 +190,8 @@ export const orderRoutes = defineRoutes({
       status: OrderStatus.optional(),
       /** An order's number, with or without its letter, or part of the other side's name. */
       q: line(0, SEARCH_MAX_LENGTH).optional(),
+      /** For a page of fewer orders than usual. */
+      limit: numberInQuery(z.number().int().min(1).max(PAGE_SIZE)).optional(),
     }),
     response: pageOf(Order),
   },

@@ -131,7 +131,7 @@ describe.each(Object.entries(routes))('%s', (name, route) => {
     }
   });
 
-  testIf(route.params?.shape.id && route !== routes.getMerchant)(
+  testIf(route.params?.shape.id && ![routes.getMerchant, routes.getMerchantDigest].includes(route))(
     'refuses another person’s id',
     async () => {
       const code = route.path.startsWith('/merchants') ? 'forbidden' : 'not_found';

@@ -9,15 +9,16 @@ export async function historyPage<DB, Table extends keyof DB, Row extends { seq:
   query: SelectQueryBuilder<DB, Table, Row>,
   cursor: string | undefined,
   present: (row: Row) => Item,
+  size = PAGE_SIZE,
 ): Promise<Page<Item>> {
   const rest = cursor ? query.where(sql<boolean>`seq < ${cursor}::bigint`) : query;
   const rows = (await rest
     .orderBy(sql`seq desc`)
-    .limit(PAGE_SIZE + 1)
+    .limit(size + 1)
     .execute()) as Row[];
-  const shown = rows.slice(0, PAGE_SIZE);
+  const shown = rows.slice(0, size);
   return {
     items: shown.map(row => present(row)),
-    next: rows.length > PAGE_SIZE ? String(shown.at(-1)?.seq) : null,
+    next: rows.length > size ? String(shown.at(-1)?.seq) : null,
   };
 }

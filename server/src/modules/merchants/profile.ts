@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { MerchantWithMenu, routes, TradingChanges } from '@vendor-wallet/contract';
 import type { z } from 'zod';
 import { hint } from '../../platform/bus.ts';
@@ -72,8 +73,9 @@ export async function readMerchantPage(
   ctx: Context,
   viewer: Member,
   id: string,
-): Promise<MerchantWithMenu> {
+): Promise<MerchantWithMenu & { digest: string }> {
   const merchant = found(await findMerchant(ctx, { id }), 'vendor');
   const present = merchant.userId === viewer.userId ? presentToOwner : presentToPublic;
-  return { ...present(merchant, ctx), menu: await readMenu(ctx, id) };
+  const page = { ...present(merchant, ctx), menu: await readMenu(ctx, id) };
+  return { ...page, digest: createHash('sha256').update(JSON.stringify(page)).digest('base64url') };
 }

@@ -10,6 +10,10 @@ import { searchMerchants } from './search.ts';
 export const merchantsModule: Module = async (api, ctx) => {
   api.handle(routes.searchMerchants, ({ query }) => searchMerchants(ctx, query), { costly: true });
   api.handle(routes.getMerchant, ({ actor, params }) => readMerchantPage(ctx, actor, params.id));
+  api.handle(routes.getMerchantDigest, async ({ actor, params }) => {
+    const { digest } = await readMerchantPage(ctx, actor, params.id);
+    return { digest };
+  });
   api.handle(routes.listPitches, ({ actor }) => listPitches(ctx, actor));
   api.handle(routes.addMenuItem, ({ actor, params, body }) =>
     addMenuItem(ctx, actor, params.id, body),

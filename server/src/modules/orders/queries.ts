@@ -56,7 +56,7 @@ const takenOffUnder = ({ db }: Context, merchant: Party, key: string) =>
 export async function listOrders(
   ctx: Context,
   viewer: Party,
-  { page, key, stage, status, q }: z.output<typeof routes.listOrders.query>,
+  { page, key, stage, status, q, limit }: z.output<typeof routes.listOrders.query>,
 ): Promise<Page<Order>> {
   let orders = visibleTo(ctx, viewer);
   if (key) {
@@ -75,9 +75,8 @@ export async function listOrders(
     orders = orders.where(await matching(ctx, orders, q, viewer.role));
   }
   const now = ctx.clock.now();
-  return historyPage(orders.selectAll().select(HISTORY), page, row =>
-    presentOrder(row, viewer.role, now),
-  );
+  const present = (row: OrderWithHistory) => presentOrder(row, viewer.role, now);
+  return historyPage(orders.selectAll().select(HISTORY), page, present, limit);
 }
 
 /** What a person's unfinished orders hold. Each holds something, so zero means that there are none. */
