@@ -15,7 +15,7 @@ const menu = [
 const NEW_ADDRESS = 'Main St, Bastrop';
 
 const pickup = page => page.getByRole('group', { name: 'Pickup' });
-const pageOf = merchant => `**/merchants/${merchant.profile.id}`;
+const pageOf = merchant => new RegExp(`/merchants/${merchant.profile.id}`);
 
 const move = merchant =>
   changeMerchant(merchant, {

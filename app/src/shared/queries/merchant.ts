@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { routes } from '@vendor-wallet/contract';
+import { routes, type MerchantWithMenu } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
+import { queryClient } from './client';
 
 const POLL_MS = { whileClosed: 5000, whileOpen: 10_000, longest: 60_000 };
 /** On poor signal, this keeps the polls to about a tenth of the connection's time. */
@@ -9,10 +10,16 @@ const REST_PER_READ = 10;
 
 let lastReadMs = 0;
 
+const keyOf = (id: string) => ['merchant', 'withMenu', id];
+
+/** A menu can be long, so it is fetched again only once the page has changed. */
 async function fetchMerchant(id: string, signal: AbortSignal) {
+  const request = { params: { id }, signal };
+  const held = queryClient.getQueryData<MerchantWithMenu>(keyOf(id));
   const startedMs = Date.now();
   try {
-    return await api(routes.getMerchant, { params: { id }, signal });
+    if (held && held.digest === (await api(routes.getMerchantDigest, request)).digest) return held;
+    return await api(routes.getMerchant, request);
   } finally {
     lastReadMs = Date.now() - startedMs;
   }
@@ -29,7 +36,7 @@ function pollMsFor(acceptingOrders: boolean | undefined) {
  */
 export const useMerchant = (id: string, { pollsSeldom = false } = {}) =>
   useQuery({
-    queryKey: ['merchant', 'withMenu', id],
+    queryKey: keyOf(id),
     queryFn: ({ signal }) => fetchMerchant(id, signal),
     refetchInterval: ({ state }) =>
       pollsSeldom ? POLL_MS.longest : pollMsFor(state.data?.acceptingOrders),

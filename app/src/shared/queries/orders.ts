@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   infiniteQueryOptions,
   queryOptions,
@@ -15,6 +16,7 @@ import {
 } from '@vendor-wallet/contract';
 import { useMemo, useState } from 'react';
 import { api, type BodyOf } from '@/shared/services/api';
+import { MINUTE_MS } from '@/shared/utils/time';
 import { byPage, queryClient, refreshTopics } from './client';
 import { ENDED_KEPT, endedCopy, findOrder, keepEnded } from './endedOrders';
 import { markSoldOut } from './menu';
@@ -74,8 +76,22 @@ const pastQuery = infiniteQueryOptions({
     api(routes.listOrders, { query: { stage: 'finished', page }, signal }),
 });
 
-export const usePastOrders = ({ enabled = true } = {}) =>
-  useInfiniteQuery({ ...pastQuery, enabled });
+/** A hint refetches every page that was loaded, so out of sight the list waits to be seen again. */
+export const usePastOrders = () =>
+  useInfiniteQuery({ ...pastQuery, staleTime: MINUTE_MS, subscribed: useIsFocused() });
+
+const RECENT_ORDERS = 5;
+
+const recentQuery = queryOptions({
+  queryKey: ['orders', 'recent'],
+  async queryFn({ signal }) {
+    const query = { stage: 'finished', limit: RECENT_ORDERS } as const;
+    return (await api(routes.listOrders, { query, signal })).items;
+  },
+});
+
+/** The last few past orders, which are light enough to fetch at every hint. */
+export const useRecentOrders = ({ enabled = true } = {}) => useQuery({ ...recentQuery, enabled });
 
 const fetchOrder = (id: string, signal?: AbortSignal) =>
   api(routes.getOrder, { params: { id }, signal });

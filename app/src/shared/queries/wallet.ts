@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   queryOptions,
   skipToken,
@@ -8,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { routes, TOP_UP_POLL_MS, type EntryType, type TopUp } from '@vendor-wallet/contract';
 import { api } from '@/shared/services/api';
+import { MINUTE_MS } from '@/shared/utils/time';
 import { byPage, letFetchesEnd, OWN_MERCHANT, queryClient, refreshTopics } from './client';
 
 const ONE_TOP_UP = 'topUp';
@@ -89,10 +91,15 @@ export function cacheTopUp(topUp: TopUp) {
   });
 }
 
-export const useLedger = (type: EntryType | undefined) =>
-  useInfiniteQuery({
+/** A hint refetches every page that was loaded, so out of sight a long list waits to be seen again. */
+export function useLedger(type: EntryType | undefined) {
+  const isInSight = useIsFocused();
+  return useInfiniteQuery({
     queryKey: ['wallet', 'ledger', type ?? 'all'],
     queryFn: ({ pageParam: page, signal }) =>
       api(routes.listEntries, { query: { type, page }, signal }),
     ...byPage,
+    enabled: ({ state }) => isInSight || (state.data?.pages.length ?? 0) <= 1,
+    staleTime: MINUTE_MS,
   });
+}

@@ -4,7 +4,7 @@ import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useMoney } from '@/shared/queries/config';
 import { useEndedOrders, type EndedOrder } from '@/shared/queries/endedOrders';
 import { useMe } from '@/shared/queries/me';
-import { usePastOrders, type OrdersById } from '@/shared/queries/orders';
+import { useRecentOrders, type OrdersById } from '@/shared/queries/orders';
 import { notifications } from '@/shared/services/device/notifications';
 import { showToast } from '@/view/elements';
 import { noticeOf, storiesOf } from './news';
@@ -22,8 +22,8 @@ export function useOrderNews(unfinished: OrdersById | undefined, expectsNews: bo
   const { currency } = useMoney();
   const screens = useContext(NavigationContainerRefContext);
   const ended = freshDataOf(useEndedOrders());
-  // Any of a consumer's past orders may be repaid. A merchant's are too many to fetch at each hint.
-  const past = freshDataOf(usePastOrders({ enabled: role === 'consumer' }));
+  // A consumer's order may be repaid after it has ended, which nothing else here would show.
+  const recent = freshDataOf(useRecentOrders({ enabled: role === 'consumer' }));
   const [startedMs] = useState(Date.now);
   const known = useRef<Map<string, Order>>(undefined);
 
@@ -56,7 +56,7 @@ export function useOrderNews(unfinished: OrdersById | undefined, expectsNews: bo
     const copies = [
       ...Object.values(unfinished),
       ...(ended ?? []).filter(isUpToDate).map(({ order }) => order),
-      ...(past?.pages ?? []).flatMap(page => page.items),
+      ...(recent ?? []),
     ];
     const before = known.current;
     known.current = newestOf(copies, before);
@@ -66,7 +66,7 @@ export function useOrderNews(unfinished: OrdersById | undefined, expectsNews: bo
         announce(earlier, order);
       }
     }
-  }, [unfinished, ended, past, startedMs]);
+  }, [unfinished, ended, recent, startedMs]);
 }
 
 /** Of each order among the copies, the newest that has been seen. */
