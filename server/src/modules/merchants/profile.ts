@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import type { MerchantWithMenu, routes, TradingChanges } from '@vendor-wallet/contract';
 import type { z } from 'zod';
 import { hint } from '../../platform/bus.ts';
 import type { Context, Tx } from '../../platform/context.ts';
+import { sha256 } from '../../platform/crypto.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { timeZoneAt } from '../places/index.ts';
@@ -77,5 +77,5 @@ export async function readMerchantPage(
   const merchant = found(await findMerchant(ctx, { id }), 'vendor');
   const present = merchant.userId === viewer.userId ? presentToOwner : presentToPublic;
   const page = { ...present(merchant, ctx), menu: await readMenu(ctx, id) };
-  return { ...page, digest: createHash('sha256').update(JSON.stringify(page)).digest('base64url') };
+  return { ...page, digest: sha256(JSON.stringify(page)).toString('base64url') };
 }
