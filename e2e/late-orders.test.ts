@@ -5,7 +5,15 @@ import { balanceOf, sharedMarket } from '../server/test/support/market.ts';
 import { openApp, tap } from './support/browser.ts';
 import { leaveWhileChecking, noteField } from './support/late-orders.ts';
 import { holdReply } from './support/mishaps.ts';
-import { cardOf, LUNCHTIME, openCart, pair, payButton, viewCart } from './support/ordering.ts';
+import {
+  cardOf,
+  LUNCHTIME,
+  openCart,
+  pair,
+  payButton,
+  tellServer,
+  viewCart,
+} from './support/ordering.ts';
 
 const market = sharedMarket(LUNCHTIME);
 const menu = [
@@ -119,4 +127,23 @@ test('a late confirmation leaves another stall’s cart on the screen, and whole
     { merchantName: 'Noodle Cart', note: 'Extra egg' },
     { merchantName: 'Taco Truck' },
   ]);
+});
+
+test('a changed cart names the sum in doubt, and an order found rejected is not good news', async () => {
+  const people = await pair(market, { menu });
+  const page = await openCart(market, people);
+  const { arrive, findOut } = await leaveWhileChecking(page);
+  await tap(page, 'Add Horchata');
+  await viewCart(page);
+  await expect(page).toShow('It was for $9.00. Your changes since then are not part of it.');
+  await tap(page, 'Back');
+
+  const order = await arrive();
+  await tellServer(people.merchant, routes.rejectOrder, order, { reason: 'Too busy' });
+  findOut();
+  await expect(page).toShow('at Taco Truck was placed, but has since been refunded.');
+  await viewCart(page);
+  await expect(page).toShow(
+    `earlier order ${order.number} was placed, but has since been refunded`,
+  );
 });

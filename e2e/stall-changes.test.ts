@@ -57,7 +57,9 @@ test('an open page follows a price, a dish that comes back, a pause and its end'
 test('a dish renamed as Pay is tapped is named, and bought only once that is confirmed', async () => {
   const { consumer, merchant } = await pair(market);
   const page = await openCart(market, { consumer, merchant });
+  await changeMerchant(merchant, { name: 'Tripe Truck' });
   await payAcross(page, () => changeItem(merchant, merchant.menu[0], { name: 'Tripe' }));
+  await expect(page).toShow('Tripe Truck');
   await expect(page).toShow('“Tacos” is now “Tripe”.');
   await expect(payButton(page)).toBeDisabled();
   expect(await balanceOf(consumer)).toBe(2000);

@@ -50,7 +50,8 @@ test('Pay, after View cart, a confirmed total and a closed sheet; Cancel, after 
   await payButton(page).click();
   expect(await sentByDoubleTap(button(page, 'Confirm total'), PAY)).toEqual([]);
 
-  await payButton(page).click();
+  await sentByDoubleTap(payButton(page), 'Cancel order');
+  await expect(page).not.toShow('Cancel this order?');
   expect(await sentByDoubleTap(button(page, 'Cancel order'), 'Cancel and refund')).toEqual([]);
 });
 

@@ -162,7 +162,7 @@ export function cacheOrder(order: Order, { justPlaced = false } = {}) {
 export const refreshOrders = () => refreshTopics('orders');
 
 export const usePlaceOrder = (onPlaced: (order: Order) => void) =>
-  useKeyedRequest({
+  useKeyedRequest<typeof routes.placeOrder, typeof routes.listOrders, { totalMinor?: number }>({
     route: routes.placeOrder,
     lookUp: routes.listOrders,
     onDone(order) {

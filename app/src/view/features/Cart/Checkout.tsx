@@ -6,6 +6,7 @@ import { cartPaid, cartSent, isExactly } from '@/shared/redux/cart';
 import { store, useAppDispatch, useAppSelector } from '@/shared/redux/store';
 import { useWhen } from '@/shared/utils/useWhen';
 import { showToast } from '@/view/elements';
+import { outcomeOf } from './outcomeOf';
 
 function usePayment() {
   const dispatch = useAppDispatch();
@@ -17,14 +18,14 @@ function usePayment() {
   function tellOf(order: Order) {
     const { cart } = store.getState();
     if (!isCartOnTop() || cart.merchant?.id !== order.merchantId) {
-      showToast(`Your order ${order.number} at ${order.merchantName} went through.`);
+      showToast(`Your order ${order.number} at ${order.merchantName} ${outcomeOf(order).words}.`);
     } else if (isExactly(cart, order)) {
       navigation.dispatch(StackActions.popTo('ConsumerTabs', { screen: 'Orders' }));
       navigation.navigate('OrderTracking', { orderId: order.id });
     }
   }
 
-  const { phase, error, send, clearError, forgetFailure } = usePlaceOrder(order => {
+  const { phase, error, about, send, clearError, forgetFailure } = usePlaceOrder(order => {
     tellOf(order);
     dispatch(cartPaid(order));
   });
@@ -44,9 +45,11 @@ function usePayment() {
     isPaying: isUnderWay && !isFresh,
     /** Payments go one at a time. */
     awaitsEarlierOrder: isUnderWay && isFresh,
-    send(...request: Parameters<typeof send>) {
+    /** The total of the payment under way. The cart's may have changed since. */
+    sentMinor: about?.totalMinor,
+    send(body: Parameters<typeof send>[0]) {
       dispatch(cartSent());
-      send(...request);
+      send(body, { about: { totalMinor: body.expectedTotalMinor } });
     },
     clearError,
   };

@@ -1,3 +1,4 @@
 export { NoShowSection } from './NoShowSection';
-export { RefundRequestPanel } from './RefundRequestPanel';
 export { RefundSection } from './RefundSection';
+export { RequestBanner } from './RequestBanner';
+export { TurnDownOffer } from './TurnDownOffer';

@@ -61,7 +61,7 @@ function FilledCart({ merchant, onOpenMenu }: { merchant: CartMerchant; onOpenMe
       <RowGroup>
         <IconRow
           icon={MerchantIcon}
-          title={merchant.name}
+          title={(review.merchant ?? merchant).name}
           detail="Add more from the menu"
           disabled={isPaying}
           onPress={onOpenMenu}

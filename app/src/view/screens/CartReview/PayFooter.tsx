@@ -53,7 +53,8 @@ export function PayFooter({ review }: { review: CartReview }) {
 function Explanation({ review, onTopUp }: { review: CartReview; onTopUp: () => void }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { phase, error } = useCheckout();
+  const money = useMoney();
+  const { phase, error, sentMinor = review.totalMinor } = useCheckout();
   const { obstacle, lines, merchant } = review;
   const menu = merchant?.menu ?? [];
 
@@ -76,13 +77,11 @@ function Explanation({ review, onTopUp }: { review: CartReview; onTopUp: () => v
   // The wallet may show this very payment before its answer arrives, and so look short.
   if (phase === 'sending') return null;
   if (phase === 'checking') {
-    return (
-      <Banner
-        tone="info"
-        title="Checking your order"
-        message="We’ll find out whether it went through as soon as we can. You won’t pay twice."
-      />
-    );
+    const message =
+      sentMinor === review.totalMinor
+        ? 'We’ll find out whether it went through as soon as we can. You won’t pay twice.'
+        : `It was for ${money.format(sentMinor)}. Your changes since then are not part of it.`;
+    return <Banner tone="info" title="Checking your order" message={message} />;
   }
   const isUnsent = phase === 'unsent';
   if (obstacle) {

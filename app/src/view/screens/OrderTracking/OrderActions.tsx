@@ -76,6 +76,8 @@ function Cancel({ order, onFailure }: Props) {
       <Button
         label="Cancel order"
         variant="dangerOutlined"
+        // It stands where Pay stood a moment ago.
+        movesMoney
         disabled={!online}
         busy={cancel.isPending}
         onPress={confirm}

@@ -7,7 +7,7 @@ import { useOrder } from '@/shared/queries/orders';
 import { AwaitingData, Banner, IconRow, RowGroup, Screen, SectionTitle } from '@/view/elements';
 import { MerchantZoneNote } from '@/view/features/MerchantZone';
 import { describeOrder, summariseRemoved } from '@/view/features/Order';
-import { RefundRequestPanel } from '@/view/features/OrderRefund';
+import { RequestBanner, TurnDownOffer } from '@/view/features/OrderRefund';
 import { PickupPlace } from '@/view/features/Pitch';
 import { OrderActions } from './OrderActions';
 import { PickupCode } from './PickupCode';
@@ -30,13 +30,11 @@ export function OrderTrackingScreen({ route }: ScreenProps<'OrderTracking'>) {
 
   const { refund } = describeOrder(order, role, currency);
   const removed = isUnfinished(order.status) && summariseRemoved(order);
-  return (
-    <Screen
-      title={`Order ${order.number}`}
-      hero={<StatusHero order={order} role={role} />}
-      footer={<OrderActions order={order} role={role} />}
-      onRefresh={query.refetch}
-    >
+  const code = isUnfinished(order.status) && !awaitsRefund(order) && order.pickupCode;
+  // At the counter, a small phone has room for the code or for what happened earlier.
+  const isCodeFirst = !!code && order.status === 'ready';
+  const refunds = (
+    <>
       {!!refund && (
         <Banner
           tone="success"
@@ -44,10 +42,20 @@ export function OrderTrackingScreen({ route }: ScreenProps<'OrderTracking'>) {
           message={refund}
         />
       )}
-      <RefundRequestPanel order={order} role={role} />
-      {!!order.pickupCode && isUnfinished(order.status) && !awaitsRefund(order) && (
-        <PickupCode orderId={order.id} code={order.pickupCode} />
-      )}
+      <RequestBanner order={order} role={role} />
+    </>
+  );
+  return (
+    <Screen
+      title={`Order ${order.number}`}
+      hero={<StatusHero order={order} role={role} />}
+      footer={<OrderActions order={order} role={role} />}
+      onRefresh={query.refetch}
+    >
+      {!isCodeFirst && refunds}
+      {role === 'consumer' && <TurnDownOffer order={order} />}
+      {!!code && <PickupCode orderId={order.id} code={code} />}
+      {isCodeFirst && refunds}
       <RowGroup>
         {role === 'merchant' && <IconRow icon={PersonIcon} title={order.consumerName} />}
         <PickupPlace order={order} role={role} />

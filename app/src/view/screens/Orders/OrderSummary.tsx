@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { awaitsRefund, isUnfinished, priceLeftMinorOf, type Order } from '@vendor-wallet/contract';
+import { awaitsRefund, isUnfinished, type Order } from '@vendor-wallet/contract';
 import QrIcon from 'lucide-static/icons/qr-code.svg';
 import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
@@ -22,6 +22,8 @@ const lookOf = (order: Order, nowMs: number) =>
 
 export function OrderSummary({ order }: { order: Order }) {
   const money = useMoney();
+  const hasMoved =
+    isUnfinished(order.status) && order.amendments.some(({ kind }) => kind === 'pickup_moved');
   const strip = (
     <>
       <Text variant="action">{order.number}</Text>
@@ -45,6 +47,11 @@ export function OrderSummary({ order }: { order: Order }) {
           <Text variant="detail" color="muted" numberOfLines={2}>
             {summariseLines(order)}
           </Text>
+          {hasMoved && (
+            <Text variant="label" color="warning">
+              Pickup moved to {order.pickupAddress}
+            </Text>
+          )}
           {order.refundedMinor > 0 && (
             <Text variant="label" color="success">
               {money.format(order.refundedMinor)}
@@ -54,7 +61,7 @@ export function OrderSummary({ order }: { order: Order }) {
             </Text>
           )}
         </View>
-        <Text variant="heading">{money.format(priceLeftMinorOf(order))}</Text>
+        <Text variant="heading">{money.format(order.totalMinor - order.refundedMinor)}</Text>
       </View>
       <Actions order={order} />
     </OrderSlip>

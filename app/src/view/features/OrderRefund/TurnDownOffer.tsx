@@ -1,18 +1,16 @@
-import { groundsToTurnDown, type Order, type Role } from '@vendor-wallet/contract';
+import { groundsToTurnDown, type Order } from '@vendor-wallet/contract';
 import { useState } from 'react';
 import { Banner, Sheet } from '@/view/elements';
 import { RefundForm } from './RefundForm';
-import { RequestBanner } from './RequestBanner';
 import { describeGrounds } from './wording';
 
-/** Where a refund request stands, and a consumer's way to turn down an order that was changed. */
-export function RefundRequestPanel({ order, role }: { order: Order; role: Role }) {
+/** A consumer's way to turn down an order that was changed. */
+export function TurnDownOffer({ order }: { order: Order }) {
   const [asking, setAsking] = useState(false);
-  const grounds = role === 'consumer' ? groundsToTurnDown(order) : [];
+  const grounds = groundsToTurnDown(order);
   const close = () => setAsking(false);
   return (
     <>
-      <RequestBanner order={order} role={role} />
       {grounds.length > 0 && (
         <Banner
           tone="neutral"
@@ -21,7 +19,7 @@ export function RefundRequestPanel({ order, role }: { order: Order; role: Role }
         />
       )}
       <Sheet open={asking} onClose={close} title="Turn this order down?">
-        <RefundForm order={order} role={role} onDone={close} />
+        <RefundForm order={order} role="consumer" onDone={close} />
       </Sheet>
     </>
   );
