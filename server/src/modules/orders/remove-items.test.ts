@@ -223,7 +223,7 @@ test('the operator sees what came off, in the look-up and in the export', async 
     order: { totalMinor: 1650, refundedMinor: 900, heldMinor: 750 },
     pickup: { address: merchant.profile.addressText, lat: merchant.profile.lat },
     lines: [{ quantity: 3, removedQuantity: 2, removedReason: 'Sold out' }, { removedQuantity: 0 }],
-    amendments: [{ kind: 'items_removed', amountMinor: 900 }],
+    history: [{ kind: 'accepted' }, { kind: 'items_removed', amountMinor: 900 }],
     entries: [-1650, 1650, -900, 900].map(amountMinor => ({ amountMinor })),
   });
 
