@@ -7,15 +7,6 @@ import type { Phone } from './phones.ts';
 
 export const AUSTIN = { lat: 30.27, lng: -97.74, zone: 'America/Chicago' };
 
-const MOVES = {
-  accepted: routes.acceptOrder,
-  ready: routes.readyOrder,
-  collected: routes.collectOrder,
-  rejected: routes.rejectOrder,
-  cancelled: routes.cancelOrder,
-};
-export type OrderPath = (keyof typeof MOVES)[];
-
 export async function join(call: Phone, role: Role) {
   await call(routes.chooseRole, { body: { role, displayName: role } });
   const wallet = await call(routes.getWallet, {});
@@ -49,40 +40,6 @@ export async function topUp({ topUps, nights }: Journal, person: Person): Promis
   const started = await person.call(routes.startTopUp, { key, body: { amountMinor } });
   assert(started);
   topUps.set(key, { id: started.id, walletId: person.walletId, amountMinor });
-}
-
-/** Gives whether the order was collected. */
-export async function buy(
-  { orders }: Journal,
-  consumer: Person,
-  merchant: Merchant,
-  quantity: number,
-  path: OrderPath,
-): Promise<boolean> {
-  const key = randomUUID();
-  const { merchantId, walletId, menuItemId } = merchant;
-  const body = { merchantId, lines: [{ menuItemId, quantity }] };
-  const placed = await consumer.call(routes.placeOrder, { key, body });
-  if (!placed) {
-    return false;
-  }
-  assert(placed.pickupCode);
-  const input = { params: { id: placed.id }, body: { code: placed.pickupCode } };
-  let status: OrderPath[number] | 'expired' = 'expired';
-  for (const next of path) {
-    const move = MOVES[next];
-    if (await (move.access === 'consumer' ? consumer : merchant).call(move, input)) {
-      status = next;
-    }
-  }
-  orders.set(key, {
-    id: placed.id,
-    walletId: consumer.walletId,
-    to: { merchantId, walletId },
-    amountMinor: quantity * PRICE_MINOR,
-    status,
-  });
-  return status === 'collected';
 }
 
 /** A stall closes by itself when orders go unanswered. */

@@ -14,6 +14,7 @@ export function startFleet(size: number, databaseUrl: string) {
     PORT: '0',
     DEMO_DATA: 'off',
     RATE_LIMITS: 'off',
+    GRANT_REFUND_REQUESTS: 'on',
     DAILY_FEE_MINOR: String(FEE_MINOR),
   };
   let removed = false;

@@ -4,7 +4,6 @@ import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { routes } from '@vendor-wallet/contract';
 import {
-  buy,
   join,
   payFees,
   payOut,
@@ -12,11 +11,11 @@ import {
   startTrading,
   topUp,
   type Merchant,
-  type OrderPath,
   type Person,
 } from './actions.ts';
-import { newJournal, type Journal } from './journal.ts';
+import { newJournal, PRICE_MINOR, type Journal } from './journal.ts';
 import { openCalendar, settleNight } from './nights.ts';
+import { buy, ORDER_PATHS, SALE } from './orders.ts';
 import { pick, type Phone } from './phones.ts';
 import { until } from './until.ts';
 
@@ -24,9 +23,6 @@ const CONSUMERS = 12;
 const SELLERS = 4;
 /** So many cost more than the smallest payout. */
 const MAX_QUANTITY = 3;
-
-const SALE: OrderPath = ['accepted', 'ready', 'collected'];
-const ORDER_PATHS: OrderPath[] = [SALE, SALE, ['rejected'], ['cancelled'], []];
 
 export async function startLoad(newPhone: () => Phone) {
   const phones = (length: number) => Array.from({ length }, newPhone);
@@ -55,12 +51,25 @@ export async function startLoad(newPhone: () => Phone) {
       : topUp(journal, consumer);
   }
 
-  async function emptyWallet(seller: Merchant) {
+  async function sell(seller: Merchant) {
     await reopen(seller);
     await until('a last sale is made', () => {
       const consumer = pick(consumers);
       return consumer && buy(journal, consumer, seller, MAX_QUANTITY, SALE);
     });
+  }
+
+  /** So that the platform bears none of the requests that still wait. */
+  async function coverRepayments(seller: Merchant) {
+    const sold = [...journal.orders.values()].filter(({ to }) => to.walletId === seller.walletId);
+    const repaidMinor = sold.reduce((sum, order) => sum + order.repaidMinor, 0);
+    for (let minor = 0; minor < repaidMinor; minor += MAX_QUANTITY * PRICE_MINOR) {
+      await sell(seller);
+    }
+  }
+
+  async function emptyWallet(seller: Merchant) {
+    await sell(seller);
     assert(await payOut(journal, seller), 'The last payout was refused.');
   }
 
@@ -73,11 +82,19 @@ export async function startLoad(newPhone: () => Phone) {
   ]);
   return {
     isPaused: async () => (await debtor.call(routes.getPayoutSetup, {}))?.paused,
-    /** Lets every request get its answer, passes nights until all is at rest, and pays every stall out. */
-    async finish(isAtRest: () => Promise<boolean>): Promise<Journal> {
+    /**
+     * Lets every request get its answer, passes nights until all is at rest, has the refunds that
+     * wait granted, and pays every stall out.
+     */
+    async finish(
+      isAtRest: () => Promise<boolean>,
+      grantRefunds: () => Promise<void>,
+    ): Promise<Journal> {
       stopping = true;
       await running;
       await until('every top-up and order has ended', () => night().then(isAtRest));
+      await Promise.all(sellers.map(coverRepayments));
+      await grantRefunds();
       await Promise.all(sellers.map(emptyWallet));
       return journal;
     },

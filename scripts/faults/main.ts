@@ -71,19 +71,20 @@ await runTidily(async defer => {
   await operate(database.standby, 'recover', '--reason', 'Failover', '--yes');
   say('Payouts and debits were paused, and `recover` has let them go again.');
 
-  const journal = await load.finish(async () => {
-    const open =
-      "select from top_ups where status = 'pending' union all select from orders where status = 'placed'";
-    return (await ask(database.standby, open)).length === 0;
-  });
+  const open =
+    "select from top_ups where status = 'pending' union all select from orders where status = 'placed'";
+  const journal = await load.finish(
+    async () => (await ask(database.standby, open)).length === 0,
+    () => operate(database.standby, 'refund', '--requested', '--reason', 'End of the run', '--yes'),
+  );
   say(
     `${counts.answered} answers, after ${counts.unanswered} retries for no reply and ${counts.unavailable} for a 503.`,
   );
 
   await verifyJournal(database.standby, journal);
-  const { topUps, orders, payouts, debits, nights } = journal;
+  const { topUps, orders, removals, refundRequests, payouts, debits, nights } = journal;
   say(
-    `Each is there exactly once: ${topUps.size} top-ups, ${orders.size} orders, ${payouts.size} payouts, ${debits.size} debits, and the fees of ${nights.length} nights.`,
+    `Each is there exactly once: ${topUps.size} top-ups, ${orders.size} orders, ${removals.size} removals, ${refundRequests.size} refund requests, ${payouts.size} payouts, ${debits.size} debits, and the fees of ${nights.length} nights.`,
   );
   await verifyBankFile(defer, database.standby, journal);
   await operate(database.standby, 'audit');

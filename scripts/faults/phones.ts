@@ -14,7 +14,13 @@ import { until } from './until.ts';
 
 const TIMEOUT_MS = 15_000;
 
-const LOOK_UPS = [routes.listOrders, routes.listTopUps, routes.listPayouts];
+/** For each keyed path, the list that finds what a key has made. */
+const LOOK_UPS = new Map<string, (typeof routes)['listOrders' | 'listTopUps' | 'listPayouts']>([
+  [routes.placeOrder.path, routes.listOrders],
+  [routes.removeItems.path, routes.listOrders],
+  [routes.startTopUp.path, routes.listTopUps],
+  [routes.requestPayout.path, routes.listPayouts],
+]);
 
 export const pick = <T>(items: readonly T[]): T | undefined => items[randomInt(items.length || 1)];
 
@@ -42,7 +48,7 @@ export function phonesFor(fleet: Fleet) {
 
   /** How the app learns what became of a request. It writes nothing, so no commit holds it back. */
   async function lookUp({ path }: Route, key?: string, tokens?: Tokens) {
-    const list = LOOK_UPS.find(route => route.path === path);
+    const list = LOOK_UPS.get(path);
     const reply = list && (await attempt(list, { query: { key } }, tokens));
     const record = reply?.status === 200 && (reply.body as { items: unknown[] }).items[0];
     return record ? { status: 200, body: record } : null;

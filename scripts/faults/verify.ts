@@ -8,7 +8,7 @@ import { parse } from 'csv-parse/sync';
 import type { Cluster } from '../lib/postgres.ts';
 import type { Defer } from '../lib/tidy.ts';
 import { ask } from './database.ts';
-import { DECLINED_MINOR, FEE_MINOR, type Journal } from './journal.ts';
+import { DECLINED_MINOR, FEE_MINOR, type Journal, type OrderEntry } from './journal.ts';
 import { operate } from './operator.ts';
 
 type Change = [walletId: string, amountMinor: number];
@@ -16,7 +16,11 @@ type Change = [walletId: string, amountMinor: number];
 const AMOUNT = 'amount_minor::int as "amountMinor"';
 const SOURCES = {
   topUps: `id, ${AMOUNT}, status from top_ups`,
-  orders: 'id, total_minor::int as "amountMinor", status from orders',
+  orders: `id, total_minor::int as "amountMinor", refunded_minor::int as "refundedMinor", status
+    from orders`,
+  removals: `order_id as "orderId", ${AMOUNT} from order_removals`,
+  refundRequests: `order_id as "orderId" from order_refund_requests
+    where order_id in (select id from orders where refund_request ->> 'status' = 'granted')`,
   payouts: `id, ${AMOUNT} from bank_transfers where kind = 'payout'`,
   debits: `${AMOUNT} from bank_transfers where kind = 'debit'`,
 };
@@ -60,15 +64,17 @@ async function verifyFees(cluster: Cluster, { nights, payingStalls, idleStalls }
   }
 }
 
+/** What its stall keeps of an order. Its customer has all the rest back. */
+const keptMinorOf = ({ status, saleMinor, repaidMinor }: OrderEntry) =>
+  status === 'collected' ? saleMinor - repaidMinor : 0;
+
 function* changesIn({ topUps, orders, payouts, debits, ...journal }: Journal): Generator<Change> {
   for (const { walletId, amountMinor } of [...topUps.values(), ...debits.values()]) {
     yield [walletId, amountMinor === DECLINED_MINOR ? 0 : amountMinor];
   }
-  for (const { walletId, to, amountMinor, status } of orders.values()) {
-    if (status === 'collected') {
-      yield [walletId, -amountMinor];
-      yield [to.walletId, amountMinor];
-    }
+  for (const order of orders.values()) {
+    yield [order.walletId, -keptMinorOf(order)];
+    yield [order.to.walletId, keptMinorOf(order)];
   }
   for (const { walletId, amountMinor } of payouts.values()) {
     yield [walletId, -amountMinor];
@@ -87,7 +93,7 @@ async function verifyBalances(cluster: Cluster, journal: Journal) {
     assert.equal(
       expected.get(walletId),
       0,
-      'A stall’s payouts differ from its sales and debits less its fees.',
+      'A stall’s payouts differ from its sales and debits less its fees and refunds.',
     );
   }
   const balances = 'select id, balance_minor::int as "balanceMinor" from wallets';
@@ -104,11 +110,14 @@ export async function verifyJournal(cluster: Cluster, journal: Journal): Promise
     amountMinor,
     status: amountMinor === DECLINED_MINOR ? 'failed' : 'succeeded',
   }));
-  await verifyRecords(cluster, 'orders', journal.orders, ({ id, amountMinor, status }) => ({
-    id,
-    amountMinor,
-    status,
+  await verifyRecords(cluster, 'orders', journal.orders, order => ({
+    id: order.id,
+    amountMinor: order.amountMinor,
+    refundedMinor: order.amountMinor - keptMinorOf(order),
+    status: order.status,
   }));
+  await verifyRecords(cluster, 'removals', journal.removals, removal => removal);
+  await verifyRecords(cluster, 'refundRequests', journal.refundRequests, request => request);
   await verifyRecords(cluster, 'payouts', journal.payouts, ({ id, amountMinor }) => ({
     id,
     amountMinor,
