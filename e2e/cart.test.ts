@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { balanceOf, entriesOf, sharedMarket } from '../server/test/support/market.ts';
 import { tap } from './support/browser.ts';
 import { loseNextReply } from './support/forms.ts';
+import { noteField, payAcross } from './support/late-orders.ts';
 import {
   changeItem,
   LUNCHTIME,
@@ -22,19 +23,7 @@ const PAID_ONCE = [
   ['topup', 2000],
   ['purchase', -900],
 ];
-const noteField = page => page.getByLabel('Note for the vendor');
 const total = page => page.getByRole('group', { name: 'Total' });
-
-/** A cart whose own look at the menu is over, so that only paying can reveal a later change. */
-async function openSettledCart(people, dishes) {
-  const page = await openCart(market, people, dishes);
-  await page.reload();
-  await Promise.all([
-    page.waitForResponse(new RegExp(`/merchants/${people.merchant.profile.id}`)),
-    viewCart(page),
-  ]);
-  return page;
-}
 
 test('acceptance 5: 3.00 cannot pay 4.50, and a top-up comes back ready to pay', async () => {
   const { consumer, merchant } = await pair(market, {
@@ -112,9 +101,8 @@ test('another vendor’s dish replaces the cart only after a question', async ()
 
 test('a price that rises in the cart charges nothing until the new total is confirmed', async () => {
   const { consumer, merchant } = await pair(market);
-  const page = await openSettledCart({ consumer, merchant }, ['Tacos']);
-  await changeItem(merchant, merchant.menu[0], { priceMinor: 500 });
-  await payButton(page).click();
+  const page = await openCart(market, { consumer, merchant }, ['Tacos']);
+  await payAcross(page, () => changeItem(merchant, merchant.menu[0], { priceMinor: 500 }));
   await expect(page).toShow('$5.00 each, was $4.50');
   await expect(total(page)).toShow('$5.00');
   await expect(payButton(page)).toBeDisabled();
@@ -129,9 +117,8 @@ test('a price that rises in the cart charges nothing until the new total is conf
 
 test('a dish that sells out in the cart is named and removed, and the rest is ordered', async () => {
   const { consumer, merchant } = await pair(market, { menu });
-  const page = await openSettledCart({ consumer, merchant }, ['Tacos', 'Horchata']);
-  await changeItem(merchant, merchant.menu[1], { available: false });
-  await payButton(page).click();
+  const page = await openCart(market, { consumer, merchant }, ['Tacos', 'Horchata']);
+  await payAcross(page, () => changeItem(merchant, merchant.menu[1], { available: false }));
   await expect(page).toShow('No longer available: Horchata.');
   await expect(page.getByRole('group', { name: 'Horchata', exact: true })).toShow('Sold out');
 
@@ -143,9 +130,8 @@ test('a dish that sells out in the cart is named and removed, and the rest is or
 
 test('a vendor who has closed refuses the order, and the cart waits for them to reopen', async () => {
   const people = await pair(market);
-  const page = await openSettledCart(people);
-  await setOpen(people.merchant, false);
-  await payButton(page).click();
+  const page = await openCart(market, people);
+  await payAcross(page, () => setOpen(people.merchant, false));
   await expect(page).toShow('This vendor is closed right now.');
   await expect(payButton(page)).toBeDisabled();
   await expect(total(page)).toShow('$9.00');

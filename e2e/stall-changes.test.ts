@@ -3,7 +3,7 @@ import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
 import { balanceOf, sharedMarket } from '../server/test/support/market.ts';
 import { button, openApp, tap } from './support/browser.ts';
-import { changeMerchant } from './support/late-orders.ts';
+import { changeMerchant, payAcross } from './support/late-orders.ts';
 import { holdReply, refuseWith } from './support/mishaps.ts';
 import { changeItem, LUNCHTIME, openCart, pair, payButton, track } from './support/ordering.ts';
 
@@ -23,12 +23,6 @@ const move = merchant =>
     lat: merchant.profile.lat,
     lng: merchant.profile.lng + 0.65,
   });
-
-/** Makes the change after Pay is tapped and before the server hears of it. */
-async function payAcross(page, change) {
-  await page.route('**/orders', route => change().then(() => route.fallback()), { times: 1 });
-  await payButton(page).click();
-}
 
 test('an open page follows a price, a dish that comes back, a pause and its end', async () => {
   const { consumer, merchant } = await pair(market, {

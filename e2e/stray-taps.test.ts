@@ -2,6 +2,7 @@
 import { expect, test } from 'vitest';
 import { sharedMarket } from '../server/test/support/market.ts';
 import { button, openTab, tap } from './support/browser.ts';
+import { payAcross } from './support/late-orders.ts';
 import { PAYMENTS } from './support/late-requests.ts';
 import { recordRequests } from './support/mishaps.ts';
 import { changeItem, LUNCHTIME, openCart, pair, payButton, track } from './support/ordering.ts';
@@ -46,8 +47,7 @@ test('Pay, after View cart, a confirmed total and a closed sheet; Cancel, after 
   await expect(payButton(page)).not.toBeVisible();
   expect(await sentByDoubleTap(page.getByRole('button', { name: 'View cart' }), PAY)).toEqual([]);
 
-  await changeItem(merchant, merchant.menu[0], { priceMinor: 500 });
-  await payButton(page).click();
+  await payAcross(page, () => changeItem(merchant, merchant.menu[0], { priceMinor: 500 }));
   expect(await sentByDoubleTap(button(page, 'Confirm total'), PAY)).toEqual([]);
 
   await sentByDoubleTap(payButton(page), 'Cancel order');

@@ -2,7 +2,8 @@ import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
 import { sharedMarket } from '../../server/test/support/market.ts';
 import { openApp, openTab, signIn, tap } from '../support/browser.ts';
-import { changeItem, LUNCHTIME, openCart, pair, payButton, track } from '../support/ordering.ts';
+import { payAcross } from '../support/late-orders.ts';
+import { changeItem, LUNCHTIME, openCart, pair, track } from '../support/ordering.ts';
 import { breakRoute, LONG_NAME, photograph } from '../support/photograph.ts';
 
 const market = sharedMarket(LUNCHTIME);
@@ -22,9 +23,10 @@ test('cart', async () => {
   await page.getByLabel('Note for the vendor').fill('No onions, please');
   await photograph(page, 'cart');
 
-  await changeItem(merchant, merchant.menu[0], { priceMinor: 500 });
-  await changeItem(merchant, merchant.menu[1], { available: false });
-  await payButton(page).click();
+  await payAcross(page, async () => {
+    await changeItem(merchant, merchant.menu[0], { priceMinor: 500 });
+    await changeItem(merchant, merchant.menu[1], { available: false });
+  });
   await expect(page).toShow('was $4.50');
   await photograph(page, 'cart-changed');
 

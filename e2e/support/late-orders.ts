@@ -18,5 +18,11 @@ export async function leaveWhileChecking(page) {
   return { arrive, findOut };
 }
 
+/** Makes the change after Pay is tapped and before the server hears of it. */
+export async function payAcross(page, change) {
+  await page.route('**/orders', route => change().then(() => route.fallback()), { times: 1 });
+  await payButton(page).click();
+}
+
 export const changeMerchant = (merchant, body) =>
   merchant.call(routes.updateMerchant, { params: { id: merchant.profile.id }, body });

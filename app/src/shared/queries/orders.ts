@@ -88,6 +88,7 @@ const recentQuery = queryOptions({
     const query = { stage: 'finished', limit: RECENT_ORDERS } as const;
     return (await api(routes.listOrders, { query, signal })).items;
   },
+  meta: { saved: false },
 });
 
 /** The last few past orders, which are light enough to fetch at every hint. */
