@@ -11,7 +11,7 @@ import { eraseWithdrawnKeys } from '../keys/index.ts';
 import { closeWallet, findWalletOf, lockWallet } from '../ledger/index.ts';
 import { erasePhotos, erasePitches, unlistMerchant } from '../merchants/index.ts';
 import { eraseNoticesTo } from '../notices/index.ts';
-import { eraseConsumerFromOrders, eraseRefundReasonsOf, heldFor } from '../orders/index.ts';
+import { eraseFromOrders, heldFor } from '../orders/index.ts';
 import { pendingTopUps } from '../topups/index.ts';
 
 async function refuseIfBlocked(tx: Tx, owner: Member): Promise<void> {
@@ -48,8 +48,7 @@ async function eraseTrade(tx: Tx, owner: Member, withdrawRefundsMinor?: number):
   await eraseMasksInTransfers(tx, owner.walletId);
   await closeWallet(tx, owner.walletId);
   await eraseWithdrawnKeys(tx, owner.walletId);
-  await eraseConsumerFromOrders(tx, owner.userId);
-  await eraseRefundReasonsOf(tx, owner.userId);
+  await eraseFromOrders(tx, owner);
   await eraseReportsBy(tx, owner);
   await eraseNoticesTo(tx, owner.userId);
 }

@@ -8,6 +8,7 @@ import {
   numberOf,
   ordersAwaitingRefund,
   recordDecline,
+  sideOf,
   type OrderRow,
   type Party,
 } from '../orders/index.ts';
@@ -55,9 +56,8 @@ function describe(tx: Tx, orders: OrderRow[], totalMinor: number): string {
  * wait, unless their total is what the person agreed to withdraw.
  */
 export async function withdrawOrderRequests(tx: Tx, owner: Party, agreedMinor?: number) {
-  const side = owner.role === 'consumer' ? 'consumerId' : 'merchantUserId';
   const orders = await ordersAwaitingRefund(tx)
-    .where(side, '=', owner.userId)
+    .where(sideOf(owner.role), '=', owner.userId)
     .forNoKeyUpdate()
     .execute();
   const totalMinor = totalMinorOf(orders.flatMap(order => order.refundRequest ?? []));

@@ -18,6 +18,7 @@ import {
   presentOrder,
   readOrder,
   recordRefundRequest,
+  refundAwaited,
   withLockedOrder,
   type OrderRow,
   type OrderWithHistory,
@@ -62,9 +63,6 @@ async function remember({ db }: Tx, sent: Sent, version: number): Promise<void> 
 }
 
 function whyNot(order: Order, role: Role): string {
-  if (awaitsRefund(order)) {
-    return 'A refund of this order has been asked for already, and waits for support.';
-  }
   if (order.status === 'placed') {
     return `This order has not been accepted, so ${role === 'merchant' ? 'reject' : 'cancel'} it instead.`;
   }
@@ -77,6 +75,9 @@ function whyNot(order: Order, role: Role): string {
 }
 
 function refuseUnlessAllowed(order: Order, role: Role, { expectedCollected }: Asked): void {
+  if (awaitsRefund(order)) {
+    throw refundAwaited();
+  }
   if (!canAskRefund(order, role)) {
     throw new Refusal('invalid_state', whyNot(order, role));
   }

@@ -3,13 +3,12 @@ import type { z } from 'zod';
 import { MINUTE_MS } from '../../platform/clock.ts';
 import type { Context } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { refuseEndlessChanges } from './change-limit.ts';
 import { readyByIn } from './deadlines.ts';
 import { changeOrder, type OrderWithHistory } from './history.ts';
 import { readOrder, type Party } from './queries.ts';
+import { refundAwaited } from './refund-request.ts';
 import { withLockedOrder } from './transition.ts';
-
-/** Each change notifies the consumer, and stays in every copy of the order. */
-export const MAX_ESTIMATE_CHANGES = 20;
 
 const minuteOf = (moment: Date) => Math.floor(moment.getTime() / MINUTE_MS);
 
@@ -26,19 +25,13 @@ export const setEstimate = (
       );
     }
     if (awaitsRefund(order)) {
-      return new Refusal('invalid_state', 'This order awaits a refund, so it has no estimate.');
+      return refundAwaited();
     }
     const readyBy = readyByIn(body.readyInMinutes, tx.clock.now());
     const current = await readOrder(tx, by, id);
     if (order.readyBy && minuteOf(order.readyBy) === minuteOf(readyBy)) {
       return current;
     }
-    const changes = current.history.filter(({ kind }) => kind === 'estimate_changed');
-    if (changes.length >= MAX_ESTIMATE_CHANGES) {
-      return new Refusal(
-        'invalid_state',
-        `An order’s estimate can be changed at most ${MAX_ESTIMATE_CHANGES} times.`,
-      );
-    }
+    refuseEndlessChanges(current, 'estimate', ['estimate_changed']);
     return changeOrder(tx, order, { kind: 'estimate_changed', madeBy: 'merchant' }, { readyBy });
   });

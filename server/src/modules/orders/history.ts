@@ -1,9 +1,8 @@
-/** The only code that changes a placed order. Each change raises its version and joins its history. */
+/** Each change to a placed order raises its version and joins its history. Only erase.ts does so too. */
 import type { Mover } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { hint } from '../../platform/bus.ts';
 import type { Context, Tx } from '../../platform/context.ts';
-import { ERASED_NAME } from '../identity/index.ts';
 import type { ChangeKind, OrderRow } from './tables.ts';
 
 interface Change {
@@ -56,16 +55,4 @@ export async function changeOrder(
   changed.history.push({ ...change, madeAt: madeAt.toISOString() });
   hintBothSides(tx, changed, change);
   return changed;
-}
-
-export async function eraseConsumerFromOrders(tx: Tx, userId: string): Promise<void> {
-  await sql`
-    with erased as (
-      update orders set consumer_name = ${ERASED_NAME}, note = null, version = version + 1
-      where consumer_id = ${userId}
-      returning id, version
-    )
-    insert into order_changes (order_id, version, kind, made_by, made_at)
-    select id, version, 'consumer_erased', 'consumer', ${tx.clock.now()} from erased
-  `.execute(tx.db);
 }

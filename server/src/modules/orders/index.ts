@@ -1,15 +1,16 @@
-export { eraseConsumerFromOrders, type OrderWithHistory } from './history.ts';
+export { eraseFromOrders } from './erase.ts';
+export type { OrderWithHistory } from './history.ts';
 export { markCollected, markRejected } from './operator-moves.ts';
 export { listOverdueOrders } from './overdue.ts';
 export { numberOf, presentOrder } from './present.ts';
 export { findRemovalByKey } from './remove-items.ts';
-export { findOrderByKey, heldFor, lockOrder, readOrder, type Party } from './queries.ts';
+export { findOrderByKey, heldFor, lockOrder, readOrder, sideOf, type Party } from './queries.ts';
 export {
-  eraseRefundReasonsOf,
   ordersAwaitingRefund,
   recordDecline,
   recordRefund,
   recordRefundRequest,
+  refundAwaited,
   waitingRequestOf,
 } from './refund-request.ts';
 export { ordersModule } from './routes.ts';

@@ -2,6 +2,7 @@ import { pickupPitchOf, routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
 import { AUSTIN, outcomesOf, sharedMarket } from '../../../test/support/market.ts';
 import { BREWERY, moveStall, PARK } from '../../../test/support/pitches.ts';
+import { MAX_CHANGES_OF_A_DETAIL } from './change-limit.ts';
 
 const market = sharedMarket({ at: '2030-06-03T17:00:00Z' });
 
@@ -96,6 +97,17 @@ test('an order that waits for a refund, or has run out of time, is not moved', a
     expect(await outcomesOf([move()])).toEqual(['invalid_state']);
     expect(pickupPitchOf(await read())).toEqual(PARK);
   }
+});
+
+test('a pickup cannot be moved without end, and the last move can still be repeated', async () => {
+  const { merchant, move } = await orderAt(PARK);
+  for (let moves = 0; moves < MAX_CHANGES_OF_A_DETAIL; moves++) {
+    await moveStall(merchant, moves % 2 ? PARK : BREWERY);
+    await move();
+  }
+  await move();
+  await moveStall(merchant, BREWERY);
+  await expect(move()).rejects.toThrow('at most 20 times');
 });
 
 test('a move that races with collecting comes first, or is refused', async () => {

@@ -11,8 +11,10 @@ import type { Context } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { readOwnMerchant } from '../merchants/index.ts';
 import { isSameSpot } from '../places/index.ts';
+import { refuseEndlessChanges } from './change-limit.ts';
 import { changeOrder, type OrderWithHistory } from './history.ts';
 import { readOrder, type Party } from './queries.ts';
+import { refundAwaited } from './refund-request.ts';
 import { withLockedOrder } from './transition.ts';
 
 export const movePickup = (
@@ -25,11 +27,12 @@ export const movePickup = (
     }
     const merchant = await readOwnMerchant(tx, by);
     const wanted = body.expectedPitch ?? merchant;
+    const current = await readOrder(tx, by, id);
     if (isPickupAt(order, wanted)) {
-      return readOrder(tx, by, id);
+      return current;
     }
     if (awaitsRefund(order)) {
-      return new Refusal('invalid_state', 'This order waits for a refund, so it cannot be moved.');
+      return refundAwaited();
     }
     const { addressText: pickupAddress, lat: pickupLat, lng: pickupLng } = merchant;
     if (!isSamePitch(wanted, merchant)) {
@@ -37,6 +40,7 @@ export const movePickup = (
         pickupAddress,
       });
     }
+    refuseEndlessChanges(current, 'pickup place', ['pickup_moved', 'address_corrected']);
     const before = pickupPitchOf(order);
     const place = { pickupAddress, pickupLat, pickupLng };
     return before && isSameSpot(before, merchant)

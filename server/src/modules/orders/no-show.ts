@@ -7,7 +7,8 @@ import { changeOrder, type OrderWithHistory } from './history.ts';
 import { noteUncollected } from './order-case.ts';
 import { presentOrder } from './present.ts';
 import { readOrder, type Party } from './queries.ts';
-import { refundAwaited, withLockedOrder } from './transition.ts';
+import { refundAwaited } from './refund-request.ts';
+import { withLockedOrder } from './transition.ts';
 
 function tooEarly(waitMs: number) {
   const minutes = Math.ceil(waitMs / MINUTE_MS);

@@ -29,7 +29,7 @@ const movesOf = ({ history }: OrderWithHistory): Order['events'] =>
 
 const isAmendment = (kind: string): kind is AmendmentKind => kind in AmendmentKind.enum;
 
-export const amendmentsOf = ({ history }: OrderWithHistory): Order['amendments'] =>
+const amendmentsOf = ({ history }: OrderWithHistory): Order['amendments'] =>
   history.flatMap(({ kind, madeBy, amountMinor = null, madeAt }) =>
     isAmendment(kind)
       ? [{ kind, by: madeBy, amountMinor, at: new Date(madeAt).toISOString() }]

@@ -1,4 +1,10 @@
-import { heldMinorOf, type Order, type Page, type routes } from '@vendor-wallet/contract';
+import {
+  heldMinorOf,
+  type Order,
+  type Page,
+  type Role,
+  type routes,
+} from '@vendor-wallet/contract';
 import type { z } from 'zod';
 import type { Context, Tx } from '../../platform/context.ts';
 import type { Member } from '../../platform/http/actor.ts';
@@ -11,11 +17,12 @@ import type { OrderRow } from './tables.ts';
 
 export type Party = Pick<Member, 'userId' | 'role'>;
 
+/** The column that names this party to an order. */
+export const sideOf = (role: Role) => (role === 'consumer' ? 'consumerId' : 'merchantUserId');
+
 function visibleTo({ db }: Context, viewer: Party | 'operator') {
   const all = db.selectFrom('orders');
-  return viewer === 'operator'
-    ? all
-    : all.where(viewer.role === 'consumer' ? 'consumerId' : 'merchantUserId', '=', viewer.userId);
+  return viewer === 'operator' ? all : all.where(sideOf(viewer.role), '=', viewer.userId);
 }
 
 export async function readOrder(

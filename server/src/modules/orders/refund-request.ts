@@ -2,6 +2,7 @@
 import { awaitsRefund, type Mover, type OrderRefundRequest } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import type { Context, Tx } from '../../platform/context.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import { changeOrder } from './history.ts';
 import type { OrderRow } from './tables.ts';
 
@@ -10,6 +11,12 @@ export const AWAITS_REFUND = sql<boolean>`refund_request ->> 'status' = 'waiting
 
 export const waitingRequestOf = (order: Pick<OrderRow, 'refundRequest'>) =>
   awaitsRefund(order) ? order.refundRequest : null;
+
+export const refundAwaited = () =>
+  new Refusal(
+    'invalid_state',
+    'A refund of this order was asked for, so it is on hold until support has answered.',
+  );
 
 /** Oldest order first. */
 export const ordersAwaitingRefund = ({ db }: Context) =>
@@ -50,13 +57,3 @@ export const recordDecline = (tx: Tx, order: OrderRow, madeBy: Mover) =>
     { kind: 'refund_declined', madeBy },
     { refundRequest: order.refundRequest && { ...order.refundRequest, status: 'declined' } },
   );
-
-/** Goes with `eraseConsumerFromOrders`, which raises these orders' versions. */
-export async function eraseRefundReasonsOf({ db }: Tx, consumerId: string): Promise<void> {
-  await db
-    .updateTable('orders')
-    .set({ refundRequest: sql`(refund_request::jsonb || '{"reason": null}')::json` })
-    .where('consumerId', '=', consumerId)
-    .where(sql<boolean>`refund_request ->> 'by' = 'consumer'`)
-    .execute();
-}

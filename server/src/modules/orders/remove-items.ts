@@ -19,8 +19,9 @@ import { recoverShortfalls } from '../topups/index.ts';
 import { asJson, changeOrder, type OrderWithHistory } from './history.ts';
 import { linesOf } from './present.ts';
 import { readOrder, type Party } from './queries.ts';
+import { refundAwaited } from './refund-request.ts';
 import type { OrderRow, RemovalRow } from './tables.ts';
-import { refundAwaited, withLockedOrder } from './transition.ts';
+import { withLockedOrder } from './transition.ts';
 
 export const findRemovalByKey = ({ db }: Context, merchantWalletId: string, key: string) =>
   db

@@ -16,7 +16,7 @@ export type ChangeKind =
   | 'wrong_code'
   | 'problem_reported'
   | 'overdue'
-  | 'consumer_erased';
+  | `${Role}_erased`;
 
 type Removal = 'removedQuantity' | 'removedReason';
 

@@ -17,7 +17,7 @@ import { changeOrder, type OrderWithHistory } from './history.ts';
 import { closeCasesOf } from './order-case.ts';
 import { numberOf } from './present.ts';
 import { lockOrder, readOrder, type Party } from './queries.ts';
-import { grantedBy } from './refund-request.ts';
+import { grantedBy, refundAwaited } from './refund-request.ts';
 import type { OrderRow } from './tables.ts';
 
 /** Releases what the order holds. A refund and a sale share one name, so only one can ever happen. */
@@ -101,12 +101,6 @@ export async function withLockedOrder<Result>(
   }
   return outcome;
 }
-
-export const refundAwaited = () =>
-  new Refusal(
-    'invalid_state',
-    'A refund of this order was asked for, so it is on hold until support has answered.',
-  );
 
 /** A move's own part, run once the move is known to be possible. */
 export type MoveStep = OnLockedOrder<MoveDetails>;

@@ -54,7 +54,10 @@ const expectedOf = (model, order) => ({
   request: gistOf(requestOf(order) ?? null),
   readyByMs: order.readyByMs,
   noShowMs: order.noShowMs,
-  pickup: pitchIn(order.merchant.town, order.pitch),
+  pickup: {
+    ...pitchIn(order.merchant.town, order.pitch),
+    ...(order.merchant.deleted && { lat: null, lng: null }),
+  },
   openCases: [
     order.hasCase && model.unfinishedOrders.has(order) && 'order_overdue',
     isAwaitingRefund(order) && 'order_refund',
