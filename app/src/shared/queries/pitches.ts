@@ -4,7 +4,7 @@ import { isCentreOfAny, pitchOf, routes, type Pitch } from '@vendor-wallet/contr
 import { api, isRefusal } from '@/shared/services/api';
 import { MINUTE_MS } from '@/shared/utils/time';
 import { OWN_MERCHANT, queryClient } from './client';
-import { useOrderChange } from './orders';
+import { cacheOrder, refreshOrders, useOrderChange } from './orders';
 import { ownMerchantQuery, useOwnMerchantId } from './ownMerchant';
 import { useSend } from './useSend';
 
@@ -49,20 +49,19 @@ export function expectMoveTo(pitch: Pitch | null) {
 
 export const useExpectedMove = () => useQuery(expectedMove).data;
 
-export const useMovePickup = () =>
-  useOrderChange(({ id, to }: { id: string; to: Pitch }) =>
-    api(routes.movePickup, { params: { id }, body: { expectedPitch: to } }),
-  );
+const movePickup = ({ id, to }: { id: string; to: Pitch }) =>
+  api(routes.movePickup, { params: { id }, body: { expectedPitch: to } });
+
+export const useMovePickup = () => useOrderChange(movePickup);
 
 /** An order that has ended meanwhile does not stop the others. */
 export function useMovePickups(onMoved: (count: number) => void) {
-  const moving = useMovePickup();
   return useSend({
     async mutationFn({ ids, to }: { ids: string[]; to: Pitch }) {
       let moved = 0;
       for (const id of ids) {
         try {
-          await moving.mutateAsync({ id, to });
+          cacheOrder(await movePickup({ id, to }));
           moved++;
         } catch (error) {
           if (!isRefusal(error, 'invalid_state')) throw error;
@@ -71,5 +70,6 @@ export function useMovePickups(onMoved: (count: number) => void) {
       return moved;
     },
     onSuccess: moved => moved > 0 && onMoved(moved),
+    onSettled: () => void refreshOrders(),
   });
 }

@@ -112,6 +112,7 @@ export function useKeyedRequest<Send extends KeyedRoute, List extends Route, Abo
   const keyInDoubt = progress?.phase === 'checking' ? progress.key : undefined;
 
   const sending = useSend({
+    settlesDoubt: true,
     mutationFn: (request: Request<Send, About>) => sendUnderNewKey(route, request),
     onSuccess(answer, request) {
       if (answer) onDone(answer.result, request.about);

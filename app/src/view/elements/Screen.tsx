@@ -6,6 +6,7 @@ import { layout, space, themedStyles } from '@/view/assets/styles';
 import { useBottomInset } from './StickyFooter';
 import { Text } from './Text';
 import { TopBar } from './TopBar';
+import { UnseenFailureBanner } from './UnseenFailureBanner';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /** Keeps the error under a focused field in sight too. */
@@ -73,6 +74,7 @@ export function Screen({
         offset={{ opened: bottomInset }}
         onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
       >
+        <UnseenFailureBanner bottomInset={footer ? 0 : bottomInset} />
         {footer}
       </KeyboardStickyView>
     </SafeAreaView>

@@ -5,14 +5,24 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import CrossIcon from 'lucide-static/icons/x.svg';
-import { useEffect, useId, useLayoutEffect, useRef, useState, type PropsWithChildren } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChangeSubject } from '@/shared/queries/unseenFailures';
 import { layout, PinnedScheme, radius, space, themedStyles, useScheme } from '@/view/assets/styles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { restartTapGuards } from './useTapGuard';
+import { restartTapGuards, SETTLE_MS } from './useTapGuard';
 
 const SLIDE = { duration: 250 };
 
@@ -21,6 +31,10 @@ interface Props extends PropsWithChildren {
   /** The person swiped it down, tapped outside, or pressed Close or Back. Set `open` to false. */
   onClose: () => void;
   title: string;
+  /** Such as "Your change to order B42". A failure after the sheet has closed is told by this name. */
+  subject?: string;
+  /** One tap in it or beneath it changes something, so nothing takes a tap as it opens and closes. */
+  guardsTaps?: boolean;
 }
 
 /**
@@ -28,7 +42,7 @@ interface Props extends PropsWithChildren {
  * modal sheet is not used, because it can stick when it is dismissed before it has appeared.
  */
 export function Sheet(props: Props) {
-  const { open } = props;
+  const { open, guardsTaps = false } = props;
   const scheme = useScheme();
   const id = useId();
   const [showing, setShowing] = useState({ open, mounted: open, openings: 0 });
@@ -44,21 +58,56 @@ export function Sheet(props: Props) {
     return () => clearTimeout(slidingOut);
   }, [showing]);
 
-  if (!showing.mounted) return null;
+  const isSettling = useHasJustChanged(open) && guardsTaps;
+
+  if (!showing.mounted && !isSettling) return null;
   return (
     <Portal>
       {/* All portals draw in one list at the root, outside their screens' schemes. */}
       <PinnedScheme key={id + showing.openings} value={scheme}>
-        <Panel {...props} />
+        {showing.mounted && <Panel {...props} />}
+        {isSettling && <Cover />}
       </PinnedScheme>
     </Portal>
   );
 }
 
-function Panel({ open, onClose, title, children }: Props) {
+/** Being open from the start counts as a change. */
+function useHasJustChanged(open: boolean) {
+  const [last, setLast] = useState({ open, isRecent: open });
+  if (open !== last.open) setLast({ open, isRecent: true });
+  useEffect(() => {
+    if (!last.isRecent) return;
+    const settling = setTimeout(() => setLast({ ...last, isRecent: false }), SETTLE_MS);
+    return () => clearTimeout(settling);
+  }, [last]);
+  return last.isRecent;
+}
+
+/** Takes every tap that is meant for what lies beneath it. */
+const Cover = ({ onPress }: { onPress?: () => void }) => (
+  <Pressable
+    aria-hidden
+    accessible={false}
+    tabIndex={-1}
+    onPress={onPress}
+    style={StyleSheet.absoluteFill}
+  />
+);
+
+function Panel({ open, onClose, title, subject, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  const [exit, setExit] = useState<'dismissed' | 'finished'>('finished');
+  const changeSubject = useMemo(
+    () => (subject ? { name: subject, exit: open ? undefined : exit } : null),
+    [subject, open, exit],
+  );
+  const dismiss = useCallback(() => {
+    setExit('dismissed');
+    onClose();
+  }, [onClose]);
 
   useEffect(() => {
     if (open) return;
@@ -69,27 +118,19 @@ function Panel({ open, onClose, title, children }: Props) {
   useEffect(() => {
     if (!open || Platform.OS !== 'android') return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      dismiss();
       return true;
     });
     return () => back.remove();
-  }, [open, onClose]);
+  }, [open, dismiss]);
 
   return (
     // While it slides out, whatever it has uncovered can be tapped, and its own buttons cannot.
     <View accessibilityViewIsModal={open} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-      {open && (
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {open && <Cover onPress={dismiss} />}
       <BottomSheet
         ref={sheet}
-        onClose={open ? onClose : undefined}
+        onClose={open ? dismiss : undefined}
         animationConfigs={SLIDE}
         enablePanDownToClose
         enableOverDrag={false}
@@ -117,9 +158,9 @@ function Panel({ open, onClose, title, children }: Props) {
               <Text role="heading" aria-level={2} variant="title" style={layout.fill}>
                 {title}
               </Text>
-              <IconButton icon={CrossIcon} label="Close" onPress={onClose} />
+              <IconButton icon={CrossIcon} label="Close" onPress={dismiss} />
             </View>
-            {children}
+            <ChangeSubject value={changeSubject}>{children}</ChangeSubject>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

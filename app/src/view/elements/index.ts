@@ -34,6 +34,7 @@ export { Choices, SheetSection } from './SheetSection';
 export { showToast } from './showToast';
 export { StatusPill } from './StatusPill';
 export { StickyFooter, useBottomInset } from './StickyFooter';
+export { TapGuard } from './TapGuard';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
 export { TextField } from './TextField';

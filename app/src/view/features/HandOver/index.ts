@@ -1,1 +1,2 @@
 export { LateHandOver } from './LateHandOver';
+export { collectedAtOf, isCollectable, whyNotCollectable } from './whyNotCollectable';

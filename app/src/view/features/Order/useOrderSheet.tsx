@@ -46,12 +46,18 @@ function OrderSheet({ kind, order: opened, open, onClose, onDetails }: Props) {
     onDetails?.(order);
   }
 
+  const sheet = {
+    open,
+    onClose,
+    subject: `Your change to order ${order.number}`,
+    guardsTaps: true,
+  };
   return kind === 'reject' ? (
-    <Sheet open={open} onClose={onClose} title={`Reject order ${order.number}?`}>
+    <Sheet {...sheet} title={`Reject order ${order.number}?`}>
       <RejectForm order={order} onDone={onClose} />
     </Sheet>
   ) : (
-    <Sheet open={open} onClose={onClose} title={`Order ${order.number}`}>
+    <Sheet {...sheet} title={`Order ${order.number}`}>
       <MoreOptions order={order} onDone={onClose} onDetails={onDetails && showDetails} />
     </Sheet>
   );

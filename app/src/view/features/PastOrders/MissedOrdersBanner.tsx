@@ -8,10 +8,7 @@ import { useDismissMissedOrders, useMissedOrders } from '@/shared/queries/pastOr
 import { useOnline } from '@/shared/services/connectivity';
 import { counted } from '@/shared/utils/words';
 import { layout, radius, size, space, themedStyles } from '@/view/assets/styles';
-import { ErrorBanner, Icon, IconButton, Tappable, Text } from '@/view/elements';
-
-/** It stays this long after a tap on its cross, as the Open switch then takes that place. */
-const LINGER_MS = 600;
+import { ErrorBanner, Icon, IconButton, SETTLE_MS, Tappable, Text } from '@/view/elements';
 
 export function MissedOrdersBanner() {
   const styles = useStyles();
@@ -24,9 +21,10 @@ export function MissedOrdersBanner() {
   if (!missed?.latestId) return null;
   const { count, latestId } = missed;
 
+  // It stays for a moment, as the Open switch then takes the place of its cross.
   function dismiss() {
     setLingering(missed);
-    setTimeout(() => setLingering(undefined), LINGER_MS);
+    setTimeout(() => setLingering(undefined), SETTLE_MS);
     dismissing.mutate(latestId);
   }
 

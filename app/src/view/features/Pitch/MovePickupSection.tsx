@@ -1,11 +1,9 @@
 import { awaitsRefund, isPickupAt, isPickupElsewhere } from '@vendor-wallet/contract';
 import PinIcon from 'lucide-static/icons/map-pin.svg';
-import { View } from 'react-native';
 import { useMovePickup, useOwnPitch } from '@/shared/queries/pitches';
 import { useOnline } from '@/shared/services/connectivity';
 import { useWhen } from '@/shared/utils/useWhen';
-import { layout } from '@/view/assets/styles';
-import { Button, ErrorBanner, showToast, Text } from '@/view/elements';
+import { Button, ErrorBanner, SheetSection, showToast, Text } from '@/view/elements';
 import type { OrderSectionProps } from '@/view/features/OrderSection';
 
 export function MovePickupSection({ order, onDone }: OrderSectionProps) {
@@ -21,10 +19,7 @@ export function MovePickupSection({ order, onDone }: OrderSectionProps) {
 
   if (!pitch || !isPickupElsewhere(order, pitch) || awaitsRefund(order)) return null;
   return (
-    <View style={layout.stack}>
-      <Text variant="overline" color="muted">
-        Pickup
-      </Text>
+    <SheetSection title="Pickup">
       <Text variant="detail">
         It is still at {order.pickupAddress}. You are at {pitch.addressText}.
       </Text>
@@ -37,6 +32,6 @@ export function MovePickupSection({ order, onDone }: OrderSectionProps) {
         busy={moving.isPending}
         onPress={() => moving.mutate({ id: order.id, to: pitch })}
       />
-    </View>
+    </SheetSection>
   );
 }

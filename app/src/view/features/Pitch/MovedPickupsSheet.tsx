@@ -29,7 +29,13 @@ export function MovedPickupsSheet() {
   const behind = orders.filter(order => isOnWorkingList(order) && isPickupElsewhere(order, pitch));
   const isOpen = !!expected && isSamePitch(expected, pitch) && behind.length > 0;
   return (
-    <Sheet open={isOpen} onClose={stopAsking} title="Move the pickup too?">
+    <Sheet
+      open={isOpen}
+      onClose={stopAsking}
+      title="Move the pickup too?"
+      subject="Your change of pickup"
+      guardsTaps
+    >
       <Question orders={behind} to={pitch} />
     </Sheet>
   );

@@ -1,15 +1,13 @@
 import { pitchOf, type Merchant, type Pitch } from '@vendor-wallet/contract';
 import LocateIcon from 'lucide-static/icons/locate-fixed.svg';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { expectMoveTo, useRecentPitches } from '@/shared/queries/pitches';
 import { fixOf, useQuickPosition } from '@/shared/queries/position';
 import { useChangeTrading } from '@/shared/queries/trading';
 import { useOnline } from '@/shared/services/connectivity';
 import type { Fix } from '@/shared/services/device/currentPosition';
 import { useWhen } from '@/shared/utils/useWhen';
-import { layout } from '@/view/assets/styles';
-import { Button, ErrorBanner, RowGroup, showToast, Text } from '@/view/elements';
+import { Button, ErrorBanner, RowGroup, SheetSection, showToast } from '@/view/elements';
 import { splitByNearness } from './nearness';
 import { NewPitchForm } from './NewPitchForm';
 import { PitchRow } from './PitchRow';
@@ -41,10 +39,7 @@ export function PitchSection({ merchant, onDone }: { merchant: Merchant; onDone:
   }
 
   return (
-    <View style={layout.stack}>
-      <Text variant="overline" color="muted">
-        Move the stall
-      </Text>
+    <SheetSection title="Move the stall">
       <ErrorBanner error={moving.error} />
       {!isTyping && recent.length > 0 && (
         <RowGroup>
@@ -77,6 +72,6 @@ export function PitchSection({ merchant, onDone }: { merchant: Merchant; onDone:
           onPress={() => setIsTyping(true)}
         />
       )}
-    </View>
+    </SheetSection>
   );
 }

@@ -53,7 +53,7 @@ export function useOpeningPitch(merchant: Merchant) {
     chosen && ![merchant, ...left].some(pitch => pitch.addressText === chosen.addressText);
 
   const sheet = (
-    <Sheet open={!!answer} onClose={() => answer?.(null)} title="Where are you today?">
+    <Sheet open={!!answer} onClose={() => answer?.(null)} title="Where are you today?" guardsTaps>
       <OpeningChoices
         saved={merchant}
         recent={isUnsaved ? [chosen, ...left] : left}

@@ -5,8 +5,15 @@ import { useMoney } from '@/shared/queries/config';
 import { useOwnMenu } from '@/shared/queries/menu';
 import { useOnline } from '@/shared/services/connectivity';
 import { layout } from '@/view/assets/styles';
-import { Banner, Button, ErrorBanner, QuantityControl, Text, Toggle } from '@/view/elements';
-import { useTapGuard } from '@/view/elements/useTapGuard';
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  QuantityControl,
+  TapGuard,
+  Text,
+  Toggle,
+} from '@/view/elements';
 import { mostToTakeOff } from './DishChoices';
 import { DoubtBanner } from './DoubtBanner';
 import { priceOf, type Choice, type TakeOff } from './useTakeOff';
@@ -42,7 +49,6 @@ export function ConfirmTakeOff({ order, chosen, request, isDone, onBack }: Props
   const [quantity, setQuantity] = useState(chosen.quantity);
   const [soldOut, setSoldOut] = useState(true);
   const dish = useOwnMenu()?.find(({ id }) => id === line.menuItemId);
-  const isGuarded = useTapGuard(line.id);
   const choice = { line, quantity };
   const most = mostToTakeOff(order, line);
   // Until its own request is settled, a change to the order may be that request's doing.
@@ -80,8 +86,7 @@ export function ConfirmTakeOff({ order, chosen, request, isDone, onBack }: Props
           The customer is told, and gets {price} back at once.
         </Text>
       </View>
-      {/* The second half of a double tap on the dish must change nothing here. */}
-      <View pointerEvents={isGuarded ? 'none' : 'auto'} style={layout.stack}>
+      <TapGuard offer={line.id} style={layout.stack}>
         {most > 1 && (
           <View style={layout.row}>
             <Text variant="item" style={layout.fill}>
@@ -112,7 +117,7 @@ export function ConfirmTakeOff({ order, chosen, request, isDone, onBack }: Props
             )}
           </View>
         )}
-      </View>
+      </TapGuard>
       {request.asked?.orderId === order.id && <DoubtBanner request={request} />}
       <ErrorBanner error={request.error} />
       <Button

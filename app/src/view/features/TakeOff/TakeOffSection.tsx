@@ -1,16 +1,12 @@
 import { canRemoveItems, linesLeftOf } from '@vendor-wallet/contract';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/shared/services/connectivity';
-import { space } from '@/view/assets/styles';
-import { Text } from '@/view/elements';
+import { SheetSection } from '@/view/elements';
 import type { OrderSectionProps } from '@/view/features/OrderSection';
 import { ConfirmTakeOff } from './ConfirmTakeOff';
 import { DishChoices, mostToTakeOff } from './DishChoices';
 import { DoubtBanner } from './DoubtBanner';
 import { useTakeOff, type Choice } from './useTakeOff';
-
-const TITLE = 'Take off a dish';
 
 export function TakeOffSection({ order, onAlone, onDone }: OrderSectionProps) {
   const online = useOnline();
@@ -45,14 +41,9 @@ export function TakeOffSection({ order, onAlone, onDone }: OrderSectionProps) {
 
   const { isUnsettled } = request;
   return (
-    <View role="group" aria-label={TITLE} style={styles.section}>
-      <Text variant="overline" color="muted">
-        {TITLE}
-      </Text>
+    <SheetSection title="Take off a dish">
       {(isUnsettled || request.asked?.orderId === order.id) && <DoubtBanner request={request} />}
       <DishChoices order={order} disabled={!online || isUnsettled} onChoose={choose} />
-    </View>
+    </SheetSection>
   );
 }
-
-const styles = StyleSheet.create({ section: { gap: space.dash } });

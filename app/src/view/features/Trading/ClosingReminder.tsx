@@ -4,17 +4,24 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { useChangeTrading } from '@/shared/queries/trading';
+import { ChangeSubject } from '@/shared/queries/unseenFailures';
 import { useOnline } from '@/shared/services/connectivity';
 import { formatTime, onOneLine } from '@/shared/utils/time';
 import { layout, radius, space, themedStyles } from '@/view/assets/styles';
 import { Button, ErrorBanner, IconButton, Text } from '@/view/elements';
 import { EXTEND_MINUTES, shifted, useNearClosingTime } from './closing';
+import { STALL } from './sections';
 
-/** For the last minutes before the closing time. It goes first in the `footer` of a `Screen`. */
+/** For the last minutes before the closing time. */
 export function ClosingReminder() {
   const merchant = useOwnMerchant().data;
   const closingAt = useNearClosingTime(merchant);
-  return merchant && closingAt && <Reminder key={closingAt} {...{ merchant, closingAt }} />;
+  if (!merchant || !closingAt) return null;
+  return (
+    <ChangeSubject value={STALL}>
+      <Reminder key={closingAt} {...{ merchant, closingAt }} />
+    </ChangeSubject>
+  );
 }
 
 function Reminder({ merchant, closingAt }: { merchant: Merchant; closingAt: string }) {
@@ -41,7 +48,12 @@ function Reminder({ merchant, closingAt }: { merchant: Merchant; closingAt: stri
           busy={!!change.sending}
           onPress={() => change.send({ openUntil: shifted(closingAt, EXTEND_MINUTES) })}
         />
-        <IconButton icon={CrossIcon} label="Hide reminder" onPress={() => setIsDismissed(true)} />
+        <IconButton
+          icon={CrossIcon}
+          label="Hide reminder"
+          disabled={!!change.sending}
+          onPress={() => setIsDismissed(true)}
+        />
       </View>
     </View>
   );

@@ -6,7 +6,7 @@ import { PitchSection } from '@/view/features/Pitch';
 import { ClosingSection } from './ClosingSection';
 import { PauseSection } from './PauseSection';
 import { PrepSection } from './PrepSection';
-import type { SectionProps } from './sections';
+import { STALL, type SectionProps } from './sections';
 
 interface Props {
   merchant: Merchant;
@@ -16,7 +16,7 @@ interface Props {
 
 /** All that a merchant changes in the course of a day, behind the Open card's one control. */
 export const TradingSheet = ({ merchant, open, onClose }: Props) => (
-  <Sheet open={open} onClose={onClose} title="Today’s trading">
+  <Sheet open={open} onClose={onClose} title="Today’s trading" subject={STALL.name} guardsTaps>
     <Sections merchant={merchant} onDone={onClose} />
   </Sheet>
 );
@@ -35,8 +35,8 @@ function Sections(props: SectionProps) {
       )}
       {(acceptingOrders || !!pausedUntil) && <PauseSection {...props} />}
       {isOpen && <ClosingSection {...props} />}
-      <PrepSection merchant={props.merchant} />
       <PitchSection {...props} />
+      <PrepSection merchant={props.merchant} />
     </>
   );
 }

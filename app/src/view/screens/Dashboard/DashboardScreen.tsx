@@ -1,26 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { awaitsRefund, isOnWorkingList, type Order } from '@vendor-wallet/contract';
-import ScanIcon from 'lucide-static/icons/scan-line.svg';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useFormFactor } from '@/shared/context/FormFactor';
 import { useUnfinishedOrders } from '@/shared/queries/orders';
 import { useOwnMerchant } from '@/shared/queries/ownMerchant';
-import { useOnline } from '@/shared/services/connectivity';
-import { counted } from '@/shared/utils/words';
 import { layout } from '@/view/assets/styles';
-import { AwaitingData, FloatingBar, Screen, SectionTitle } from '@/view/elements';
+import { AwaitingData, Screen, SectionTitle } from '@/view/elements';
 import { PayFeesSheet } from '@/view/features/Fees';
 import { MoveFailureBanner, useOrderSheet, type MoveFailure } from '@/view/features/Order';
 import { MissedOrdersBanner, PastOrdersButton } from '@/view/features/PastOrders';
 import { TakeOffBanner } from '@/view/features/TakeOff';
 import { ClosingReminder } from '@/view/features/Trading';
+import { ScanBar } from './ScanBar';
 import { StageList } from './StageList';
 import { StagePicker } from './StagePicker';
 import { groupByStage, type Stage } from './stages';
 import { Standing } from './Standing';
 import { useStyles } from './styles';
 import { isInterrupted } from './trading';
+
+/** Orders that can still be answered come before those that were missed. */
+const missedOrdersOf = ({ status, orders }: Stage) =>
+  status === 'placed' && orders.length === 0 ? <MissedOrdersBanner /> : undefined;
 
 export function DashboardScreen() {
   const styles = useStyles();
@@ -52,7 +53,7 @@ export function DashboardScreen() {
           header={
             showsStanding ? (
               <View style={layout.stack}>
-                <MissedOrdersBanner />
+                {missedOrdersOf(stage)}
                 <Standing isBusy={stage.orders.length > 0} onPayFees={payFees} />
               </View>
             ) : undefined
@@ -66,9 +67,6 @@ export function DashboardScreen() {
   const sideBySide = (
     <>
       <Standing wide onPayFees={payFees} />
-      <View style={layout.column}>
-        <MissedOrdersBanner />
-      </View>
       {awaiting ? (
         <View style={layout.column}>{awaiting}</View>
       ) : (
@@ -78,7 +76,12 @@ export function DashboardScreen() {
               <View style={styles.gutter}>
                 <SectionTitle title={`${stage.name} · ${stage.orders.length}`} />
               </View>
-              <StageList stage={stage} {...handlers} contentStyle={styles.gutter} />
+              <StageList
+                stage={stage}
+                {...handlers}
+                header={missedOrdersOf(stage)}
+                contentStyle={styles.gutter}
+              />
             </View>
           ))}
         </View>
@@ -113,25 +116,5 @@ export function DashboardScreen() {
       {sheet}
       <PayFeesSheet open={payingFees} onClose={() => setPayingFees(false)} />
     </Screen>
-  );
-}
-
-/** A QR names its order, so one button under the thumb serves every customer at the counter. */
-function ScanBar({ orders }: { orders: Order[] }) {
-  const navigation = useNavigation();
-  const collectable = orders.filter(order => order.status === 'ready' && !awaitsRefund(order));
-  const readyCount = collectable.filter(isOnWorkingList).length;
-  if (!useOnline() || collectable.length === 0) return null;
-  return (
-    <FloatingBar
-      icon={ScanIcon}
-      label="Scan any code"
-      detail={
-        readyCount > 0
-          ? `${counted(readyCount, 'order')} ready`
-          : `${counted(collectable.length, 'order')} set aside`
-      }
-      onPress={() => navigation.navigate('ScanCode')}
-    />
   );
 }

@@ -9,7 +9,16 @@ import { serverNow, useServerNow } from '@/shared/services/serverClock';
 import { usualClosingTime } from '@/shared/utils/schedule';
 import { counted } from '@/shared/utils/words';
 import { layout, space } from '@/view/assets/styles';
-import { askToConfirm, Button, Card, ErrorBanner, Text, Toggle } from '@/view/elements';
+import {
+  askToConfirm,
+  Button,
+  Card,
+  ErrorBanner,
+  IconButton,
+  TapGuard,
+  Text,
+  Toggle,
+} from '@/view/elements';
 import { useFeeDoubt } from '@/view/features/Fees';
 import { OwnPitch, useOpeningPitch } from '@/view/features/Pitch';
 import { TradingSheet } from '@/view/features/Trading';
@@ -24,10 +33,12 @@ const askToClose = (unfinished: number) =>
     cancelLabel: 'Stay open',
   });
 
-export function OpenSwitch({ merchant }: { merchant: MerchantWithMenu }) {
+const ADJUST = 'Adjust pause, times and place';
+
+export function OpenSwitch({ merchant, isBusy }: { merchant: MerchantWithMenu; isBusy?: boolean }) {
   const online = useOnline();
   const unfinished = useOrderCount();
-  const { tone, title, detail } = describeTrading(merchant, {
+  const { tone, title, detail, isRoutine } = describeTrading(merchant, {
     nowMs: useServerNow(60_000),
     online,
     feeDoubt: useFeeDoubt(),
@@ -35,6 +46,8 @@ export function OpenSwitch({ merchant }: { merchant: MerchantWithMenu }) {
   const change = useChangeTrading(merchant);
   const pitch = useOpeningPitch(merchant);
   const [showsOptions, setShowsOptions] = useState(false);
+  const showOptions = () => setShowsOptions(true);
+  const isBrief = isBusy && isRoutine;
 
   async function open() {
     const place = await pitch.ask();
@@ -48,35 +61,40 @@ export function OpenSwitch({ merchant }: { merchant: MerchantWithMenu }) {
 
   return (
     <Card style={styles.card}>
-      <View style={layout.row}>
+      <View style={styles.headline}>
         <View role="status" style={layout.fill}>
-          <Text variant="heading" color={tone}>
+          <Text variant={isBrief ? 'action' : 'heading'} color={tone}>
             {title}
           </Text>
-          <Text variant="caption" color="muted">
-            {detail}
+          <Text variant="caption" color="muted" numberOfLines={isBrief ? 1 : undefined}>
+            {isBrief ? merchant.addressText : detail}
           </Text>
         </View>
-        <Toggle
-          label="Open for orders"
-          value={merchant.isOpen}
-          disabled={!online || !!change.sending || pitch.isAsking}
-          onChange={isOpen => (isOpen ? open() : close())}
-        />
+        {isBrief && <IconButton icon={OptionsIcon} label={ADJUST} onPress={showOptions} />}
+        <TapGuard offer={merchant.isOpen ? 'close' : 'open'}>
+          <Toggle
+            label="Open for orders"
+            value={merchant.isOpen}
+            disabled={!online || !!change.sending || pitch.isAsking}
+            onChange={isOpen => (isOpen ? open() : close())}
+          />
+        </TapGuard>
       </View>
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <OwnPitch merchant={merchant} />
+      {!isBrief && (
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <OwnPitch merchant={merchant} />
+          </View>
+          <Button
+            label="Adjust"
+            aria-label={ADJUST}
+            icon={OptionsIcon}
+            variant="quiet"
+            size="small"
+            onPress={showOptions}
+          />
         </View>
-        <Button
-          label="Adjust"
-          aria-label="Adjust pause, times and place"
-          icon={OptionsIcon}
-          variant="quiet"
-          size="small"
-          onPress={() => setShowsOptions(true)}
-        />
-      </View>
+      )}
       <ErrorBanner error={change.error} />
       <TradingSheet
         merchant={merchant}
@@ -88,4 +106,7 @@ export function OpenSwitch({ merchant }: { merchant: MerchantWithMenu }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.dash, paddingVertical: space.spoon } });
+const styles = StyleSheet.create({
+  card: { gap: space.dash, paddingVertical: space.spoon },
+  headline: { ...layout.row, gap: space.dash },
+});

@@ -11,6 +11,7 @@ import type { Stage } from './stages';
 import { useStyles } from './styles';
 import { Ticket } from './Ticket';
 import { totalsToCook } from './toCook';
+import { useGrowth } from './useGrowth';
 import { useIsSettling } from './useIsSettling';
 
 interface Props extends MoveHandlers {
@@ -29,10 +30,11 @@ export function StageList({ stage, onOpen, onFailure, header, awaiting, contentS
     [stage],
   );
   const unfolded = useMemo(() => (isUnfolded ? stage.setAside : []), [stage, isUnfolded]);
-  // One more dish in the totals can push every ticket down.
+  const { timesGrown, onLayout } = useGrowth();
+  // One more dish in the totals can push every ticket down, and a banner that leaves uncovers one.
   const rows = useMemo(
-    () => [{ id: `${totals.length} dishes` }, ...stage.orders, ...unfolded],
-    [stage, totals, unfolded],
+    () => [{ id: `${totals.length} dishes, grown ${timesGrown}` }, ...stage.orders, ...unfolded],
+    [stage, totals, timesGrown, unfolded],
   );
   const isSettling = useIsSettling(rows);
   const refreshControl = usePullToRefresh(() =>
@@ -48,6 +50,7 @@ export function StageList({ stage, onOpen, onFailure, header, awaiting, contentS
       aria-label={`${stage.name} orders`}
       // Offline every button is disabled, and a keyboard must still be able to scroll.
       tabIndex={0}
+      onLayout={onLayout}
       data={stage.orders}
       renderItem={renderTicket}
       ListHeaderComponent={

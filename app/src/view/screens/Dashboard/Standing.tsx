@@ -1,14 +1,17 @@
 import { View } from 'react-native';
 import { useOwnMerchant } from '@/shared/queries/ownMerchant';
+import { ChangeSubject } from '@/shared/queries/unseenFailures';
 import { layout } from '@/view/assets/styles';
 import { ErrorBanner } from '@/view/elements';
 import { FeeBanner } from '@/view/features/Fees';
+import { STALL } from '@/view/features/Trading';
 import { EmptyMenuBanner } from './EmptyMenuBanner';
 import { OpenSwitch } from './OpenSwitch';
 import { useStyles } from './styles';
 
 interface Props {
   wide?: boolean;
+  /** Tickets wait beneath it, so it takes no more room than it must. */
   isBusy?: boolean;
   onPayFees: () => void;
 }
@@ -22,7 +25,9 @@ export function Standing({ wide, isBusy, onPayFees }: Props) {
       <View style={wide && layout.fill}>
         {merchant ? (
           <View style={layout.stack}>
-            <OpenSwitch merchant={merchant} />
+            <ChangeSubject value={STALL}>
+              <OpenSwitch merchant={merchant} isBusy={isBusy} />
+            </ChangeSubject>
             <EmptyMenuBanner menu={merchant.menu} />
           </View>
         ) : (

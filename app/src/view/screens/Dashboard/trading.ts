@@ -9,6 +9,8 @@ interface Trading {
   tone: Tone;
   title: string;
   detail: string;
+  /** The title says enough where room is short. */
+  isRoutine?: boolean;
 }
 
 function whileOnline(merchant: Facts, nowMs: number): Trading {
@@ -21,6 +23,7 @@ function whileOnline(merchant: Facts, nowMs: number): Trading {
           tone: 'success',
           title,
           detail: 'Customers can order. Keep this app on screen, or it can’t ring.',
+          isRoutine: true,
         }
       : { tone: 'warning', title, detail: 'Customers can find you, but can’t order yet.' };
   }
@@ -31,6 +34,7 @@ function whileOnline(merchant: Facts, nowMs: number): Trading {
       tone: 'warning',
       title: `Paused until ${resumes ? timeOf(resumes) : 'closing'}`,
       detail: (resumes ? 'Orders then start again.' : 'No new orders come in.') + closing,
+      isRoutine: true,
     };
   }
   if (isOpen) {
@@ -52,9 +56,15 @@ function whileOnline(merchant: Facts, nowMs: number): Trading {
       tone: 'neutral',
       title: 'Closed',
       detail: `Your closing time was ${timeOf(closedAt)}.`,
+      isRoutine: true,
     };
   }
-  return { tone: 'neutral', title: 'Closed', detail: 'No new orders come in while you’re closed.' };
+  return {
+    tone: 'neutral',
+    title: 'Closed',
+    detail: 'No new orders come in while you’re closed.',
+    isRoutine: true,
+  };
 }
 
 /** Orders have stopped, and not because the merchant closed or paused. */
@@ -90,5 +100,7 @@ export function describeTrading(
     };
   }
   const trading = whileOnline(merchant, nowMs);
-  return online ? trading : { ...trading, tone: 'warning', detail: offlineDetail(merchant) };
+  return online
+    ? trading
+    : { title: trading.title, tone: 'warning', detail: offlineDetail(merchant) };
 }

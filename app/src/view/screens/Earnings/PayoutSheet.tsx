@@ -1,5 +1,6 @@
 import { useMoney } from '@/shared/queries/config';
 import { useRequestPayout } from '@/shared/queries/payouts';
+import { ChangeSubject } from '@/shared/queries/unseenFailures';
 import { serverNow } from '@/shared/services/serverClock';
 import { Banner, Facts, Sheet, showToast } from '@/view/elements';
 import { nextChargeOf, TransferTrouble, type Finances } from '@/view/features/Fees';
@@ -21,7 +22,16 @@ function Overtaken({ obstacle, request: { phase } }: { obstacle: string; request
   return <Banner tone="info" title="You can’t request a payout now" message={obstacle} />;
 }
 
-export function PayoutSheet({ finances, open, onClose }: Props) {
+export function PayoutSheet(props: Props) {
+  // The request lives outside the sheet, so that a lost reply is followed up after it has closed.
+  return (
+    <ChangeSubject value={{ name: 'Your payout', exit: props.open ? undefined : 'dismissed' }}>
+      <Payout {...props} />
+    </ChangeSubject>
+  );
+}
+
+function Payout({ finances, open, onClose }: Props) {
   const { format } = useMoney();
   const request = useRequestPayout(payout => {
     const status = describeBankTransfer(payout).status.toLowerCase();

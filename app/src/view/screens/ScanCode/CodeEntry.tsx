@@ -6,10 +6,10 @@ import { useOnline } from '@/shared/services/connectivity';
 import { useServerNow } from '@/shared/services/serverClock';
 import { layout } from '@/view/assets/styles';
 import { Banner, CodeBoxes, Text } from '@/view/elements';
+import { whyNotCollectable } from '@/view/features/HandOver';
 import { Attempts, lockLeftMs } from './Attempts';
 import { useStyles } from './styles';
 import type { Pickup } from './usePickup';
-import { whyNotCollectable } from './whyNotCollectable';
 
 const NO_ANSWER = 'No answer came. If the code got through, you’ll be told to hand over.';
 

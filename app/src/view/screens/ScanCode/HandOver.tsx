@@ -6,9 +6,9 @@ import { useMoney } from '@/shared/queries/config';
 import { serverNow } from '@/shared/services/serverClock';
 import { layout } from '@/view/assets/styles';
 import { Banner, Button, Card, IconDisc, Screen, StickyFooter, Text } from '@/view/elements';
+import { collectedAtOf } from '@/view/features/HandOver';
 import { OrderLines } from '@/view/features/Order';
 import { useStyles } from './styles';
-import { collectedAtOf } from './whyNotCollectable';
 
 interface Props {
   order: Order;

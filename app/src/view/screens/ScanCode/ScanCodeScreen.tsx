@@ -7,11 +7,11 @@ import { useOnline } from '@/shared/services/connectivity';
 import { QrScanner, type ScannerRefusal } from '@/shared/services/device/QrScanner';
 import { layout } from '@/view/assets/styles';
 import { Banner, Chip, Screen, SectionTitle, StickyFooter, Text } from '@/view/elements';
+import { isCollectable } from '@/view/features/HandOver';
 import { CodeEntry } from './CodeEntry';
 import { HandOver } from './HandOver';
 import { useStyles } from './styles';
 import { usePickup } from './usePickup';
-import { isCollectable } from './whyNotCollectable';
 
 const NO_SCANNER: Record<ScannerRefusal, string> = {
   no_camera: 'This device has no camera. Type the six digits instead.',

@@ -4,9 +4,9 @@ import { useCollectOrder } from '@/shared/queries/handOvers';
 import { useLookUpOrder, useOrder } from '@/shared/queries/orders';
 import { isRefusal, messageOf } from '@/shared/services/api';
 import { serverNow } from '@/shared/services/serverClock';
+import { whyNotCollectable } from '@/view/features/HandOver';
 import type { Standing } from './Attempts';
 import { useHandOver } from './useHandOver';
-import { whyNotCollectable } from './whyNotCollectable';
 
 function standingAfter(error: unknown): Standing | undefined {
   if (!isRefusal(error, 'wrong_code', 'locked')) return undefined;
