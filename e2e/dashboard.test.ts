@@ -4,9 +4,9 @@ import { sharedMarket, startMarket } from '../server/test/support/market.ts';
 import { button, openApp, tap } from './support/browser.ts';
 import { fillIn } from './support/forms.ts';
 import { cardOf, LUNCHTIME, pair, readOrder, soon, stage, TABLET } from './support/ordering.ts';
+import { openSwitch } from './support/trading.ts';
 
 const market = sharedMarket(LUNCHTIME);
-const openSwitch = page => page.getByRole('switch', { name: 'Open for orders' });
 const cards = page => page.getByRole('group', { name: /^Order / });
 
 async function withOrders(count, device) {
@@ -108,17 +108,17 @@ test('closing with unfinished orders warns first', async () => {
   await openSwitch(page).click();
   await expect(page).toShow('Close with 2 unfinished orders?');
   await tap(page, 'Stay open');
-  await expect(page).toShow('Customers can order');
+  await expect(page).toShow(/^Open$/);
 
   await openSwitch(page).click();
   await tap(page, 'Close anyway');
-  await expect(page).toShow('No new orders come in while you’re closed.');
+  await expect(page).toShow(/^Closed$/);
   await expect(stage(page, 'New, 2')).toBeVisible();
 });
 
 test('three expiries close the stall, and the switch says why until it is reopened', async () => {
   const { page } = await withOrders(3);
-  await expect(page).toShow('Customers can order');
+  await expect(page).toShow(/^Open$/);
   await market.advance(600);
   await expect(page).toShow('3 orders in a row went unanswered');
   await openSwitch(page).click();

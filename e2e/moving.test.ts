@@ -15,14 +15,8 @@ import {
   stage,
   track,
 } from './support/ordering.ts';
-import {
-  ADJUST,
-  loseTheSky,
-  openSwitch,
-  pitchRow,
-  recordNewTabs,
-  standAt,
-} from './support/pitches.ts';
+import { loseTheSky, pitchRow, recordNewTabs, standAt } from './support/pitches.ts';
+import { adjust, openSwitch } from './support/trading.ts';
 
 const market = sharedMarket(LUNCHTIME);
 const QUESTION = 'Where are you today?';
@@ -131,7 +125,7 @@ describe('moving with orders waiting', () => {
     const vendor = await openApp(market, { as: merchant, position: BREWERY });
     const customer = await openApp(market, { as: consumer, position: PARK });
     await track(customer, orders[0]);
-    await tap(vendor, ADJUST);
+    await adjust(vendor);
     return { consumer, orders, vendor, customer };
   }
 

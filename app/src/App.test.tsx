@@ -74,7 +74,11 @@ async function setUpAndOpen() {
   await tap('Earnings', 'tab');
   await see('Takings');
   await tap('Dashboard', 'tab');
-  await tap('Open for orders', 'switch');
+  // The switch takes no tap for a moment after it comes into sight.
+  await waitFor(() => {
+    fireEvent.press(screen.getByRole('switch', { name: 'Open for orders' }));
+    screen.getByText(/Customers can order/);
+  }, PATIENCE);
 }
 
 const webView = () => screen.findByLabelText('Card payment', {}, PATIENCE);

@@ -6,7 +6,8 @@ import { openApp, tap } from '../support/browser.ts';
 import { fillIn, openSetting, scrollTo } from '../support/forms.ts';
 import { LUNCHTIME, openCart, stage, track } from '../support/ordering.ts';
 import { LONG_NAME, photograph, photographAt } from '../support/photograph.ts';
-import { ADJUST, openSwitch, pitchRow, recordNewTabs, standAt } from '../support/pitches.ts';
+import { pitchRow, recordNewTabs, standAt } from '../support/pitches.ts';
+import { adjust, openSwitch } from '../support/trading.ts';
 
 const market = sharedMarket(LUNCHTIME);
 
@@ -42,7 +43,7 @@ test('moving with orders waiting', async () => {
   const order = await market.order(consumer, merchant, { until: 'ready' });
   await market.order(consumer, merchant, { until: 'accepted' });
   const page = await openApp(market, { as: merchant, position: BREWERY });
-  await tap(page, ADJUST);
+  await adjust(page);
   await expect(page).toShow('You are here');
   await pitchRow(page, FAIRGROUND).scrollIntoViewIfNeeded();
   await photograph(page, 'pitch-move');
@@ -50,6 +51,7 @@ test('moving with orders waiting', async () => {
   await photographAt(page, 'Move the pickup too?', 'pitch-move-pickups');
   await tap(page, 'Keep the old place');
   await stage(page, 'Ready').click();
+  await expect(page).not.toShow('Stall moved');
   await photographAt(page, 'Pickup is still at', 'pitch-ticket');
   await tap(page, `More for ${order.number}`);
   await photographAt(page, 'Move pickup here', 'pitch-ticket-more');

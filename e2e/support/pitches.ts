@@ -1,9 +1,3 @@
-import { toggle } from './forms.ts';
-
-export const openSwitch = page => toggle(page, 'Open for orders');
-
-export const ADJUST = 'Adjust pause, times and place';
-
 export const pitchRow = (page, { addressText }) =>
   page.getByRole('dialog').getByRole('button', { name: addressText });
 
