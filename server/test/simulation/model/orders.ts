@@ -40,6 +40,7 @@ export function place(market, order) {
       pitch: order.merchant.pitch,
       readyByMs: null,
       estimates: 0,
+      pickupChanges: 0,
       noShowMs: null,
       requests: [],
       // What the consumer may turn it down for.

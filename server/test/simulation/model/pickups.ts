@@ -2,6 +2,9 @@
 import { MINUTE_MS } from './market.ts';
 import { expireIfDue, isAwaitingRefund, isOverdue, markCollected } from './orders.ts';
 
+/** Of an order's estimate, and of its pickup. */
+const MAX_CHANGES = 20;
+
 const minuteOf = atMs => Math.floor(atMs / MINUTE_MS);
 
 export function setEstimate(market, order, minutes) {
@@ -14,7 +17,7 @@ export function setEstimate(market, order, minutes) {
   }
   const readyByMs = market.nowMs + minutes * MINUTE_MS;
   if (minuteOf(readyByMs) !== minuteOf(order.readyByMs)) {
-    if (order.estimates === 20) {
+    if (order.estimates === MAX_CHANGES) {
       return 'invalid_state';
     }
     order.estimates += 1;
@@ -60,6 +63,10 @@ export function movePickup(market, order, seen) {
   if (!isSamePitch(pitch, seen ?? pitch)) {
     return 'place_changed';
   }
+  if (order.pickupChanges === MAX_CHANGES) {
+    return 'invalid_state';
+  }
+  order.pickupChanges += 1;
   const isReworded = order.pitch.spot === pitch.spot;
   order.pitch = pitch;
   if (isReworded) {
