@@ -5,17 +5,17 @@ import { useMarkNoShow } from '@/shared/queries/orderRefunds';
 import { useOnline } from '@/shared/services/connectivity';
 import { useServerNow } from '@/shared/services/serverClock';
 import { MINUTE_MS } from '@/shared/utils/time';
+import { useWhen } from '@/shared/utils/useWhen';
 import { layout } from '@/view/assets/styles';
 import { Button, ErrorBanner, showToast, Text } from '@/view/elements';
 import type { OrderSectionProps } from '@/view/features/OrderSection';
-import { useWhenDone } from './useWhenDone';
 
 export function NoShowSection({ order, onDone }: OrderSectionProps) {
   const online = useOnline();
   const nowMs = useServerNow();
   const noting = useMarkNoShow(order.id);
 
-  useWhenDone(noting.isSuccess || (!noting.isIdle && !!order.noShowAt), () => {
+  useWhen(noting.isSuccess || (!noting.isIdle && !!order.noShowAt), () => {
     showToast(`${order.number} is set aside. Its code still collects it.`);
     onDone();
   });

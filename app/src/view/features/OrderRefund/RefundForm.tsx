@@ -13,9 +13,9 @@ import { z } from 'zod';
 import { useMoney } from '@/shared/queries/config';
 import { RefundReason, useRefundRequest } from '@/shared/queries/orderRefunds';
 import { useOnline } from '@/shared/services/connectivity';
+import { useWhen } from '@/shared/utils/useWhen';
 import { Banner, Button, ErrorBanner, FormField, showToast, Text } from '@/view/elements';
 import { RequestBanner } from './RequestBanner';
-import { useWhenDone } from './useWhenDone';
 import { describeGranting, REQUEST_TITLES } from './wording';
 
 interface Props {
@@ -48,7 +48,7 @@ export function RefundForm({ order, role, onDone }: Props) {
   const typed = useWatch({ control, name: 'amountMinor' });
   const askedMinor = isRepayment ? amount.safeParse(typed).data : leftMinor;
 
-  useWhenDone(!!received, () => {
+  useWhen(!!received, () => {
     showToast(`${REQUEST_TITLES[received?.refundRequest?.status ?? 'waiting']}: ${order.number}`);
     onDone();
   });

@@ -1,10 +1,8 @@
 import { awaitsRefund, canAskRefund } from '@vendor-wallet/contract';
 import RefundIcon from 'lucide-static/icons/undo-2.svg';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useOnline } from '@/shared/services/connectivity';
-import { layout } from '@/view/assets/styles';
-import { Button, Text } from '@/view/elements';
+import { Button, SheetSection, Text } from '@/view/elements';
 import type { OrderSectionProps } from '@/view/features/OrderSection';
 import { RefundForm } from './RefundForm';
 import { RequestBanner } from './RequestBanner';
@@ -35,10 +33,7 @@ export function RefundSection({ order, isAlone, onAlone, onDone }: OrderSectionP
   }
 
   return (
-    <View style={layout.stack}>
-      <Text variant="overline" color="muted">
-        Ask for a refund
-      </Text>
+    <SheetSection title="Ask for a refund">
       <Button
         label={label}
         icon={RefundIcon}
@@ -46,6 +41,6 @@ export function RefundSection({ order, isAlone, onAlone, onDone }: OrderSectionP
         disabled={!online}
         onPress={choose}
       />
-    </View>
+    </SheetSection>
   );
 }

@@ -18,7 +18,12 @@ export function TurnDownOffer({ order }: { order: Order }) {
           action={{ label: 'Turn it down', variant: 'outlined', onPress: () => setAsking(true) }}
         />
       )}
-      <Sheet open={asking} onClose={close} title="Turn this order down?">
+      <Sheet
+        open={asking}
+        onClose={close}
+        title="Turn this order down?"
+        subject="Your refund request"
+      >
         <RefundForm order={order} role="consumer" onDone={close} />
       </Sheet>
     </>
