@@ -86,7 +86,11 @@ test('it is closed from its closing time, and the job then changes no answer', a
   market.ctx.bus.subscribe(signal => signals.push(signal));
   await market.jobs.runAll();
   expect(await stored()).toEqual(CLOSED);
-  expect(await pageFor(merchant)).toEqual({ ...beforeJob, version: version + 1 });
+  expect(await pageFor(merchant)).toEqual({
+    ...beforeJob,
+    version: version + 1,
+    digest: expect.any(String),
+  });
   await expect
     .poll(() => signals)
     .toContainEqual({ kind: 'hint', userId: merchant.user.id, topics: ['stall'] });

@@ -36,6 +36,7 @@ test('a change tidies what was typed and leaves the other fields alone', async (
     ...before,
     name: 'Café <b>Sol</b>',
     description: 'One\nTwo',
+    digest: expect.any(String),
   });
 });
 
