@@ -98,6 +98,22 @@ test('a payout that is refused after its sheet was closed says so', async () => 
   await expect(page).toShow('Your payout wasn’t made');
 });
 
+test('a report that is refused after its sheet was closed says so, and keeps its words', async () => {
+  const { merchant, order } = await mixedOrder(market);
+  const page = await openApp(market, { as: merchant });
+  await stage(page, 'Preparing').click();
+  await tap(page, `More for ${order.number}`);
+  await tap(page, `Details of ${order.number}`);
+  await tap(page, 'Report a problem');
+  await page.getByLabel('What went wrong?').fill('No gas');
+  const request = await holdRequest(page, 'POST', '**/problem', () => tap(page, 'Send report'));
+  await tap(page, 'Close');
+  await refuseWith(TOO_MANY)(request);
+  await expect(page).toShow('Your report wasn’t made');
+  await tap(page, 'Report a problem');
+  expect(await page.getByLabel('What went wrong?').inputValue()).toBe('No gas');
+});
+
 test('a take-off that is refused after its sheet was closed says so, on any screen', async () => {
   const { merchant, order, remove, tacos } = await mixedOrder(market, 'placed');
   const page = await openApp(market, { as: merchant });

@@ -2,20 +2,19 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { PROBLEM_MAX_LENGTH, type Order } from '@vendor-wallet/contract';
 import FlagIcon from 'lucide-static/icons/flag.svg';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { ProblemReport, useReportProblem } from '@/shared/queries/orders';
 import { useOnline } from '@/shared/services/connectivity';
 import { Banner, Button, ErrorBanner, FormField, Sheet } from '@/view/elements';
 
 export function ReportProblem({ order }: { order: Order }) {
-  const online = useOnline();
   const [open, setOpen] = useState(false);
-  const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(ProblemReport) });
-  const report = useReportProblem(order.id);
+  // Kept out of the sheet, so that closing it loses no typed text.
+  const form = useForm({ resolver: zodResolver(ProblemReport) });
 
   function finish() {
     setOpen(false);
-    reset({ text: '' });
+    form.reset({ text: '' });
   }
 
   return (
@@ -33,24 +32,45 @@ export function ReportProblem({ order }: { order: Order }) {
         variant="text"
         onPress={() => setOpen(true)}
       />
-      <Sheet open={open} onClose={() => setOpen(false)} title="Report a problem">
-        <FormField
-          control={control}
-          name="text"
-          label="What went wrong?"
-          hint="This goes to support, who can refund the order."
-          multiline
-          countTo={PROBLEM_MAX_LENGTH}
-        />
-        <ErrorBanner error={report.error} />
-        <Button
-          label={online ? 'Send report' : 'Waiting for a signal'}
-          size="large"
-          disabled={!online}
-          busy={report.isPending}
-          onPress={handleSubmit(body => report.mutate(body, { onSuccess: finish }))}
-        />
+      <Sheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title="Report a problem"
+        subject="Your report"
+      >
+        <ReportForm orderId={order.id} form={form} onSent={finish} />
       </Sheet>
+    </>
+  );
+}
+
+interface Props {
+  orderId: string;
+  form: UseFormReturn<{ text: string }>;
+  onSent: () => void;
+}
+
+function ReportForm({ orderId, form, onSent }: Props) {
+  const online = useOnline();
+  const report = useReportProblem(orderId);
+  return (
+    <>
+      <FormField
+        control={form.control}
+        name="text"
+        label="What went wrong?"
+        hint="This goes to support, who can refund the order."
+        multiline
+        countTo={PROBLEM_MAX_LENGTH}
+      />
+      <ErrorBanner error={report.error} />
+      <Button
+        label={online ? 'Send report' : 'Waiting for a signal'}
+        size="large"
+        disabled={!online}
+        busy={report.isPending}
+        onPress={form.handleSubmit(body => report.mutateAsync(body).then(onSent, () => {}))}
+      />
     </>
   );
 }
