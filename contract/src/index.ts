@@ -15,6 +15,7 @@ export * from './money.ts';
 export * from './order-moves.ts';
 export * from './order-refunds.ts';
 export * from './order-removals.ts';
+export * from './order-routes.ts';
 export * from './orders.ts';
 export * from './payouts.ts';
 export * from './pickup.ts';

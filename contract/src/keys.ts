@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { feeRoutes } from './fees.ts';
 import { removalRoutes } from './order-removals.ts';
-import { orderRoutes } from './orders.ts';
+import { orderRoutes } from './order-routes.ts';
 import { payoutRoutes } from './payouts.ts';
 import { defineRoutes, idempotencyKey } from './route.ts';
 import { topUpRoutes } from './topups.ts';

@@ -3,13 +3,8 @@ import { z } from 'zod';
 import type { Role } from './accounts.ts';
 import { line, Minor, NoFields } from './fields.ts';
 import { canMove } from './order-moves.ts';
-import {
-  awaitsRefund,
-  orderChange,
-  REASON_MAX_LENGTH,
-  type AmendmentKind,
-  type Order,
-} from './orders.ts';
+import { orderChange } from './order-routes.ts';
+import { awaitsRefund, REASON_MAX_LENGTH, type AmendmentKind, type Order } from './orders.ts';
 import { defineRoutes } from './route.ts';
 
 export const NO_SHOW_AFTER_MINUTES = 20;

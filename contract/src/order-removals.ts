@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { MAX_ORDER_LINES, MAX_QUANTITY } from './cart.ts';
 import { IdInput, line } from './fields.ts';
 import { isUnfinished } from './order-moves.ts';
-import { awaitsRefund, orderChange, REASON_MAX_LENGTH, type Order } from './orders.ts';
+import { orderChange } from './order-routes.ts';
+import { awaitsRefund, REASON_MAX_LENGTH, type Order } from './orders.ts';
 import { defineRoutes } from './route.ts';
 
 export const canRemoveItems = (order: Pick<Order, 'status' | 'refundRequest'>): boolean =>

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { pageOf, Timestamp } from './fields.ts';
 import { MerchantProfile } from './merchants.ts';
 import { isUnfinished } from './order-moves.ts';
-import { orderChange, type Order } from './orders.ts';
+import { orderChange } from './order-routes.ts';
+import { type Order } from './orders.ts';
 import { defineRoutes } from './route.ts';
 
 export const MAX_RECENT_PITCHES = 6;

@@ -5,7 +5,7 @@ import { keyRoutes } from './keys.ts';
 import { merchantRoutes } from './merchants.ts';
 import { orderRefundRoutes } from './order-refunds.ts';
 import { removalRoutes } from './order-removals.ts';
-import { orderRoutes } from './orders.ts';
+import { orderRoutes } from './order-routes.ts';
 import { payoutRoutes } from './payouts.ts';
 import { pitchRoutes } from './pitches.ts';
 import { searchRoutes } from './search.ts';
