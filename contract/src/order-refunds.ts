@@ -4,14 +4,16 @@ import type { Role } from './accounts.ts';
 import { line, Minor, NoFields } from './fields.ts';
 import { canMove } from './order-moves.ts';
 import { orderChange } from './order-routes.ts';
-import { awaitsRefund, REASON_MAX_LENGTH, type AmendmentKind, type Order } from './orders.ts';
+import {
+  awaitsRefund,
+  REASON_MAX_LENGTH,
+  refundableMinorOf,
+  type AmendmentKind,
+  type Order,
+} from './orders.ts';
 import { defineRoutes } from './route.ts';
 
 export const NO_SHOW_AFTER_MINUTES = 20;
-
-/** What a refund of the whole order would send back now. */
-export const refundableMinorOf = (order: Pick<Order, 'totalMinor' | 'refundedMinor'>): number =>
-  order.totalMinor - order.refundedMinor;
 
 export type TurnDownGround = Extract<AmendmentKind, 'items_removed' | 'pickup_moved'>;
 

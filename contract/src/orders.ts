@@ -119,10 +119,14 @@ export const Order = z.object({
 });
 export type Order = z.output<typeof Order>;
 
+/** What a refund of the whole order would send back now. */
+export const refundableMinorOf = (order: Pick<Order, 'totalMinor' | 'refundedMinor'>): number =>
+  order.totalMinor - order.refundedMinor;
+
 /** What the platform holds for an order: all that ending it now would refund, or pay its merchant. */
 export const heldMinorOf = (
   order: Pick<Order, 'status' | 'totalMinor' | 'refundedMinor'>,
-): number => (isUnfinished(order.status) ? order.totalMinor - order.refundedMinor : 0);
+): number => (isUnfinished(order.status) ? refundableMinorOf(order) : 0);
 
 /** Until the operator answers, such an order is neither cooked nor handed over. */
 export const awaitsRefund = (order: Pick<Order, 'refundRequest'>): boolean =>

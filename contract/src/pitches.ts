@@ -11,7 +11,7 @@ export const MAX_RECENT_PITCHES = 6;
 /** Two fixes taken at one stall can lie this far apart. */
 export const SAME_SPOT_METERS = 50;
 
-const EARTH_RADIUS_METERS = 6_371_008.8;
+export const EARTH_RADIUS_METERS = 6_371_008.8;
 
 export interface Point {
   lat: number;

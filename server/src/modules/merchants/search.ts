@@ -2,7 +2,13 @@
  * The planner has no statistics on positions, so it cannot tell a city from a prairie. This file
  * chooses between the two indexes itself.
  */
-import { PAGE_SIZE, type NearbyMerchant, type Page, type routes } from '@vendor-wallet/contract';
+import {
+  EARTH_RADIUS_METERS,
+  PAGE_SIZE,
+  type NearbyMerchant,
+  type Page,
+  type routes,
+} from '@vendor-wallet/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
@@ -14,8 +20,6 @@ import { isTrading } from './trading.ts';
 type Query = z.output<typeof routes.searchMerchants.query>;
 type Search = ReturnType<typeof searchFor>;
 type Hit = MerchantRow & { chord: number; matchedItem: string | null };
-
-const EARTH_RADIUS_METERS = 6_371_008.8;
 
 /** Text that cannot fill a page from this many listings is too rare to find by walking outwards. */
 export const MAX_WALK = 1000;

@@ -11,7 +11,7 @@ const PREP_MINUTES = [5, 10, 15, 20, 30, 45];
 export function PrepSection({ merchant }: { merchant: Merchant }) {
   const change = useChangeTrading(merchant);
   const disabled = !useOnline() || !!change.sending;
-  const chosen = merchant.prepMinutes ?? null;
+  const chosen = merchant.prepMinutes;
   const choices = [...new Set([...PREP_MINUTES, chosen, null])];
   return (
     <SheetSection title={TITLE}>

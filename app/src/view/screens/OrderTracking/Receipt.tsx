@@ -1,4 +1,4 @@
-import { priceLeftMinorOf, type Order } from '@vendor-wallet/contract';
+import { priceLeftMinorOf, refundableMinorOf, type Order } from '@vendor-wallet/contract';
 import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
 import { layout } from '@/view/assets/styles';
@@ -28,7 +28,7 @@ export function Receipt({ order }: { order: Order }) {
         <Text variant="strong" style={layout.fill}>
           Total
         </Text>
-        <Text variant="title">{money.format(totalMinor - refundedMinor)}</Text>
+        <Text variant="title">{money.format(refundableMinorOf(order))}</Text>
       </View>
       {refundedMinor > 0 && (
         <Text variant="caption" color="muted">

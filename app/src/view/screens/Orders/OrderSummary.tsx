@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { awaitsRefund, isUnfinished, type Order } from '@vendor-wallet/contract';
+import { awaitsRefund, isUnfinished, refundableMinorOf, type Order } from '@vendor-wallet/contract';
 import QrIcon from 'lucide-static/icons/qr-code.svg';
 import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
@@ -61,7 +61,7 @@ export function OrderSummary({ order }: { order: Order }) {
             </Text>
           )}
         </View>
-        <Text variant="heading">{money.format(order.totalMinor - order.refundedMinor)}</Text>
+        <Text variant="heading">{money.format(refundableMinorOf(order))}</Text>
       </View>
       <Actions order={order} />
     </OrderSlip>
