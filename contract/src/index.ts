@@ -1,4 +1,5 @@
 export * from './accounts.ts';
+export * from './app-links.ts';
 export * from './bank-transfers.ts';
 export * from './cart.ts';
 export * from './digits.ts';

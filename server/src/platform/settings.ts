@@ -39,6 +39,7 @@ const Originator = z
 
 const Environment = z.object({
   ...Originator.shape,
+  MARKET_NAME: z.string().default('Food Vendor Wallet'),
   PORT: port.default(3000),
   HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional(),
@@ -135,6 +136,7 @@ export function readSettings(mode: Mode, environment: NodeJS.ProcessEnv) {
   }
   return {
     mode,
+    marketName: env.MARKET_NAME,
     port: env.PORT,
     host: env.HOST,
     metricsPort: env.METRICS_PORT,
