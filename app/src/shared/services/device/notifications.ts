@@ -1,16 +1,14 @@
-import { Platform } from 'react-native';
-import notifyKit, {
-  AndroidImportance,
-  AuthorizationStatus,
-  type NotificationSettings,
-} from 'react-native-notify-kit';
-import { withinSignIn } from '@/shared/services/signInScope';
+import notifyKit, { AndroidImportance } from 'react-native-notify-kit';
+import { displayNotice, isAllowed } from './displayNotice';
+import { onTap } from './notificationTaps';
 
 export interface Notice {
   /** A notice replaces an earlier one with the same id, so an order's id suits. */
   id: string;
   title: string;
   body: string;
+  /** The order that a tap opens. Without one, a tap only opens the app. */
+  orderId?: string;
 }
 
 const CHANNEL = {
@@ -19,9 +17,6 @@ const CHANNEL = {
   importance: AndroidImportance.HIGH,
   sound: 'default',
 };
-
-// A tap only has to open the app, which needs no code, but the library insists on a handler.
-notifyKit.onBackgroundEvent(async () => {});
 
 /** Notifications that the running app raises itself. Nothing arrives while it is closed. */
 export const notifications = {
@@ -37,34 +32,11 @@ export const notifications = {
   },
 
   /** Never prompts. */
-  async show({ id, title, body }: Notice): Promise<'shown' | 'denied' | 'failed'> {
-    try {
-      if (!isAllowed(await withinSignIn(notifyKit.getNotificationSettings()))) {
-        return 'denied';
-      }
-      const channelId = await withinSignIn(notifyKit.createChannel(CHANNEL));
-      await notifyKit.displayNotification({
-        id,
-        title: asPlainText(title),
-        body: asPlainText(body),
-        android: { channelId, smallIcon: 'ic_notification' },
-        ios: { sound: 'default' },
-      });
-      return 'shown';
-    } catch {
-      return 'failed';
-    }
-  },
+  show: (notice: Notice) => displayNotice(notice, CHANNEL),
+
+  /** Tells of each tap on an order's notice, also of the one that opened the app. Returns its undoing. */
+  onTap,
 
   /** Takes back those that are still on show. */
   dismissAll: (): Promise<void> => notifyKit.cancelDisplayedNotifications().catch(() => {}),
 };
-
-function isAllowed({ authorizationStatus }: NotificationSettings) {
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
-}
-
-/** The library reads text as HTML on Android, and a notice may hold a user's own words. */
-function asPlainText(text: string) {
-  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
-}

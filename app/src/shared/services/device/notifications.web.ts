@@ -6,6 +6,7 @@ const isSupported = 'Notification' in window;
 const isAllowed = () => isSupported && Notification.permission === 'granted';
 
 const onShow = new Set<Notification>();
+const tapListeners = new Set<(orderId: string) => void>();
 
 export const notifications: typeof Phone.notifications = {
   hasPermission: async () => isAllowed(),
@@ -15,13 +16,16 @@ export const notifications: typeof Phone.notifications = {
     return isGranted ? 'granted' : 'denied';
   },
 
-  async show({ id, title, body }) {
+  async show({ id, title, body, orderId }) {
     if (!isAllowed()) {
       return 'denied';
     }
     try {
       const notification = new Notification(title, { body, tag: id });
-      notification.addEventListener('click', () => window.focus());
+      notification.addEventListener('click', () => {
+        window.focus();
+        if (orderId) tapListeners.forEach(listener => listener(orderId));
+      });
       notification.addEventListener('close', () => onShow.delete(notification));
       onShow.add(notification);
       return 'shown';
@@ -29,6 +33,11 @@ export const notifications: typeof Phone.notifications = {
       // Chrome on Android lets only a service worker show one.
       return 'failed';
     }
+  },
+
+  onTap(listener) {
+    tapListeners.add(listener);
+    return () => void tapListeners.delete(listener);
   },
 
   dismissAll: async () => onShow.forEach(notification => notification.close()),

@@ -109,6 +109,7 @@ export function noticeOf(order: Order, role: Role, [first, ...others]: Story[]):
   const otherSide = role === 'consumer' ? order.merchantName : order.consumerName;
   return {
     id: order.id,
+    orderId: order.id,
     title: `${first.title}: ${order.number}`,
     body: [
       `${otherSide} · ${first.detail}`,

@@ -39,6 +39,7 @@ test.each<[OrderStatus[], string[]]>([
 test('a notice names the other side, and says where a refund went', () => {
   expect(newsOf(orderThrough(['cancelled'], { refundedMinor: 900 }), 'merchant')).toEqual({
     id: 'order',
+    orderId: 'order',
     title: 'Order cancelled: B42',
     body: 'Test Customer · $9.00 was refunded to the customer.',
   });
@@ -88,6 +89,7 @@ test('changes that arrive together make one notice, without those that are out o
   });
   expect(newsOf(order, 'consumer', orderThrough([], { amendments: [removal] }))).toEqual({
     id: 'order',
+    orderId: 'order',
     title: 'Ready for pickup: B42',
     body: [
       'Taco Truck · 1 × Tacos',
