@@ -1,4 +1,6 @@
 import Geolocation, { type GeolocationError } from '@react-native-community/geolocation';
+import { AppState } from 'react-native';
+import { mayLocate } from './locationPermission';
 
 type Refusal = 'denied' | 'timed_out' | 'unavailable';
 
@@ -12,7 +14,7 @@ export interface Fix {
 export type PositionResult = ({ status: 'found' } & Fix) | { status: Refusal };
 
 const FIX_TIMEOUT_MS = 12_000;
-// The library's time-out never starts while a permission prompt goes unanswered.
+// A browser's time-out never starts while its permission prompt goes unanswered.
 const PROMPT_TIMEOUT_MS = 30_000;
 
 const KINDS = {
@@ -27,9 +29,30 @@ type Kind = keyof typeof KINDS;
  * `fresh` is never from before a drive; `exact` waits for satellites and suits a merchant's pin.
  */
 export async function currentPosition(kind: Kind = 'rough'): Promise<PositionResult> {
-  const result = await locate(kind);
-  // Android answers "unavailable" to an exact request when only approximate location is allowed.
-  return kind === 'exact' && result.status === 'unavailable' ? locate('fresh') : result;
+  if (!(await mayLocate())) return { status: 'denied' };
+  const result = await locateAfterPrompt(kind);
+  // On Android an exact position is satellites alone. It times out indoors, and is unavailable to
+  // someone who allows only approximate location.
+  const isOutOfReach = result.status === 'timed_out' || result.status === 'unavailable';
+  return kind === 'exact' && isOutOfReach ? locate('fresh') : result;
+}
+
+/** iOS runs the time-out while its permission prompt covers the app, so that try does not count. */
+async function locateAfterPrompt(kind: Kind) {
+  let wasCovered = false;
+  let onUncovered = () => {};
+  const watch = AppState.addEventListener('change', state => {
+    if (state === 'active') onUncovered();
+    else wasCovered = true;
+  });
+  try {
+    const result = await locate(kind);
+    if (result.status !== 'timed_out' || !wasCovered) return result;
+    if (AppState.currentState !== 'active') await new Promise<void>(go => (onUncovered = go));
+    return await locate(kind);
+  } finally {
+    watch.remove();
+  }
 }
 
 function locate(kind: Kind): Promise<PositionResult> {

@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import { AppState } from 'react-native';
 import { currentPosition } from '@/shared/services/device/currentPosition';
 
 const { getCurrentPosition } = Geolocation;
@@ -26,10 +27,11 @@ test.each([
   expect(await currentPosition()).toEqual({ status });
 });
 
-test('someone who allows only approximate location still gets a position', async () => {
-  getCurrentPosition
-    .mockImplementationOnce(refusal(CODES.POSITION_UNAVAILABLE))
-    .mockImplementationOnce(fix);
+test.each([
+  ['allows only approximate location', CODES.POSITION_UNAVAILABLE],
+  ['stands indoors', CODES.TIMEOUT],
+])('someone who %s still gets a position for a pin', async (_, code) => {
+  getCurrentPosition.mockImplementationOnce(refusal(code)).mockImplementationOnce(fix);
   expect(await currentPosition('exact')).toMatchObject({ status: 'found' });
   expect(getCurrentPosition.mock.lastCall[2].enableHighAccuracy).toBe(false);
 });
@@ -37,6 +39,30 @@ test('someone who allows only approximate location still gets a position', async
 test('a permission prompt that nobody answers times out', async () => {
   getCurrentPosition.mockImplementationOnce(() => {});
   const result = currentPosition();
-  jest.runAllTimers();
+  await jest.runAllTimersAsync();
   expect(await result).toEqual({ status: 'timed_out' });
 });
+
+function appBecomes(state) {
+  AppState.currentState = state;
+  AppState.addEventListener.mock.lastCall[1](state);
+}
+
+test.each(['before', 'after'])(
+  'a slow yes to iOS’s prompt, %s the time-out, still gives a position',
+  async when => {
+    getCurrentPosition.mockImplementationOnce((found, refused) => {
+      appBecomes('inactive');
+      if (when === 'before') appBecomes('active');
+      refusal(CODES.TIMEOUT)(found, refused);
+    });
+    getCurrentPosition.mockImplementationOnce(fix);
+    const result = currentPosition();
+    if (when === 'after') {
+      await jest.advanceTimersByTimeAsync(60_000);
+      expect(getCurrentPosition).toHaveBeenCalledTimes(1);
+      appBecomes('active');
+    }
+    expect(await result).toMatchObject({ status: 'found' });
+  },
+);
