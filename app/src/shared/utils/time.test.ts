@@ -1,5 +1,5 @@
 import { weekdayAt } from './hours';
-import { formatDay } from './time';
+import { formatDay, wallClockOf } from './time';
 
 test.each([
   ['America/Chicago', 'sun'],
@@ -18,4 +18,29 @@ test.each([
   ['2027-11-07T00:30-05:00', '2027-11-08T00:05-06:00', 'Tomorrow'],
 ])('in Chicago at %s, %s is %s', (now, moment, day) => {
   expect(formatDay(moment, Date.parse(now), 'America/Chicago')).toBe(day);
+});
+
+describe('on a phone that lacks a stall’s zone', () => {
+  const { DateTimeFormat } = Intl;
+  afterEach(() => jest.restoreAllMocks());
+
+  const lack = zone =>
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+      if (options.timeZone === zone) throw new RangeError('Invalid timezone name!');
+      return new DateTimeFormat(locale, options);
+    });
+
+  test.each([
+    ['Europe/Kyiv', '2027-07-02T01:30Z'],
+    ['Asia/Kolkata', '2027-07-02T04:00Z'],
+    ['America/Ciudad_Juarez', '2027-07-01T16:30Z'],
+  ])('%s keeps its clock', (zone, wall) => {
+    lack(zone);
+    expect(wallClockOf('2027-07-01T22:30Z', zone)).toBe(Date.parse(wall));
+  });
+
+  test('a zone with no older name takes the phone’s own', () => {
+    lack('Asia/Tomsk');
+    expect(wallClockOf(0, 'Asia/Tomsk')).toBe(wallClockOf(0, undefined));
+  });
 });

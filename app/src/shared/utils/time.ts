@@ -1,4 +1,5 @@
 /** Dates and times as text. Of `Intl`, this uses only `DateTimeFormat.format`, which Hermes has. */
+import { knownZoneFor } from './timeZones';
 
 /** An ISO timestamp, or milliseconds since 1970. */
 type Moment = string | number;
@@ -7,20 +8,13 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** Hermes throws on a zone that the phone does not know. A stall's is most likely the phone's own. */
-function newFormat(locale: string | undefined, options: Intl.DateTimeFormatOptions) {
-  try {
-    return new Intl.DateTimeFormat(locale, options);
-  } catch {
-    return new Intl.DateTimeFormat(locale, { ...options, timeZone: undefined });
-  }
-}
-
 /** Making a formatter is slow on Android, so each is kept. With no zone it uses the device's. */
 function formatter(options: Intl.DateTimeFormatOptions, locale?: string) {
   const byZone = new Map<string | undefined, Intl.DateTimeFormat>();
   return (moment: Moment, timeZone?: string) => {
-    const format = byZone.get(timeZone) ?? newFormat(locale, { ...options, timeZone });
+    const format =
+      byZone.get(timeZone) ??
+      new Intl.DateTimeFormat(locale, { ...options, timeZone: knownZoneFor(timeZone) });
     byZone.set(timeZone, format);
     return format.format(new Date(moment));
   };
