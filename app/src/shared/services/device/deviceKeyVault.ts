@@ -1,6 +1,4 @@
 import { keychainEntry } from './keychainEntry';
 
-const { read, write } = keychainEntry('device-key');
-
-/** The device key, in the keychain. Nothing ever removes it. */
-export const deviceKeyVault = { read, write };
+/** The device key, in the keychain. It lasts as long as the app stays installed. */
+export const deviceKeyVault = keychainEntry('device-key');

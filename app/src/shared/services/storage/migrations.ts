@@ -1,5 +1,6 @@
 /** Brings what an earlier release stored up to today's format. docs/phone.md lists the formats. */
 import { deviceStore } from '@/shared/services/device/deviceStore';
+import { forgetEarlierInstall } from '@/shared/services/device/earlierInstall';
 import { addAmendmentFields, addBankFields, addCardFields, addOrderVersions } from './steps';
 
 /**
@@ -20,6 +21,7 @@ export async function emptyStore() {
 }
 
 export async function migrateStore() {
+  await forgetEarlierInstall();
   // Format 1 had no mark.
   let format = Number((await deviceStore.getItem(FORMAT_KEY)) ?? 1);
   const isKnown = format >= 1 && format <= FORMAT;
