@@ -33,7 +33,11 @@ async function check(defer: Defer, cwd: string): Promise<void> {
   );
   const [, url = ''] = await dev.printed(/Open (http\S+) /);
   await dev.printed(/does not compile/);
-  assert.match(await (await fetch(url)).text(), /@react-refresh/);
+  for (const path of ['', 'app/orders/1']) {
+    const page = await (await fetch(url + path)).text();
+    assert.match(page, /@react-refresh/);
+    assert.match(page, /src="\/main.ts/);
+  }
 
   saveWith("throw new Error('A crash at start');");
   await dev.printed(/The server has ended/);

@@ -1,6 +1,7 @@
 /** Vite's development server, which passes on to the sandbox every request that is not for the app. */
 import { existsSync } from 'node:fs';
 import { join, resolve, sep } from 'node:path';
+import { isAppPath } from '@vendor-wallet/contract';
 import { createServer, type Plugin, type ProxyOptions, type ViteDevServer } from 'vite';
 import { LOOPBACK, type RestartableServer } from './server.ts';
 
@@ -35,6 +36,9 @@ const proxyTo = (server: RestartableServer): ProxyOptions => ({
   async bypass({ url = '/' }) {
     if (METRO_SOCKETS.includes(url)) {
       return false;
+    }
+    if (isAppPath(url)) {
+      return '/index.html';
     }
     if (existsSync(join('app/web', url.replace(/\?.*/, '')))) {
       return url;

@@ -37,8 +37,27 @@ const Originator = z
   })
   .partial();
 
+/** The phone apps that links to this server's screens may open. */
+const PhoneApps = z.object({
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'Use the applicationId, such as com.example.market.')
+    .optional(),
+  ANDROID_CERT_SHA256: listOf(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'Use 32 pairs of hex digits, with colons between.'),
+  ).default([]),
+  APPLE_APP_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'Use the team id, a dot and the bundle id.')
+    .optional(),
+});
+
 const Environment = z.object({
   ...Originator.shape,
+  ...PhoneApps.shape,
   MARKET_NAME: z.string().default('Food Vendor Wallet'),
   PORT: port.default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -134,6 +153,9 @@ export function readSettings(mode: Mode, environment: NodeJS.ProcessEnv) {
       'ENCRYPTION_KEY: Use a key of its own. Your card provider knows WEBHOOK_SECRET.',
     );
   }
+  if (Boolean(env.ANDROID_APP_ID) !== env.ANDROID_CERT_SHA256.length > 0) {
+    throw new SetupError('ANDROID_APP_ID and ANDROID_CERT_SHA256: Set both, or neither.');
+  }
   return {
     mode,
     marketName: env.MARKET_NAME,
@@ -144,6 +166,11 @@ export function readSettings(mode: Mode, environment: NodeJS.ProcessEnv) {
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     trustedProxies: env.TRUSTED_PROXIES,
     webDir: resolve(env.WEB_DIR),
+    phoneApps: {
+      androidId: env.ANDROID_APP_ID,
+      androidFingerprints: env.ANDROID_CERT_SHA256,
+      appleId: env.APPLE_APP_ID,
+    },
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     databasePoolSize: env.DATABASE_POOL_SIZE,

@@ -8,9 +8,10 @@ import type { Authenticate } from './actor.ts';
 import { addGuards } from './guards.ts';
 import { acceptOnlyJson, MAX_BODY_BYTES } from './json-body.ts';
 import { serveOpenApi } from './openapi.ts';
+import { servePhoneLinks } from './phone-links.ts';
 import { sendProblem } from './problems.ts';
 import { checkWithZod } from './schemas.ts';
-import { serveWebApp } from './web-app.ts';
+import { answerUnreadable, serveWebApp } from './web-app.ts';
 
 /** An HTTP server with everything that all routes share, and no route of the API yet. */
 export async function createFastify(
@@ -26,7 +27,7 @@ export async function createFastify(
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     // While closing, a request on an open connection is served, and told to close it.
     return503OnClosing: false,
-    frameworkErrors: sendProblem,
+    frameworkErrors: answerUnreadable,
   });
   checkWithZod(fastify);
   fastify.setErrorHandler(sendProblem);
@@ -50,5 +51,6 @@ export async function createFastify(
   await fastify.register(compress, { threshold: 2048, globalDecompression: false });
   await serveOpenApi(fastify);
   await serveWebApp(fastify, settings.webDir);
+  servePhoneLinks(fastify, settings);
   return fastify;
 }
