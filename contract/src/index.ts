@@ -11,6 +11,7 @@ export * from './hours.ts';
 export * from './keys.ts';
 export * from './live.ts';
 export * from './mandates.ts';
+export * from './market.ts';
 export * from './merchants.ts';
 export * from './money.ts';
 export * from './order-moves.ts';

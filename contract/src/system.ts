@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { FeeRise } from './fees.ts';
 import { IdInput, Minor, Timestamp } from './fields.ts';
+import { Market } from './market.ts';
 import type { Currency } from './money.ts';
 import { defineRoutes } from './route.ts';
 
 export const Config = z.object({
   mode: z.enum(['sandbox', 'live']),
+  market: Market,
   currency: z.string(),
   currencySymbol: z.string(),
   minorDigits: z.int(),
@@ -49,7 +51,7 @@ export const systemRoutes = defineRoutes({
   getConfig: {
     method: 'GET',
     path: '/config',
-    summary: 'Mode, currency, daily fee and the time',
+    summary: 'Mode, the market’s name and links, currency, daily fee and the time',
     access: 'public',
     response: Config,
   },

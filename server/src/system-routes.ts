@@ -1,4 +1,4 @@
-import { routes, testDeclineMinor } from '@vendor-wallet/contract';
+import { PRIVACY_PATH, routes, testDeclineMinor } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { DEMO_PLACE } from './demo/place.ts';
 import { readRates } from './modules/fees/index.ts';
@@ -17,8 +17,14 @@ export function serveSystemRoutes(api: Api, ctx: OpenContext, jobs: JobRunner): 
     },
     { essential: true, takesNoTurn: true },
   );
-  api.handle(routes.getConfig, async () => ({
+  api.handle(routes.getConfig, async ({ request }) => ({
     mode: settings.mode,
+    market: {
+      name: settings.marketName,
+      supportEmail: settings.supportEmail,
+      privacyUrl: settings.privacyUrl ?? api.publicUrl(request) + PRIVACY_PATH,
+      termsUrl: settings.termsUrl ?? null,
+    },
     currency: settings.currency.code,
     currencySymbol: settings.currency.symbol,
     minorDigits: settings.currency.minorDigits,

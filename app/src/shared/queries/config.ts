@@ -1,6 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
-import { currencyOf, formatMoney, parseMoney, routes, type Config } from '@vendor-wallet/contract';
+import {
+  currencyOf,
+  formatMoney,
+  parseMoney,
+  routes,
+  type Config,
+  type Market,
+} from '@vendor-wallet/contract';
 import { createContext, useContext, useMemo } from 'react';
+import { UNKNOWN_MARKET } from '@/config/market';
 import { api } from '@/shared/services/api';
 import { CONFIG_KEY } from './client';
 
@@ -32,3 +40,6 @@ export function useMoney() {
     };
   }, [config]);
 }
+
+/** Also for screens that open before the config is known. */
+export const useMarket = (): Market => useContext(ServerConfig)?.market ?? UNKNOWN_MARKET;

@@ -1,13 +1,19 @@
 /** Brings what an earlier release stored up to today's format. docs/phone.md lists the formats. */
 import { deviceStore } from '@/shared/services/device/deviceStore';
 import { forgetEarlierInstall } from '@/shared/services/device/earlierInstall';
-import { addAmendmentFields, addBankFields, addCardFields, addOrderVersions } from './steps';
+import {
+  addAmendmentFields,
+  addBankFields,
+  addCardFields,
+  addMarket,
+  addOrderVersions,
+} from './steps';
 
 /**
  * The first step turns format 1 into format 2, and so on. A step that was cut short runs again at
  * the next start, so it must accept its own output.
  */
-const STEPS = [addOrderVersions, addCardFields, addBankFields, addAmendmentFields];
+const STEPS = [addOrderVersions, addCardFields, addBankFields, addAmendmentFields, addMarket];
 
 export const FORMAT = STEPS.length + 1;
 

@@ -1,4 +1,5 @@
 import { currencyOf, topUpRange, type Config, type LedgerEntry } from '@vendor-wallet/contract';
+import { UNKNOWN_MARKET } from '@/config/market';
 import { deviceStore } from '@/shared/services/device/deviceStore';
 
 /** Passes every object in the cached answers through `convert`. */
@@ -100,3 +101,7 @@ const AMENDMENT_FIELDS: Gains = {
 
 /** Format 5: cached orders have their amendments, merchants their times, and entries order numbers. */
 export const addAmendmentFields = () => convertCache(withGains(AMENDMENT_FIELDS));
+
+/** Format 6: the cached config names the market. */
+export const addMarket = () =>
+  convertCache(withGains({ tradeInArrears: { market: UNKNOWN_MARKET } }));

@@ -129,6 +129,15 @@ test('a merchant’s cached money is what today’s server could have answered',
   expect(answer('fees').dailyFeeMinor).toBe(100);
 });
 
+test('its cached config is what today’s server could have answered', async () => {
+  const { queries } = JSON.parse(await start().getItem('queries')).clientState;
+  const config = queries.find(({ queryKey }) => queryKey[0] === 'config').state.data;
+  expect(routes.getConfig.response.parse(config).market).toMatchObject({
+    name: 'Food Vendor Wallet',
+    privacyUrl: expect.stringMatching(/^http.*\/privacy$/),
+  });
+});
+
 test('it is migrated once, however many read it and however often the app starts', async () => {
   for (const launch of [start, start]) {
     await Promise.all(Object.keys(released).map(launch().getItem));
