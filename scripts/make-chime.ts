@@ -7,6 +7,12 @@ const NOTES_HZ = [1046.5, 1318.5, 1568];
 const NOTE_GAP_S = 0.2;
 const HEADER_BYTES = 44;
 
+/** Android plays a notification's sound only from its own resources. */
+const COPIES = [
+  '../app/src/view/assets/sounds/new-order.wav',
+  '../app/android/app/src/main/res/raw/new_order.wav',
+];
+
 function bell(pitchHz: number, ageS: number) {
   const phase = 2 * Math.PI * pitchHz * ageS;
   const envelope = Math.min(1, ageS / 0.004) * Math.exp(-6 * ageS);
@@ -35,4 +41,4 @@ for (let index = 0; index < sampleCount; index++) {
   wav.writeInt16LE(Math.round(32_000 * Math.tanh(mix)), HEADER_BYTES + 2 * index);
 }
 
-writeFileSync(new URL('../app/src/view/assets/sounds/new-order.wav', import.meta.url), wav);
+COPIES.forEach(path => writeFileSync(new URL(path, import.meta.url), wav));

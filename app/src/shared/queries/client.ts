@@ -31,6 +31,10 @@ export const refreshTopics = (...topics: HintTopic[]) =>
 export const letFetchesEnd = (which: QueryFilters) =>
   queryClient.refetchQueries({ ...which, fetchStatus: 'fetching' }, { cancelRefetch: false });
 
+/** Drops the reads that wait for a second try, which the library gives only to an app in front. */
+export const dropRetries = (which: QueryFilters) =>
+  queryClient.cancelQueries({ ...which, predicate: ({ state }) => state.fetchFailureCount > 0 });
+
 /** A read that began under the last sign-in will never be answered. */
 async function refetchConfig() {
   const config = { queryKey: [CONFIG_KEY] };

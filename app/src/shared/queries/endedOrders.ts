@@ -36,7 +36,7 @@ export const findOrder = (id: string, signal: AbortSignal) =>
     return undefined;
   });
 
-const endedQuery = queryOptions({
+export const endedQuery = queryOptions({
   queryKey: QUERY_KEY,
   /** Asks only after those that await a refund, so that the answer is heard on any screen. */
   async queryFn({ signal }) {

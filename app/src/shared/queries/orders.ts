@@ -37,7 +37,7 @@ async function listUnfinished(signal: AbortSignal): Promise<OrdersById> {
   return Object.fromEntries(newestFirst.reverse().map(order => [order.id, order]));
 }
 
-const unfinishedQuery = queryOptions({
+export const unfinishedQuery = queryOptions({
   queryKey: ['orders', 'unfinished'],
   /** An order leaves this list only once its end is kept, so that no loss of signal leaves it in none. */
   async queryFn({ signal, queryKey }): Promise<OrdersById> {
@@ -82,7 +82,8 @@ export const usePastOrders = () =>
 
 const RECENT_ORDERS = 5;
 
-const recentQuery = queryOptions({
+/** The last few past orders, which are light enough to fetch at every hint. */
+export const recentQuery = queryOptions({
   queryKey: ['orders', 'recent'],
   async queryFn({ signal }) {
     const query = { stage: 'finished', limit: RECENT_ORDERS } as const;
@@ -90,9 +91,6 @@ const recentQuery = queryOptions({
   },
   meta: { saved: false },
 });
-
-/** The last few past orders, which are light enough to fetch at every hint. */
-export const useRecentOrders = ({ enabled = true } = {}) => useQuery({ ...recentQuery, enabled });
 
 const fetchOrder = (id: string, signal?: AbortSignal) =>
   api(routes.getOrder, { params: { id }, signal });

@@ -5,21 +5,22 @@ import { routes, SERVER_TIME_HEADER } from '@vendor-wallet/contract';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { http } from './api/http';
+import { backOffMs, repeat } from './timers';
 
 const PROBE_EVERY_MS = 2000;
+const SLOWEST_PROBE_MS = 15_000;
 
 // Left alone, the library polls a third party's server to judge the connection.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-const subscribe = (notify: () => void) => onlineManager.subscribe(notify);
-
-export const useOnline = () => useSyncExternalStore(subscribe, () => onlineManager.isOnline());
-
-const subscribeToFocus = (notify: () => void) => focusManager.subscribe(notify);
+export const isOnline = () => onlineManager.isOnline();
+export const onOnlineChange = (listener: () => void) => onlineManager.subscribe(listener);
+export const useOnline = () => useSyncExternalStore(onOnlineChange, isOnline);
 
 /** False while another app, or another of the browser's tabs, is in front. */
-export const useIsInFront = () =>
-  useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+export const isInFront = () => focusManager.isFocused();
+export const onFrontChange = (listener: () => void) => focusManager.subscribe(listener);
+export const useIsInFront = () => useSyncExternalStore(onFrontChange, isInFront);
 
 export const reportUnreachable = () => onlineManager.setOnline(false);
 
@@ -30,37 +31,73 @@ export const serverAnswers = (signal?: AbortSignal) =>
     () => false,
   );
 
-async function probeServer(signal: AbortSignal) {
-  const answered = await serverAnswers(signal);
-  if (!signal.aborted) onlineManager.setOnline(answered);
+/** Runs `start` whenever being online becomes as `wanted`, and what it returns when that ends. */
+export function whileOnlineIs(wanted: boolean, start: () => () => void) {
+  let stop: (() => void) | undefined;
+  function follow() {
+    stop?.();
+    stop = isOnline() === wanted ? start() : undefined;
+  }
+  const unsubscribe = onOnlineChange(follow);
+  follow();
+  return () => {
+    unsubscribe();
+    stop?.();
+  };
 }
 
-/** Notices a lost network and a return to the foreground, and probes until the server is back. */
-export function useConnectivityWatch() {
-  const online = useOnline();
-
-  useEffect(
-    () =>
-      NetInfo.addEventListener(({ isConnected }) => {
-        if (isConnected === false) reportUnreachable();
-      }),
-    [],
-  );
-
-  useEffect(() => {
-    const watch = AppState.addEventListener('change', state =>
-      focusManager.setFocused(state === 'active'),
+/** Out of sight it asks less and less often, to spare the battery. */
+function probeUntilAnswered() {
+  const outage = new AbortController();
+  async function probe() {
+    const answered = await serverAnswers(outage.signal);
+    if (answered && !outage.signal.aborted) onlineManager.setOnline(true);
+  }
+  const startProbing = () =>
+    repeat(
+      failures => backOffMs(isInFront() ? 0 : failures, PROBE_EVERY_MS, SLOWEST_PROBE_MS),
+      probe,
     );
-    return () => watch.remove();
-  }, []);
-
-  useEffect(() => {
-    if (online) return;
-    const outage = new AbortController();
-    const timer = setInterval(() => probeServer(outage.signal), PROBE_EVERY_MS);
-    return () => {
-      clearInterval(timer);
-      outage.abort();
-    };
-  }, [online]);
+  let stopProbing = startProbing();
+  const unsubscribe = onFrontChange(() => {
+    stopProbing();
+    stopProbing = startProbing();
+  });
+  return () => {
+    unsubscribe();
+    stopProbing();
+    outage.abort();
+  };
 }
+
+function startWatching() {
+  focusManager.setFocused(AppState.currentState !== 'background');
+  const appState = AppState.addEventListener('change', state =>
+    focusManager.setFocused(state === 'active'),
+  );
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected === false) reportUnreachable();
+  });
+  const stopProbing = whileOnlineIs(false, probeUntilAnswered);
+  return () => {
+    appState.remove();
+    stopNetInfo();
+    stopProbing();
+  };
+}
+
+let watchers = 0;
+let stopWatching: () => void;
+
+/**
+ * Notices a lost network and a return to the foreground, and probes until the server is back. It
+ * goes on until every caller has called the function that it was given.
+ */
+export function watchConnectivity() {
+  if (watchers++ === 0) stopWatching = startWatching();
+  return () => {
+    if (--watchers === 0) stopWatching();
+  };
+}
+
+export const useConnectivityWatch = () => useEffect(watchConnectivity, []);

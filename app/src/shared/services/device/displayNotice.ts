@@ -5,7 +5,7 @@ import notifyKit, {
   type NotificationAndroid,
   type NotificationSettings,
 } from 'react-native-notify-kit';
-import { withinSignIn } from '@/shared/services/signInScope';
+import { onSignInChange } from '@/shared/services/signInScope';
 import type { Notice } from './notifications';
 import { tapDataOf } from './notificationTaps';
 
@@ -18,17 +18,30 @@ function asPlainText(text: string) {
   return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 }
 
-/** Never prompts, and never settles once its sign-in is over. */
-export async function displayNotice(
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** The library works on several threads, where taking a notice back could overtake showing it. */
+export function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
+  const turn = lastTurn.then(step);
+  lastTurn = turn.catch(() => {});
+  return turn;
+}
+
+let signIn = Symbol();
+
+onSignInChange(() => (signIn = Symbol()));
+
+/** Never prompts, and shows nothing once its sign-in is over. */
+export function displayNotice(
   { id, title, body, orderId }: Notice,
   channel: AndroidChannel,
   android?: NotificationAndroid,
 ): Promise<'shown' | 'denied' | 'failed'> {
-  try {
-    if (!isAllowed(await withinSignIn(notifyKit.getNotificationSettings()))) {
-      return 'denied';
-    }
-    const channelId = await withinSignIn(notifyKit.createChannel(channel));
+  const ownSignIn = signIn;
+  return inTurn(async () => {
+    if (!isAllowed(await notifyKit.getNotificationSettings())) return 'denied';
+    const channelId = await notifyKit.createChannel(channel);
+    if (signIn !== ownSignIn) return 'failed';
     await notifyKit.displayNotification({
       id,
       title: asPlainText(title),
@@ -38,7 +51,5 @@ export async function displayNotice(
       ios: { sound: 'default' },
     });
     return 'shown';
-  } catch {
-    return 'failed';
-  }
+  }).catch(() => 'failed' as const);
 }

@@ -1,5 +1,5 @@
 import notifyKit, { AndroidImportance } from 'react-native-notify-kit';
-import { displayNotice, isAllowed } from './displayNotice';
+import { displayNotice, inTurn, isAllowed } from './displayNotice';
 import { onTap } from './notificationTaps';
 
 export interface Notice {
@@ -38,5 +38,5 @@ export const notifications = {
   onTap,
 
   /** Takes back those that are still on show. */
-  dismissAll: (): Promise<void> => notifyKit.cancelDisplayedNotifications().catch(() => {}),
+  dismissAll: (): Promise<void> => inTurn(() => notifyKit.cancelDisplayedNotifications()).catch(() => {}),
 };

@@ -5,7 +5,7 @@ import notifyKit, {
   AndroidVisibility,
   type AndroidChannel,
 } from 'react-native-notify-kit';
-import { displayNotice } from './displayNotice';
+import { displayNotice, inTurn } from './displayNotice';
 import type { Notice } from './notifications';
 
 /** The name of the chime among Android's raw resources. */
@@ -40,5 +40,5 @@ export const pocketRing = {
       vibrationPattern: BUZZES_MS,
     }),
 
-  stop: (id: string): Promise<void> => notifyKit.cancelDisplayedNotification(id).catch(() => {}),
+  stop: (id: string): Promise<void> => inTurn(() => notifyKit.cancelDisplayedNotification(id)).catch(() => {}),
 };

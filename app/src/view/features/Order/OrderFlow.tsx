@@ -1,20 +1,22 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useMe } from '@/shared/queries/me';
+import { freshDataOf } from '@/shared/queries/orderFacts';
 import { useUnfinishedOrders } from '@/shared/queries/orders';
 import { useOwnMerchant } from '@/shared/queries/ownMerchant';
-import { useOnline } from '@/shared/services/connectivity';
+import { useTradingClock } from '@/shared/queries/trading';
+import { useIsInFront, useOnline } from '@/shared/services/connectivity';
+import { notifications } from '@/shared/services/device/notifications';
+import { pocketRing } from '@/shared/services/device/pocketRing';
 import { useOrderAlarm } from '@/shared/services/device/useOrderAlarm';
 import { useScreenAwake } from '@/shared/services/device/useScreenAwake';
-import { useLiveUpdates } from '@/shared/services/liveUpdates';
 import { CheckoutProvider } from '@/view/features/Cart';
 import { LateHandOver } from '@/view/features/HandOver';
-import { useClosingAlerts } from '@/view/features/Trading';
-import { freshDataOf, useOrderNews } from './useOrderNews';
+import { useOrderWatch } from './watch/useOrderWatch';
 
 /** The parts of ordering that run whichever of a member's screens is open. */
 export function OrderFlow({ children }: PropsWithChildren) {
   const { role, merchantId } = useMe();
-  useLiveUpdates();
+  useOrderWatch();
   return role === 'consumer' ? (
     <CheckoutProvider>
       <ConsumerAlerts />
@@ -33,22 +35,30 @@ export function OrderFlow({ children }: PropsWithChildren) {
   );
 }
 
-const useFreshOrders = () => freshDataOf(useUnfinishedOrders().query);
+const useFreshOrders = () => Object.values(freshDataOf(useUnfinishedOrders().query) ?? {});
+
+/** Asks for permission to notify only once `expectsNews`, so that the person can see why. */
+function usePermissionRequest(expectsNews: boolean) {
+  const { notificationsEnabled } = useMe();
+  useEffect(() => {
+    if (expectsNews && notificationsEnabled) notifications.requestPermission();
+  }, [expectsNews, notificationsEnabled]);
+}
 
 function ConsumerAlerts() {
-  const orders = useFreshOrders();
-  useOrderNews(orders, Object.keys(orders ?? {}).length > 0);
+  usePermissionRequest(useFreshOrders().length > 0);
   return null;
 }
 
 function MerchantAlerts() {
-  useClosingAlerts();
-  const orders = useFreshOrders();
+  useTradingClock();
+  const isWaitedFor = useFreshOrders().some(({ status }) => status === 'placed');
   const isOpen = useOwnMerchant().data?.isOpen ?? false;
   const online = useOnline();
-  useOrderNews(orders, isOpen);
+  const isLeftToRing = !useIsInFront() && pocketRing.isSupported;
+  usePermissionRequest(isOpen);
   useScreenAwake(isOpen);
   // Offline, no answer could be sent that would stop the ringing.
-  useOrderAlarm(online && Object.values(orders ?? {}).some(({ status }) => status === 'placed'));
+  useOrderAlarm(isWaitedFor && online && !isLeftToRing);
   return null;
 }

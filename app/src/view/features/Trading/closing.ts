@@ -2,7 +2,7 @@ import type { Merchant } from '@vendor-wallet/contract';
 import { MINUTE_MS } from '@/shared/utils/time';
 import { useHasPassed } from '@/shared/utils/useHasPassed';
 
-const REMIND_MINUTES = 10;
+export const REMIND_BEFORE_MS = 10 * MINUTE_MS;
 export const EXTEND_MINUTES = 30;
 
 export const shifted = (time: string, minutes: number) =>
@@ -10,6 +10,6 @@ export const shifted = (time: string, minutes: number) =>
 
 /** The closing time, once it is near enough for a reminder. */
 export function useNearClosingTime(merchant: Merchant | undefined) {
-  const isNear = useHasPassed(merchant?.openUntil, REMIND_MINUTES * MINUTE_MS);
+  const isNear = useHasPassed(merchant?.openUntil, REMIND_BEFORE_MS);
   return (isNear && merchant?.openUntil) || null;
 }
