@@ -27,6 +27,7 @@ const phone = platform => ({
   moduleNameMapper: {
     '\\.svg$': '<rootDir>/jest/svg.js',
     '\\.wav$': '<rootDir>/jest/asset.js',
+    '^#jest/(.*)$': '<rootDir>/jest/$1',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
   },
@@ -35,7 +36,10 @@ const phone = platform => ({
 
 module.exports = {
   // An adapter's own test sets the platform where it matters.
-  projects: [phone('ios'), { ...phone('android'), testMatch: ['**/{App,WebPage}.test.tsx'] }],
+  projects: [
+    { ...phone('ios'), testPathIgnorePatterns: ['\\.android\\.'] },
+    { ...phone('android'), testMatch: ['**/{App,WebPage}.test.tsx', '**/*.android.test.tsx'] },
+  ],
   globalSetup: '<rootDir>/jest/start-server.js',
   globalTeardown: '<rootDir>/jest/stop-server.js',
   // A file's first render compiles much of React Native, which is slow on a cold cache.

@@ -39,6 +39,23 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// On Android the picker looks its dialogs up as it loads.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
+
+jest.mock('react-native-background-timer-android', () => ({
+  setInterval: jest.fn(),
+  clearInterval: jest.fn(),
+}));
+
 jest.mock('react-native-keychain', () => {
   const entries = new Map();
   return {
@@ -53,6 +70,7 @@ jest.mock('react-native-keychain', () => {
 });
 
 jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn((_found, refused) => refused({ code: 1, PERMISSION_DENIED: 1 })),
 }));
 jest.mock('react-native-image-picker', () => ({

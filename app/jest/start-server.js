@@ -1,32 +1,8 @@
-/** Starts the real sandbox server, on a new database, and points the app at it. */
-const { spawn } = require('node:child_process');
-const { once } = require('node:events');
-const { mkdtempSync, rmSync } = require('node:fs');
-const { tmpdir } = require('node:os');
-const { join } = require('node:path');
-const { createInterface } = require('node:readline');
+const { startSandbox } = require('./sandbox');
 
-const SERVE = ['--import', 'tsx', 'server/src/cli/main.ts', 'serve', '--sandbox'];
-
+/** Points the app at the server that test files share. */
 module.exports = async () => {
-  const dataDir = mkdtempSync(join(tmpdir(), 'vendor-wallet-jest-'));
-  const server = spawn(process.execPath, SERVE, {
-    cwd: join(__dirname, '../..'),
-    env: { PORT: '0', DATA_DIR: dataDir, DEMO_DATA: 'off', RATE_LIMITS: 'off', LOG_LEVEL: 'error' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const ended = once(server, 'exit').then(() => rmSync(dataDir, { recursive: true }));
-  global.stopServer = () => {
-    server.kill('SIGKILL');
-    return ended;
-  };
-
-  for await (const line of createInterface({ input: server.stdout })) {
-    const url = /running at (http\S+)/.exec(line)?.[1];
-    if (url) {
-      process.env.EXPO_PUBLIC_SERVER_URL = url;
-      return;
-    }
-  }
-  throw new Error('The server ended before it was ready.');
+  const { url, stop } = await startSandbox();
+  process.env.EXPO_PUBLIC_SERVER_URL = url;
+  global.stopServer = stop;
 };

@@ -1,59 +1,13 @@
 /** The whole app with the modules that a phone loads, which the browser tests never see. */
 import Geolocation from '@react-native-community/geolocation';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { SANDBOX_SIGN_IN_CODE } from '@vendor-wallet/contract';
-import { AppState, DeviceEventEmitter, Dimensions, Linking, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';
+import { PATIENCE, see, signIn, signOut, signUp, tap, type } from '#jest/driver';
 import App from './App';
 import { serverUrl } from './config';
 
-// On Android the picker looks its dialogs up as it loads.
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
-  () => ({}),
-);
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
-  () => ({}),
-);
-
-const PATIENCE = { timeout: 60_000 };
-const LIBRARY_NOISE = /scrollable node handle/;
 const MERCHANT_NAME = `Stall on ${Platform.OS}`;
-
-const see = text => screen.findAllByText(text, {}, PATIENCE);
-
-/** Of two controls with one name, the later lies on top. */
-async function tap(name, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name, disabled: false }, PATIENCE);
-  fireEvent.press(controls.at(-1));
-}
-
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
-
-async function signIn(name) {
-  await tap('Continue with email');
-  await type('Email', `${name}.${Platform.OS}@example.com`);
-  await tap('Send code');
-  await type('Sign-in code', SANDBOX_SIGN_IN_CODE);
-}
-
-async function signUp(role, name = role) {
-  await signIn(name);
-  await tap(new RegExp(role), 'radio');
-  await type('Your name', `Test ${role}`);
-  await tap('Continue');
-}
-
-async function signOut() {
-  await tap('Settings', 'tab');
-  await tap('Sign out');
-  await see('Sign out?');
-  await tap('Sign out');
-}
 
 async function setUpAndOpen() {
   await type('Business name', MERCHANT_NAME);
@@ -126,11 +80,6 @@ beforeAll(async () => {
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({ checkout: true }),
   });
-  // A real server answers when it will, so its updates cannot be wrapped in `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  const { warn } = console;
-  console.warn = (...words) => LIBRARY_NOISE.test(words[0]) || warn(...words);
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   Geolocation.getCurrentPosition.mockImplementation(found =>
     found({ coords: { latitude: 30.27, longitude: -97.74 } }),
   );

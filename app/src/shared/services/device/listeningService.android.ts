@@ -1,6 +1,10 @@
 /** A foreground service. It outlives the app's screens, and is not restarted if its process dies. */
 import BackgroundTimer from 'react-native-background-timer-android';
-import notifyKit, { AndroidImportance, type AndroidChannel } from 'react-native-notify-kit';
+import notifyKit, {
+  AndroidDefaults,
+  AndroidImportance,
+  type AndroidChannel,
+} from 'react-native-notify-kit';
 import { runOverdueTimers } from '@/shared/services/timers';
 import { displayNotice, inTurn } from './displayNotice';
 import type { ListeningService } from './listeningService';
@@ -52,7 +56,9 @@ export const listeningService: ListeningService = {
       ongoing: true,
       autoCancel: false,
       onlyAlertOnce: true,
+      // Android 7 has no channels, and by default would sound.
       importance: CHANNEL.importance,
+      defaults: [AndroidDefaults.LIGHTS],
     });
     // With notifications refused, nothing that it heard could be told.
     if (outcome === 'denied') await stop();

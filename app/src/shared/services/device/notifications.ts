@@ -38,5 +38,6 @@ export const notifications = {
   onTap,
 
   /** Takes back those that are still on show. */
-  dismissAll: (): Promise<void> => inTurn(() => notifyKit.cancelDisplayedNotifications()).catch(() => {}),
+  dismissAll: (): Promise<void> =>
+    inTurn(() => notifyKit.cancelDisplayedNotifications()).catch(() => {}),
 };

@@ -40,5 +40,6 @@ export const pocketRing = {
       vibrationPattern: BUZZES_MS,
     }),
 
-  stop: (id: string): Promise<void> => inTurn(() => notifyKit.cancelDisplayedNotification(id)).catch(() => {}),
+  stop: (id: string): Promise<void> =>
+    inTurn(() => notifyKit.cancelDisplayedNotification(id)).catch(() => {}),
 };

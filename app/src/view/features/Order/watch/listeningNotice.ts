@@ -20,7 +20,7 @@ export function stallNotice(merchant: Merchant, waiting: Order[]): ListeningNoti
     body:
       waiting.length > 0
         ? `${counted(waiting.length, 'order')} waiting for your answer`
-        : 'This phone rings when an order comes in.',
+        : 'Listening for new orders',
     orderId: waiting[0]?.id,
   };
 }
