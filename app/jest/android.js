@@ -38,7 +38,7 @@ global.clearTimeout = global.clearInterval = timer => {
   frozenTimers.delete(timer);
   real.clearTimeout(timer);
 };
-Date.now = performance.now = () => real.now() + skippedMs;
+Date.now = global.performance.now = () => real.now() + skippedMs;
 
 AppState.currentState = 'active';
 AppState.addEventListener.mockImplementation((name, listener) => {
@@ -97,7 +97,7 @@ export const android = {
   /** The title of every notification but the service's, oldest first. */
   posted: [],
   notifications: () => [...shade.values()],
-  ring: () => android.notifications().find(({ android }) => android.loopSound),
+  ring: () => android.notifications().find(shown => shown.android.loopSound),
   service: () => service,
   holdsWakeLock: () => pulses.size > 0,
 

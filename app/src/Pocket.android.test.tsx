@@ -94,10 +94,10 @@ describe('the ring', () => {
 
     android.pocket();
     await ringsFor(order);
-    expect(alarmsSounding()).toBe(0);
+    await until(() => expect(alarmsSounding()).toBe(0));
     android.takeOut();
     await fallsSilent();
-    expect(alarmsSounding()).toBe(1);
+    await until(() => expect(alarmsSounding()).toBe(1));
 
     android.pocket();
     await ringsFor(order);
