@@ -9,7 +9,7 @@ import { keysModule } from './keys/index.ts';
 import { liveModule } from './live/index.ts';
 import { merchantsModule } from './merchants/index.ts';
 import { noticesModule } from './notices/index.ts';
-import { ordersModule } from './orders/index.ts';
+import { ordersModule, writeOrderMail } from './orders/index.ts';
 import { payoutsModule } from './payouts/index.ts';
 import { placesModule } from './places/index.ts';
 import { topUpsModule } from './topups/index.ts';
@@ -29,5 +29,5 @@ export const MODULES: Module[] = [
   earningsModule,
   disputesModule,
   accountModule,
-  noticesModule({ review: reviewFeeNotice, writeStatement: writeStatementMail }),
+  noticesModule({ review: reviewFeeNotice, writeStatement: writeStatementMail, writeOrderMail }),
 ];

@@ -11,7 +11,8 @@ export type FeeNotice = {
 } & ({ kind: 'fee_uncovered'; feeMinor: number } | { kind: `fee_${FeeStatus}` });
 
 const HIDDEN = 'customers cannot find you or place new orders';
-const FOOTER = 'You can turn these emails off with the notification switch in Settings.';
+export const SWITCH_FOOTER =
+  'You can turn these emails off with the notification switch in Settings.';
 
 function wordingOf(notice: FeeNotice, settings: Settings): [string, ...string[]] {
   const { merchantName: name, owedMinor, unpaidCount, byCardOnly } = notice;
@@ -57,5 +58,5 @@ function wordingOf(notice: FeeNotice, settings: Settings): [string, ...string[]]
 
 export function feeMail(notice: FeeNotice, settings: Settings) {
   const [subject, ...paragraphs] = wordingOf(notice, settings);
-  return { subject, text: [...paragraphs, FOOTER].join('\n\n') };
+  return { subject, text: [...paragraphs, SWITCH_FOOTER].join('\n\n') };
 }

@@ -1,7 +1,7 @@
 export type { Aftermath, BankNotice } from './bank-mail.ts';
 export { describeAmount, type CardNotice } from './card-mail.ts';
-export type { FeeNotice } from './fee-mail.ts';
-export type { StatementWriter } from './kinds.ts';
+export { SWITCH_FOOTER, type FeeNotice } from './fee-mail.ts';
+export type { NewOrdersNotice, OrderNewsNotice, OrderWriter, StatementWriter } from './kinds.ts';
 export {
   eraseNoticesTo,
   isQueued,

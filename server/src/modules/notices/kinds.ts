@@ -31,8 +31,35 @@ export type StatementWriter = (
   notice: StatementNotice,
 ) => Promise<Omit<Mail, 'to'>>;
 
+/** Of a merchant's orders, those placed between these times (ISO 8601). */
+export interface NewOrdersNotice {
+  kind: 'order_placed';
+  after: string;
+  through: string;
+}
+
+/** What happened to a consumer's order between these versions. */
+export interface OrderNewsNotice {
+  kind: 'order_changed';
+  orderId: string;
+  after: number;
+  through: number;
+}
+
+type OrderNotice = NewOrdersNotice | OrderNewsNotice;
+
+/** Reads the orders as their mail is sent. Gives nothing once the news is fetched or out of date. */
+export type OrderWriter = (
+  ctx: Context,
+  userId: string,
+  notice: OrderNotice,
+) => Promise<Omit<Mail, 'to'> | undefined>;
+
 /** What a mail is to say: a kind and its values. */
-export type NoticeContent = WordedNotice | StatementNotice;
+export type NoticeContent = WordedNotice | StatementNotice | OrderNotice;
+
+export const isOrderNotice = (content: NoticeContent): content is OrderNotice =>
+  content.kind === 'order_placed' || content.kind === 'order_changed';
 
 /** The switch in Settings governs these. Every other kind is always mailed. */
 const OPTIONAL_KINDS: NoticeContent['kind'][] = [
@@ -40,6 +67,8 @@ const OPTIONAL_KINDS: NoticeContent['kind'][] = [
   'fee_arrears',
   'fee_suspended',
   'fee_active',
+  'order_placed',
+  'order_changed',
 ];
 
 export const isAlwaysMailed = ({ kind }: NoticeContent): boolean => !OPTIONAL_KINDS.includes(kind);

@@ -1,7 +1,7 @@
 import { sql, type Expression } from 'kysely';
 import { DAY_MS, later } from '../../platform/clock.ts';
 import type { Tx } from '../../platform/context.ts';
-import type { NoticeContent } from './kinds.ts';
+import { isOrderNotice, type NoticeContent } from './kinds.ts';
 
 const GIVE_UP_AFTER_MS = 7 * DAY_MS;
 const MANY = 1000;
@@ -9,17 +9,21 @@ const MANY = 1000;
 export interface NewNotice {
   userId: string;
   content: NoticeContent;
+  /** At once, unless given. */
+  sendAt?: Date;
   /** From when it would be out of date, and is dropped unsent. */
   expiresAt?: Date;
 }
 
 /** Call it in the transaction that makes the change, so that a crash neither loses nor repeats it. */
 export async function queueNotices(tx: Tx, notices: NewNotice[]): Promise<void> {
-  const sendAt = tx.clock.now();
-  const rows = notices.map(({ expiresAt = later(sendAt, GIVE_UP_AFTER_MS), ...notice }) => ({
-    ...notice,
+  const now = tx.clock.now();
+  const rows = notices.map(({ userId, content, sendAt = now, expiresAt }) => ({
+    userId,
+    content,
+    urgent: isOrderNotice(content),
     sendAt,
-    expiresAt,
+    expiresAt: expiresAt ?? later(sendAt, GIVE_UP_AFTER_MS),
   }));
   if (rows.length > 0) {
     await tx.db.insertInto('notices').values(rows).execute();
@@ -29,7 +33,7 @@ export async function queueNotices(tx: Tx, notices: NewNotice[]): Promise<void> 
 /** The same for a query's rows, which never leave the database. Gives whom they are for. */
 export async function queueNoticesFrom(
   tx: Tx,
-  notices: Expression<Omit<NewNotice, 'expiresAt'>>,
+  notices: Expression<Pick<NewNotice, 'userId' | 'content'>>,
 ): Promise<Set<string>> {
   const sendAt = tx.clock.now();
   const { rows } = await sql<{ userId: string }>`

@@ -8,6 +8,7 @@ declare module '../../platform/database/index.ts' {
       id: Generated<number>;
       userId: string;
       content: NoticeContent;
+      urgent: Generated<boolean>;
       attempts: Generated<number>;
       sendAt: Date;
       expiresAt: Date;

@@ -31,4 +31,5 @@ export async function eraseFromOrders({ db, clock }: Tx, { userId, role }: Party
     insert into order_changes (order_id, version, kind, made_by, made_at)
     select id, version, ${kind}, ${role}, ${clock.now()} from erased
   `.execute(db);
+  await db.deleteFrom('newOrderMails').where('merchantUserId', '=', userId).execute();
 }

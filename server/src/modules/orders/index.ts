@@ -1,5 +1,6 @@
 export { eraseFromOrders } from './erase.ts';
 export type { OrderWithHistory } from './history.ts';
+export { writeOrderMail } from './mail/index.ts';
 export { markCollected, markRejected } from './operator-moves.ts';
 export { listOverdueOrders } from './overdue.ts';
 export { numberOf, presentOrder } from './present.ts';

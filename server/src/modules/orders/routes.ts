@@ -4,6 +4,7 @@ import { accepting, rejecting } from './answers.ts';
 import { setEstimate } from './estimate.ts';
 import type { OrderWithHistory } from './history.ts';
 import { expireOrders, flagOverdueOrders } from './jobs.ts';
+import { startOrderMail } from './mail/index.ts';
 import { serveMissedOrders } from './missed.ts';
 import { movePickup } from './move-pickup.ts';
 import { markNoShow } from './no-show.ts';
@@ -16,6 +17,7 @@ import { removeItems } from './remove-items.ts';
 import { moveOrder, type MoveStep } from './transition.ts';
 
 export const ordersModule: Module = (api, ctx) => {
+  const mailJobs = startOrderMail(api.fastify, ctx);
   const show = async (viewer: Party, order: Promise<OrderWithHistory>) =>
     presentOrder(await order, viewer.role, ctx.clock.now());
   const make = (
@@ -50,5 +52,5 @@ export const ordersModule: Module = (api, ctx) => {
     show(actor, reportProblem(ctx, actor, params.id, body.text)),
   );
   serveMissedOrders(api, ctx);
-  return { jobs: [expireOrders, flagOverdueOrders] };
+  return { jobs: [expireOrders, flagOverdueOrders, ...mailJobs] };
 };

@@ -18,6 +18,9 @@ export type ChangeKind =
   | 'overdue'
   | `${Role}_erased`;
 
+/** An answer to that side's app, or a mail to the consumer. */
+export type ToldBy = Role | 'mail';
+
 type Removal = 'removedQuantity' | 'removedReason';
 
 /** A line has those two fields only once something has been taken off it. */
@@ -76,6 +79,9 @@ declare module '../../platform/database/index.ts' {
       amountMinor: number | null;
       madeAt: Date;
     };
+    orderVersionsTold: { orderId: string; toldBy: ToldBy; version: number; expiresAt: Date };
+    newOrderMails: { merchantUserId: string; placedThrough: Date; expiresAt: Date };
+    orderMailProgress: { doneThrough: Date };
     dismissedMisses: { merchantUserId: string; throughSeq: number };
     orderRemovals: {
       orderId: string;
