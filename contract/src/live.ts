@@ -2,7 +2,7 @@
  * Live updates. The client opens a WebSocket at `LIVE_PATH` and sends a `LiveHello`; the server
  * answers `ready`, then sends hints. A hint only says what to fetch again, so a lost one loses
  * nothing. The server closes with `LIVE_UNAUTHORIZED` when the token is refused, runs out or its
- * sign-in ends.
+ * sign-in ends. It also pings a merchant's sockets, whose pongs show that the merchant is in touch.
  */
 import { z } from 'zod';
 

@@ -15,6 +15,7 @@ export const MAX_PREP_MINUTES = 240;
 /** How far ahead a closing time may lie, and the end of a pause. */
 export const MAX_OPEN_DAYS = 7;
 export const MAX_PAUSE_HOURS = 4;
+export const OUT_OF_TOUCH_MINUTES = 5;
 
 export const priceRange = (currency: Currency): AmountRange => ({
   minMinor: 1,
@@ -78,6 +79,8 @@ export type Merchant = z.output<typeof Merchant>;
 const PageDigest = z.object({ digest: z.string() });
 
 export const MerchantWithMenu = Merchant.extend({
+  /** It takes orders, but none of its phones has been heard from for `OUT_OF_TOUCH_MINUTES`. */
+  outOfTouch: z.boolean().optional(),
   menu: z.array(MenuItem),
   ...PageDigest.partial().shape,
 });

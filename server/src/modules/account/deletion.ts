@@ -9,6 +9,7 @@ import { endFees } from '../fees/index.ts';
 import { eraseUser, lockAccount } from '../identity/index.ts';
 import { eraseWithdrawnKeys } from '../keys/index.ts';
 import { closeWallet, findWalletOf, lockWallet } from '../ledger/index.ts';
+import { erasePresence } from '../live/index.ts';
 import { erasePhotos, erasePitches, unlistMerchant } from '../merchants/index.ts';
 import { eraseNoticesTo } from '../notices/index.ts';
 import { eraseFromOrders, heldFor } from '../orders/index.ts';
@@ -45,6 +46,7 @@ async function eraseTrade(tx: Tx, owner: Member, withdrawRefundsMinor?: number):
     await erasePhotos(tx, merchant.id);
     await erasePitches(tx, merchant.id);
   }
+  await erasePresence(tx, owner.userId);
   await eraseMasksInTransfers(tx, owner.walletId);
   await closeWallet(tx, owner.walletId);
   await eraseWithdrawnKeys(tx, owner.walletId);

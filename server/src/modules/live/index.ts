@@ -1,1 +1,2 @@
+export { erasePresence, isInTouch } from './presence.ts';
 export { liveModule } from './sockets.ts';

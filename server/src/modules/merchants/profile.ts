@@ -5,6 +5,7 @@ import type { Context, Tx } from '../../platform/context.ts';
 import { sha256 } from '../../platform/crypto.ts';
 import type { Member } from '../../platform/http/actor.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
+import { isInTouch } from '../live/index.ts';
 import { timeZoneAt } from '../places/index.ts';
 import { relist } from './listings.ts';
 import { findMerchant, lockOwnMerchant } from './lookup.ts';
@@ -75,7 +76,10 @@ export async function readMerchantPage(
   id: string,
 ): Promise<MerchantWithMenu & { digest: string }> {
   const merchant = found(await findMerchant(ctx, { id }), 'vendor');
-  const present = merchant.userId === viewer.userId ? presentToOwner : presentToPublic;
-  const page = { ...present(merchant, ctx), menu: await readMenu(ctx, id) };
+  const isOwner = merchant.userId === viewer.userId;
+  const shown = (isOwner ? presentToOwner : presentToPublic)(merchant, ctx);
+  // Whether someone's phone is on is nobody's business while they take no orders.
+  const outOfTouch = !isOwner && shown.acceptingOrders && !(await isInTouch(ctx, merchant));
+  const page = { ...shown, outOfTouch, menu: await readMenu(ctx, id) };
   return { ...page, digest: sha256(JSON.stringify(page)).toString('base64url') };
 }
