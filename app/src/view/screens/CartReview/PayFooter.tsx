@@ -8,6 +8,7 @@ import { layout } from '@/view/assets/styles';
 import { Banner, Button, ErrorBanner, StickyFooter, Text } from '@/view/elements';
 import { useCheckout } from '@/view/features/Cart';
 import { TopUpSheet } from '@/view/features/TopUp';
+import { OutOfTouchWarning } from './OutOfTouchWarning';
 import { useStyles } from './styles';
 import type { CartReview } from './useCartReview';
 
@@ -22,6 +23,7 @@ export function PayFooter({ review }: { review: CartReview }) {
   const [toppingUp, setToppingUp] = useState(false);
   return (
     <StickyFooter>
+      <OutOfTouchWarning merchant={review.merchant} />
       <Explanation review={review} onTopUp={() => setToppingUp(true)} />
       <View style={layout.wrap}>
         <View role="group" aria-label="Total" style={layout.grow}>

@@ -1,4 +1,4 @@
-import type { Merchant } from '@vendor-wallet/contract';
+import type { MerchantWithMenu } from '@vendor-wallet/contract';
 import MerchantIcon from 'lucide-static/icons/store.svg';
 import { View } from 'react-native';
 import { layout } from '@/view/assets/styles';
@@ -16,7 +16,7 @@ const TONES = {
 } as const;
 
 interface Props {
-  merchant: Merchant;
+  merchant: MerchantWithMenu;
   noOrders: NoOrders | null;
 }
 
@@ -41,6 +41,11 @@ export function Storefront({ merchant, noOrders }: Props) {
               {cuisineTags.join(' · ')}
             </Text>
           </View>
+          {merchant.outOfTouch && !noOrders && (
+            <Text variant="label" color="warning">
+              Their phone seems to be offline, so they may not see an order.
+            </Text>
+          )}
           {!!description && <Text variant="detail">{description}</Text>}
           <Divider />
           <MerchantPlaceRow merchant={merchant} />
