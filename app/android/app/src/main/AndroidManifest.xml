@@ -48,7 +48,17 @@
                 <action android:name="android.intent.action.VIEW" />
                 <category android:name="android.intent.category.DEFAULT" />
                 <category android:name="android.intent.category.BROWSABLE" />
-                <data android:scheme="vendorwallet" android:host="topups" />
+                <data android:scheme="vendorwallet" />
+            </intent-filter>
+            <!-- Only the screens' addresses. The server's own pages stay in the browser. -->
+            <intent-filter android:autoVerify="true">
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="https" />
+                <data android:host="${appLinkHost}" />
+                <data android:path="/app" />
+                <data android:pathPrefix="/app/" />
             </intent-filter>
         </activity>
 
