@@ -44,20 +44,22 @@ describe('on the local gateway’s page', () => {
     await finishCheckout(page);
 
     await expect(figure(page, 'New balance')).toShow('$20.00');
-    expect(page.url()).toBe(`${market.url}/`);
+    expect(page.url()).toBe(`${market.url}/app/wallet`);
     await tap(page, 'Done');
     await expect(figure(page, 'Balance')).toShow('$20.00');
     expect(await topUpsOf(person)).toMatchObject([{ status: 'succeeded' }]);
 
     await page.reload();
-    await expect(openTabOf(page)).toShow('Discover');
+    await expect(figure(page, 'Balance')).toShow('$20.00');
+    await expect(sheetOf(page)).not.toBeVisible();
   });
 
   test('backing out leaves it to finish, and only a payment is money on its way', async () => {
     const page = await openWallet(market, await market.consumer());
     await addMoney(page, '20');
     await backOut(page);
-    await tap(page, 'Close');
+    await page.reload();
+    await expect(page).toShow('Finish paying');
     await expect(figure(page, 'On its way')).not.toBeVisible();
 
     await tap(page, /^Finish paying \$20.00/);
@@ -256,6 +258,15 @@ describe('on the local gateway’s page', () => {
 
     await page.goto(`${market.url}/?topup=${topUp.id}`);
     await expect(figure(page, 'New balance')).toShow('$20.00');
+  });
+
+  test('a link that is opened during a checkout leads where it says', async () => {
+    const page = await openWallet(market, await market.consumer());
+    await addMoney(page, '20');
+    await button(page, 'Pay').waitFor();
+    await page.goto(`${market.url}/app/orders`);
+    await expect(page).toShow('No orders yet');
+    await expect(openTabOf(page)).toShow('Orders');
   });
 
   // Playwright switches that cache off, so the page is kept from leaving and sent the cache's event.

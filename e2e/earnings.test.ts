@@ -120,7 +120,7 @@ test('saved takings that are opened offline on a later day are not called todayâ
   await expect.poll(saved, { timeout: 30_000 }).toContain('netMinor');
 
   await page.route(
-    url => !/^\/($|assets)/.test(url.pathname),
+    url => !/^\/($|app\/|assets)/.test(url.pathname),
     route => route.abort(),
   );
   await page.clock.setSystemTime(Date.now() + 2 * 86_400_000);

@@ -57,7 +57,7 @@ describe('with the local gateway', () => {
       const { page, records } = await arriveAt(market, payment);
       const letWithdraw = await holdWithdrawals(page);
       const letThrough = await holdPastTimeOut(page, route, () => tap(page, pay));
-      await page.reload();
+      await page.goto(market.url);
       await payment.reach(page);
       await expectChecking(page, payment);
 

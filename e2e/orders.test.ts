@@ -127,7 +127,7 @@ test('the pickup code shows after a restart with no server, although it was neve
 
   // A phone has its app installed, so only the app's own files stay within reach.
   await page.route(
-    url => !/^\/($|assets)/.test(url.pathname),
+    url => !/^\/($|app\/|assets)/.test(url.pathname),
     route => route.abort(),
   );
   await page.reload();

@@ -69,7 +69,7 @@ test('so it does after a restart, and only once', async () => {
   await stall.goto(market.url);
   await expect(stall).toShow(`Hand over ${order.number}`);
 
-  await stall.reload();
+  await stall.goto(market.url);
   await stage(stall, 'Ready').click();
   await expect(stall).toShow('Nothing to hand over');
   expect(await stall.evaluate(() => sessionStorage['store:@@remember-handOvers'])).toBe('{}');

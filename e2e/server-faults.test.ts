@@ -14,7 +14,7 @@ const DATABASE_AWAY = refuseWith({
   code: 'unavailable',
   detail: 'The service is busy.',
 });
-const ALL_BUT_THE_APP = url => !/^\/($|assets)/.test(url.pathname);
+const ALL_BUT_THE_APP = url => !/^\/($|app\/|assets)/.test(url.pathname);
 
 test.each([
   ['the server’s 500', refuseWith({ status: 500, code: 'internal' })],

@@ -7,6 +7,7 @@ import { RootSiblingParent } from 'react-native-root-siblings';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { Entrance } from './navigation/Entrance';
+import { IncomingLinks } from './navigation/IncomingLinks';
 import { FormFactorProvider } from './shared/context/FormFactor';
 import { queryClient } from './shared/queries/client';
 import { savedCache } from './shared/queries/savedCache';
@@ -26,6 +27,7 @@ export default function App() {
                 <PinnedScheme value={scheme}>
                   <RootSiblingParent>
                     <StatusBar barStyle="light-content" />
+                    <IncomingLinks />
                     <ErrorBoundary FallbackComponent={CrashScreen}>
                       <Entrance />
                     </ErrorBoundary>

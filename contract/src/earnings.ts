@@ -37,9 +37,8 @@ export const Earnings = z.object({
 });
 export type Earnings = z.output<typeof Earnings>;
 
-const ByMonth = z.object({
-  month: z.string().regex(/^[1-9]\d{3}-(0[1-9]|1[0-2])$/, 'Give a month like 2030-01.'),
-});
+export const Month = z.string().regex(/^[1-9]\d{3}-(0[1-9]|1[0-2])$/, 'Give a month like 2030-01.');
+const ByMonth = z.object({ month: Month });
 
 /** `2030-02` for `2030-01` and 1. */
 export function addMonths(month: string, count: number): string {

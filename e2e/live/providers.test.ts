@@ -40,7 +40,7 @@ async function reachCheckout(habits) {
   expect(provider.books.all().map(provider.pageOf)).toEqual([page.url()]);
 
   async function expectCredited() {
-    await page.waitForURL(`${market.url}/`);
+    await page.waitForURL(`${market.url}/app/wallet`);
     await expect(figure(page, 'New balance')).toShow('$20.00');
     await tap(page, 'Done');
     await expect(figure(page, 'Balance')).toShow('$20.00');

@@ -54,7 +54,7 @@ test('what a customer sees of it', async () => {
 
   await market.advanceTo('2027-06-05T06:00:00Z');
   await changeProfile(merchant, { pausedUntil: '2027-06-05T06:20:00Z' });
-  await page.reload();
+  await page.goto(market.url);
   await openTab(page, 'Wallet');
   await page.getByRole('radio', { name: 'Refunds' }).click();
   await photographAt(page, 'items taken off', 'wallet-order-numbers');

@@ -1,4 +1,4 @@
-import { routes } from '@vendor-wallet/contract';
+import { isAppPath, routes } from '@vendor-wallet/contract';
 import { button, openApp, openTab, tap } from './browser.ts';
 
 /** `hints: false` cuts the live connection, so that only polling can bring news. */
@@ -33,7 +33,7 @@ export async function backOut(page) {
 /** Presses a button on a checkout page, and waits until that has led back to the app. */
 export async function finishCheckout(page, name = 'Pay') {
   await tap(page, name);
-  await page.waitForURL(({ pathname }) => pathname === '/');
+  await page.waitForURL(({ pathname }) => isAppPath(pathname));
 }
 
 export const topUpsOf = async person => (await person.call(routes.listTopUps)).items;

@@ -1,15 +1,14 @@
 import { PortalProvider } from '@gorhom/portal';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { ServerConfig, useConfigQuery } from '@/shared/queries/config';
 import { useMeQuery } from '@/shared/queries/me';
 import { useAppSelector } from '@/shared/redux/store';
 import { useConnectivityWatch } from '@/shared/services/connectivity';
 import { resumeSignIn } from '@/shared/services/signIn';
-import { useColors } from '@/view/assets/styles';
 import { LaunchScreen } from '@/view/screens/Launch';
+import { Navigation } from './Navigation';
 import { RootStack } from './RootStack';
 
 /** True once the saved state, the saved answers and the tokens have been read from the device. */
@@ -24,14 +23,6 @@ function useResumed() {
   return resumed;
 }
 
-function useNavigationTheme() {
-  const background = useColors().page;
-  return useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
-    [background],
-  );
-}
-
 /** Holds the screens back until what they take for granted is known: the user and the config. */
 export function Entrance() {
   useConnectivityWatch();
@@ -39,7 +30,6 @@ export function Entrance() {
   const stage = useAppSelector(state => state.session.stage);
   const me = useMeQuery(resumed && stage !== 'signedOut');
   const config = useConfigQuery(resumed);
-  const theme = useNavigationTheme();
 
   if (!resumed) return <LaunchScreen />;
   if (stage === 'identifying') return <LaunchScreen awaiting={me} />;
@@ -48,11 +38,11 @@ export function Entrance() {
   return (
     <ServerConfig value={config.data}>
       {/* The key drops every screen and sheet at once on signing out, with no closing animation. */}
-      <NavigationContainer key={stage} theme={theme} documentTitle={{ enabled: false }}>
+      <Navigation key={stage}>
         <PortalProvider>
           <RootStack />
         </PortalProvider>
-      </NavigationContainer>
+      </Navigation>
     </ServerConfig>
   );
 }

@@ -11,6 +11,7 @@ import { layout } from '@/view/assets/styles';
 import { OrderFlow } from '@/view/features/Order';
 import { TopUpFlow } from '@/view/features/TopUp';
 import { CartReviewScreen } from '@/view/screens/CartReview';
+import { DeadLinkScreen } from '@/view/screens/DeadLink';
 import { DeleteAccountScreen } from '@/view/screens/DeleteAccount';
 import { FeedbackScreen } from '@/view/screens/Feedback';
 import { FeeIntroScreen } from '@/view/screens/FeeIntro';
@@ -28,6 +29,7 @@ import { TownPromptScreen } from '@/view/screens/TownPrompt';
 import { WebPageScreen } from '@/view/screens/WebPage';
 import { WelcomeScreen } from '@/view/screens/Welcome';
 import { KEEPS_PLACE_BENEATH, screenLayout } from './coveredScreens';
+import { needsSetup } from './linking';
 import { ConsumerTabs, MerchantTabs } from './Tabs';
 import type { StackParams } from './types';
 
@@ -67,9 +69,9 @@ export function RootStack() {
 }
 
 function MemberStack() {
-  const { role, merchantId } = useMe();
-  const needsSetup = role === 'merchant' && !merchantId;
-  const [beganWithSetup] = useState(needsSetup);
+  const me = useMe();
+  const { role, merchantId } = me;
+  const [beganWithSetup] = useState(needsSetup(me));
 
   return (
     <Stack.Navigator screenOptions={useScreenOptions()} screenLayout={screenLayout}>
@@ -81,7 +83,7 @@ function MemberStack() {
           <Stack.Screen name="TownPrompt" component={TownPromptScreen} />
         </>
       )}
-      {needsSetup && <Stack.Screen name="MerchantSetup" component={MerchantSetupScreen} />}
+      {needsSetup(me) && <Stack.Screen name="MerchantSetup" component={MerchantSetupScreen} />}
       {merchantId !== null && (
         <>
           {/* When set-up ends its screen leaves the stack, which falls back on its first route. */}
@@ -103,6 +105,7 @@ function MemberStack() {
       <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="DeadLink" component={DeadLinkScreen} />
     </Stack.Navigator>
   );
 }

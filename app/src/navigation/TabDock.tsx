@@ -9,9 +9,7 @@ import WalletIcon from 'lucide-static/icons/wallet.svg';
 import { View } from 'react-native';
 import { layout, radius, size, space, themedStyles } from '@/view/assets/styles';
 import { CountBadge, Icon, labelWithCount, Tappable, Text, type Glyph } from '@/view/elements';
-import type { ConsumerTabParams, MerchantTabParams } from './types';
-
-type TabName = keyof ConsumerTabParams | keyof MerchantTabParams;
+import type { TabName } from './types';
 
 const ICONS: Record<TabName, Glyph> = {
   Discover: CompassIcon,

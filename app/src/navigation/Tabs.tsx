@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { useOrderCount } from '@/shared/queries/orders';
 import { MovedPickupsSheet } from '@/view/features/Pitch';
 import { DashboardScreen } from '@/view/screens/Dashboard';
@@ -17,7 +18,9 @@ const Merchant = createBottomTabNavigator<MerchantTabParams>();
 const docked = {
   tabBar: (props: BottomTabBarProps) => <TabDock {...props} />,
   screenOptions: { headerShown: false },
-};
+  // A browser's Back retraces every step. Android's leads to the first tab.
+  backBehavior: Platform.OS === 'web' ? 'fullHistory' : 'firstRoute',
+} as const;
 
 export function ConsumerTabs() {
   const tabBarBadge = useOrderCount();

@@ -1,9 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { Role } from '@vendor-wallet/contract';
 
 export type ConsumerTabParams = Record<'Discover' | 'Orders' | 'Wallet' | 'Settings', undefined>;
 
 export type MerchantTabParams = Record<'Dashboard' | 'Menu' | 'Earnings' | 'Settings', undefined>;
+
+export type TabName = keyof ConsumerTabParams | keyof MerchantTabParams;
 
 export type StackParams = {
   Welcome: undefined;
@@ -30,6 +33,7 @@ export type StackParams = {
   PersonalDetails: undefined;
   Feedback: undefined;
   DeleteAccount: undefined;
+  DeadLink: { onlyFor?: Role } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;

@@ -5,7 +5,9 @@ import { storage } from '@/shared/services/storage';
 import { cartSlice } from './cart';
 import { checkoutSlice } from './checkout';
 import { clockSlice } from './clock';
+import { draftsSlice } from './drafts';
 import { handOversSlice } from './handOvers';
+import { linkSlice } from './link';
 import { searchAreaSlice } from './searchArea';
 import { sessionSlice, signedOut } from './session';
 import { topUpNewsSlice } from './topUpNews';
@@ -15,6 +17,7 @@ const remembered = {
   cart: cartSlice.reducer,
   checkout: checkoutSlice.reducer,
   clock: clockSlice.reducer,
+  drafts: draftsSlice.reducer,
   handOvers: handOversSlice.reducer,
   searchArea: searchAreaSlice.reducer,
   session: sessionSlice.reducer,
@@ -23,6 +26,7 @@ const remembered = {
 
 const slices = combineReducers({
   ...remembered,
+  link: linkSlice.reducer,
   restored: (done: boolean | undefined, { type }: UnknownAction) =>
     done || type === REMEMBER_REHYDRATED,
 });

@@ -30,7 +30,7 @@ export function NightScreen({ emblem, title, message, progress, footer, children
   const hasRoom = useWindowDimensions().height >= EMBLEM_NEEDS_DP;
   return (
     <NightGround>
-      <TopBar>{progress && <ProgressDots {...progress} />}</TopBar>
+      <TopBar title={title}>{progress && <ProgressDots {...progress} />}</TopBar>
       <KeyboardAwareScrollView
         bottomOffset={FIELD_CLEARANCE_DP}
         keyboardShouldPersistTaps="handled"

@@ -43,7 +43,7 @@ export function Screen({
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.page}>
-      <TopBar actions={actions} style={styles.header}>
+      <TopBar title={title} actions={actions} style={styles.header}>
         <Text
           role="heading"
           variant="heading"

@@ -4,6 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import CrossIcon from 'lucide-static/icons/x.svg';
 import {
   useCallback,
@@ -19,6 +20,7 @@ import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 're
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChangeSubject } from '@/shared/queries/unseenFailures';
+import { useWhen } from '@/shared/utils/useWhen';
 import { layout, PinnedScheme, radius, space, themedStyles, useScheme } from '@/view/assets/styles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -49,6 +51,9 @@ export function Sheet(props: Props) {
   if (open !== showing.open) {
     setShowing({ open, mounted: true, openings: showing.openings + Number(open) });
   }
+
+  // It is drawn over every screen, so it must go when Back or a link leaves its own.
+  useWhen(!useIsFocused(), () => open && props.onClose());
 
   useLayoutEffect(() => (open ? restartTapGuards : undefined), [open]);
 

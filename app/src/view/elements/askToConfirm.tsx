@@ -19,6 +19,8 @@ interface Question {
 
 let answerOpenQuestion: ((agreed: boolean) => void) | undefined;
 
+export const isAsking = () => !!answerOpenQuestion;
+
 /** Closes the dialog, if there is one, as though the person had declined. */
 export const withdrawQuestion = () => answerOpenQuestion?.(false);
 

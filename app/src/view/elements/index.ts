@@ -1,4 +1,4 @@
-export { askToConfirm } from './askToConfirm';
+export { askToConfirm, withdrawQuestion } from './askToConfirm';
 export { Banner, ErrorBanner } from './Banner';
 export { BareInput } from './BareInput';
 export { Button, type Action } from './Button';

@@ -1,12 +1,14 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { askToConfirm, withdrawQuestion } from './askToConfirm';
+import { useAskBeforeUnload } from '@/shared/services/device/browserTab';
+import { askToConfirm, isAsking, withdrawQuestion } from './askToConfirm';
 
 interface Form {
   unsaved: boolean;
   /** How far saving has got, from `describeSaved`. */
   progress: string | undefined;
   done: boolean;
+  onDiscard?: () => void;
 }
 
 const DISCARD_QUESTION = {
@@ -22,16 +24,22 @@ const halfwayQuestion = (progress: string) => ({
 });
 
 /** Goes back once a form is `done`. Until then, any way of leaving unfinished work asks first. */
-export function useFormExit({ unsaved, progress, done }: Form) {
+export function useFormExit({ unsaved, progress, done, onDiscard }: Form) {
   const navigation = useNavigation();
+  const isUnfinished = (unsaved || !!progress) && !done;
 
-  usePreventRemove((unsaved || !!progress) && !done, async ({ data }) => {
+  useAskBeforeUnload(isUnfinished);
+  usePreventRemove(isUnfinished, async ({ data }) => {
+    if (isAsking()) return;
     const agreed = await askToConfirm({
       ...(progress ? halfwayQuestion(progress) : DISCARD_QUESTION),
       cancelLabel: 'Keep editing',
       destructive: true,
     });
-    if (agreed) navigation.dispatch(data.action);
+    if (agreed) onDiscard?.();
+    // The library cannot undo a browser's Back to an entry from before a reload. Any change of
+    // state has it write this screen's address again.
+    navigation.dispatch(agreed ? data.action : CommonActions.setParams({}));
   });
 
   useEffect(() => {

@@ -2,6 +2,7 @@
  * An email has one live sign-in code. Asking again mails the same one, so neither a stranger nor a
  * failed send can void a code that is on its way.
  */
+import { CODE_MINUTES } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { later, MINUTE_MS } from '../../platform/clock.ts';
 import type { Context, Tx } from '../../platform/context.ts';
@@ -13,8 +14,6 @@ export interface Visitor {
   address: string;
   deviceKey?: string;
 }
-
-export const CODE_MINUTES = 10;
 
 /** Strangers cannot have one code mailed so often, so they push nobody out. */
 const MAX_REMEMBERED = 200;

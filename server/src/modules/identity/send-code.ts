@@ -1,10 +1,11 @@
+import { CODE_MINUTES } from '@vendor-wallet/contract';
 import { SECOND_MS } from '../../platform/clock.ts';
 import { transact, type Context } from '../../platform/context.ts';
 import { within } from '../../platform/deadline.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { sharingOutcomes, takingTurns } from '../../platform/turns.ts';
 import { countersForAsking, triesOf } from './code-limits.ts';
-import { CODE_MINUTES, liveCodeFor, markCodeSent, wasCodeSent, type Visitor } from './codes.ts';
+import { liveCodeFor, markCodeSent, wasCodeSent, type Visitor } from './codes.ts';
 import { countAttempt, resetCounter, uncountAttempt } from './rate-counts.ts';
 
 /** Shorter than the app's 15 s, so that the app hears a definite answer. */

@@ -1,5 +1,5 @@
 /** Where a provider sends the payer. Anyone can open it, so it knows nothing of the payment. */
-import { ById, checkoutReturnPath, ReturnTo } from '@vendor-wallet/contract';
+import { APP_SCHEME, ById, checkoutReturnPath, ReturnTo } from '@vendor-wallet/contract';
 import escape from 'escape-html';
 import type { FastifyPluginAsync } from 'fastify';
 import type { z } from 'zod';
@@ -13,7 +13,7 @@ const LABELS = { phone: 'Open the app', browser: 'Continue in the browser' };
 
 function html(settings: Settings, { id, returnTo }: Params) {
   const addresses = {
-    phone: `vendorwallet://topups/${id}`,
+    phone: `${APP_SCHEME}://topups/${id}`,
     browser: `${publicPath(settings, '/')}?topup=${id}`,
   };
   const link = (to: ReturnTo, look = '') =>

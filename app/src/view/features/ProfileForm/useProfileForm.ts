@@ -16,14 +16,15 @@ const FIELD_NAMES = {
 /** Empty for set-up, or filled from `merchant`. It is long, so `fault` names the fields to fix. */
 export function useProfileForm(merchant?: Merchant, onSaved?: () => void) {
   const defaultValues = valuesOf(merchant);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(ProfileValues),
     defaultValues,
   });
+  const { control, handleSubmit, formState } = form;
   const saving = useSaveProfile(draftOf(defaultValues), onSaved);
   const faulty = Object.entries(FIELD_NAMES)
     .filter(([field]) => get(formState.errors, field))
     .map(([, name]) => name);
   const fault = faulty.length > 0 ? `Still to fix: ${faulty.join(', ')}.` : undefined;
-  return { control, handleSubmit, saving, fault, unsaved: formState.isDirty };
+  return { form, control, handleSubmit, saving, fault, unsaved: formState.isDirty };
 }

@@ -1,12 +1,15 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { Id } from '@vendor-wallet/contract';
-import { useEffect, useEffectEvent } from 'react';
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+  useNavigation,
+} from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { useMe } from '@/shared/queries/me';
 import { useLookUpTopUp } from '@/shared/queries/topUps';
-import { payerReturned, type PayingScreen, type Visit } from '@/shared/redux/checkout';
-import { store } from '@/shared/redux/store';
+import { payerReturned, visitEnded, type PayingScreen, type Visit } from '@/shared/redux/checkout';
+import { linkFollowed } from '@/shared/redux/link';
+import { store, useAppSelector } from '@/shared/redux/store';
 import { noteOn } from '@/shared/redux/topUpNews';
-import { checkoutPage } from '@/shared/services/device/checkoutPage';
 
 const TABS_OF: Partial<Record<PayingScreen, string>> = {
   Wallet: 'ConsumerTabs',
@@ -20,6 +23,8 @@ const TABS_OF: Partial<Record<PayingScreen, string>> = {
  */
 export function useWayBack() {
   const navigation = useNavigation();
+  const screens = useContext(NavigationContainerRefContext);
+  const returnedId = useAppSelector(state => state.link.topUpId);
   const { role } = useMe();
   const { mutate: lookUp } = useLookUpTopUp();
 
@@ -40,13 +45,18 @@ export function useWayBack() {
   }
 
   const resume = useEffectEvent(() => {
-    const { visit, phase } = store.getState().checkout;
-    if (visit && phase === 'away') comeBack(visit);
+    const { checkout, link } = store.getState();
+    const { visit, phase } = checkout;
+    if (!visit || phase !== 'away') return;
+    const isLedElsewhere = link.path && screens?.getCurrentRoute()?.name !== visit.from;
+    if (isLedElsewhere) store.dispatch(visitEnded());
+    else comeBack(visit);
   });
 
   const followLink = useEffectEvent((topUpId: string) => {
     const { checkout, topUpNews } = store.getState();
-    if (!Id.safeParse(topUpId).success || noteOn(topUpNews, topUpId)?.told) return;
+    store.dispatch(linkFollowed());
+    if (noteOn(topUpNews, topUpId)?.told) return;
     if (checkout.visit?.topUp.id === topUpId) return comeBack(checkout.visit);
     // The payer set out from another tab or device. A link to someone else's top-up does nothing.
     const from = role === 'consumer' ? 'Wallet' : 'Earnings';
@@ -54,8 +64,7 @@ export function useWayBack() {
   });
 
   useEffect(() => {
-    const stopListening = checkoutPage.onReturn(topUpId => followLink(topUpId));
-    resume();
-    return stopListening;
-  }, []);
+    if (returnedId) followLink(returnedId);
+  }, [returnedId]);
+  useEffect(() => resume(), []);
 }

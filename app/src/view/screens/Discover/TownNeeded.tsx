@@ -7,7 +7,8 @@ import { Notice } from '@/view/elements';
 export function TownNeeded({ fault }: { fault: string }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const hasAsked = useRef(false);
+  // A reload or a link may have opened the prompt already.
+  const hasAsked = useRef(navigation.getParent()?.getState().routes.at(-1)?.name === 'TownPrompt');
 
   useEffect(() => {
     if (!isFocused || hasAsked.current) return;

@@ -7,6 +7,7 @@ import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { useOnline } from '@/shared/services/connectivity';
 import {
   askToConfirm,
+  AwaitingData,
   Button,
   describeSaved,
   ErrorBanner,
@@ -15,25 +16,57 @@ import {
   showToast,
   useFormExit,
 } from '@/view/elements';
+import { DraftBanner, useDraft } from '@/view/features/Draft';
+import { MissingScreen } from '@/view/features/Missing';
 import { DishFields } from './DishFields';
 import { useDishForm } from './useDishForm';
 
 export function MenuItemFormScreen({ route }: ScreenProps<'MenuItemForm'>) {
+  const itemId = route.params?.itemId;
+  return itemId ? <ExistingDish itemId={itemId} /> : <DishForm />;
+}
+
+function ExistingDish({ itemId }: { itemId: string }) {
+  const query = useOwnMerchant();
+  const listed = query.data?.menu.find(({ id }) => id === itemId);
+  // The dish as it was first seen, so that the form outlasts its deletion.
+  const [dish, setDish] = useState(listed);
+  if (listed && !dish) setDish(listed);
+
+  if (dish) return <DishForm dish={dish} />;
+  if (query.isSuccess && query.fetchStatus === 'idle') {
+    return (
+      <MissingScreen
+        subject="Dish"
+        title="This dish isn’t on your menu"
+        message="It may have been deleted."
+      />
+    );
+  }
+  return (
+    <Screen title="Edit dish">
+      <AwaitingData query={query} />
+    </Screen>
+  );
+}
+
+function DishForm({ dish }: { dish?: MenuItem }) {
   const online = useOnline();
-  const menu = useOwnMerchant().data?.menu;
-  // The dish as it was on opening, so that the form outlasts its deletion.
-  const [dish] = useState(menu?.find(({ id }) => id === route.params?.itemId));
-  const { control, handleSubmit, formState } = useDishForm(dish);
+  const form = useDishForm(dish);
+  const { control, handleSubmit, formState } = form;
 
   const saving = useSaveDish(dish, () => showToast(dish ? 'Dish saved' : 'Added to your menu'));
   const deleting = useDeleteDish(() => showToast('Dish deleted'));
   const goal = dish ? 'the dish is saved' : 'the dish is on your menu';
   const progress = describeSaved(saving.savedSoFar, goal);
-  useFormExit({
-    unsaved: formState.isDirty,
-    progress,
-    done: saving.isSuccess || deleting.isSuccess,
-  });
+  const done = saving.isSuccess || deleting.isSuccess;
+  // Once the server may have the dish, its draft could add it a second time.
+  const kept = useDraft(
+    `dish:${dish?.id ?? 'new'}`,
+    form,
+    !done && saving.savedSoFar === 'nothing',
+  );
+  useFormExit({ unsaved: formState.isDirty, progress, done, onDiscard: kept.drop });
   const submit = handleSubmit(draft => saving.mutate(draft));
 
   async function askToDelete(item: MenuItem) {
@@ -59,6 +92,7 @@ export function MenuItemFormScreen({ route }: ScreenProps<'MenuItemForm'>) {
         />
       }
     >
+      <DraftBanner draft={kept} />
       <DishFields control={control} saving={saving} />
       <ErrorBanner error={deleting.error} />
       {dish && (

@@ -1,9 +1,11 @@
 import { describeSaved, Hero, SaveFooter, Screen, SectionTitle, Text } from '@/view/elements';
 import { AccountExits } from '@/view/features/AccountExits';
+import { DraftBanner, useDraft } from '@/view/features/Draft';
 import { ProfileFields, useProfileForm } from '@/view/features/ProfileForm';
 
 export function MerchantSetupScreen() {
-  const { control, handleSubmit, saving, fault } = useProfileForm();
+  const { form, control, handleSubmit, saving, fault } = useProfileForm();
+  const kept = useDraft('setUp', form);
   const progress = describeSaved(saving.savedSoFar, 'your business is set up');
   const submit = handleSubmit(draft => saving.mutate(draft));
 
@@ -27,6 +29,7 @@ export function MerchantSetupScreen() {
         />
       }
     >
+      <DraftBanner draft={kept} />
       <ProfileFields control={control} saving={saving} />
       <SectionTitle title="Not setting up now?" />
       <AccountExits consequence={progress ?? 'What you have typed here will not be kept.'} />

@@ -4,8 +4,10 @@ import type { ScreenProps } from '@/navigation/types';
 import { useMoney } from '@/shared/queries/config';
 import { useMe } from '@/shared/queries/me';
 import { useOrder } from '@/shared/queries/orders';
+import { isRefusal } from '@/shared/services/api';
 import { AwaitingData, Banner, IconRow, RowGroup, Screen, SectionTitle } from '@/view/elements';
 import { MerchantZoneNote } from '@/view/features/MerchantZone';
+import { MissingOrder } from '@/view/features/Missing';
 import { describeOrder, summariseRemoved } from '@/view/features/Order';
 import { RequestBanner, TurnDownOffer } from '@/view/features/OrderRefund';
 import { PickupPlace } from '@/view/features/Pitch';
@@ -20,6 +22,7 @@ export function OrderTrackingScreen({ route }: ScreenProps<'OrderTracking'>) {
   const { role } = useMe();
   const { currency } = useMoney();
   const { query, order } = useOrder(route.params.orderId);
+  if (isRefusal(query.error, 'not_found')) return <MissingOrder />;
   if (!order) {
     return (
       <Screen title="Order">

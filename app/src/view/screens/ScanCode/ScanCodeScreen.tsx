@@ -2,12 +2,14 @@ import CameraOffIcon from 'lucide-static/icons/camera-off.svg';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/navigation/types';
-import { useUnfinishedOrders } from '@/shared/queries/orders';
+import { useOrder, useUnfinishedOrders } from '@/shared/queries/orders';
+import { isRefusal } from '@/shared/services/api';
 import { useOnline } from '@/shared/services/connectivity';
 import { QrScanner, type ScannerRefusal } from '@/shared/services/device/QrScanner';
 import { layout } from '@/view/assets/styles';
 import { Banner, Chip, Screen, SectionTitle, StickyFooter, Text } from '@/view/elements';
 import { isCollectable } from '@/view/features/HandOver';
+import { MissingOrder } from '@/view/features/Missing';
 import { CodeEntry } from './CodeEntry';
 import { HandOver } from './HandOver';
 import { useStyles } from './styles';
@@ -23,10 +25,12 @@ export function ScanCodeScreen({ route }: ScreenProps<'ScanCode'>) {
   const styles = useStyles();
   const online = useOnline();
   const openedForId = route.params?.orderId;
+  const openedFor = useOrder(openedForId);
   const ready = useUnfinishedOrders().orders.filter(isCollectable);
   const pickup = usePickup(ready, openedForId);
   const [noScanner, setNoScanner] = useState<ScannerRefusal>();
 
+  if (isRefusal(openedFor.query.error, 'not_found')) return <MissingOrder />;
   if (pickup.collected) {
     return (
       <HandOver

@@ -1,18 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import MailIcon from 'lucide-static/icons/mail.svg';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { CodeRequest, useRequestCode, type SentCode } from '@/shared/queries/session';
+import { CodeRequest, useRequestCode } from '@/shared/queries/session';
 import { Button, ErrorBanner, FormField, Sheet } from '@/view/elements';
 import { CodeStep } from './CodeStep';
+import { useSentCode } from './useSentCode';
 
 /** The email and the step are kept out here, so that closing the sheet by accident loses neither. */
 export function SignInSheet(sheet: { open: boolean; onClose: () => void }) {
-  const [sent, setSent] = useState<SentCode | null>(null);
+  const [sent, setSent] = useSentCode();
   const request = useRequestCode();
   const form = useForm({
     resolver: zodResolver(CodeRequest),
-    defaultValues: { email: '' },
+    defaultValues: { email: sent?.email ?? '' },
   });
   const submit = form.handleSubmit(({ email }) => {
     if (!request.isPending) request.mutate(email, { onSuccess: code => setSent(code) });

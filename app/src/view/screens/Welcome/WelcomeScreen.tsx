@@ -9,6 +9,7 @@ import { layout } from '@/view/assets/styles';
 import { Banner, Button, Icon, IconDisc, NightScreen, Text } from '@/view/elements';
 import { SignInSheet } from './SignInSheet';
 import { styles } from './styles';
+import { earlierCode } from './useSentCode';
 
 const PROMISES = [
   { icon: PinIcon, tone: 'warning', text: 'Find trucks, stalls and country kitchens' },
@@ -17,7 +18,7 @@ const PROMISES = [
 ] as const;
 
 export function WelcomeScreen() {
-  const [signingIn, setSigningIn] = useState(false);
+  const [signingIn, setSigningIn] = useState(() => !!earlierCode());
   const wasRefused = useAppSelector(state => state.session.wasRefused);
   return (
     <NightScreen

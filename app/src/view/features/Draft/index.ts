@@ -1,0 +1,2 @@
+export { DraftBanner } from './DraftBanner';
+export { useDraft } from './useDraft';

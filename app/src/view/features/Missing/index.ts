@@ -1,0 +1,1 @@
+export { MissingOrder, MissingScreen } from './MissingScreen';

@@ -1,0 +1,1 @@
+export { DeadLinkScreen } from './DeadLinkScreen';
