@@ -20,7 +20,9 @@ export async function startLink(serverUrl) {
       phone.on('close', () => connections.delete(connection) && server.destroy());
       server.write(head);
       phone.pipe(server).pipe(phone);
-      server.on('data', data => (connection.isGreeted ||= data.includes('{"type":"ready"}')));
+      server.on('data', data => {
+        if (data.includes('{"type":"ready"}')) connection.requestsBefore = link.requests.length;
+      });
     });
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
@@ -30,7 +32,12 @@ export async function startLink(serverUrl) {
     url: `http://127.0.0.1:${relay.address().port}`,
     /** Such as `GET /health`, oldest first. */
     requests: [],
-    isHearing: () => sockets().some(({ isGreeted }) => isGreeted),
+    /** A socket has been greeted, and the app has then asked for what it missed. */
+    isHearing: () =>
+      sockets().some(({ requestsBefore = Infinity }) =>
+        link.requests.slice(requestsBefore).some(request => request.includes('stage=unfinished')),
+      ),
+    socketCount: () => sockets().length,
     dropSockets: () => sockets().forEach(({ phone }) => phone.destroy()),
     /** They stay open, and carry nothing. */
     silenceSockets: () => sockets().forEach(({ server }) => server.unpipe().resume()),

@@ -17,6 +17,7 @@ export let link;
 let sandbox;
 let App;
 let device;
+let queryClient;
 
 beforeAll(async () => {
   sandbox = await startSandbox();
@@ -24,6 +25,7 @@ beforeAll(async () => {
   // The app reads the address as it loads.
   process.env.EXPO_PUBLIC_SERVER_URL = link.url;
   App = require('@/App').default;
+  queryClient = require('@/shared/queries/client').queryClient;
   device = require('@/shared/services/signIn');
 });
 
@@ -100,10 +102,14 @@ export async function startTrading() {
   };
 }
 
+/** No read is under way, which could bring news by chance. */
+export const settles = () =>
+  until(() => expect([link.isHearing(), queryClient.isFetching()]).toEqual([true, 0]));
+
 export async function openAs({ name }) {
   const app = launch();
   await signIn(name);
-  await until(() => expect(link.isHearing()).toBe(true));
+  await settles();
   return app;
 }
 

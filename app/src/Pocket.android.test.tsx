@@ -19,6 +19,7 @@ import {
   ringsFor,
   serviceEnds,
   serviceSays,
+  settles,
   startTrading,
   until,
 } from '#jest/pocket';
@@ -73,6 +74,7 @@ describe('the ring', () => {
     const { place, cancel } = await vendorInPocket();
     const [first, second] = [await place(), await place()];
     await rings('2 new orders');
+    await settles();
     android.posted.length = 0;
     android.skip(15_000);
     await until(() => expect(android.posted).toContain('2 new orders'));
@@ -128,8 +130,8 @@ describe('an order still rings after', () => {
   test('a dropped socket', async () => {
     const { place } = await vendorInPocket();
     link.dropSockets();
-    await until(() => expect(link.isHearing()).toBe(false));
-    await until(() => expect(link.isHearing()).toBe(true));
+    await until(() => expect(link.socketCount()).toBe(0));
+    await settles();
     await ringsFor(await place());
   });
 
@@ -146,7 +148,7 @@ describe('an order still rings after', () => {
     link.requests.length = 0;
     await letPass(61 * 60);
     await until(() => expect(link.requests).toContain('GET /live'));
-    await until(() => expect(link.isHearing()).toBe(true));
+    await settles();
     await ringsFor(await place());
     expect(link.requests.filter(request => request.includes('refresh'))).toHaveLength(1);
   });
@@ -251,7 +253,7 @@ describe('the service', () => {
     await letPass(10 * 60);
     await serviceEnds();
     expect(android.posted.slice(1)).toEqual([expect.stringMatching(/^Closed at/)]);
-    await until(() => expect(link.isHearing()).toBe(false));
+    await until(() => expect(link.socketCount()).toBe(0));
   });
 
   test('stays for an order that came in unheard just before closing time', async () => {
@@ -322,6 +324,7 @@ describe('a customer', () => {
     const notification = android.service();
     android.takeOut();
     await signOut();
+    await see('Continue with email');
     android.tap(notification);
     await signIn(merchant.name);
     await serviceSays(OPEN);
