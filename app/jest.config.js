@@ -22,6 +22,7 @@ const phone = platform => ({
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
     '<rootDir>/jest/setup.js',
+    '<rootDir>/jest/volume.js',
   ],
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
   moduleNameMapper: {
@@ -38,7 +39,13 @@ module.exports = {
   // An adapter's own test sets the platform where it matters.
   projects: [
     { ...phone('ios'), testPathIgnorePatterns: ['\\.android\\.'] },
-    { ...phone('android'), testMatch: ['**/{App,WebPage}.test.tsx', '**/*.android.test.tsx'] },
+    {
+      ...phone('android'),
+      testMatch: [
+        '**/{App,WebPage,AlertTestSheet,alertSetup}.test.{ts,tsx}',
+        '**/*.android.test.tsx',
+      ],
+    },
   ],
   globalSetup: '<rootDir>/jest/start-server.js',
   globalTeardown: '<rootDir>/jest/stop-server.js',

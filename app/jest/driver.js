@@ -5,13 +5,10 @@ import { SANDBOX_SIGN_IN_CODE } from '@vendor-wallet/contract';
 import { Dimensions, Platform } from 'react-native';
 
 export const PATIENCE = { timeout: 60_000 };
-const LIBRARY_NOISE = /scrollable node handle/;
 
 beforeAll(() => {
   // A real server answers when it will, so its updates cannot be wrapped in `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  const { warn } = console;
-  console.warn = (...words) => LIBRARY_NOISE.test(words[0]) || warn(...words);
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 });
 

@@ -16,6 +16,10 @@ global.fetch = (...args) => {
   return pooledFetch(request);
 };
 
+const LIBRARY_NOISE = /scrollable node handle/;
+const { warn } = console;
+console.warn = (...words) => LIBRARY_NOISE.test(words[0]) || warn(...words);
+
 // Cached answers are dropped after a week, and Jest would wait that long to exit.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

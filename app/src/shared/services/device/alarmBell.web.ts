@@ -1,18 +1,21 @@
-import chime from '@/view/assets/sounds/new-order.wav';
 import type { AlarmBell } from './alarmBell';
+import { pageChime } from './pageChime.web';
 
-/** expo-audio's browser player leaves a refusal to play as an unhandled rejection. */
+let rangLast: AlarmBell | undefined;
+
 export function createAlarmBell(): AlarmBell {
-  const audio = new Audio(String(chime));
-
-  return {
+  const bell: AlarmBell = {
     async ring(buzzMs) {
-      audio.currentTime = 0;
+      rangLast = bell;
       // A browser refuses both until the user has touched the page.
-      await audio.play();
+      await pageChime.play();
       navigator.vibrate?.(buzzMs);
     },
 
-    release: () => audio.pause(),
+    release() {
+      // Bells share the player, and the end of a test must not cut an order's chime short.
+      if (rangLast === bell) pageChime.pause();
+    },
   };
+  return bell;
 }

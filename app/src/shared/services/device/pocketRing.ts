@@ -21,14 +21,22 @@ const CHANNEL = {
   vibrationPattern: BUZZES_MS,
 } satisfies AndroidChannel;
 
+let lastId: string | undefined;
+
+const stop = (id: string): Promise<void> =>
+  inTurn(() => notifyKit.cancelDisplayedNotification(id)).catch(() => {});
+
 /** A notification whose sound Android itself repeats, with the screen off too. It obeys silent mode. */
 export const pocketRing = {
   isSupported: Platform.OS === 'android',
   channelId: CHANNEL.id as string,
 
   /** Rings until it is stopped, or for `forMs`. Starting it again under one id sounds it afresh. */
-  start: (notice: Notice, forMs: number) =>
-    displayNotice(notice, CHANNEL, {
+  start(notice: Notice, forMs: number) {
+    // An order's ring ends a test's, whose screen hears of no order while it is out of sight.
+    if (notice.orderId && lastId && lastId !== notice.id) stop(lastId);
+    lastId = notice.id;
+    return displayNotice(notice, CHANNEL, {
       loopSound: true,
       lightUpScreen: true,
       timeoutAfter: Math.max(1, Math.ceil(forMs)),
@@ -38,8 +46,8 @@ export const pocketRing = {
       importance: CHANNEL.importance,
       sound: CHIME,
       vibrationPattern: BUZZES_MS,
-    }),
+    });
+  },
 
-  stop: (id: string): Promise<void> =>
-    inTurn(() => notifyKit.cancelDisplayedNotification(id)).catch(() => {}),
+  stop,
 };

@@ -17,7 +17,7 @@ type Wording = Record<Situation, [title: string, detail: string]>;
 
 const WORDING: Record<Role, Wording> = {
   consumer: {
-    placed: ['Waiting for the vendor', 'If they don’t answer in time, you get your money back.'],
+    placed: ['Waiting for the vendor', 'Unanswered orders are refunded.'],
     accepted: ['Being prepared', 'The vendor has accepted your order.'],
     ready: ['Ready for pickup', 'Show your pickup code at the counter.'],
     collected: ['Order collected', 'Enjoy your food.'],

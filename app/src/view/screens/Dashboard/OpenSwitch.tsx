@@ -2,6 +2,7 @@ import type { MerchantWithMenu } from '@vendor-wallet/contract';
 import OptionsIcon from 'lucide-static/icons/sliders-horizontal.svg';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAlertFacts } from '@/shared/queries/alertSetup';
 import { useOrderCount } from '@/shared/queries/orders';
 import { useChangeTrading } from '@/shared/queries/trading';
 import { useOnline } from '@/shared/services/connectivity';
@@ -19,6 +20,7 @@ import {
   Text,
   Toggle,
 } from '@/view/elements';
+import { AlertTestSheet, describeRing, obstacleOf, ObstacleRow } from '@/view/features/Alerts';
 import { useFeeDoubt } from '@/view/features/Fees';
 import { OwnPitch, useOpeningPitch } from '@/view/features/Pitch';
 import { TradingSheet } from '@/view/features/Trading';
@@ -38,15 +40,20 @@ const ADJUST = 'Adjust pause, times and place';
 export function OpenSwitch({ merchant, isBusy }: { merchant: MerchantWithMenu; isBusy?: boolean }) {
   const online = useOnline();
   const unfinished = useOrderCount();
+  const alerts = useAlertFacts();
+  const obstacle = merchant.isOpen ? obstacleOf(alerts) : undefined;
   const { tone, title, detail, isRoutine } = describeTrading(merchant, {
     nowMs: useServerNow(60_000),
     online,
     feeDoubt: useFeeDoubt(),
+    ring: obstacle ? undefined : describeRing(alerts),
   });
   const change = useChangeTrading(merchant);
   const pitch = useOpeningPitch(merchant);
-  const [showsOptions, setShowsOptions] = useState(false);
-  const showOptions = () => setShowsOptions(true);
+  const [sheet, setSheet] = useState<'options' | 'alert' | null>(null);
+  const showOptions = () => setSheet('options');
+  const testAlert = () => setSheet('alert');
+  const closeSheet = () => setSheet(null);
   const isBrief = isBusy && isRoutine;
 
   async function open() {
@@ -66,8 +73,12 @@ export function OpenSwitch({ merchant, isBusy }: { merchant: MerchantWithMenu; i
           <Text variant={isBrief ? 'action' : 'heading'} color={tone}>
             {title}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={isBrief ? 1 : undefined}>
-            {isBrief ? merchant.addressText : detail}
+          <Text
+            variant="caption"
+            color={isBrief && obstacle ? 'warning' : 'muted'}
+            numberOfLines={isBrief ? 1 : undefined}
+          >
+            {isBrief ? (obstacle?.title ?? merchant.addressText) : detail}
           </Text>
         </View>
         {isBrief && <IconButton icon={OptionsIcon} label={ADJUST} onPress={showOptions} />}
@@ -80,6 +91,7 @@ export function OpenSwitch({ merchant, isBusy }: { merchant: MerchantWithMenu; i
           />
         </TapGuard>
       </View>
+      {!isBrief && obstacle && <ObstacleRow obstacle={obstacle} onPress={testAlert} />}
       {!isBrief && (
         <View style={layout.row}>
           <View style={layout.fill}>
@@ -98,9 +110,12 @@ export function OpenSwitch({ merchant, isBusy }: { merchant: MerchantWithMenu; i
       <ErrorBanner error={change.error} />
       <TradingSheet
         merchant={merchant}
-        open={showsOptions}
-        onClose={() => setShowsOptions(false)}
+        open={sheet === 'options'}
+        onClose={closeSheet}
+        obstacle={obstacle}
+        onTestAlert={testAlert}
       />
+      <AlertTestSheet open={sheet === 'alert'} onClose={closeSheet} />
       {pitch.sheet}
     </Card>
   );

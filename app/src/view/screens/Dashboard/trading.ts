@@ -13,7 +13,7 @@ interface Trading {
   isRoutine?: boolean;
 }
 
-function whileOnline(merchant: Facts, nowMs: number): Trading {
+function whileOnline(merchant: Facts, { nowMs, ring }: Circumstances): Trading {
   const { isOpen, openUntil, pausedUntil, acceptingOrders, closedReason, closedAt } = merchant;
   const timeOf = (moment: string) => formatNearTime(moment, nowMs, merchant.timeZone);
   if (acceptingOrders) {
@@ -22,7 +22,7 @@ function whileOnline(merchant: Facts, nowMs: number): Trading {
       ? {
           tone: 'success',
           title,
-          detail: 'Customers can order. Keep this app on screen, or it can’t ring.',
+          detail: ring ? `Customers can order. ${ring}` : 'Customers can order.',
           isRoutine: true,
         }
       : { tone: 'warning', title, detail: 'Customers can find you, but can’t order yet.' };
@@ -83,13 +83,13 @@ interface Circumstances {
   online: boolean;
   /** There once a fee has fallen due since the last answer. */
   feeDoubt?: { isHidden: boolean };
+  /** When this device rings. Left out while something stands in its way. */
+  ring?: string;
 }
 
 /** What the Open switch says. */
-export function describeTrading(
-  merchant: Facts,
-  { nowMs, online, feeDoubt }: Circumstances,
-): Trading {
+export function describeTrading(merchant: Facts, circumstances: Circumstances): Trading {
+  const { online, feeDoubt } = circumstances;
   if (merchant.isOpen && feeDoubt && (feeDoubt.isHidden || isInterrupted(merchant))) {
     return {
       tone: 'warning',
@@ -99,7 +99,7 @@ export function describeTrading(
         : 'With no signal we can’t tell whether customers can find you, and you can’t close.',
     };
   }
-  const trading = whileOnline(merchant, nowMs);
+  const trading = whileOnline(merchant, circumstances);
   return online
     ? trading
     : { title: trading.title, tone: 'warning', detail: offlineDetail(merchant) };

@@ -1,12 +1,14 @@
 import { isUnfinished, type Order, type Role } from '@vendor-wallet/contract';
 import TimerIcon from 'lucide-static/icons/timer.svg';
 import { View } from 'react-native';
+import { useAlertFacts } from '@/shared/queries/alertSetup';
 import { useMoney } from '@/shared/queries/config';
 import { useOnline } from '@/shared/services/connectivity';
 import { useServerNow } from '@/shared/services/serverClock';
 import { HOUR_MS } from '@/shared/utils/time';
 import { layout } from '@/view/assets/styles';
 import { Hero, Icon, Text } from '@/view/elements';
+import { describeWait } from '@/view/features/Alerts';
 import { headlineOf } from './headline';
 import { useStyles } from './styles';
 
@@ -15,7 +17,8 @@ export function StatusHero({ order, role }: { order: Order; role: Role }) {
   const { currency } = useMoney();
   const online = useOnline();
   const nowMs = useServerNow(isUnfinished(order.status) ? 1000 : HOUR_MS);
-  const { title, detail, timer } = headlineOf(order, { role, currency, nowMs, online });
+  const wait = describeWait(useAlertFacts());
+  const { title, detail, timer } = headlineOf(order, { role, currency, nowMs, online, wait });
   return (
     <Hero>
       {/* Focusable, so that a keyboard can scroll a page that may hold no control. */}

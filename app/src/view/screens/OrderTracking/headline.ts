@@ -7,6 +7,8 @@ interface Viewer {
   currency: Currency;
   nowMs: number;
   online: boolean;
+  /** How news of the order will reach a customer on this device. */
+  wait: string;
 }
 
 const IF_UNANSWERED: Record<Role, string> = {
@@ -30,6 +32,13 @@ function timerOf(order: Order, { nowMs, online }: Viewer) {
   return null;
 }
 
+/** Each line here pushes the pickup code down, so the way news comes replaces what the title says. */
+function detailOf(order: Order, usual: string, { role, online, wait }: Viewer) {
+  if (role !== 'consumer' || !online || awaitsRefund(order)) return usual;
+  if (order.status === 'placed') return `${usual} ${wait}`;
+  return order.status === 'accepted' ? wait : usual;
+}
+
 /** What heads an order's screen. Of a time that has passed, it says only what the phone can know. */
 export function headlineOf(order: Order, viewer: Viewer) {
   const { role, currency, nowMs, online } = viewer;
@@ -41,5 +50,5 @@ export function headlineOf(order: Order, viewer: Viewer) {
     };
   }
   const { title, detail } = describeOrder(order, role, currency);
-  return { title, detail, timer: timerOf(order, viewer) };
+  return { title, detail: detailOf(order, detail, viewer), timer: timerOf(order, viewer) };
 }

@@ -45,3 +45,15 @@ test.each([
   const order = orderThrough(statuses, { refundRequest: { status }, amendments });
   expect(labelsOf(order).join()).toBe(labels);
 });
+
+test.each([
+  ['a customer whose order is unanswered', PLACED, {}, true],
+  ['a customer whose order is cooking', DUE, {}, true],
+  ['a customer whose order is ready', orderThrough(['accepted', 'ready']), {}, false],
+  ['a customer with no signal', DUE, { online: false }, false],
+  ['a merchant', DUE, { role: 'merchant' }, false],
+])('whether %s is told how news will come', (_, order, more, isTold) => {
+  const viewer = { role: 'consumer', currency: USD, nowMs: minutesPastNoon(1), online: true };
+  const { detail } = headlineOf(order, { ...viewer, wait: 'Stay here.', ...more });
+  expect(detail.includes('Stay here.')).toBe(isTold);
+});

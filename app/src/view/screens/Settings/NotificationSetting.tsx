@@ -1,34 +1,36 @@
 import BellIcon from 'lucide-static/icons/bell.svg';
 import MutedIcon from 'lucide-static/icons/bell-off.svg';
-import { Linking, Platform } from 'react-native';
+import RingIcon from 'lucide-static/icons/bell-ring.svg';
+import { useState } from 'react';
+import { useAlertFacts, useAskPermission } from '@/shared/queries/alertSetup';
 import { useMe, useSetNotifications } from '@/shared/queries/me';
-import { useNotificationPermission } from '@/shared/queries/notificationPermission';
 import { useOnline } from '@/shared/services/connectivity';
+import { alertSetup } from '@/shared/services/device/alertSetup';
 import { Banner, ErrorBanner, IconRow, RowGroup, Toggle } from '@/view/elements';
+import { AlertTestSheet, describeSwitch, obstacleOf, TEST_MY_ALERT } from '@/view/features/Alerts';
 
-const TOPICS = {
-  consumer: 'News of your orders',
-  merchant: 'New orders, and emails about fees',
-};
-
-// A browser has no settings page that a site may open.
-const OPEN_SETTINGS =
-  Platform.OS === 'web'
-    ? undefined
-    : { label: 'Open settings', onPress: () => Linking.openSettings() };
+const WAY_TO_ALLOW =
+  alertSetup.platform === 'browser'
+    ? { message: 'Allow them in this site’s settings.' }
+    : {
+        message: 'Allow them for this app in its settings.',
+        action: { label: 'Open settings', onPress: () => alertSetup.open('notifications') },
+      };
 
 /** The switch belongs to the account. Each device must also give its own permission. */
 export function NotificationSetting() {
-  const me = useMe();
+  const { role } = useMe();
   const online = useOnline();
-  const permission = useNotificationPermission();
+  const facts = useAlertFacts();
+  const asking = useAskPermission();
   const switching = useSetNotifications();
-  const enabled = switching.isPending ? switching.variables : me.notificationsEnabled;
-  const silenced = enabled && permission.isMissing;
+  const [isTesting, setIsTesting] = useState(false);
+  const enabled = switching.isPending ? switching.variables : facts.isSwitchedOn;
+  const obstacle = obstacleOf(facts);
 
   function change(on: boolean) {
     switching.mutate(on);
-    if (on) permission.ask();
+    if (on) asking.mutate();
   }
 
   return (
@@ -37,31 +39,40 @@ export function NotificationSetting() {
         <IconRow
           icon={BellIcon}
           title="Notifications"
-          detail={online ? TOPICS[me.role] : 'Changing this needs a signal'}
+          detail={online ? describeSwitch(facts, role) : 'Changing this needs a signal'}
           trailing={
             <Toggle label="Notifications" value={enabled} disabled={!online} onChange={change} />
           }
         />
-        {silenced && !permission.wasDenied && (
+        {enabled && facts.permission === 'unasked' && (
           <IconRow
             icon={MutedIcon}
             tone="warning"
             title="Allow on this device"
             detail="Needed before notifications can show"
-            onPress={permission.ask}
+            onPress={() => asking.mutate()}
+          />
+        )}
+        {role === 'merchant' && (
+          <IconRow
+            icon={RingIcon}
+            tone={obstacle && 'warning'}
+            title={TEST_MY_ALERT}
+            detail={obstacle?.title ?? 'Hear the ring, and see what would stop it'}
+            onPress={() => setIsTesting(true)}
           />
         )}
       </RowGroup>
-      {silenced && permission.wasDenied && (
+      {enabled && facts.permission === 'refused' && (
         <Banner
           tone="warning"
           icon={MutedIcon}
           title="This device blocks notifications"
-          message="Allow them for this app in its settings."
-          action={OPEN_SETTINGS}
+          {...WAY_TO_ALLOW}
         />
       )}
       <ErrorBanner error={switching.error} />
+      <AlertTestSheet open={isTesting} onClose={() => setIsTesting(false)} />
     </>
   );
 }
