@@ -2,6 +2,7 @@
  * Android 12 as the app meets it, following the sources of React Native and of the notification
  * library. Out of sight no JavaScript timer fires, and no service may start. Import it before the app.
  */
+/* global afterAll */
 import { setImmediate as nextTask } from 'node:timers/promises';
 import { AppState } from 'react-native';
 import BackgroundTimer from 'react-native-background-timer-android';
@@ -22,8 +23,12 @@ let skippedMs = 0;
 let lastTapped = null;
 let isPermitted = true;
 let service;
+let isOver = false;
 
-const isInFront = () => AppState.currentState === 'active';
+// A timer that fired once Jest had torn the modules down would crash the worker.
+afterAll(() => void (isOver = true));
+
+const isInFront = () => !isOver && AppState.currentState === 'active';
 
 const freezable =
   start =>
