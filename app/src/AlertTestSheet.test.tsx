@@ -1,5 +1,6 @@
 /** The sheet over its real adapters, as Android and as iOS. The server's answers are played. */
 import { PortalProvider } from '@gorhom/portal';
+import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { routes } from '@vendor-wallet/contract';
@@ -53,9 +54,11 @@ function Phone({ open = true }) {
   return (
     <Provider store={store}>
       <QueryClientProvider client={queryClient}>
-        <PortalProvider>
-          <AlertTestSheet open={open} onClose={() => {}} />
-        </PortalProvider>
+        <NavigationContainer>
+          <PortalProvider>
+            <AlertTestSheet open={open} onClose={() => {}} />
+          </PortalProvider>
+        </NavigationContainer>
       </QueryClientProvider>
     </Provider>
   );
