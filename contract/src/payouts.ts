@@ -7,6 +7,17 @@ import { defineRoutes } from './route.ts';
 
 export const minimumPayoutMinor = (currency: Currency): number => unitsToMinor(10, currency);
 
+/** For what only the operator can lift. An app may not know the address yet. */
+const withHelp = (words: string) => (supportEmail: string) =>
+  supportEmail ? `${words} For help, write to ${supportEmail}.` : words;
+
+export const payoutsHeldWords = withHelp(
+  'Payouts are on hold while we look into your account. Your balance is safe.',
+);
+export const debitsBlockedWords = withHelp(
+  'Your bank returned a debit, so pay fees by card for now.',
+);
+
 const PAYOUT_BLOCKERS = ['no_account', 'below_minimum', 'fees_owed', 'on_hold', 'paused'] as const;
 export type PayoutBlocker = (typeof PAYOUT_BLOCKERS)[number];
 

@@ -1,7 +1,9 @@
 import { routes } from '@vendor-wallet/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../src/platform/settings.ts';
+import { linkAccount } from './support/fees.ts';
 import { startMarket } from './support/market.ts';
+import { startSmtp } from './support/smtp.ts';
 
 test.each([
   [{}, { marketName: 'Food Vendor Wallet', supportEmail: 'sandbox@localhost' }],
@@ -51,4 +53,41 @@ test('/config names the market, and leads to the server’s own privacy page by 
     privacyUrl: 'https://example.com/market/privacy',
     termsUrl: null,
   });
+});
+
+test('mail comes from the market, is signed by it, and is answered to support', async () => {
+  const smtp = await startSmtp();
+  const market = await startMarket({
+    env: {
+      MARKET_NAME: 'Night "Market",\r\nBcc: <x@example.com>',
+      SMTP_URL: smtp.url,
+      MAIL_FROM: 'noreply@example.com',
+      SUPPORT_EMAIL: 'help@example.com',
+    },
+  });
+  onTestFinished(() => market.close().then(smtp.close));
+  await market.anyone.call(routes.requestCode, { body: { email: 'a@example.com' } });
+
+  expect(smtp.inbox).toMatchObject([{ from: 'noreply@example.com', to: 'a@example.com' }]);
+  expect(smtp.inbox[0].raw.split('\r\n')).toEqual(
+    expect.arrayContaining([
+      'From: "Night \\"Market\\", Bcc: <x@example.com>" <noreply@example.com>',
+      'Reply-To: help@example.com',
+      expect.stringMatching(/^Subject: .*Your.Night/),
+      'Night "Market", Bcc: <x@example.com>',
+      'For help, write to help@example.com',
+    ]),
+  );
+});
+
+test('the market is a mandate’s creditor unless a company is named', async () => {
+  const market = await startMarket({ env: { MARKET_NAME: 'Night Market' } });
+  onTestFinished(market.close);
+  const merchant = await market.merchant();
+  await linkAccount(merchant);
+  const params = { id: merchant.profile.id };
+  await merchant.call(routes.updateMerchant, { params, body: { autoDebit: true } });
+  expect(await market.db.selectFrom('debitMandates').select('words').execute()).toEqual([
+    { words: expect.stringContaining('Night Market') },
+  ]);
 });

@@ -47,7 +47,7 @@ export async function serve({ sandbox }: { sandbox?: boolean }): Promise<void> {
     await seedDemo(server.ctx).catch(error => stop().then(() => Promise.reject(error)));
   }
   server.jobs.start();
-  console.log(`Food Vendor Wallet is running at ${server.url}`);
+  console.log(`${settings.marketName} is running at ${server.url}`);
   if (demoData) {
     console.log(DEMO_GUIDE);
   }

@@ -24,11 +24,7 @@ const printMail: Mailer = async ({ to, subject, text, attachments = [] }) => {
   process.stdout.write(`\nMail to ${to}: ${subject}\n${body.replace(/^/gm, '  ')}\n`);
 };
 
-/** Sends over SMTP. A sandbox without an SMTP server prints its mail. */
-export async function openMailer({ smtpUrl, mailFrom }: Settings): Promise<Mailer> {
-  if (!smtpUrl) {
-    return printMail;
-  }
+async function openSmtp(smtpUrl: string, { mailFrom, supportEmail }: Settings): Promise<Mailer> {
   const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: smtpUrl,
@@ -38,6 +34,14 @@ export async function openMailer({ smtpUrl, mailFrom }: Settings): Promise<Maile
   });
   const limit = pLimit(MAX_CONNECTIONS);
   return async mail => {
-    await limit(() => transport.sendMail({ from: mailFrom, ...mail }));
+    await limit(() => transport.sendMail({ from: mailFrom, replyTo: supportEmail, ...mail }));
   };
+}
+
+/** Signs every mail in the market's name. A sandbox without an SMTP server prints its mail. */
+export async function openMailer(settings: Settings): Promise<Mailer> {
+  const { smtpUrl, marketName, supportEmail } = settings;
+  const send = smtpUrl ? await openSmtp(smtpUrl, settings) : printMail;
+  const signature = `-- \n${marketName}\nFor help, write to ${supportEmail}`;
+  return mail => send({ ...mail, text: `${mail.text}\n\n${signature}` });
 }

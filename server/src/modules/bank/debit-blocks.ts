@@ -1,4 +1,5 @@
 /** After a debit has come back unpaid, a merchant gets no more until the operator allows them. */
+import { debitsBlockedWords } from '@vendor-wallet/contract';
 import { hint } from '../../platform/bus.ts';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
@@ -12,7 +13,7 @@ export async function debitsBlocked(ctx: Context, merchantId: string): Promise<b
 
 export async function refuseIfDebitsBlocked(ctx: Context, merchantId: string): Promise<void> {
   if (await debitsBlocked(ctx, merchantId)) {
-    throw new Refusal('invalid_state', 'Your bank returned a debit, so pay fees by card for now.');
+    throw new Refusal('invalid_state', debitsBlockedWords(ctx.settings.supportEmail));
   }
 }
 

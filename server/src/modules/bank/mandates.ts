@@ -10,8 +10,8 @@ import type { Settings } from '../../platform/settings.ts';
 import { setAutoDebit, type MerchantRow } from '../merchants/index.ts';
 import { compact } from './details/tidy.ts';
 
-export const creditorOf = ({ originator }: Settings): Creditor => ({
-  name: originator.COMPANY_NAME ?? 'Food Vendor Wallet',
+export const creditorOf = ({ originator, marketName }: Settings): Creditor => ({
+  name: originator.COMPANY_NAME ?? marketName,
   id: originator.SEPA_CREDITOR_ID ? compact(originator.SEPA_CREDITOR_ID) : null,
 });
 

@@ -39,7 +39,7 @@ async function send(ctx: Context, visitor: Visitor, key?: string): Promise<void>
   try {
     await ctx.sendMail({
       to: visitor.email,
-      subject: 'Your Vendor Wallet sign-in code',
+      subject: `Your ${ctx.settings.marketName} sign-in code`,
       text: `Your code is ${code}.\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message.`,
     });
   } catch (err) {

@@ -23,16 +23,17 @@ export interface BankNotice extends Aftermath {
 interface Facts extends Pick<Aftermath, 'unlinked'> {
   amount: string;
   account: string;
+  supportEmail: string;
   cancelled?: string;
 }
 
 const LINK_AGAIN = 'Check its details with your bank, and link an account under Earnings.';
 
 const WORDINGS = {
-  bank_payout_requested: ({ amount, account }) => [
+  bank_payout_requested: ({ amount, account, supportEmail }) => [
     `Payout of ${amount} requested`,
     `${amount} has left your wallet for ${account}. We will write again when it has gone to the bank.`,
-    'If you did not ask for this, contact support now.',
+    `If you did not ask for this, contact support at ${supportEmail} now.`,
   ],
   bank_payout_sent: ({ amount, account }) => [
     `Payout of ${amount} sent`,
@@ -52,12 +53,12 @@ const WORDINGS = {
     `Debit of ${amount} for daily fees`,
     `We have asked the bank to take ${amount} from ${account} for your daily fees, as you agreed in the app. Keep enough in the account for the next few working days.`,
   ],
-  bank_debit_returned: ({ amount, account, unlinked, cancelled }) => [
+  bank_debit_returned: ({ amount, account, unlinked, cancelled, supportEmail }) => [
     `Debit of ${amount} returned by your bank`,
     `The bank did not pay the debit of ${amount} from ${account}, so the daily fees that it covered are owed again.`,
     cancelled &&
       `We have cancelled ${cancelled} of other debits from that account, which had not gone to the bank. Their fees are owed again too.`,
-    `${unlinked ? 'We have unlinked that account, and automatic' : 'Automatic'} debit is off. Support can allow debits again.`,
+    `${unlinked ? 'We have unlinked that account, and automatic' : 'Automatic'} debit is off. Support can allow debits again: write to ${supportEmail}.`,
     'Your balance pays what it can. Open the Dashboard to pay any rest by card.',
   ],
   bank_debit_cancelled: ({ amount, account }) => [
@@ -70,12 +71,14 @@ const WORDINGS = {
   (facts: Facts) => [subject: string, ...paragraphs: (string | undefined)[]]
 >;
 
-export function bankMail(notice: BankNotice, { currency, mode, originator }: Settings) {
+export function bankMail(notice: BankNotice, settings: Settings) {
+  const { currency, mode, originator, supportEmail } = settings;
   const { kind, transfer, mandate, at, timeZone, unlinked, cancelledMinor } = notice;
   const amount = formatMoney(transfer.amountMinor, currency);
   const [subject, ...paragraphs] = WORDINGS[kind]({
     amount,
     account: `your account ${transfer.maskedReference ?? ''}`.trim(),
+    supportEmail,
     unlinked,
     cancelled: cancelledMinor ? formatMoney(cancelledMinor, currency) : undefined,
   });

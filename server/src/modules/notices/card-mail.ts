@@ -25,6 +25,8 @@ const WHEN_IT_SHOWS = 'Your bank may take several working days to show it.';
 const TAKEN_BACK = (amount: string) =>
   `${amount} of one of your top-ups went back to the card, by a refund or a dispute with its bank.`;
 
+type Wording = (amount: string, supportEmail: string) => [subject: string, ...paragraphs: string[]];
+
 const WORDINGS = {
   card_paid: amount => [
     `Receipt: ${amount} added to your wallet`,
@@ -44,20 +46,20 @@ const WORDINGS = {
     `A card payment of ${amount} was reversed`,
     `${TAKEN_BACK(amount)} It has left your wallet.`,
   ],
-  card_reversed_short: amount => [
+  card_reversed_short: (amount, supportEmail) => [
     `A card payment of ${amount} was reversed`,
     `${TAKEN_BACK(amount)} Your balance did not cover it, and is now empty.`,
-    'If an unfinished order is refunded, that goes towards the rest. While any is left, you cannot top up. Contact support about it.',
+    `If an unfinished order is refunded, that goes towards the rest. While any is left, you cannot top up. Contact support about it at ${supportEmail}.`,
   ],
   card_restored: amount => [
     `A card payment of ${amount} stands after all`,
     `The card's bank has returned ${amount} that it took back in a dispute. What left your wallet for it is back.`,
   ],
-} satisfies Record<string, (amount: string) => [subject: string, ...paragraphs: string[]]>;
+} satisfies Record<string, Wording>;
 
-export function cardMail(notice: CardNotice, { currency, mode }: Settings) {
+export function cardMail(notice: CardNotice, { currency, mode, supportEmail }: Settings) {
   const amount = describeAmount(notice, currency);
-  const [subject, ...paragraphs] = WORDINGS[notice.kind](amount);
+  const [subject, ...paragraphs] = WORDINGS[notice.kind](amount, supportEmail);
   const time = DateTime.fromISO(notice.at, { zone: 'utc', locale: 'en' });
   const facts = [
     `Amount: ${amount}${mode === 'sandbox' ? ' (test money)' : ''}`,

@@ -3,12 +3,13 @@ import {
   formatMoney,
   minimumPayoutMinor,
   payoutBlockers,
+  payoutsHeldWords,
   type BankTransfer,
-  type Currency,
   type PayoutBlocker,
 } from '@vendor-wallet/contract';
 import { transact, type Context, type Tx } from '../../platform/context.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
+import type { Settings } from '../../platform/settings.ts';
 import {
   findBankTransfer,
   isPaused,
@@ -87,7 +88,11 @@ const payOut = (
     return presentBankTransfer(found(await findBankTransfer(tx, { id: payout.id }), 'payout'));
   });
 
-function refusalFor(blocker: PayoutBlocker, balanceMinor: number, currency: Currency): Refusal {
+function refusalFor(
+  blocker: PayoutBlocker,
+  balanceMinor: number,
+  { currency, supportEmail }: Settings,
+): Refusal {
   switch (blocker) {
     case 'no_account':
       return new Refusal('payout_account_required');
@@ -103,10 +108,7 @@ function refusalFor(blocker: PayoutBlocker, balanceMinor: number, currency: Curr
         'You owe more in fees than your balance. Pay those first.',
       );
     case 'on_hold':
-      return new Refusal(
-        'invalid_state',
-        'Payouts are on hold while we look into your account. Your balance is safe.',
-      );
+      return new Refusal('invalid_state', payoutsHeldWords(supportEmail));
     case 'paused':
       return pausedRefusal();
   }
@@ -123,7 +125,7 @@ async function refuseIfBlocked(tx: Tx, balanceMinor: number, merchant?: Merchant
   };
   const [blocker] = payoutBlockers(standing, currency);
   if (blocker) {
-    throw refusalFor(blocker, balanceMinor, currency);
+    throw refusalFor(blocker, balanceMinor, tx.settings);
   }
 }
 

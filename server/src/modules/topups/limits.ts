@@ -26,7 +26,7 @@ const afterShortfall: Rule = async (ctx, { walletId }) => {
   if (shortfallMinor === 0) {
     return undefined;
   }
-  const message = `Card payments are paused for this wallet, because one was reversed and left it ${formatMoney(shortfallMinor, ctx.settings.currency)} short. Contact support to pay by card again.`;
+  const message = `Card payments are paused for this wallet, because one was reversed and left it ${formatMoney(shortfallMinor, ctx.settings.currency)} short. Contact support at ${ctx.settings.supportEmail} to pay by card again.`;
   return { maxMinor: 0, refusal: new Refusal('invalid_state', message) };
 };
 

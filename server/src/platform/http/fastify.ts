@@ -49,7 +49,7 @@ export async function createFastify(
   acceptOnlyJson(fastify);
   await addGuards(fastify, settings, authenticate);
   await fastify.register(compress, { threshold: 2048, globalDecompression: false });
-  await serveOpenApi(fastify);
+  await serveOpenApi(fastify, settings.marketName);
   await serveWebApp(fastify, settings.webDir);
   servePhoneLinks(fastify, settings);
   return fastify;

@@ -25,11 +25,11 @@ const describe = (route: Route, schema: FastifySchema = {}): FastifySchema => ({
   },
 });
 
-export async function serveOpenApi(fastify: FastifyInstance): Promise<void> {
+export async function serveOpenApi(fastify: FastifyInstance, title: string): Promise<void> {
   await fastify.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Food Vendor Wallet', version: manifest.version },
+      info: { title, version: manifest.version },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform(operation) {

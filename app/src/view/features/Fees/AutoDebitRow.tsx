@@ -1,3 +1,4 @@
+import { debitsBlockedWords } from '@vendor-wallet/contract';
 import RepeatIcon from 'lucide-static/icons/repeat.svg';
 import { View } from 'react-native';
 import { useMoney } from '@/shared/queries/config';
@@ -39,7 +40,7 @@ export function AutoDebitRow({ finances, link, outlined, endedWithAccount, onPay
 
   if (debitsBlocked || !account) {
     const offer = debitsBlocked
-      ? { detail: 'Your bank returned a debit, so pay fees by card for now.' }
+      ? { detail: debitsBlockedWords(finances.supportEmail) }
       : {
           detail: 'Link a payout account first.',
           onPress: link?.onPress,

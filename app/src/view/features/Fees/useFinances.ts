@@ -1,4 +1,4 @@
-import { useConfig, useMoney } from '@/shared/queries/config';
+import { useConfig, useMarket, useMoney } from '@/shared/queries/config';
 import { useFees } from '@/shared/queries/fees';
 import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { usePayoutSetup } from '@/shared/queries/payouts';
@@ -9,6 +9,7 @@ import { topUpUnderWay } from '@/view/features/TopUp';
 /** All that decides what a merchant has, owes and can do about it, read as one query. */
 export function useFinances() {
   const { tradeInArrears } = useConfig();
+  const { supportEmail } = useMarket();
   const { currency } = useMoney();
   const online = useOnline();
   const parts = [useFees(), useWallet(), useOwnMerchant(), usePayoutSetup()] as const;
@@ -20,6 +21,7 @@ export function useFinances() {
       currency,
       online,
       tradeInArrears,
+      supportEmail,
       feeStatus: fees.feeStatus,
       owedMinor: fees.owedMinor,
       unpaidCount: fees.unpaidCount,

@@ -6,7 +6,7 @@ const SHORT = { ...ABLE, balanceMinor: 999 };
 const OWING = { ...SHORT, owedMinor: 100 };
 const UNLINKED = { ...OWING, account: null };
 const PAUSED = { ...UNLINKED, paused: true };
-const HELD = { ...PAUSED, payoutsHeld: true };
+const HELD = { ...PAUSED, payoutsHeld: true, supportEmail: 'help@example.com' };
 
 test.each([
   [null, ABLE],
@@ -14,7 +14,10 @@ test.each([
   ['Pay the fees that you owe first.', OWING],
   ['Link a payout account to get paid.', UNLINKED],
   ['Bank transfers are paused while we check our records. Your balance is safe.', PAUSED],
-  ['Payouts are on hold while we look into your account. Your balance is safe.', HELD],
+  [
+    'Payouts are on hold while we look into your account. Your balance is safe. For help, write to help@example.com.',
+    HELD,
+  ],
 ])('each further blocker shows before the others: %s', (message, finances) => {
   expect(whyNoPayout(finances, true)).toBe(message);
 });

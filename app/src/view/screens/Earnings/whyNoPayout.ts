@@ -2,16 +2,18 @@ import {
   formatMoney,
   minimumPayoutMinor,
   payoutBlockers,
+  payoutsHeldWords,
   type PayoutBlocker,
 } from '@vendor-wallet/contract';
 import type { Finances } from '@/view/features/Fees';
 
 /** Only one of these shows: the first that applies. */
-function blockerMessages({ balanceMinor, currency }: Finances): Record<PayoutBlocker, string> {
+function blockerMessages(finances: Finances): Record<PayoutBlocker, string> {
+  const { balanceMinor, currency, supportEmail } = finances;
   const minimumMinor = minimumPayoutMinor(currency);
   const missing = formatMoney(minimumMinor - balanceMinor, currency);
   return {
-    on_hold: 'Payouts are on hold while we look into your account. Your balance is safe.',
+    on_hold: payoutsHeldWords(supportEmail),
     paused: 'Bank transfers are paused while we check our records. Your balance is safe.',
     no_account: 'Link a payout account to get paid.',
     fees_owed: 'Pay the fees that you owe first.',
