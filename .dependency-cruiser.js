@@ -10,6 +10,7 @@ const MODULES = [
   'live',
   'cases',
   'merchants',
+  'reports',
   'bank',
   'fees',
   'topups',
@@ -19,6 +20,7 @@ const MODULES = [
   'disputes',
   'recovery',
   'account',
+  'privacy',
   'operator',
 ];
 

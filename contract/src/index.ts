@@ -22,6 +22,7 @@ export * from './orders.ts';
 export * from './payouts.ts';
 export * from './pickup.ts';
 export * from './pitches.ts';
+export * from './reports.ts';
 export * from './route.ts';
 export * from './routes.ts';
 export * from './search.ts';

@@ -16,3 +16,7 @@ export const Market = z.object({
   termsUrl: z.string().nullable(),
 });
 export type Market = z.output<typeof Market>;
+
+/** An address may hold `?`, `&` or `#`, which a link would take for the end of it. */
+export const mailtoOf = (email: string): string =>
+  `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;

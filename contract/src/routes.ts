@@ -8,6 +8,7 @@ import { removalRoutes } from './order-removals.ts';
 import { orderRoutes } from './order-routes.ts';
 import { payoutRoutes } from './payouts.ts';
 import { pitchRoutes } from './pitches.ts';
+import { reportRoutes } from './reports.ts';
 import { searchRoutes } from './search.ts';
 import { systemRoutes } from './system.ts';
 import { topUpRoutes } from './topups.ts';
@@ -19,6 +20,7 @@ export const routes = {
   ...accountRoutes,
   ...searchRoutes,
   ...merchantRoutes,
+  ...reportRoutes,
   ...walletRoutes,
   ...topUpRoutes,
   ...orderRoutes,

@@ -33,6 +33,7 @@ const SAMPLES = {
   updateMerchant: PROFILE,
   addMenuItem: ITEM,
   updateMenuItem: ITEM,
+  reportMerchant: { reason: 'offensive', note: 'Rude', photoUrl: `/photos/${ANY_ID}` },
   searchMerchants: { ...AUSTIN, q: 'soup' },
   findPlaces: { q: 'Austin' },
   placeOrder: { merchantId: ANY_ID, lines: [{ menuItemId: ANY_ID, quantity: 1 }], note: 'Mild' },
@@ -44,6 +45,8 @@ const SAMPLES = {
   reportProblem: { text: 'Cold' },
   withdrawKey: { path: '/topups', key: 'first-top-up' },
 };
+
+const ABOUT_ANY_STALL = [routes.getMerchant, routes.getMerchantDigest, routes.reportMerchant];
 
 let owners, strangers, newcomer, ids, before;
 
@@ -131,7 +134,7 @@ describe.each(Object.entries(routes))('%s', (name, route) => {
     }
   });
 
-  testIf(route.params?.shape.id && ![routes.getMerchant, routes.getMerchantDigest].includes(route))(
+  testIf(route.params?.shape.id && !ABOUT_ANY_STALL.includes(route))(
     'refuses another person’s id',
     async () => {
       const code = route.path.startsWith('/merchants') ? 'forbidden' : 'not_found';

@@ -12,6 +12,8 @@ import { noticesModule } from './notices/index.ts';
 import { ordersModule, writeOrderMail } from './orders/index.ts';
 import { payoutsModule } from './payouts/index.ts';
 import { placesModule } from './places/index.ts';
+import { privacyModule } from './privacy/index.ts';
+import { reportsModule } from './reports/index.ts';
 import { topUpsModule } from './topups/index.ts';
 
 /** A move of the sandbox's clock runs their jobs in this order, so the one that sends mail is last. */
@@ -21,6 +23,7 @@ export const MODULES: Module[] = [
   placesModule,
   liveModule,
   merchantsModule,
+  reportsModule,
   bankModule,
   feesModule,
   topUpsModule,
@@ -29,5 +32,6 @@ export const MODULES: Module[] = [
   earningsModule,
   disputesModule,
   accountModule,
+  privacyModule,
   noticesModule({ review: reviewFeeNotice, writeStatement: writeStatementMail, writeOrderMail }),
 ];

@@ -10,9 +10,10 @@ import { eraseUser, lockAccount } from '../identity/index.ts';
 import { eraseWithdrawnKeys } from '../keys/index.ts';
 import { closeWallet, findWalletOf, lockWallet } from '../ledger/index.ts';
 import { erasePresence } from '../live/index.ts';
-import { erasePhotos, erasePitches, unlistMerchant } from '../merchants/index.ts';
+import { eraseProfile, unlistMerchant } from '../merchants/index.ts';
 import { eraseNoticesTo } from '../notices/index.ts';
 import { eraseFromOrders, heldFor } from '../orders/index.ts';
+import { eraseReporter, eraseReportsAbout } from '../reports/index.ts';
 import { pendingTopUps } from '../topups/index.ts';
 
 async function refuseIfBlocked(tx: Tx, owner: Member): Promise<void> {
@@ -43,8 +44,8 @@ async function eraseTrade(tx: Tx, owner: Member, withdrawRefundsMinor?: number):
   if (merchant) {
     await endFees(tx, merchant);
     await eraseBankDetails(tx, merchant.id);
-    await erasePhotos(tx, merchant.id);
-    await erasePitches(tx, merchant.id);
+    await eraseProfile(tx, merchant.id);
+    await eraseReportsAbout(tx, merchant);
   }
   await erasePresence(tx, owner.userId);
   await eraseMasksInTransfers(tx, owner.walletId);
@@ -52,6 +53,7 @@ async function eraseTrade(tx: Tx, owner: Member, withdrawRefundsMinor?: number):
   await eraseWithdrawnKeys(tx, owner.walletId);
   await eraseFromOrders(tx, owner);
   await eraseReportsBy(tx, owner);
+  await eraseReporter(tx, owner.userId);
   await eraseNoticesTo(tx, owner.userId);
 }
 

@@ -10,10 +10,12 @@ export {
   addToCase,
   findOpenCase,
   hasReported,
+  lockOpenCase,
   openCase,
   openCaseUnlessOneWaits,
   openCorrection,
   readCase,
+  rewordCase,
   type CaseSubject,
   type NewCase,
 } from './queue.ts';

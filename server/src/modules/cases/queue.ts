@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Context } from '../../platform/context.ts';
+import type { Context, Tx } from '../../platform/context.ts';
 import { found } from '../../platform/refusal.ts';
 import type { CaseKind } from './tables.ts';
 
@@ -27,24 +27,45 @@ export async function openCase(ctx: Context, details: NewCase): Promise<boolean>
   return opened.length > 0;
 }
 
-/** The case that a correction's ledger entries name. Gives its id. */
-export async function openCorrection(ctx: Context, subject: CaseSubject, summary: string) {
-  const occasion = `correction:${randomUUID()}`;
+/** Gives the id of a case that is opened whatever came before. */
+async function openAnother(ctx: Context, details: Omit<NewCase, 'occasion'>) {
+  const occasion = `${details.kind}:${randomUUID()}`;
   const { id } = await ctx.db
     .insertInto('cases')
-    .values({ ...subject, occasion, kind: 'correction', summary, openedAt: ctx.clock.now() })
+    .values({ ...details, occasion, openedAt: ctx.clock.now() })
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
 }
 
-export const findOpenCase = ({ db }: Context, which: Partial<Omit<NewCase, 'summary'>>) =>
+/** The case that a correction's ledger entries name. Gives its id. */
+export const openCorrection = (ctx: Context, subject: CaseSubject, summary: string) =>
+  openAnother(ctx, { ...subject, kind: 'correction', summary });
+
+/**
+ * Gives the id of the person's open case of this kind, which then cannot be resolved until the commit.
+ * If none is open, one is, with no summary yet. Callers take turns on a lock of their own.
+ */
+export async function lockOpenCase(tx: Tx, which: { kind: CaseKind; userId: string }) {
+  const standing = await selectOpen(tx, which).forNoKeyUpdate().executeTakeFirst();
+  return standing?.id ?? openAnother(tx, { ...which, summary: '' });
+}
+
+export async function rewordCase({ db }: Tx, id: number, summary: string): Promise<void> {
+  await db.updateTable('cases').set({ summary }).where('id', '=', id).execute();
+}
+
+type Which = Partial<Omit<NewCase, 'summary'>>;
+
+const selectOpen = ({ db }: Context, which: Which) =>
   db
     .selectFrom('cases')
     .select(['id', 'summary'])
     .where(eb => eb.and(which))
-    .where('resolvedAt', 'is', null)
-    .executeTakeFirst();
+    .where('resolvedAt', 'is', null);
+
+export const findOpenCase = (ctx: Context, which: Which) =>
+  selectOpen(ctx, which).executeTakeFirst();
 
 const BETWEEN_NOTES = ' | ';
 

@@ -20,6 +20,8 @@ export type CaseKind =
   | 'order_overdue'
   /** One side of an order asks for its refund. */
   | 'order_refund'
+  /** Customers have reported a stall or its photos. The case is filed under its merchant. */
+  | 'stall_report'
   | 'account_closure'
   /** Opened and resolved by the operator's own correction, which names it in the ledger. */
   | 'correction';

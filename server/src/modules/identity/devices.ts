@@ -3,7 +3,7 @@ import { DAY_MS, later } from '../../platform/clock.ts';
 import type { Context, Tx } from '../../platform/context.ts';
 import { keyedHash } from '../../platform/crypto.ts';
 
-const KNOWN_FOR_MS = 2 * 365 * DAY_MS;
+export const DEVICE_KNOWN_FOR_MS = 2 * 365 * DAY_MS;
 
 const hashOf = ({ dataKey }: Context, email: string, deviceKey: string) =>
   keyedHash(dataKey, 'device', `${email} ${deviceKey}`);
@@ -19,7 +19,7 @@ export async function isKnownDevice(ctx: Context, email: string, deviceKey: stri
 }
 
 export async function rememberDevice(tx: Tx, userId: string, email: string, deviceKey: string) {
-  const expiresAt = later(tx.clock.now(), KNOWN_FOR_MS);
+  const expiresAt = later(tx.clock.now(), DEVICE_KNOWN_FOR_MS);
   await tx.db
     .insertInto('knownDevices')
     .values({ deviceHash: hashOf(tx, email, deviceKey), userId, expiresAt })

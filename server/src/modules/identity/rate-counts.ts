@@ -1,9 +1,12 @@
 /** Limits that are counted in the database, so that they hold across processes and restarts. */
 import { sql } from 'kysely';
-import { later, MINUTE_MS } from '../../platform/clock.ts';
+import { DAY_MS, later, MINUTE_MS } from '../../platform/clock.ts';
 import { transact, type Context } from '../../platform/context.ts';
 import { keyedHash } from '../../platform/crypto.ts';
 import { tooSoon, type Refusal } from '../../platform/refusal.ts';
+
+/** The privacy page promises that no count is kept for longer. */
+export const LONGEST_WINDOW_MS = DAY_MS;
 
 export interface RateLimit {
   name: string;

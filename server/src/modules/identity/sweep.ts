@@ -5,7 +5,7 @@ import { REFRESH_MS } from './tokens.ts';
 import { eraseUser } from './users.ts';
 
 const BATCH_SIZE = 1000;
-const WITHOUT_ROLE_KEPT_MS = 30 * DAY_MS;
+export const WITHOUT_ROLE_KEPT_MS = 30 * DAY_MS;
 
 /** Expired rows are already refused when read; this only keeps the tables small. */
 export const sweepExpired = sweepJob('sweep-sign-ins', [

@@ -4,5 +4,6 @@ export {
   keyWithdrawn,
   refuseIfWithdrawn,
   withdrawKey,
+  WITHDRAWN_KEY_KEPT_MS,
   type FindKeyUse,
 } from './withdraw.ts';

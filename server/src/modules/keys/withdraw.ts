@@ -11,7 +11,7 @@ import { lockOpenWallet } from '../ledger/index.ts';
 import type { ScopedKey } from './tables.ts';
 
 /** Far longer than a request can be on its way: the token that it carries lasts an hour. */
-const KEPT_FOR_MS = 30 * DAY_MS;
+export const WITHDRAWN_KEY_KEPT_MS = 30 * DAY_MS;
 
 const PER_WALLET: RateLimit = { name: 'withdrawn-keys', max: 100, windowMs: 15 * MINUTE_MS };
 
@@ -48,7 +48,7 @@ export const withdrawKey = (ctx: Context, key: ScopedKey, findUse: FindKeyUse) =
     if (!(await findWithdrawn(tx, key))) {
       await countAttempt(tx, [PER_WALLET, key.walletId]);
     }
-    const expiresAt = later(tx.clock.now(), KEPT_FOR_MS);
+    const expiresAt = later(tx.clock.now(), WITHDRAWN_KEY_KEPT_MS);
     await tx.db
       .insertInto('withdrawnKeys')
       .values({ ...key, expiresAt })

@@ -1,4 +1,5 @@
 export { setAutoDebit, setFeeStatus, setPayoutAccount } from './billing.ts';
+export { eraseProfile } from './erase.ts';
 export { relist } from './listings.ts';
 export {
   findMerchant,
@@ -9,10 +10,8 @@ export {
 } from './lookup.ts';
 export { addMenuItem, markSoldOut } from './menu.ts';
 export { switchAt } from './open-switch.ts';
-export { erasePhotos } from './photo-store.ts';
 export { setMenuItemPhoto, setMerchantPhoto } from './photos.ts';
-export { erasePitches } from './pitches.ts';
-export { presentToOwner } from './present.ts';
+export { photoUrlOf, presentToOwner } from './present.ts';
 export { createMerchant, updateMerchant, type NewMerchant } from './profile.ts';
 export { merchantsModule } from './routes.ts';
 export type { MerchantRow } from './tables.ts';

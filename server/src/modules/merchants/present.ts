@@ -4,7 +4,7 @@ import { switchAt } from './open-switch.ts';
 import type { MenuItemRow, MerchantRow } from './tables.ts';
 import { whyNotTrading } from './trading.ts';
 
-const photoUrlOf = (photoId: string | null) => photoId && `/photos/${photoId}`;
+export const photoUrlOf = (photoId: string | null) => photoId && `/photos/${photoId}`;
 
 export function presentToPublic(row: MerchantRow, ctx: Context): Merchant {
   const { isOpen, openUntil, pausedUntil } = switchAt(row, ctx.clock.now());

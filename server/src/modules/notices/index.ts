@@ -4,6 +4,7 @@ export { SWITCH_FOOTER, type FeeNotice } from './fee-mail.ts';
 export type { NewOrdersNotice, OrderNewsNotice, OrderWriter, StatementWriter } from './kinds.ts';
 export {
   eraseNoticesTo,
+  GIVE_UP_AFTER_MS,
   isQueued,
   queueNotices,
   queueNoticesFrom,

@@ -3,7 +3,7 @@ import { DAY_MS, later } from '../../platform/clock.ts';
 import type { Tx } from '../../platform/context.ts';
 import { isOrderNotice, type NoticeContent } from './kinds.ts';
 
-const GIVE_UP_AFTER_MS = 7 * DAY_MS;
+export const GIVE_UP_AFTER_MS = 7 * DAY_MS;
 const MANY = 1000;
 
 export interface NewNotice {

@@ -6,11 +6,15 @@ import {
   selectHeldPayouts,
   unsettledTotals,
 } from '../bank/index.ts';
+import { selectReports } from '../reports/index.ts';
 import { readWindow, type Input } from './input.ts';
 
+/** A case's summary counts all its reports, and "user" lists them. */
+const REPORTS_SHOWN_A_CASE = 5;
+
 /** The queue, oldest first. With `all`, every case, newest first. */
-export async function listCases({ db }: Context, input: Input) {
-  const cases = db
+export async function listCases(ctx: Context, input: Input) {
+  const cases = ctx.db
     .selectFrom('cases')
     .leftJoin('users', 'users.id', 'userId')
     .select(['cases.id', 'kind', 'openedAt', 'resolvedAt', 'email'])
@@ -23,7 +27,12 @@ export async function listCases({ db }: Context, input: Input) {
     .$if(!input.all, all => all.where('resolvedAt', 'is', null))
     .orderBy('cases.id', input.all ? 'desc' : 'asc');
   const { rows, more } = await readWindow(cases, input);
-  return { cases: rows, more };
+  const latestReports = [];
+  for (const { id } of rows.filter(({ kind }) => kind === 'stall_report')) {
+    const reports = selectReports(ctx, { caseId: id }).limit(REPORTS_SHOWN_A_CASE);
+    latestReports.push(...(await reports.execute()));
+  }
+  return { cases: rows, latestReports, more };
 }
 
 /** Everyone who owes a fee, longest behind first. */

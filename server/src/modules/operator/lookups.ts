@@ -9,6 +9,7 @@ import { readUser } from '../identity/index.ts';
 import { entriesUnder, findWalletOf, memoOf } from '../ledger/index.ts';
 import { findMerchantEvenIfDeleted, switchAt, type MerchantRow } from '../merchants/index.ts';
 import { numberOf, presentOrder } from '../orders/index.ts';
+import { selectReports } from '../reports/index.ts';
 import { shortfallOf } from '../topups/index.ts';
 import { findOrder, findTopUp, findUser } from './find.ts';
 import { readWindow, type Input } from './input.ts';
@@ -183,6 +184,9 @@ export async function showUser(ctx: Tx, input: Input) {
   const wallet = await findWalletOf(ctx, id);
   const merchant = await findMerchantEvenIfDeleted(ctx, { userId: id });
   const side = role === 'merchant' ? 'merchantUserId' : 'consumerId';
+  const history = wallet && (await historyOf(ctx, wallet.id, input));
+  const reports =
+    merchant && (await readWindow(selectReports(ctx, { 'merchants.id': merchant.id }), input));
   return {
     user: { id, email, displayName, phone, role, createdAt, deletedAt },
     wallet: wallet && {
@@ -193,7 +197,9 @@ export async function showUser(ctx: Tx, input: Input) {
     business: merchant && (await describeMerchant(ctx, merchant)),
     mandates: merchant && (await latestMandates(ctx, merchant.id)),
     cases: await casesAbout(ctx, { userId: id }),
+    reports: reports?.rows,
     ...(wallet && (await latestRecords(ctx, id, wallet.id, side))),
-    ...(wallet && (await historyOf(ctx, wallet.id, input))),
+    entries: history?.entries,
+    more: reports?.more || history?.more,
   };
 }

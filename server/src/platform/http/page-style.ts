@@ -18,7 +18,9 @@ body { padding: 16px; background: var(--page); color: var(--text); font: 1rem/1.
 main { max-width: 648px; margin: auto; padding: 20px; border-radius: 16px; background: var(--card); overflow-wrap: anywhere; }
 main, form { display: grid; gap: 16px; }
 h1 { font-size: 1.25rem; line-height: 1.3; }
-p { color: var(--muted); }
+h2 { margin-top: 8px; font-size: 1.0625rem; line-height: 1.3; }
+p, li { color: var(--muted); }
+ul { display: grid; gap: 8px; padding-left: 20px; }
 .field { display: grid; gap: 4px; font-size: 0.875rem; }
 label { font-weight: 600; }
 input, button, .button { width: 100%; min-height: 52px; padding: 0 12px; border-radius: 12px; font: inherit; font-size: 1rem; }
@@ -37,6 +39,7 @@ dt { margin-top: 12px; color: var(--muted); font-size: 0.875rem; }
 dd { font-size: 1.125rem; font-weight: 600; font-variant-numeric: tabular-nums; }
 [role='alert'] { color: var(--danger); }
 a { display: grid; place-content: center; min-height: 44px; color: var(--link); font-weight: 600; text-align: center; }
+p a { display: inline; }
 button, .button { border: 0; background: #C2185B; color: #FFFFFF; font-weight: 700; text-decoration: none; cursor: pointer; }
 .secondary { border: 1px solid var(--outline); background: none; color: var(--text); }
 button:active, a:active { opacity: 0.7; }

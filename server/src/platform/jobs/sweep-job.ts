@@ -3,12 +3,13 @@ import { HOUR_MS } from '../clock.ts';
 import type { Tables } from '../database/index.ts';
 import type { Job } from './runner.ts';
 
+export const SWEEP_EVERY_MS = HOUR_MS;
 const BATCH_SIZE = 1000;
 
 /** A job that removes the rows of these tables whose `expires_at` has passed. */
 export const sweepJob = (name: string, tables: (keyof Tables)[]): Job => ({
   name,
-  everyMs: HOUR_MS,
+  everyMs: SWEEP_EVERY_MS,
   upkeep: true,
   async runBatch({ db, clock }, setAside) {
     let more = false;

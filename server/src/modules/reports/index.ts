@@ -1,0 +1,3 @@
+export { eraseReporter, eraseReportsAbout } from './erase.ts';
+export { selectReports } from './list.ts';
+export { reportsModule } from './routes.ts';
