@@ -15,6 +15,7 @@ export { Hero } from './Hero';
 export { HeroAction } from './HeroAction';
 export { Icon, IconDisc, type Glyph } from './Icon';
 export { IconButton } from './IconButton';
+export { LinkRow, pageLink, type Link } from './LinkRow';
 export { LongList } from './LongList';
 export { NightGround } from './NightGround';
 export { NightScreen } from './NightScreen';

@@ -5,6 +5,9 @@ import MerchantIcon from 'lucide-static/icons/store.svg';
 import { useMe } from '@/shared/queries/me';
 import { IconRow, RowGroup, SectionTitle } from '@/view/elements';
 
+const KEPT_OF_A_STALL =
+  'They no longer carry your name. Past orders still show your stall’s name and address.';
+
 export function Consequences() {
   const hasProfile = useMe().merchantId !== null;
   return (
@@ -32,7 +35,7 @@ export function Consequences() {
           icon={RecordIcon}
           tone="neutral"
           title="Records of payments are kept"
-          detail="They no longer carry your name."
+          detail={hasProfile ? KEPT_OF_A_STALL : 'They no longer carry your name.'}
         />
       </RowGroup>
     </>

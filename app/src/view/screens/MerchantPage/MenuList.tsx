@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { LongList, Notice } from '@/view/elements';
 import { AddToCart, useNoOrders } from '@/view/features/Cart';
 import { DishRow } from '@/view/features/Dish';
+import { ReportStall } from './ReportStall';
 import { Storefront } from './Storefront';
 
 interface Props {
@@ -34,6 +35,7 @@ export function MenuList({ merchant, onRefresh }: Props) {
           message="This vendor has not added any dishes. Look again later."
         />
       }
+      footer={<ReportStall merchant={merchant} />}
       onRefresh={onRefresh}
     />
   );

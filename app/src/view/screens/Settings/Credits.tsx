@@ -1,36 +1,22 @@
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { appVersion } from '@/config';
-import { Tappable, Text } from '@/view/elements';
-import { useStyles } from './styles';
+import { useMarket } from '@/shared/queries/config';
+import { LinkRow, pageLink, Text } from '@/view/elements';
 
 const LINKS = [
-  { label: 'geonames.org', url: 'https://www.geonames.org' },
-  { label: 'CC BY 4.0', url: 'https://creativecommons.org/licenses/by/4.0/' },
+  pageLink('geonames.org', 'https://www.geonames.org'),
+  pageLink('CC BY 4.0', 'https://creativecommons.org/licenses/by/4.0/'),
 ];
 
 export function Credits() {
-  const styles = useStyles();
   return (
     <View>
       <Text variant="caption" color="muted" align="center">
-        Food Vendor Wallet {appVersion}
+        {useMarket().name} {appVersion}
         {'\n'}
         Town data is adapted from GeoNames.
       </Text>
-      <View style={styles.links}>
-        {LINKS.map(({ label, url }) => (
-          <Tappable
-            key={url}
-            role="link"
-            onPress={() => Linking.openURL(url)}
-            style={styles.credit}
-          >
-            <Text variant="label" color="brand">
-              {label}
-            </Text>
-          </Tappable>
-        ))}
-      </View>
+      <LinkRow links={LINKS} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useMe } from '@/shared/queries/me';
 import { useOwnMerchant } from '@/shared/queries/ownMerchant';
 import { IconRow, RowGroup, Screen, SectionTitle } from '@/view/elements';
 import { AccountExits } from '@/view/features/AccountExits';
+import { AboutMarket } from './AboutMarket';
 import { AccountHero } from './AccountHero';
 import { Credits } from './Credits';
 import { NotificationSetting } from './NotificationSetting';
@@ -52,6 +53,7 @@ export function SettingsScreen() {
       <NotificationSetting />
       {isSandbox && <SandboxClock />}
       {hasLocalGateway && <TestCheckoutSetting />}
+      <AboutMarket />
       {isMerchant ? <MerchantExits /> : <AccountExits consequence={NOTHING_IS_LOST} />}
       <Credits />
     </Screen>

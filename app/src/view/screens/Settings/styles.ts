@@ -1,4 +1,4 @@
-import { layout, radius, size, space, themedStyles } from '@/view/assets/styles';
+import { layout, radius, space, themedStyles } from '@/view/assets/styles';
 
 export const useStyles = themedStyles(colors => ({
   identity: { ...layout.row, gap: space.ladle },
@@ -11,6 +11,4 @@ export const useStyles = themedStyles(colors => ({
     boxShadow: `0 0 0 4px ${colors.navyGlass}`,
   },
   names: { flex: 1, gap: space.pinch },
-  credit: { justifyContent: 'center', minHeight: size.touch },
-  links: { ...layout.row, justifyContent: 'center', gap: space.bowl },
 }));

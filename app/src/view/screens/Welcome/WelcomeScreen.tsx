@@ -4,9 +4,12 @@ import MerchantIcon from 'lucide-static/icons/store.svg';
 import WalletIcon from 'lucide-static/icons/wallet.svg';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { UNKNOWN_MARKET } from '@/config/market';
+import { useMarket } from '@/shared/queries/config';
 import { useAppSelector } from '@/shared/redux/store';
 import { layout } from '@/view/assets/styles';
-import { Banner, Button, Icon, IconDisc, NightScreen, Text } from '@/view/elements';
+import { Banner, Button, Icon, IconDisc, LinkRow, NightScreen, Text } from '@/view/elements';
+import { useMarketLinks } from '@/view/features/Market';
 import { SignInSheet } from './SignInSheet';
 import { styles } from './styles';
 import { earlierCode } from './useSentCode';
@@ -20,6 +23,8 @@ const PROMISES = [
 export function WelcomeScreen() {
   const [signingIn, setSigningIn] = useState(() => !!earlierCode());
   const wasRefused = useAppSelector(state => state.session.wasRefused);
+  const market = useMarket();
+  const { links, sheet } = useMarketLinks();
   return (
     <NightScreen
       progress={{ step: 1, of: 2 }}
@@ -30,7 +35,7 @@ export function WelcomeScreen() {
           </View>
         </View>
       }
-      title="Food Vendor Wallet"
+      title={market === UNKNOWN_MARKET ? 'Welcome' : market.name}
       message="Good street food, one wallet."
       footer={
         <>
@@ -38,6 +43,7 @@ export function WelcomeScreen() {
           <Text variant="caption" color="muted" align="center">
             Buying or selling, it starts here.
           </Text>
+          <LinkRow links={links} />
         </>
       }
     >
@@ -51,6 +57,7 @@ export function WelcomeScreen() {
         <Promises />
       )}
       <SignInSheet open={signingIn} onClose={() => setSigningIn(false)} />
+      {sheet}
     </NightScreen>
   );
 }

@@ -1,0 +1,1 @@
+export { useMarketLinks } from './useMarketLinks';
