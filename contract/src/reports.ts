@@ -17,7 +17,7 @@ export const REPORT_REASONS: Record<ReportReason, string> = {
   misleading: 'Misleading',
   unsafe: 'Unsafe food',
   scam: 'Scam',
-  other: 'Something else',
+  other: 'Other',
 };
 
 /** The id in a photo's address, which may be whole and may ask for a size. */

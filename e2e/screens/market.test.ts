@@ -1,6 +1,6 @@
 import { test } from 'vitest';
 import { sharedMarket } from '../../server/test/support/market.ts';
-import { openApp, openTab, tap } from '../support/browser.ts';
+import { button, openApp, openTab, tap } from '../support/browser.ts';
 import { scrollTo } from '../support/forms.ts';
 import { LONG_NAME, photograph, photographAt } from '../support/photograph.ts';
 import { openStallWithPhotos, REPORT } from '../support/reports.ts';
@@ -34,7 +34,7 @@ test('its links in Settings', async () => {
 
 test('reporting a stall', async () => {
   const { page } = await openStallWithPhotos(market, ['Tacos', LONG_NAME, 'Elote']);
-  await scrollTo(page, REPORT);
+  await button(page, REPORT).scrollIntoViewIfNeeded();
   await photograph(page, 'merchant-page-end');
   await tap(page, REPORT);
   await tap(page, 'Send report');
