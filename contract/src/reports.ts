@@ -5,10 +5,10 @@ import { defineRoutes } from './route.ts';
 export const REPORT_NOTE_MAX_LENGTH = 500;
 export const MAX_REPORTS_A_DAY = 10;
 
-export const ReportReason = z.enum(
-  ['offensive', 'misleading', 'unsafe', 'scam', 'other'],
-  'Choose a reason.',
-);
+export const ReportReason = z.enum(['offensive', 'misleading', 'unsafe', 'scam', 'other'], {
+  // A wrong word gets the default message, which lists the right ones.
+  error: ({ input }) => (input === undefined ? 'Choose a reason.' : undefined),
+});
 export type ReportReason = z.output<typeof ReportReason>;
 
 /** As the customer chooses them, and as the operator reads them. */
