@@ -1,6 +1,7 @@
 export { eraseFromOrders } from './erase.ts';
 export type { OrderWithHistory } from './history.ts';
 export { writeOrderMail } from './mail/index.ts';
+export { NEWS_LASTS_MS } from './mail/news.ts';
 export { markCollected, markRejected } from './operator-moves.ts';
 export { listOverdueOrders } from './overdue.ts';
 export { numberOf, presentOrder } from './present.ts';

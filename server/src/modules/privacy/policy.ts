@@ -1,5 +1,5 @@
 /** What the product stores, in plain text. `privacy.test.ts` holds it against the tables. */
-import { MAX_RECENT_PITCHES } from '@vendor-wallet/contract';
+import { MAX_RECENT_PITCHES, OUT_OF_TOUCH_MINUTES } from '@vendor-wallet/contract';
 import { Duration } from 'luxon';
 import { MINUTE_MS } from '../../platform/clock.ts';
 import { SWEEP_EVERY_MS } from '../../platform/jobs/index.ts';
@@ -12,6 +12,7 @@ import {
 } from '../identity/index.ts';
 import { WITHDRAWN_KEY_KEPT_MS } from '../keys/index.ts';
 import { GIVE_UP_AFTER_MS } from '../notices/index.ts';
+import { NEWS_LASTS_MS } from '../orders/index.ts';
 
 export type Section = [heading: string, ...points: string[]];
 
@@ -62,6 +63,8 @@ export const WHAT_IS_STORED: Section[] = [
     `We recognise a device for ${inWords(DEVICE_KNOWN_FOR_MS)} after you last entered a code on it, by a random key that it made up. This stops strangers from locking you out.`,
     `To limit abuse, we count attempts such as asking for a code, for up to ${inWords(LONGEST_WINDOW_MS)}. Codes and counts hold your email and IP address only in scrambled form.`,
     `If the app calls off a payment or a change that got no answer, we remember that for ${inWords(WITHDRAWN_KEY_KEPT_MS)}, so that it cannot go through late.`,
+    `We note when a vendor’s app was last heard from. That lasts ${inWords(OUT_OF_TOUCH_MINUTES * MINUTE_MS)}, after which customers are told that an open stall seems to be offline. They are not shown the time.`,
+    `We note for ${inWords(NEWS_LASTS_MS)} which news of an order your app has fetched, or we have emailed, so that we email only what you have missed.`,
     `Each of these is removed within about ${inWords(SWEEP_EVERY_MS)} of its end.`,
     `An email to you is kept until it has been sent. We give up on it after ${inWords(GIVE_UP_AFTER_MS)} at most.`,
   ],

@@ -37,11 +37,13 @@ const TOLD = {
   'We recognise a device for 2 years after': 'known_devices',
   'we count attempts': 'rate_counts',
   'calls off a payment': 'withdrawn_keys',
+  'last heard from. That lasts 5 minutes': 'presence',
+  'for 1 hour which news of an order': 'order_versions_told new_order_mails',
   'An email to you is kept': 'notices',
 };
 
 const ABOUT_NOBODY = `deployment restore_watch gateway_abilities fee_rates fee_terms bank_batches
-  local_gateway local_intents local_webhooks local_refunds`;
+  local_gateway local_intents local_webhooks local_refunds listening order_mail_progress`;
 
 const tables = async () => (await market.db.introspection.getTables()).map(({ name }) => name);
 
