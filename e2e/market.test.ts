@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { sharedMarket } from '../server/test/support/market.ts';
-import { button, openApp, openTab, tap } from './support/browser.ts';
+import { button, openApp, openTab, signIn, tap } from './support/browser.ts';
 import { fillIn, loseNextReply } from './support/forms.ts';
 import { breakRoute } from './support/photograph.ts';
 import { openStallWithPhotos, REPORT } from './support/reports.ts';
@@ -40,6 +40,14 @@ test('Welcome opens without the config', async () => {
   await openPrivacy(page, page.getByRole('link', { name: 'Privacy' }));
   await tap(page, 'Support');
   await expect(page).toShow('once the app has a signal');
+});
+
+test('the privacy page leads through signing in to deleting the account', async () => {
+  const page = await openApp(market);
+  await page.goto(`${market.url}/privacy`);
+  await page.getByRole('link', { name: 'Go to Delete account' }).click();
+  await signIn(page, (await market.consumer()).email);
+  await expect(button(page, 'Delete my account')).toBeVisible();
 });
 
 test('a dish’s photo is reported once, though the sheet is closed and a reply is lost', async () => {
