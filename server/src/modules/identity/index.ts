@@ -1,5 +1,4 @@
 export { authenticate } from './authenticate.ts';
-export { CODE_MINUTES } from './codes.ts';
 export { DEVICE_KNOWN_FOR_MS } from './devices.ts';
 export { enterCode } from './enter-code.ts';
 export { countAttempt, LONGEST_WINDOW_MS, type RateLimit } from './rate-counts.ts';

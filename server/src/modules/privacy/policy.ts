@@ -1,10 +1,9 @@
 /** What the product stores, in plain text. `privacy.test.ts` holds it against the tables. */
-import { MAX_RECENT_PITCHES, OUT_OF_TOUCH_MINUTES } from '@vendor-wallet/contract';
+import { MAX_RECENT_PITCHES, OUT_OF_TOUCH_MINUTES, CODE_MINUTES } from '@vendor-wallet/contract';
 import { Duration } from 'luxon';
 import { MINUTE_MS } from '../../platform/clock.ts';
 import { SWEEP_EVERY_MS } from '../../platform/jobs/index.ts';
 import {
-  CODE_MINUTES,
   DEVICE_KNOWN_FOR_MS,
   LONGEST_WINDOW_MS,
   REFRESH_MS,
