@@ -8,18 +8,9 @@ import {
 import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { MerchantReport, useReportMerchant } from '@/shared/queries/reports';
-import { useOnline } from '@/shared/services/connectivity';
 import { layout } from '@/view/assets/styles';
-import {
-  Button,
-  Chip,
-  ErrorBanner,
-  FieldError,
-  FormField,
-  Sheet,
-  SheetSection,
-  showToast,
-} from '@/view/elements';
+import { Chip, FieldError, FormField, Sheet, SheetSection, showToast } from '@/view/elements';
+import { SendReport } from '@/view/features/Report';
 import { ReportSubjects } from './ReportSubjects';
 
 interface Props {
@@ -55,7 +46,6 @@ interface FormProps {
 }
 
 function ReportForm({ merchant, form: { control, handleSubmit }, onSent }: FormProps) {
-  const online = useOnline();
   const report = useReportMerchant(merchant.id, onSent);
   const photo = useController({ control, name: 'photoUrl' }).field;
   const reason = useController({ control, name: 'reason' });
@@ -84,14 +74,7 @@ function ReportForm({ merchant, form: { control, handleSubmit }, onSent }: FormP
         multiline
         countTo={REPORT_NOTE_MAX_LENGTH}
       />
-      <ErrorBanner error={report.error} />
-      <Button
-        label={online ? 'Send report' : 'Waiting for a signal'}
-        size="large"
-        disabled={!online}
-        busy={report.isPending}
-        onPress={handleSubmit(body => report.mutate(body))}
-      />
+      <SendReport sending={report} onPress={handleSubmit(body => report.mutate(body))} />
     </>
   );
 }

@@ -4,8 +4,8 @@ import FlagIcon from 'lucide-static/icons/flag.svg';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { ProblemReport, useReportProblem } from '@/shared/queries/orders';
-import { useOnline } from '@/shared/services/connectivity';
-import { Banner, Button, ErrorBanner, FormField, Sheet } from '@/view/elements';
+import { Banner, Button, FormField, Sheet } from '@/view/elements';
+import { SendReport } from '@/view/features/Report';
 
 export function ReportProblem({ order }: { order: Order }) {
   const [open, setOpen] = useState(false);
@@ -51,7 +51,6 @@ interface Props {
 }
 
 function ReportForm({ orderId, form, onSent }: Props) {
-  const online = useOnline();
   const report = useReportProblem(orderId);
   return (
     <>
@@ -63,12 +62,8 @@ function ReportForm({ orderId, form, onSent }: Props) {
         multiline
         countTo={PROBLEM_MAX_LENGTH}
       />
-      <ErrorBanner error={report.error} />
-      <Button
-        label={online ? 'Send report' : 'Waiting for a signal'}
-        size="large"
-        disabled={!online}
-        busy={report.isPending}
+      <SendReport
+        sending={report}
         onPress={form.handleSubmit(body => report.mutateAsync(body).then(onSent, () => {}))}
       />
     </>

@@ -1,0 +1,1 @@
+export { SendReport } from './SendReport';
