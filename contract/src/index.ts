@@ -30,3 +30,4 @@ export * from './system.ts';
 export * from './topups.ts';
 export * from './typed-amount.ts';
 export * from './wallet.ts';
+export * from './web-page.ts';

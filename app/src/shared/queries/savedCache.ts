@@ -6,6 +6,8 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { HINT_TOPICS } from '@vendor-wallet/contract';
 import { store } from '@/shared/redux/store';
+import { otherTabs } from '@/shared/services/device/otherTabs';
+import { onSignInChange } from '@/shared/services/signInScope';
 import { storage } from '@/shared/services/storage';
 import { CACHE_LIFE_MS, CONFIG_KEY } from './client';
 
@@ -15,6 +17,8 @@ const BUDGET_CHARACTERS = 650_000;
 const ESSENTIAL: unknown[] = [CONFIG_KEY, ...HINT_TOPICS];
 
 const SAVED_PAGES = 2;
+
+const KEY = 'queries';
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   data instanceof Object && 'pageParams' in data;
@@ -26,6 +30,22 @@ function withFirstPages(data: unknown) {
     pages: data.pages.slice(0, SAVED_PAGES),
     pageParams: data.pageParams.slice(0, SAVED_PAGES),
   };
+}
+
+let savedElsewhere: PersistedClient['clientState']['queries'] = [];
+
+onSignInChange(() => (savedElsewhere = []));
+
+/** The newest of each answer. A tab that has slept would otherwise save over another's pickup code. */
+function withOtherTabs(client: PersistedClient): PersistedClient {
+  const text = otherTabs.written(KEY);
+  if (text) savedElsewhere = (JSON.parse(text) as PersistedClient).clientState.queries;
+  if (savedElsewhere.length === 0) return client;
+  const oldestFirst = [...savedElsewhere, ...client.clientState.queries].sort(
+    (a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt,
+  );
+  const queries = [...new Map(oldestFirst.map(query => [query.queryHash, query])).values()];
+  return { ...client, clientState: { mutations: [], queries } };
 }
 
 /** Saves what fits: one's own orders and money before what was only browsed, newest first. */
@@ -63,9 +83,9 @@ function isWorthSaving({ queryKey, state, meta }: Pick<Query, 'queryKey' | 'stat
 export const savedCache: PersistQueryClientProviderProps['persistOptions'] = {
   persister: createAsyncStoragePersister({
     storage: storage,
-    key: 'queries',
+    key: KEY,
     throttleTime: 500,
-    serialize,
+    serialize: client => serialize(withOtherTabs(client)),
   }),
   maxAge: CACHE_LIFE_MS,
   dehydrateOptions: {

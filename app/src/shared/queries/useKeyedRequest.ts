@@ -10,12 +10,14 @@ import { useEffect, useEffectEvent } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { z } from 'zod';
 import { api, callRoute, isRefusal, mayHaveTakenEffect, type BodyOf } from '@/shared/services/api';
+import { CannotStore } from '@/shared/services/cannotStore';
 import { attempts, type Attempt } from '@/shared/services/storage/attempts';
 import { queryClient } from './client';
 import { useSend } from './useSend';
 
 const ASK_EVERY_MS = 3000;
 const SAY_UNSENT_FOR_MS = 10 * 60_000;
+const NOT_SAVED = 'This device couldn’t save your request, so nothing was sent. Try again.';
 
 type KeyedRoute = Route & { path: KeyedPath; body: z.ZodType };
 
@@ -59,8 +61,28 @@ const progressOf = (route: Route) =>
 const setProgress = (route: Route, progress: Progress) =>
   queryClient.setQueryData(progressOf(route).queryKey, progress);
 
-async function conclude(route: Route, phase: 'idle' | 'unsent', about?: unknown) {
-  await attempts.forget(route).finally(() => setProgress(route, { phase, about }));
+const isUnderWay = (progress?: Progress) =>
+  progress?.phase === 'sending' || progress?.phase === 'checking';
+
+const isRouteUnderWay = (route: Route) =>
+  isUnderWay(queryClient.getQueryData(progressOf(route).queryKey));
+
+/** Whether any request that moves money is on its way or in doubt. */
+export const isAnyUnderWay = () =>
+  queryClient
+    .getQueriesData<Progress>({ queryKey: ['attempt'] })
+    .some(([, progress]) => isUnderWay(progress));
+
+/** A key that another tab has stored is checked here too, since that tab may close at any moment. */
+async function joinWaitingKey(route: Route) {
+  const stored = await attempts.read(route);
+  if (stored && !isRouteUnderWay(route)) setProgress(route, { ...stored, phase: 'checking' });
+}
+
+async function conclude(route: Route, key: string, outcome: Progress = { phase: 'idle' }) {
+  // A key that stays behind is only checked once more.
+  await attempts.forget(route, key).catch(() => {});
+  setProgress(route, outcome);
 }
 
 /** Gives nothing if no answer came, or if an earlier request is not settled yet. */
@@ -69,19 +91,24 @@ async function sendUnderNewKey<Send extends Route>(
   { body, params, about }: Request<Send, unknown>,
 ) {
   await queryClient.query(progressOf(route));
+  await joinWaitingKey(route);
   // Read after the wait, so that of two calls in one frame the second sees the first.
-  const phase = queryClient.getQueryData(progressOf(route).queryKey)?.phase;
-  if (phase === 'sending' || phase === 'checking') return null;
+  if (isRouteUnderWay(route)) return null;
   const key = uuid();
   setProgress(route, { phase: 'sending', about });
   try {
     await attempts.keep(route, { key, about });
+  } catch (error) {
+    await conclude(route, key);
+    throw error instanceof CannotStore ? error : new CannotStore(NOT_SAVED, { cause: error });
+  }
+  try {
     const result = await callRoute(route, { body, params, key });
-    await conclude(route, 'idle');
+    await conclude(route, key);
     return { result };
   } catch (error) {
     if (mayHaveTakenEffect(error)) setProgress(route, { phase: 'checking', key, about });
-    else await conclude(route, 'idle');
+    else await conclude(route, key);
     if (isRefusal(error)) throw error;
     return null;
   }
@@ -113,7 +140,8 @@ export function useKeyedRequest<Send extends KeyedRoute, List extends Route, Abo
 
   const sending = useSend({
     settlesDoubt: true,
-    mutationFn: (request: Request<Send, About>) => sendUnderNewKey(route, request),
+    mutationFn: (request: Request<Send, About>) =>
+      attempts.sendAlone(route, () => sendUnderNewKey(route, request)),
     onSuccess(answer, request) {
       if (answer) onDone(answer.result, request.about);
     },
@@ -125,18 +153,24 @@ export function useKeyedRequest<Send extends KeyedRoute, List extends Route, Abo
 
   const { data: finding } = useQuery({
     queryKey: ['attempt', route.path, keyInDoubt],
-    queryFn: keyInDoubt ? () => withdrawOrFind(route, lookUp, keyInDoubt) : skipToken,
+    queryFn: keyInDoubt
+      ? () => attempts.settleInTurn(route, () => withdrawOrFind(route, lookUp, keyInDoubt))
+      : skipToken,
     refetchInterval: ASK_EVERY_MS,
     gcTime: 0,
     meta: { saved: false },
   });
 
   const takeRecord = useEffectEvent((record: ItemOf<List>) => {
-    conclude(route, 'idle');
+    if (keyInDoubt) conclude(route, keyInDoubt);
     sending.reset();
     onDone(record, about);
   });
-  const takeWithdrawal = useEffectEvent(() => conclude(route, 'unsent', about));
+  const takeWithdrawal = useEffectEvent(() => {
+    if (keyInDoubt) conclude(route, keyInDoubt, { phase: 'unsent', about });
+  });
+
+  useEffect(() => attempts.onChangeElsewhere(route, () => joinWaitingKey(route)), [route]);
 
   useEffect(() => {
     if (finding?.record) takeRecord(finding.record);

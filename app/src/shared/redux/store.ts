@@ -1,7 +1,12 @@
-import { combineReducers, configureStore, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  createAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
-import { storage } from '@/shared/services/storage';
+import { onStoredElsewhere, storage } from '@/shared/services/storage';
 import { cartSlice } from './cart';
 import { checkoutSlice } from './checkout';
 import { clockSlice } from './clock';
@@ -33,7 +38,10 @@ const slices = combineReducers({
 
 type RootState = ReturnType<typeof slices>;
 
+const changedInOtherTab = createAction<Partial<RootState>>('changedInOtherTab');
+
 function reducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (state && changedInOtherTab.match(action)) return { ...state, ...action.payload };
   return slices(signedOut.match(action) ? { clock: state?.clock, restored: true } : state, action);
 }
 
@@ -43,6 +51,15 @@ export const store = configureStore({
   enhancers: defaults =>
     defaults().concat(rememberEnhancer(storage, Object.keys(remembered), { persistThrottle: 0 })),
 });
+
+// A browser's tabs have one of each between them, so a cart that one has paid is gone from all.
+for (const slice of ['cart', 'handOvers', 'topUpNews'] satisfies (keyof RootState)[]) {
+  const key = `@@remember-${slice}`;
+  onStoredElsewhere(key, async () => {
+    const text = await storage.getItem(key);
+    if (text) store.dispatch(changedInOtherTab({ [slice]: JSON.parse(text) }));
+  });
+}
 
 export const useAppSelector = useSelector.withTypes<RootState>();
 export const useAppDispatch = useDispatch.withTypes<typeof store.dispatch>();

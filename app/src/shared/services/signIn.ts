@@ -16,8 +16,16 @@ export async function keepTokens(tokens: HeldTokens) {
   await withinSignIn(tokenVault.write(tokens));
 }
 
+/** Takes up the tokens that another tab has renewed meanwhile. */
+export async function rereadTokens() {
+  const stored = await withinSignIn(tokenVault.read());
+  held = held && (stored ?? held);
+  return held;
+}
+
 export async function beginSignIn({ user, ...tokens }: Tokens & { user: User | null }) {
-  await keepTokens(tokens);
+  await withinSignIn(tokenVault.write(tokens));
+  held = tokens;
   announceSignInChange();
   store.dispatch(signedIn());
   store.dispatch(userChanged(user));

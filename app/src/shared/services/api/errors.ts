@@ -1,4 +1,5 @@
 import type { Problem, RefusalCode } from '@vendor-wallet/contract';
+import { CannotStore } from '@/shared/services/cannotStore';
 
 /** The server said no, and changed nothing. */
 export class Refusal extends Error {
@@ -27,7 +28,7 @@ export const fieldFaultOf = (error: unknown, name: string) =>
 
 /** A sentence fit to show, whatever was thrown. */
 export function messageOf(error: unknown): string {
-  return error instanceof Refusal || error instanceof UnknownOutcome
+  return error instanceof Refusal || error instanceof UnknownOutcome || error instanceof CannotStore
     ? error.message
     : 'Something went wrong. Try again.';
 }

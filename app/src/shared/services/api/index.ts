@@ -6,6 +6,9 @@ import { currentSessionToken, renewSessionToken } from './sessionToken';
 
 export { fieldFaultOf, isRefusal, mayHaveTakenEffect, messageOf, Refusal } from './errors';
 
+/** The first may only bring the token that another tab left hours ago. */
+const MAX_RENEWALS = 2;
+
 export type BodyOf<R extends Route> = z.input<R['body']>;
 
 type Input<R extends Route> = RouteInput<R> &
@@ -27,14 +30,16 @@ export async function callRoute<R extends Route>(
   route: R,
   parts: RequestParts,
 ): Promise<RouteOutput<R>> {
-  const sessionToken = currentSessionToken();
+  let sessionToken = currentSessionToken();
   // A public route needs no token, but with one it limits the person and not their address.
   if (route.access === 'public') return exchange(route, parts, sessionToken);
-  try {
-    return await exchange(route, parts, sessionToken);
-  } catch (error) {
-    const renewed = isRefusal(error, 'unauthorized') && (await renewSessionToken(sessionToken));
-    if (!renewed) throw error;
-    return exchange(route, parts, renewed);
+  for (let renewals = 0; ; renewals++) {
+    try {
+      return await exchange(route, parts, sessionToken);
+    } catch (error) {
+      if (!isRefusal(error, 'unauthorized') || renewals === MAX_RENEWALS) throw error;
+      sessionToken = await renewSessionToken(sessionToken);
+      if (!sessionToken) throw error;
+    }
   }
 }

@@ -1,14 +1,15 @@
+import { browserStorage, STORE, unlessLeftBehind } from './browserStorage.web';
 import type * as Phone from './deviceStore';
 
-// The prefix keeps `clear` away from the token vault, which shares this tab's session storage.
-const PREFIX = 'store:';
-
 export const deviceStore: typeof Phone.deviceStore = {
-  getItem: async key => sessionStorage.getItem(PREFIX + key),
-  setItem: async (key, value) => sessionStorage.setItem(PREFIX + key, value),
-  removeItem: async key => sessionStorage.removeItem(PREFIX + key),
-  clear: async () =>
-    Object.keys(sessionStorage)
-      .filter(key => key.startsWith(PREFIX))
-      .forEach(key => sessionStorage.removeItem(key)),
+  getItem: key => unlessLeftBehind(() => browserStorage.read(STORE + key)),
+  setItem: (key, value) => unlessLeftBehind(() => browserStorage.write(STORE + key, value)),
+  removeItem: key => unlessLeftBehind(() => browserStorage.remove(STORE + key)),
+  clear: () =>
+    unlessLeftBehind(() =>
+      browserStorage
+        .names()
+        .filter(name => name.startsWith(STORE))
+        .forEach(browserStorage.remove),
+    ),
 };

@@ -1,6 +1,7 @@
 /** Brings what an earlier release stored up to today's format. docs/phone.md lists the formats. */
 import { deviceStore } from '@/shared/services/device/deviceStore';
 import { forgetEarlierInstall } from '@/shared/services/device/earlierInstall';
+import { otherTabs } from '@/shared/services/device/otherTabs';
 import {
   addAmendmentFields,
   addBankFields,
@@ -20,6 +21,9 @@ export const FORMAT = STEPS.length + 1;
 const FORMAT_KEY = 'format';
 
 const markFormat = (format: number) => deviceStore.setItem(FORMAT_KEY, String(format));
+
+/** Whether a later release, in another of a browser's tabs, has migrated the store past this one. */
+export const isStoreNewer = () => Number(otherTabs.written(FORMAT_KEY)) > FORMAT;
 
 export async function emptyStore() {
   await deviceStore.clear();
