@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
+import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
 import svgr from 'vite-plugin-svgr';
 
@@ -20,6 +21,21 @@ export default defineConfig({
     svgr({ include: '**/*.svg' }),
     rnw({
       babel: id => ({ plugins: HAS_WORKLETS.test(id) ? [WORKLETS_ON_WEB] : [] }),
+    }),
+    // Builds the worker alone. The page registers it, and the server writes the manifest.
+    VitePWA({
+      strategies: 'injectManifest',
+      srcDir: 'worker',
+      filename: 'worker.ts',
+      injectRegister: false,
+      manifest: false,
+      integration: { configureCustomSWViteBuild: config => void (config.logLevel = 'warn') },
+      injectManifest: {
+        rollupFormat: 'iife',
+        // What a first visit has loaded anyway. The rest is fetched when needed, and kept for a year.
+        globPatterns: ['assets/{index,favicon}-*.{js,css,svg}', 'assets/dm-sans-latin-?00-*.woff2'],
+        maximumFileSizeToCacheInBytes: 5_000_000,
+      },
     }),
     compression({ algorithms: ['brotliCompress', 'gzip'] }),
   ],

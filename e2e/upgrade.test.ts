@@ -3,15 +3,14 @@ import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
 import released from '../app/src/shared/services/storage/test/0.1.0.json' with { type: 'json' };
 import { entriesOf, sharedMarket } from '../server/test/support/market.ts';
-import { openApp, openTab, tap } from './support/browser.ts';
+import { openTab, tap } from './support/browser.ts';
 import { cardOf, LUNCHTIME, pair, payButton, stage, viewCart } from './support/ordering.ts';
+import { openReleasedTab, placeWaitingOrder } from './support/released-tab.ts';
 
 const market = sharedMarket(LUNCHTIME);
 
 // The consumer has two orders, and a cart of two tacos whose payment got no answer.
-const { 'attempt:/orders': attempt, ...withNoKey } = released.consumer;
-const { key } = JSON.parse(attempt);
-const cart = JSON.parse(released.consumer['@@remember-cart']);
+const { 'attempt:/orders': _attempt, ...withNoKey } = released.consumer;
 
 const PAID_ONCE = [
   ['topup', 2000],
@@ -25,45 +24,7 @@ const cachedList = name =>
 const [readyOrder] = Object.values(cachedList('unfinished'));
 const [collectedOrder] = cachedList('past').pages[0].items;
 
-/** The stored text as if it were saved just now, by this person and about this merchant. */
-function adapted(store, person, merchant) {
-  const ageMs = Date.now() - Date.parse(released.savedAt);
-  const { user } = JSON.parse(store['@@remember-session']);
-  return Object.entries(store).map(([name, text]) => [
-    `store:${name}`,
-    text
-      .replace(/(?<=":)\d{13}\b/g, timeMs => Number(timeMs) + ageMs)
-      .replaceAll(user.id, person.user.id)
-      .replaceAll(cart.merchant.id, merchant.profile.id)
-      .replaceAll(cart.lines[0].menuItemId, merchant.menu[0].id),
-  ]);
-}
-
-async function upgrade(store, { as, merchant, offline = false }) {
-  const page = await openApp(market, { as });
-  await page.goto(`${market.url}/health`);
-  await page.evaluate(
-    entries => {
-      const tokens = sessionStorage.getItem('tokens');
-      sessionStorage.clear();
-      [['tokens', tokens], ...entries].forEach(entry => sessionStorage.setItem(...entry));
-    },
-    adapted(store, as, merchant),
-  );
-  if (offline) {
-    const isApi = ({ pathname }) => pathname !== '/' && !pathname.startsWith('/assets');
-    await page.route(isApi, route => route.abort());
-  }
-  await page.goto(market.url);
-  return page;
-}
-
-/** The request that the released app sent under its waiting key. */
-function placeWaitingOrder(consumer, merchant) {
-  const lines = [{ menuItemId: merchant.menu[0].id, quantity: 2 }];
-  const body = { merchantId: merchant.profile.id, lines, note: cart.note, expectedTotalMinor: 900 };
-  return consumer.call(routes.placeOrder, { key, body });
-}
+const upgrade = (store, options) => openReleasedTab(market, store, options);
 
 test('a saved cart opens with its note, and pays', async () => {
   const { consumer, merchant } = await pair(market);

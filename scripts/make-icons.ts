@@ -1,10 +1,12 @@
-/** Draws the app's mark, a wallet under a stall's awning, into both native projects. */
+/** Draws the app's mark, a wallet under a stall's awning, into both native projects and the browser app. */
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { WEB_ICONS } from '@vendor-wallet/contract';
 import sharp from 'sharp';
 
 const ANDROID = join(import.meta.dirname, '../app/android/app/src/main/res');
 const IOS = join(import.meta.dirname, '../app/ios/VendorWallet/Images.xcassets');
+const WEB = join(import.meta.dirname, '../app/web/public');
 const NAVY = '#2A2C40';
 const PINK = '#E91E63';
 const WHITE = '#FFFFFF';
@@ -81,3 +83,20 @@ for (const scale of [2, 3]) {
   const file = join(IOS, `LaunchMark.imageset/mark-${scale}x.png`);
   await bitmap(240 * scale, CANVAS_UNITS).toFile(file);
 }
+
+// A mask may leave only a circle of four fifths of the width. Apple rounds the corners itself.
+const MASKABLE_UNITS = 84;
+const SMALL = { palette: true, colours: 32 };
+for (const { src, sizePx, purpose } of WEB_ICONS) {
+  const icon =
+    purpose === 'maskable'
+      ? bitmap(sizePx, MASKABLE_UNITS).flatten({ background: NAVY })
+      : bitmap(sizePx, LAUNCHER_UNITS, DISC);
+  await icon.png(SMALL).toFile(join(WEB, src));
+}
+await bitmap(180, LAUNCHER_UNITS)
+  .flatten({ background: NAVY })
+  .png(SMALL)
+  .toFile(join(WEB, 'icons/apple.png'));
+// Android's status bar shows only a notification badge's outline.
+await bitmap(96, NOTIFICATION_UNITS).png(SMALL).toFile(join(WEB, 'icons/badge.png'));

@@ -1,5 +1,9 @@
+import { APP_PATH } from '@vendor-wallet/contract';
 import { AppRegistry, InteractionManager, TextInput } from 'react-native';
 import App from '../src/App';
+import { browserStorage } from '../src/shared/services/device/browserStorage.web';
+import { isStoreNewer } from '../src/shared/services/storage/migrations';
+import { followReleases, isFromWorker, refuseOtherMode, reloadFromServer } from './releases';
 
 // The bottom sheet's text input calls this on blur; react-native-web has only its older name.
 Object.assign(TextInput.State, {
@@ -10,8 +14,49 @@ Object.assign(TextInput.State, {
 InteractionManager.setDeadline(8);
 
 // A page that Back or Forward brings out of the browser's cache holds the tokens and the cart of
-// the moment that it was left. The tab's storage has today's.
+// the moment that it was left. The storage has today's.
 window.addEventListener('pageshow', ({ persisted }) => persisted && window.location.reload());
 
-AppRegistry.registerComponent('VendorWallet', () => App);
-AppRegistry.runApplication('VendorWallet', { rootTag: document.getElementById('root') });
+const rootTag = document.getElementById('root');
+
+function say(textContent: string) {
+  rootTag?.replaceChildren(
+    Object.assign(document.createElement('p'), { className: 'notice', role: 'alert', textContent }),
+  );
+}
+
+function takeServersPage() {
+  browserStorage.leave();
+  say('The app is being updated. It will open as soon as you have a signal.');
+  reloadFromServer();
+}
+
+function run() {
+  AppRegistry.registerComponent('VendorWallet', () => App);
+  // React Native's types lack what react-native-web gives back.
+  const app = AppRegistry.runApplication('VendorWallet', { rootTag }) as unknown as {
+    unmount(): void;
+  };
+
+  // Unmounting first takes the last person off the screen, and with them any form that would ask to stay.
+  browserStorage.onSignInElsewhere(wasSignedIn => {
+    app.unmount();
+    // The address of one person's screen must not open for the next, but a link waits for a sign-in.
+    if (wasSignedIn) window.location.replace(APP_PATH);
+    else window.location.reload();
+  });
+  refuseOtherMode(() => {
+    app.unmount();
+    takeServersPage();
+  });
+  followReleases();
+}
+
+if (!browserStorage.isOpen) {
+  say('This browser is blocking the site from saving data. Allow cookies for it, then reload.');
+} else if (isFromWorker() && isStoreNewer()) {
+  // The migration would empty the store, which is right only if the server itself has gone back.
+  takeServersPage();
+} else {
+  run();
+}

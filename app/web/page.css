@@ -57,3 +57,14 @@ body {
     box-shadow: 0 0 0 1px #2a2c40;
   }
 }
+
+/* Shown in place of the app when it cannot start. */
+.notice {
+  margin: auto;
+  padding: 32px;
+  color: #f4f4fa;
+  font:
+    18px/1.4 DMSans-Regular,
+    sans-serif;
+  text-align: center;
+}

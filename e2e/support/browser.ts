@@ -23,13 +23,15 @@ export async function openApp(market, { as, position = AUSTIN, ...device } = {})
     locale: 'en-US',
     timezoneId: 'America/Chicago',
     reducedMotion: 'reduce',
+    // A worker's requests would pass by `page.route` and the emulated loss of signal.
+    serviceWorkers: 'block',
     permissions: position ? ['geolocation'] : [],
     geolocation: position ? { latitude: position.lat, longitude: position.lng } : undefined,
     ...device,
   });
   const page = await context.newPage();
   const uncaught = [];
-  page.on('pageerror', error => uncaught.push(error.stack));
+  context.on('weberror', failure => uncaught.push(failure.error().stack));
   onTestFinished(async () => {
     await context.close();
     expect(uncaught).toEqual([]);
@@ -43,6 +45,13 @@ export async function openApp(market, { as, position = AUSTIN, ...device } = {})
   }
   await page.goto(market.url);
   return page;
+}
+
+/** Another tab of the same browser. */
+export async function openBeside(page, path = '/') {
+  const tab = await page.context().newPage();
+  await tab.goto(new URL(path, page.url()).href);
+  return tab;
 }
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });

@@ -6,8 +6,10 @@ const PATIENCE = { timeout: 30_000, interval: 50 };
 function eventually(state, holds) {
   return async function (subject, expected) {
     const wanted = !this.isNot;
+    // A page that reloads by itself cuts a look short, and the next one sees the new page.
+    const look = () => holds(subject, expected).catch(() => undefined);
     const met = await vi
-      .waitUntil(async () => (await holds(subject, expected)) === wanted, PATIENCE)
+      .waitUntil(async () => (await look()) === wanted, PATIENCE)
       .catch(() => false);
     const page = subject.page?.() ?? subject;
     const screen = met ? '' : await page.locator('body').ariaSnapshot();

@@ -7,7 +7,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { readSettings } from '../src/platform/settings.ts';
 import { sharedMarket } from './support/market.ts';
 
-const PAGE = '<title>The app</title>';
+const PAGE = '<main>The app</main>';
 const FINGERPRINT = Array(32).fill('AB').join(':');
 
 const WEB_DIR = mkdtempSync(join(tmpdir(), 'web-'));
@@ -26,6 +26,13 @@ describe('with no phone app', () => {
       expect(answer.headers.get('content-security-policy')).toContain("script-src 'self'");
     },
   );
+
+  test.each(['/', '/manifest.webmanifest'])('%s is sent again only if it changed', async path => {
+    const { headers } = await fetch(market.url + path);
+    expect(headers.get('cache-control')).toBe('no-cache');
+    const again = { headers: { 'if-none-match': headers.get('etag') } };
+    expect((await fetch(market.url + path, again)).status).toBe(304);
+  });
 
   test.each([
     ['/apple', 404],

@@ -23,13 +23,16 @@ async function order(consumer, merchant, { until = 'placed', quantity = 2, note 
   return consumer.call(routes.getOrder, { params });
 }
 
-/** The people of a sandbox at `url`, each made through the API and each a `Client`. */
-export function peopleAt(url) {
+/**
+ * The people of a server at `url`, each made through the API and each a `Client`. A live one needs
+ * `codeFor`, which gets a code mailed, and `pay`, which pays a top-up at the provider.
+ */
+export function peopleAt(url, { codeFor = () => SANDBOX_SIGN_IN_CODE, pay } = {}) {
   const anyone = new Client(url);
 
   /** Signed in, and with no role unless this email already has one. */
   async function signIn(email = `${randomUUID()}@example.com`) {
-    const body = { email, code: SANDBOX_SIGN_IN_CODE };
+    const body = { email, code: await codeFor(email) };
     const { user, ...tokens } = await anyone.call(routes.verifyCode, { body });
     return Object.assign(new Client(url, tokens), { email, user });
   }
@@ -40,9 +43,10 @@ export function peopleAt(url) {
     return person;
   }
 
-  /** Tops up through the local gateway, and waits for its webhook. */
+  /** Tops up, and waits for the gateway's webhook. */
   async function topUp(person, amountMinor) {
-    const { id } = await person.call(routes.startTopUp, { body: { amountMinor } });
+    const { id, gatewayIntentId } = await person.call(routes.startTopUp, { body: { amountMinor } });
+    await pay?.(gatewayIntentId);
     const settled = async () => {
       const current = await person.call(routes.getTopUp, { params: { id } });
       expect(current.status).not.toBe('pending');

@@ -60,6 +60,9 @@ export function useUnfinishedOrders() {
   return { query, orders };
 }
 
+export const cachedUnfinishedOrders = () =>
+  Object.values(queryClient.getQueryData(unfinishedQuery.queryKey) ?? {});
+
 /** How many orders are on the working list, in all or in one status. */
 export function useOrderCount(status?: OrderStatus) {
   const select = (orders: OrdersById) =>

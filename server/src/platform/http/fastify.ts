@@ -1,5 +1,5 @@
 import compress from '@fastify/compress';
-import { SERVER_TIME_HEADER } from '@vendor-wallet/contract';
+import { SERVER_MODE_HEADER, SERVER_TIME_HEADER } from '@vendor-wallet/contract';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { MINUTE_MS } from '../clock.ts';
 import type { Context } from '../context.ts';
@@ -44,13 +44,14 @@ export async function createFastify(
       reply.header('connection', 'close');
     }
     reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
+    reply.header(SERVER_MODE_HEADER, settings.mode);
     done();
   });
   acceptOnlyJson(fastify);
   await addGuards(fastify, settings, authenticate);
   await fastify.register(compress, { threshold: 2048, globalDecompression: false });
   await serveOpenApi(fastify, settings.marketName);
-  await serveWebApp(fastify, settings.webDir);
+  await serveWebApp(fastify, settings);
   servePhoneLinks(fastify, settings);
   return fastify;
 }
