@@ -69,7 +69,7 @@ export const WHAT_IS_STORED: Section[] = [
   ],
   [
     'On your phone or in your browser',
-    'The app keeps your sign-in, cart and search area, and copies of what it has shown you, such as orders and pickup codes, so that it works on poor signal.',
+    'The app keeps your sign-in, cart, search area and half-filled forms, and copies of what it has shown you, such as orders and pickup codes, so that it works on poor signal.',
     'In a browser these can outlast the tab. Signing out removes them, so sign out on a shared device. The device’s random key, cached photos and the app’s own files stay.',
     'We set no cookies, show no advertising, and do not track you across apps or sites.',
   ],
