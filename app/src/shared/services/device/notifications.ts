@@ -20,6 +20,10 @@ const CHANNEL = {
 
 /** Notifications that the running app raises itself. Nothing arrives while it is closed. */
 export const notifications = {
+  /** Never prompts. */
+  hasPermission: (): Promise<boolean> =>
+    notifyKit.getNotificationSettings().then(isAllowed, () => false),
+
   /** Prompts when the system still allows a prompt, and otherwise gives the standing answer. */
   async requestPermission(): Promise<'granted' | 'denied'> {
     return (await notifyKit.requestPermission().then(isAllowed, () => false))
