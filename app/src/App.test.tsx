@@ -1,7 +1,7 @@
 /** The whole app with the modules that a phone loads, which the browser tests never see. */
 import Geolocation from '@react-native-community/geolocation';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';
 import { PATIENCE, see, signIn, signOut, signUp, tap, type } from '#jest/driver';
 import App from './App';
@@ -80,6 +80,7 @@ beforeAll(async () => {
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({ checkout: true }),
   });
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
   Geolocation.getCurrentPosition.mockImplementation(found =>
     found({ coords: { latitude: 30.27, longitude: -97.74 } }),
   );

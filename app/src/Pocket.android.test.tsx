@@ -319,6 +319,22 @@ describe('a customer', () => {
     await isTold(`Being prepared: ${order.number}`);
   });
 
+  test('whose phone could tell of nothing leaves the news unfetched, for the mail', async () => {
+    const { consumer, place, reject } = await startTrading();
+    const order = await place();
+    android.permitNotifications(false);
+    await openAs(consumer);
+    android.pocket();
+    link.requests.length = 0;
+    await reject(order);
+    // The same hint tells of the refund.
+    await until(() => expect(link.requests).toContain('GET /topups'));
+    expect(link.requests.filter(request => request.includes('/orders'))).toEqual([]);
+
+    android.takeOut();
+    await see(`Order rejected: ${order.number}`);
+  });
+
   test('leaves no tap behind for the next person', async () => {
     const { order, merchant } = await customerInPocket();
     const notification = android.service();

@@ -27,6 +27,10 @@ export const queryClient = new QueryClient({
 export const refreshTopics = (...topics: HintTopic[]) =>
   Promise.all(topics.map(topic => queryClient.invalidateQueries({ queryKey: [topic] })));
 
+/** Leaves the refetch until the app next comes to the front. */
+export const markStale = (which: QueryFilters) =>
+  queryClient.invalidateQueries({ ...which, refetchType: 'none' });
+
 /** Waits for the fetches that are under way, which a refetch would throw away and start again. */
 export const letFetchesEnd = (which: QueryFilters) =>
   queryClient.refetchQueries({ ...which, fetchStatus: 'fetching' }, { cancelRefetch: false });

@@ -1,7 +1,10 @@
 /** The server's hints only say what to fetch again, so a lost one is made good by any later fetch. */
 import { HINT_TOPICS, type HintTopic } from '@vendor-wallet/contract';
-import { dropRetries, letFetchesEnd, refreshTopics } from '@/shared/queries/client';
+import { Platform } from 'react-native';
+import { dropRetries, letFetchesEnd, markStale, refreshTopics } from '@/shared/queries/client';
+import { store } from '@/shared/redux/store';
 import { isInFront, whileOnlineIs } from './connectivity';
+import { notifications } from './device/notifications';
 import { openLiveSocket } from './liveSocket';
 import { repeat } from './timers';
 
@@ -10,12 +13,21 @@ const POLL_OUT_OF_SIGHT_MS = 15_000;
 
 export const pollDelayMs = () => (isInFront() ? POLL_EVERY_MS : POLL_OUT_OF_SIGHT_MS);
 
+/** A merchant's hidden tab needs no permission, as it plays the alarm. */
+const canTellOutOfSight = async () =>
+  (Platform.OS === 'web' && store.getState().session.user?.role === 'merchant') ||
+  notifications.hasPermission();
+
 const waitingTopics = new Set<HintTopic>();
 
 /** Lets a fetch under way finish first. Restarted at every hint, a slow one would never end. */
 async function catchUp(topic: HintTopic) {
   const reads = { queryKey: [topic] };
-  if (!isInFront()) await dropRetries(reads);
+  if (!isInFront()) {
+    // The server mails only the news that no app has fetched.
+    if (topic === 'orders' && !(await canTellOutOfSight()) && !isInFront()) return markStale(reads);
+    await dropRetries(reads);
+  }
   if (waitingTopics.has(topic)) return;
   waitingTopics.add(topic);
   await letFetchesEnd(reads);

@@ -3,7 +3,7 @@ import type { Notice } from '@/shared/services/device/notifications';
 import { pocketRing } from '@/shared/services/device/pocketRing';
 import { noticeOf, storiesOf } from '@/view/features/Order/news';
 
-export interface Route {
+interface Route {
   name?: string;
   params?: object;
 }
@@ -14,7 +14,7 @@ export interface Alert {
   toastsOn: (route: Route) => string[];
 }
 
-export const showsOrder = ({ params = {} }: Route, orderId: string) =>
+const showsOrder = ({ params = {} }: Route, orderId: string) =>
   'orderId' in params && params.orderId === orderId;
 
 export function alertOfChange(

@@ -1,12 +1,17 @@
-import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { appLinks } from '@vendor-wallet/contract';
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { useMoney } from '@/shared/queries/config';
 import { useMe } from '@/shared/queries/me';
+import { linkArrived } from '@/shared/redux/link';
+import { store } from '@/shared/redux/store';
 import { isInFront } from '@/shared/services/connectivity';
 import { notifications } from '@/shared/services/device/notifications';
 import { showToast } from '@/view/elements';
-import { showsOrder, type Alert } from './alerts';
+import type { Alert } from './alerts';
 import { attendOrders } from './orderWatch';
+
+const openOrder = (orderId: string) => store.dispatch(linkArrived(appLinks.order(orderId)));
 
 /** The screens' side of the watch: its toasts, and the order that a tapped notification opens. */
 export function useOrderWatch() {
@@ -22,13 +27,5 @@ export function useOrderWatch() {
     return attend(toast);
   }, [screens, me.id, me.merchantId]);
 
-  useEffect(
-    () =>
-      notifications.onTap(orderId => {
-        const route = screens?.getCurrentRoute();
-        if (route?.name === 'OrderTracking' && showsOrder(route, orderId)) return;
-        screens?.dispatch(StackActions.push('OrderTracking', { orderId }));
-      }),
-    [screens],
-  );
+  useEffect(() => notifications.onTap(openOrder), []);
 }
