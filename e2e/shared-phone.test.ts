@@ -147,10 +147,16 @@ test.each([
   // Time passes until no write is waiting, so that the next one starts at once.
   await page.clock.runFor(2000);
   await page.evaluate(() => {
-    const { setItem } = Storage.prototype;
+    const { setItem, removeItem } = Storage.prototype;
+    let isEmptied = false;
     window.lateWrites = [];
+    // A save that began before signing out may land just before the store is emptied, and goes with it.
+    Storage.prototype.removeItem = function (key) {
+      isEmptied ||= key === 'store:queries';
+      removeItem.call(this, key);
+    };
     Storage.prototype.setItem = function (key, value) {
-      if (!sessionStorage.tokens && key === 'store:queries') window.lateWrites.push(value);
+      if (isEmptied && key === 'store:queries') window.lateWrites.push(value);
       setItem.call(this, key, value);
     };
   });
