@@ -1,8 +1,10 @@
 /** Checks Android's manifest, as it will be once the libraries' own are merged into it. */
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+import { APP_PATH, APP_SCHEME } from '@vendor-wallet/contract';
 import { XMLParser } from 'fast-xml-parser';
-import { APP, MODULES, namesIn, sourceIn } from './project.ts';
+import { APP, MODULES, namesIn, readInApp, sourceIn } from './project.ts';
 
 /** All that the built app asks for. A library that brings another fails the check. */
 const PERMISSIONS = [
@@ -98,10 +100,32 @@ function* serviceFaults(own: Element[], ofLibraries: Element[]) {
   }
 }
 
+/** The filters through which a browser or a mail app can open this one. */
+function* linkFaults(own: Element[]) {
+  const filters = within(own, 'application', 'activity', 'intent-filter')
+    .filter(filter => named(within([filter], 'category'), 'android.intent.category.BROWSABLE'))
+    .map(filter => Object.assign({ ...filter.$ }, ...within([filter], 'data').map(({ $ }) => $)));
+  const wanted = [
+    { scheme: APP_SCHEME },
+    {
+      autoVerify: 'true',
+      scheme: 'https',
+      host: '${appLinkHost}',
+      path: APP_PATH,
+      pathPrefix: `${APP_PATH}/`,
+    },
+  ];
+  if (!isDeepStrictEqual(filters, wanted)) yield `Links must match ${JSON.stringify(wanted)}.`;
+  if (!readInApp('android/app/build.gradle').includes('manifestPlaceholders.appLinkHost')) {
+    yield 'build.gradle must set the placeholder appLinkHost.';
+  }
+}
+
 export function* manifestFaults(libraries: string[]) {
   const folders = new Map(libraries.map(name => [name, join(MODULES, name, 'android')]));
   const own = manifestIn(join(APP, 'android/app'));
   const ofLibraries = [...folders.values()].flatMap(manifestIn);
   yield* permissionFaults(mergedPermissions([...own, ...ofLibraries]), folders);
   yield* serviceFaults(own, ofLibraries);
+  yield* linkFaults(own);
 }

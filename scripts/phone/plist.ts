@@ -1,5 +1,6 @@
 /** Checks `Info.plist`. The App Store refuses a build that links a guarded API and gives no reason. */
 import { join } from 'node:path';
+import { APP_SCHEME } from '@vendor-wallet/contract';
 import plist from 'plist';
 import { MODULES, readInApp, sourceIn } from './project.ts';
 
@@ -15,6 +16,8 @@ const REASONS = {
   NSPhotoLibraryUsageDescription: /PHPhotoLibrary/,
   NSUserTrackingUsageDescription: /ATTrackingManager/,
 };
+
+const ENTITLEMENTS = 'VendorWallet.entitlements';
 
 const readPlist = (name: string) =>
   plist.parse(readInApp('ios/VendorWallet', name)) as plist.PlistObject;
@@ -33,10 +36,26 @@ function* reasonFaults(info: plist.PlistObject, libraries: string[]) {
   if (info.NSLocationAlwaysUsageDescription) yield 'Remove NSLocationAlwaysUsageDescription.';
 }
 
+function* linkFaults(info: plist.PlistObject, project: string) {
+  const types = (info.CFBundleURLTypes ?? []) as { CFBundleURLSchemes: string[] }[];
+  if (!types.some(type => type.CFBundleURLSchemes.includes(APP_SCHEME))) {
+    yield `The scheme ${APP_SCHEME} is missing.`;
+  }
+  const domains = readPlist(ENTITLEMENTS)['com.apple.developer.associated-domains'];
+  if (String(domains) !== 'applinks:$(APP_LINK_HOST)') {
+    yield `${ENTITLEMENTS} must claim the links of APP_LINK_HOST.`;
+  }
+  for (const setting of ['APP_LINK_HOST', 'CODE_SIGN_ENTITLEMENTS']) {
+    if (!project.includes(`${setting} = `)) yield `The Xcode project must set ${setting}.`;
+  }
+}
+
 export function* plistFaults(libraries: string[]) {
   const info = readPlist('Info.plist');
+  const project = readInApp('ios/VendorWallet.xcodeproj/project.pbxproj');
   yield* reasonFaults(info, libraries);
-  if (!readInApp('ios/VendorWallet.xcodeproj/project.pbxproj').includes('NSLocalNetworkUsage')) {
+  yield* linkFaults(info, project);
+  if (!project.includes('NSLocalNetworkUsageDescription')) {
     yield 'A debug build must add NSLocalNetworkUsageDescription, to reach Metro.';
   }
 }
