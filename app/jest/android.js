@@ -1,6 +1,7 @@
 /**
  * Android 12 as the app meets it, following the sources of React Native and of the notification
- * library. Out of sight no JavaScript timer fires, and no service may start. Import it before the app.
+ * library. Out of sight no service may start, and no JavaScript timer fires, as on the strictest
+ * makers' phones. Import it before the app.
  */
 /* global afterAll */
 import { setImmediate as nextTask } from 'node:timers/promises';
@@ -22,6 +23,7 @@ const handlers = {};
 let skippedMs = 0;
 let lastTapped = null;
 let isPermitted = true;
+let blockedChannelId;
 let service;
 let isOver = false;
 
@@ -68,6 +70,7 @@ const settings = () => ({
 function display(request) {
   const notification = validateNotification(request);
   const channel = channels.get(notification.android.channelId);
+  if (channel.id === blockedChannelId) return;
   if (!notification.android.asForegroundService) {
     shade.set(notification.id, { ...notification, channel });
     android.posted.push(notification.title);
@@ -82,6 +85,7 @@ const LIBRARY = {
   getNotificationSettings: async () => settings(),
   requestPermission: async () => settings(),
   createChannel: async channel => channels.set(channel.id, validateChannel(channel)) && channel.id,
+  getChannel: async id => (id === blockedChannelId ? { id, blocked: true } : null),
   displayNotification: async request => display(request),
   cancelDisplayedNotification: async id => void shade.delete(id),
   cancelDisplayedNotifications: async () => shade.clear(),
@@ -107,6 +111,7 @@ export const android = {
   holdsWakeLock: () => pulses.size > 0,
 
   permitNotifications: permitted => void (isPermitted = permitted),
+  blockChannel: id => void (blockedChannelId = id),
   pocket: () => setAppState('background'),
 
   async permitInSettings() {

@@ -2,6 +2,7 @@
 /* global afterAll, afterEach, beforeAll, expect */
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
+import { onlineManager } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import { routes, SANDBOX_SIGN_IN_CODE } from '@vendor-wallet/contract';
 import { createElement } from 'react';
@@ -12,6 +13,8 @@ import { startLink } from './link';
 import { startSandbox } from './sandbox';
 
 const LOOK_EVERY_MS = 20;
+/** On a cold cache the whole app is compiled as it loads, beside whatever else is being checked. */
+const LOAD_WITHIN_MS = 600_000;
 
 export let link;
 let sandbox;
@@ -27,13 +30,14 @@ beforeAll(async () => {
   App = require('@/App').default;
   queryClient = require('@/shared/queries/client').queryClient;
   device = require('@/shared/services/signIn');
-});
+}, LOAD_WITHIN_MS);
 
 afterEach(async () => {
   link.mend();
   android.takeOut();
   await device.forgetSignIn();
   android.permitNotifications(true);
+  android.blockChannel(undefined);
   android.posted.length = 0;
 });
 
@@ -55,6 +59,15 @@ export async function until(check) {
 }
 
 export const launch = () => render(createElement(App));
+
+/** As the app's probe does, which needs a timer and so runs in a hidden tab. */
+export function endAnOutage() {
+  onlineManager.setOnline(false);
+  onlineManager.setOnline(true);
+}
+
+/** The process ends, and with it all that it had not saved. */
+export const loseMemory = () => queryClient.clear();
 
 /** Moves the server's clock and the phone's together. */
 export async function letPass(seconds) {
@@ -99,6 +112,7 @@ export async function startTrading() {
     accept: move(merchant, routes.acceptOrder),
     reject: move(merchant, routes.rejectOrder),
     markReady: move(merchant, routes.readyOrder),
+    markNoShow: move(merchant, routes.markNoShow),
   };
 }
 
@@ -118,6 +132,16 @@ export const serviceSays = (title, body = expect.anything()) =>
     expect(android.service()).toMatchObject({ title, body });
     expect(android.holdsWakeLock()).toBe(true);
   });
+
+export const OPEN = 'Open for orders';
+
+export async function vendorInPocket() {
+  const market = await startTrading();
+  const app = await openAs(market.merchant);
+  await serviceSays(OPEN);
+  android.pocket();
+  return { ...market, app };
+}
 
 export const serviceEnds = () =>
   until(() => expect([android.service(), android.holdsWakeLock()]).toEqual([undefined, false]));

@@ -1,4 +1,4 @@
-import { onlineManager, QueryClient, type QueryFilters } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient, type QueryFilters } from '@tanstack/react-query';
 import type { HintTopic, Page } from '@vendor-wallet/contract';
 import { onSignInChange } from '@/shared/services/signInScope';
 
@@ -17,6 +17,8 @@ export const queryClient = new QueryClient({
       // A read that lost the server waits for it to return. Any other failure shows at once.
       retry: () => !onlineManager.isOnline(),
       retryDelay: 0,
+      // Out of sight the live updates catch up, as they know what to leave to the mail.
+      refetchOnReconnect: () => focusManager.isFocused(),
     },
     // A change fails while offline. Queued, it would happen later, when nobody expects it.
     mutations: { networkMode: 'always' },

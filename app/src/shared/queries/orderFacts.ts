@@ -2,7 +2,7 @@
 import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
 import type { Merchant, Order, User } from '@vendor-wallet/contract';
 import { isOnline, onOnlineChange, watchConnectivity } from '@/shared/services/connectivity';
-import { pollDelayMs, startLiveUpdates } from '@/shared/services/liveUpdates';
+import { mayFetchOrders, pollDelayMs, startLiveUpdates } from '@/shared/services/liveUpdates';
 import { serverNow } from '@/shared/services/serverClock';
 import { repeat } from '@/shared/services/timers';
 import { merchantAt } from '@/shared/utils/trading';
@@ -60,11 +60,12 @@ export function followOrderFacts({ role, merchantId }: User, onChange: () => voi
   }
 
   // The hint behind a read that failed will not come again.
-  function retryFailed() {
-    for (const observer of observers) {
+  async function retryFailed() {
+    const failed = observers.filter(observer => {
       const { isError, fetchStatus } = observer.getCurrentResult();
-      if (isError && fetchStatus === 'idle') observer.refetch();
-    }
+      return isError && fetchStatus === 'idle';
+    });
+    if (failed.length > 0 && (await mayFetchOrders())) failed.forEach(one => one.refetch());
   }
 
   queryClient.mount();

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData, Query } from '@tanstack/react-query';
+import { dehydrate, type InfiniteData, type Query } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
@@ -9,7 +9,7 @@ import { store } from '@/shared/redux/store';
 import { otherTabs } from '@/shared/services/device/otherTabs';
 import { onSignInChange } from '@/shared/services/signInScope';
 import { storage } from '@/shared/services/storage';
-import { CACHE_LIFE_MS, CONFIG_KEY } from './client';
+import { CACHE_LIFE_MS, CONFIG_KEY, queryClient } from './client';
 
 /** Android cannot read back a stored value over 2 MB, and a character takes up to three bytes. */
 const BUDGET_CHARACTERS = 650_000;
@@ -76,6 +76,12 @@ function isWorthSaving({ queryKey, state, meta }: Pick<Query, 'queryKey' | 'stat
   return state.data !== undefined && meta?.saved !== false;
 }
 
+const dehydrateOptions = {
+  shouldDehydrateMutation: () => false,
+  serializeData: withFirstPages,
+  shouldDehydrateQuery: isWorthSaving,
+};
+
 /**
  * Keeps answers for reading offline. A query opts out with `meta: { saved: false }`. Saved answers
  * outlive an upgrade, so a change to their shape needs a step in services/storage/migrations.ts.
@@ -88,9 +94,12 @@ export const savedCache: PersistQueryClientProviderProps['persistOptions'] = {
     serialize: client => serialize(withOtherTabs(client)),
   }),
   maxAge: CACHE_LIFE_MS,
-  dehydrateOptions: {
-    shouldDehydrateMutation: () => false,
-    serializeData: withFirstPages,
-    shouldDehydrateQuery: isWorthSaving,
-  },
+  dehydrateOptions,
 };
+
+/** Ordinary saving waits on a timer and ends with the screens. A phone in a pocket may have neither. */
+export function saveCacheNow() {
+  const clientState = dehydrate(queryClient, dehydrateOptions);
+  const client = { buster: '', timestamp: Date.now(), clientState };
+  storage.setItem(KEY, serialize(withOtherTabs(client))).catch(() => {});
+}

@@ -1,11 +1,9 @@
 /** The server's hints only say what to fetch again, so a lost one is made good by any later fetch. */
 import { HINT_TOPICS, type HintTopic } from '@vendor-wallet/contract';
-import { Platform } from 'react-native';
 import { dropRetries, letFetchesEnd, markStale, refreshTopics } from '@/shared/queries/client';
-import { store } from '@/shared/redux/store';
 import { isInFront, whileOnlineIs } from './connectivity';
-import { notifications } from './device/notifications';
 import { openLiveSocket } from './liveSocket';
+import { canTellOutOfSight } from './outOfSight';
 import { repeat } from './timers';
 
 const POLL_EVERY_MS = 4000;
@@ -13,10 +11,8 @@ const POLL_OUT_OF_SIGHT_MS = 15_000;
 
 export const pollDelayMs = () => (isInFront() ? POLL_EVERY_MS : POLL_OUT_OF_SIGHT_MS);
 
-/** A merchant's hidden tab needs no permission, as it plays the alarm. */
-const canTellOutOfSight = async () =>
-  (Platform.OS === 'web' && store.getState().session.user?.role === 'merchant') ||
-  notifications.hasPermission();
+/** False while news of an order is better left to the mail. */
+export const mayFetchOrders = async () => (await canTellOutOfSight()) || isInFront();
 
 const waitingTopics = new Set<HintTopic>();
 
@@ -24,8 +20,7 @@ const waitingTopics = new Set<HintTopic>();
 async function catchUp(topic: HintTopic) {
   const reads = { queryKey: [topic] };
   if (!isInFront()) {
-    // The server mails only the news that no app has fetched.
-    if (topic === 'orders' && !(await canTellOutOfSight()) && !isInFront()) return markStale(reads);
+    if (topic === 'orders' && !(await mayFetchOrders())) return markStale(reads);
     await dropRetries(reads);
   }
   if (waitingTopics.has(topic)) return;

@@ -1,15 +1,20 @@
 import { Linking, Platform } from 'react-native';
 import notifyKit, { AndroidImportance, AuthorizationStatus } from 'react-native-notify-kit';
 import { isAllowed } from './displayNotice';
+import { NEWS_CHANNEL } from './notifications';
 import { pocketRing } from './pocketRing';
 import { ringer, type Volumes } from './ringer';
+
+type ChannelState = 'on' | 'muted' | 'blocked';
 
 /** What on this device bears on an alert. Whatever could not be read is left out. */
 export interface AlertSetup extends Volumes {
   platform: 'android' | 'ios' | 'browser';
   permission?: 'granted' | 'unasked' | 'refused' | 'unsupported';
   /** Android's own switch and sound for the ring. */
-  channel?: 'on' | 'muted' | 'blocked';
+  channel?: ChannelState;
+  /** The same for all other news of an order. */
+  newsChannel?: ChannelState;
   battery?: 'free' | 'saving';
   /** The phone's maker is known for a power manager of its own, which no app can read. */
   hasPowerManager?: boolean;
@@ -29,14 +34,17 @@ async function readPermission(): Promise<Partial<AlertSetup>> {
   return { permission: isUnasked ? 'unasked' : 'refused' };
 }
 
-async function readChannel(): Promise<Partial<AlertSetup>> {
-  const channel = await notifyKit.getChannel(pocketRing.channelId);
-  // The first ring makes it, with its sound. Android 7 has none.
-  if (!channel) return { channel: 'on' };
+async function stateOfChannel(id: string): Promise<ChannelState> {
+  const channel = await notifyKit.getChannel(id);
+  // Its first notification makes it, with its sound. Android 7 has none.
+  if (!channel) return 'on';
   const { blocked, soundURI, importance = AndroidImportance.DEFAULT } = channel;
-  if (blocked) return { channel: 'blocked' };
-  return { channel: soundURI && importance >= AndroidImportance.DEFAULT ? 'on' : 'muted' };
+  if (blocked) return 'blocked';
+  return soundURI && importance >= AndroidImportance.DEFAULT ? 'on' : 'muted';
 }
+
+const readChannel = async () => ({ channel: await stateOfChannel(pocketRing.channelId) });
+const readNewsChannel = async () => ({ newsChannel: await stateOfChannel(NEWS_CHANNEL.id) });
 
 async function readBattery(): Promise<Partial<AlertSetup>> {
   return { battery: (await notifyKit.isBatteryOptimizationEnabled()) ? 'saving' : 'free' };
@@ -47,7 +55,7 @@ async function readPowerManager(): Promise<Partial<AlertSetup>> {
 }
 
 const READINGS = isAndroid
-  ? [readPermission, readChannel, ringer.read, readBattery, readPowerManager]
+  ? [readPermission, readChannel, readNewsChannel, ringer.read, readBattery, readPowerManager]
   : [readPermission];
 
 const PAGES: Record<SettingsPage, () => Promise<void>> = {

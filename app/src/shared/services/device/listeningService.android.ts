@@ -5,6 +5,7 @@ import notifyKit, {
   AndroidImportance,
   type AndroidChannel,
 } from 'react-native-notify-kit';
+import { canTellOutOfSight } from '@/shared/services/outOfSight';
 import { runOverdueTimers } from '@/shared/services/timers';
 import { displayNotice, inTurn } from './displayNotice';
 import type { ListeningService } from './listeningService';
@@ -51,7 +52,10 @@ export const listeningService: ListeningService = {
   /** From Android 12 on, a start from the background is refused unless the app is exempt. */
   async show(notice) {
     isWanted = true;
-    const outcome = await displayNotice({ ...notice, id: 'listening' }, CHANNEL, {
+    // Nothing that it heard could be told.
+    if (!(await inTurn(canTellOutOfSight))) return stop();
+    if (!isWanted) return;
+    await displayNotice({ ...notice, id: 'listening' }, CHANNEL, {
       asForegroundService: true,
       ongoing: true,
       autoCancel: false,
@@ -60,8 +64,6 @@ export const listeningService: ListeningService = {
       importance: CHANNEL.importance,
       defaults: [AndroidDefaults.LIGHTS],
     });
-    // With notifications refused, nothing that it heard could be told.
-    if (outcome === 'denied') await stop();
   },
 
   stop,

@@ -11,7 +11,7 @@ export interface Notice {
   orderId?: string;
 }
 
-const CHANNEL = {
+export const NEWS_CHANNEL = {
   id: 'orders',
   name: 'Orders',
   importance: AndroidImportance.HIGH,
@@ -20,10 +20,6 @@ const CHANNEL = {
 
 /** Notifications that the running app raises itself. Nothing arrives while it is closed. */
 export const notifications = {
-  /** Never prompts. */
-  hasPermission: (): Promise<boolean> =>
-    notifyKit.getNotificationSettings().then(isAllowed, () => false),
-
   /** Prompts when the system still allows a prompt, and otherwise gives the standing answer. */
   async requestPermission(): Promise<'granted' | 'denied'> {
     return (await notifyKit.requestPermission().then(isAllowed, () => false))
@@ -32,7 +28,7 @@ export const notifications = {
   },
 
   /** Never prompts. */
-  show: (notice: Notice) => displayNotice(notice, CHANNEL),
+  show: (notice: Notice) => displayNotice(notice, NEWS_CHANNEL),
 
   /** Tells of each tap on an order's notice, also of the one that opened the app. Returns its undoing. */
   onTap,

@@ -50,8 +50,6 @@ const showFromWorker = ({ id, title, body, orderId }: Phone.Notice) =>
   });
 
 export const notifications: typeof Phone.notifications = {
-  hasPermission: async () => isAllowed(),
-
   async requestPermission() {
     const isGranted = isSupported && (await Notification.requestPermission()) === 'granted';
     return isGranted ? 'granted' : 'denied';

@@ -36,7 +36,7 @@ function Player({ facts, isOpen }: { facts: AlertFacts; isOpen: boolean }) {
   // Android sounds one notification at a time, and a test would hide a real ring anywhere.
   const isOrderRinging = useOrderCount('placed') > 0 && online;
   const { playing, hasFailed, play, stop } = useTestRing(isOpen && !isOrderRinging);
-  const ring = reachOf(facts) === 'pocket' ? 'pocket' : 'alarm';
+  const ring = reachOf(facts, 'merchant') === 'pocket' ? 'pocket' : 'alarm';
 
   if (isOrderRinging) {
     return <Banner tone="info" title="A real order is waiting" message="Answer it, then test." />;

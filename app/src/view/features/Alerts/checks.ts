@@ -5,7 +5,7 @@ import type { AlertSetup, SettingsPage } from '@/shared/services/device/alertSet
 export type Remedy = 'switchOn' | 'ask' | SettingsPage;
 
 export interface Check {
-  /** `stops` the ring, `limits` other news of an order, or is `advice` on what cannot be read. */
+  /** `stops` the ring, `limits` it or other news a little, or is `advice` on what cannot be read. */
   state: 'fine' | 'stops' | 'limits' | 'advice';
   title: string;
   detail?: string;
@@ -85,7 +85,7 @@ const MEDIA: ByReading<'media'> = {
 
 const BATTERY: ByReading<'battery'> = {
   free: fine('No battery saving for this app'),
-  saving: stops(
+  saving: limits(
     'Battery saving is on',
     'It may stop the ring. Turn it off for this app.',
     'battery',
@@ -96,6 +96,12 @@ const BATTERY: ByReading<'battery'> = {
     'battery',
   ),
 };
+
+/** Battery saving is every app's default, and spares a service unless the phone's maker adds to it. */
+function batteryCheck({ battery, hasPowerManager }: AlertFacts): Check {
+  const found = BATTERY[battery ?? 'unread'];
+  return battery === 'saving' && hasPowerManager ? { ...found, state: 'stops' } : found;
+}
 
 const UNTRIED = advice('Allow sound', 'Play the ring to check it.');
 
@@ -128,7 +134,7 @@ export function checksOf(facts: AlertFacts): Check[] {
         CHANNEL[facts.channel ?? 'unread'],
         RINGER[facts.ringer ?? 'unread'],
         media,
-        BATTERY[facts.battery ?? 'unread'],
+        batteryCheck(facts),
         facts.hasPowerManager ? POWER_MANAGER : [],
         facts.ringer === 'silent' ? [] : DO_NOT_DISTURB,
       ].flat();

@@ -1,13 +1,15 @@
 /** How far news reaches on this device, and every promise that the app makes of it. */
 import type { Role } from '@vendor-wallet/contract';
 import type { AlertFacts } from '@/shared/queries/alertSetup';
+import { showsNotices } from '@/shared/services/outOfSight';
 
 /** With the screen off, only while the app is on screen, or only while the page is. */
 type Reach = 'pocket' | 'app' | 'page';
 
-export function reachOf({ platform, permission, isSwitchedOn }: AlertFacts): Reach {
-  if (platform === 'browser') return 'page';
-  return platform === 'android' && permission === 'granted' && isSwitchedOn ? 'pocket' : 'app';
+export function reachOf(facts: AlertFacts, role: Role): Reach {
+  if (facts.platform === 'browser') return 'page';
+  const isLetThrough = facts.isSwitchedOn && showsNotices(facts, role);
+  return facts.platform === 'android' && isLetThrough ? 'pocket' : 'app';
 }
 
 const RING: Record<Reach, string> = {
@@ -19,15 +21,16 @@ const RING: Record<Reach, string> = {
 
 /** For a merchant whose stall is open. */
 export const describeRing = (facts: AlertFacts) =>
-  facts.autoplay === 'untouched' ? 'Tap this page once, or it may not ring.' : RING[reachOf(facts)];
-
-const STAY = { app: 'Stay in this app', page: 'Stay on this page' };
+  facts.autoplay === 'untouched'
+    ? 'Tap this page once, or it may not ring.'
+    : RING[reachOf(facts, 'merchant')];
 
 /** For a customer who waits for an order. It fits one line of a small phone. */
-export function describeWait(facts: AlertFacts) {
-  const reach = reachOf(facts);
-  if (reach === 'pocket') return 'We’ll notify you, with the screen off too.';
-  return STAY[reach] + (facts.isSwitchedOn ? ', or watch your email.' : ' to see when it’s ready.');
+export function describeWait(facts: AlertFacts, { isListenedFor }: { isListenedFor: boolean }) {
+  const reach = reachOf(facts, 'consumer');
+  if (reach === 'pocket' && isListenedFor) return 'We’ll notify you, with the screen off too.';
+  const stay = reach === 'page' ? 'Stay on this page' : 'Stay in this app';
+  return stay + (facts.isSwitchedOn ? ', or watch your email.' : ' to see when it’s ready.');
 }
 
 const WHILE: Record<Reach, string> = {
@@ -44,7 +47,7 @@ export function describeSwitch(facts: AlertFacts, role: Role) {
       ? 'Orders ring only on screen, with no emails.'
       : 'Order news shows only in the app, with no emails.';
   }
-  const when = WHILE[reachOf(facts)];
+  const when = WHILE[reachOf(facts, role)];
   return isMerchant
     ? `New orders, ${when}. Otherwise by email, as are fees.`
     : `Order news, ${when}. Otherwise by email.`;

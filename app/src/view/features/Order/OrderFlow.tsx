@@ -37,12 +37,12 @@ export function OrderFlow({ children }: PropsWithChildren) {
 
 const useFreshOrders = () => Object.values(freshDataOf(useUnfinishedOrders().query) ?? {});
 
-/** Asks for permission to notify only once `expectsNews`, so that the person can see why. */
-function usePermissionRequest(expectsNews: boolean) {
+/** Asks for permission to notify only once `isWaiting`, so that the person can see why. */
+function usePermissionRequest(isWaiting: boolean) {
   const { notificationsEnabled } = useMe();
   useEffect(() => {
-    if (expectsNews && notificationsEnabled) notifications.requestPermission();
-  }, [expectsNews, notificationsEnabled]);
+    if (isWaiting && notificationsEnabled) notifications.requestPermission();
+  }, [isWaiting, notificationsEnabled]);
 }
 
 function ConsumerAlerts() {

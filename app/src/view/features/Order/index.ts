@@ -1,4 +1,5 @@
 export { hasPassed } from './estimate';
+export { expectsNews } from './expectsNews';
 export { MerchantMoves, type MoveHandlers } from './MerchantMoves';
 export { MoveFailureBanner, type MoveFailure } from './MoveFailureBanner';
 export { OrderSlip } from './OrderSlip';

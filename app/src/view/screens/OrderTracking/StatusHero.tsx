@@ -9,6 +9,7 @@ import { HOUR_MS } from '@/shared/utils/time';
 import { layout } from '@/view/assets/styles';
 import { Hero, Icon, Text } from '@/view/elements';
 import { describeWait } from '@/view/features/Alerts';
+import { expectsNews } from '@/view/features/Order';
 import { headlineOf } from './headline';
 import { useStyles } from './styles';
 
@@ -17,7 +18,7 @@ export function StatusHero({ order, role }: { order: Order; role: Role }) {
   const { currency } = useMoney();
   const online = useOnline();
   const nowMs = useServerNow(isUnfinished(order.status) ? 1000 : HOUR_MS);
-  const wait = describeWait(useAlertFacts());
+  const wait = describeWait(useAlertFacts(), { isListenedFor: expectsNews(order, nowMs) });
   const { title, detail, timer } = headlineOf(order, { role, currency, nowMs, online, wait });
   return (
     <Hero>

@@ -53,11 +53,14 @@ if (Platform.OS === 'ios') {
 
   test('a reading that fails is left out, and the others stay', async () => {
     VolumeManager.getVolume.mockRejectedValueOnce(new Error('No audio service'));
-    notifyKit.getChannel.mockRejectedValueOnce(new Error('No channel service'));
+    notifyKit.getChannel
+      .mockRejectedValueOnce(new Error('No channel service'))
+      .mockResolvedValueOnce(CHANNEL);
     notifyKit.getPowerManagerInfo.mockResolvedValueOnce({ activity: 'BatteryActivity' });
     expect(await alertSetup.read()).toEqual({
       platform: 'android',
       permission: 'granted',
+      newsChannel: 'on',
       battery: 'saving',
       hasPowerManager: true,
     });

@@ -1,9 +1,8 @@
 /** The whole app on Android, against a real server. */
 import { DeviceEventEmitter, NativeModules } from 'react-native';
-import notifyKit from 'react-native-notify-kit';
 import { android } from '#jest/android';
 import { see, tap } from '#jest/driver';
-import { openAs, rings, ringsFor, serviceSays, startTrading, until } from '#jest/pocket';
+import { letPass, openAs, rings, ringsFor, serviceSays, startTrading, until } from '#jest/pocket';
 
 function setRingerMode(mode) {
   NativeModules.VolumeManager.getRingerMode.mockResolvedValue(mode);
@@ -11,8 +10,6 @@ function setRingerMode(mode) {
 }
 
 test('the Open card follows the ringer, and an order takes over from a test in a pocket', async () => {
-  notifyKit.getChannel.mockResolvedValue(null);
-  notifyKit.isBatteryOptimizationEnabled.mockResolvedValue(false);
   const { merchant, place } = await startTrading();
   await openAs(merchant);
   await see('Customers can order. It rings with the screen off too.');
@@ -34,7 +31,7 @@ test('the Open card follows the ringer, and an order takes over from a test in a
   expect(android.ring().channel).toEqual(channel);
 });
 
-test('a customer is promised the screen off only once notifications are allowed', async () => {
+test('a customer is promised the screen off only while the phone listens', async () => {
   const { consumer, place, accept } = await startTrading();
   await accept(await place());
   android.permitNotifications(false);
@@ -44,4 +41,6 @@ test('a customer is promised the screen off only once notifications are allowed'
   await see('Stay in this app, or watch your email.');
   await android.permitInSettings();
   await see('We’ll notify you, with the screen off too.');
+  await letPass(2 * 60 * 60);
+  await see('Stay in this app, or watch your email.');
 });

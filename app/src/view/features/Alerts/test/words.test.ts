@@ -3,9 +3,11 @@ import { describeRing, describeSwitch, describeWait } from '@/view/features/Aler
 
 const on = (platform, more) => ({ platform, permission: 'granted', isSwitchedOn: true, ...more });
 
+const waitOf = facts => describeWait(facts, { isListenedFor: true });
+
 const promisesOf = facts => [
   describeRing(facts),
-  describeWait(facts),
+  waitOf(facts),
   describeSwitch(facts, 'merchant'),
   describeSwitch(facts, 'consumer'),
 ];
@@ -16,7 +18,7 @@ test.each([
   [on('browser'), 'Keep this page on screen to hear orders.', /^Stay on this page, or .* email/],
 ])('what is promised with %j', (facts, ring, wait) => {
   expect(describeRing(facts)).toBe(ring);
-  expect(describeWait(facts)).toMatch(wait);
+  expect(waitOf(facts)).toMatch(wait);
 });
 
 test('only Android, allowed and switched on, promises the screen off; only the switch, mail', () => {
@@ -33,12 +35,21 @@ test('only Android, allowed and switched on, promises the screen off; only the s
 });
 
 test.each([
+  ['channel', [false, true, false, true]],
+  ['newsChannel', [true, false, true, false]],
+])('a blocked %s ends the promises of the role that it serves', (channel, stands) => {
+  const promises = promisesOf(on('android', { [channel]: 'blocked' }));
+  expect(promises.map(words => words.includes('screen off'))).toEqual(stands);
+});
+
+test.each([
   ['android', { isSwitchedOn: false }, 'Notifications are off'],
   ['android', { permission: 'refused', ringer: 'silent' }, 'Notifications are blocked'],
   ['android', { channel: 'muted' }, '“New orders” is muted'],
   ['android', { ringer: 'vibrate', battery: 'saving' }, 'Phone is on vibrate'],
   ['android', { media: 'zero' }, 'Media volume is off'],
-  ['android', { battery: 'saving' }, 'Battery saving is on'],
+  ['android', { battery: 'saving' }, undefined],
+  ['android', { battery: 'saving', hasPowerManager: true }, 'Battery saving is on'],
   ['android', { hasPowerManager: true }, undefined],
   ['ios', { permission: 'refused', isSwitchedOn: false }, undefined],
   ['browser', { permission: 'refused', isSwitchedOn: false }, undefined],

@@ -25,7 +25,7 @@ export function stallNotice(merchant: Merchant, waiting: Order[]): ListeningNoti
   };
 }
 
-/** Null with no unfinished order. A tap opens the one that is ready, or else the oldest. */
+/** Null with no order to listen for. A tap opens the one that is ready, or else the oldest. */
 export function ordersNotice(orders: Order[], currency: Currency): ListeningNotice | null {
   const first = orders.find(({ status }) => status === 'ready') ?? orders[0];
   if (!first) return null;

@@ -4,6 +4,7 @@
  */
 import type { Currency, User } from '@vendor-wallet/contract';
 import { followOrderFacts, type OrderFacts } from '@/shared/queries/orderFacts';
+import { saveCacheNow } from '@/shared/queries/savedCache';
 import { store } from '@/shared/redux/store';
 import { isInFront, isOnline, onFrontChange } from '@/shared/services/connectivity';
 import { listeningService } from '@/shared/services/device/listeningService';
@@ -12,6 +13,7 @@ import { pocketRing } from '@/shared/services/device/pocketRing';
 import { serverNow } from '@/shared/services/serverClock';
 import { onSignInChange } from '@/shared/services/signInScope';
 import { repeat } from '@/shared/services/timers';
+import { expectsNews } from '@/view/features/Order/expectsNews';
 import { trackClosing } from '@/view/features/Trading';
 import { alertOfChange, alertOfClosing, type Alert } from './alerts';
 import { ordersNotice, stallNotice } from './listeningNotice';
@@ -44,7 +46,10 @@ function startWatch(user: User, currency: Currency) {
   let state: 'idle' | 'due' | 'over' = 'idle';
 
   function alertsIn(facts: OrderFacts) {
-    const alerts = changesIn(facts).map(change => alertOfChange(change, user.role, currency));
+    const changes = changesIn(facts);
+    // The process may end with the service, and the app next be opened with no signal.
+    if (changes.length > 0 && !isInFront()) saveCacheNow();
+    const alerts = changes.map(change => alertOfChange(change, user.role, currency));
     const { merchant } = facts.fresh;
     const closing = merchant && closingNewsOf(merchant, { nowMs: serverNow(), online: isOnline() });
     return closing ? [...alerts, alertOfClosing(closing)] : alerts;
@@ -67,7 +72,10 @@ function startWatch(user: User, currency: Currency) {
 
     const reason =
       user.role === 'consumer'
-        ? ordersNotice(unfinished, currency)
+        ? ordersNotice(
+            unfinished.filter(order => expectsNews(order, serverNow())),
+            currency,
+          )
         : merchant && stallNotice(merchant, waiting);
     keepService(reason ?? null, facts, mayNotify).then(endWatchIfUnneeded);
   }
