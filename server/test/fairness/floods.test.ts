@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { Agent, request } from 'node:http';
+import { connect } from 'node:net';
 import { LIVE_PATH, pathOf, routes } from '@vendor-wallet/contract';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { startCardProvider } from '../support/card-provider.ts';
+import { startServe } from '../support/cli.ts';
 import { onPostgres } from '../support/databases.ts';
 import { from, LIMITS_ON, tally } from '../support/limits.ts';
 import { balanceOf, sharedMarket, startMarket } from '../support/market.ts';
@@ -31,6 +33,17 @@ async function useUpRate(send) {
 
 // These rates are kept in memory, so one kind of database is enough.
 describe.runIf(onPostgres)('requests', () => {
+  test('from callers who have hung up are no fault of the server’s', async () => {
+    const served = await startServe({ env: { ...LIMITS_ON, LOG_LEVEL: 'error' } });
+    onTestFinished(() => served.stop());
+    const { hostname, port } = new URL(served.url);
+    // The line drops while a lapsed token is looked up, before anything has asked for the address.
+    const asked = 'GET /me HTTP/1.1\r\nHost: market\r\nAuthorization: Bearer lapsed\r\n\r\n';
+    await once(connect(port, hostname).end(asked).resume(), 'close');
+    await served.signIn();
+    expect((await served.stop()).stderr).toBe('');
+  });
+
   test('from strangers at a merchant’s address stop no move, health check, sign-in, refresh or socket', async () => {
     const [consumer, merchant] = [
       await market.consumer({ balanceMinor: 900 }),

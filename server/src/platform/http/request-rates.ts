@@ -27,8 +27,11 @@ const CALLERS_REMEMBERED = 50_000;
 /** Answered at once, a flood would come straight back and take the processor with its refusals. */
 const SLOWED_BY_MS = 250;
 
-/** One address of IPv4, or the /64 that one customer of IPv6 has. */
-export const addressOf = (request: FastifyRequest): string => normalizeIP(request.ip);
+/**
+ * One address of IPv4, or the /64 that one customer of IPv6 has. A closed socket has none, whatever
+ * Fastify's types say. Its caller will read no answer, so all such can count as one.
+ */
+export const addressOf = ({ ip }: FastifyRequest): string => (ip ? normalizeIP(ip) : 'hung up');
 
 /**
  * Someone who is signed in is one caller, wherever they are. Many phones share an address, so that
