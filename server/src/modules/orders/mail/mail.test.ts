@@ -9,6 +9,7 @@ import { refundMarket } from '../../../../test/support/order-refunds.ts';
 import { openRelease } from '../../../../test/support/releases.ts';
 import { mixedOrder } from '../../../../test/support/removals.ts';
 import { transact } from '../../../platform/context.ts';
+import { lockAccount, signIn, updateUser } from '../../identity/users.ts';
 import { queueNotices } from '../../notices/index.ts';
 
 const { market, trade } = refundMarket();
@@ -106,7 +107,7 @@ describe('a consumer', () => {
     ['was refunded', 'accepted', t => t.operate('refund'), /nothing to collect/],
     ['was refunded in part', 'collected', t => t.operate('refund', { amount: '2.00' }), /wallet: \$2.00/],
     ['is still waiting for you', 'ready', t => market.advance(1200).then(t.noShow), /Pickup code/],
-    ['goes ahead', 'accepted', t => t.ask().then(t.resolveLatest), /Collect at/],
+    ['goes ahead', 'accepted', t => t.ask().then(t.resolveLatest), /^A refund was asked for[^]*Collect at/],
   ])('is told that an order %s', async (news, status, change, words) => {
     const traded = await trade(status);
     await change(traded);
@@ -196,6 +197,18 @@ test('order mail does not wait behind other mail that is stuck', async () => {
   );
   await market.advance(60);
   expect(mailTo(merchant)).toHaveLength(1);
+});
+
+test.runIf(onPostgres)('someone who is signing in or changing their name is mailed', async () => {
+  const { consumer, ready } = await trade('accepted');
+  await ready();
+  await transact(market.ctx, async tx => {
+    await signIn(tx, consumer.email);
+    await lockAccount(tx, consumer.user.id);
+    await updateUser(tx, consumer.user.id, { displayName: 'Al', phone: '512 555 0100' });
+    await market.advance(60);
+  });
+  expect(newsTo(consumer)).toEqual(['is ready']);
 });
 
 test('a job that fails half way loses no mail and repeats none', async () => {

@@ -116,7 +116,10 @@ async function tellConsumers(tx: Tx, span: Span): Promise<NewNotice[]> {
   }));
 }
 
-/** A notice refers to its user, so one whose row is held, as by its deletion, would hold up the rest. */
+/**
+ * A notice refers to its user, so one who is being deleted would hold up the rest. Skipping loses no
+ * other mail: only erasing the email, which is a key, locks the row against a key share.
+ */
 async function toUsersWhoStay({ db }: Tx, notices: NewNotice[]): Promise<NewNotice[]> {
   const users = await db
     .selectFrom('users')

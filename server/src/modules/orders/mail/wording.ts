@@ -121,7 +121,8 @@ const WORDINGS: Record<NewsKind, (order: OrderRow) => [state: string, ...Paragra
   ready: ({ merchantName }) => ['is ready', `Your order from ${merchantName} is ready for pickup.`],
   refund_declined: ({ merchantName }) => [
     'goes ahead',
-    `The refund was not made, so your order from ${merchantName} goes ahead.`,
+    // The reader may never have heard of the request.
+    `A refund was asked for but not made, so your order from ${merchantName} goes ahead.`,
   ],
   items_removed: order => ['has changed', ...removalOf(order)],
   address_corrected: ({ merchantName }) => [
