@@ -87,7 +87,7 @@ export const ON_DELETION: Section = [
   'Deleting your account',
   'You can delete it under Settings in the app, or here on the web after signing in. Your wallet must be empty first, with no unfinished order or pending top-up.',
   'Erased at once: your email address, name, phone number, sign-ins and known devices, and what you wrote in order notes, reasons and reports. A report of a stall keeps its reason and photo, tied to nobody.',
-  'Also erased for a vendor: the stall’s description, address, pins, hours, menu and photos, and the payout account with its last four characters. A transfer that has yet to go to the bank keeps its copy until it has gone.',
+  'Also erased for a vendor: the stall’s description, address, pins, hours, menu and photos, and the payout account with its last four characters. A transfer that has yet to go to the bank keeps its copy until it has gone. If our staff paid out to an account that you gave them, their record keeps its last four characters.',
   'Kept for good, under an id without your name: orders, money, debit agreements and cases, with any notes by our staff. A stall’s name and time zone stay with these, and its past orders still show their dishes and pickup address.',
   'Backups and files for the bank that were made earlier hold your details until we delete them.',
 ];

@@ -1,7 +1,7 @@
 import { appLinks, routes } from '@vendor-wallet/contract';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { linkAccount } from '../../../test/support/fees.ts';
+import { linkAccount, runCommand } from '../../../test/support/fees.ts';
 import { sharedMarket } from '../../../test/support/market.ts';
 import { BREWERY } from '../../../test/support/pitches.ts';
 import { audit } from '../operator/index.ts';
@@ -112,4 +112,17 @@ test('after deletion, no table holds more of what people typed than the page say
   expect(await tablesHolding('Kept Street')).toEqual(['orders']);
   expect(await tablesHolding('Kept Dish')).toEqual(['orders']);
   expect((await audit(market.ctx)).faults).toEqual([]);
+});
+
+test('the page owns up to the digits that the record of an operator’s payout keeps', async () => {
+  const merchant = await market.merchant();
+  const consumer = await market.consumer({ balanceMinor: 900 });
+  await market.order(consumer, merchant, { until: 'collected' });
+  const account = { holder: 'Secret Holder', account: '011000015 123454321' };
+  await runCommand(market, 'payout', { subject: merchant.email, ...account });
+  await merchant.call(routes.deleteMe);
+
+  expect(await tablesHolding('Secret Holder')).toEqual([]);
+  expect(await tablesHolding('•••• 4321')).toEqual(['cases', 'operator_actions']);
+  expect(await readPage()).toContain('their record keeps its last four characters');
 });
