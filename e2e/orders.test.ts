@@ -79,6 +79,16 @@ test('the consumer sees each step and the estimate, and can no longer cancel', a
   await expect(page).toShow('600 Congress Ave, Austin');
 });
 
+test('on a small phone, a placed order’s QR ends above Cancel', async () => {
+  const { page } = await tracking();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await soon(async () => {
+    const qr = await page.getByRole('img', { name: 'Pickup QR' }).boundingBox();
+    const footer = await button(page, 'Cancel order').locator('..').boundingBox();
+    return footer.y - (qr.y + qr.height);
+  }).toBeGreaterThanOrEqual(0);
+});
+
 test('cancelling asks first, then refunds', async () => {
   const { consumer, page } = await tracking();
   await tap(page, 'Cancel order');

@@ -1,4 +1,4 @@
-import { awaitsRefund, canReportProblem, isUnfinished } from '@vendor-wallet/contract';
+import { awaitsRefund, canMove, canReportProblem, isUnfinished } from '@vendor-wallet/contract';
 import PersonIcon from 'lucide-static/icons/user-round.svg';
 import type { ScreenProps } from '@/navigation/types';
 import { useMoney } from '@/shared/queries/config';
@@ -57,7 +57,9 @@ export function OrderTrackingScreen({ route }: ScreenProps<'OrderTracking'>) {
     >
       {!isCodeFirst && refunds}
       {role === 'consumer' && <TurnDownOffer order={order} />}
-      {!!code && <PickupCode orderId={order.id} code={code} />}
+      {!!code && (
+        <PickupCode orderId={order.id} code={code} hasCancel={canMove('cancel', order.status)} />
+      )}
       {isCodeFirst && refunds}
       <RowGroup>
         {role === 'merchant' && <IconRow icon={PersonIcon} title={order.consumerName} />}
