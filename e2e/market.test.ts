@@ -1,8 +1,8 @@
-import { expect, test } from 'vitest';
-import { sharedMarket } from '../server/test/support/market.ts';
+import { expect, onTestFinished, test } from 'vitest';
+import { sharedMarket, startMarket } from '../server/test/support/market.ts';
 import { button, openApp, openTab, signIn, tap } from './support/browser.ts';
 import { fillIn, loseNextReply } from './support/forms.ts';
-import { breakRoute } from './support/photograph.ts';
+import { breakRoute, LONG_NAME } from './support/photograph.ts';
 import { openStallWithPhotos, REPORT } from './support/reports.ts';
 
 const MARKET_NAME = 'Fish & <b>Chips</b>';
@@ -29,6 +29,17 @@ test('Welcome and Settings name the market, and lead to support and privacy', as
   await expect(heading(page, MARKET_NAME)).toBeVisible();
   await expect(page).toShow('help@example.com');
   await openPrivacy(page, button(page, 'Privacy'));
+});
+
+test('the longest name leaves Welcome’s links in sight on small phones', async () => {
+  const named = await startMarket({ env: { MARKET_NAME: LONG_NAME.toUpperCase() } });
+  onTestFinished(named.close);
+  for (const height of [568, 640, 760]) {
+    const page = await openApp(named, { viewport: { width: 320, height } });
+    await expect(page).toShow(LONG_NAME.toUpperCase());
+    const link = await page.getByRole('link', { name: 'Privacy' }).boundingBox();
+    expect(link.y + link.height).toBeLessThanOrEqual(height);
+  }
 });
 
 test('Welcome opens without the config', async () => {

@@ -7,8 +7,14 @@ import { FIELD_CLEARANCE_DP } from './Screen';
 import { Text } from './Text';
 import { TopBar } from './TopBar';
 
+/** A longer title, such as a market's name may be, can fill more than two lines of a small phone. */
+const SHORT_TITLE_LENGTH = 30;
+
 /** On a shorter screen the emblem would push the buttons out of sight. */
-const EMBLEM_NEEDS_DP = 640;
+const TITLES = {
+  short: { variant: 'display', emblemNeedsDp: 640 },
+  long: { variant: 'title', emblemNeedsDp: 760 },
+} as const;
 
 interface Progress {
   step: number;
@@ -27,7 +33,8 @@ interface Props extends PropsWithChildren {
 
 /** The page for one question or greeting. It is dark in both schemes, as is all that it holds. */
 export function NightScreen({ emblem, title, message, progress, footer, children }: Props) {
-  const hasRoom = useWindowDimensions().height >= EMBLEM_NEEDS_DP;
+  const { variant, emblemNeedsDp } = TITLES[title.length > SHORT_TITLE_LENGTH ? 'long' : 'short'];
+  const hasRoom = useWindowDimensions().height >= emblemNeedsDp;
   return (
     <NightGround>
       <TopBar title={title}>{progress && <ProgressDots {...progress} />}</TopBar>
@@ -40,7 +47,7 @@ export function NightScreen({ emblem, title, message, progress, footer, children
           <View style={styles.body}>
             {hasRoom && !!emblem && <View style={layout.center}>{emblem}</View>}
             <View style={styles.group}>
-              <Text role="heading" variant="display" align="center">
+              <Text role="heading" variant={variant} align="center">
                 {title}
               </Text>
               <Text color="muted" align="center">
