@@ -7,7 +7,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { freePort } from '../../scripts/lib/postgres.ts';
 import { newFolder } from '../../server/test/support/cli.ts';
 import { startMarket } from '../../server/test/support/market.ts';
-import { openApp, openBeside, openTab, signIn, tap } from '../support/browser.ts';
+import { openBeside, openInstalled, openTab, signIn, tap } from '../support/browser.ts';
 import { openSetting } from '../support/forms.ts';
 import { startLiveMarket } from '../support/live-market.ts';
 import { cardOf, pair, setOpen, soon, tellServer } from '../support/ordering.ts';
@@ -24,12 +24,6 @@ async function start(env = {}) {
     scanner.forEach(name => rmSync(join(WEB_DIR, 'assets', name)));
   }
   return { ...market, release };
-}
-
-async function install(market, options) {
-  const page = await openApp(market, { serviceWorkers: 'allow', ...options });
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-  return page;
 }
 
 const stored = page => page.evaluate(() => JSON.stringify(localStorage));
@@ -70,7 +64,7 @@ test('with the server gone, a new tab opens to the saved pickup code at any addr
   const market = await start();
   const { consumer, merchant } = await pair(market);
   const order = await market.order(consumer, merchant, { until: 'ready' });
-  const first = await install(market, { as: consumer });
+  const first = await openInstalled(market, { as: consumer });
   await soon(() => stored(first)).toContain(order.pickupCode);
 
   const other = await first.context().newPage();
@@ -101,7 +95,7 @@ test('a first visit loads each file once, compressed, and can be installed under
   }
   subscribe('http.server.request.start', count);
   onTestFinished(() => void unsubscribe('http.server.request.start', count));
-  const page = await install(market);
+  const page = await openInstalled(market);
   await expect(page).toShow('Continue with email');
 
   const assets = sent.map(({ url }) => url).filter(url => url.startsWith('/assets/'));
@@ -120,7 +114,7 @@ test('a first visit loads each file once, compressed, and can be installed under
 
 test('a new release replaces the cached one in open tabs, but not under unsaved typing', async () => {
   const market = await start();
-  const typing = await install(market, { as: await market.consumer() });
+  const typing = await openInstalled(market, { as: await market.consumer() });
   await typing.clock.install();
   await openSetting(typing, 'Send feedback');
   await typing.getByLabel('Your feedback').fill('Half a thought');
@@ -141,7 +135,7 @@ test('a new release replaces the cached one in open tabs, but not under unsaved 
 test('a vendor’s tab keeps its scanner, and takes a release once no order rings', async () => {
   const market = await start();
   const { consumer, merchant } = await pair(market);
-  const page = await install(market, { as: merchant });
+  const page = await openInstalled(market, { as: merchant });
   const scanner = () =>
     page.evaluate(() => performance.getEntries().some(({ name }) => name.includes('jsQR')));
   await soon(scanner).toBe(true);
@@ -162,7 +156,7 @@ test('a vendor’s tab keeps its scanner, and takes a release once no order ring
 
 test('an old page neither empties nor writes to the store of a newer one', async () => {
   const market = await start();
-  const old = await install(market, { as: await market.consumer() });
+  const old = await openInstalled(market, { as: await market.consumer() });
   await soon(() => stored(old)).toContain('store:queries');
   const newer = await openBeside(old, '/health');
   await newer.evaluate(() => {
@@ -185,7 +179,7 @@ test('an old page neither empties nor writes to the store of a newer one', async
 test('an address that changes mode mixes nothing, and a sandbox has a role in each tab', async () => {
   const PORT = String(await freePort());
   const live = await start({ PORT });
-  const first = await install(live, { as: await live.consumer({ name: 'Live Customer' }) });
+  const first = await openInstalled(live, { as: await live.consumer({ name: 'Live Customer' }) });
   await soon(() => stored(first)).toContain('Live Customer');
   await live.close();
 
@@ -233,7 +227,7 @@ async function recordTray(context) {
 test('two vendor tabs give one notification, and a tap on it opens the order', async () => {
   const market = await start();
   const { consumer, merchant } = await pair(market);
-  const first = await install(market, { as: merchant });
+  const first = await openInstalled(market, { as: merchant });
   const tray = await recordTray(first.context());
   await first.reload();
   const second = await openBeside(first);

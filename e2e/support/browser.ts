@@ -15,7 +15,7 @@ export async function closeBrowser() {
  * Opens the app on a phone of its own, which lasts for one test. `as` is someone from the market,
  * who arrives signed in. `position: null` denies location. An uncaught error fails the test.
  */
-export async function openApp(market, { as, position = AUSTIN, ...device } = {}) {
+export async function openApp(market, { as, path = '/', position = AUSTIN, ...device } = {}) {
   launched ??= chromium.launch(chromiumOptions());
   const browser = await launched;
   const context = await browser.newContext({
@@ -43,7 +43,14 @@ export async function openApp(market, { as, position = AUSTIN, ...device } = {})
     await page.goto(`${market.url}/health`);
     await page.evaluate(pair => sessionStorage.setItem('tokens', pair), JSON.stringify(tokens));
   }
-  await page.goto(market.url);
+  await page.goto(market.url + path);
+  return page;
+}
+
+/** `openApp`, once the service worker serves the page. */
+export async function openInstalled(market, options) {
+  const page = await openApp(market, { serviceWorkers: 'allow', ...options });
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   return page;
 }
 

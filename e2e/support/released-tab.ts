@@ -21,16 +21,13 @@ function adapted(store, person, merchant, mode) {
   ]);
 }
 
-/** It is in a browser of its own, unless `page` gives a tab. */
+/** It is in a browser of its own, unless `page` gives a tab that is at `/health`. */
 export async function openReleasedTab(market, store, { as, merchant, offline = false, page }) {
-  page ??= await openApp(market);
+  // Not the app itself, whose last save could land on top of what is put here.
+  page ??= await openApp(market, { path: '/health' });
   const { tokens } = await market.signIn(as.email);
-  await page.goto(`${market.url}/health`);
   await page.evaluate(
-    entries => {
-      sessionStorage.clear();
-      entries.forEach(entry => sessionStorage.setItem(...entry));
-    },
+    entries => entries.forEach(entry => sessionStorage.setItem(...entry)),
     [['tokens', JSON.stringify(tokens)], ...adapted(store, as, merchant, market.ctx.settings.mode)],
   );
   if (offline) {
