@@ -100,3 +100,21 @@ test('Back leaves no sheet or dialog over another screen', async () => {
   await expect(page).not.toShow('Sign out?');
   await expectAt(page, '/app/discover', 'Discover');
 });
+
+// A browser hands Android's Back and a keyboard's Escape to the page as the same request.
+test('Android’s Back closes a sheet or a dialog, and leaves its screen in place', async () => {
+  const page = await openApp(market, { as: await market.consumer({ balanceMinor: 2000 }) });
+  await openTab(page, 'Wallet');
+  await page.getByTestId('ledger-entry').click();
+  await expect(sheetOf(page)).toShow('Receipt');
+  await page.keyboard.press('Escape');
+  await expect(sheetOf(page)).not.toBeVisible();
+  await expectAt(page, '/app/wallet', 'Wallet');
+
+  await openSetting(page, 'Sign out');
+  await expect(page).toShow('Sign out?');
+  // The modal by itself would wait for the key to come up.
+  await page.keyboard.down('Escape');
+  await expect(page).not.toShow('Sign out?');
+  await expectAt(page, '/app/settings', 'Settings');
+});

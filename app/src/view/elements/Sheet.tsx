@@ -16,7 +16,7 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChangeSubject } from '@/shared/queries/unseenFailures';
@@ -24,6 +24,7 @@ import { useWhen } from '@/shared/utils/useWhen';
 import { layout, PinnedScheme, radius, space, themedStyles, useScheme } from '@/view/assets/styles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useBackToClose } from './useBackToClose';
 import { restartTapGuards, SETTLE_MS } from './useTapGuard';
 
 const SLIDE = { duration: 250 };
@@ -120,14 +121,7 @@ function Panel({ open, onClose, title, subject, children }: Props) {
     sheet.current?.forceClose();
   }, [open]);
 
-  useEffect(() => {
-    if (!open || Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
-      return true;
-    });
-    return () => back.remove();
-  }, [open, dismiss]);
+  useBackToClose(open, dismiss);
 
   return (
     // While it slides out, whatever it has uncovered can be tapped, and its own buttons cannot.

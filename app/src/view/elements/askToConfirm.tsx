@@ -4,6 +4,7 @@ import { onSignInChange } from '@/shared/services/signInScope';
 import { layout, radius, shadow, space, themedStyles } from '@/view/assets/styles';
 import { Button } from './Button';
 import { Text } from './Text';
+import { useBackToClose } from './useBackToClose';
 import { restartTapGuards } from './useTapGuard';
 
 interface Question {
@@ -52,6 +53,8 @@ function Dialog({
   onAnswer,
 }: Question & { onAnswer: (agreed: boolean) => void }) {
   const styles = useStyles();
+  // In a browser the modal does not hear Android's Back, which would close a sheet beneath it.
+  useBackToClose(true, () => onAnswer(false));
   return (
     <Modal
       transparent
