@@ -6,7 +6,7 @@ import { entriesOf } from '../../server/test/support/market.ts';
 import { openApp, openBeside, openTab, tap } from '../support/browser.ts';
 import { openSetting, toggle } from '../support/forms.ts';
 import { startLiveMarket } from '../support/live-market.ts';
-import { holdReply, recordRequests } from '../support/mishaps.ts';
+import { blockStorage, holdReply, recordRequests } from '../support/mishaps.ts';
 import { openCart, pair, payButton, soon, viewCart } from '../support/ordering.ts';
 import { openReleasedTab, placeWaitingOrder } from '../support/released-tab.ts';
 
@@ -187,6 +187,18 @@ test('a cart is one in both tabs, and a payment on its way is neither withdrawn 
   expect(await entriesOf(consumer)).toEqual(PAID_ONCE);
 });
 
+test('a payment whose reply is lost is found by both tabs, and neither keeps the cart', async () => {
+  const { consumer, first, second } = await cartInTwoTabs();
+  const reply = await holdReply(first, 'POST', '**/orders', () => payButton(first).click());
+  await reply.lose();
+  for (const tab of [first, second]) {
+    await expect(tab).toShow('Waiting for the vendor');
+    await tab.goto(`${market.url}/app/cart`);
+    await expect(tab).toShow('Your cart is empty');
+  }
+  expect(await entriesOf(consumer)).toEqual(PAID_ONCE);
+});
+
 test('a payment whose tab closes is found by the other', async () => {
   const { consumer, first, second } = await cartInTwoTabs();
   await holdReply(first, 'POST', '**/orders', () => payButton(first).click());
@@ -258,21 +270,15 @@ test('with storage full, saved answers make room, and then a payment is refused 
 });
 
 test('with local storage blocked a tab keeps its own sign-in, and with none the page says so', async () => {
-  const block = name =>
-    Object.defineProperty(window, name, {
-      get() {
-        throw new DOMException('Access is denied.', 'SecurityError');
-      },
-    });
   const page = await openApp(market);
-  await page.addInitScript(block, 'localStorage');
+  await page.addInitScript(blockStorage, 'localStorage');
   await page.reload();
   await market.signInAt(page, await market.consumer());
   await openTab(page, 'Wallet');
   await page.reload();
   await openTab(page, 'Settings');
 
-  await page.addInitScript(block, 'sessionStorage');
+  await page.addInitScript(blockStorage, 'sessionStorage');
   await page.reload();
   await expect(page).toShow('This browser is blocking the site from saving data');
 });

@@ -53,3 +53,11 @@ export const refuseWith = problem => route =>
     headers: { 'server-time': new Date().toISOString() },
     json: { title: 'Refused', detail: 'Refused', ...problem },
   });
+
+/** For `addInitScript`: does to `localStorage` or `sessionStorage` what blocking cookies does. */
+export const blockStorage = name =>
+  Object.defineProperty(window, name, {
+    get() {
+      throw new DOMException('Access is denied.', 'SecurityError');
+    },
+  });

@@ -17,11 +17,12 @@ function usePayment() {
   /** A cart that is in sight, and has changed since, tells of the order itself. */
   function tellOf(order: Order) {
     const { cart } = store.getState();
-    if (!isCartOnTop() || cart.merchant?.id !== order.merchantId) {
-      showToast(`Your order ${order.number} at ${order.merchantName} ${outcomeOf(order).words}.`);
-    } else if (isExactly(cart, order)) {
+    // Another tab may have found the order first, and emptied the cart of both.
+    if (isCartOnTop() && (isExactly(cart, order) || cart.lines.length === 0)) {
       navigation.dispatch(StackActions.popTo('ConsumerTabs', { screen: 'Orders' }));
       navigation.navigate('OrderTracking', { orderId: order.id });
+    } else if (!isCartOnTop() || cart.merchant?.id !== order.merchantId) {
+      showToast(`Your order ${order.number} at ${order.merchantName} ${outcomeOf(order).words}.`);
     }
   }
 
