@@ -1,7 +1,10 @@
 import { APP_PATH } from '@vendor-wallet/contract';
 import { AppRegistry, InteractionManager, TextInput } from 'react-native';
 import App from '../src/App';
+import { unmetPath } from '../src/shared/redux/link';
+import { store } from '../src/shared/redux/store';
 import { browserStorage } from '../src/shared/services/device/browserStorage.web';
+import { isStorageBlocked } from '../src/shared/services/device/chooseShelf.web';
 import { isStoreNewer } from '../src/shared/services/storage/migrations';
 import { followReleases, isFromWorker, refuseOtherMode, reloadFromServer } from './releases';
 
@@ -12,10 +15,6 @@ Object.assign(TextInput.State, {
 
 // With no deadline, a list draws its next rows only when the browser is idle, which may be never.
 InteractionManager.setDeadline(8);
-
-// A page that Back or Forward brings out of the browser's cache holds the tokens and the cart of
-// the moment that it was left. The storage has today's.
-window.addEventListener('pageshow', ({ persisted }) => persisted && window.location.reload());
 
 const rootTag = document.getElementById('root');
 
@@ -38,21 +37,33 @@ function run() {
     unmount(): void;
   };
 
-  // Unmounting first takes the last person off the screen, and with them any form that would ask to stay.
-  browserStorage.onSignInElsewhere(wasSignedIn => {
+  /** Takes the last person off the screen at once, and with them any form that would ask to stay. */
+  function close() {
+    browserStorage.leave();
     app.unmount();
+  }
+
+  browserStorage.onSignInElsewhere(() => {
+    close();
     // The address of one person's screen must not open for the next, but a link waits for a sign-in.
-    if (wasSignedIn) window.location.replace(APP_PATH);
-    else window.location.reload();
+    window.history.replaceState(null, '', unmetPath(store.getState().link) ?? APP_PATH);
+    window.location.reload();
+  });
+  // A page that Back or Forward brings out of the browser's cache holds the person, the tokens and
+  // the cart of the moment that it was left. The storage has today's.
+  window.addEventListener('pageshow', ({ persisted }) => {
+    if (!persisted) return;
+    close();
+    window.location.reload();
   });
   refuseOtherMode(() => {
-    app.unmount();
+    close();
     takeServersPage();
   });
   followReleases();
 }
 
-if (!browserStorage.isOpen) {
+if (isStorageBlocked()) {
   say('This browser is blocking the site from saving data. Allow cookies for it, then reload.');
 } else if (isFromWorker() && isStoreNewer()) {
   // The migration would empty the store, which is right only if the server itself has gone back.

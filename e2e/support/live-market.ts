@@ -25,6 +25,8 @@ export async function startLiveMarket(env = {}) {
   return {
     ...market,
     ...peopleAt(market.url, { codeFor, pay: provider.pay }),
+    provider,
+    smtp,
     signInAt: (page, { email }) => signIn(page, email, () => smtp.codeFor(email)),
     close: () => (closing ??= Promise.all([market.close(), provider.close(), smtp.close()])),
   };

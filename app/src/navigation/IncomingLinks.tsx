@@ -8,7 +8,9 @@ import { screenAt } from './addresses';
 /** The two forms in which a checkout's return page names its top-up. */
 const RETURN_LINK = /^\/(?:\?topup=|app\/topups\/)([\w-]+)/;
 
-function receive(path: string) {
+function receive(path: string, isRevisit = false) {
+  // After a sign-out, Back finds the last person's addresses. A link that waits is stored already.
+  if (isRevisit && store.getState().session.stage === 'signedOut') return;
   const topUpId = IdInput.safeParse(RETURN_LINK.exec(path)?.[1]).data;
   if (topUpId) store.dispatch(returnLinkArrived(topUpId));
   else if (screenAt(path)) store.dispatch(linkArrived(path));

@@ -12,18 +12,19 @@ import { checkoutSlice } from './checkout';
 import { clockSlice } from './clock';
 import { draftsSlice } from './drafts';
 import { handOversSlice } from './handOvers';
-import { linkSlice } from './link';
+import { linkSlice, unmetPath } from './link';
 import { searchAreaSlice } from './searchArea';
 import { sessionSlice, signedOut } from './session';
 import { topUpNewsSlice } from './topUpNews';
 
-/** Each of these survives a restart. Signing out empties all but the clock. */
+/** Each of these survives a restart. */
 const remembered = {
   cart: cartSlice.reducer,
   checkout: checkoutSlice.reducer,
   clock: clockSlice.reducer,
   drafts: draftsSlice.reducer,
   handOvers: handOversSlice.reducer,
+  link: linkSlice.reducer,
   searchArea: searchAreaSlice.reducer,
   session: sessionSlice.reducer,
   topUpNews: topUpNewsSlice.reducer,
@@ -31,7 +32,6 @@ const remembered = {
 
 const slices = combineReducers({
   ...remembered,
-  link: linkSlice.reducer,
   restored: (done: boolean | undefined, { type }: UnknownAction) =>
     done || type === REMEMBER_REHYDRATED,
 });
@@ -42,7 +42,10 @@ const changedInOtherTab = createAction<Partial<RootState>>('changedInOtherTab');
 
 function reducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (state && changedInOtherTab.match(action)) return { ...state, ...action.payload };
-  return slices(signedOut.match(action) ? { clock: state?.clock, restored: true } : state, action);
+  if (!signedOut.match(action)) return slices(state, action);
+  // Signing out empties all but the clock, and a link that met a lapsed sign-in.
+  const link = action.payload.wasRefused ? { path: unmetPath(state?.link) } : {};
+  return slices({ clock: state?.clock, link, restored: true }, action);
 }
 
 export const store = configureStore({

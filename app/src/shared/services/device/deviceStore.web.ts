@@ -1,5 +1,6 @@
-import { browserStorage, STORE, unlessLeftBehind } from './browserStorage.web';
+import { browserStorage, unlessLeftBehind } from './browserStorage.web';
 import type * as Phone from './deviceStore';
+import { STORE } from './shelf.web';
 
 export const deviceStore: typeof Phone.deviceStore = {
   getItem: key => unlessLeftBehind(() => browserStorage.read(STORE + key)),

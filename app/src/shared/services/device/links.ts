@@ -12,8 +12,11 @@ function pathOf(url: string) {
   return isAppPath(path) ? path : APP_PATH + path;
 }
 
-/** Hears the path of the link that launched the app, and of each later one, until it is stopped. */
-export function onLink(listener: (path: string) => void): () => void {
+/**
+ * Hears the path of the link that launched the app, and of each later one, until it is stopped.
+ * `isRevisit` marks a browser's reload, Back or Forward.
+ */
+export function onLink(listener: (path: string, isRevisit?: boolean) => void): () => void {
   function read(url: string | null | undefined) {
     const path = url && pathOf(url.replace(/#.*/, ''));
     if (path) listener(path);

@@ -1,5 +1,6 @@
-import { browserStorage, STORE } from './browserStorage.web';
+import { browserStorage } from './browserStorage.web';
 import type * as Phone from './otherTabs';
+import { STORE } from './shelf.web';
 
 // Work that outlives its sign-in never ends, and must not hold up the next person's.
 const lockOf = ({ name }: Phone.Turn) => `${browserStorage.sharedId()} ${name}`;

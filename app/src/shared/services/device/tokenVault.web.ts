@@ -1,4 +1,5 @@
-import { browserStorage, TOKENS, unlessLeftBehind } from './browserStorage.web';
+import { browserStorage, unlessLeftBehind } from './browserStorage.web';
+import { TOKENS } from './shelf.web';
 import type * as Phone from './tokenVault';
 
 export const tokenVault: typeof Phone.tokenVault = {
