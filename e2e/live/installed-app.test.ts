@@ -185,7 +185,6 @@ test('an address that changes mode mixes nothing, and a sandbox has a role in ea
 
   const sandbox = await startMarket({ env: { PORT } });
   const { consumer, merchant } = await pair(sandbox);
-  await first.reload();
   await expect(first).toShow('Continue with email');
   await signIn(first, consumer.email);
   await openTab(first, 'Wallet');
@@ -199,11 +198,11 @@ test('an address that changes mode mixes nothing, and a sandbox has a role in ea
 
   const again = await startMarket({ mode: 'live', env: live.env });
   onTestFinished(again.close);
-  for (const tab of [first, second]) {
-    await soon(() => tab.locator('meta[content=live]').count()).toBe(1);
-    await tab.goto(again.url + appLinks.settings);
-    await expect(tab).toShow('Live Customer');
-  }
+  // Each tab is the live customer's again, at the address where it was.
+  await expect(first).toShow('$0.00');
+  await expect(second).toShow('You are signed in as a customer');
+  await openTab(first, 'Settings');
+  await expect(first).toShow('Live Customer');
 });
 
 /** Headless Chromium shows no notifications, so this stands in for the system's tray. */

@@ -60,6 +60,7 @@ test('a mailed link outlasts a lapse that another tab finds first', async () => 
   await linked.route(/\/(me|orders|wallet|topups|merchants|auth)\b/, (route, request) =>
     request.isNavigationRequest() ? route.fallback() : undefined,
   );
+  await linked.routeWebSocket(/./, () => {});
   await linked.goto(market.url + link);
   await expect(linked.getByRole('heading', { name: /^Order/ })).toBeVisible();
   await page.reload();
