@@ -51,7 +51,10 @@ const ABOUT_ANY_STALL = [routes.getMerchant, routes.getMerchantDigest, routes.re
 let owners, strangers, newcomer, ids, before;
 
 async function everythingStored() {
-  const tables = await market.db.introspection.getTables();
+  // A merchant whose request is refused has still been heard from.
+  const tables = (await market.db.introspection.getTables()).filter(
+    ({ name }) => name !== 'presence',
+  );
   const digest = ({ name }) =>
     sql`select ${name}::text, md5(string_agg(t::text, '' order by t::text)) from ${sql.table(name)} t`;
   return (await sql.join(tables.map(digest), sql` union all `).execute(market.db)).rows;

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { sharedMarket } from '../../../test/support/market.ts';
 import { transact } from '../../platform/context.ts';
-import { erasePhotos } from './index.ts';
+import { erasePhotos } from './photo-store.ts';
 
 const market = sharedMarket();
 
