@@ -18,7 +18,10 @@ create index on stall_reports (case_id, id);
 create index on stall_reports (merchant_id);
 create index on stall_reports (reporter_id);
 
--- Deleting an account used to leave its stall's profile and menu, and its reasons for rejecting orders.
+-- Deleting an account erases its removed dishes too, which the index of menus leaves out.
+create index on menu_items (merchant_id);
+
+-- Release 0.1.0 kept a deleted stall's profile and menu, and its reasons for rejecting orders.
 delete from listings using merchants where merchants.id = merchant_id and deleted_at is not null;
 delete from menu_items using merchants
 where merchants.id = merchant_id and merchants.deleted_at is not null;
