@@ -9,6 +9,8 @@ const market = sharedMarket(LUNCHTIME);
 
 const check = (page, title) => page.getByRole('listitem').filter({ hasText: title });
 const mark = (page, title) => check(page, title).getByRole('img').getAttribute('aria-label');
+/** The sheet that led to it may still be closing. */
+const closeTest = page => tap(page.getByRole('dialog', { name: 'Test my alert' }), 'Close');
 
 test('the Open card leads to a test, which gives way to a real order', async () => {
   const { consumer, merchant } = await pair(market);
@@ -28,7 +30,7 @@ test('the Open card leads to a test, which gives way to a real order', async () 
   await tap(page, 'Play the ring');
   const order = await market.order(consumer, merchant);
   await expect(page).toShow('A real order is waiting');
-  await tap(page, 'Close');
+  await closeTest(page);
   await expect(page.getByRole('dialog')).not.toBeVisible();
   // Safari would allow only the player that the test's tap started.
   expect(await sound()).toEqual({ isRinging: true, players: 1 });
@@ -58,7 +60,8 @@ test('a browser that blocks sound is named on the Open card until it plays', asy
   await tap(page, 'Test my alert');
   await tap(page, 'Play the ring');
   expect(await mark(page, 'Sound is blocked')).toBe('Problem');
-  await tap(page, 'Close');
+  await closeTest(page);
+  await expect(page.getByRole('dialog')).not.toBeVisible();
 
   const warning = page.getByRole('button', { name: /^Sound is blocked/ });
   await warning.click();

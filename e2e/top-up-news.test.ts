@@ -3,7 +3,7 @@ import { routes } from '@vendor-wallet/contract';
 import { expect, test } from 'vitest';
 import { sharedMarket } from '../server/test/support/market.ts';
 import { holdGateway, sendWebhook, webhookBody } from '../server/test/support/topups.ts';
-import { button, openApp, openTab, signIn, tap } from './support/browser.ts';
+import { openApp, openTab, signIn, tap } from './support/browser.ts';
 import { sheetOf } from './support/fees.ts';
 import { holdReply } from './support/mishaps.ts';
 import { LUNCHTIME, soon } from './support/ordering.ts';
@@ -113,7 +113,7 @@ test('a failure stays dismissed until its card turns out charged, or its payer s
 
   await openTab(page, 'Settings');
   await tap(page, 'Sign out');
-  await button(page, 'Sign out').last().click();
+  await tap(page.getByRole('dialog'), 'Sign out');
   await signIn(page, person.email);
   await openTab(page, 'Wallet');
   await tap(page, /^\$13.13 top-up failed/);
