@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { WEDNESDAY_NOON } from '../server/test/support/fees.ts';
-import { entriesOf, sharedMarket } from '../server/test/support/market.ts';
+import { AUSTIN, entriesOf, sharedMarket } from '../server/test/support/market.ts';
 import { button, openApp, openTab, tap } from './support/browser.ts';
 import { openEarnings } from './support/fees.ts';
 import { recordRequests, refuseWith } from './support/mishaps.ts';
@@ -84,7 +84,8 @@ test('a server that is back without its database is busy, and not offline', asyn
 
 test('an order whose answer a proxy turns into a 502 is found, and paid once', async () => {
   const consumer = await market.consumer({ balanceMinor: 2000 });
-  const merchant = await market.merchant({ name: 'Corner Cart' });
+  // Away from the other tests' stalls, behind which Discover might not draw it.
+  const merchant = await market.merchant({ name: 'Corner Cart', lat: AUSTIN.lat + 1 });
   const page = await openCart(market, { consumer, merchant });
   const sent = recordRequests(page, 'POST', /\/orders$/);
   await page.route('**/orders', route => route.fetch().then(() => fromProxy(502)(route)));
